@@ -1,0 +1,68 @@
+export const colors = {
+  navy: '#173B6C',
+  navyDeep: '#0F2A4F',
+  navyRaised: '#33527D',
+  tint: '#EAF1FB',
+  orange: '#F28C28',
+  orangeText: '#9A4E06',
+  orangeTint: '#FFF0DD',
+  gold: '#FFC27D',
+  ground: '#F4F7FB',
+  surface: '#FFFFFF',
+  ink: '#1E293B',
+  muted: '#566579',
+  line: '#D9E2EC',
+  outline: '#7F8DA0',
+  onNavy: '#FFFFFF',
+  onNavyMuted: '#D7E3F3',
+  red: '#A03333',
+  redTint: '#FDECEC',
+  amber: '#7A6118',
+  amberTint: '#FFF8E5',
+  green: '#146948',
+  greenBright: '#1F9D68',
+  greenTint: '#E7F7EF',
+  scrim: 'rgba(15, 42, 79, 0.55)',
+  clear: 'transparent',
+};
+
+/** What a badge or notice means. `text` and `ground` are keys of `colors`. */
+export const tones = {
+  neutral: { text: 'muted', ground: 'ground' },
+  info: { text: 'navy', ground: 'tint' },
+  success: { text: 'green', ground: 'greenTint' },
+  warning: { text: 'amber', ground: 'amberTint' },
+  danger: { text: 'red', ground: 'redTint' },
+  alert: { text: 'onNavy', ground: 'red' },
+};
+
+export const spacing = { none: 0, xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 };
+
+export const radii = { sm: 10, md: 14, lg: 18, card: 22, sheet: 28, pill: 999 };
+
+export const sizes = { touch: 44, button: 54, column: 480, staffColumn: 760, wide: 720 };
+
+export const fonts = { medium: 'PlusJakartaSans-Medium', bold: 'PlusJakartaSans-Bold' };
+
+const face = (fontFamily, fontSize, lineHeight) => ({ fontFamily, fontSize, lineHeight });
+
+export const type = {
+  title: face(fonts.bold, 28, 35),
+  section: face(fonts.bold, 20, 26),
+  heading: face(fonts.bold, 17, 23),
+  button: face(fonts.bold, 16, 21),
+  strong: face(fonts.bold, 15, 21),
+  body: face(fonts.medium, 15, 22),
+  // Safari zooms the page into any field whose text is smaller than 16.
+  input: face(fonts.medium, 16, 22),
+  small: face(fonts.medium, 13, 18),
+  smallStrong: face(fonts.bold, 13, 18),
+  caption: face(fonts.bold, 12, 16),
+  tab: face(fonts.bold, 11, 14),
+  eyebrow: { ...face(fonts.bold, 12, 16), letterSpacing: 1.6, textTransform: 'uppercase' },
+};
+
+export const shadows = {
+  card: { boxShadow: '0 4px 14px rgba(23, 59, 108, 0.06)' },
+  floating: { boxShadow: '0 8px 20px rgba(15, 42, 79, 0.22)' },
+};
