@@ -1,0 +1,16 @@
+// No 0, O, 1, I or L, and no letter that passes for 2, 5 or 8 on a sun-bleached card.
+const CODE_ALPHABET = '23456789ACDEFGHJKMNPQRTUVWXY';
+const CODE_LENGTH = 8;
+
+/** A sign-in or tag code. `randomBelow(n)` gives a secure random integer under n. */
+export const randomCode = (randomBelow) =>
+  Array.from({ length: CODE_LENGTH }, () => CODE_ALPHABET[randomBelow(CODE_ALPHABET.length)]).join(
+    '',
+  );
+
+/** A code as it is stored: case, spaces and dashes in what was typed don't matter. */
+export const tidyCode = (typed) =>
+  typed
+    .normalize('NFKC')
+    .replace(/[\s\-\u2010-\u2015]/g, '')
+    .toUpperCase();

@@ -1,0 +1,131 @@
+import { z } from 'zod';
+
+import { tidyCode } from './codes.js';
+import { DEPARTMENTS } from './departments.js';
+import { DISH_TAGS, NEEDS } from './dietary.js';
+import { date, email, id, instant, optionalText, rupiah, text, timeOfDay } from './fields.js';
+import { STAY_STATUSES } from './stay.js';
+
+const name = text(120);
+const tags = z.array(z.enum(DISH_TAGS)).max(DISH_TAGS.length).default([]);
+const capacity = z.int().min(1).max(1000);
+
+export const resortSchema = z.object({
+  name,
+  utcOffset: z.string().regex(/^[+-](0\d|1[0-4]):[0-5]\d$/, 'Write the offset like +08:00'),
+  frontDeskPhone: optionalText(40),
+});
+
+export const staffSchema = z.object({
+  id: id.optional(),
+  username: text(60).toLowerCase(),
+  password: z.string().min(10).max(72),
+  name,
+  department: z.enum(DEPARTMENTS),
+  isAdmin: z.boolean().default(false),
+  gender: z.enum(['female', 'male']).nullish(),
+});
+
+export const villaSchema = z.object({ id: id.optional(), number: text(20) });
+
+export const spotSchema = z.object({
+  id: id.optional(),
+  tagCode: text(40)
+    .regex(/^[\w-]+$/, 'Use only letters, digits and dashes')
+    .optional(),
+  label: name,
+  area: name,
+  active: z.boolean().default(true),
+});
+
+export const outletSchema = z.object({
+  id: id.optional(),
+  name,
+  open: timeOfDay,
+  close: timeOfDay,
+  breaks: z
+    .array(z.object({ from: timeOfDay, to: timeOfDay }))
+    .max(6)
+    .default([]),
+  department: z.enum(DEPARTMENTS).default('kitchen'),
+});
+
+const optionSchema = z.object({
+  id: id.optional(),
+  name,
+  priceIdr: rupiah.default(0),
+  tags,
+  available: z.boolean().default(true),
+  isDefault: z.boolean().default(false),
+});
+
+const modifierSchema = z.object({
+  id: id.optional(),
+  name,
+  min: z.int().min(0).max(30),
+  max: z.int().min(1).max(30),
+  options: z.array(optionSchema).min(1).max(30),
+});
+
+export const menuItemSchema = z.object({
+  id: id.optional(),
+  outletId: id,
+  name,
+  priceIdr: rupiah,
+  section: optionalText(120),
+  description: optionalText(1000),
+  tags,
+  allergensReviewed: z.boolean().default(false),
+  available: z.boolean().default(true),
+  modifiers: z.array(modifierSchema).max(12).default([]),
+  photoId: id.nullish(),
+});
+
+export const guestSchema = z.object({
+  id: id.optional(),
+  name,
+  lastName: name.optional(),
+  email: email.nullish(),
+  phone: optionalText(40),
+  isChild: z.boolean().default(false),
+  dietary: z.array(z.enum(NEEDS)).max(NEEDS.length).default([]),
+  dietaryNote: optionalText(2000),
+});
+
+export const reservationSchema = z.object({
+  id: id.optional(),
+  code: z
+    .string()
+    .transform(tidyCode)
+    .pipe(z.string().regex(/^[A-Z0-9]{8}$/, 'A code has 8 letters or digits'))
+    .optional(),
+  lastName: name,
+  villaId: id,
+  checkIn: date,
+  checkOut: date,
+  status: z.enum(STAY_STATUSES),
+  reference: optionalText(60),
+  guests: z.array(guestSchema).min(1).max(30),
+});
+
+export const resourceSchema = z.object({
+  id: id.optional(),
+  type: z.enum(['experience', 'treatment']),
+  name,
+  durationMin: z.int().min(1).max(1440),
+  priceIdr: rupiah,
+  capacity,
+  cancelCutoffHours: z.int().min(0).max(720),
+  description: optionalText(1000),
+  needsApproval: z.boolean().default(false),
+  photoId: id.nullish(),
+});
+
+export const slotSchema = z.object({
+  id: id.optional(),
+  resourceId: id,
+  start: instant,
+  end: instant,
+  capacity,
+  staffId: id.nullish(),
+});

@@ -1,0 +1,3 @@
+import bcrypt from 'bcrypt';
+
+export const hashPassword = (ctx, password) => bcrypt.hash(password, ctx.settings.passwordCost);

@@ -1,0 +1,20 @@
+import { withResort } from '../controllers/resort.js';
+import { authenticate } from '../controllers/sessions.js';
+import { forbidden, Refusal } from '../refusal.js';
+import { anyone, anyoneOrSignedIn } from '../routes/roles.js';
+
+/** The context for one call, over HTTP or the socket, once its caller is known to be allowed. */
+export async function admit(base, route, token) {
+  const ctx = await withResort(base);
+  if (route.allow === anyone) return ctx;
+
+  try {
+    ctx.actor = await authenticate(ctx, token, route);
+  } catch (error) {
+    if (route.allow === anyoneOrSignedIn && error instanceof Refusal) return ctx;
+    throw error;
+  }
+  if (!route.allow(ctx.actor)) throw forbidden();
+  if (route.method !== 'GET' && !route.passing) await base.countWrite(ctx.actor.sessionId);
+  return ctx;
+}

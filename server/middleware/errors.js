@@ -1,0 +1,40 @@
+import { invalid, Refusal, tooLarge } from '../refusal.js';
+
+const DISK_FULL = /^(SQLITE_FULL|ENOSPC|53100)$/;
+// SQLite's, the network's and PostgreSQL's ways of saying "not now".
+const DATABASE_AWAY =
+  /^(SQLITE_(BUSY|IOERR|CANTOPEN)|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|08...$|57P0.$)|connection (terminated|error)|timeout exceeded/i;
+
+/** What to tell the caller about any error. Those that are not the caller's doing are logged. */
+export function toRefusal(error, log) {
+  if (error instanceof Refusal) return error;
+  if (error.type === 'entity.too.large') return tooLarge('That is too large to send');
+  if (error.status >= 400 && error.status < 500)
+    return invalid('body', 'The request could not be read');
+
+  log.error({ err: error }, 'a call failed');
+  if (DISK_FULL.test(error.code)) {
+    return new Refusal(
+      507,
+      'storage_full',
+      'The resort’s server is out of space, so this was not saved. Please tell the front desk',
+    );
+  }
+  if (DATABASE_AWAY.test(error.code ?? error.message)) {
+    return new Refusal(
+      503,
+      'unavailable',
+      'The resort’s server is busy. Please try again in a moment',
+    );
+  }
+  return new Refusal(500, 'server_error', 'Something went wrong on our side. Please try again');
+}
+
+export const answerErrors = (log) => (error, req, res, next) => {
+  if (res.headersSent) return next(error);
+  const refusal = toRefusal(error, log);
+  // The route's pattern, never the address itself, which can hold a code or a token.
+  log.debug({ method: req.method, route: req.route?.path, error: refusal.error }, 'refused');
+  if (refusal.details.retryAfter) res.set('Retry-After', refusal.details.retryAfter);
+  res.status(refusal.status).json(refusal);
+};

@@ -1,0 +1,22 @@
+import { invalid, parse } from '../refusal.js';
+
+const DEEPEST_NESTING = 12;
+
+function checkStorable(value, field, depth) {
+  // PostgreSQL can't store it, and no keyboard types it.
+  if (typeof value === 'string' && value.includes('\0'))
+    throw invalid(field, 'Text can’t contain a null character');
+  if (typeof value !== 'object' || value === null || ArrayBuffer.isView(value)) return;
+  if (depth > DEEPEST_NESTING) throw invalid(field, 'The request is nested too deeply');
+  for (const key in value) checkStorable(value[key], field ?? key, depth + 1);
+}
+
+/** A route's input: what was sent, overlaid with the path's parameters, through its schema. */
+export function readInput(route, sent = {}, params = {}) {
+  if (!route.input) return undefined;
+  if (typeof sent !== 'object' || sent === null || Array.isArray(sent))
+    throw invalid('body', 'Send a JSON object');
+  const input = { ...sent, ...params };
+  checkStorable(input, undefined, 1);
+  return parse(route.input, input);
+}

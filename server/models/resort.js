@@ -1,0 +1,5 @@
+import { preparedOne } from './database/prepared.js';
+
+export const findResort = preparedOne((db) =>
+  db.selectFrom('resort').select(['name', 'utcOffset', 'frontDeskPhone', 'menuVersion']),
+);

@@ -1,0 +1,31 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+
+import { createApp } from './app.js';
+import { createWriteLimit } from './middleware/writeLimit.js';
+import { serveSockets } from './realtime/sockets.js';
+
+const FINISH_CALLS_MS = 5000;
+// Longer than a reverse proxy keeps an idle connection, so it never reuses one that we are closing.
+const KEEP_ALIVE_MS = 125_000;
+
+/** Serves HTTP and sockets for an open resort. `stop()` lets calls in progress finish. */
+export async function startServer(opened, { port, host }) {
+  const ctx = { ...opened, countWrite: await createWriteLimit(opened) };
+  const http = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createApp(ctx));
+  const sockets = await serveSockets(http, ctx);
+  await once(http.listen(port, host), 'listening');
+
+  return {
+    url: `http://${host.includes(':') ? `[${host}]` : host}:${http.address().port}`,
+
+    async stop() {
+      const closed = once(http.close(), 'close');
+      const hurry = setInterval(() => http.closeIdleConnections(), 50);
+      const giveUp = setTimeout(() => http.closeAllConnections(), FINISH_CALLS_MS);
+      await Promise.all([sockets.close(), closed]);
+      clearInterval(hurry);
+      clearTimeout(giveUp);
+    },
+  };
+}
