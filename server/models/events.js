@@ -33,3 +33,11 @@ async function edgeId(db, direction) {
 export const oldestEventId = (db) => edgeId(db, 'asc');
 
 export const newestEventId = (db) => edgeId(db, 'desc');
+
+/** The newest always stays: it marks where the log has got to. */
+export const deleteEventsBefore = async (db, instant) =>
+  db
+    .deleteFrom('events')
+    .where('createdAt', '<', instant)
+    .where('id', '<', await newestEventId(db))
+    .execute();

@@ -71,7 +71,6 @@ export function openSqlite(dataDir) {
     reader: kyselyOver(reading),
     signals,
     broadcast: async (message) => void signals.emit('broadcast', message),
-    copyTo: (file) => reading.backup(file),
 
     async inTransaction(work) {
       writing.exec('begin immediate');

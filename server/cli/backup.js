@@ -1,0 +1,28 @@
+import { backUp, restore } from '../controllers/backups.js';
+import { readSettings } from '../settings.js';
+import { resortCommand } from './resortCommand.js';
+
+function requireEmbedded(tool) {
+  if (readSettings(process.env).databaseUrl)
+    throw new Error(`DATABASE_URL is set: use PostgreSQL’s ${tool} for this.`);
+}
+
+export function addCommands(program) {
+  resortCommand(
+    program,
+    'backup <file>',
+    'copy the resort to one file, even while it is serving',
+  ).action(async (file, { data }) => {
+    requireEmbedded('pg_dump');
+    await backUp(data, file);
+    console.log(`Backed up to ${file}.`);
+  });
+
+  resortCommand(program, 'restore <file>', 'restore a backup into an empty folder').action(
+    async (file, { data }) => {
+      requireEmbedded('pg_restore');
+      await restore(file, data);
+      console.log(`Restored. Start it with “concierge serve --data ${data}”.`);
+    },
+  );
+}

@@ -1,0 +1,48 @@
+import { existsSync } from 'node:fs';
+import { mkdir } from 'node:fs/promises';
+
+import { openContext } from '../context.js';
+import { withResort } from '../controllers/resort.js';
+import { upgradeDatabase } from '../controllers/upgrade.js';
+import { appliedMigrations } from '../models/database/migrate.js';
+import { sqliteFile } from '../models/database/sqlite.js';
+import { readSettings } from '../settings.js';
+
+/** A subcommand with the `--data` option. */
+export const resortCommand = (program, usage, description) =>
+  program
+    .command(usage)
+    .description(description)
+    .requiredOption('--data <dir>', 'the folder that holds the resort’s data');
+
+/** Opens the place where a resort is or will be kept, making its folder if need be. */
+export async function openPlace(dataDir, settings = readSettings(process.env)) {
+  await mkdir(dataDir, { recursive: true });
+  return openContext({ dataDir, settings });
+}
+
+/** Opens an existing resort, upgraded to this release. */
+export async function openResort(dataDir, settings = readSettings(process.env)) {
+  const missing = (place) =>
+    new Error(
+      `There is no resort in ${place}. Check the name, or create one with “concierge init --data ${dataDir}”.`,
+    );
+  if (!settings.databaseUrl && !existsSync(sqliteFile(dataDir)))
+    throw missing(`the data folder ${dataDir}`);
+
+  const ctx = await openContext({ dataDir, settings });
+  if ((await appliedMigrations(ctx.db)).length === 0)
+    throw missing(settings.databaseUrl ? 'the DATABASE_URL database' : dataDir);
+  await upgradeDatabase(ctx);
+  return withResort(ctx);
+}
+
+/** Runs `work(ctx)` on an existing resort, then closes it. */
+export async function onResort(dataDir, work) {
+  const ctx = await openResort(dataDir);
+  try {
+    return await work(ctx);
+  } finally {
+    await ctx.database.close();
+  }
+}

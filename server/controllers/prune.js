@@ -1,0 +1,10 @@
+import { DAY, toInstant } from '@concierge/rules/resortTime';
+
+import { deleteEventsBefore } from '../models/events.js';
+import { transaction } from './transaction.js';
+
+const EVENTS_KEPT_MS = 2 * DAY;
+
+export const prune = transaction(async (tx) => {
+  await deleteEventsBefore(tx.db, toInstant(tx.now() - EVENTS_KEPT_MS));
+});
