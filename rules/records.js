@@ -8,6 +8,7 @@ import { STAY_STATUSES } from './stay.js';
 
 const name = text(120);
 const tags = z.array(z.enum(DISH_TAGS)).max(DISH_TAGS.length).default([]);
+const archived = z.boolean().default(false);
 const capacity = z.int().min(1).max(1000);
 
 export const resortSchema = z.object({
@@ -24,9 +25,10 @@ export const staffSchema = z.object({
   department: z.enum(DEPARTMENTS),
   isAdmin: z.boolean().default(false),
   gender: z.enum(['female', 'male']).nullish(),
+  active: z.boolean().default(true),
 });
 
-export const villaSchema = z.object({ id: id.optional(), number: text(20) });
+export const villaSchema = z.object({ id: id.optional(), number: text(20), archived });
 
 export const spotSchema = z.object({
   id: id.optional(),
@@ -48,9 +50,10 @@ export const outletSchema = z.object({
     .max(6)
     .default([]),
   department: z.enum(DEPARTMENTS).default('kitchen'),
+  archived,
 });
 
-const optionSchema = z.object({
+export const optionSchema = z.object({
   id: id.optional(),
   name,
   priceIdr: rupiah.default(0),
@@ -59,13 +62,23 @@ const optionSchema = z.object({
   isDefault: z.boolean().default(false),
 });
 
-const modifierSchema = z.object({
+const countDefaults = (group) => group.options.filter((option) => option.isDefault).length;
+
+export const modifierSchema = z.object({
   id: id.optional(),
   name,
   min: z.int().min(0).max(30),
   max: z.int().min(1).max(30),
   options: z.array(optionSchema).min(1).max(30),
-});
+})
+.refine(({ min, max }) => min <= max, { path: ['max'], error: 'This can’t be less than the least' })
+.refine(({ min, options }) => min <= options.length, { path: ['min'], error: 'There aren’t that many options' })
+.refine((group) => countDefaults(group) <= group.max, { path: ['max'], error: 'More options than this are chosen by default' });
+
+function hasDistinctIds(groups) {
+  const ids = groups.flatMap((group) => [group, ...group.options]).flatMap((each) => each.id ?? []);
+  return new Set(ids).size === ids.length;
+}
 
 export const menuItemSchema = z.object({
   id: id.optional(),
@@ -77,8 +90,9 @@ export const menuItemSchema = z.object({
   tags,
   allergensReviewed: z.boolean().default(false),
   available: z.boolean().default(true),
-  modifiers: z.array(modifierSchema).max(12).default([]),
+  modifiers: z.array(modifierSchema).max(12).refine(hasDistinctIds, 'An id is used twice').default([]),
   photoId: id.nullish(),
+  archived,
 });
 
 export const guestSchema = z.object({
@@ -119,6 +133,7 @@ export const resourceSchema = z.object({
   description: optionalText(1000),
   needsApproval: z.boolean().default(false),
   photoId: id.nullish(),
+  archived,
 });
 
 export const slotSchema = z.object({
@@ -128,4 +143,16 @@ export const slotSchema = z.object({
   end: instant,
   capacity,
   staffId: id.nullish(),
-});
+  archived,
+}).refine(({ start, end }) => start < end, { path: ['end'], error: 'It must end after it starts' });
+
+/** A change to a record: any of its fields, with no default filled in for those left out. */
+export const changeOf = (schema) =>
+  z.object(
+    Object.fromEntries(
+      Object.entries(schema.shape).map(([key, field]) => [
+        key,
+        (field instanceof z.ZodDefault ? field.unwrap() : field).optional(),
+      ]),
+    ),
+  );

@@ -6,20 +6,14 @@ import { resortFileSchema } from '@concierge/rules/resortFile';
 import { appliedMigrations, migrate } from '../models/database/migrate.js';
 import { insertRows } from '../models/rows.js';
 import { parse } from '../refusal.js';
+import { withModifierIds } from './catalogue/menuItems.js';
+import { withTagCode } from './catalogue/spots.js';
 import { hashPassword } from './passwords.js';
 import { transaction } from './transaction.js';
 
 const withId = (record) => ({ ...record, id: record.id ?? randomUUID() });
 
 const inOrder = (records) => records.map((record, position) => ({ ...withId(record), position }));
-
-const toMenuItem = (item) => ({
-  ...item,
-  modifiers: item.modifiers.map((group) => ({
-    ...withId(group),
-    options: group.options.map(withId),
-  })),
-});
 
 const guestsOf = (stay) =>
   inOrder(stay.guests).map((guest) => ({
@@ -51,12 +45,9 @@ export async function createResort(ctx, resortFile, photos = []) {
     photos,
     staff: await Promise.all(file.staff.map(toStaff)),
     villas: file.villas.map(withId),
-    spots: file.spots.map((spot) => ({
-      ...withId(spot),
-      tagCode: spot.tagCode ?? randomCode(randomInt),
-    })),
+    spots: file.spots.map(withId).map(withTagCode),
     outlets: inOrder(file.outlets),
-    menuItems: inOrder(file.menuItems).map(toMenuItem),
+    menuItems: inOrder(file.menuItems).map(withModifierIds),
     reservations: stays.map(({ guests, ...stay }) => ({
       ...stay,
       code: stay.code ?? randomCode(randomInt),

@@ -1,0 +1,68 @@
+import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+
+import { applyDishEdit, hasNewOption, optionsOf } from '@concierge/rules/dishEdits';
+import { menuItemSchema } from '@concierge/rules/records';
+
+import { allRows } from '../../models/catalogue.js';
+import { findRow } from '../../models/rows.js';
+import { forbidden, found, invalid, Refusal } from '../../refusal.js';
+import { transaction } from '../transaction.js';
+import { announceMenuChange } from './menuChange.js';
+import { checkPhoto, recordSaver } from './saveRecords.js';
+
+const withId = (record) => ({ ...record, id: record.id ?? randomUUID() });
+
+export const withModifierIds = (dish) => ({
+  ...dish,
+  modifiers: dish.modifiers.map((group) => ({
+    ...withId(group),
+    options: group.options.map(withId),
+  })),
+});
+
+export const saveMenuItems = recordSaver({
+  table: 'menuItems',
+  schema: menuItemSchema,
+  isOrdered: true,
+  async prepare({ db }) {
+    const outletIds = new Set((await allRows(db, 'outlets')).map((outlet) => outlet.id));
+    return async (row, before) => {
+      if (!outletIds.has(row.outletId)) throw invalid('outletId', 'There is no such outlet');
+      await checkPhoto(db, row, before);
+      const dish = withModifierIds(row);
+      return before && hasNewOption(dish, before) ? { ...dish, allergensReviewed: false } : dish;
+    };
+  },
+  afterwards: announceMenuChange,
+});
+
+function withoutKitchenMarks({ available, tags, allergensReviewed, modifiers, ...rest }) {
+  const unmarked = ({ available, tags, ...option }) => option;
+  return {
+    ...rest,
+    modifiers: modifiers.map((group) => ({ ...group, options: group.options?.map(unmarked) })),
+  };
+}
+
+/** The outlet's department may change what is sold out and what is in it; an admin, anything. */
+export const editMenuItem = transaction(async (tx, edit) => {
+  const dish = found(await findRow(tx.db, 'menuItems', edit.id));
+  const edited = applyDishEdit(dish, edit);
+
+  if (!tx.actor.isAdmin) {
+    const outlet = await findRow(tx.db, 'outlets', dish.outletId);
+    if (outlet.department !== tx.actor.department) throw forbidden();
+    if (!isDeepStrictEqual(withoutKitchenMarks(edited), withoutKitchenMarks(dish))) throw forbidden();
+  }
+
+  const optionIds = new Set(optionsOf(edited).map((option) => option.id));
+  const marksLostOption = edit.options?.some((option) => !optionIds.has(option.id));
+  const reviewsUnseenOption =
+    edited.allergensReviewed && !dish.allergensReviewed && edit.seen?.modifiers && hasNewOption(dish, edit.seen);
+  if (marksLostOption || reviewsUnseenOption)
+    throw new Refusal(409, 'record_changed', 'This dish’s options have just changed. Please look again');
+
+  const [saved] = await saveMenuItems(tx, [edited]);
+  return saved;
+});

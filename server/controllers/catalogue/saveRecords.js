@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+
+import { allRows, findPublicPhoto, nextPosition, putRows, rowsWithIds } from '../../models/catalogue.js';
+import { invalid, parse, Refusal } from '../../refusal.js';
+import { transaction } from '../transaction.js';
+
+const withoutUndefined = (record) =>
+  Object.fromEntries(Object.entries(record).filter(([, value]) => value !== undefined));
+
+const byId = (rows) => new Map(rows.map((row) => [row.id, row]));
+
+/**
+ * Makes `(ctx, edits) => rows`, which saves all of `edits` or none. An edit with a stored id changes
+ * the fields that it names, and any other makes a record. A refusal carries the edit's `index`.
+ *
+ * `prepare(tx)` gives `settle(row, before)`, which returns the row to store, or refuses it.
+ * `afterwards(tx, rows)` runs once, with the rows that changed, if any did.
+ */
+export const recordSaver = ({ table, schema, isOrdered, prepare, afterwards }) =>
+  transaction(async (tx, edits) => {
+    const stored = byId(await rowsWithIds(tx.db, table, edits.flatMap((edit) => edit.id ?? [])));
+    const settle = await prepare(tx);
+    let position = isOrdered && (await nextPosition(tx.db, table));
+    const changed = new Map();
+    const ids = [];
+
+    for (const [index, edit] of edits.entries()) {
+      const id = edit.id ?? randomUUID();
+      const before = changed.get(id) ?? stored.get(id);
+      try {
+        const fields = parse(schema, { ...before, ...withoutUndefined(edit), id });
+        const base = before ?? (isOrdered ? { position: position++ } : {});
+        const row = await settle({ ...base, ...withoutUndefined(fields) }, before);
+        if (!isDeepStrictEqual(row, before)) changed.set(id, row);
+      } catch (error) {
+        if (error instanceof Refusal) error.details.index = index;
+        throw error;
+      }
+      ids.push(id);
+    }
+
+    const saved = byId(await putRows(tx.db, table, [...changed.values()]));
+    if (saved.size > 0) await afterwards?.(tx, [...saved.values()]);
+    return ids.map((id) => saved.get(id) ?? stored.get(id));
+  });
+
+/** Gives `claim(row, before)`, which refuses a row whose `field` another has, in any letter case. */
+export async function uniqueField(db, table, field, message) {
+  const keyOf = (row) => row?.[field].toUpperCase();
+  const taken = new Set((await allRows(db, table)).map(keyOf));
+  return (row, before) => {
+    if (keyOf(row) === keyOf(before)) return;
+    if (taken.has(keyOf(row))) throw new Refusal(400, 'invalid_request', message, { field, reason: 'taken' });
+    taken.add(keyOf(row));
+  };
+}
+
+/** A guest's photo must never become a catalogue picture. */
+export async function checkPhoto(db, row, before) {
+  if (row.photoId && row.photoId !== before?.photoId && !(await findPublicPhoto(db, row.photoId)))
+    throw invalid('photoId', 'That photo was not found. Please add it again');
+}
+
+/** A change that would strand something. The app words it from `reason` and `details`. */
+export const inTheWay = (reason, message, details) =>
+  new Refusal(409, 'in_the_way', message, { reason, ...details });
+
+export const isBeingArchived = (row, before) => row.archived && before?.archived === false;
