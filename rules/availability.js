@@ -1,0 +1,29 @@
+import { isOpenAt } from './hours.js';
+import { optionsOf } from './pricing.js';
+
+/** A dish is also sold out once a choice that it needs can no longer be made. */
+export const isSoldOut = (item) =>
+  !item.available ||
+  item.modifiers.some(({ min, options }) => options.filter((each) => each.available).length < min);
+
+function optionFault(item, optionIds) {
+  const options = optionsOf(item);
+  for (const optionId of optionIds) {
+    const option = options.find(({ id }) => id === optionId);
+    if (!option) return { reason: 'option_removed', optionId };
+    if (!option.available) return { reason: 'option_sold_out', optionId, optionName: option.name };
+  }
+  return null;
+}
+
+/**
+ * Why a dish can't be ordered with these options at this time of day, or null if it can. `item` and
+ * `outlet` may be undefined. The `reason` is `removed`, `outlet_closed` or `sold_out`; or
+ * `option_removed` or `option_sold_out`, with the first such `optionId`.
+ */
+export function whyUnavailable({ item, outlet, optionIds = [] }, time) {
+  if (!item || !outlet || item.archived || outlet.archived) return { reason: 'removed' };
+  if (!isOpenAt(outlet, time)) return { reason: 'outlet_closed' };
+  if (isSoldOut(item)) return { reason: 'sold_out' };
+  return optionFault(item, optionIds);
+}
