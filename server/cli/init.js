@@ -2,8 +2,6 @@ import { readFile } from 'node:fs/promises';
 
 import { resortSchema, staffSchema } from '@concierge/rules/records';
 import { resortFileSchema } from '@concierge/rules/resortFile';
-import chardet from 'chardet';
-import iconv from 'iconv-lite';
 
 import { createResort } from '../controllers/createResort.js';
 import { parse } from '../refusal.js';
@@ -31,8 +29,8 @@ const askForResort = () =>
 
 async function readResortFile(path) {
   try {
-    const bytes = await readFile(path);
-    return parse(resortFileSchema, JSON.parse(iconv.decode(bytes, chardet.detect(bytes))));
+    const json = new TextDecoder('utf-8', { fatal: true }).decode(await readFile(path));
+    return parse(resortFileSchema, JSON.parse(json));
   } catch (cause) {
     throw new Error(`Could not use ${path}: ${cause.message}`, { cause });
   }

@@ -28,3 +28,10 @@ export async function createScratch({ embedded = !postgresUrl } = {}) {
     remove: () => Promise.all([removeFolder(), administer(`drop database ${name} with (force)`)]),
   };
 }
+
+/** As `createScratch`, removed when the test `t` ends. */
+export async function scratchFor(t, options) {
+  const scratch = await createScratch(options);
+  t.after(scratch.remove);
+  return scratch;
+}
