@@ -32,11 +32,66 @@ export const ALLERGIES = ALLERGENS.map((allergen) => `allergy_${allergen}`);
 /** What a guest's `dietary` may hold. */
 export const NEEDS = [...ALLERGIES, ...DIETS];
 
+export const isAllergy = (need) => need.startsWith('allergy_');
+
+/** Each need once, allergies first. */
+export const sortNeeds = (needs) => NEEDS.filter((need) => needs.includes(need));
+
 export const CLAIMS = ['vegan', 'vegetarian', 'halal', 'gluten_free', 'dairy_free'];
+
+/** What a dish can contain that is not an allergen, but matters to a diet. */
+export const INGREDIENTS = ['pork', 'beef', 'meat', 'alcohol'];
 
 /** What a dish's or an option's `tags` may hold. */
 export const DISH_TAGS = [
   ...ALLERGENS.flatMap((allergen) => [`contains_${allergen}`, `may_contain_${allergen}`]),
-  ...['nuts', 'pork', 'beef', 'meat', 'alcohol'].map((food) => `contains_${food}`),
+  ...['nuts', ...INGREDIENTS].map((food) => `contains_${food}`),
   ...CLAIMS,
 ];
+
+/** "contains_milk" and "may_contain_milk" both give "milk". */
+export const foodOf = (tag) => tag.replace(/^(contains|may_contain)_/, '');
+
+export const isTrace = (tag) => tag.startsWith('may_contain_');
+
+const contains = (...foods) => foods.map((food) => `contains_${food}`);
+const anyTraceOf = (allergen) => [
+  ...contains(allergen),
+  ...(['peanuts', 'tree_nuts'].includes(allergen) ? contains('nuts') : []),
+  `may_contain_${allergen}`,
+];
+
+const MEAT = contains('pork', 'beef', 'meat');
+const SEAFOOD = contains('fish', 'crustaceans', 'molluscs');
+
+/** The tags that each need rules out. A trace matters to health, not to a diet kept by choice. */
+export const RULED_OUT = {
+  ...Object.fromEntries(ALLERGENS.map((allergen) => [`allergy_${allergen}`, anyTraceOf(allergen)])),
+  vegan: [...MEAT, ...SEAFOOD, ...contains('eggs', 'milk')],
+  vegetarian: [...MEAT, ...SEAFOOD],
+  pescatarian: MEAT,
+  halal: contains('pork', 'alcohol'),
+  no_pork: contains('pork'),
+  no_beef: contains('beef'),
+  no_alcohol: contains('alcohol'),
+  gluten_free: anyTraceOf('gluten'),
+  dairy_free: anyTraceOf('milk'),
+};
+
+/** The first claim that another of these tags makes untrue, as `{claim, tag}`. */
+export function findContradiction(tags) {
+  for (const claim of CLAIMS.filter((each) => tags.includes(each))) {
+    const tag = RULED_OUT[claim].find((each) => tags.includes(each));
+    if (tag) return { claim, tag };
+  }
+  return undefined;
+}
+
+/** For zod's `superRefine` on a list of tags. */
+export function refuseContradiction(tags, context) {
+  const found = findContradiction(tags);
+  if (!found) return;
+  const words = (key) => key.replaceAll('_', ' ');
+  const message = `It can’t be marked both “${words(found.claim)}” and “${words(found.tag)}”`;
+  context.addIssue({ code: 'custom', message });
+}
