@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import { index, mayPointTo, orElse, pointsTo, recordTable, required } from './columns.js';
+import { index, mayPointTo, oneOf, orElse, pointsTo, recordTable, required } from './columns.js';
 
 export async function up(db) {
   await recordTable(db, 'resources')
@@ -28,4 +28,25 @@ export async function up(db) {
     .addCheckConstraint('slots_not_overbooked', sql`booked between 0 and capacity`)
     .execute();
   await index(db, 'slots', 'resourceId', 'start').execute();
+  await index(db, 'slots', 'start').execute();
+  await index(db, 'slots', 'staffId', 'end')
+    .where(sql`booked > 0`)
+    .execute();
+
+  await recordTable(db, 'bookings')
+    .addColumn('guestId', 'text', pointsTo('guests'))
+    .addColumn('slotId', 'text', pointsTo('slots'))
+    .addColumn('partySize', 'integer', required)
+    .addColumn('unitPriceIdr', 'integer', required)
+    .addColumn('status', 'text', required)
+    .addColumn('note', 'text')
+    .addColumn('createdAt', 'text', required)
+    .addCheckConstraint(
+      'bookings_status',
+      oneOf('status', ['requested', 'confirmed', 'cancelled', 'completed']),
+    )
+    .execute();
+  await index(db, 'bookings', 'guestId').execute();
+  await index(db, 'bookings', 'slotId').execute();
+  await index(db, 'bookings', 'status').execute();
 }

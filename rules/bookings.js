@@ -1,0 +1,62 @@
+import { z } from 'zod';
+
+import { id, optionalText } from './fields.js';
+import { HOUR, MINUTE, resortDate, resortMoment } from './resortTime.js';
+import { checkOutTime } from './stay.js';
+
+export const NOTICE_NEEDED = 60 * MINUTE;
+export const DAYS_ON_OFFER = 14;
+
+/** Who runs each type of resource. */
+export const BOOKING_DEPARTMENTS = { experience: 'activities', treatment: 'spa' };
+
+export const OPEN_STATUSES = ['requested', 'confirmed'];
+
+export const bookingFormSchema = z.object({
+  slotId: id,
+  partySize: z.int().min(1).max(1000),
+  note: optionalText(500),
+});
+
+export const newBookingSchema = bookingFormSchema.extend({ clientId: id });
+
+export const isOpen = (booking) => OPEN_STATUSES.includes(booking.status);
+
+export const isUpcoming = (booking, now) => isOpen(booking) && Date.parse(booking.end) > now;
+
+export const hasStarted = (slot, now) => Date.parse(slot.start) <= now;
+
+export const placesLeft = (slot) => slot.capacity - slot.booked;
+
+export const givesEnoughNotice = (slot, now) => Date.parse(slot.start) >= now + NOTICE_NEEDED;
+
+/** The last moment at which a guest may cancel by themselves. */
+export const cancelDeadline = ({ start, cancelCutoffHours }) =>
+  Date.parse(start) - cancelCutoffHours * HOUR;
+
+export const isPastCutoff = (booking, now) => now > cancelDeadline(booking);
+
+/** Whether the guest is on the island for the whole slot. */
+export function stayCovers(stay, slot, now, utcOffset) {
+  if (stay.status === 'cancelled') return false;
+  // Someone who checks out early still has that morning, as on the day they had planned.
+  const today = resortDate(now, utcOffset);
+  const checkOut = stay.status === 'checked_out' && today < stay.checkOut ? today : stay.checkOut;
+  return (
+    Date.parse(slot.start) >= resortMoment(stay.checkIn, '00:00', utcOffset) &&
+    Date.parse(slot.end) <= checkOutTime({ checkOut }, utcOffset)
+  );
+}
+
+/**
+ * Each start time once, with the slot that would be booked for it: one that has room for the party
+ * and, if a gender is asked for, such a therapist.
+ */
+export function freeTimes(slots, { partySize, gender }) {
+  const byStart = new Map();
+  for (const slot of slots) {
+    const suits = placesLeft(slot) >= partySize && (!gender || slot.therapistGender === gender);
+    if (suits && !byStart.has(slot.start)) byStart.set(slot.start, slot);
+  }
+  return [...byStart.values()];
+}
