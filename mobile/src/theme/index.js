@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 export const colors = {
   navy: '#173B6C',
   navyDeep: '#0F2A4F',
@@ -44,7 +46,10 @@ export const sizes = { touch: 44, button: 54, column: 480, staffColumn: 760, wid
 
 export const fonts = { medium: 'PlusJakartaSans-Medium', bold: 'PlusJakartaSans-Bold' };
 
-const face = (fontFamily, fontSize, lineHeight) => ({ fontFamily, fontSize, lineHeight });
+// Letters that the typeface lacks, as in a Chinese name, fall to the system's.
+const family = (name) => (Platform.OS === 'web' ? `${name}, system-ui, sans-serif` : name);
+
+const face = (font, fontSize, lineHeight) => ({ fontFamily: family(font), fontSize, lineHeight });
 
 export const type = {
   title: face(fonts.bold, 28, 35),

@@ -1,0 +1,51 @@
+export const SIZES = {
+  small: { width: 320, height: 640 },
+  phone: { width: 390, height: 844 },
+  tablet: { width: 1080, height: 810 },
+};
+
+/** The browser storage of a device on which `who` has signed in. */
+export async function signedInState(resort, who) {
+  const client = await resort.as(who);
+  const { guest, staff } = (await client.get('/auth/session').expect(200)).body;
+  const { id, name, department, isAdmin } = guest ?? staff;
+  const person = { role: guest ? 'guest' : 'staff', id, name, department, isAdmin };
+  const value = JSON.stringify({ token: client.token, person });
+  return {
+    cookies: [],
+    origins: [{ origin: resort.url, localStorage: [{ name: 'concierge.session', value }] }],
+  };
+}
+
+/** A page in a browser context of its own. Whatever should fail the test is added to `faults`. */
+export async function openPage({ browser, resort, faults }, who, options = {}) {
+  const { path = '/', size = 'phone', language = 'en', ...contextOptions } = options;
+  const context = await browser.newContext({
+    viewport: SIZES[size],
+    locale: language,
+    // Far from the resort's, so that a time shown by the device's clock is caught.
+    timezoneId: 'America/Los_Angeles',
+    // Requests that pass through a service worker cannot be routed by a test.
+    serviceWorkers: 'block',
+    storageState: who ? await signedInState(resort, who) : undefined,
+    ...contextOptions,
+  });
+  await context.route(
+    (url) => url.origin !== resort.url,
+    (route) => {
+      faults.push(`A request left the resort's server: ${route.request().url()}`);
+      return route.abort();
+    },
+  );
+
+  const page = await context.newPage();
+  page.on('pageerror', (error) => faults.push(error.stack ?? error.message));
+  page.on('console', (message) => {
+    if (message.text().includes('Content Security Policy')) faults.push(message.text());
+  });
+  page.on('request', (request) => {
+    if (request.url() === `${resort.url}/diagnostics`) faults.push(`Crash: ${request.postData()}`);
+  });
+  await page.goto(`${resort.url}/app${path}`);
+  return page;
+}

@@ -1,0 +1,1 @@
+export { StaffHomeScreen as default } from '../../src/screens/staffHome/StaffHomeScreen';

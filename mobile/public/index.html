@@ -1,0 +1,59 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <title>%WEB_TITLE%</title>
+    <link rel="icon" href="data:," />
+    <link rel="preload" href="/app/fonts/bold.woff2" as="font" crossorigin />
+    <link rel="preload" href="/app/fonts/medium.woff2" as="font" crossorigin />
+    <style>
+      @font-face {
+        font-family: PlusJakartaSans-Medium;
+        src: url(/app/fonts/medium.woff2);
+        font-display: swap;
+      }
+      @font-face {
+        font-family: PlusJakartaSans-Bold;
+        src: url(/app/fonts/bold.woff2);
+        font-display: swap;
+      }
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        background: #f4f7fb;
+        -webkit-font-smoothing: antialiased;
+      }
+      #root {
+        display: flex;
+      }
+      /* Two rings, so that focus shows on navy as well as on white. */
+      :is(button, [tabindex]):not(input, textarea):focus-visible {
+        outline: 2px solid #173b6c;
+        outline-offset: -2px;
+        box-shadow: inset 0 0 0 4px #ffc27d;
+      }
+      @media (prefers-reduced-motion: no-preference) {
+        [data-rise] {
+          animation: rise 200ms ease-out;
+        }
+      }
+      @keyframes rise {
+        from {
+          transform: translateY(48px);
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>This app needs JavaScript. Aplikasi ini memerlukan JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

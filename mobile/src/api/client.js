@@ -1,0 +1,20 @@
+import { serverUrl } from '../config/server';
+import { i18n } from '../locales';
+import { createHttp } from '../services/http';
+import { toast } from '../stores/feedback';
+import { currentToken, endSession, setStayEnded } from '../stores/session';
+
+/** Acts on the server's word that the session is over, whether by HTTP or by socket. */
+export async function heedSessionEnd(reason) {
+  if (reason === 'stay_ended') setStayEnded(true);
+  if (reason === 'signed_out') {
+    await endSession({ wipe: false });
+    toast(i18n.t('errors.signed_out'), 'info');
+  }
+}
+
+export const api = createHttp({
+  baseURL: serverUrl,
+  getToken: currentToken,
+  onRefusal: ({ error }, token) => token && token === currentToken() && heedSessionEnd(error),
+});

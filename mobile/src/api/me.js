@@ -1,0 +1,5 @@
+import { useQuery } from '@tanstack/react-query';
+import { api } from './client';
+
+export const useMe = () =>
+  useQuery({ queryKey: ['me'], queryFn: async () => (await api.get('/me')).data });

@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, spacing, tones } from '../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+export function Badge({ label, tone = 'info', icon, style }) {
+  const { text, ground } = tones[tone];
+  return (
+    // The outer row keeps the pill as wide as its words inside a column, and centred in a row.
+    <View style={[styles.holder, style]}>
+      <View style={[styles.badge, { backgroundColor: colors[ground] }]}>
+        {icon ? <Icon name={icon} size={13} color={text} /> : null}
+        <Text variant="caption" color={text}>
+          {label}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  holder: { flexDirection: 'row', maxWidth: '100%' },
+  badge: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: 9,
+    paddingVertical: 3,
+    borderRadius: radii.md,
+  },
+});

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { useOnline } from '../stores/connection';
+import { useOutboxSaveFailed } from '../stores/outbox';
+import { useStayEnded } from '../stores/session';
+import { Stack } from './Layout';
+import { Notice } from './Notice';
+
+/** What is true of the whole app just now, shown under every screen's header. */
+export function Banners({ style }) {
+  const { t } = useTranslation();
+  const stayEnded = useStayEnded();
+  const offline = !useOnline() && !stayEnded;
+  const saveFailed = useOutboxSaveFailed();
+  if (!stayEnded && !offline && !saveFailed) return null;
+
+  return (
+    <Stack gap="sm" role="status" style={style}>
+      {stayEnded && (
+        <Notice
+          icon="hand-wave-outline"
+          title={t('common.stayEnded.title')}
+          message={t('common.stayEnded.message')}
+        />
+      )}
+      {offline && <Notice tone="warning" icon="wifi-off" message={t('common.offline.banner')} />}
+      {saveFailed && <Notice tone="danger" icon="alert-outline" message={t('common.saveFailed')} />}
+    </Stack>
+  );
+}

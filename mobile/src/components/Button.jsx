@@ -1,0 +1,79 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useStayEnded } from '../stores/session';
+import { colors, radii, sizes, spacing } from '../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const VARIANTS = {
+  primary: { ground: 'orange', border: 'orange', text: 'navyDeep' },
+  secondary: { ground: 'surface', border: 'line', text: 'navy' },
+  navy: { ground: 'navy', border: 'navy', text: 'onNavy' },
+  danger: { ground: 'redTint', border: 'redTint', text: 'red' },
+  link: { ground: 'clear', border: 'clear', text: 'navy' },
+};
+
+export function Button({
+  label,
+  detail,
+  icon,
+  variant = 'primary',
+  compact = variant === 'link',
+  loading,
+  disabled,
+  style,
+  ...props
+}) {
+  const readOnly = useStayEnded() && variant === 'primary';
+  const { ground, border, text } = VARIANTS[variant];
+  const textVariant = compact ? 'strong' : 'button';
+
+  return (
+    <Touchable
+      disabled={Boolean(disabled || loading || readOnly)}
+      aria-busy={loading}
+      style={[
+        styles.button,
+        compact && styles.compact,
+        detail && styles.spread,
+        { backgroundColor: colors[ground], borderColor: colors[border] },
+        style,
+      ]}
+      {...props}
+    >
+      <View style={styles.label}>
+        {loading ? (
+          <ActivityIndicator aria-hidden color={colors[text]} />
+        ) : (
+          icon && <Icon name={icon} size={18} color={text} />
+        )}
+        <Text variant={textVariant} color={text} center={!detail}>
+          {label}
+        </Text>
+      </View>
+      {detail ? (
+        <Text variant={textVariant} color={text} style={styles.detail}>
+          {detail}
+        </Text>
+      ) : null}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: sizes.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.lg,
+    borderWidth: 1,
+  },
+  compact: { minHeight: sizes.touch, borderRadius: radii.md },
+  spread: { justifyContent: 'space-between', paddingHorizontal: spacing.xl },
+  label: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  detail: { flexShrink: 0 },
+});

@@ -1,0 +1,48 @@
+import { StyleSheet } from 'react-native';
+import { colors, radii, sizes } from '../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const VARIANTS = {
+  outline: { ground: 'surface', border: 'line', ink: 'navy' },
+  tint: { ground: 'tint', border: 'tint', ink: 'navy' },
+  navy: { ground: 'navy', border: 'navy', ink: 'onNavy' },
+  accent: { ground: 'orange', border: 'orange', ink: 'navyDeep' },
+  onNavy: { ground: 'navyRaised', border: 'navyRaised', ink: 'onNavy' },
+  plain: { ground: 'clear', border: 'clear', ink: 'navy' },
+};
+
+export function IconButton({ icon, text, label, variant = 'outline', style, ...props }) {
+  const { ground, border, ink } = VARIANTS[variant];
+  return (
+    <Touchable
+      aria-label={label}
+      style={[
+        styles.button,
+        { backgroundColor: colors[ground], borderColor: colors[border] },
+        style,
+      ]}
+      {...props}
+    >
+      {text ? (
+        <Text variant="strong" color={ink}>
+          {text}
+        </Text>
+      ) : (
+        <Icon name={icon} color={ink} />
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: sizes.touch,
+    height: sizes.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    borderWidth: 1,
+  },
+});

@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, spacing } from '../theme';
+
+export function Stack({ gap = 'md', grow, style, ...props }) {
+  return <View style={[{ gap: spacing[gap] }, grow && styles.grow, style]} {...props} />;
+}
+
+export function Inline({ gap = 'sm', grow, wrap, spread, style, ...props }) {
+  return (
+    <View
+      style={[
+        styles.inline,
+        { gap: spacing[gap] },
+        grow && styles.grow,
+        wrap && styles.wrap,
+        spread && styles.spread,
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+export function Divider() {
+  return <View style={styles.divider} />;
+}
+
+const styles = StyleSheet.create({
+  inline: { flexDirection: 'row', alignItems: 'center' },
+  grow: { flex: 1 },
+  wrap: { flexWrap: 'wrap' },
+  spread: { justifyContent: 'space-between' },
+  divider: { height: 1, backgroundColor: colors.line },
+});

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { describeError } from '../api/describeError';
+import { colors, spacing } from '../theme';
+import { EmptyState } from './EmptyState';
+
+export function Loading() {
+  const { t } = useTranslation();
+  return (
+    <ActivityIndicator
+      size="large"
+      color={colors.navy}
+      aria-label={t('common.loading')}
+      style={styles.loading}
+    />
+  );
+}
+
+/** Saved data wins over a failed refresh, so screens stay readable offline and after the stay. */
+export function QueryState({ query, isEmpty, empty, children }) {
+  const { t } = useTranslation();
+
+  if (query.data !== undefined) return isEmpty?.(query.data) ? empty : children(query.data);
+  if (query.isPaused) {
+    return (
+      <EmptyState
+        icon="wifi-off"
+        title={t('common.offline.title')}
+        message={t('common.offline.nothingSaved')}
+      />
+    );
+  }
+  if (query.isError && !query.isFetching) {
+    return (
+      <EmptyState
+        icon="cloud-alert-outline"
+        title={t('common.couldNotLoad')}
+        message={describeError(query.error)}
+        action={{ label: t('common.retry'), onPress: () => query.refetch() }}
+      />
+    );
+  }
+  return <Loading />;
+}
+
+const styles = StyleSheet.create({
+  loading: { padding: spacing.xxxl },
+});

@@ -1,0 +1,80 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { createContext, useContext, useState } from 'react';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, spacing } from '../theme';
+import { Banners } from './Banners';
+
+/** True above the tab bar, which already keeps clear of the home bar. */
+export const InTabsContext = createContext(false);
+
+/** The content style for a list that does its own scrolling. */
+export const listPadding = { paddingHorizontal: spacing.xl, paddingBottom: spacing.xl };
+
+function PullToRefresh({ onRefresh, ...props }) {
+  const [refreshing, setRefreshing] = useState(false);
+  const refresh = () => {
+    setRefreshing(true);
+    Promise.resolve(onRefresh()).finally(() => setRefreshing(false));
+  };
+  return <RefreshControl refreshing={refreshing} onRefresh={refresh} {...props} />;
+}
+
+/** What guest and staff screens share. `header` stays put and `hero` scrolls with the content. */
+export function ScreenFrame({
+  header,
+  hero,
+  footer,
+  scroll = true,
+  maxWidth,
+  statusBar,
+  onRefresh,
+  children,
+}) {
+  const insets = useSafeAreaInsets();
+  const focused = useIsFocused();
+  const paddingBottom = useContext(InTabsContext) ? 0 : insets.bottom;
+  const column = [styles.column, { maxWidth }];
+  const banners = <Banners style={[column, styles.banners]} />;
+
+  return (
+    <View role="main" style={[styles.screen, { paddingBottom }]}>
+      {focused && <StatusBar style={statusBar} />}
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {header}
+        {!hero && banners}
+        {scroll ? (
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.grow}
+            refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
+          >
+            {hero}
+            {hero && banners}
+            <View style={[column, styles.grow, styles.content]}>{children}</View>
+          </ScrollView>
+        ) : (
+          <View style={[column, styles.fill]}>{children}</View>
+        )}
+        {footer ? <View style={[column, styles.footer]}>{footer}</View> : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.ground },
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  column: { width: '100%', alignSelf: 'center' },
+  banners: { paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
+  content: { gap: spacing.md, ...listPadding },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+});

@@ -1,0 +1,87 @@
+import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../hooks/useLayout';
+import { colors, radii, sizes, spacing } from '../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const NARROWEST_WITH_ICONS = 375;
+
+export function Segmented({ label, options, value, onChange, onNavy, disabled }) {
+  const showIcons = useLayout().width >= NARROWEST_WITH_ICONS || options.length < 3;
+  const look = onNavy ? ON_NAVY : ON_GROUND;
+
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.group, look.group]}>
+      {options.map((option) => {
+        const checked = option.value === value;
+        const ink = checked ? look.checkedInk : look.ink;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={checked}
+            disabled={disabled}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, look.segment, checked && look.checked]}
+          >
+            {option.icon && showIcons ? (
+              <Icon name={option.icon} size={look.iconSize} color={ink} />
+            ) : null}
+            <Text variant={look.text} color={ink} center>
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row' },
+  segment: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+  track: { padding: spacing.xs, borderRadius: radii.lg, backgroundColor: colors.navyRaised },
+  inTrack: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: sizes.touch,
+    minWidth: 56,
+    gap: 5,
+    paddingHorizontal: 6,
+    borderRadius: radii.md,
+  },
+  inTrackChecked: { backgroundColor: colors.surface },
+  apart: { gap: 10 },
+  button: {
+    flex: 1,
+    minHeight: sizes.button,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.lg,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.surface,
+  },
+  buttonChecked: { borderColor: colors.navy, backgroundColor: colors.navy },
+});
+
+const ON_NAVY = {
+  group: styles.track,
+  segment: styles.inTrack,
+  checked: styles.inTrackChecked,
+  ink: 'onNavy',
+  checkedInk: 'navy',
+  text: 'smallStrong',
+  iconSize: 15,
+};
+
+const ON_GROUND = {
+  group: styles.apart,
+  segment: styles.button,
+  checked: styles.buttonChecked,
+  ink: 'navy',
+  checkedInk: 'onNavy',
+  text: 'strong',
+  iconSize: 18,
+};

@@ -1,0 +1,84 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  BottomSheetTextInput,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useRef } from 'react';
+import { BackHandler, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radii, spacing } from '../theme';
+import { TextInputContext } from './Input';
+import { Text } from './Text';
+
+const Backdrop = (props) => (
+  <BottomSheetBackdrop
+    {...props}
+    appearsOnIndex={0}
+    disappearsOnIndex={-1}
+    opacity={1}
+    style={[props.style, styles.backdrop]}
+  />
+);
+
+export function Sheet({ visible, ...props }) {
+  return visible ? <OpenSheet {...props} /> : null;
+}
+
+function OpenSheet({ title, label = title, footer, onClose, children }) {
+  const sheet = useRef(null);
+  const isShown = useRef(false);
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    isShown.current = true;
+    sheet.current.present();
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      sheet.current.dismiss();
+      return true;
+    });
+    return () => {
+      isShown.current = false;
+      back.remove();
+    };
+  }, []);
+
+  return (
+    <BottomSheetModal
+      ref={sheet}
+      accessible={false}
+      stackBehavior="push"
+      topInset={insets.top + spacing.lg}
+      keyboardBlurBehavior="restore"
+      backdropComponent={Backdrop}
+      backgroundStyle={styles.sheet}
+      handleIndicatorStyle={styles.handle}
+      // A sheet that its owner removed also slides away, and must not close whatever opened next.
+      onDismiss={() => isShown.current && onClose()}
+    >
+      <BottomSheetScrollView
+        aria-modal
+        aria-label={label}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}
+      >
+        <TextInputContext value={BottomSheetTextInput}>
+          {title ? (
+            <Text variant="section" role="heading">
+              {title}
+            </Text>
+          ) : null}
+          {children}
+          {footer}
+        </TextInputContext>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { backgroundColor: colors.scrim },
+  sheet: { borderRadius: radii.sheet, backgroundColor: colors.surface },
+  handle: { width: 40, backgroundColor: colors.line },
+  content: { gap: spacing.md, paddingHorizontal: spacing.xl },
+});

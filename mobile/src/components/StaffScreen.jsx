@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLive } from '../stores/connection';
+import { colors, sizes, spacing } from '../theme';
+import { BackButton } from './BackButton';
+import { Badge } from './Badge';
+import { Inline, Stack } from './Layout';
+import { ScreenFrame } from './ScreenFrame';
+import { Text } from './Text';
+
+function LiveBadge() {
+  const { t } = useTranslation();
+  return (
+    <View role="status">
+      {useLive() ? (
+        <Badge tone="success" icon="circle-medium" label={t('common.live')} />
+      ) : (
+        <Badge tone="alert" icon="wifi-off" label={t('common.notLive')} />
+      )}
+    </View>
+  );
+}
+
+export function StaffScreen({ title, subtitle, action, back = true, wide, ...props }) {
+  const { top } = useSafeAreaInsets();
+  const maxWidth = wide ? undefined : sizes.staffColumn;
+
+  return (
+    <ScreenFrame
+      statusBar="light"
+      maxWidth={maxWidth}
+      header={
+        <View style={[styles.header, { paddingTop: top }]}>
+          <Inline style={[styles.bar, { maxWidth }]}>
+            {back && (
+              <BackButton
+                home="/staff"
+                variant="onNavy"
+                onPress={typeof back === 'function' ? back : undefined}
+              />
+            )}
+            <Stack gap="none" grow style={back && styles.besideBack}>
+              <Text variant="section" color="onNavy" role="heading" numberOfLines={2}>
+                {title}
+              </Text>
+              {subtitle ? (
+                <Text variant="small" color="onNavyMuted" numberOfLines={2}>
+                  {subtitle}
+                </Text>
+              ) : null}
+            </Stack>
+            {action}
+            <LiveBadge />
+          </Inline>
+        </View>
+      }
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { marginBottom: spacing.md, backgroundColor: colors.navy },
+  bar: {
+    width: '100%',
+    minHeight: 70,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.sm,
+  },
+  besideBack: { marginLeft: spacing.xs },
+});

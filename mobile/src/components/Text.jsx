@@ -1,0 +1,21 @@
+import { Text as NativeText, StyleSheet } from 'react-native';
+import { colors, type } from '../theme';
+
+const USUAL_COLORS = { small: 'muted', eyebrow: 'orangeText' };
+
+export function Text({ variant = 'body', color, center, style, ...props }) {
+  const ink = colors[color ?? USUAL_COLORS[variant] ?? 'ink'];
+  return (
+    <NativeText
+      maxFontSizeMultiplier={1.8}
+      style={[styles[variant], styles.base, { color: ink }, center && styles.center, style]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...type,
+  base: { flexShrink: 1 },
+  center: { textAlign: 'center' },
+});

@@ -1,0 +1,51 @@
+import { Children } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../theme';
+import { Card } from './Card';
+import { Count } from './Count';
+import { IconPlate } from './IconPlate';
+import { Text } from './Text';
+
+export function Tile({ icon, label, count, onPress }) {
+  return (
+    <Card onPress={onPress} style={styles.tile}>
+      <View>
+        <IconPlate icon={icon} size={46} />
+        <Count value={count} />
+      </View>
+      <Text variant="smallStrong" center maxFontSizeMultiplier={1.2}>
+        {label}
+      </Text>
+    </Card>
+  );
+}
+
+export function TileGrid({ columns = 3, children }) {
+  return (
+    <View style={styles.grid}>
+      {Children.toArray(children).map((tile) => (
+        <View
+          key={tile.key}
+          style={[styles.cell, { width: `${Math.floor(1e4 / columns) / 100}%` }]}
+        >
+          {tile}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const GUTTER = 5;
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -GUTTER },
+  cell: { padding: GUTTER },
+  tile: {
+    flexGrow: 1,
+    minHeight: 110,
+    alignItems: 'center',
+    paddingHorizontal: spacing.xxs,
+    paddingTop: 14,
+    paddingBottom: spacing.xs,
+  },
+});

@@ -1,0 +1,8 @@
+export { DateField } from './DateField';
+export { FormError } from './FormError';
+export { SelectField } from './SelectField';
+export { NumberField, TextField, TimeField } from './TextField';
+export { ToggleField } from './ToggleField';
+export { useField } from './useField';
+export { useLeaveGuard } from './useLeaveGuard';
+export { showServerError, useZodForm } from './useZodForm';

@@ -1,0 +1,3 @@
+export function DietaryPrompt() {
+  return null;
+}

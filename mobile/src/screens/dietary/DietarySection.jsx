@@ -1,0 +1,3 @@
+export function DietarySection() {
+  return null;
+}

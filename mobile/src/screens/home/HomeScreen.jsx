@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { refetch } from '../../api/queryClient';
+import { Screen, Tile, TileGrid } from '../../components';
+import { UpcomingStrip } from '../bookings/UpcomingStrip';
+import { DietaryPrompt } from '../dietary/DietaryPrompt';
+import { OpenOrders } from '../menu/OpenOrders';
+import { useUnreadCount } from '../messaging/useUnreadCount';
+import { Welcome } from './Welcome';
+
+const TILES = [
+  { name: 'messages', icon: 'message-outline', path: '/messages' },
+  { name: 'order', icon: 'silverware-fork-knife', path: '/order' },
+  { name: 'experiences', icon: 'diving-snorkel', path: '/experiences' },
+  { name: 'spa', icon: 'spa-outline', path: '/spa' },
+  { name: 'restock', icon: 'fridge-outline', path: '/restock' },
+  { name: 'request', icon: 'bell-outline', path: '/special-request' },
+];
+
+export function HomeScreen() {
+  const { t } = useTranslation();
+  const counts = { messages: useUnreadCount() };
+
+  return (
+    <Screen hero={<Welcome />} onRefresh={() => refetch([])}>
+      <OpenOrders />
+      <DietaryPrompt />
+      <TileGrid>
+        {TILES.map(({ name, icon, path }) => (
+          <Tile
+            key={name}
+            icon={icon}
+            label={t(`common.home.tiles.${name}`)}
+            count={counts[name]}
+            onPress={() => router.navigate(path)}
+          />
+        ))}
+      </TileGrid>
+      <UpcomingStrip />
+    </Screen>
+  );
+}

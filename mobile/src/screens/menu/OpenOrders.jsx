@@ -1,0 +1,3 @@
+export function OpenOrders() {
+  return null;
+}

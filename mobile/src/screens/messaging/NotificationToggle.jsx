@@ -1,0 +1,3 @@
+export function NotificationToggle() {
+  return null;
+}

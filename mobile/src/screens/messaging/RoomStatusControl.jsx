@@ -1,0 +1,3 @@
+export function RoomStatusControl() {
+  return null;
+}

@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { signOut } from '../../api/signOut';
+import { Button, Row, RowGroup, Screen, SectionHeading } from '../../components';
+import { usePerson } from '../../stores/session';
+import { DietarySection } from '../dietary/DietarySection';
+import { ProfileSections } from '../identity/ProfileSections';
+import { NotificationToggle } from '../messaging/NotificationToggle';
+
+export function ProfileScreen() {
+  const { t } = useTranslation();
+  const person = usePerson();
+
+  return (
+    <Screen title={t('common.profile.title')} subtitle={person?.name}>
+      <DietarySection />
+      <SectionHeading title={t('common.profile.yourStay')} />
+      <RowGroup>
+        <Row
+          icon="silverware-fork-knife"
+          title={t('common.profile.orders')}
+          onPress={() => router.push('/orders')}
+        />
+        <Row
+          icon="receipt-text-outline"
+          title={t('common.profile.charges')}
+          onPress={() => router.push('/charges')}
+        />
+      </RowGroup>
+      <ProfileSections />
+      <NotificationToggle />
+      <Button
+        variant="secondary"
+        icon="logout"
+        label={t('common.signOut.label')}
+        onPress={signOut}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,15 @@
+import { Stack } from 'expo-router';
+import { usePerson } from '../../stores/session';
+import { Notifications } from '../messaging/Notifications';
+import { stackOptions } from './stackOptions';
+
+/** Screens below may count on a person: they are gone in the render that signs one out. */
+export function SignedInLayout() {
+  if (!usePerson()) return null;
+  return (
+    <>
+      <Stack screenOptions={stackOptions} />
+      <Notifications />
+    </>
+  );
+}

@@ -1,0 +1,85 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text, Touchable } from '../../components';
+import { Count } from '../../components/Count';
+import { colors, radii, sizes, spacing } from '../../theme';
+import { useUnreadCount } from '../messaging/useUnreadCount';
+
+export const TAB_ICONS = {
+  home: 'home-variant-outline',
+  order: 'silverware-fork-knife',
+  messages: 'message-outline',
+  bookings: 'calendar-blank-outline',
+  profile: 'account-circle-outline',
+};
+
+function Tab({ name, selected, count, onPress }) {
+  const { t } = useTranslation();
+  const label = t(`common.tabs.${name}`);
+  const color = selected ? 'gold' : 'onNavyMuted';
+
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={selected}
+      aria-label={count ? t('common.tabs.withUnread', { label, count }) : label}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <View>
+        <Icon name={TAB_ICONS[name]} size={24} color={color} />
+        <Count value={count} />
+      </View>
+      <Text variant="tab" color={color} numberOfLines={1} maxFontSizeMultiplier={1.1}>
+        {label}
+      </Text>
+      <View style={[styles.mark, selected && styles.selectedMark]} />
+    </Touchable>
+  );
+}
+
+/** Takes its own room below the screen, so that it never covers the end of a list. */
+export function TabBar({ state, navigation, insets }) {
+  const counts = { messages: useUnreadCount() };
+
+  return (
+    <View
+      role="navigation"
+      style={[styles.place, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
+    >
+      <View role="tablist" style={styles.bar}>
+        {state.routes.map(({ key, name }, index) => (
+          <Tab
+            key={key}
+            name={name}
+            selected={index === state.index}
+            count={counts[name]}
+            onPress={() => navigation.navigate(name)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: { alignItems: 'center', paddingHorizontal: spacing.md, backgroundColor: colors.ground },
+  bar: {
+    width: '100%',
+    maxWidth: sizes.column - spacing.xxl,
+    flexDirection: 'row',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.card,
+    backgroundColor: colors.navy,
+  },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    gap: spacing.xxs,
+    paddingTop: 13,
+    paddingBottom: 7,
+    borderRadius: radii.card,
+  },
+  mark: { width: 14, height: 3, marginTop: 1, borderRadius: radii.pill },
+  selectedMark: { backgroundColor: colors.gold },
+});

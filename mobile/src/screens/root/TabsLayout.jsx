@@ -1,0 +1,15 @@
+import { Tabs } from 'expo-router';
+import { InTabsContext } from '../../components/ScreenFrame';
+import { TAB_ICONS, TabBar } from './TabBar';
+
+export function TabsLayout() {
+  return (
+    <InTabsContext value>
+      <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+        {Object.keys(TAB_ICONS).map((name) => (
+          <Tabs.Screen key={name} name={name} />
+        ))}
+      </Tabs>
+    </InTabsContext>
+  );
+}

@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useResort } from '../../api/resort';
+import { signOut } from '../../api/signOut';
+import { Button, SectionHeading, StaffScreen, Tile, TileGrid } from '../../components';
+import { useLayout } from '../../hooks/useLayout';
+import { usePerson } from '../../stores/session';
+import { toolsFor } from './staffTools';
+
+export function StaffHomeScreen() {
+  const { t } = useTranslation();
+  const person = usePerson();
+  const resort = useResort();
+  const { isWide } = useLayout();
+  const department = t(`common.departments.${person.department}`);
+
+  return (
+    <StaffScreen
+      back={false}
+      title={person.name}
+      subtitle={person.isAdmin ? `${department} · ${t('common.staff.admin')}` : department}
+      footer={
+        <Button
+          variant="secondary"
+          icon="logout"
+          label={t('common.signOut.label')}
+          onPress={signOut}
+        />
+      }
+    >
+      <SectionHeading title={resort.name} />
+      <TileGrid columns={isWide ? 4 : 3}>
+        {toolsFor(person).map(({ name, icon }) => (
+          <Tile
+            key={name}
+            icon={icon}
+            label={t(`common.staff.tools.${name}`)}
+            onPress={() => router.push(`/staff/${name}`)}
+          />
+        ))}
+      </TileGrid>
+    </StaffScreen>
+  );
+}

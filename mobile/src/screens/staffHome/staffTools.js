@@ -1,0 +1,31 @@
+const EVERYONE = ['front', 'kitchen', 'spa', 'activities', 'housekeeping'];
+
+/** The server decides what each account may do. This only decides which tiles are offered. */
+const TOOLS = [
+  { name: 'board', icon: 'view-column-outline', departments: ['kitchen', 'front'] },
+  { name: 'inbox', icon: 'inbox-outline', departments: EVERYONE },
+  { name: 'rooms', icon: 'bed-outline', departments: ['housekeeping'] },
+  { name: 'calendar', icon: 'calendar-blank-outline', departments: ['spa', 'activities'] },
+  { name: 'desk', icon: 'key-outline', departments: ['front'], admins: true },
+  { name: 'needs', icon: 'account-alert-outline', departments: ['kitchen', 'front'] },
+  { name: 'allergens', icon: 'peanut-outline', departments: ['kitchen'], admins: true },
+  { name: 'charges', icon: 'receipt-text-outline', departments: ['front'], admins: true },
+  { name: 'admin', icon: 'book-open-outline', departments: [], admins: true },
+  { name: 'import', icon: 'file-upload-outline', departments: [], admins: true },
+  { name: 'account', icon: 'account-circle-outline', departments: EVERYONE },
+];
+
+const LANDINGS = {
+  front: 'inbox',
+  kitchen: 'board',
+  spa: 'calendar',
+  activities: 'calendar',
+  housekeeping: 'rooms',
+};
+
+export const toolsFor = ({ department, isAdmin }) =>
+  TOOLS.filter((tool) => tool.departments.includes(department) || (isAdmin && tool.admins));
+
+/** An admin has many jobs, so they start from the tiles. */
+export const landingFor = ({ department, isAdmin }) =>
+  isAdmin ? '/staff' : `/staff/${LANDINGS[department]}`;

@@ -1,0 +1,38 @@
+import axios from 'axios';
+
+const TIMEOUT_MS = 15_000;
+
+/** The server's `{ error, message, ... }` with its `status`, which is 0 when nothing answered. */
+function toApiError({ response, code }) {
+  if (!response) {
+    const error = code === 'ETIMEDOUT' ? 'timeout' : 'offline';
+    return Object.assign(new Error(), { status: 0, error });
+  }
+  const body = typeof response.data?.error === 'string' ? response.data : { error: 'unexpected' };
+  return Object.assign(new Error(), body, {
+    status: response.status,
+    retryAfterSeconds: Number(response.headers['retry-after']) || undefined,
+  });
+}
+
+/** `onRefusal(error, token)` is told which token was sent, since the session may have changed. */
+export function createHttp({ baseURL, getToken, onRefusal, timeout = TIMEOUT_MS }) {
+  const http = axios.create({ baseURL, timeout, transitional: { clarifyTimeoutError: true } });
+
+  http.interceptors.request.use(
+    (request) => {
+      request.token = getToken();
+      if (request.token) request.headers.Authorization = `Bearer ${request.token}`;
+      return request;
+    },
+    null,
+    { synchronous: true },
+  );
+  http.interceptors.response.use(null, (failure) => {
+    if (axios.isCancel(failure)) throw failure;
+    const error = toApiError(failure);
+    onRefusal?.(error, failure.config?.token);
+    throw error;
+  });
+  return http;
+}

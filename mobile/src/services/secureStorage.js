@@ -1,0 +1,7 @@
+import * as SecureStore from 'expo-secure-store';
+
+export const secureStorage = {
+  getItem: (key) => SecureStore.getItemAsync(key),
+  setItem: (key, text) => SecureStore.setItemAsync(key, text),
+  removeItem: (key) => SecureStore.deleteItemAsync(key),
+};

@@ -1,0 +1,25 @@
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { i18n } from '../locales';
+import { setClockCorrection } from '../services/clock';
+import { storage } from '../services/storage';
+
+/** What the device remembers whoever is signed in. */
+export const useDevice = create(
+  persist(() => ({ language: null, resort: null, clockCorrectionMs: 0 }), {
+    name: 'device',
+    skipHydration: true,
+    storage: createJSONStorage(() => storage),
+  }),
+);
+
+useDevice.subscribe(({ language, clockCorrectionMs }) => {
+  setClockCorrection(clockCorrectionMs);
+  if (language && language !== i18n.language) i18n.changeLanguage(language);
+});
+
+export const useLanguage = () => useDevice((device) => device.language ?? i18n.language);
+export const setLanguage = (language) => useDevice.setState({ language });
+
+export const correctClock = (serverTime) =>
+  useDevice.setState({ clockCorrectionMs: Date.parse(serverTime) - Date.now() });
