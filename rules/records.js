@@ -2,12 +2,16 @@ import { z } from 'zod';
 
 import { tidyCode } from './codes.js';
 import { DEPARTMENTS } from './departments.js';
-import { DISH_TAGS, NEEDS } from './dietary.js';
+import { DISH_TAGS, NEEDS, refuseContradiction } from './dietary.js';
 import { date, email, id, instant, optionalText, rupiah, text, timeOfDay } from './fields.js';
 import { STAY_STATUSES } from './stay.js';
 
 const name = text(120);
-const tags = z.array(z.enum(DISH_TAGS)).max(DISH_TAGS.length).default([]);
+const tags = z
+  .array(z.enum(DISH_TAGS))
+  .max(DISH_TAGS.length)
+  .superRefine(refuseContradiction)
+  .default([]);
 const archived = z.boolean().default(false);
 const capacity = z.int().min(1).max(1000);
 
@@ -64,16 +68,26 @@ export const optionSchema = z.object({
 
 const countDefaults = (group) => group.options.filter((option) => option.isDefault).length;
 
-export const modifierSchema = z.object({
-  id: id.optional(),
-  name,
-  min: z.int().min(0).max(30),
-  max: z.int().min(1).max(30),
-  options: z.array(optionSchema).min(1).max(30),
-})
-.refine(({ min, max }) => min <= max, { path: ['max'], error: 'This can’t be less than the least' })
-.refine(({ min, options }) => min <= options.length, { path: ['min'], error: 'There aren’t that many options' })
-.refine((group) => countDefaults(group) <= group.max, { path: ['max'], error: 'More options than this are chosen by default' });
+export const modifierSchema = z
+  .object({
+    id: id.optional(),
+    name,
+    min: z.int().min(0).max(30),
+    max: z.int().min(1).max(30),
+    options: z.array(optionSchema).min(1).max(30),
+  })
+  .refine(({ min, max }) => min <= max, {
+    path: ['max'],
+    error: 'This can’t be less than the least',
+  })
+  .refine(({ min, options }) => min <= options.length, {
+    path: ['min'],
+    error: 'There aren’t that many options',
+  })
+  .refine((group) => countDefaults(group) <= group.max, {
+    path: ['max'],
+    error: 'More options than this are chosen by default',
+  });
 
 function hasDistinctIds(groups) {
   const ids = groups.flatMap((group) => [group, ...group.options]).flatMap((each) => each.id ?? []);
@@ -90,7 +104,11 @@ export const menuItemSchema = z.object({
   tags,
   allergensReviewed: z.boolean().default(false),
   available: z.boolean().default(true),
-  modifiers: z.array(modifierSchema).max(12).refine(hasDistinctIds, 'An id is used twice').default([]),
+  modifiers: z
+    .array(modifierSchema)
+    .max(12)
+    .refine(hasDistinctIds, 'An id is used twice')
+    .default([]),
   photoId: id.nullish(),
   archived,
 });
@@ -136,15 +154,17 @@ export const resourceSchema = z.object({
   archived,
 });
 
-export const slotSchema = z.object({
-  id: id.optional(),
-  resourceId: id,
-  start: instant,
-  end: instant,
-  capacity,
-  staffId: id.nullish(),
-  archived,
-}).refine(({ start, end }) => start < end, { path: ['end'], error: 'It must end after it starts' });
+export const slotSchema = z
+  .object({
+    id: id.optional(),
+    resourceId: id,
+    start: instant,
+    end: instant,
+    capacity,
+    staffId: id.nullish(),
+    archived,
+  })
+  .refine(({ start, end }) => start < end, { path: ['end'], error: 'It must end after it starts' });
 
 /** A change to a record: any of its fields, with no default filled in for those left out. */
 export const changeOf = (schema) =>

@@ -35,7 +35,10 @@ test('the outlet’s department marks options, and only an admin changes the res
   const { body } = await kitchen
     .patch(SATAY, { options: [{ id: ids.sambal, available: false }] })
     .expect(200);
-  assert.deepEqual(body.modifiers[0].options.map((option) => option.available), [true, false]);
+  assert.deepEqual(
+    body.modifiers[0].options.map((option) => option.available),
+    [true, false],
+  );
   assert.equal(body.allergensReviewed, true);
 
   body.modifiers[0].options[1].tags = ['contains_fish'];
@@ -68,7 +71,9 @@ test('adding or renaming an option makes the dish unreviewed, and repricing one 
 test('a stale form keeps the allergens and sold-out marks set meanwhile', async (t) => {
   const resort = await resortFor(t);
   const seen = await storedSatay(resort);
-  await (await resort.as('kitchen'))
+  await (
+    await resort.as('kitchen')
+  )
     .patch(SATAY, {
       available: false,
       tags: [...seen.tags, 'contains_sesame'],
@@ -76,7 +81,11 @@ test('a stale form keeps the allergens and sold-out marks set meanwhile', async 
     })
     .expect(200);
 
-  const form = { ...structuredClone(seen), priceIdr: 99_000, tags: ['contains_meat', 'contains_soy'] };
+  const form = {
+    ...structuredClone(seen),
+    priceIdr: 99_000,
+    tags: ['contains_meat', 'contains_soy'],
+  };
   form.modifiers[0].options[1].priceIdr = 5000;
   const { body } = await (await resort.as('admin')).patch(SATAY, { ...form, seen }).expect(200);
 
@@ -90,7 +99,9 @@ test('a stale form keeps the allergens and sold-out marks set meanwhile', async 
 test('a review does not cover an option that the reviewer never saw', async (t) => {
   const resort = await resortFor(t);
   const seen = { ...(await storedSatay(resort)), allergensReviewed: false };
-  await (await resort.as('admin'))
+  await (
+    await resort.as('admin')
+  )
     .patch(SATAY, { modifiers: withOption(seen, { name: 'Kecap' }) })
     .expect(200);
 
@@ -128,7 +139,10 @@ test('thousands of dishes are saved together, or not at all', async (t) => {
   );
   const saved = await saveMenuItems(resort.ctx, [...dishes, { id: ids.satay, priceIdr: 1 }]);
 
-  assert.deepEqual(saved.map((dish) => dish.priceIdr), [...dishes.keys(), 1]);
+  assert.deepEqual(
+    saved.map((dish) => dish.priceIdr),
+    [...dishes.keys(), 1],
+  );
   assert.deepEqual(saved.at(-1).tags, ['contains_meat', 'halal']);
   assert.equal((await findResort(resort.db)).menuVersion, 2);
 });
