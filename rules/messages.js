@@ -1,0 +1,39 @@
+import { z } from 'zod';
+
+import { MESSAGE_DEPARTMENTS } from './departments.js';
+import { id } from './fields.js';
+import { MINUTE } from './resortTime.js';
+
+export const LONGEST_BODY = 2000;
+export const REPLY_TARGET_MINUTES = 5;
+export const PHOTO_CAPTION = 'Photo';
+
+/** In characters as people count them, so that an emoji is not two. */
+export const bodyLength = (body) => Array.from(body).length;
+
+/** Kept exactly as typed. */
+export const bodyText = z
+  .string()
+  .refine(
+    (body) => body.length <= 2 * LONGEST_BODY && bodyLength(body) <= LONGEST_BODY,
+    'At most 2,000 characters',
+  );
+
+export const saysSomething = ({ body, photoId }) => Boolean(body?.trim() || photoId);
+export const NOTHING_SAID = { path: ['body'], error: 'Write a message first' };
+
+export const messageSchema = z
+  .object({
+    clientId: id,
+    department: z.enum(MESSAGE_DEPARTMENTS).optional(),
+    threadId: id.optional(),
+    body: bodyText.nullish(),
+    photoId: id.nullish(),
+  })
+  .refine(saysSomething, NOTHING_SAID);
+
+/** `upTo` is the `position` of the last message seen; without it, all of them. */
+export const receiptSchema = z.object({ threadId: id, upTo: z.int32().min(1).optional() });
+
+export const isOverdue = (waitingSince, now) =>
+  now - Date.parse(waitingSince) > REPLY_TARGET_MINUTES * MINUTE;

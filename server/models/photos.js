@@ -1,0 +1,29 @@
+export const findPhotoOwner = (db, id) =>
+  db
+    .selectFrom('photos')
+    .select(['uploadedBy', 'isPublic'])
+    .where('id', '=', id)
+    .executeTakeFirst();
+
+/** The guest and department of each message and request that holds this photo. */
+export const photoHolders = (db, id) =>
+  db
+    .selectFrom('messages')
+    .innerJoin('threads', 'threads.id', 'messages.threadId')
+    .select(['guestId', 'department'])
+    .where('photoId', '=', id)
+    .union(db.selectFrom('requests').select(['guestId', 'department']).where('photoId', '=', id))
+    .execute();
+
+const heldBy = (db, table) =>
+  db.selectFrom(table).select('photoId').where('photoId', 'is not', null);
+
+/** Private photos uploaded before this instant that no message or request came to hold. */
+export const pruneUnsentPhotos = (db, before) =>
+  db
+    .deleteFrom('photos')
+    .where('isPublic', '=', false)
+    .where('createdAt', '<', before)
+    .where('id', 'not in', heldBy(db, 'messages'))
+    .where('id', 'not in', heldBy(db, 'requests'))
+    .execute();

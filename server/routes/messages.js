@@ -1,0 +1,32 @@
+import { byId, id } from '@concierge/rules/fields';
+import { messageSchema, receiptSchema } from '@concierge/rules/messages';
+
+import { sendMessage } from '../controllers/messages.js';
+import {
+  listDepartmentThreads,
+  listGuestThreads,
+  listMessages,
+  markDelivered,
+  markRead,
+  showTyping,
+} from '../controllers/threads.js';
+import { guests, signedIn, staff } from './roles.js';
+
+// The app sends these by itself, so they must not use up a busy desk's writes.
+const aboutAThread = { allow: signedIn, input: receiptSchema, passing: true };
+
+export const routes = [
+  { route: 'GET /threads', allow: guests, run: listGuestThreads },
+  { route: 'GET /staff/threads', allow: staff, run: listDepartmentThreads },
+  {
+    route: 'GET /threads/:id/messages',
+    allow: signedIn,
+    input: byId.extend({ before: id.optional() }),
+    run: listMessages,
+  },
+  { route: 'POST /messages', allow: signedIn, input: messageSchema, run: sendMessage },
+  { route: 'WS message.send', allow: signedIn, input: messageSchema, run: sendMessage },
+  { route: 'WS message.delivered', ...aboutAThread, run: markDelivered },
+  { route: 'WS message.read', ...aboutAThread, run: markRead },
+  { route: 'WS typing', ...aboutAThread, run: showTyping },
+];
