@@ -1,1 +1,6 @@
-export const menuEvents = {};
+import { MENU } from '../menu';
+import { refetch } from '../queryClient';
+
+export const menuEvents = {
+  'menu.update': () => refetch(MENU),
+};
