@@ -3,6 +3,7 @@
 import { createHash } from 'node:crypto';
 
 import { sortNeeds } from '@concierge/rules/dietary';
+import { without } from '@concierge/rules/dietarySync';
 import {
   allergyConflicts,
   flagsFor,
@@ -12,8 +13,6 @@ import {
 } from '@concierge/rules/verdict';
 
 import { invalid, Refusal } from '../refusal.js';
-
-const without = (list, others) => list.filter((each) => !others.includes(each));
 
 /** Refuses an order until the guest has accepted each of its allergy conflicts. */
 export function requireConflictsAccepted(party, lines, acceptedConflicts = []) {

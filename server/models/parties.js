@@ -1,4 +1,4 @@
-import { prepared } from './database/prepared.js';
+import { prepared, preparedOne } from './database/prepared.js';
 
 const selectPeople = (db) =>
   db
@@ -15,6 +15,8 @@ const selectPeople = (db) =>
     ])
     .where('removed', '=', false)
     .orderBy('position');
+
+export const findPerson = preparedOne((db, { id }) => selectPeople(db).where('id', '=', id));
 
 /** Everyone on a stay, with their needs, the lead first. */
 export const findParty = prepared((db, { reservationId }) =>

@@ -1,0 +1,53 @@
+import { z } from 'zod';
+
+import { ALLERGIES, NEEDS } from './dietary.js';
+import { id, instant, text } from './fields.js';
+
+export const LONGEST_NOTE = 2000;
+
+/** Two notes that were both kept can be longer than anyone may type. */
+export const LONGEST_MERGED_NOTE = 10_000;
+
+export const MOST_REPORTED_NOTES = 20;
+
+const needs = z.array(z.enum(NEEDS)).max(100);
+
+// Not trimmed: the kitchen gets it word for word.
+const note = z
+  .string()
+  .max(LONGEST_MERGED_NOTE)
+  .nullable()
+  .transform((value) => (value?.trim() ? value : null));
+
+const fitsNote = (written, seen) => written === seen || (written ?? '').length <= LONGEST_NOTE;
+
+export const dietaryEditSchema = z
+  .object({
+    id: z.string().optional(),
+    clientId: id.optional(),
+    dietary: needs,
+    dietaryNote: note.optional(),
+    dietaryUpdatedAt: instant,
+    seen: z.object({ dietary: needs, dietaryNote: note.default(null) }).optional(),
+  })
+  .refine((edit) => fitsNote(edit.dietaryNote, edit.seen?.dietaryNote), {
+    path: ['dietaryNote'],
+    message: `Keep the note to ${LONGEST_NOTE} characters`,
+  });
+
+/** The form for someone's needs, opened on a record with `seenNote`. */
+export const needsFormSchema = (seenNote) =>
+  z.object({
+    dietary: needs,
+    dietaryNote: note.refine((written) => fitsNote(written, seenNote), 'dietary.noteTooLong'),
+  });
+
+export const settlementSchema = z.object({
+  id: z.string(),
+  clientId: id.optional(),
+  allergies: z.array(z.enum(ALLERGIES)).max(ALLERGIES.length).default([]),
+  notes: z.array(z.string().max(LONGEST_MERGED_NOTE)).max(MOST_REPORTED_NOTES).default([]),
+  keep: z.boolean(),
+});
+
+export const companionSchema = z.object({ name: text(120), isChild: z.boolean().default(false) });

@@ -1,0 +1,124 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { ALLERGENS, DISH_TAGS, findContradiction, NEEDS } from '../dietary.js';
+import { allergyConflicts, claimsOf, flagsFor, serving, verdict } from '../verdict.js';
+
+const item = (tags, allergensReviewed = true) => ({
+  id: 'dish',
+  tags,
+  allergensReviewed,
+  modifiers: [
+    {
+      options: [
+        { id: 'egg', name: 'Fried egg', tags: ['contains_eggs'] },
+        { id: 'sauce', name: 'Peanut sauce', tags: ['contains_peanuts'] },
+        { id: 'tofu', name: 'Tofu', tags: ['vegan'] },
+      ],
+    },
+  ],
+});
+const statusOf = (need, dish, optionIds) =>
+  verdict({ dietary: [need] }, serving(dish, optionIds)).status;
+const containing = (foods) => foods.split(' ').map((food) => `contains_${food}`);
+
+/** For each need: the tags that conflict, the claims that vouch for it, and a plain reviewed dish. */
+const TABLE = {
+  ...Object.fromEntries(
+    ALLERGENS.map((x) => [`allergy_${x}`, [[`contains_${x}`, `may_contain_${x}`], [], 'fine']]),
+  ),
+  allergy_peanuts: [[...containing('peanuts nuts'), 'may_contain_peanuts'], [], 'fine'],
+  allergy_tree_nuts: [[...containing('tree_nuts nuts'), 'may_contain_tree_nuts'], [], 'fine'],
+  gluten_free: [['contains_gluten', 'may_contain_gluten'], [], 'fine'],
+  dairy_free: [['contains_milk', 'may_contain_milk'], [], 'fine'],
+  vegan: [containing('meat pork beef fish crustaceans molluscs eggs milk'), ['vegan'], 'unknown'],
+  vegetarian: [
+    containing('meat pork beef fish crustaceans molluscs'),
+    ['vegan', 'vegetarian'],
+    'unknown',
+  ],
+  halal: [containing('pork alcohol'), ['halal'], 'unknown'],
+  pescatarian: [containing('meat pork beef'), ['vegan', 'vegetarian'], 'fine'],
+  no_pork: [containing('pork'), ['vegan', 'vegetarian', 'halal'], 'fine'],
+  no_beef: [containing('beef'), ['vegan', 'vegetarian'], 'fine'],
+  no_alcohol: [containing('alcohol'), ['halal'], 'fine'],
+};
+
+for (const need of NEEDS) {
+  test(`${need} against every tag, reviewed or not`, () => {
+    const [conflicts, vouchers, plain] = TABLE[need];
+    assert.equal(statusOf(need, item([])), plain);
+    assert.equal(statusOf(need, item([], false)), 'unknown');
+    for (const tag of DISH_TAGS) {
+      const decided = (conflicts.includes(tag) && 'conflict') || (vouchers.includes(tag) && 'fine');
+      assert.equal(statusOf(need, item([tag])), decided || plain, tag);
+      assert.equal(statusOf(need, item([tag], false)), decided || 'unknown', `unreviewed ${tag}`);
+    }
+  });
+}
+
+test('someone with no needs can eat anything', () => {
+  assert.equal(verdict({ dietary: [] }, serving(item(['contains_nuts'], false))).status, 'fine');
+});
+
+test('a vegan dish with added egg is vegetarian, not vegan', () => {
+  const dish = item(['vegan', 'gluten_free']);
+  assert.equal(statusOf('vegan', dish, ['egg']), 'conflict');
+  assert.equal(statusOf('vegetarian', dish, ['egg']), 'fine');
+  assert.deepEqual(claimsOf(serving(dish)), ['vegan', 'gluten_free']);
+  assert.deepEqual(claimsOf(serving(dish, ['egg'])), ['gluten_free']);
+});
+
+test('a vegan option does not make its dish vegan', () => {
+  assert.equal(statusOf('vegan', item([]), ['tofu']), 'unknown');
+});
+
+test('an unreviewed dish shows no allergen claim, nor any claim once it has an option', () => {
+  const dish = item(['vegan', 'gluten_free', 'dairy_free'], false);
+  assert.deepEqual(claimsOf(serving(dish)), ['vegan']);
+  assert.deepEqual(claimsOf(serving(dish, ['tofu'])), []);
+});
+
+test('an option that has left the menu is unknown', () => {
+  assert.equal(statusOf('allergy_fish', item([]), ['gone']), 'unknown');
+});
+
+test('tags that contradict each other are found', () => {
+  assert.deepEqual(findContradiction(['contains_milk', 'vegan']), {
+    claim: 'vegan',
+    tag: 'contains_milk',
+  });
+  assert.ok(findContradiction(['halal', 'contains_alcohol']));
+  assert.ok(findContradiction(['gluten_free', 'may_contain_gluten']));
+  assert.equal(findContradiction(['vegan', 'may_contain_milk', 'contains_soy']), undefined);
+});
+
+const party = [
+  { id: 'anna', name: 'Anna', dietary: ['vegan'], unconfirmed: { allergies: ['allergy_eggs'] } },
+  { id: 'mia', name: 'Mia', dietary: ['allergy_peanuts'] },
+];
+
+test('flags say what and for whom, allergies first', () => {
+  const dish = serving(item([]), ['sauce']);
+  assert.deepEqual(flagsFor(party, dish), [
+    {
+      need: 'allergy_peanuts',
+      status: 'conflict',
+      tag: 'contains_peanuts',
+      optionName: 'Peanut sauce',
+      guestId: 'mia',
+      name: 'Mia',
+    },
+    { need: 'vegan', status: 'unknown', guestId: 'anna', name: 'Anna' },
+  ]);
+  assert.equal(flagsFor(party, dish, 'anna').length, 1);
+  assert.equal(flagsFor(party, dish, 'someone who left').length, 2);
+});
+
+test('only allergies on the record need confirming, each once', () => {
+  const line = { item: item([]), optionIds: ['sauce', 'egg'] };
+  assert.deepEqual(allergyConflicts(party, [line, line]), [
+    { itemId: 'dish', guestId: 'mia', need: 'allergy_peanuts' },
+  ]);
+  assert.deepEqual(allergyConflicts(party, [{ ...line, forGuestId: 'anna' }]), []);
+});
