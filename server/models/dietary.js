@@ -12,7 +12,7 @@ export function listDietaryChanges(db, { guestId, before }) {
       'change.id',
       'outcome',
       'added',
-      'removed',
+      'change.removed',
       'noteBefore',
       'noteAfter',
       'byType',
