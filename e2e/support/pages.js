@@ -1,3 +1,5 @@
+import { authenticate } from '../../server/controllers/sessions.js';
+
 export const SIZES = {
   small: { width: 320, height: 640 },
   phone: { width: 390, height: 844 },
@@ -6,11 +8,10 @@ export const SIZES = {
 
 /** The browser storage of a device on which `who` has signed in. */
 export async function signedInState(resort, who) {
-  const client = await resort.as(who);
-  const { guest, staff } = (await client.get('/auth/session').expect(200)).body;
-  const { id, name, department, isAdmin } = guest ?? staff;
-  const person = { role: guest ? 'guest' : 'staff', id, name, department, isAdmin };
-  const value = JSON.stringify({ token: client.token, person });
+  const { token } = await resort.as(who);
+  const actor = await authenticate(resort.ctx, token, { evenAfterStay: true });
+  const { type: role, id, name, department, isAdmin } = actor;
+  const value = JSON.stringify({ token, person: { role, id, name, department, isAdmin } });
   return {
     cookies: [],
     origins: [{ origin: resort.url, localStorage: [{ name: 'concierge.session', value }] }],

@@ -1,4 +1,4 @@
-import axios from 'axios';
+import { create, isCancel } from 'axios';
 
 const TIMEOUT_MS = 15_000;
 
@@ -17,7 +17,7 @@ function toApiError({ response, code }) {
 
 /** `onRefusal(error, token)` is told which token was sent, since the session may have changed. */
 export function createHttp({ baseURL, getToken, onRefusal, timeout = TIMEOUT_MS }) {
-  const http = axios.create({ baseURL, timeout, transitional: { clarifyTimeoutError: true } });
+  const http = create({ baseURL, timeout, transitional: { clarifyTimeoutError: true } });
 
   http.interceptors.request.use(
     (request) => {
@@ -29,7 +29,7 @@ export function createHttp({ baseURL, getToken, onRefusal, timeout = TIMEOUT_MS 
     { synchronous: true },
   );
   http.interceptors.response.use(null, (failure) => {
-    if (axios.isCancel(failure)) throw failure;
+    if (isCancel(failure)) throw failure;
     const error = toApiError(failure);
     onRefusal?.(error, failure.config?.token);
     throw error;
