@@ -59,3 +59,5 @@ export const voidReasonSchema = z.object({ reason: text(LONGEST_VOID_REASON) });
 
 /** Without `lineId`, the whole ticket. */
 export const voidSchema = byId.extend({ ...voidReasonSchema.shape, lineId: id.optional() });
+
+export const tagSchema = z.object({ tagCode: z.string() });

@@ -28,6 +28,7 @@ export async function up(db) {
     .addColumn('reservationId', 'text', pointsTo('reservations'))
     .addColumn('orderId', 'text', pointsTo('orders'))
     .addColumn('orderNumber', 'integer', required)
+    .addColumn('guestId', 'text', pointsTo('guests'))
     .addColumn('kind', 'text', required)
     .addColumn('description', 'text', required)
     .addColumn('amountIdr', 'bigint', required)

@@ -1,0 +1,62 @@
+import { isOpen, linesOf, unvoided } from '@concierge/rules/orderStatus';
+
+import { findOrder } from '../../models/orders.js';
+import { findParties } from '../../models/parties.js';
+import { openTickets } from '../../models/tickets.js';
+import { forbidden, found } from '../../refusal.js';
+import { dietaryAlert, lineFlags } from '../dietaryCard.js';
+import { currentMenu } from '../menu.js';
+import { villaDestination } from './destination.js';
+import { withDishes } from './priceLines.js';
+import { departmentsFollowing } from './revise.js';
+
+/** A ticket's row, with the party and the dishes as they are now. */
+export function describeTicket(row, menu, party) {
+  const ticket = row.order.tickets.find(({ id }) => id === row.id);
+  const lines = linesOf(row.order, ticket);
+  const dishes = isOpen(ticket) ? withDishes(menu, unvoided(lines)) : [];
+  return { ...row, ticket, lines, dishes, party };
+}
+
+export function toCard({ ticket, order, lines, dishes, party, dietarySeen, ...row }) {
+  const flags = new Map(dishes.map((dish) => [dish.id, lineFlags(party, dish, dietarySeen)]));
+  return {
+    ...ticket,
+    orderId: order.id,
+    orderNumber: order.number,
+    orderVersion: order.version,
+    department: row.department,
+    createdAt: order.createdAt,
+    // The desk may have moved the stay to another villa since.
+    destination: order.spotId ? order.destination : villaDestination(row.villaNumber),
+    movedAt: order.movedAt,
+    movedFrom: order.movedFrom,
+    guest: { id: order.guestId, name: row.guestName, villaNumber: row.villaNumber },
+    party,
+    dietaryAlert: isOpen(ticket) ? dietaryAlert(party, dishes, dietarySeen) : null,
+    lines: lines.map((line) => ({ ...line, flags: flags.get(line.id) ?? [] })),
+  };
+}
+
+export async function listTickets(ctx) {
+  const { department } = ctx.actor;
+  const rows = (await openTickets(ctx.db)).filter(
+    (row) => department === 'front' || row.department === department,
+  );
+  const parties = await findParties(
+    ctx.db,
+    rows.map((row) => row.reservationId),
+  );
+  // Read after the tickets, so that it has the dish of even the newest.
+  const menu = await currentMenu(ctx);
+  return {
+    tickets: rows.map((row) => toCard(describeTicket(row, menu, parties.get(row.reservationId)))),
+  };
+}
+
+export async function showOrderToStaff(ctx, { id }) {
+  const order = found(await findOrder(ctx.db, id));
+  const departments = departmentsFollowing(await currentMenu(ctx), order);
+  if (!departments.includes(ctx.actor.department)) throw forbidden();
+  return order;
+}

@@ -1,0 +1,38 @@
+import { tidyCode } from '@concierge/rules/codes';
+
+import { findActiveSpot, findActiveSpotByTag, findVillaOfStay } from '../../models/destinations.js';
+import { Refusal } from '../../refusal.js';
+
+const tagNotRecognised = (status) =>
+  new Refusal(status, 'tag_not_recognised', 'Tag not recognised – enter code or deliver to villa');
+
+export async function lookUpSpot({ db }, { tagCode }) {
+  // A resort's own codes may hold dashes, so the code is tried as typed before it is tidied.
+  const spot =
+    (await findActiveSpotByTag(db, { upperCaseCode: tagCode.trim().toUpperCase() })) ??
+    (await findActiveSpotByTag(db, { upperCaseCode: tidyCode(tagCode) }));
+  if (!spot) throw tagNotRecognised(404);
+  return spot;
+}
+
+export const villaDestination = (number) => ({
+  type: 'villa',
+  label: `Villa ${number}`,
+  area: null,
+});
+
+/** The fields of an order that say where it goes, for a place that this guest may order to. */
+export async function resolveDestination(tx, { destinationType, spotId }) {
+  if (destinationType === 'villa') {
+    const villa = await findVillaOfStay(tx.db, { reservationId: tx.actor.stay.id });
+    return { destinationType, spotId: null, destination: villaDestination(villa.number) };
+  }
+
+  const spot = await findActiveSpot(tx.db, { id: spotId });
+  if (!spot) throw tagNotRecognised(422);
+  return {
+    destinationType,
+    spotId,
+    destination: { type: 'spot', label: spot.label, area: spot.area },
+  };
+}

@@ -1,0 +1,46 @@
+import { isOpen, liveLines, settleOrder } from '@concierge/rules/orderStatus';
+import { toInstant } from '@concierge/rules/resortTime';
+
+import { updateOrder } from '../../models/orders.js';
+import { closeTicket } from '../../models/tickets.js';
+import { Refusal } from '../../refusal.js';
+import { to } from '../audiences.js';
+import { currentMenu } from '../menu.js';
+import { enterInLedger } from './ledger.js';
+
+export const wrongStatus = (message) => new Refusal(409, 'wrong_status', message);
+
+/** Front of house watches every order. */
+export const departmentsFollowing = (menu, order) => [
+  ...new Set(['front', ...order.outletIds.map((id) => menu.outlets.get(id).department)]),
+];
+
+export const announceOrder = (tx, menu, order) =>
+  tx.announce('order.status', order, [
+    to.guest(order.guestId),
+    ...departmentsFollowing(menu, order).map(to.department),
+  ]);
+
+/**
+ * The one way that a placed order changes. Its status, total, ledger, board and event all follow
+ * from `changes`, so they can't disagree. Returns the new version.
+ */
+export async function reviseOrder(tx, { order, reservationId }, changes) {
+  const revised = settleOrder({ ...order, ...changes }, toInstant(tx.now()));
+  await updateOrder(tx.db, { id: order.id, record: revised });
+
+  for (const [index, ticket] of revised.tickets.entries()) {
+    if (isOpen(order.tickets[index]) && !isOpen(ticket)) await closeTicket(tx.db, ticket);
+  }
+
+  const stillLive = new Set(liveLines(revised).map(({ id }) => id));
+  await enterInLedger(tx, {
+    kind: tx.actor.type === 'guest' ? 'cancellation' : 'void',
+    order,
+    reservationId,
+    lines: liveLines(order).filter(({ id }) => !stillLive.has(id)),
+  });
+
+  announceOrder(tx, await currentMenu(tx), revised);
+  return revised;
+}

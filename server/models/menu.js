@@ -1,0 +1,23 @@
+const selectInOrder = (db, table, columns) =>
+  db
+    .selectFrom(table)
+    .select(['id', 'name', ...columns, 'archived'])
+    .orderBy('position')
+    .orderBy('id')
+    .execute();
+
+export const allOutlets = (db) =>
+  selectInOrder(db, 'outlets', ['open', 'close', 'breaks', 'department']);
+
+export const allMenuItems = (db) =>
+  selectInOrder(db, 'menuItems', [
+    'outletId',
+    'priceIdr',
+    'section',
+    'description',
+    'tags',
+    'allergensReviewed',
+    'available',
+    'modifiers',
+    'photoId',
+  ]);

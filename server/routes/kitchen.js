@@ -1,0 +1,55 @@
+import { byId } from '@concierge/rules/fields';
+import {
+  acknowledgeSchema,
+  advanceSchema,
+  cancelSchema,
+  moveSchema,
+  orderSchema,
+  ordersQuerySchema,
+  tagSchema,
+  voidSchema,
+} from '@concierge/rules/orderSchemas';
+
+import { showMenu } from '../controllers/menu.js';
+import { listTickets, showOrderToStaff } from '../controllers/orders/board.js';
+import { lookUpSpot } from '../controllers/orders/destination.js';
+import {
+  cancelOrder,
+  listOrders,
+  moveOrder,
+  showOrder,
+} from '../controllers/orders/guestOrders.js';
+import { listCharges } from '../controllers/orders/ledger.js';
+import { placeOrder } from '../controllers/orders/place.js';
+import { acknowledgeAlert, advanceTicket, voidTicket } from '../controllers/orders/tickets.js';
+import { sendEncoded, sendShared } from '../middleware/sendShared.js';
+import { guests, signedIn, staff } from './roles.js';
+
+export const routes = [
+  { route: 'GET /menu', allow: signedIn, run: showMenu, send: sendShared },
+  { route: 'GET /spots/:tagCode', allow: guests, input: tagSchema, run: lookUpSpot },
+
+  { route: 'POST /orders', allow: guests, input: orderSchema, run: placeOrder },
+  {
+    route: 'GET /orders',
+    allow: guests,
+    input: ordersQuerySchema,
+    run: listOrders,
+    send: sendEncoded,
+  },
+  { route: 'GET /orders/:id', allow: guests, input: byId, run: showOrder },
+  { route: 'POST /orders/:id/cancel', allow: guests, input: cancelSchema, run: cancelOrder },
+  { route: 'PATCH /orders/:id/destination', allow: guests, input: moveSchema, run: moveOrder },
+  { route: 'GET /charges', allow: guests, run: listCharges },
+
+  { route: 'GET /staff/tickets', allow: staff, run: listTickets },
+  { route: 'GET /staff/orders/:id', allow: staff, input: byId, run: showOrderToStaff },
+  { route: 'PATCH /staff/tickets/:id', allow: staff, input: advanceSchema, run: advanceTicket },
+  {
+    route: 'POST /staff/tickets/:id/acknowledge',
+    allow: staff,
+    input: acknowledgeSchema,
+    run: acknowledgeAlert,
+  },
+  { route: 'POST /staff/tickets/:id/void', allow: staff, input: voidSchema, run: voidTicket },
+];
