@@ -28,6 +28,6 @@ trap 'sh -c "$TEST_PG_CTL stop -m immediate"; rm -rf "$cluster"' EXIT
 sh -c "$TEST_PG_CTL start -o '-p $port -k $cluster -c listen_addresses=127.0.0.1 -c fsync=off'"
 
 echo '▸ The server suite on PostgreSQL.'
-node --test --test-reporter=spec $(find server/test -name '*.test.js' -not -path '*/postgres/*')
+node --test --test-reporter=spec server/test/*.test.js
 echo '▸ Two servers on one database, and a restart of PostgreSQL.'
 node --test --test-reporter=spec --test-concurrency=1 server/test/postgres/*.test.js

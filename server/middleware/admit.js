@@ -11,7 +11,8 @@ export async function admit(base, route, token) {
   try {
     ctx.actor = await authenticate(ctx, token, route);
   } catch (error) {
-    if (route.allow === anyoneOrSignedIn && error instanceof Refusal) return ctx;
+    if (route.allow === anyoneOrSignedIn && error instanceof Refusal)
+      return { ...ctx, signInRefusal: error };
     throw error;
   }
   if (!route.allow(ctx.actor)) throw forbidden();

@@ -8,7 +8,7 @@ const ENVELOPE_BYTES = 256 * 1024;
 /** A route's `readBody` for one multipart file, which its schema then finds as `file`. */
 export function upload(field) {
   const read = multer({
-    limits: { fileSize: LARGEST_FILE_BYTES + 1, files: 1, fields: 20, fieldSize: 64 * 1024 },
+    limits: { fileSize: LARGEST_FILE_BYTES, files: 1, fields: 20, fieldSize: 64 * 1024 },
   }).single(field);
   const overLimit = () => tooLarge('A file can be at most 10 MB');
 

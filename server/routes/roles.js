@@ -3,7 +3,7 @@
 /** Needs no token; any that is sent is not read. */
 export const anyone = () => true;
 
-/** Needs no token, but `actor` is set when a good one is sent. */
+/** Needs no token, but `actor` is set when a good one is sent, and `signInRefusal` when not. */
 export const anyoneOrSignedIn = () => true;
 
 export const signedIn = () => true;

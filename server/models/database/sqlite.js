@@ -53,6 +53,8 @@ export function openSqlite(dataDir) {
   writing.pragma('journal_mode = WAL');
   writing.pragma('synchronous = FULL');
   writing.pragma('foreign_keys = ON');
+  // Otherwise what an admin erases would linger in the file's free pages.
+  writing.pragma('secure_delete = ON');
   // Readers have their own connection, so they never see a write that might still be undone.
   const reading = new Database(sqliteFile(dataDir), { readonly: true });
   const writer = kyselyOver(writing);
