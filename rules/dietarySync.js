@@ -109,3 +109,16 @@ export const hasReports = ({ unconfirmed }) =>
 
 export const hasNeeds = (person) =>
   person.dietary.length > 0 || Boolean(person.dietaryNote) || hasReports(person);
+
+/** Of two copies of a record, the newer one's fields laid over the first. */
+export const withNewer = (record, other) =>
+  (other.dietaryUpdatedAt ?? '') < (record.dietaryUpdatedAt ?? '')
+    ? record
+    : { ...record, ...dietaryFieldsOf(other) };
+
+export const dietaryFieldsOf = ({ dietary, dietaryNote, dietaryUpdatedAt, unconfirmed }) => ({
+  dietary,
+  dietaryNote,
+  dietaryUpdatedAt,
+  unconfirmed,
+});

@@ -4,6 +4,7 @@ import { LONGEST_MERGED_NOTE, MOST_REPORTED_NOTES } from '@concierge/rules/dieta
 import {
   changesIn,
   changesNothing,
+  dietaryFieldsOf,
   missingFrom,
   receiveEdit,
   stampAfter,
@@ -26,15 +27,8 @@ async function requirePerson({ db, actor }, id) {
   return person;
 }
 
-const dietaryFields = ({ dietary, dietaryNote, dietaryUpdatedAt, unconfirmed }) => ({
-  dietary,
-  dietaryNote,
-  dietaryUpdatedAt,
-  unconfirmed,
-});
-
 async function save(tx, record) {
-  const fields = dietaryFields(record);
+  const fields = dietaryFieldsOf(record);
   if (
     fields.dietaryNote?.length > LONGEST_MERGED_NOTE ||
     fields.unconfirmed.notes.length > MOST_REPORTED_NOTES

@@ -1,1 +1,13 @@
-export const dietaryKinds = {};
+import { createDietaryKinds } from '../../services/dietaryOutbox';
+import { api } from '../client';
+import { cacheNeeds } from '../dietary';
+import { refetch } from '../queryClient';
+
+export const dietaryKinds = createDietaryKinds({
+  api,
+  onRecord(record) {
+    cacheNeeds(record);
+    // Reports change without moving the stamp, so a slow reply can't be told from a fresh one.
+    refetch(['me']);
+  },
+});

@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/useFormat';
+import { Text } from '../Text';
+import { CardBox } from './PartyNeeds';
+import { needList, reportList, shortName, tagName } from './words';
+
+const line = (subject, parts) => `${subject}: ${parts.filter(Boolean).join('; ')}`;
+
+const noLonger = (t, what) => what && t('dietary.card.noLonger', { what });
+
+function describePerson(t, change, party) {
+  const person = party.find(({ id }) => id === change.guestId);
+  const reports = person && reportList(t, person.unconfirmed);
+  const report = reports
+    ? `${reports} (${t('dietary.reported').toLowerCase()})`
+    : t('dietary.card.reportChanged');
+  return line(shortName(change.name, party), [
+    needList(t, change.added),
+    noLonger(t, needList(t, change.removed)),
+    change.noteChanged && t('dietary.card.noteChanged'),
+    change.reportChanged && report,
+  ]);
+}
+
+function describeDish(t, { name, added, removed, reviewChanged, reviewed }) {
+  const tagList = (tags) => tags.map((tag) => tagName(t, tag).toLowerCase()).join(', ');
+  const review = t(reviewed ? 'dietary.card.nowReviewed' : 'dietary.unreviewed').toLowerCase();
+  return line(name, [tagList(added), noLonger(t, tagList(removed)), reviewChanged && review]);
+}
+
+/** What has changed since staff last saw a ticket. */
+export function DietaryAlert({ alert, party = [] }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  if (!alert) return null;
+
+  const times = alert.people.map(({ changedAt }) => changedAt).filter(Boolean);
+  const latest = times.sort().at(-1);
+  const lines = [
+    ...alert.people.map((change) => describePerson(t, change, party)),
+    ...alert.dishes.map((change) => describeDish(t, change)),
+  ];
+  return (
+    <CardBox role="alert" tone="alert">
+      <Text variant="smallStrong" color="onNavy">
+        {latest
+          ? t('dietary.card.changedAt', { time: format.time(latest) })
+          : t('dietary.card.changed')}
+      </Text>
+      {[...new Set(lines)].map((words) => (
+        <Text key={words} variant="small" color="onNavy">
+          {words}
+        </Text>
+      ))}
+    </CardBox>
+  );
+}

@@ -1,0 +1,85 @@
+import { isTrace } from '@concierge/rules/dietary';
+import { claimsOf, flagsFor, needsConfirming, serving, worstOf } from '@concierge/rules/verdict';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../Badge';
+import { Inline } from '../Layout';
+import { foodName, groupBy, hangsOnReview, namesOf, needName, tagName } from './words';
+
+const LOOKS = {
+  conflict: { tone: 'danger', icon: 'alert-outline' },
+  unknown: { tone: 'warning', icon: 'help-circle-outline' },
+};
+
+const joined = (...parts) => parts.filter(Boolean).join(' · ');
+
+function describe(t, { status, need, tag }) {
+  if (status === 'conflict') return isTrace(tag) ? tagName(t, tag) : foodName(t, tag);
+  return t(`dietary.unknown.${hangsOnReview(need) ? 'allergens' : need}`);
+}
+
+/** One badge for each thing found, naming everyone whom it concerns: "Peanuts · Mia". */
+export function FlagBadges({ flags, party }) {
+  const { t } = useTranslation();
+  return groupBy(flags, (flag) => describe(t, flag)).map(([what, group]) => (
+    <Badge key={what} label={joined(what, namesOf(group, party))} {...LOOKS[group[0].status]} />
+  ));
+}
+
+export function ClaimBadges({ claims }) {
+  const { t } = useTranslation();
+  return claims.map((claim) => <Badge key={claim} tone="success" label={needName(t, claim)} />);
+}
+
+/** For a menu row or a cart line. Green badges give way to a conflict, so that it is never diluted. */
+export function DishFlags({ item, optionIds, forGuestId, party, style }) {
+  const dish = serving(item, optionIds);
+  const flags = flagsFor(party, dish, forGuestId);
+  const claims = worstOf(flags) === 'conflict' ? [] : claimsOf(dish);
+  if (flags.length + claims.length === 0) return null;
+  return (
+    <Inline wrap gap="xs" style={style}>
+      <FlagBadges flags={flags} party={party} />
+      <ClaimBadges claims={claims} />
+    </Inline>
+  );
+}
+
+/** What choosing this option would bring into conflict. */
+export function OptionFlag({ option, forGuestId, party }) {
+  const { t } = useTranslation();
+  const conflicts = flagsFor(party, { tags: option.tags ?? [] }, forGuestId).filter(
+    ({ status }) => status === 'conflict',
+  );
+  if (conflicts.length === 0) return null;
+  const foods = new Set(conflicts.map(({ tag }) => foodName(t, tag)));
+  return <Badge label={[...foods].join(', ')} {...LOOKS.conflict} />;
+}
+
+function describeForKitchen(t, flag) {
+  if (flag.status === 'conflict') return tagName(t, flag.tag);
+  return hangsOnReview(flag.need) ? t('dietary.unreviewed') : describe(t, flag);
+}
+
+function confirmation(t, flag) {
+  if (flag.status !== 'conflict') return '';
+  if (flag.unconfirmed) return t('dietary.reported').toLowerCase();
+  if (!needsConfirming(flag)) return '';
+  return t(flag.confirmed ? 'dietary.card.confirmed' : 'dietary.card.notConfirmed');
+}
+
+/** A ticket line's flags, as the server worked them out. */
+export function LineFlags({ flags, party = [] }) {
+  const { t } = useTranslation();
+  if (flags.length === 0) return null;
+  const labelOf = (group) =>
+    joined(describeForKitchen(t, group[0]), namesOf(group, party), confirmation(t, group[0]));
+  return (
+    <Inline wrap gap="xs">
+      {groupBy(flags, (flag) => describeForKitchen(t, flag) + confirmation(t, flag)).map(
+        ([key, group]) => (
+          <Badge key={key} label={labelOf(group)} {...LOOKS[group[0].status]} />
+        ),
+      )}
+    </Inline>
+  );
+}

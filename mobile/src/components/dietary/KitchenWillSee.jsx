@@ -1,0 +1,39 @@
+import { hasNeeds } from '@concierge/rules/dietarySync';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useParty } from '../../api/dietary';
+import { Card } from '../Card';
+import { Row } from '../Row';
+import { NotSentBadge } from './NeedsSummary';
+import { OpenQuestions } from './OpenQuestions';
+import { needList, quoted, reportList, shortName } from './words';
+
+/** The cart's last look at the party's needs. */
+export function KitchenWillSee() {
+  const { t } = useTranslation();
+  const party = useParty();
+  if (party.length === 0) return null;
+
+  const lines = party.filter(hasNeeds).map(({ name, dietary, dietaryNote, unconfirmed }) => {
+    const parts = [
+      needList(t, dietary),
+      dietaryNote && quoted(dietaryNote),
+      reportList(t, unconfirmed),
+    ];
+    return `${shortName(name, party)}: ${parts.filter(Boolean).join(', ')}`;
+  });
+  return (
+    <>
+      <OpenQuestions />
+      <Card>
+        <Row
+          icon="chef-hat"
+          title={t('dietary.cart.title')}
+          subtitle={lines.join('\n') || t('dietary.cart.none')}
+          onPress={() => router.push(party.length > 1 ? '/dietary' : `/dietary/${party[0].id}`)}
+        />
+        {party.some(({ unsent }) => unsent) && <NotSentBadge />}
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import { isAllergy } from '@concierge/rules/dietary';
+import { hasNeeds } from '@concierge/rules/dietarySync';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { colors, radii, spacing, tones } from '../../theme';
+import { Icon } from '../Icon';
+import { Inline, Stack } from '../Layout';
+import { Text } from '../Text';
+import { namesOf, needList, quoted, reportList, shortName } from './words';
+
+/** The box on a kitchen card. */
+export function CardBox({ tone, style, ...props }) {
+  const ground = { backgroundColor: colors[tones[tone].ground] };
+  return <Stack gap="xs" style={[styles.box, ground, style]} {...props} />;
+}
+
+function Line({ icon, color, strong, children }) {
+  return (
+    <Inline gap="xs" style={styles.line}>
+      {icon ? <Icon name={icon} size={15} color={color} style={styles.icon} /> : null}
+      <Text variant={strong ? 'smallStrong' : 'small'} color={color}>
+        {children}
+      </Text>
+    </Inline>
+  );
+}
+
+const allergiesOf = (person) => person.dietary.filter(isAllergy);
+
+/** A party's needs on a kitchen card: everyone's allergies, then reports, notes and diets. */
+export function PartyNeeds({ party }) {
+  const { t } = useTranslation();
+  if (!party.some(hasNeeds)) return null;
+
+  const isGrave = (person) => allergiesOf(person).length + person.unconfirmed.allergies.length > 0;
+  const tone = party.some(isGrave) ? 'danger' : 'info';
+  const others = party.filter((person) => !hasNeeds(person));
+  const lines = (wordsFor, look) =>
+    party.map((person) => {
+      const words = wordsFor(person);
+      return words ? (
+        <Line key={person.id} color={tones[tone].text} {...look}>
+          {`${shortName(person.name, party)}: ${words}`}
+        </Line>
+      ) : null;
+    });
+  const reportsOf = ({ unconfirmed }) => {
+    const reports = reportList(t, unconfirmed);
+    return reports && `${reports} (${t('dietary.reported').toLowerCase()})`;
+  };
+
+  return (
+    <CardBox tone={tone}>
+      {lines((person) => needList(t, allergiesOf(person)), { icon: 'alert-outline', strong: true })}
+      {lines(reportsOf, { icon: 'help-circle-outline', strong: true })}
+      {lines(({ dietaryNote }) => dietaryNote && quoted(dietaryNote), { strong: true })}
+      {lines(({ dietary }) =>
+        needList(
+          t,
+          dietary.filter((need) => !isAllergy(need)),
+        ),
+      )}
+      {others.length > 0 && (
+        <Line color="muted">{t('dietary.card.others', { names: namesOf(others, party) })}</Line>
+      )}
+    </CardBox>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { paddingHorizontal: spacing.md, paddingVertical: 10, borderRadius: radii.md },
+  line: { alignItems: 'flex-start' },
+  icon: { marginTop: 1 },
+});

@@ -1,0 +1,11 @@
+export { confirmConflicts } from './confirmConflicts';
+export { DietaryAlert } from './DietaryAlert';
+export { DishWarning } from './DishWarning';
+export { DishFlags, LineFlags, OptionFlag } from './Flags';
+export { ForWhom } from './ForWhom';
+export { KitchenWillSee } from './KitchenWillSee';
+export { NeedsField } from './NeedsField';
+export { NeedsSummary } from './NeedsSummary';
+export { OpenQuestions } from './OpenQuestions';
+export { PartyNeeds } from './PartyNeeds';
+export { TagBadges, TagsField } from './TagsField';

@@ -1,0 +1,49 @@
+import { CLAIMS, foodOf, isAllergy, isTrace, sortNeeds } from '@concierge/rules/dietary';
+
+const firstWord = (name) => name.trim().split(/\s+/)[0];
+
+/** A first name, unless it is a title ("Mr.", "Ni") or someone else in the party has it too. */
+export function shortName(name, party) {
+  const first = firstWord(name);
+  const isTitle = first.length <= 2 || first.endsWith('.') || /^(mrs|miss)$/i.test(first);
+  const sharing = party.filter((person) => firstWord(person.name) === first);
+  return isTitle || sharing.length !== 1 ? name : first;
+}
+
+export const namesOf = (people, party) =>
+  [...new Set(people.map(({ name }) => shortName(name, party)))].join(', ');
+
+export const foodName = (t, tag) => t(`dietary.foods.${foodOf(tag)}`);
+
+/** For the middle of a sentence: "peanuts". */
+export const allergenOf = (t, need) => foodName(t, need.replace('allergy_', '')).toLowerCase();
+
+export const needName = (t, need) => t(`dietary.needs.${need}`);
+
+/** For the middle of a sentence, allergies first: "peanut allergy, vegan". */
+export const needList = (t, needs) =>
+  sortNeeds(needs)
+    .map((need) => needName(t, need).toLowerCase())
+    .join(', ');
+
+export function tagName(t, tag) {
+  if (CLAIMS.includes(tag)) return needName(t, tag);
+  const food = foodName(t, tag).toLowerCase();
+  return t(isTrace(tag) ? 'dietary.mayContain' : 'dietary.contains', { food });
+}
+
+export const quoted = (text) => `“${text}”`;
+
+export const reportList = (t, { allergies, notes }) =>
+  [needList(t, allergies), ...notes.map(quoted)].filter(Boolean).join(', ');
+
+/** Whether the kitchen's allergen review is what would settle an unknown need. */
+export const hangsOnReview = (need) =>
+  isAllergy(need) || ['gluten_free', 'dairy_free'].includes(need);
+
+/** Lists of the items that share a key, in the order met. */
+export function groupBy(items, keyOf) {
+  const groups = new Map();
+  for (const item of items) groups.set(keyOf(item), [...(groups.get(keyOf(item)) ?? []), item]);
+  return [...groups];
+}
