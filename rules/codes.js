@@ -1,6 +1,6 @@
 // No 0, O, 1, I or L, and no letter that passes for 2, 5 or 8 on a sun-bleached card.
 const CODE_ALPHABET = '23456789ACDEFGHJKMNPQRTUVWXY';
-const CODE_LENGTH = 8;
+export const CODE_LENGTH = 8;
 
 /** A sign-in or tag code. `randomBelow(n)` gives a secure random integer under n. */
 export const randomCode = (randomBelow) =>
@@ -14,3 +14,7 @@ export const tidyCode = (typed) =>
     .normalize('NFKC')
     .replace(/[\s\-\u2010-\u2015]/g, '')
     .toUpperCase();
+
+/** A code in two halves, as the welcome card prints it. */
+export const spaceCode = (code) =>
+  `${code.slice(0, CODE_LENGTH / 2)} ${code.slice(CODE_LENGTH / 2)}`;

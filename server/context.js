@@ -1,4 +1,5 @@
 import { createLog } from './log.js';
+import { createMailer } from './mail.js';
 import { openDatabase } from './models/database/index.js';
 
 /**
@@ -12,5 +13,13 @@ export async function openContext({
   log = createLog(settings.logLevel),
 }) {
   const database = await openDatabase({ dataDir, url: settings.databaseUrl, log });
-  return { database, db: database.reader, dataDir, settings, now, log };
+  return {
+    database,
+    db: database.reader,
+    dataDir,
+    settings,
+    now,
+    log,
+    sendMail: createMailer(settings),
+  };
 }

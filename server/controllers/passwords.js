@@ -1,3 +1,10 @@
 import bcrypt from 'bcrypt';
 
 export const hashPassword = (ctx, password) => bcrypt.hash(password, ctx.settings.passwordCost);
+
+/** Takes as long with no account as with one, so that timing doesn't tell which usernames exist. */
+export async function isPasswordOf(ctx, account, password) {
+  if (account) return bcrypt.compare(password, account.passwordHash);
+  await hashPassword(ctx, password);
+  return false;
+}

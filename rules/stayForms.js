@@ -1,0 +1,35 @@
+import { z } from 'zod';
+
+import { id } from './fields.js';
+import { guestSchema, reservationSchema } from './records.js';
+import { contactSchema } from './signIn.js';
+
+export const MOST_GUESTS = 30;
+
+/** What the desk may change about a guest. Needs have their own rules of sync, and are not here. */
+export const guestChangesSchema = guestSchema
+  .pick({ name: true, lastName: true })
+  .extend({ ...contactSchema.shape, isChild: z.boolean(), maySignIn: z.boolean() })
+  .partial();
+
+export const newGuestSchema = guestSchema.extend({
+  ...contactSchema.shape,
+  maySignIn: z.boolean().default(true),
+});
+
+const partyOf = (member) => z.array(member).min(1).max(MOST_GUESTS);
+
+export const newStaySchema = reservationSchema.extend({
+  clientId: id.optional(),
+  status: reservationSchema.shape.status.default('booked'),
+  guests: partyOf(newGuestSchema),
+});
+
+const { dietary, dietaryNote } = guestSchema.shape;
+
+export const stayChangesSchema = reservationSchema
+  .extend({
+    guests: partyOf(guestChangesSchema.extend({ id: id.optional(), dietary, dietaryNote })),
+  })
+  .partial()
+  .extend({ id: z.string() });

@@ -1,0 +1,134 @@
+import { randomInt } from 'node:crypto';
+
+import { randomCode } from '@concierge/rules/codes';
+import { earliestOpenCheckOut } from '@concierge/rules/stay';
+
+import { findParties, findParty } from '../models/guests.js';
+import { findDevices } from '../models/sessions.js';
+import { findStay, findStaysBefore, findStaysFrom, findVillas } from '../models/stays.js';
+import { found } from '../refusal.js';
+import { groupBy } from './groupBy.js';
+import { presentGuest } from './guestRecord.js';
+import { endSessions } from './sessions.js';
+import { createStay, updateStay } from './stays.js';
+import { clearCounters, per, timeToWait, unlockSignIn } from './throttles.js';
+import { Created, once, transaction } from './transaction.js';
+import { stayHolding } from './villaHold.js';
+
+const PAST_STAYS_SHOWN = 500;
+
+// To the desk `email` is the address that it recorded, so saving a record back changes nothing.
+const presentToDesk = (guest) => ({
+  ...presentGuest(guest),
+  email: guest.signInEmail,
+  contactEmail: guest.email,
+});
+
+const countersOf = (stay, party) => [
+  per.code(stay.code),
+  ...party
+    .filter(({ signInEmail }) => signInEmail)
+    .flatMap(({ signInEmail }) => [per.email(signInEmail), per.mailTo(signInEmail)]),
+];
+
+async function loadStay(db, id) {
+  const { roomStatus, ...stay } = found(await findStay(db, { id }));
+  return { stay, party: await findParty(db, { reservationId: id }) };
+}
+
+/** Every stay that has not ended, or with `past` the latest that have. */
+export async function listStays({ db, now, resort }, { past }) {
+  const from = earliestOpenCheckOut(now(), resort.utcOffset);
+  const stays = await (past
+    ? findStaysBefore(db, from, PAST_STAYS_SHOWN)
+    : findStaysFrom(db, from));
+  const guests = await findParties(
+    db,
+    stays.map(({ id }) => id),
+  );
+  const parties = groupBy(guests.map(presentToDesk), 'reservationId');
+  return { reservations: stays.map((stay) => ({ ...stay, guests: parties.get(stay.id) ?? [] })) };
+}
+
+export async function describeStay(ctx, { id }) {
+  const { stay, party } = await loadStay(ctx.db, id);
+  const holder = await stayHolding(ctx, stay.villaId);
+  const occupant =
+    holder?.status === 'in_house' && holder.id !== id && (await findStay(ctx.db, holder));
+  return {
+    ...stay,
+    guests: party.map(presentToDesk),
+    devices: await findDevices(
+      ctx.db,
+      party.map((guest) => guest.id),
+    ),
+    isLocked: (await timeToWait(ctx, countersOf(stay, party))) > 0,
+    stillInVilla: occupant
+      ? { id: occupant.id, lastName: occupant.lastName, checkOut: occupant.checkOut }
+      : null,
+  };
+}
+
+export async function listVillaChoices({ db }) {
+  const villas = (await findVillas(db)).filter(({ archived }) => !archived);
+  villas.sort((a, b) => a.number.localeCompare(b.number, 'en', { numeric: true }));
+  return { villas: villas.map(({ id, number }) => ({ id, number })) };
+}
+
+const reload = (tx, id) => describeStay(tx, { id });
+
+export const addStay = once('stay.create', {
+  work: async (tx, input) => new Created(await describeStay(tx, await createStay(tx, input))),
+  reload,
+});
+
+export const editStay = transaction(async (tx, input) =>
+  describeStay(tx, await updateStay(tx, input)),
+);
+
+/** Signs the whole party out; the old card stops working. */
+export const reissueCode = (ctx, { id }) => editStay(ctx, { id, code: randomCode(randomInt) });
+
+/** Changes the party as it is now, so that a companion whom a guest has just added is not lost. */
+async function editParty(tx, id, change) {
+  const { party } = await loadStay(tx.db, id);
+  return editStay(tx, { id, guests: change(party.map((guest) => ({ id: guest.id }))) });
+}
+
+const placeOf = (party, guestId) => party.indexOf(found(party.find(({ id }) => id === guestId)));
+
+export const addGuest = once('stay.addGuest', {
+  work: async (tx, { id, ...guest }) =>
+    new Created(await editParty(tx, id, (party) => [...party, guest])),
+  reload,
+});
+
+export const editGuest = transaction((tx, { id, guestId, ...changes }) =>
+  editParty(tx, id, (party) => party.with(placeOf(party, guestId), { id: guestId, ...changes })),
+);
+
+export const removeGuest = transaction((tx, { id, guestId }) =>
+  editParty(tx, id, (party) => party.toSpliced(placeOf(party, guestId), 1)),
+);
+
+export const revokeDevice = transaction(async (tx, { id, deviceId }) => {
+  const { devices } = await describeStay(tx, { id });
+  await endSessions(tx, { id: found(devices.find((device) => device.id === deviceId)).id });
+  return describeStay(tx, { id });
+});
+
+export const unlockStay = transaction(async (tx, { id }) => {
+  const { stay, party } = await loadStay(tx.db, id);
+  await clearCounters(tx, countersOf(stay, party));
+  await unlockSignIn(tx, {});
+  return describeStay(tx, { id });
+});
+
+/** The code rides in the link's fragment, which no browser sends to a server or a proxy's log. */
+export async function makeWelcomeCard({ db, origin }, { id }) {
+  const { code } = found(await findStay(db, { id }));
+  const address = `${origin}/app`;
+  const link = `${address}/sign-in#${code}`;
+  const { toString: drawQr } = await import('qrcode');
+  return { code, address, link, qrSvg: await drawQr(link, { type: 'svg', margin: 0 }) };
+}

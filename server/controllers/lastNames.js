@@ -1,0 +1,58 @@
+import anyAscii from 'any-ascii';
+
+// Words that lead or trail a surname and say nothing alone about whose it is.
+const PARTICLES = new Set(
+  `van von der den de del della delle degli dei di da das do dos du des la le les las los lo el al
+   bin binti bint ibn ben abu ten ter te op zu zum zur und af av mac mc st san saint jr sr ii iii`.split(
+    /\s+/,
+  ),
+);
+
+// As passports write them.
+const SPELLED_OUT = { ä: 'ae', ö: 'oe', ü: 'ue', ø: 'oe', å: 'aa' };
+
+const HAN = /\p{Script=Han}/u;
+
+// Symbols go before folding, or an emoji would fold to its name.
+const wordsOf = (name) =>
+  name
+    .replace(/\p{S}/gu, '')
+    .normalize('NFKC')
+    .toLowerCase()
+    .split(/[\s\p{Pd}/,]+/u)
+    .map((word) => word.replace(/[^\p{L}\p{M}\p{N}]/gu, ''))
+    .filter(fold);
+
+function fold(text) {
+  return anyAscii(text)
+    .toLowerCase()
+    .replace(/[^a-z0-9]/g, '');
+}
+
+const spellingsOf = (text) => [
+  fold(text),
+  fold(text.replace(/[äöüøå]/g, (letter) => SPELLED_OUT[letter])),
+];
+
+function isSameName(one, other) {
+  // Different characters share a sound (王 and 汪 are both Wang), so these are compared as written.
+  if (HAN.test(one) && HAN.test(other)) return one === other;
+  const spellings = spellingsOf(other);
+  return spellingsOf(one).some((spelling) => spellings.includes(spelling));
+}
+
+const standsAlone = (word) => !PARTICLES.has(fold(word)) && fold(word).length > 1;
+
+/** The whole name, and each run of its words that is more than particles and initials. */
+function waysToGive(words) {
+  const runs = words.flatMap((_, from) =>
+    words.slice(from).map((__, extra) => words.slice(from, from + extra + 1)),
+  );
+  return [words, ...runs.filter((run) => run.some(standsAlone))].map((run) => run.join(''));
+}
+
+/** Whether what a guest typed is this last name, whatever the case, accents and punctuation. */
+export function matchesLastName(typed, lastName) {
+  const given = wordsOf(typed).join('');
+  return given !== '' && waysToGive(wordsOf(lastName)).some((way) => isSameName(given, way));
+}

@@ -1,0 +1,79 @@
+// A plan is one stay's change, worked out before anything is written:
+// {before, after, changes, added: [guest], edited: [{guest, changes}], problems: [{field, message}]}
+
+import { randomInt, randomUUID } from 'node:crypto';
+
+import { randomCode } from '@concierge/rules/codes';
+import { MOST_GUESTS } from '@concierge/rules/stayForms';
+
+const STAY_FIELDS = ['code', 'lastName', 'villaId', 'checkIn', 'checkOut', 'status', 'reference'];
+const GUEST_FIELDS = ['name', 'lastName', 'email', 'signInEmail', 'phone', 'isChild', 'maySignIn'];
+
+const differences = (fields, record, wanted) =>
+  Object.fromEntries(
+    fields
+      .filter((field) => wanted[field] !== undefined && wanted[field] !== record[field])
+      .map((field) => [field, wanted[field]]),
+  );
+
+export const hasAny = (changes) => Object.keys(changes).length > 0;
+
+const newGuest = (stay, guest, position) => ({
+  id: guest.id ?? randomUUID(),
+  reservationId: stay.id,
+  position,
+  name: guest.name,
+  lastName: guest.lastName ?? stay.lastName,
+  signInEmail: guest.email ?? null,
+  email: guest.email ?? null,
+  phone: guest.phone ?? null,
+  isChild: guest.isChild ?? false,
+  maySignIn: guest.maySignIn ?? true,
+  dietary: guest.dietary ?? [],
+  dietaryNote: guest.dietaryNote ?? null,
+});
+
+function guestChanges(guest, { email, ...wanted }, position, { before, after }) {
+  // What was only a copy follows its source; what somebody set apart stays.
+  const contactFollows = guest.email === guest.signInEmail;
+  const nameFollows = guest.lastName === before.lastName;
+  return differences([...GUEST_FIELDS, 'position'], guest, {
+    ...wanted,
+    position,
+    lastName: wanted.lastName ?? (nameFollows ? after.lastName : undefined),
+    signInEmail: email,
+    email: contactFollows ? email : undefined,
+  });
+}
+
+function planParty(stay, party, wanted) {
+  const plan = { added: [], edited: [], problems: [] };
+  const leftOut = new Map(party.map((guest) => [guest.id, guest]));
+
+  wanted.forEach((member, position) => {
+    const guest = leftOut.get(member.id);
+    leftOut.delete(member.id);
+    if (guest) plan.edited.push({ guest, changes: guestChanges(guest, member, position, stay) });
+    else if (member.name) plan.added.push(newGuest(stay.after, member, position));
+    else plan.problems.push({ field: `guests.${position}.name`, message: 'A guest needs a name' });
+  });
+  for (const guest of leftOut.values()) plan.edited.push({ guest, changes: { removed: true } });
+
+  if (wanted.length === 0 || wanted.length > MOST_GUESTS) {
+    plan.problems.push({ field: 'guests', message: `A stay has 1 to ${MOST_GUESTS} guests` });
+  }
+  return { ...plan, edited: plan.edited.filter(({ changes }) => hasAny(changes)) };
+}
+
+/** `before` is the stay as stored, with its `party`; there is none for a new stay. */
+export function planStay(input, before, party = []) {
+  const start = before ?? {
+    id: input.id ?? randomUUID(),
+    code: randomCode(randomInt),
+    status: 'booked',
+    reference: null,
+  };
+  const changes = differences(STAY_FIELDS, start, input);
+  const stay = { before, after: { ...start, ...changes }, changes };
+  return { ...stay, ...planParty(stay, party, input.guests ?? party.map(({ id }) => ({ id }))) };
+}

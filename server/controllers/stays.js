@@ -1,0 +1,90 @@
+import { toInstant } from '@concierge/rules/resortTime';
+import { canSignIn } from '@concierge/rules/stay';
+
+import { findParties } from '../models/guests.js';
+import { insertRows, updateRow } from '../models/rows.js';
+import { findStaysBy } from '../models/stays.js';
+import { found } from '../refusal.js';
+import { to } from './audiences.js';
+import { releaseUncoveredBookings } from './bookingChanges.js';
+import { groupBy } from './groupBy.js';
+import { endSessions } from './sessions.js';
+import { checkPlans } from './stayChecks.js';
+import { hasAny, planStay } from './stayPlans.js';
+import { transaction } from './transaction.js';
+import { handOverVillas } from './villaHold.js';
+
+const STAFF_WHO_SEE_STAYS = [to.department('front'), to.department('kitchen'), to.admins];
+
+/** Tells these stays' phones, and the staff who list stays, to fetch again. */
+export function announceStays(tx, ids) {
+  for (const id of ids) tx.announce('stay.update', { id }, [to.stay(id)]);
+  tx.announce('stay.update', {}, STAFF_WHO_SEE_STAYS);
+}
+
+async function applyChanges(tx, { after, changes, edited }, party) {
+  const checkedOutAt =
+    changes.status && (changes.status === 'checked_out' ? toInstant(tx.now()) : null);
+  if (hasAny(changes))
+    await updateRow(tx.db, 'reservations', after.id, { ...changes, checkedOutAt });
+
+  for (const { guest, changes: edit } of edited) {
+    const updated = await updateRow(tx.db, 'guests', guest.id, edit);
+    if (!canSignIn(updated)) await endSessions(tx, { guestId: guest.id });
+  }
+  if (changes.code || changes.status === 'cancelled') {
+    for (const { id } of party) await endSessions(tx, { guestId: id });
+  }
+  if (changes.status || changes.checkIn || changes.checkOut) {
+    await releaseUncoveredBookings(tx, after);
+  }
+}
+
+async function save(tx, inputs, stored) {
+  const storedById = new Map(stored.map((stay) => [stay.id, stay]));
+  const parties = groupBy(await findParties(tx.db, [...storedById.keys()]), 'reservationId');
+  const plans = inputs.map((input) =>
+    planStay(input, storedById.get(input.id), parties.get(input.id)),
+  );
+  await checkPlans(tx.db, plans);
+
+  const created = plans.filter(({ before }) => !before).map(({ after }) => after);
+  const changed = plans.filter(
+    ({ before, changes, added, edited }) => before && [changes, added, edited].some(hasAny),
+  );
+  if (created.length + changed.length > 0) {
+    // Before as well as after, so that a hold which nothing has recorded yet is seen to end.
+    await handOverVillas(tx);
+    await insertRows(tx.db, 'reservations', created);
+    await insertRows(
+      tx.db,
+      'guests',
+      plans.flatMap(({ added }) => added),
+    );
+    for (const plan of changed) await applyChanges(tx, plan, parties.get(plan.after.id) ?? []);
+    await handOverVillas(tx);
+    announceStays(
+      tx,
+      changed.map(({ after }) => after.id),
+    );
+  }
+  return plans.map(({ after }) => after);
+}
+
+/**
+ * Saves many stays at once, judged as they will be when all are saved, and returns their ids.
+ * An input with a stored stay's `id` gives only what changes. Its `guests`, if given, are the whole
+ * party: one with a known `id` is kept, any other is added, and whoever is left out is removed.
+ */
+export const saveStays = transaction(async (tx, inputs) => {
+  const ids = inputs.map(({ id }) => id).filter(Boolean);
+  const saved = await save(tx, inputs, await findStaysBy(tx.db, 'id', ids));
+  return saved.map(({ id }) => id);
+});
+
+export const createStay = transaction(async (tx, input) => (await save(tx, [input], []))[0]);
+
+export const updateStay = transaction(async (tx, input) => {
+  const [stored] = await findStaysBy(tx.db, 'id', [input.id]);
+  return (await save(tx, [input], [found(stored)]))[0];
+});

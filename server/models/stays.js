@@ -1,0 +1,71 @@
+import { LIVE_STATUSES } from '@concierge/rules/stay';
+
+import { prepared, preparedOne } from './database/prepared.js';
+import { selectAmong } from './selectAmong.js';
+
+const withVilla = (db) =>
+  db
+    .selectFrom('reservations')
+    .innerJoin('villas', 'villas.id', 'reservations.villaId')
+    .selectAll('reservations')
+    .select('villas.number as villaNumber');
+
+export const findStay = preparedOne((db, { id }) =>
+  withVilla(db).select('roomStatus').where('reservations.id', '=', id),
+);
+
+/** The stays whose `column` holds one of these values. */
+export const findStaysBy = (db, column, values) =>
+  selectAmong(db.selectFrom('reservations').selectAll(), column, values);
+
+/** Stays that check out on or after `from`, the first to arrive first. */
+export const findStaysFrom = (db, from) =>
+  withVilla(db)
+    .where('checkOut', '>=', from)
+    .orderBy('checkIn')
+    .orderBy('reservations.id')
+    .execute();
+
+/** Stays that checked out before `date`, or should have, the latest first. */
+export const findStaysBefore = (db, date, limit) =>
+  withVilla(db)
+    .where('checkOut', '<', date)
+    .orderBy('checkOut', 'desc')
+    .orderBy('reservations.id')
+    .limit(limit)
+    .execute();
+
+export const findLiveStays = (db, villaIds, from) =>
+  db
+    .selectFrom('reservations')
+    .selectAll()
+    .where('villaId', 'in', villaIds)
+    .where('checkOut', '>=', from)
+    .where('status', 'in', LIVE_STATUSES)
+    .execute();
+
+export const findVillas = (db) =>
+  db.selectFrom('villas').select(['id', 'number', 'archived']).execute();
+
+const claims = (db, { from, today }) =>
+  db
+    .selectFrom('reservations')
+    .leftJoin('villaHolds', 'villaHolds.villaId', 'reservations.villaId')
+    .select(['id', 'reservations.villaId', 'checkIn', 'checkOut', 'status'])
+    .select('villaHolds.reservationId as recordedHolder')
+    .where('checkOut', '>=', from)
+    .where('checkIn', '<=', today);
+
+/** The stays that could hold a villa now, each with the holder that was last recorded. */
+export const findClaimsOnVilla = prepared((db, values) =>
+  claims(db, values).where('reservations.villaId', '=', values.villaId),
+);
+
+export const findClaims = prepared(claims);
+
+export const findHolds = (db) => db.selectFrom('villaHolds').selectAll().execute();
+
+export async function recordHold(db, villaId, reservationId) {
+  await db.deleteFrom('villaHolds').where('villaId', '=', villaId).execute();
+  if (reservationId) await db.insertInto('villaHolds').values({ villaId, reservationId }).execute();
+}

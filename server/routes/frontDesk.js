@@ -1,0 +1,46 @@
+import { byId, id } from '@concierge/rules/fields';
+import { unlockSchema } from '@concierge/rules/signIn';
+import {
+  guestChangesSchema,
+  newGuestSchema,
+  newStaySchema,
+  stayChangesSchema,
+} from '@concierge/rules/stayForms';
+import { z } from 'zod';
+
+import * as desk from '../controllers/frontDesk.js';
+import { unlockSignIn } from '../controllers/throttles.js';
+import { admins, departments, either } from './roles.js';
+
+const STAYS = '/staff/reservations';
+
+const byGuest = byId.extend({ guestId: z.string() });
+
+export const routes = [
+  [`GET ${STAYS}`, desk.listStays, z.object({ past: z.stringbool().optional() })],
+  [`POST ${STAYS}`, desk.addStay, newStaySchema],
+  [`GET ${STAYS}/:id`, desk.describeStay, byId],
+  [`PATCH ${STAYS}/:id`, desk.editStay, stayChangesSchema],
+  [`GET ${STAYS}/:id/card`, desk.makeWelcomeCard, byId],
+  [`POST ${STAYS}/:id/code`, desk.reissueCode, byId],
+  [`POST ${STAYS}/:id/unlock`, desk.unlockStay, byId],
+  [
+    `POST ${STAYS}/:id/guests`,
+    desk.addGuest,
+    newGuestSchema.extend({ ...byId.shape, clientId: id.optional() }),
+  ],
+  [`PATCH ${STAYS}/:id/guests/:guestId`, desk.editGuest, guestChangesSchema.extend(byGuest.shape)],
+  [`DELETE ${STAYS}/:id/guests/:guestId`, desk.removeGuest, byGuest],
+  [
+    `DELETE ${STAYS}/:id/devices/:deviceId`,
+    desk.revokeDevice,
+    byId.extend({ deviceId: z.string() }),
+  ],
+  ['GET /staff/desk/villas', desk.listVillaChoices],
+  ['POST /staff/desk/unlock', unlockSignIn, unlockSchema],
+].map(([route, run, input]) => ({
+  route,
+  allow: either(departments('front'), admins),
+  input,
+  run,
+}));
