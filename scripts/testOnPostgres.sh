@@ -25,9 +25,22 @@ export TEST_DATABASE_URL="postgres://postgres@127.0.0.1:$port/postgres"
 trap 'sh -c "$TEST_PG_CTL stop -m immediate"; rm -rf "$cluster"' EXIT
 
 (cd / && $as_owner "$bin/initdb" --auth=trust --username=postgres --encoding=UTF8 --locale=C.UTF-8 --no-sync "$cluster" >/dev/null)
-sh -c "$TEST_PG_CTL start -o '-p $port -k $cluster -c listen_addresses=127.0.0.1 -c fsync=off'"
+cat >>"$cluster/postgresql.conf" <<END
+port = $port
+listen_addresses = '127.0.0.1'
+unix_socket_directories = ''
+max_connections = 300
+fsync = off
+END
+sh -c "$TEST_PG_CTL start"
 
-echo '▸ The server suite on PostgreSQL.'
-node --test --test-reporter=spec server/test/*.test.js
-echo '▸ Two servers on one database, and a restart of PostgreSQL.'
-node --test --test-reporter=spec --test-concurrency=1 server/test/postgres/*.test.js
+run_tests() { node --test --test-reporter=spec "$@"; }
+if [ $# -gt 0 ]; then
+  run_tests "$@"
+else
+  echo '▸ The server suite on PostgreSQL.'
+  run_tests server/test/*.test.js
+  # Apart, since it restarts the cluster.
+  echo '▸ Two servers on one database.'
+  run_tests server/test/postgres/*.test.js
+fi

@@ -51,8 +51,14 @@ export async function spawnServer(
     stdio: ['ignore', 'pipe', 'pipe'],
   });
   const exited = once(child, 'close');
-  let output = '';
+  /** Resolves to the exit code. */
+  async function stop(signal = 'SIGTERM') {
+    child.kill(signal);
+    return (await exited)[0];
+  }
+  place.beforeRemoving?.push(() => stop('SIGKILL'));
 
+  let output = '';
   const url = await new Promise((resolve, reject) => {
     for (const stream of [child.stdout, child.stderr]) {
       stream.on('data', (chunk) => {
@@ -64,14 +70,5 @@ export async function spawnServer(
     exited.then(() => reject(new Error(output)), reject);
   });
 
-  return {
-    url,
-    pid: child.pid,
-    output: () => output,
-    /** Resolves to the exit code. */
-    async stop(signal = 'SIGTERM') {
-      child.kill(signal);
-      return (await exited)[0];
-    },
-  };
+  return { url, pid: child.pid, output: () => output, stop };
 }

@@ -14,18 +14,23 @@ async function administer(statement) {
   await client.query(statement).finally(() => client.end());
 }
 
-/** An empty place for one resort: `{dataDir, databaseUrl, remove}`. */
+/** An empty place for one resort. `remove()` first awaits whatever was put in `beforeRemoving`. */
 export async function createScratch({ embedded = !postgresUrl } = {}) {
   const dataDir = await mkdtemp(join(tmpdir(), 'concierge-'));
-  const removeFolder = () => rm(dataDir, { recursive: true, force: true });
-  if (embedded) return { dataDir, remove: removeFolder };
+  const database = embedded ? undefined : `resort_${randomUUID().replaceAll('-', '')}`;
+  if (database) await administer(`create database ${database}`);
 
-  const name = `resort_${randomUUID().replaceAll('-', '')}`;
-  await administer(`create database ${name}`);
+  const beforeRemoving = [];
+  async function remove() {
+    await Promise.all(beforeRemoving.map((finish) => finish()));
+    await rm(dataDir, { recursive: true, force: true });
+    if (database) await administer(`drop database ${database} with (force)`);
+  }
   return {
     dataDir,
-    databaseUrl: new URL(name, postgresUrl).href,
-    remove: () => Promise.all([removeFolder(), administer(`drop database ${name} with (force)`)]),
+    databaseUrl: database && new URL(database, postgresUrl).href,
+    beforeRemoving,
+    remove,
   };
 }
 
