@@ -1,25 +1,32 @@
-import { HOUR } from '@concierge/rules/resortTime';
+import { HOUR, MINUTE } from '@concierge/rules/resortTime';
 
 import { backUpDaily } from './controllers/backups.js';
 import { prune } from './controllers/prune.js';
 import { withResort } from './controllers/resort.js';
+import { handOverVillas } from './controllers/villaHold.js';
 
-const CHORES = { prune, backUpDaily };
+const CHORES = [
+  { name: 'hand over villas', run: handOverVillas, everyMs: MINUTE },
+  { name: 'prune', run: prune, everyMs: HOUR },
+  { name: 'daily backup', run: backUpDaily, everyMs: HOUR },
+];
 
-/** Does the chores now and then hourly; one that fails is logged and tried next time. Returns how to stop. */
+/** Does each chore now and then at its interval; one that fails is logged and tried next time. Returns how to stop. */
 export function startUpkeep(ctx) {
-  async function doChores() {
-    for (const [chore, run] of Object.entries(CHORES)) {
-      await withResort(ctx)
-        .then(run)
-        .catch((err) => ctx.log.error({ err, chore }, 'a chore failed'));
-    }
-  }
+  let inProgress = Promise.resolve();
 
-  let round = doChores();
-  const timer = setInterval(() => (round = round.then(doChores)), HOUR);
+  const timers = CHORES.map(({ name, run, everyMs }) => {
+    function queue() {
+      inProgress = inProgress
+        .then(async () => run(await withResort(ctx)))
+        .catch((err) => ctx.log.error({ err, chore: name }, 'a chore failed'));
+    }
+    queue();
+    return setInterval(queue, everyMs);
+  });
+
   return () => {
-    clearInterval(timer);
-    return round;
+    timers.forEach(clearInterval);
+    return inProgress;
   };
 }

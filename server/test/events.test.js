@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { recheckSockets, to, whisper } from '../controllers/audiences.js';
+import { prune } from '../controllers/prune.js';
+import { withResort } from '../controllers/resort.js';
 import { Created, once, transaction } from '../controllers/transaction.js';
 import { findRow, insertRows, updateRow } from '../models/rows.js';
 import { at, ids } from './support/sampleResort.js';
@@ -119,4 +121,17 @@ test('a whisper arrives with no id, and a bad frame gets an error', async (t) =>
   socket.send('ping');
   assert.equal((await socket.next('error')).data.error, 'invalid_request');
   await socket.next('pong');
+});
+
+test('pruning drops events after two days, but keeps the newest as the log’s place', async (t) => {
+  const resort = await resortFor(t);
+  const kept = async () => {
+    await prune(await withResort(resort.ctx));
+    return (await resort.db.selectFrom('events').select('id').execute()).length;
+  };
+  for (const word of ['one', 'two', 'three']) await say(resort.ctx, [word]);
+  resort.clock.set(at(2, '11:00'));
+  assert.equal(await kept(), 3);
+  resort.clock.set(at(2, '13:00'));
+  assert.equal(await kept(), 1);
 });
