@@ -2,6 +2,7 @@ import { tidyCode } from '@concierge/rules/codes';
 
 import { findActiveSpot, findActiveSpotByTag, findVillaOfStay } from '../../models/destinations.js';
 import { Refusal } from '../../refusal.js';
+import { requireVillaHeld } from '../villaHold.js';
 
 const tagNotRecognised = (status) =>
   new Refusal(status, 'tag_not_recognised', 'Tag not recognised – enter code or deliver to villa');
@@ -24,6 +25,7 @@ export const villaDestination = (number) => ({
 /** The fields of an order that say where it goes, for a place that this guest may order to. */
 export async function resolveDestination(tx, { destinationType, spotId }) {
   if (destinationType === 'villa') {
+    await requireVillaHeld(tx);
     const villa = await findVillaOfStay(tx.db, { reservationId: tx.actor.stay.id });
     return { destinationType, spotId: null, destination: villaDestination(villa.number) };
   }

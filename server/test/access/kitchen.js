@@ -1,0 +1,37 @@
+import { GUESTS, STAFF } from '../support/callers.js';
+import { line, orderBody, placeOrder, toSpot } from '../support/orders.js';
+
+const annasOrder = async (resort) => placeOrder(await resort.as('anna'), [line('coconut')]);
+
+const onOrder = (body) => async (resort) => ({ id: (await annasOrder(resort)).id, ...body });
+
+const ownerOnly = (route, body) => ({
+  route,
+  allowed: ['owner'],
+  hidden: ['companion', 'otherGuest'],
+  input: onOrder(body),
+});
+
+const kitchenOnly = (route, body) => ({
+  route,
+  allowed: ['kitchen'],
+  input: async (resort) => ({ id: (await annasOrder(resort)).tickets[0].id, ...body }),
+});
+
+export const rows = [
+  { route: 'GET /menu', allowed: [...GUESTS, ...STAFF] },
+  { route: 'GET /spots/:tagCode', allowed: GUESTS, input: { tagCode: 'TAG14XQ7' } },
+
+  { route: 'POST /orders', allowed: GUESTS, input: orderBody() },
+  { route: 'GET /orders', allowed: GUESTS },
+  ownerOnly('GET /orders/:id'),
+  ownerOnly('POST /orders/:id/cancel'),
+  ownerOnly('PATCH /orders/:id/destination', toSpot('sunBed14')),
+  { route: 'GET /charges', allowed: GUESTS },
+
+  { route: 'GET /staff/tickets', allowed: STAFF },
+  { route: 'GET /staff/orders/:id', allowed: ['kitchen', 'front', 'admin'], input: onOrder() },
+  kitchenOnly('PATCH /staff/tickets/:id', { status: 'accepted' }),
+  kitchenOnly('POST /staff/tickets/:id/acknowledge', { version: 'seen' }),
+  kitchenOnly('POST /staff/tickets/:id/void', { reason: 'Ran out' }),
+];
