@@ -3,6 +3,7 @@ import { api } from './client';
 
 export const MENU = ['menu'];
 
+export const menuQuery = { queryKey: MENU, queryFn: async () => (await api.get('/menu')).data };
+
 /** `{ outlets, items }` */
-export const useMenu = () =>
-  useQuery({ queryKey: MENU, queryFn: async () => (await api.get('/menu')).data });
+export const useMenu = () => useQuery(menuQuery);

@@ -1,0 +1,1 @@
+export { TagLinkScreen as default } from '../../src/screens/cart/TagLinkScreen';

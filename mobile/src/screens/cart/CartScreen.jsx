@@ -1,0 +1,66 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useMe } from '../../api/me';
+import { useMenu } from '../../api/menu';
+import { Button, EmptyState, QueryState, Screen, Text } from '../../components';
+import { KitchenWillSee } from '../../components/dietary';
+import { useFormat } from '../../hooks/useFormat';
+import { useDishSheet } from '../menu/useDishSheet';
+import { CartLines } from './CartLines';
+import { CartNotices } from './CartNotices';
+import { Destination } from './Destination';
+import { useCheckout } from './useCheckout';
+
+export function CartScreen() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const menu = useMenu();
+  const villa = useMe().data?.stay.villaNumber;
+  const { lines, totalIdr, needsSpot, canPlace, isPlacing, place } = useCheckout(menu.data);
+  const { sheet, openDish } = useDishSheet(menu.data);
+  const isEmpty = lines.length === 0;
+
+  const footer = menu.data && (
+    <>
+      {!isEmpty && (
+        <Text variant="small" center>
+          {t(villa ? 'menu.cart.chargedToVilla' : 'menu.taxIncluded', { villa })}
+        </Text>
+      )}
+      <Button
+        label={t('menu.cart.place')}
+        detail={isEmpty ? undefined : format.money(totalIdr)}
+        disabled={!canPlace}
+        loading={isPlacing}
+        onPress={place}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t('menu.cart.title')} footer={footer}>
+      <QueryState query={menu}>
+        {() => (
+          <>
+            <CartNotices lines={lines} />
+            {isEmpty ? (
+              <EmptyState
+                icon="cart-outline"
+                title={t('menu.cart.empty')}
+                message={t('menu.cart.emptyHint')}
+                action={{ label: t('menu.browse'), onPress: () => router.dismissTo('/order') }}
+              />
+            ) : (
+              <>
+                <CartLines lines={lines} onEdit={openDish} />
+                <Destination needsSpot={needsSpot} />
+                <KitchenWillSee />
+              </>
+            )}
+          </>
+        )}
+      </QueryState>
+      {sheet}
+    </Screen>
+  );
+}

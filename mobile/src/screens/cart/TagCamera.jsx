@@ -1,0 +1,101 @@
+import { useIsFocused } from '@react-navigation/native';
+import { Camera, CameraView } from 'expo-camera';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppState, StyleSheet, View } from 'react-native';
+import { Notice, Text } from '../../components';
+import { openCameraSettings, prepareScanner } from '../../services/scanner';
+import { colors, radii, spacing } from '../../theme';
+
+const QR_ONLY = { barcodeTypes: ['qr'] };
+
+/** `starting`, `ready`, `denied` or `missing`, and the function that reports a failed camera. */
+function useCamera() {
+  const [state, setState] = useState('starting');
+
+  useEffect(() => {
+    const heed = (permission) =>
+      Promise.all([permission, prepareScanner()]).then(
+        ([{ granted }]) => setState(granted ? 'ready' : 'denied'),
+        () => setState('missing'),
+      );
+    heed(Camera.requestCameraPermissionsAsync());
+    // The guest may be back from allowing it in Settings.
+    const appState = AppState.addEventListener('change', (next) => {
+      if (next === 'active') heed(Camera.getCameraPermissionsAsync());
+    });
+    return () => appState.remove();
+  }, []);
+
+  return [state, () => setState('missing')];
+}
+
+/** Calls `onScan(text)` once for each QR code held up to the camera. */
+export function TagCamera({ onScan }) {
+  const { t } = useTranslation();
+  const focused = useIsFocused();
+  const [state, onFailure] = useCamera();
+
+  // The camera reports a code several times a second, and on the web keeps its first callback.
+  const lastText = useRef(null);
+  const latest = useRef(onScan);
+  useEffect(() => {
+    latest.current = onScan;
+  });
+  function onBarcodeScanned({ data }) {
+    if (data === lastText.current) return;
+    lastText.current = data;
+    latest.current(data);
+  }
+
+  if (state === 'denied' || state === 'missing') {
+    const canOpenSettings = state === 'denied' && openCameraSettings;
+    const advice = canOpenSettings ? 'deniedOnPhone' : state;
+    return (
+      <Notice
+        icon="camera-off-outline"
+        title={t('menu.scan.noCamera')}
+        message={t(`menu.scan.${advice}`)}
+        action={canOpenSettings && { label: t('menu.scan.settings'), onPress: openCameraSettings }}
+      />
+    );
+  }
+  return (
+    <>
+      <View style={styles.finder}>
+        {state === 'ready' && focused && (
+          <CameraView
+            facing="back"
+            barcodeScannerSettings={QR_ONLY}
+            onBarcodeScanned={onBarcodeScanned}
+            onMountError={onFailure}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+        <View style={styles.target} />
+      </View>
+      <Text color="muted" center>
+        {t('menu.scan.aim')}
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  finder: {
+    width: '100%',
+    aspectRatio: 4 / 3,
+    alignItems: 'center',
+    padding: spacing.xxxl,
+    overflow: 'hidden',
+    borderRadius: radii.card,
+    backgroundColor: colors.navyDeep,
+  },
+  target: {
+    flex: 1,
+    aspectRatio: 1,
+    borderRadius: radii.card,
+    borderWidth: 3,
+    borderColor: colors.gold,
+  },
+});

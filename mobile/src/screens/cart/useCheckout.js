@@ -1,0 +1,62 @@
+import { priceLines } from '@concierge/rules/cart';
+import { totalOf } from '@concierge/rules/pricing';
+import { allergyConflicts } from '@concierge/rules/verdict';
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useParty } from '../../api/dietary';
+import { useMe } from '../../api/me';
+import { toastError } from '../../components';
+import { confirmConflicts } from '../../components/dietary';
+import { haptics } from '../../services/haptics';
+import { cart, useCart } from '../../stores/cart';
+import { outbox } from '../../stores/outbox';
+import { useResortTime } from '../menu/useResortTime';
+
+const NO_MENU = { outlets: [], items: [] };
+
+// A line for someone who has since left the stay is checked against everyone instead.
+const queuedLine = ({ itemId, name, qty, modifiers, note, forGuestId, ...line }, party) => ({
+  itemId,
+  name,
+  qty,
+  modifiers,
+  note,
+  unitPriceIdr: line.unitPriceIdr,
+  outletName: line.outlet.name,
+  forGuestId: party.find(({ id }) => id === forGuestId)?.id,
+});
+
+/** The cart priced from today's menu, and the one way to turn it into an order. */
+export function useCheckout(menu) {
+  const { lines: saved, clientId, spot } = useCart();
+  const party = useParty();
+  const lines = priceLines(saved, menu ?? NO_MENU, useResortTime());
+  const totalIdr = totalOf(lines);
+  const needsSpot = useMe().data?.stay.villaHeld === false && !spot;
+
+  const placing = useMutation({
+    // The order is fixed before the allergy question, so that what is sent is what the guest saw.
+    async mutationFn({ order, acceptedConflicts }) {
+      if (!(await confirmConflicts(acceptedConflicts, { party, items: menu.items }))) return;
+
+      await outbox.add('order', { ...order, acceptedConflicts }, clientId);
+      haptics.success();
+      router.replace(`/orders/${clientId}`);
+      cart.startAfresh();
+    },
+    onError: toastError,
+  });
+
+  return {
+    lines,
+    totalIdr,
+    needsSpot,
+    canPlace: lines.length > 0 && !needsSpot && !lines.some((line) => line.problem),
+    isPlacing: placing.isPending,
+    place: () =>
+      placing.mutate({
+        order: { lines: lines.map((line) => queuedLine(line, party)), spot, totalIdr },
+        acceptedConflicts: allergyConflicts(party, lines),
+      }),
+  };
+}

@@ -1,0 +1,34 @@
+import { hoursAt } from '@concierge/rules/hours';
+
+/** "Open until 22:00", "Opens at 18:00", and the like. */
+export function hoursLabel(t, outlet, time) {
+  const { isOpen, changesAt } = hoursAt(outlet, time);
+  if (!changesAt) return t(isOpen ? 'menu.hours.always' : 'menu.hours.closed');
+  return t(isOpen ? 'menu.hours.until' : 'menu.hours.opensAt', { time: changesAt });
+}
+
+export const problemLabel = (t, { reason, optionName }) =>
+  t(`menu.problem.${reason}`, { option: optionName });
+
+/** One line for each dish: "Mango lassi · Sold out". */
+export const problemList = (t, problems) =>
+  [...new Set(problems.map((each) => `${each.name ?? '?'} · ${problemLabel(t, each)}`))].join('\n');
+
+/** What sets a line apart from the plain dish: its options, who it is for and its note. */
+export function lineDetails(t, { modifiers, forGuestId, note }, party) {
+  const diner = party.find(({ id }) => id === forGuestId);
+  return [
+    modifiers.map(({ name }) => name).join(', '),
+    diner && t('menu.forGuest', { name: diner.name.split(' ')[0] }),
+    note && `“${note}”`,
+  ].filter(Boolean);
+}
+
+export const countOf = (lines) => lines.reduce((count, { qty }) => count + qty, 0);
+
+/** A tag scanned with no signal is known only by its code. */
+export const spotLabel = (t, { label, tagCode }) => label ?? t('menu.scan.tag', { tagCode });
+
+/** "Sun bed 14 · Beach Club", or "Villa 12". */
+export const destinationLabel = ({ destination: { label, area } }) =>
+  [label, area].filter(Boolean).join(' · ');

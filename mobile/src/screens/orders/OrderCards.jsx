@@ -1,0 +1,71 @@
+import { liveLines, ORDER_STEPS } from '@concierge/rules/orderStatus';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card, Icon, Inline, Text } from '../../components';
+import { colors, radii, tones } from '../../theme';
+import { countOf, spotLabel } from '../menu/wording';
+import { unsentState } from './unsentState';
+
+function OrderCard({ id, title, icon, tone, children }) {
+  return (
+    <Card tone={tone} onPress={() => router.navigate(`/orders/${id}`)}>
+      <Inline>
+        {icon && <Icon name={icon} size={18} color={tones[tone].text} />}
+        <Text variant="strong" style={styles.grow}>
+          {title}
+        </Text>
+        <Icon name="chevron-right" size={20} color="muted" />
+      </Inline>
+      {children}
+    </Card>
+  );
+}
+
+export function UnsentOrderCard({ entry }) {
+  const { t } = useTranslation();
+  const { name, icon, tone } = unsentState(entry);
+  const { lines, spot } = entry.payload;
+  const place = spot ? spotLabel(t, spot) : t('menu.yourVilla');
+
+  return (
+    <OrderCard id={entry.id} title={t(`menu.unsent.${name}.title`)} icon={icon} tone={tone}>
+      <Text variant="small">{t('menu.itemsTo', { count: countOf(lines), place })}</Text>
+    </OrderCard>
+  );
+}
+
+export function OpenOrderCard({ order }) {
+  const { t } = useTranslation();
+  const reached = ORDER_STEPS.indexOf(order.status);
+  const count = countOf(liveLines(order));
+  const voided = order.lines.filter((line) => line.voidReason).map((line) => line.name);
+
+  return (
+    <OrderCard id={order.id} title={t(`menu.news.${order.status}`)}>
+      {count > 0 && (
+        <>
+          <Inline gap="xs">
+            {ORDER_STEPS.map((step, index) => (
+              <View key={step} style={[styles.step, index <= reached && styles.reached]} />
+            ))}
+          </Inline>
+          <Text variant="small">
+            {t('menu.itemsTo', { count, place: order.destination.label })}
+          </Text>
+        </>
+      )}
+      {voided.length > 0 && (
+        <Text variant="smallStrong" color="red">
+          {t('menu.news.voided', { names: [...new Set(voided)].join(', ') })}
+        </Text>
+      )}
+    </OrderCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  grow: { flex: 1 },
+  step: { flex: 1, height: 5, borderRadius: radii.pill, backgroundColor: colors.line },
+  reached: { backgroundColor: colors.orange },
+});

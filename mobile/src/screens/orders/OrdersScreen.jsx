@@ -1,0 +1,97 @@
+import { isOpen } from '@concierge/rules/orderStatus';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useEarlierOrders, useOrders, useUnsentOrders } from '../../api/orders';
+import {
+  Button,
+  Card,
+  Divider,
+  EmptyState,
+  Inline,
+  QueryState,
+  Row,
+  Screen,
+  Text,
+} from '../../components';
+import { useFormat } from '../../hooks/useFormat';
+import { sizes, spacing } from '../../theme';
+import { OrderAgain } from './OrderAgain';
+import { OpenOrderCard, UnsentOrderCard } from './OrderCards';
+import { StatusBadge } from './StatusBadge';
+
+function PastOrder({ order }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { id, number, createdAt, status, lines } = order;
+  const when = `${format.relativeDay(createdAt)} ${format.time(createdAt)}`;
+
+  return (
+    <Card style={styles.past}>
+      <Row
+        title={t('menu.order.title', { number })}
+        subtitle={`${when} · ${lines.map(({ qty, name }) => `${qty} × ${name}`).join(', ')}`}
+        lines={3}
+        trailing={<StatusBadge status={status} />}
+        onPress={() => router.navigate(`/orders/${id}`)}
+      />
+      <Divider />
+      <Inline spread wrap style={styles.foot}>
+        <Text variant="strong">
+          {status === 'cancelled' ? t('menu.notCharged') : format.money(order.totalIdr)}
+        </Text>
+        <OrderAgain order={order} variant="link" style={styles.again} />
+      </Inline>
+    </Card>
+  );
+}
+
+export function OrdersScreen() {
+  const { t } = useTranslation();
+  const query = useOrders();
+  const unsent = useUnsentOrders();
+  const earlier = useEarlierOrders();
+
+  return (
+    <Screen title={t('menu.orders.title')} onRefresh={query.refetch}>
+      {unsent.map((entry) => (
+        <UnsentOrderCard key={entry.id} entry={entry} />
+      ))}
+      <QueryState
+        query={query}
+        isEmpty={({ orders }) => orders.length + unsent.length === 0}
+        empty={
+          <EmptyState
+            icon="receipt-text-outline"
+            title={t('menu.orders.empty')}
+            message={t('menu.cart.emptyHint')}
+            action={{ label: t('menu.browse'), onPress: () => router.dismissTo('/order') }}
+          />
+        }
+      >
+        {({ orders, hasMore }) => (
+          <>
+            {orders.filter(isOpen).map((order) => (
+              <OpenOrderCard key={order.id} order={order} />
+            ))}
+            {orders.map((order) => !isOpen(order) && <PastOrder key={order.id} order={order} />)}
+            {hasMore && (
+              <Button
+                variant="secondary"
+                label={t('menu.orders.earlier')}
+                loading={earlier.isPending}
+                onPress={() => earlier.mutate(orders.at(-1).id)}
+              />
+            )}
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  past: { paddingTop: spacing.md, paddingBottom: spacing.xs },
+  foot: { minHeight: sizes.touch, marginTop: -spacing.xs },
+  again: { marginRight: -spacing.md },
+});

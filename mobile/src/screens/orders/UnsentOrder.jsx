@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button, Card, Icon, Inline, Screen, Text } from '../../components';
+import { OpenQuestions } from '../../components/dietary';
+import { useFormat } from '../../hooks/useFormat';
+import { spacing, tones } from '../../theme';
+import { spotLabel } from '../menu/wording';
+import { OrderSummary } from './OrderSummary';
+import { unsentState } from './unsentState';
+import { useUnsentAdvice } from './useUnsentAdvice';
+
+const partsOf = (lines) =>
+  [...new Set(lines.map(({ outletName }) => outletName))].map((outletName) => ({
+    outletName,
+    lines: lines.filter((line) => line.outletName === outletName),
+  }));
+
+export function UnsentOrder({ entry }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { name, icon, tone } = unsentState(entry);
+  const { message, actions } = useUnsentAdvice(entry);
+  const { lines, spot, totalIdr } = entry.payload;
+
+  return (
+    <Screen title={t('menu.unsent.title')} subtitle={spot ? spotLabel(t, spot) : t('menu.myVilla')}>
+      <Card style={styles.state}>
+        <Inline>
+          <Icon name={icon} size={28} color={tones[tone].text} />
+          <Text variant="title" role="heading" aria-level={2} aria-live="polite">
+            {t(`menu.unsent.${name}.title`)}
+          </Text>
+        </Inline>
+        <Text>{message}</Text>
+        {name === 'refused' && <Text color="muted">{t('menu.unsent.nothingCharged')}</Text>}
+        {actions.map((action) => (
+          <Button key={action.label} {...action} />
+        ))}
+      </Card>
+      <OpenQuestions />
+      <OrderSummary parts={partsOf(lines)} total={format.money(totalIdr)} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  state: { gap: spacing.md, padding: spacing.xl },
+});

@@ -1,0 +1,81 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { describeError } from '../../api/describeError';
+import { useDietaryEntries, useParty } from '../../api/dietary';
+import { useMenu } from '../../api/menu';
+import { withdrawToCart } from '../../api/outbox/menu';
+import { confirmConflicts } from '../../components/dietary';
+import { useFormat } from '../../hooks/useFormat';
+import { outbox } from '../../stores/outbox';
+import { problemList } from '../menu/wording';
+import { unsentState } from './unsentState';
+
+/** What to tell the guest of an order in the outbox: `{ message, actions }`, the main action first. */
+export function useUnsentAdvice(entry) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const party = useParty();
+  const items = useMenu().data?.items ?? [];
+  const editAwaitsGuest = useDietaryEntries().some(({ state }) => state !== 'waiting');
+  const { id, payload, error } = entry;
+
+  const action = (key, onPress, more) => ({ label: t(`menu.unsent.${key}`), onPress, ...more });
+  const resend = (changes) => outbox.resend(id, { ...payload, ...changes });
+  const toCart = () => withdrawToCart(entry) && router.replace('/cart');
+  const withdraw = action('withdraw', toCart, { variant: 'secondary' });
+  const backToCart = action('backToCart', toCart);
+
+  const advice = {
+    notSent: () => ({
+      message: t(editAwaitsGuest ? 'menu.unsent.heldByDietary' : 'menu.unsent.notSent.message'),
+      actions: [withdraw],
+    }),
+
+    checking: () => ({
+      message: t('menu.unsent.checking.message'),
+      actions: [{ label: t('common.retry'), variant: 'secondary', onPress: outbox.wake }],
+    }),
+
+    stale: () => ({
+      message: t('menu.unsent.stale.message', { time: format.time(entry.queuedAt) }),
+      actions: [action('sendNow', () => resend()), withdraw],
+    }),
+
+    price_changed: () => ({
+      message: t('menu.unsent.priceChanged', {
+        was: format.money(payload.totalIdr),
+        now: format.money(error.totalIdr),
+      }),
+      actions: [
+        action('acceptTotal', () => resend({ totalIdr: error.totalIdr }), {
+          detail: format.money(error.totalIdr),
+        }),
+        withdraw,
+      ],
+    }),
+
+    dietary_conflict: () => ({
+      message: t('errors.dietary_conflict'),
+      actions: [
+        action('reviewAllergy', async () => {
+          const isAccepted = await confirmConflicts(error.conflicts, { party, items });
+          if (isAccepted) resend({ acceptedConflicts: error.conflicts });
+        }),
+        withdraw,
+      ],
+    }),
+
+    item_unavailable: () => ({ message: problemList(t, error.items), actions: [backToCart] }),
+
+    refused: () => ({
+      message: describeError(error),
+      // Only a fault of the server's can go better unchanged.
+      actions:
+        error.status >= 500
+          ? [{ label: t('common.retry'), onPress: () => resend() }, withdraw]
+          : [backToCart],
+    }),
+  };
+
+  return (advice[error?.error] ?? advice[unsentState(entry).name])();
+}

@@ -1,0 +1,79 @@
+import { lineKey, withLine } from '@concierge/rules/cart';
+import { MOST_LINES, MOST_QTY } from '@concierge/rules/orderSchemas';
+import { i18n } from '../locales';
+import { haptics } from '../services/haptics';
+import { newId } from '../services/ids';
+import { toast } from './feedback';
+import { createPersonalStore } from './personalStore';
+import { onSessionChange } from './session';
+
+const LIMITS = { qty: MOST_QTY, lines: MOST_LINES };
+
+/**
+ * `spot` is null for the villa, and has only a `tagCode` until the server has been asked about it.
+ * `leftOut` names the dishes that a refill could not bring back.
+ */
+export const useCart = createPersonalStore('cart', () => ({
+  lines: [],
+  clientId: null,
+  spot: null,
+  lastSpot: null,
+  leftOut: [],
+}));
+
+// The id is saved with the lines, so placing them twice, even across a crash, makes one order.
+const setLines = (lines, more) =>
+  useCart.setState({ lines, clientId: newId(), leftOut: [], ...more });
+
+export const cart = {
+  /** Adds a line, or puts it in the place of the one whose key is `replacing`. False if it won't fit. */
+  put(line, replacing) {
+    const { lines, limit } = withLine(useCart.getState().lines, line, replacing);
+    if (limit) {
+      toast(i18n.t(`menu.cart.limit.${limit}`, { most: LIMITS[limit] }), 'info');
+      return false;
+    }
+    setLines(lines);
+    haptics.tap();
+    return true;
+  },
+
+  remove: (keys) =>
+    setLines(useCart.getState().lines.filter((line) => !keys.includes(lineKey(line)))),
+
+  refill(added, notOnOffer = []) {
+    const leftOut = [...notOnOffer];
+    let { lines } = useCart.getState();
+    for (const line of added) {
+      const result = withLine(lines, line);
+      if (result.limit) leftOut.push({ name: line.name, reason: 'no_room' });
+      else lines = result.lines;
+    }
+    setLines(lines, { leftOut });
+  },
+
+  deliverTo: (spot) => useCart.setState({ spot }),
+
+  /** The next order starts from the villa again: a guest seldom stays on one sun bed for long. */
+  startAfresh() {
+    const { spot, lastSpot } = useCart.getState();
+    setLines([], { spot: null, lastSpot: spot?.id ? spot : lastSpot });
+  },
+};
+
+let tagAwaitingSignIn = null;
+
+/** For a tag scanned with the phone's own camera while signed out. */
+export function deliverAfterSignIn(tagCode) {
+  tagAwaitingSignIn = tagCode;
+}
+
+onSessionChange({
+  async open() {
+    const tagCode = tagAwaitingSignIn;
+    tagAwaitingSignIn = null;
+    if (!tagCode) return;
+    await useCart.persist.rehydrate();
+    cart.deliverTo({ tagCode });
+  },
+});
