@@ -1,7 +1,9 @@
-import { byId, id } from '@concierge/rules/fields';
+import { byId, id, text } from '@concierge/rules/fields';
 import { messageSchema, receiptSchema } from '@concierge/rules/messages';
+import { z } from 'zod';
 
 import { sendMessage } from '../controllers/messages.js';
+import { savePushToken } from '../controllers/pushToken.js';
 import {
   listDepartmentThreads,
   listGuestThreads,
@@ -29,4 +31,10 @@ export const routes = [
   { route: 'WS message.delivered', ...aboutAThread, run: markDelivered },
   { route: 'WS message.read', ...aboutAThread, run: markRead },
   { route: 'WS typing', ...aboutAThread, run: showTyping },
+  {
+    route: 'PATCH /guest/push-token',
+    allow: guests,
+    input: z.object({ pushToken: text(4096).nullable() }),
+    run: savePushToken,
+  },
 ];

@@ -4,6 +4,7 @@ import { test } from 'node:test';
 
 import { DAY, MINUTE } from '@concierge/rules/resortTime';
 
+import { findRow } from '../models/rows.js';
 import { ids, sampleResort } from './support/sampleResort.js';
 import { resortFor } from './support/startResort.js';
 
@@ -228,4 +229,13 @@ test('typing is heard by the other side, and is not logged', async (t) => {
     type: 'typing',
     data: { threadId, senderType: 'staff' },
   });
+});
+
+test('the push token is kept on the guest record until it is taken back', async (t) => {
+  const { resort, anna } = await annaAndTheDesk(t);
+
+  for (const pushToken of ['local:1234', null]) {
+    await anna.patch('/guest/push-token', { pushToken }).expect(204);
+    assert.equal((await findRow(resort.db, 'guests', ids.anna)).pushToken, pushToken);
+  }
 });
