@@ -1,0 +1,79 @@
+import { readFile, stat } from 'node:fs/promises';
+
+import { Argument, Option } from 'commander';
+
+import { IMPORT_KINDS, importFile } from '../controllers/imports.js';
+import { LARGEST_FILE_BYTES } from '../middleware/upload.js';
+import { onResort, resortCommand } from './resortCommand.js';
+
+async function readWithinLimit(path) {
+  const file = await stat(path).catch(() => undefined);
+  if (!file || file.isDirectory()) throw new Error(`There is no file ${path}.`);
+  if (file.size > LARGEST_FILE_BYTES) throw new Error('This file is too large: the most is 10 MB.');
+  return readFile(path);
+}
+
+const describeColumns = ({ columns }) =>
+  columns
+    .filter(({ heading }) => heading)
+    .map(({ heading, field }) => `${heading} → ${field ?? '(not read)'}`)
+    .join(', ');
+
+const show = (value) => [value].flat().join(' ') || 'none';
+
+const describeStep = (verb, describeChange) => (step) =>
+  `${verb} ${step.title}: ${step.changes.map(describeChange).join('; ')}`;
+
+function describeProblem({ row, column, message }) {
+  const place = [row && `Row ${row}`, column && `column “${column}”`].filter(Boolean).join(', ');
+  return `${place || 'The file'}: ${message}.`;
+}
+
+function describeFailure(report) {
+  const unlisted = report.problemCount - report.problems.length;
+  return [
+    'Nothing was imported.',
+    ...report.problems.map(describeProblem),
+    unlisted > 0 && `And ${unlisted} more.`,
+    report.columns.some(({ heading }) => heading) && `Columns: ${describeColumns(report)}`,
+  ];
+}
+
+function describeSuccess(report) {
+  const { added, changed, unchanged } = report.counts;
+  const counts = `${added} added, ${changed} changed, ${unchanged} unchanged.`;
+  return [
+    `Columns: ${describeColumns(report)}`,
+    report.dates && `Dates are read ${report.dates === 'dmy' ? 'day' : 'month'} first.`,
+    ...(report.imported ? [] : report.added).map(
+      describeStep('Add', ({ field, to }) => `${field} ${show(to)}`),
+    ),
+    ...report.changed.map(
+      describeStep('Change', ({ field, from, to }) => `${field} ${show(from)} → ${show(to)}`),
+    ),
+    ...report.removals.map(({ title, tags }) => `Removed from ${title}: ${tags.join(', ')}`),
+    ...report.notes.map(({ message }) => message),
+    report.imported ? `Imported: ${counts}` : `Dry run, so nothing was saved: ${counts}`,
+  ];
+}
+
+const asText = (lines) => lines.filter(Boolean).join('\n');
+
+export function addCommands(program) {
+  resortCommand(program, 'import', 'import a CSV, TSV or xlsx file: all of it or nothing')
+    .addArgument(new Argument('<kind>').choices(IMPORT_KINDS))
+    .argument('<file>')
+    .option('--dry-run', 'show what would be added and changed, and save nothing')
+    .addOption(
+      new Option('--dates <order>', 'whether the day or the month comes first').choices([
+        'dmy',
+        'mdy',
+      ]),
+    )
+    .action(async (kind, path, { data, dryRun, dates }) => {
+      const bytes = await readWithinLimit(path);
+      const report = await onResort(data, (ctx) => importFile(ctx, { kind, bytes, dryRun, dates }));
+      if (report.problemCount > 0) throw new Error(asText(describeFailure(report)));
+      console.log(asText(describeSuccess(report)));
+    });
+}

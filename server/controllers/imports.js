@@ -1,0 +1,137 @@
+import { stringify } from 'csv-stringify/sync';
+
+import { settleDateOrder } from '../imports/cells/dates.js';
+import { assignColumns } from '../imports/columns.js';
+import { Findings } from '../imports/findings.js';
+import { menu } from '../imports/kinds/menu.js';
+import { reservations } from '../imports/kinds/reservations.js';
+import { spots } from '../imports/kinds/spots.js';
+import { cellsByField, checkLayout, readRecords } from '../imports/records.js';
+import { readSheet } from '../imports/sheet.js';
+import { Refusal } from '../refusal.js';
+import { transaction } from './transaction.js';
+
+const KINDS = { menu, reservations, spots };
+export const IMPORT_KINDS = Object.keys(KINDS);
+
+const MOST_STEPS_LISTED = 500;
+const UNDO = Symbol('undo');
+
+const isChange = (step) => step.changes?.length !== 0;
+
+/**
+ * Saves through the controllers that forms use, and pins a refusal of theirs to its row and column.
+ * `columnsOf` names the file's field where the record calls it something else.
+ */
+async function saveSteps(tx, { steps, save, columnsOf = {} }, findings) {
+  const changing = steps.filter(isChange);
+  try {
+    await save(
+      tx,
+      changing.map(({ edit }) => edit),
+    );
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    const { problems = [{ ...error.details, message: error.message }] } = error.details;
+    for (const { index, field = '', message } of problems) {
+      const name = field.split('.').findLast((part) => Number.isNaN(Number(part)));
+      const reason = message.replace(`${field}: `, '');
+      findings.problem('refused', {
+        row: changing[index]?.row,
+        field: columnsOf[name] ?? name,
+        reason,
+      });
+    }
+    throw UNDO;
+  }
+}
+
+/** A preview makes the same writes as an import and then undoes them, so the two can't disagree. */
+async function planAndSave(ctx, { kind, records, findings, dryRun }) {
+  let plan;
+  const attempt = transaction(async (tx) => {
+    plan = await kind.plan(tx, records, findings);
+    if (plan.first) await saveSteps(tx, plan.first, findings);
+    await saveSteps(tx, plan, findings);
+    if (dryRun || findings.problemCount > 0) throw UNDO;
+  });
+  await attempt(ctx).catch((error) => {
+    if (error !== UNDO) throw error;
+  });
+  return plan.steps;
+}
+
+function summarise(steps) {
+  const changing = steps.filter(isChange);
+  const added = changing.filter((step) => step.isNew);
+  const changed = changing.filter((step) => !step.isNew);
+  const listed = (list) =>
+    list.slice(0, MOST_STEPS_LISTED).map(({ row, title, changes }) => ({ row, title, changes }));
+  return {
+    counts: {
+      added: added.length,
+      changed: changed.length,
+      unchanged: steps.length - changing.length,
+    },
+    added: listed(added),
+    changed: listed(changed),
+    removals: steps
+      .filter((step) => step.removedTags?.length > 0)
+      .map(({ row, title, removedTags }) => ({ row, title, tags: removedTags })),
+  };
+}
+
+async function readFile(
+  ctx,
+  { fields, dateFields = [] },
+  { bytes, columns: chosen, dates: asked },
+) {
+  const sheet = await readSheet(bytes, fields);
+  const columns = assignColumns(sheet, fields, chosen);
+  const findings = new Findings(columns);
+  const read = { headerRow: sheet.header.number, columns, findings };
+  if (sheet.unreadSheets?.length > 0)
+    findings.note('unread_sheets', { name: sheet.name, others: sheet.unreadSheets.join(', ') });
+
+  checkLayout(sheet, columns, fields, findings);
+  if (findings.problemCount > 0) return read;
+
+  const rows = cellsByField(sheet, columns);
+  const dateCells = rows.flatMap((cells) =>
+    dateFields.map((field) => ({ row: cells.row, field, cell: cells[field] })),
+  );
+  const dates = settleDateOrder(dateCells, asked, findings);
+  if (findings.problemCount > 0) return read;
+
+  const options = { dates, utcOffset: ctx.resort.utcOffset };
+  return { ...read, dates, records: readRecords(rows, fields, options, findings) };
+}
+
+/** Imports all of a file or none of it, and reports how it was read and what it does. */
+export async function importFile(ctx, { kind: kindName, dryRun, ...file }) {
+  const kind = KINDS[kindName];
+  const { records, findings, ...reading } = await readFile(ctx, kind, file);
+  const steps = records ? await planAndSave(ctx, { kind, records, findings, dryRun }) : [];
+  return {
+    imported: !dryRun && findings.problemCount === 0,
+    fields: Object.keys(kind.fields),
+    ...reading,
+    ...summarise(steps),
+    notes: findings.notes,
+    problems: findings.problems.sort((a, b) => a.row - b.row),
+    problemCount: findings.problemCount,
+  };
+}
+
+export const previewUpload = (ctx, { file, ...options }) =>
+  importFile(ctx, { ...options, bytes: file.buffer, dryRun: true });
+
+export async function importUpload(ctx, { file, ...options }) {
+  const report = await importFile(ctx, { ...options, bytes: file.buffer });
+  if (report.imported) return report;
+  const message = 'Nothing was imported, because the file has problems';
+  throw new Refusal(400, 'invalid_request', message, { field: 'file', report });
+}
+
+// Without the byte-order mark, Excel opens UTF-8 as its own older encoding.
+export const importTemplate = (ctx, { kind }) => stringify(KINDS[kind].template, { bom: true });

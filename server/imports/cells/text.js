@@ -1,0 +1,57 @@
+import { email } from '@concierge/rules/fields';
+
+import { BadCell } from '../findings.js';
+
+const plainLetters = (text) =>
+  text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+
+/** A keyword, whatever its case, accents, spaces and punctuation. */
+export const wordKey = (text) => plainLetters(text).replace(/[^\p{L}\p{N}]/gu, '');
+
+/** A name, as `wordKey` but keeping the signs that can tell two apart: "Sambal" and "Sambal +". */
+export const nameKey = (text) => plainLetters(text).replace(/[\s'’"“”\-–]|\.(?!\d)/g, '');
+
+/** The keys of a comma-separated list of words. */
+export const words = (list) => list.split(',').map(wordKey);
+
+/** A map from each listed word's key to its meaning, given `[meaning, list]` pairs. */
+export const glossary = (entries) =>
+  new Map(entries.flatMap(([meaning, list]) => words(list).map((word) => [word, meaning])));
+
+export const readParagraphs = (cell) =>
+  cell instanceof Date ? cell.toISOString().slice(0, 10) : cell;
+
+export const readText = (cell) => readParagraphs(cell).replace(/\s+/g, ' ');
+
+export function readWord(cell, known, problem) {
+  const meaning = known.get(wordKey(readText(cell)));
+  if (meaning === undefined) throw new BadCell(problem);
+  return meaning;
+}
+
+const YES_OR_NO = glossary([
+  [true, 'yes, y, true, 1, available, active, ya, ada, tersedia, aktif'],
+  [false, 'no, n, false, 0, sold out, unavailable, inactive, tidak, habis, tidak aktif, nonaktif'],
+]);
+
+export const readYesOrNo = (cell) => readWord(cell, YES_OR_NO, 'not_yes_or_no');
+
+/** An identifier that a spreadsheet may have taken for a quantity. */
+export function readCode(cell) {
+  const code = readText(cell)
+    .normalize('NFKC')
+    .replace(/^'|^="(.*)"$/, '$1')
+    .replace(/^(\d+)[.,]00?$/, '$1');
+  if (/^\d[.,]?\d*e\+\d+$|^\d[.,]\d+e\d+$/i.test(code)) throw new BadCell('lost_digits');
+  if (/^(nan|null|inf|infinity|tba|)$/i.test(code)) throw new BadCell('empty');
+  return /^[1-9]\d{0,2}([., ]\d{3})+$/.test(code) ? code.replace(/\D/g, '') : code;
+}
+
+export function readEmail(cell) {
+  const { success, data } = email.safeParse(readText(cell).replace(/^mailto:/i, ''));
+  if (!success) throw new BadCell('bad_email');
+  return data;
+}

@@ -1,0 +1,48 @@
+import { wordKey } from './cells/text.js';
+
+/** How far down a title and a report's details may push the headings. */
+export const ROWS_SEARCHED = 30;
+
+// "Price (IDR)" and "Arrival (dd/mm/yyyy)" are still the price and the arrival; "Price (USD)" is not.
+const ASIDE = /\((in |dalam )?(idr|rp\.?|rupiah|optional|required|[dmy/.-]+)\)|[\s_](idr|rp)$/i;
+
+const columnLetter = (index) =>
+  (index < 26 ? '' : columnLetter(Math.floor(index / 26) - 1)) +
+  String.fromCharCode(65 + (index % 26));
+
+/** The field that a heading names. The earlier in a field's list, the surer: that is its `rank`. */
+function recognise(heading, fields) {
+  const key = wordKey(String(heading).slice(0, 100).replace(ASIDE, ''));
+  for (const [field, { headings, isList }] of Object.entries(fields)) {
+    const rank = headings.indexOf(isList ? key.replace(/\d+$/, '') : key);
+    if (rank >= 0) return { field, rank: isList ? 0 : rank };
+  }
+  return undefined;
+}
+
+/** The row that names most fields or, failing that, the first of the fullest. */
+export function findHeader(rows, fields) {
+  let best = { number: 1, cells: [], score: 0 };
+  rows.forEach((cells, index) => {
+    const filled = cells.filter(Boolean);
+    const named = new Set(filled.flatMap((cell) => recognise(cell, fields)?.field ?? []));
+    const score = (named.size > 1 ? named.size : 0) + filled.length / (filled.length + 1);
+    if (score > best.score) best = { number: index + 1, cells, score };
+  });
+  return best;
+}
+
+/** Each column and the field that it is read as, if any. `chosen` is the admin's say, by position. */
+export function assignColumns({ header, rows }, fields, chosen) {
+  const matches = header.cells.map((heading) => recognise(heading, fields));
+  const surest = (match) =>
+    match && !matches.some((other) => other?.field === match.field && other.rank < match.rank);
+  const known = (field) => (Object.hasOwn(fields, field) ? field : null);
+
+  return header.cells.map((heading, index) => ({
+    letter: columnLetter(index),
+    heading: String(heading),
+    sample: rows.find(({ cells }) => cells[index])?.cells[index] ?? '',
+    field: chosen ? known(chosen[index]) : surest(matches[index]) ? matches[index].field : null,
+  }));
+}

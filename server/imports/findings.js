@@ -1,0 +1,44 @@
+import { NOTES, PROBLEMS } from './wording.js';
+
+const MOST_PROBLEMS_LISTED = 100;
+const LONGEST_QUOTE = 80;
+
+/** Thrown by whatever reads a cell. `code` is a key of `PROBLEMS`. */
+export class BadCell {
+  constructor(code, details) {
+    this.code = code;
+    this.details = details;
+  }
+}
+
+/** What an import has to say: `problems` stop it, and `notes` don't. */
+export class Findings {
+  problems = [];
+  problemCount = 0;
+  notes = [];
+
+  constructor(columns) {
+    this.columns = columns;
+  }
+
+  problem(code, { field, value = '', ...details } = {}) {
+    if (++this.problemCount > MOST_PROBLEMS_LISTED) return;
+    const column = field && this.columns.find((each) => each.field === field);
+    const problem = {
+      code,
+      field,
+      column: column && (column.heading || column.letter),
+      value: String(value).slice(0, LONGEST_QUOTE),
+      ...details,
+    };
+    this.problems.push({ ...problem, message: PROBLEMS[code](problem) });
+  }
+
+  note(code, details) {
+    this.notes.push({ code, ...details, message: NOTES[code](details) });
+  }
+
+  noteCount(code, count) {
+    if (count > 0) this.note(code, { count });
+  }
+}

@@ -1,0 +1,77 @@
+import { sortNeeds } from '@concierge/rules/dietary';
+
+import { personKey } from '../cells/people.js';
+import { asEdit, differences } from '../records.js';
+
+/** One person for each name in a stay's rows, with all that those rows say of them. */
+function peopleIn(rows) {
+  const people = new Map();
+  for (const { person, email, phone, dietary = [], dietaryNote } of rows) {
+    const known = people.get(personKey(person.name)) ?? { ...person, dietary: [] };
+    people.set(personKey(person.name), {
+      ...known,
+      email: known.email ?? email,
+      phone: known.phone ?? phone,
+      dietary: sortNeeds([...known.dietary, ...dietary]),
+      dietaryNote: withNote(known.dietaryNote, dietaryNote),
+    });
+  }
+  return people;
+}
+
+const withNote = (note, more) =>
+  !more || note?.includes(more) ? note : [note, more].filter(Boolean).join('\n');
+
+function changesToGuest(guest, person) {
+  const isRenamed = personKey(person.name) !== personKey(guest.name);
+  const details = differences(
+    { ...guest, email: guest.signInEmail },
+    {
+      ...(isRenamed && { name: person.name, lastName: person.lastName }),
+      email: person.email,
+      // The guest can correct their own number, and the hotel's would undo that every day.
+      phone: guest.phone ? undefined : person.phone,
+    },
+  );
+  // A file only ever adds needs: it may be older than what the guest told the app.
+  const needs = differences(
+    { ...guest, dietary: sortNeeds(guest.dietary) },
+    {
+      dietary: sortNeeds([...guest.dietary, ...person.dietary]),
+      dietaryNote: withNote(guest.dietaryNote, person.dietaryNote),
+    },
+  );
+  return { id: guest.id, details, needs };
+}
+
+const describeArrival = ({ name, email, dietary, dietaryNote }) =>
+  differences({ dietary: [] }, { guest: name, email, dietary, dietaryNote });
+
+/**
+ * The party once the file's people have joined it; nobody is removed. If neither the file's first
+ * name nor the lead guest's is on the other side, the hotel has corrected the name.
+ */
+export function planParty(party, rows) {
+  const people = peopleIn(rows);
+  const [firstKey] = people.keys();
+  const keys = party.map((guest) => personKey(guest.name));
+  if (keys.length > 0 && !people.has(keys[0]) && !keys.includes(firstKey)) keys[0] = firstKey;
+
+  const kept = party.map((guest, index) =>
+    people.has(keys[index]) && keys.indexOf(keys[index]) === index
+      ? changesToGuest(guest, people.get(keys[index]))
+      : { id: guest.id, details: [], needs: [] },
+  );
+  const arrivals = [...people].filter(([key]) => !keys.includes(key)).map(([, person]) => person);
+  const guests = [...kept.map(({ id, details }) => ({ id, ...asEdit(details) })), ...arrivals];
+
+  return {
+    guests,
+    lastName: guests[0].lastName,
+    needs: kept.filter(({ needs }) => needs.length > 0).map(({ id, needs }) => [id, asEdit(needs)]),
+    changes: [
+      ...kept.flatMap(({ details, needs }) => [...details, ...needs]),
+      ...arrivals.flatMap(describeArrival),
+    ],
+  };
+}

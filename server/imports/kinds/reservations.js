@@ -1,0 +1,190 @@
+import { isLive, STAY_STATUSES } from '@concierge/rules/stay';
+import { newStaySchema, stayChangesSchema } from '@concierge/rules/stayForms';
+
+import { setNeeds } from '../../controllers/dietary.js';
+import { groupBy } from '../../controllers/groupBy.js';
+import { matchesLastName } from '../../controllers/lastNames.js';
+import { saveStays } from '../../controllers/stays.js';
+import { allRows } from '../../models/catalogue.js';
+import { findParties } from '../../models/guests.js';
+import { parse, Refusal } from '../../refusal.js';
+import { personKey, toPerson } from '../cells/people.js';
+import { villaKey } from '../cells/stayWords.js';
+import { asEdit, differences, groupRecords } from '../records.js';
+import { planParty } from './party.js';
+import { reservationFields } from './reservationFields.js';
+
+// A spreadsheet drops leading zeros when it saves.
+const referenceKey = ({ reference }) => reference?.toUpperCase().replace(/^0+(?=.)/, '');
+const arrivalKey = ({ villaId, checkIn }) => `${villaId} ${checkIn}`;
+const stayKey = (record) =>
+  referenceKey(record) ?? `${arrivalKey(record)} ${personKey(record.person.name)}`;
+
+function villaFinder(villas) {
+  const inUse = villas.filter((villa) => !villa.archived);
+  const exactly = new Map(inUse.map((villa) => [villa.number, villa]));
+  const loosely = groupBy(
+    inUse.map((villa) => ({ key: villaKey(villa.number), villa })),
+    'key',
+  );
+  return (written) => {
+    const alike = loosely.get(villaKey(written));
+    return exactly.get(written) ?? (alike?.length === 1 ? alike[0].villa : undefined);
+  };
+}
+
+function problemWith({ person, villa, villaId, status, checkIn, checkOut, ...cells }) {
+  if (!person.name) return ['empty', { field: 'lastName' in cells ? 'lastName' : 'fullName' }];
+  if (checkOut < checkIn) return ['dates_reversed', { field: 'checkOut' }];
+  // Hotel systems free the villa of a cancelled stay.
+  if (!villa) return status === 'cancelled' ? undefined : ['empty', { field: 'villa' }];
+  return villaId ? undefined : ['unknown_villa', { field: 'villa', value: villa }];
+}
+
+function withPersonAndVilla(records, villas, findings) {
+  const findVilla = villaFinder(villas);
+  return records.flatMap((cells) => {
+    const villa = cells.villa && findVilla(cells.villa);
+    const record = {
+      ...cells,
+      person: toPerson(cells),
+      villaId: villa?.id,
+      villa: villa?.number ?? cells.villa,
+    };
+    const [code, details] = problemWith(record) ?? [];
+    if (code) findings.problem(code, { row: record.row, ...details });
+    return code ? [] : [record];
+  });
+}
+
+/** Finds a row's stay by its reference or, where either side has none, by its arrival and name. */
+function stayFinder(stays) {
+  const byReference = new Map(stays.filter(referenceKey).map((stay) => [referenceKey(stay), stay]));
+  const byArrival = groupBy(
+    stays.map((stay) => ({ key: arrivalKey(stay), stay })),
+    'key',
+  );
+  const claimed = new Set();
+
+  return (record) => {
+    if (byReference.has(referenceKey(record))) return byReference.get(referenceKey(record));
+    const names = (stay) => [stay.lastName, record.person.lastName];
+    const [stay] = (byArrival.get(arrivalKey(record)) ?? [])
+      .map((each) => each.stay)
+      .filter(
+        (each) => !claimed.has(each) && (!record.reference || (!each.reference && isLive(each))),
+      )
+      .filter(
+        (each) => matchesLastName(...names(each)) || matchesLastName(...names(each).reverse()),
+      )
+      .sort((a, b) => isLive(b) - isLive(a));
+    claimed.add(stay);
+    return stay;
+  };
+}
+
+const isBehind = (status, stay) =>
+  status !== stay.status &&
+  (!isLive(stay) || STAY_STATUSES.indexOf(status) < STAY_STATUSES.indexOf(stay.status));
+
+function stepFor(rows, stay, party) {
+  const [{ row, reference, person, villa, villaId, checkIn, checkOut, status = 'booked' }] = rows;
+  const step = { row, title: [person.name, reference].filter(Boolean).join(' · '), isNew: !stay };
+  const keepsStatus = stay && isBehind(status, stay);
+  const isOver = stay && !isLive(stay);
+  if (isOver && keepsStatus) return { ...step, changes: [], keepsStatus };
+
+  const own = differences(stay, {
+    reference: stay?.reference ? undefined : reference,
+    villa,
+    checkIn,
+    checkOut,
+    status: keepsStatus ? undefined : status,
+  });
+  // The guests of a stay that is over may have been erased, and must not come back.
+  const { changes = [], needs = [], ...people } = isOver ? {} : planParty(party, rows);
+  return {
+    ...step,
+    keepsStatus: keepsStatus && rows[0].status,
+    changes: [...own.filter(({ field }) => stay || field !== 'reference'), ...changes],
+    edit: { stay: { id: stay?.id, ...asEdit(own), villaId, ...people }, needs },
+  };
+}
+
+function checked({ stay }, index) {
+  try {
+    return parse(stay.id ? stayChangesSchema : newStaySchema, stay);
+  } catch (error) {
+    if (error instanceof Refusal) error.details.index = index;
+    throw error;
+  }
+}
+
+async function save(tx, edits) {
+  await saveStays(tx, edits.map(checked));
+  for (const [guestId, needs] of edits.flatMap((edit) => edit.needs))
+    await setNeeds(tx, guestId, needs);
+}
+
+export const reservations = {
+  fields: reservationFields,
+  dateFields: ['checkIn', 'checkOut'],
+
+  template: [
+    [
+      'Reference',
+      'Last name',
+      'First name',
+      'Villa',
+      'Check-in',
+      'Check-out',
+      'Status',
+      'Email',
+      'Phone',
+      'Dietary needs',
+    ],
+    [
+      'R-1001',
+      'Santoso',
+      'Rina',
+      '12',
+      '2030-01-14',
+      '2030-01-19',
+      'booked',
+      'rina@example.com',
+      '',
+      'peanuts, no pork',
+    ],
+  ],
+
+  async plan({ db }, records, findings) {
+    const villas = await allRows(db, 'villas');
+    const numbers = new Map(villas.map(({ id, number }) => [id, number]));
+    const stays = (await allRows(db, 'reservations')).map((stay) => ({
+      ...stay,
+      villa: numbers.get(stay.villaId),
+    }));
+    const findStay = stayFinder(stays);
+
+    const mustAgree = ['villa', 'checkIn', 'checkOut', 'status'];
+    const matched = groupRecords(
+      withPersonAndVilla(records, villas, findings),
+      stayKey,
+      mustAgree,
+      findings,
+    ).map((rows) => ({ rows, stay: findStay(rows[0]) }));
+    const usable = matched.filter(({ rows, stay }) => stay || rows[0].villaId);
+    const parties = groupBy(
+      await findParties(
+        db,
+        usable.flatMap(({ stay }) => stay?.id ?? []),
+      ),
+      'reservationId',
+    );
+    const steps = usable.map(({ rows, stay }) => stepFor(rows, stay, parties.get(stay?.id) ?? []));
+
+    findings.noteCount('cancelled_skipped', matched.length - usable.length);
+    findings.noteCount('status_kept', steps.filter((step) => step.keepsStatus).length);
+    return { steps, save, columnsOf: { villaId: 'villa' } };
+  },
+};

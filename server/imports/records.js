@@ -1,0 +1,82 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import { BadCell } from './findings.js';
+
+const SAYS_NOTHING = /^([-–—?]+|n\/a)$/i;
+const SPREADSHEET_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|#+)$/;
+
+export function checkLayout(sheet, columns, fields, findings) {
+  if (sheet.badQuoteRow) return findings.problem('bad_quote', { row: sheet.badQuoteRow });
+  if (sheet.rows.length === 0) return findings.problem('no_rows');
+
+  const row = sheet.header.number;
+  const countOf = (field) => columns.filter((column) => column.field === field).length;
+  for (const [field, { isRequired, unless, isList }] of Object.entries(fields)) {
+    if (isRequired && !countOf(field) && !countOf(unless))
+      findings.problem('missing_column', { row, field });
+    if (countOf(field) > 1 && !isList) findings.problem('repeated_column', { row, field });
+  }
+}
+
+/** Rows as `{row, ...field: cell}`. A list may be spread over several columns. */
+export function cellsByField(sheet, columns) {
+  return sheet.rows.map(({ number, cells }) => {
+    const record = { row: number, hasExtraCells: cells.slice(columns.length).some(Boolean) };
+    columns.forEach(({ field }, index) => {
+      if (!field) return;
+      const cell = SAYS_NOTHING.test(cells[index]) ? '' : (cells[index] ?? '');
+      record[field] = record[field] ? `${record[field]}\n${cell}` : cell;
+    });
+    return record;
+  });
+}
+
+function readCell(cell, { read, isRequired, unless, mayBeEmpty, mustBeFilled }, options) {
+  if (cell === '' && (mustBeFilled || (isRequired && !unless && !mayBeEmpty)))
+    throw new BadCell('empty');
+  if (SPREADSHEET_ERROR.test(cell)) throw new BadCell('spreadsheet_error');
+  return cell ? read(cell, options) : undefined;
+}
+
+/** The rows whose every cell could be read. An empty cell gives `undefined`. */
+export function readRecords(rows, fields, options, findings) {
+  return rows.flatMap(({ row, hasExtraCells, ...cells }) => {
+    if (hasExtraCells) {
+      findings.problem('extra_cells', { row });
+      return [];
+    }
+    const problemsBefore = findings.problemCount;
+    const record = { row };
+    for (const [field, cell] of Object.entries(cells)) {
+      try {
+        record[field] = readCell(cell, fields[field], options);
+      } catch (error) {
+        if (!(error instanceof BadCell)) throw error;
+        findings.problem(error.code, { row, field, value: cell, ...error.details });
+      }
+    }
+    return findings.problemCount === problemsBefore ? [record] : [];
+  });
+}
+
+/** Groups the rows that are about one thing. They must agree on the `sharedFields`. */
+export function groupRecords(records, keyOf, sharedFields, findings) {
+  const groups = new Map();
+  for (const record of records) {
+    const key = keyOf(record);
+    if (!groups.has(key)) groups.set(key, []);
+    const [first = record] = groups.get(key);
+    const field = sharedFields.find((each) => !isDeepStrictEqual(record[each], first[each]));
+    if (field) findings.problem('differs', { row: record.row, field, otherRow: first.row });
+    else groups.get(key).push(record);
+  }
+  return [...groups.values()];
+}
+
+/** Those of the `wanted` values that the `stored` record lacks, as `{field, from, to}`. */
+export const differences = (stored, wanted) =>
+  Object.entries(wanted)
+    .filter(([field, to]) => to !== undefined && !isDeepStrictEqual(to, stored?.[field]))
+    .map(([field, to]) => ({ field, from: stored?.[field], to }));
+
+export const asEdit = (changes) => Object.fromEntries(changes.map(({ field, to }) => [field, to]));

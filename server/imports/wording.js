@@ -1,0 +1,40 @@
+// The command line's words. The app words the same codes in its own languages.
+
+export const PROBLEMS = {
+  no_rows: () => 'there are no rows to import',
+  missing_column: ({ field }) => `no column is headed “${field}”, or anything known to mean it`,
+  repeated_column: ({ field }) => `more than one column gives the ${field}; keep one`,
+  bad_quote: () => 'a quotation mark is not closed',
+  extra_cells: () => 'it has more cells than the headings; put quotes round text with a separator',
+  empty: () => 'this can’t be empty',
+  spreadsheet_error: ({ value }) => `“${value}” is a spreadsheet error`,
+  lost_digits: ({ value }) =>
+    `“${value}” was shortened by a spreadsheet; format the column as text`,
+  bad_price: ({ value }) => `“${value}” is not a price in whole rupiah, such as 85.000 or 85K`,
+  low_price: ({ value }) => `“${value}” is too low for rupiah; write thousands as 85.000 or 85K`,
+  bad_date: ({ value }) => `“${value}” is not a date, such as 2027-01-14 or 14 Jan 2027`,
+  ambiguous_dates: ({ value }) =>
+    `“${value}” could be day first or month first; say which with --dates dmy or --dates mdy`,
+  mixed_dates: ({ value }) => `“${value}” has its day and month the other way round from the rest`,
+  dates_reversed: () => 'the check-out is before the check-in',
+  bad_email: ({ value }) => `“${value}” is not an email address`,
+  not_yes_or_no: ({ value }) => `“${value}” is neither yes nor no`,
+  unknown_food: ({ value }) => `“${value}” is not a known allergen or diet`,
+  none_and_some: ({ value }) => `“${value}” says none, and also names an allergen`,
+  unknown_status: ({ value }) => `“${value}” is not booked, in house, checked out or cancelled`,
+  unknown_villa: ({ value }) => `there is no villa “${value}”`,
+  differs: ({ otherRow }) => `row ${otherRow} is about the same thing, and says otherwise`,
+  refused: ({ reason }) => reason,
+};
+
+export const NOTES = {
+  new_outlet: ({ name, open, close }) => `${name} is a new outlet. It opens ${open} to ${close}.`,
+  outlet_restored: ({ name }) => `${name} was archived, and is back on the menu.`,
+  unreviewed: ({ count }) => `Dishes whose allergens the kitchen has yet to review: ${count}.`,
+  status_kept: ({ count }) =>
+    `Stays that are further on than the file says, and stay so: ${count}.`,
+  cancelled_skipped: ({ count }) => `Cancelled stays with no villa, left out: ${count}.`,
+  unread_sheets: ({ name, others }) => `Only the sheet “${name}” was read, not ${others}.`,
+  dates_maybe_swapped: () =>
+    'Some dates are text and some are Excel’s own. Excel may have swapped days and months: check them.',
+};

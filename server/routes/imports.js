@@ -1,0 +1,37 @@
+import { z } from 'zod';
+
+import {
+  IMPORT_KINDS,
+  importTemplate,
+  importUpload,
+  previewUpload,
+} from '../controllers/imports.js';
+import { upload } from '../middleware/upload.js';
+import { admins } from './roles.js';
+
+const byKind = z.object({ kind: z.enum(IMPORT_KINDS) });
+
+const fileToImport = {
+  allow: admins,
+  readBody: upload('file'),
+  input: byKind.extend({
+    file: z.object({ buffer: z.instanceof(Buffer) }),
+    dates: z.enum(['dmy', 'mdy']).optional(),
+    columns: z
+      .string()
+      .transform((fields) => fields.split(','))
+      .optional(),
+  }),
+};
+
+export const routes = [
+  { route: 'POST /staff/imports/:kind/preview', ...fileToImport, run: previewUpload },
+  { route: 'POST /staff/imports/:kind', ...fileToImport, run: importUpload },
+  {
+    route: 'GET /staff/imports/:kind/template',
+    allow: admins,
+    input: byKind,
+    run: importTemplate,
+    send: (res, csv, req) => res.attachment(`${req.params.kind}.csv`).send(csv),
+  },
+];
