@@ -4,6 +4,7 @@ import { tidyCode } from './codes.js';
 import { DEPARTMENTS } from './departments.js';
 import { DISH_TAGS, NEEDS, refuseContradiction } from './dietary.js';
 import { date, email, id, instant, optionalText, rupiah, text, timeOfDay } from './fields.js';
+import { newPassword } from './signIn.js';
 import { STAY_STATUSES } from './stay.js';
 
 const name = text(120);
@@ -15,6 +16,9 @@ const tags = z
 const archived = z.boolean().default(false);
 const capacity = z.int().min(1).max(1000);
 
+/** How a rule that spans fields fails. `reason` lets the app word it in another language. */
+export const fault = (field, reason, message) => ({ path: [field], params: { reason }, message });
+
 export const resortSchema = z.object({
   name,
   utcOffset: z.string().regex(/^[+-](0\d|1[0-4]):[0-5]\d$/, 'Write the offset like +08:00'),
@@ -24,7 +28,7 @@ export const resortSchema = z.object({
 export const staffSchema = z.object({
   id: id.optional(),
   username: text(60).toLowerCase(),
-  password: z.string().min(10).max(72),
+  password: newPassword,
   name,
   department: z.enum(DEPARTMENTS),
   isAdmin: z.boolean().default(false),
@@ -76,18 +80,18 @@ export const modifierSchema = z
     max: z.int().min(1).max(30),
     options: z.array(optionSchema).min(1).max(30),
   })
-  .refine(({ min, max }) => min <= max, {
-    path: ['max'],
-    error: 'This can’t be less than the least',
-  })
-  .refine(({ min, options }) => min <= options.length, {
-    path: ['min'],
-    error: 'There aren’t that many options',
-  })
-  .refine((group) => countDefaults(group) <= group.max, {
-    path: ['max'],
-    error: 'More options than this are chosen by default',
-  });
+  .refine(
+    ({ min, max }) => min <= max,
+    fault('max', 'mostBelowLeast', 'This can’t be less than the least'),
+  )
+  .refine(
+    ({ min, options }) => min <= options.length,
+    fault('min', 'tooFewOptions', 'There aren’t that many options'),
+  )
+  .refine(
+    (group) => countDefaults(group) <= group.max,
+    fault('max', 'tooManyDefaults', 'More options than this are chosen by default'),
+  );
 
 function hasDistinctIds(groups) {
   const ids = groups.flatMap((group) => [group, ...group.options]).flatMap((each) => each.id ?? []);
@@ -164,7 +168,10 @@ export const slotSchema = z
     staffId: id.nullish(),
     archived,
   })
-  .refine(({ start, end }) => start < end, { path: ['end'], error: 'It must end after it starts' });
+  .refine(
+    ({ start, end }) => start < end,
+    fault('end', 'endsBeforeStart', 'It must end after it starts'),
+  );
 
 /** A change to a record: any of its fields, with no default filled in for those left out. */
 export const changeOf = (schema) =>

@@ -64,3 +64,62 @@ export const staysToComeIn = (db, villaId, today) =>
     .where('checkOut', '>=', today)
     .orderBy('checkIn')
     .execute();
+
+async function count(query) {
+  const row = await query.select((eb) => eb.fn.countAll().as('rows')).executeTakeFirst();
+  return Number(row.rows);
+}
+
+export const countOpenTickets = (db, outletId) =>
+  count(
+    db.selectFrom('tickets').where('isOpen', '=', sql.lit(true)).where('outletId', '=', outletId),
+  );
+
+export const slotsStartingIn = (db, from, before) =>
+  db
+    .selectFrom('slots')
+    .selectAll()
+    .where('start', '>=', from)
+    .where('start', '<', before)
+    .orderBy('start')
+    .execute();
+
+/** Of the slots that match `where` and have not ended: all booked places, and the most in one. */
+export async function bookedToCome(db, now, where) {
+  const { places, fullest } = await db
+    .selectFrom('slots')
+    .select((eb) => [eb.fn.sum('booked').as('places'), eb.fn.max('booked').as('fullest')])
+    .where('end', '>', now)
+    .where((eb) => eb.and(where))
+    .executeTakeFirst();
+  return { places: Number(places), fullest: Number(fullest) };
+}
+
+/** Slots that had the resource's usual capacity follow it; one given its own keeps that. */
+export const resizeSlotsToCome = (db, now, resource, usualCapacity) =>
+  db
+    .updateTable('slots')
+    .set({ capacity: resource.capacity })
+    .where('resourceId', '=', resource.id)
+    .where('end', '>', now)
+    .where('capacity', '=', usualCapacity)
+    .$if(resource.type === 'treatment', (query) => query.where('staffId', 'is', null))
+    .execute();
+
+export const updateResort = (db, details) => db.updateTable('resort').set(details).execute();
+
+export async function countSetUp(db, now) {
+  const inUse = (table) => db.selectFrom(table).where('archived', '=', false);
+  const active = (table) => db.selectFrom(table).where('active', '=', true);
+  return {
+    villas: await count(inUse('villas')),
+    outlets: await count(inUse('outlets')),
+    staff: await count(active('staff')),
+    menuItems: await count(inUse('menuItems')),
+    unreviewed: await count(inUse('menuItems').where('allergensReviewed', '=', false)),
+    reservations: await count(db.selectFrom('reservations')),
+    spots: await count(active('spots')),
+    resources: await count(inUse('resources')),
+    slots: await count(inUse('slots').where('start', '>', now)),
+  };
+}

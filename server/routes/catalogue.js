@@ -1,8 +1,84 @@
-import { dishEditSchema } from '@concierge/rules/dishEdits';
+import { z } from 'zod';
 
-import { editMenuItem } from '../controllers/catalogue/menuItems.js';
-import { staff } from './roles.js';
+import { dishEditSchema } from '@concierge/rules/dishEdits';
+import { byId, date, id } from '@concierge/rules/fields';
+import * as records from '@concierge/rules/records';
+import { weeklyPatternSchema } from '@concierge/rules/weeklySlots';
+
+import { editMenuItem, saveMenuItems } from '../controllers/catalogue/menuItems.js';
+import { createIn, editIn, listOf } from '../controllers/catalogue/oneRecord.js';
+import { saveOutlets } from '../controllers/catalogue/outlets.js';
+import { describeSetUp, editResort } from '../controllers/catalogue/resortDetails.js';
+import { saveResources } from '../controllers/catalogue/resources.js';
+import { applyWeeklyPattern, listSlots, saveSlots } from '../controllers/catalogue/slots.js';
+import { listSpotTags, saveSpots } from '../controllers/catalogue/spots.js';
+import {
+  createStaffMember,
+  editStaffMember,
+  listStaff,
+} from '../controllers/catalogue/staffMembers.js';
+import { saveVillas } from '../controllers/catalogue/villas.js';
+import { admins, staff } from './roles.js';
+
+/** List, create and edit, for admins. `own` holds what differs for this kind of record. */
+const recordRoutes = (path, schema, { table, save, ...own }) => [
+  { route: `GET ${path}`, allow: admins, run: listOf(table), ...own.list },
+  {
+    route: `POST ${path}`,
+    allow: admins,
+    input: schema.safeExtend({ clientId: id.optional() }),
+    run: createIn(table, save),
+    ...own.create,
+  },
+  {
+    route: `PATCH ${path}/:id`,
+    allow: admins,
+    input: records.changeOf(schema).extend(byId.shape),
+    run: editIn(table, save),
+    ...own.edit,
+  },
+];
 
 export const routes = [
-  { route: 'PATCH /staff/menu-items/:id', allow: staff, input: dishEditSchema, run: editMenuItem },
+  ...recordRoutes('/staff/villas', records.villaSchema, { table: 'villas', save: saveVillas }),
+  ...recordRoutes('/staff/spots', records.spotSchema, { table: 'spots', save: saveSpots }),
+  ...recordRoutes('/staff/outlets', records.outletSchema, { table: 'outlets', save: saveOutlets }),
+  ...recordRoutes('/staff/menu-items', records.menuItemSchema, {
+    table: 'menuItems',
+    save: saveMenuItems,
+    edit: { allow: staff, input: dishEditSchema, run: editMenuItem },
+  }),
+  ...recordRoutes('/staff/resources', records.resourceSchema, {
+    table: 'resources',
+    save: saveResources,
+  }),
+  ...recordRoutes('/staff/slots', records.slotSchema, {
+    table: 'slots',
+    save: saveSlots,
+    list: { input: z.object({ date }), run: listSlots },
+  }),
+  ...recordRoutes('/staff/members', records.staffSchema, {
+    list: { run: listStaff },
+    create: { run: createStaffMember },
+    edit: { run: editStaffMember },
+  }),
+  {
+    route: 'POST /staff/slots/weekly',
+    allow: admins,
+    input: weeklyPatternSchema,
+    run: applyWeeklyPattern,
+  },
+  {
+    route: 'GET /staff/spot-tags',
+    allow: admins,
+    input: z.object({ area: z.string().optional(), id: id.optional() }),
+    run: listSpotTags,
+  },
+  {
+    route: 'PATCH /staff/resort',
+    allow: admins,
+    input: records.changeOf(records.resortSchema),
+    run: editResort,
+  },
+  { route: 'GET /staff/set-up', allow: admins, run: describeSetUp },
 ];

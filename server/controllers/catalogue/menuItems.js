@@ -9,7 +9,7 @@ import { findRow } from '../../models/rows.js';
 import { forbidden, found, invalid, Refusal } from '../../refusal.js';
 import { transaction } from '../transaction.js';
 import { announceMenuChange } from './menuChange.js';
-import { checkPhoto, recordSaver } from './saveRecords.js';
+import { checkPhoto, recordSaver, uniqueField } from './saveRecords.js';
 
 const withId = (record) => ({ ...record, id: record.id ?? randomUUID() });
 
@@ -27,8 +27,14 @@ export const saveMenuItems = recordSaver({
   isOrdered: true,
   async prepare({ db }) {
     const outletIds = new Set((await allRows(db, 'outlets')).map((outlet) => outlet.id));
+    const claimName = uniqueField(db, 'menuItems', {
+      field: 'name',
+      within: 'outletId',
+      message: 'This outlet already has a dish with this name',
+    });
     return async (row, before) => {
       if (!outletIds.has(row.outletId)) throw invalid('outletId', 'There is no such outlet');
+      await claimName(row, before);
       await checkPhoto(db, row, before);
       const dish = withModifierIds(row);
       return before && hasNewOption(dish, before) ? { ...dish, allergensReviewed: false } : dish;
@@ -53,15 +59,23 @@ export const editMenuItem = transaction(async (tx, edit) => {
   if (!tx.actor.isAdmin) {
     const outlet = await findRow(tx.db, 'outlets', dish.outletId);
     if (outlet.department !== tx.actor.department) throw forbidden();
-    if (!isDeepStrictEqual(withoutKitchenMarks(edited), withoutKitchenMarks(dish))) throw forbidden();
+    if (!isDeepStrictEqual(withoutKitchenMarks(edited), withoutKitchenMarks(dish)))
+      throw forbidden();
   }
 
   const optionIds = new Set(optionsOf(edited).map((option) => option.id));
   const marksLostOption = edit.options?.some((option) => !optionIds.has(option.id));
   const reviewsUnseenOption =
-    edited.allergensReviewed && !dish.allergensReviewed && edit.seen?.modifiers && hasNewOption(dish, edit.seen);
+    edited.allergensReviewed &&
+    !dish.allergensReviewed &&
+    edit.seen?.modifiers &&
+    hasNewOption(dish, edit.seen);
   if (marksLostOption || reviewsUnseenOption)
-    throw new Refusal(409, 'record_changed', 'This dish’s options have just changed. Please look again');
+    throw new Refusal(
+      409,
+      'record_changed',
+      'This dish’s options have just changed. Please look again',
+    );
 
   const [saved] = await saveMenuItems(tx, [edited]);
   return saved;

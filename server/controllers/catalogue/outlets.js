@@ -1,16 +1,30 @@
 import { outletSchema } from '@concierge/rules/records';
 
+import { countOpenTickets } from '../../models/catalogue.js';
 import { announceMenuChange } from './menuChange.js';
-import { recordSaver, uniqueField } from './saveRecords.js';
+import { inTheWay, isBeingArchived, recordSaver, uniqueField } from './saveRecords.js';
+
+async function requireNoOpenOrders(db, outlet) {
+  const count = await countOpenTickets(db, outlet.id);
+  if (count > 0)
+    throw inTheWay('outletHasOrders', `Finish this outlet’s open orders first (${count})`, {
+      count,
+    });
+}
 
 export const saveOutlets = recordSaver({
   table: 'outlets',
   schema: outletSchema,
   isOrdered: true,
-  async prepare({ db }) {
-    const claimName = await uniqueField(db, 'outlets', 'name', 'Another outlet has this name');
-    return (outlet, before) => {
-      claimName(outlet, before);
+  prepare({ db }) {
+    const claimName = uniqueField(db, 'outlets', {
+      field: 'name',
+      message: 'Another outlet has this name',
+    });
+    return async (outlet, before) => {
+      await claimName(outlet, before);
+      const changesHands = before && outlet.department !== before.department;
+      if (changesHands || isBeingArchived(outlet, before)) await requireNoOpenOrders(db, outlet);
       return outlet;
     };
   },

@@ -1,7 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 
-import { allRows, findPublicPhoto, nextPosition, putRows, rowsWithIds } from '../../models/catalogue.js';
+import {
+  allRows,
+  findPublicPhoto,
+  nextPosition,
+  putRows,
+  rowsWithIds,
+} from '../../models/catalogue.js';
 import { invalid, parse, Refusal } from '../../refusal.js';
 import { transaction } from '../transaction.js';
 
@@ -19,7 +25,13 @@ const byId = (rows) => new Map(rows.map((row) => [row.id, row]));
  */
 export const recordSaver = ({ table, schema, isOrdered, prepare, afterwards }) =>
   transaction(async (tx, edits) => {
-    const stored = byId(await rowsWithIds(tx.db, table, edits.flatMap((edit) => edit.id ?? [])));
+    const stored = byId(
+      await rowsWithIds(
+        tx.db,
+        table,
+        edits.flatMap((edit) => edit.id ?? []),
+      ),
+    );
     const settle = await prepare(tx);
     let position = isOrdered && (await nextPosition(tx.db, table));
     const changed = new Map();
@@ -45,13 +57,18 @@ export const recordSaver = ({ table, schema, isOrdered, prepare, afterwards }) =
     return ids.map((id) => saved.get(id) ?? stored.get(id));
   });
 
-/** Gives `claim(row, before)`, which refuses a row whose `field` another has, in any letter case. */
-export async function uniqueField(db, table, field, message) {
-  const keyOf = (row) => row?.[field].toUpperCase();
-  const taken = new Set((await allRows(db, table)).map(keyOf));
-  return (row, before) => {
+/**
+ * Gives `claim(row, before)`, which refuses a row whose `field` another has, in any letter case.
+ * With `within`, only rows that agree in that field count.
+ */
+export function uniqueField(db, table, { field, within, message }) {
+  const keyOf = (row) => row && `${row[within]} ${row[field].toUpperCase()}`;
+  let taken;
+  return async (row, before) => {
     if (keyOf(row) === keyOf(before)) return;
-    if (taken.has(keyOf(row))) throw new Refusal(400, 'invalid_request', message, { field, reason: 'taken' });
+    taken ??= new Set((await allRows(db, table)).map(keyOf));
+    if (taken.has(keyOf(row)))
+      throw new Refusal(400, 'invalid_request', message, { field, reason: 'taken' });
     taken.add(keyOf(row));
   };
 }

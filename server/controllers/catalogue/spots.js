@@ -1,8 +1,12 @@
 import { randomInt } from 'node:crypto';
 
+import QRCode from 'qrcode';
+
 import { randomCode } from '@concierge/rules/codes';
 import { spotSchema } from '@concierge/rules/records';
+import { bySpotName } from '@concierge/rules/sorting';
 
+import { allRows } from '../../models/catalogue.js';
 import { recordSaver, uniqueField } from './saveRecords.js';
 
 export const withTagCode = (spot) => ({ ...spot, tagCode: spot.tagCode ?? randomCode(randomInt) });
@@ -10,12 +14,29 @@ export const withTagCode = (spot) => ({ ...spot, tagCode: spot.tagCode ?? random
 export const saveSpots = recordSaver({
   table: 'spots',
   schema: spotSchema,
-  async prepare({ db }) {
-    const claimCode = await uniqueField(db, 'spots', 'tagCode', 'Another spot has this tag code');
-    return (row, before) => {
+  prepare({ db }) {
+    const claimCode = uniqueField(db, 'spots', {
+      field: 'tagCode',
+      message: 'Another spot has this tag code',
+    });
+    return async (row, before) => {
       const spot = withTagCode(row);
-      claimCode(spot, before);
+      await claimCode(spot, before);
       return spot;
     };
   },
 });
+
+/** What to print for the active spots: all of them, one area's, or one. */
+export async function listSpotTags({ db, origin }, { area, id }) {
+  const spots = (await allRows(db, 'spots'))
+    .filter((spot) => spot.active && (!area || spot.area === area) && (!id || spot.id === id))
+    .sort(bySpotName);
+  const toTag = async ({ label, area, tagCode }) => {
+    const link = `${origin}/app/spot/${tagCode}`;
+    // Tags live outdoors; at level Q a quarter of one can be scuffed away.
+    const qrSvg = await QRCode.toString(link, { type: 'svg', errorCorrectionLevel: 'Q' });
+    return { label, area, tagCode, link, qrSvg };
+  };
+  return { tags: await Promise.all(spots.map(toTag)) };
+}

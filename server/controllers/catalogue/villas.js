@@ -14,10 +14,13 @@ async function requireNoStays({ db, now, resort }, villa) {
 export const saveVillas = recordSaver({
   table: 'villas',
   schema: villaSchema,
-  async prepare(tx) {
-    const claimNumber = await uniqueField(tx.db, 'villas', 'number', 'Another villa has this number');
+  prepare(tx) {
+    const claimNumber = uniqueField(tx.db, 'villas', {
+      field: 'number',
+      message: 'Another villa has this number',
+    });
     return async (villa, before) => {
-      claimNumber(villa, before);
+      await claimNumber(villa, before);
       if (isBeingArchived(villa, before)) await requireNoStays(tx, villa);
       return villa;
     };

@@ -1,0 +1,25 @@
+import { toInstant } from '@concierge/rules/resortTime';
+
+import { bookedToCome, countSetUp, updateResort } from '../../models/catalogue.js';
+import { to } from '../audiences.js';
+import { describeResort, withResort } from '../resort.js';
+import { transaction } from '../transaction.js';
+import { inTheWay } from './saveRecords.js';
+
+export const editResort = transaction(async (tx, changes) => {
+  const { name, utcOffset, frontDeskPhone } = { ...tx.resort, ...changes };
+  if (utcOffset !== tx.resort.utcOffset) {
+    const { places } = await bookedToCome(tx.db, toInstant(tx.now()), {});
+    if (places > 0) {
+      throw inTheWay('bookingsWouldShift', 'This would shift the times that guests have booked', {
+        field: 'utcOffset',
+      });
+    }
+  }
+  await updateResort(tx.db, { name, utcOffset, frontDeskPhone });
+  tx.announce('resort.update', {}, [to.everyone]);
+  return describeResort(await withResort(tx));
+});
+
+/** How many of each kind of record are in use, which tells a new resort what to set up next. */
+export const describeSetUp = ({ db, now }) => countSetUp(db, toInstant(now()));

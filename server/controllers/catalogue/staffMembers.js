@@ -1,0 +1,76 @@
+import { randomUUID } from 'node:crypto';
+
+import { toInstant } from '@concierge/rules/resortTime';
+
+import { allRows, bookedToCome } from '../../models/catalogue.js';
+import { findRow, insertRows, updateRow } from '../../models/rows.js';
+import { found } from '../../refusal.js';
+import { hashPassword } from '../passwords.js';
+import { endSessions } from '../sessions.js';
+import { Created, once, transaction } from '../transaction.js';
+import { inTheWay, uniqueField } from './saveRecords.js';
+
+const withoutPassword = ({ passwordHash, ...member }) => member;
+
+const isWorkingAdmin = (member) => member.active && member.isAdmin;
+
+const claimUsername = (db, member, before) =>
+  uniqueField(db, 'staff', { field: 'username', message: 'Someone else has this username' })(
+    member,
+    before,
+  );
+
+/** Hashing is slow, so it is done before the transaction starts. */
+const hashingFirst =
+  (save) =>
+  async (ctx, { password, ...fields }) =>
+    save(ctx, { ...fields, passwordHash: password && (await hashPassword(ctx, password)) });
+
+const loadMember = async (tx, id) => withoutPassword(await findRow(tx.db, 'staff', id));
+
+export const listStaff = async ({ db }) => ({
+  staff: (await allRows(db, 'staff')).map(withoutPassword),
+});
+
+export const createStaffMember = hashingFirst(
+  once('staff.create', {
+    async work(tx, { clientId, ...fields }) {
+      const member = { ...fields, id: randomUUID() };
+      await claimUsername(tx.db, member);
+      await insertRows(tx.db, 'staff', [member]);
+      return new Created(await loadMember(tx, member.id));
+    },
+    reload: loadMember,
+  }),
+);
+
+async function requireNothingStranded({ db, now }, member, before) {
+  if (isWorkingAdmin(before) && !(await allRows(db, 'staff')).some(isWorkingAdmin))
+    throw inTheWay('lastAdmin', 'This is the only admin. Make someone else an admin first');
+
+  if (before.active && !member.active) {
+    const { places } = await bookedToCome(db, toInstant(now()), { staffId: member.id });
+    if (places === 0) return;
+    throw inTheWay(
+      'therapistBooked',
+      `Guests are booked with them (${places}). Move those bookings in the calendar first`,
+      { count: places },
+    );
+  }
+}
+
+export const editStaffMember = hashingFirst(
+  transaction(async (tx, { id, ...changes }) => {
+    const before = found(await findRow(tx.db, 'staff', id));
+    if (changes.username) await claimUsername(tx.db, changes, before);
+    const member = await updateRow(tx.db, 'staff', id, changes);
+    await requireNothingStranded(tx, member, before);
+
+    const changesRole =
+      member.department !== before.department || member.isAdmin !== before.isAdmin;
+    // The app keeps a person's role, and what it let them see, until they sign in again.
+    if (!member.active || changesRole || changes.passwordHash)
+      await endSessions(tx, { staffId: id });
+    return withoutPassword(member);
+  }),
+);

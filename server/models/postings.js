@@ -1,0 +1,58 @@
+export const POSTINGS_PER_PAGE = 30;
+
+const STAY_COLUMNS = [
+  'villas.number as villaNumber',
+  'lastName',
+  'reference',
+  'status',
+  'checkOut',
+  'checkedOutAt',
+];
+
+const selectCharges = (db) =>
+  db
+    .selectFrom('charges')
+    .innerJoin('reservations', 'reservations.id', 'charges.reservationId')
+    .innerJoin('villas', 'villas.id', 'reservations.villaId')
+    .leftJoin('postedCharges', 'postedCharges.chargeId', 'charges.id')
+    .leftJoin('postings', 'postings.id', 'postedCharges.postingId')
+    .select(['charges.id', 'reservationId', 'orderNumber', 'kind', 'description', 'amountIdr'])
+    .select(['charges.createdAt', 'postings.number as postingNumber', ...STAY_COLUMNS])
+    .orderBy('charges.sequence');
+
+export const chargesWithPostings = (db, reservationId) =>
+  selectCharges(db).where('reservationId', '=', reservationId).execute();
+
+export const unpostedCharges = (db, reservationId) =>
+  selectCharges(db)
+    .where('chargeId', 'is', null)
+    .$if(Boolean(reservationId), (query) => query.where('reservationId', '=', reservationId))
+    .execute();
+
+export const chargesOfPosting = (db, postingId) =>
+  selectCharges(db).where('postingId', '=', postingId).execute();
+
+export const findChargedStay = (db, id) =>
+  db
+    .selectFrom('reservations')
+    .innerJoin('villas', 'villas.id', 'reservations.villaId')
+    .select(['reservations.id', 'checkIn', ...STAY_COLUMNS])
+    .where('reservations.id', '=', id)
+    .executeTakeFirst();
+
+const selectPostings = (db) =>
+  db
+    .selectFrom('postings')
+    .innerJoin('staff', 'staff.id', 'postings.staffId')
+    .select(['postings.id', 'number', 'chargeCount', 'totalIdr', 'createdAt'])
+    .select('staff.name as staffName');
+
+export const findPosting = (db, id) =>
+  selectPostings(db).where('postings.id', '=', id).executeTakeFirst();
+
+export const postingsBefore = (db, number) =>
+  selectPostings(db)
+    .$if(Boolean(number), (query) => query.where('number', '<', number))
+    .orderBy('number', 'desc')
+    .limit(POSTINGS_PER_PAGE)
+    .execute();

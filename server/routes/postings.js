@@ -1,0 +1,43 @@
+import { z } from 'zod';
+
+import { byId, id } from '@concierge/rules/fields';
+
+import {
+  describeStatement,
+  listPostings,
+  listUnpostedStays,
+  postCharges,
+  writePostingCsv,
+} from '../controllers/postings.js';
+import { admins, departments, either } from './roles.js';
+
+const desk = either(departments('front'), admins);
+
+export const routes = [
+  { route: 'GET /staff/charges', allow: desk, run: listUnpostedStays },
+  {
+    route: 'GET /staff/reservations/:id/charges',
+    allow: desk,
+    input: byId,
+    run: describeStatement,
+  },
+  {
+    route: 'POST /staff/postings',
+    allow: desk,
+    input: z.object({ clientId: id, reservationId: id.optional() }),
+    run: postCharges,
+  },
+  {
+    route: 'GET /staff/postings',
+    allow: desk,
+    input: z.object({ before: z.coerce.number().pipe(z.int32().min(1)).optional() }),
+    run: listPostings,
+  },
+  {
+    route: 'GET /staff/postings/:id/csv',
+    allow: desk,
+    input: byId,
+    run: writePostingCsv,
+    send: (res, csv) => res.type('csv').send(csv),
+  },
+];
