@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useMenu } from '../../api/menu';
+import { useTickets } from '../../api/tickets';
+import { Inline, QueryState, StaffScreen } from '../../components';
+import { useLayout } from '../../hooks/useLayout';
+import { useChosenOutlets } from '../../stores/boardFilter';
+import { usePerson } from '../../stores/session';
+import { spacing } from '../../theme';
+import { BoardColumns } from './BoardColumns';
+import { BoardWarnings } from './BoardWarnings';
+import { OutletFilter } from './OutletFilter';
+import { SoldOutControl } from './SoldOutControl';
+import { useStayAwake } from './useStayAwake';
+import { VoidSheet } from './VoidSheet';
+
+export function BoardScreen() {
+  const { t } = useTranslation();
+  const { isWide } = useLayout();
+  const department = usePerson()?.department;
+  const menu = useMenu().data;
+  const query = useTickets();
+  const [voidingId, setVoidingId] = useState(null);
+  useStayAwake();
+
+  const isOwn = (outletOrTicket) => outletOrTicket.department === department;
+  const outlets = (menu?.outlets ?? []).filter((outlet) => department === 'front' || isOwn(outlet));
+  const chosen = useChosenOutlets(outlets);
+  const tickets = (query.data ?? []).filter(
+    ({ outletId }) => chosen.length === 0 || chosen.some(({ id }) => id === outletId),
+  );
+  const ownOutlets = (chosen.length > 0 ? chosen : outlets).filter(isOwn);
+  const readOnly = department === 'front' && ownOutlets.length === 0;
+  const voiding = tickets.find(({ id }) => id === voidingId);
+
+  const tools = (
+    <Inline wrap={!isWide} style={!isWide && styles.tools}>
+      {outlets.length > 1 && <OutletFilter outlets={outlets} chosen={chosen} />}
+      {ownOutlets.length > 0 && (
+        <SoldOutControl outlets={ownOutlets} menu={menu} tickets={tickets} />
+      )}
+    </Inline>
+  );
+
+  return (
+    <StaffScreen
+      wide
+      scroll={false}
+      title={t('kitchen.title')}
+      subtitle={readOnly ? t('kitchen.readOnly') : undefined}
+      action={isWide && tools}
+      // Below the cards, so that a warning that comes or goes never moves one under a finger.
+      footer={<BoardWarnings chimeFor={readOnly ? null : tickets.filter(isOwn)} />}
+    >
+      {!isWide && tools}
+      <QueryState query={query}>
+        {() => <BoardColumns tickets={tickets} department={department} onVoid={setVoidingId} />}
+      </QueryState>
+      {voiding && <VoidSheet ticket={voiding} onClose={() => setVoidingId(null)} />}
+    </StaffScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  tools: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+});

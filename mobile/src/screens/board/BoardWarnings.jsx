@@ -1,0 +1,56 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice, Stack, Touchable } from '../../components';
+import { useLive } from '../../stores/connection';
+import { useChime } from './useChime';
+
+// Long enough for the socket to open when the board does.
+const CONNECTING_MS = 2000;
+
+function NotLive() {
+  const { t } = useTranslation();
+  const [due, setDue] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(setDue, CONNECTING_MS, true);
+    return () => clearTimeout(timer);
+  }, []);
+
+  if (!due) return null;
+  return (
+    <Notice
+      tone="alert"
+      icon="wifi-off"
+      title={t('kitchen.notLive.title')}
+      message={t('kitchen.notLive.message')}
+    />
+  );
+}
+
+function Chime({ tickets }) {
+  const { t } = useTranslation();
+  const calling = tickets.filter((ticket) => ticket.status === 'placed' || ticket.dietaryAlert);
+  if (!useChime(calling.at(-1)?.id)) return null;
+
+  // Any touch of the page unblocks the sound, so the button needs no handler of its own.
+  return (
+    <Touchable>
+      <Notice
+        tone="alert"
+        icon="volume-off"
+        title={t('kitchen.soundBlocked.title')}
+        message={t('kitchen.soundBlocked.message')}
+      />
+    </Touchable>
+  );
+}
+
+/** The ways in which the board could let an order pass unnoticed. It rings for `chimeFor`, if given. */
+export function BoardWarnings({ chimeFor }) {
+  const live = useLive();
+  return (
+    <Stack gap="sm" role="alert">
+      {!live && <NotLive />}
+      {chimeFor && <Chime tickets={chimeFor} />}
+    </Stack>
+  );
+}

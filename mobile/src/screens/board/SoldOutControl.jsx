@@ -1,0 +1,90 @@
+import { isSoldOut } from '@concierge/rules/availability';
+import { matcherFor, searchTextOf } from '@concierge/rules/menuSearch';
+import { optionsOf } from '@concierge/rules/pricing';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Chip, Input, Sheet, Text } from '../../components';
+import { SoldOutDish } from './SoldOutDish';
+
+const MOST_LISTED = 30;
+
+const lacksSomething = (item) =>
+  isSoldOut(item) || optionsOf(item).some(({ available }) => !available);
+
+const searchTextWithOptions = (item) => [item, ...optionsOf(item)].map(searchTextOf).join(' ');
+
+function SoldOutSheet({ outlets, items, tickets, onClose }) {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState('');
+  // Fixed when the sheet opens, so that a row stays where it is after its switch is flipped.
+  const [soldOutIds] = useState(() => items.filter(lacksSomething).map(({ id }) => id));
+  const [orderedIds] = useState(() =>
+    tickets.flatMap(({ lines }) => lines.map(({ itemId }) => itemId)),
+  );
+
+  const matches = matcherFor(typed);
+  const prominence = ({ id }) => 2 * soldOutIds.includes(id) + orderedIds.includes(id);
+  const found = items
+    .filter((item) => !typed || matches(searchTextWithOptions(item)))
+    .sort((a, b) => prominence(b) - prominence(a));
+
+  return (
+    <Sheet
+      visible
+      onClose={onClose}
+      title={t('kitchen.soldOut.title')}
+      footer={<Button variant="navy" label={t('kitchen.done')} onPress={onClose} />}
+    >
+      <Input
+        hideLabel
+        icon="magnify"
+        label={t('kitchen.soldOut.search')}
+        placeholder={t('kitchen.soldOut.search')}
+        hint={t('kitchen.soldOut.hint')}
+        autoCorrect={false}
+        value={typed}
+        onChangeText={setTyped}
+      />
+      {found.slice(0, MOST_LISTED).map((item) => (
+        <SoldOutDish
+          key={item.id}
+          item={item}
+          outlet={outlets.find(({ id }) => id === item.outletId)}
+        />
+      ))}
+      {found.length === 0 && <Text color="muted">{t('kitchen.soldOut.nothingFound')}</Text>}
+      {found.length > MOST_LISTED && (
+        <Text variant="small">
+          {t('kitchen.soldOut.more', { dishes: found.length - MOST_LISTED })}
+        </Text>
+      )}
+    </Sheet>
+  );
+}
+
+export function SoldOutControl({ outlets, menu, tickets }) {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  const items = menu.items.filter(({ outletId }) => outlets.some(({ id }) => id === outletId));
+  const lacking = items.filter(lacksSomething).length;
+
+  return (
+    <>
+      <Chip
+        icon="food-off-outline"
+        label={[t('kitchen.soldOut.label'), lacking].filter(Boolean).join(' · ')}
+        aria-pressed={undefined}
+        aria-haspopup="dialog"
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <SoldOutSheet
+          outlets={outlets}
+          items={items}
+          tickets={tickets}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}

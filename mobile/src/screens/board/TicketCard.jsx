@@ -1,0 +1,144 @@
+import { nextStatus } from '@concierge/rules/orderStatus';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet } from 'react-native';
+import { useAcknowledgeAlert, useAdvanceTicket } from '../../api/tickets';
+import {
+  Badge,
+  Button,
+  Card,
+  IconButton,
+  Inline,
+  Notice,
+  Stack,
+  Text,
+  toastError,
+} from '../../components';
+import { DietaryAlert, PartyNeeds } from '../../components/dietary';
+import { useFormat } from '../../hooks/useFormat';
+import { haptics } from '../../services/haptics';
+import { radii, spacing } from '../../theme';
+import { TicketLine } from './TicketLine';
+
+export const titleOf = (ticket) => `${ticket.orderNumber} · ${ticket.outletName}`;
+
+function Age({ minutesOld, overdue }) {
+  const { t } = useTranslation();
+  const { duration } = useFormat();
+  if (overdue) {
+    return (
+      <Badge
+        tone="alert"
+        icon="clock-alert-outline"
+        label={t('kitchen.waiting', { age: duration(minutesOld) })}
+      />
+    );
+  }
+  return <Badge label={minutesOld < 1 ? t('kitchen.justNow') : duration(minutesOld)} />;
+}
+
+function Destination({ ticket: { destination, guest, movedAt, movedFrom } }) {
+  const { t } = useTranslation();
+  const { time } = useFormat();
+  const isVilla = destination.type === 'villa';
+
+  return (
+    <>
+      <Stack gap="none">
+        <Text variant="section">
+          {isVilla ? t('kitchen.villa', { number: guest.villaNumber }) : destination.label}
+        </Text>
+        <Text variant="small">{[guest.name, destination.area].filter(Boolean).join(' · ')}</Text>
+      </Stack>
+      {movedAt ? (
+        <Notice
+          tone="warning"
+          icon="map-marker-outline"
+          title={t('kitchen.moved', { time: time(movedAt) })}
+          message={t('kitchen.movedFrom', { place: movedFrom })}
+        />
+      ) : null}
+    </>
+  );
+}
+
+export const TicketCard = memo(function TicketCard({
+  ticket,
+  minutesOld,
+  overdue,
+  readOnly,
+  onAct,
+  onVoid,
+}) {
+  const { t } = useTranslation();
+  const advance = useAdvanceTicket(ticket.id);
+  const acknowledge = useAcknowledgeAlert(ticket.id);
+  const { dietaryAlert, party } = ticket;
+  const title = titleOf(ticket);
+  const busy = advance.isPending || acknowledge.isPending;
+
+  function act() {
+    haptics.tap();
+    onAct();
+    const sent = dietaryAlert
+      ? acknowledge.mutateAsync(dietaryAlert.version)
+      : advance.mutateAsync(nextStatus(ticket));
+    sent.catch(toastError);
+  }
+
+  // The whole card advances, for a cook with full hands. An alert takes its own button.
+  const pressable = !readOnly && !busy && !dietaryAlert;
+
+  return (
+    <Pressable accessible={false} tabIndex={-1} onPress={pressable ? act : undefined}>
+      {({ pressed }) => (
+        <Card
+          role="group"
+          aria-label={title}
+          tone={overdue || dietaryAlert ? 'alert' : undefined}
+          style={[styles.card, pressed && pressable && styles.pressed]}
+        >
+          <Inline spread wrap gap="xs">
+            <Text variant="strong" role="heading" aria-level={3}>
+              {title}
+            </Text>
+            <Age minutesOld={minutesOld} overdue={overdue} />
+          </Inline>
+          <Destination ticket={ticket} />
+          {dietaryAlert && <DietaryAlert alert={dietaryAlert} party={party} />}
+          <PartyNeeds party={party} />
+          {ticket.lines.map((line) => (
+            <TicketLine key={line.id} line={line} party={party} />
+          ))}
+          {!readOnly && (
+            <Inline gap="xs">
+              <Button
+                compact
+                variant={dietaryAlert || ticket.status === 'placed' ? 'primary' : 'secondary'}
+                label={t(
+                  dietaryAlert ? 'kitchen.acknowledge' : `kitchen.advance.${nextStatus(ticket)}`,
+                )}
+                loading={busy}
+                onPress={act}
+                style={styles.action}
+              />
+              <IconButton
+                icon="playlist-remove"
+                label={t('kitchen.void.open', { ticket: title })}
+                onPress={() => onVoid(ticket.id)}
+                style={styles.void}
+              />
+            </Inline>
+          )}
+        </Card>
+      )}
+    </Pressable>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.md },
+  pressed: { opacity: 0.7 },
+  action: { flex: 1, paddingHorizontal: spacing.xs },
+  void: { borderRadius: radii.md },
+});

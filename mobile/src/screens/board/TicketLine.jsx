@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Stack, Text } from '../../components';
+import { LineFlags } from '../../components/dietary';
+
+export const choicesOf = (line) => line.modifiers.map(({ name }) => name).join(', ');
+
+export function TicketLine({ line, party }) {
+  const { t } = useTranslation();
+  const diner = party.find(({ id }) => id === line.forGuestId);
+
+  if (line.voidReason) {
+    return (
+      <Stack gap="none">
+        <Text color="muted" style={styles.voided}>
+          {line.qty} × {line.name}
+        </Text>
+        <Text variant="small">{t('kitchen.voided', { reason: line.voidReason })}</Text>
+      </Stack>
+    );
+  }
+  return (
+    <Stack gap="xxs">
+      <Text>
+        <Text variant="strong">{line.qty} ×</Text> {line.name}
+      </Text>
+      {line.modifiers.length > 0 && <Text variant="small">{choicesOf(line)}</Text>}
+      {line.note ? (
+        <Text variant="smallStrong" color="navy">
+          “{line.note}”
+        </Text>
+      ) : null}
+      {diner && <Text variant="small">{t('kitchen.forGuest', { name: diner.name })}</Text>}
+      <LineFlags flags={line.flags} party={party} />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  voided: { textDecorationLine: 'line-through' },
+});

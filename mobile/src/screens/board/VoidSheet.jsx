@@ -1,0 +1,93 @@
+import { voidReasonSchema } from '@concierge/rules/orderSchemas';
+import { unvoided } from '@concierge/rules/orderStatus';
+import { totalOf } from '@concierge/rules/pricing';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useVoidTicket } from '../../api/tickets';
+import { Button, Chip, ChipRow, ChoiceRow, Sheet, Stack, toast } from '../../components';
+import { FormError, showServerError, TextField, useZodForm } from '../../components/form';
+import { useFormat } from '../../hooks/useFormat';
+import { titleOf } from './TicketCard';
+import { choicesOf } from './TicketLine';
+
+const USUAL_REASONS = ['soldOut', 'guestAsked', 'allergy'];
+
+export function VoidSheet({ ticket, onClose }) {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  const form = useZodForm(voidReasonSchema, { reason: '' });
+  const voidTicket = useVoidTicket(ticket.id);
+  const lines = unvoided(ticket.lines);
+  const wholeTicket = { key: ticket.id, label: t('kitchen.void.whole'), amountIdr: totalOf(lines) };
+  const singleLines = lines.map((line) => ({
+    key: line.id,
+    lineId: line.id,
+    label: `${line.qty} × ${line.name}`,
+    hint: choicesOf(line),
+    amountIdr: totalOf([line]),
+  }));
+  const choices = lines.length > 1 ? [...singleLines, wholeTicket] : singleLines;
+  const [chosenKey, setChosenKey] = useState(choices.length === 1 ? choices[0].key : null);
+  const chosen = choices.find(({ key }) => key === chosenKey);
+
+  const submit = form.handleSubmit(async ({ reason }) => {
+    try {
+      await voidTicket.mutateAsync({ reason, lineId: chosen.lineId });
+      toast(t('kitchen.void.done', { amount: money(chosen.amountIdr) }));
+      onClose();
+    } catch (error) {
+      showServerError(form, error);
+    }
+  });
+
+  return (
+    <Sheet
+      visible
+      onClose={onClose}
+      title={t('kitchen.void.open', { ticket: titleOf(ticket) })}
+      footer={
+        <>
+          <FormError form={form} />
+          <Button
+            variant="danger"
+            label={t('kitchen.void.confirm')}
+            detail={chosen && money(-chosen.amountIdr)}
+            disabled={!chosen}
+            loading={voidTicket.isPending}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      <Stack gap="none" role="radiogroup" aria-label={t('kitchen.void.what')}>
+        {choices.map(({ key, label, hint, amountIdr }) => (
+          <ChoiceRow
+            key={key}
+            kind="radio"
+            label={label}
+            hint={hint}
+            trailing={money(amountIdr)}
+            checked={key === chosenKey}
+            onPress={() => setChosenKey(key)}
+          />
+        ))}
+      </Stack>
+      <TextField
+        control={form.control}
+        name="reason"
+        label={t('kitchen.void.reason')}
+        hint={t('kitchen.void.reasonHint')}
+      />
+      <ChipRow wrap>
+        {USUAL_REASONS.map((key) => t(`kitchen.void.reasons.${key}`)).map((reason) => (
+          <Chip
+            key={reason}
+            label={reason}
+            selected={form.watch('reason') === reason}
+            onPress={() => form.setValue('reason', reason, { shouldValidate: true })}
+          />
+        ))}
+      </ChipRow>
+    </Sheet>
+  );
+}
