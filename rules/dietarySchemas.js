@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { ALLERGIES, NEEDS } from './dietary.js';
+import { ALLERGIES, DISH_TAGS, NEEDS, refuseContradiction } from './dietary.js';
 import { id, instant, text } from './fields.js';
 
 export const LONGEST_NOTE = 2000;
@@ -51,3 +51,7 @@ export const settlementSchema = z.object({
 });
 
 export const companionSchema = z.object({ name: text(120), isChild: z.boolean().default(false) });
+
+const tags = z.array(z.enum(DISH_TAGS)).superRefine(refuseContradiction);
+
+export const allergenReviewSchema = z.object({ tags, options: z.array(z.object({ id, tags })) });

@@ -16,9 +16,13 @@ import { resortDate, toInstant } from '@concierge/rules/resortTime';
 import { listDietaryChanges, listStaysOnIsland } from '../models/dietary.js';
 import { findParties, findPerson } from '../models/parties.js';
 import { findRow, insertRows, updateRow } from '../models/rows.js';
+import { departmentsServing } from '../models/tickets.js';
 import { found, invalid, notFound } from '../refusal.js';
 import { to } from './audiences.js';
+import { presentGuest } from './guestRecord.js';
 import { once, transaction } from './transaction.js';
+
+const HISTORY_PAGE = 50;
 
 /** The person whose needs the actor may keep: anyone for staff, their own party for a guest. */
 async function requirePerson({ db, actor }, id) {
@@ -37,7 +41,8 @@ async function save(tx, record) {
   }
   await updateRow(tx.db, 'guests', record.id, fields);
 
-  const departments = new Set(['front', 'kitchen']);
+  const serving = await departmentsServing(tx.db, record.reservationId);
+  const departments = new Set(['front', 'kitchen', ...serving]);
   tx.announce('guest.dietary', { id: record.id, ...fields }, [
     to.stay(record.reservationId),
     ...[...departments].map(to.department),
@@ -76,7 +81,12 @@ const decideEdit = once('guest.dietary', {
 /** Answers with the winning record, and whether this edit is part of it. */
 export const editNeeds = transaction(async (tx, edit) => {
   const { guestId, outcome } = found(await decideEdit(tx, edit));
-  return { ...(await requirePerson(tx, guestId)), applied: outcome === 'applied' };
+  // The kitchen has no use for contact details.
+  const record =
+    tx.actor.type === 'guest'
+      ? presentGuest(await findRow(tx.db, 'guests', guestId), tx.actor)
+      : await requirePerson(tx, guestId);
+  return { ...record, applied: outcome === 'applied' };
 });
 
 export const editOwnNeeds = (ctx, edit) => editNeeds(ctx, { ...edit, id: ctx.actor.id });
@@ -111,7 +121,16 @@ export const settleReports = once('guest.dietary.settle', {
 
 export async function readNeeds(ctx, { id, before }) {
   const guest = await requirePerson(ctx, id);
-  return { guest, changes: await listDietaryChanges(ctx.db, { guestId: id, before }) };
+  const changes = await listDietaryChanges(ctx.db, {
+    guestId: id,
+    before,
+    limit: HISTORY_PAGE + 1,
+  });
+  return {
+    guest,
+    changes: changes.slice(0, HISTORY_PAGE),
+    hasOlder: changes.length > HISTORY_PAGE,
+  };
 }
 
 export async function listNeedsByVilla(ctx) {

@@ -1,7 +1,5 @@
-const HISTORY_PAGE = 50;
-
 /** A guest's changes, newest first, each with the name of who made it. */
-export function listDietaryChanges(db, { guestId, before }) {
+export function listDietaryChanges(db, { guestId, before, limit }) {
   const positionOf = (id) =>
     db.selectFrom('dietaryChanges').select('position').where('id', '=', id);
   return db
@@ -23,7 +21,7 @@ export function listDietaryChanges(db, { guestId, before }) {
     .where('change.guestId', '=', guestId)
     .$if(Boolean(before), (query) => query.where('change.position', '<', positionOf(before)))
     .orderBy('change.position', 'desc')
-    .limit(HISTORY_PAGE)
+    .limit(limit)
     .execute();
 }
 

@@ -1,6 +1,11 @@
-import { dietaryEditSchema, settlementSchema } from '@concierge/rules/dietarySchemas';
+import {
+  companionSchema,
+  dietaryEditSchema,
+  settlementSchema,
+} from '@concierge/rules/dietarySchemas';
 import { byId, id } from '@concierge/rules/fields';
 
+import { addCompanion } from '../controllers/companions.js';
 import {
   editNeeds,
   editOwnNeeds,
@@ -13,6 +18,12 @@ import { departments, guests } from './roles.js';
 const keepers = departments('front', 'kitchen');
 
 export const routes = [
+  {
+    route: 'POST /party',
+    allow: guests,
+    input: companionSchema.extend({ clientId: id }),
+    run: addCompanion,
+  },
   { route: 'PATCH /guest/dietary', allow: guests, input: dietaryEditSchema, run: editOwnNeeds },
   { route: 'PATCH /party/:id/dietary', allow: guests, input: dietaryEditSchema, run: editNeeds },
   {

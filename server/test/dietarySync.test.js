@@ -178,3 +178,14 @@ test('the kitchen lists the guests on the island by villa', async (t) => {
     [[], [], ['allergy_peanuts']],
   );
 });
+
+test('a companion whom a guest adds joins the party once, and cannot sign in', async (t) => {
+  const { resort, anna } = await setUp(t);
+  const input = { clientId: randomUUID(), name: 'Ilse Brandt', maySignIn: true };
+  const { body: ilse } = await anna.post('/party', input).expect(201);
+  assert.deepEqual((await anna.post('/party', input).expect(200)).body, ilse);
+  assert.deepEqual((await anna.get('/me')).body.party.slice(3), [ilse]);
+
+  const signIn = { code: 'K7MP4XQ2', lastName: 'Müller', guestId: ilse.id };
+  await resort.nobody.post('/auth/session', signIn).expect(401);
+});

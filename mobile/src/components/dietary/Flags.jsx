@@ -1,4 +1,5 @@
 import { isTrace } from '@concierge/rules/dietary';
+import { without } from '@concierge/rules/dietarySync';
 import { claimsOf, flagsFor, needsConfirming, serving, worstOf } from '@concierge/rules/verdict';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../Badge';
@@ -30,11 +31,21 @@ export function ClaimBadges({ claims }) {
   return claims.map((claim) => <Badge key={claim} tone="success" label={needName(t, claim)} />);
 }
 
+const MOST_CLAIMS = 2;
+
+/** The claims worth a row's space: those that the party needs, then any that vegan doesn't imply. */
+function headlineClaims(claims, party) {
+  const needed = claims.filter((claim) => party.some(({ dietary }) => dietary.includes(claim)));
+  const implied = claims.includes('vegan') ? ['vegetarian', 'dairy_free'] : [];
+  return [...needed, ...without(claims, [...needed, ...implied])].slice(0, MOST_CLAIMS);
+}
+
 /** For a menu row or a cart line. Green badges give way to a conflict, so that it is never diluted. */
-export function DishFlags({ item, optionIds, forGuestId, party, style }) {
+export function DishFlags({ item, optionIds, forGuestId, party, warningsOnly, style }) {
   const dish = serving(item, optionIds);
   const flags = flagsFor(party, dish, forGuestId);
-  const claims = worstOf(flags) === 'conflict' ? [] : claimsOf(dish);
+  const showClaims = !warningsOnly && worstOf(flags) !== 'conflict';
+  const claims = showClaims ? headlineClaims(claimsOf(dish), party) : [];
   if (flags.length + claims.length === 0) return null;
   return (
     <Inline wrap gap="xs" style={style}>

@@ -8,6 +8,9 @@ import { NotSentBadge } from './NeedsSummary';
 import { OpenQuestions } from './OpenQuestions';
 import { needList, quoted, reportList, shortName } from './words';
 
+/** Someone staying alone goes straight to their checklist. */
+export const needsPath = (party) => (party.length > 1 ? '/dietary' : `/dietary/${party[0].id}`);
+
 /** The cart's last look at the party's needs. */
 export function KitchenWillSee() {
   const { t } = useTranslation();
@@ -30,7 +33,7 @@ export function KitchenWillSee() {
           icon="chef-hat"
           title={t('dietary.cart.title')}
           subtitle={lines.join('\n') || t('dietary.cart.none')}
-          onPress={() => router.push(party.length > 1 ? '/dietary' : `/dietary/${party[0].id}`)}
+          onPress={() => router.push(needsPath(party))}
         />
         {party.some(({ unsent }) => unsent) && <NotSentBadge />}
       </Card>

@@ -7,5 +7,5 @@ export { KitchenWillSee } from './KitchenWillSee';
 export { NeedsField } from './NeedsField';
 export { NeedsSummary } from './NeedsSummary';
 export { OpenQuestions } from './OpenQuestions';
-export { PartyNeeds } from './PartyNeeds';
+export { CardBox, PartyNeeds } from './PartyNeeds';
 export { TagBadges, TagsField } from './TagsField';

@@ -1,3 +1,13 @@
+import { useTranslation } from 'react-i18next';
+import { SectionHeading } from '../../components';
+import { PartyList } from './PartyList';
+
 export function DietarySection() {
-  return null;
+  const { t } = useTranslation();
+  return (
+    <>
+      <SectionHeading title={t('dietary.title')} />
+      <PartyList />
+    </>
+  );
 }

@@ -1,0 +1,1 @@
+export { PartyScreen as default } from '../../../src/screens/dietary/PartyScreen';

@@ -1,0 +1,1 @@
+export { GuestNeedsScreen as default } from '../../../src/screens/dietary/GuestNeedsScreen';

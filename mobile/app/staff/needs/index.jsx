@@ -1,0 +1,1 @@
+export { NeedsListScreen as default } from '../../../src/screens/dietary/NeedsListScreen';

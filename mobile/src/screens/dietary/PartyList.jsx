@@ -1,0 +1,47 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useParty } from '../../api/dietary';
+import { useMe } from '../../api/me';
+import { Button, QueryState, RowGroup } from '../../components';
+import { OpenQuestions } from '../../components/dietary';
+import { usePerson, useStayEnded } from '../../stores/session';
+import { AddCompanionSheet } from './AddCompanionSheet';
+import { PersonRow } from './PersonRow';
+
+export function PartyList() {
+  const { t } = useTranslation();
+  const { id } = usePerson();
+  const party = useParty();
+  const stayEnded = useStayEnded();
+  const [adding, setAdding] = useState(false);
+
+  return (
+    <QueryState query={useMe()}>
+      {() => (
+        <>
+          <OpenQuestions />
+          <RowGroup>
+            {party.map((person) => (
+              <PersonRow
+                key={person.id}
+                person={person}
+                title={person.id === id ? t('dietary.you', { name: person.name }) : person.name}
+                onPress={() => router.push(`/dietary/${person.id}`)}
+              />
+            ))}
+            {!stayEnded && (
+              <Button
+                variant="link"
+                icon="plus"
+                label={t('dietary.companion.add')}
+                onPress={() => setAdding(true)}
+              />
+            )}
+          </RowGroup>
+          {adding && <AddCompanionSheet onClose={() => setAdding(false)} />}
+        </>
+      )}
+    </QueryState>
+  );
+}

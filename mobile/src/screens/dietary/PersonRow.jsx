@@ -1,0 +1,29 @@
+import { StyleSheet } from 'react-native';
+import { Icon, Stack, Text, Touchable } from '../../components';
+import { NeedsSummary } from '../../components/dietary';
+import { sizes, spacing } from '../../theme';
+
+/** A row that opens something, with badges under its title. */
+export function BadgedRow({ title, children, onPress }) {
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      <Stack gap="xs" grow>
+        <Text variant="strong">{title}</Text>
+        {children}
+      </Stack>
+      <Icon name="chevron-right" size={20} color="muted" />
+    </Touchable>
+  );
+}
+
+export function PersonRow({ person, title, onPress }) {
+  return (
+    <BadgedRow title={title} onPress={onPress}>
+      <NeedsSummary person={person} />
+    </BadgedRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: sizes.touch, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+});
