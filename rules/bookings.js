@@ -12,13 +12,12 @@ export const BOOKING_DEPARTMENTS = { experience: 'activities', treatment: 'spa' 
 
 export const OPEN_STATUSES = ['requested', 'confirmed'];
 
-export const bookingFormSchema = z.object({
+export const newBookingSchema = z.object({
+  clientId: id,
   slotId: id,
   partySize: z.int().min(1).max(1000),
   note: optionalText(500),
 });
-
-export const newBookingSchema = bookingFormSchema.extend({ clientId: id });
 
 export const isOpen = (booking) => OPEN_STATUSES.includes(booking.status);
 
@@ -48,15 +47,12 @@ export function stayCovers(stay, slot, now, utcOffset) {
   );
 }
 
-/**
- * Each start time once, with the slot that would be booked for it: one that has room for the party
- * and, if a gender is asked for, such a therapist.
- */
+/** Each start time once, with the slots that have room for the party and the therapist asked for. */
 export function freeTimes(slots, { partySize, gender }) {
   const byStart = new Map();
   for (const slot of slots) {
-    const suits = placesLeft(slot) >= partySize && (!gender || slot.therapistGender === gender);
-    if (suits && !byStart.has(slot.start)) byStart.set(slot.start, slot);
+    if (placesLeft(slot) >= partySize && (!gender || slot.therapistGender === gender))
+      byStart.set(slot.start, [...(byStart.get(slot.start) ?? []), slot]);
   }
-  return [...byStart.values()];
+  return [...byStart].map(([start, suitable]) => ({ start, slots: suitable }));
 }

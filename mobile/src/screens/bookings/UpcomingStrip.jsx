@@ -1,3 +1,62 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Card, SectionHeading, Stack, Text } from '../../components';
+import { useFormat } from '../../hooks/useFormat';
+import { spacing } from '../../theme';
+import { BookingStatus } from './BookingStatus';
+import { ResourcePicture } from './ResourcePicture';
+import { useUpcomingAndPast } from './useUpcomingAndPast';
+
 export function UpcomingStrip() {
-  return null;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { upcoming } = useUpcomingAndPast();
+  if (upcoming.length === 0) return null;
+
+  const cards = upcoming.map(({ id, resourceName, start, partySize, status, ...booking }) => (
+    <Card
+      key={id}
+      onPress={() => router.navigate('/bookings')}
+      style={[styles.card, upcoming.length > 1 && styles.oneOfSeveral]}
+    >
+      <ResourcePicture of={booking} size={56} />
+      <Stack gap="xxs" grow>
+        <Text variant="strong" numberOfLines={2}>
+          {resourceName}
+        </Text>
+        <Text variant="small">
+          {format.relativeDay(start)} {format.time(start)}
+          {partySize > 1 && ` · ${t('bookings.guests', { count: partySize })}`}
+        </Text>
+        {status === 'requested' && <BookingStatus status={status} />}
+      </Stack>
+    </Card>
+  ));
+
+  return (
+    <>
+      <SectionHeading title={t('bookings.comingUp')} />
+      {upcoming.length === 1 ? (
+        cards
+      ) : (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.scroller}
+          contentContainerStyle={styles.strip}
+        >
+          {cards}
+        </ScrollView>
+      )}
+    </>
+  );
 }
+
+const styles = StyleSheet.create({
+  // The margins let the strip reach the screen's edges, and leave room for the cards' shadows.
+  scroller: { flexGrow: 0, marginHorizontal: -spacing.xl, marginBottom: -spacing.lg },
+  strip: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: spacing.lg },
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  oneOfSeveral: { width: 272 },
+});

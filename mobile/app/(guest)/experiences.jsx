@@ -1,0 +1,1 @@
+export { ExperiencesScreen as default } from '../../src/screens/bookings/ResourceLists';

@@ -1,0 +1,1 @@
+export { SpaScreen as default } from '../../src/screens/bookings/ResourceLists';

@@ -1,0 +1,78 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { newId } from '../services/ids';
+import { isOnline } from '../stores/connection';
+import { api } from './client';
+import { onBookingChanged } from './events/bookings';
+import { refetch } from './queryClient';
+
+const LISTS = { experience: 'experiences', treatment: 'treatments' };
+
+// Other guests take places unannounced, so free times are fetched afresh and never saved.
+const FRESH = { staleTime: 0, gcTime: 0, meta: { persist: false } };
+
+const getList = async (path, name, params) => (await api.get(path, { params })).data[name];
+
+export const useResources = (type) =>
+  useQuery({ queryKey: [LISTS[type]], queryFn: () => getList(`/${LISTS[type]}`, LISTS[type]) });
+
+export const useSlots = (resourceId) =>
+  useQuery({
+    queryKey: ['slots', resourceId],
+    queryFn: () => getList('/slots', 'slots', { resourceId }),
+    ...FRESH,
+  });
+
+export const useBookings = () =>
+  useQuery({ queryKey: ['bookings'], queryFn: () => getList('/bookings', 'bookings') });
+
+/** A time is taken only when every therapist who was free for it is. */
+async function bookFirstFree([slot, ...others], booking) {
+  try {
+    return (await api.post('/bookings', { ...booking, slotId: slot.id })).data;
+  } catch (failure) {
+    if (failure.error !== 'slot_taken' || others.length === 0) throw failure;
+    return bookFirstFree(others, booking);
+  }
+}
+
+export function useBookTime() {
+  // One id for every try on a screen, so that a retry after a lost reply can't book twice.
+  const [clientId] = useState(newId);
+  return useMutation({
+    mutationFn({ slots, ...booking }) {
+      if (!isOnline()) throw Object.assign(new Error(), { status: 0, error: 'offline' });
+      return bookFirstFree(slots, { ...booking, clientId });
+    },
+    onSuccess: (booking) => void onBookingChanged(booking),
+    onError: ({ status }) => void (status && refetch(['slots'])),
+  });
+}
+
+const useBookingChange = (send) =>
+  useMutation({
+    mutationFn: async (change) => (await send(change)).data,
+    onSuccess: onBookingChanged,
+    onError: () => void refetch(['slots']),
+  });
+
+export const useCancelBooking = () => useBookingChange((id) => api.post(`/bookings/${id}/cancel`));
+
+export const useCalendarDay = (date) =>
+  useQuery({
+    queryKey: ['calendar', date],
+    queryFn: async () => (await api.get('/staff/calendar', { params: { date } })).data,
+  });
+
+export const useSlotsToMoveTo = (id) =>
+  useQuery({
+    queryKey: ['slots', 'move', id],
+    queryFn: () => getList(`/staff/bookings/${id}/slots`, 'slots'),
+    ...FRESH,
+  });
+
+export const useSetBookingStatus = (id) =>
+  useBookingChange((status) => api.patch(`/staff/bookings/${id}`, { status }));
+
+export const useMoveBooking = (id) =>
+  useBookingChange((slotId) => api.post(`/staff/bookings/${id}/move`, { slotId }));

@@ -1,0 +1,22 @@
+import { useMutation } from '@tanstack/react-query';
+import { api } from './client';
+import { refetch } from './queryClient';
+
+const UPLOAD = { timeout: 120_000, headers: { 'Content-Type': 'multipart/form-data' } };
+
+const uploadTo = (step) =>
+  async function upload({ kind, file, columns, dates }) {
+    const form = new FormData();
+    if (columns) form.append('columns', columns.join(','));
+    if (dates) form.append('dates', dates);
+    form.append('file', file.part);
+    return (await api.post(`/staff/imports/${kind}${step}`, form, UPLOAD)).data;
+  };
+
+export const usePreviewImport = () => useMutation({ mutationFn: uploadTo('/preview') });
+
+export const useImport = () =>
+  useMutation({ mutationFn: uploadTo(''), onSuccess: () => void refetch([]) });
+
+export const fetchTemplate = async (kind) =>
+  (await api.get(`/staff/imports/${kind}/template`)).data;

@@ -1,0 +1,80 @@
+import { hasStarted, isOpen } from '@concierge/rules/bookings';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSetBookingStatus } from '../../api/bookings';
+import { Button, Card, Inline, Stack, Text, toastError } from '../../components';
+import { useFormat } from '../../hooks/useFormat';
+import { useNow } from '../../hooks/useNow';
+import { BookingStatus } from './BookingStatus';
+import { confirmCancellation } from './confirmCancellation';
+
+function nextStep(booking, now) {
+  if (booking.status === 'requested') return 'confirmed';
+  return hasStarted(booking, now) ? 'completed' : undefined;
+}
+
+export function CalendarCard({ booking, showDay, onMove }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const change = useSetBookingStatus(booking.id);
+  const next = nextStep(booking, useNow());
+  const { start, end, guestName, villaNumber, partySize, resourceName, staffName, note } = booking;
+
+  const setStatus = (status) => change.mutate(status, { onError: toastError });
+  async function cancel() {
+    const isSure = await confirmCancellation(booking, `${guestName} · ${format.dateTime(start)}`);
+    if (isSure) setStatus('cancelled');
+  }
+
+  return (
+    <Card role="group" aria-label={`${format.time(start)} ${guestName}`}>
+      <Inline spread wrap>
+        <Text variant="heading" color={isOpen(booking) ? 'navy' : 'muted'}>
+          {showDay && `${format.relativeDay(start)} · `}
+          {format.time(start)}–{format.time(end)}
+        </Text>
+        <BookingStatus status={booking.status} />
+      </Inline>
+      <Stack gap="none">
+        <Text variant="strong">
+          {guestName} · {t('bookings.calendar.villa', { number: villaNumber })}
+        </Text>
+        <Text variant="small">
+          {[resourceName, t('bookings.guests', { count: partySize }), staffName]
+            .filter(Boolean)
+            .join(' · ')}
+        </Text>
+      </Stack>
+      {note ? <Text>“{note}”</Text> : null}
+      {isOpen(booking) && (
+        <Inline wrap>
+          {next && (
+            <Button
+              compact
+              label={t(`bookings.calendar.mark.${next}`)}
+              loading={change.isPending}
+              onPress={() => setStatus(next)}
+              style={styles.action}
+            />
+          )}
+          <Button
+            compact
+            variant="secondary"
+            label={t('bookings.calendar.move')}
+            onPress={() => onMove(booking)}
+            style={styles.action}
+          />
+          <Button
+            compact
+            variant="secondary"
+            label={t('common.cancel')}
+            onPress={cancel}
+            style={styles.action}
+          />
+        </Inline>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });

@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMoveBooking, useSlotsToMoveTo } from '../../api/bookings';
+import { describeError } from '../../api/describeError';
+import { Button, EmptyState, Notice, QueryState, Sheet, Text, toast } from '../../components';
+import { useFormat } from '../../hooks/useFormat';
+import { TimePicker } from './TimePicker';
+
+export function MoveSheet({ booking, onClose }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const query = useSlotsToMoveTo(booking.id);
+  const move = useMoveBooking(booking.id);
+  const [slotId, setSlotId] = useState(null);
+
+  function save() {
+    move.mutateAsync(slotId).then(
+      ({ start }) => {
+        toast(t('bookings.calendar.moved', { when: format.dateTime(start) }));
+        onClose();
+      },
+      () => setSlotId(null),
+    );
+  }
+
+  const footer = (
+    <>
+      {move.error && <Notice role="alert" tone="danger" message={describeError(move.error)} />}
+      <Button
+        label={t('bookings.calendar.moveHere')}
+        disabled={!slotId}
+        loading={move.isPending}
+        onPress={save}
+      />
+    </>
+  );
+
+  return (
+    <Sheet
+      visible
+      title={t('bookings.calendar.moveTitle', { name: booking.resourceName })}
+      onClose={onClose}
+      footer={footer}
+    >
+      <Text color="muted">
+        {booking.guestName} · {format.dateTime(booking.start)}
+      </Text>
+      <QueryState
+        query={query}
+        isEmpty={(slots) => slots.length === 0}
+        empty={
+          <EmptyState icon="calendar-remove-outline" title={t('bookings.calendar.nowhereToMove')} />
+        }
+      >
+        {(slots) => (
+          <TimePicker
+            times={slots.map(({ id, start, staffName }) => ({
+              value: id,
+              start,
+              detail: staffName,
+            }))}
+            value={slotId}
+            onChange={setSlotId}
+          />
+        )}
+      </QueryState>
+    </Sheet>
+  );
+}

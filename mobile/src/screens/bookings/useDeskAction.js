@@ -1,0 +1,12 @@
+import { BOOKING_DEPARTMENTS } from '@concierge/rules/bookings';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+/** A button's `action` that opens the thread of whoever runs this type of resource. */
+export function useDeskAction(type) {
+  const { t } = useTranslation();
+  return {
+    label: t(`bookings.${type}.message`),
+    onPress: () => router.push(`/thread/${BOOKING_DEPARTMENTS[type]}`),
+  };
+}

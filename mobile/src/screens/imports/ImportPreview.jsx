@@ -1,0 +1,152 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Badge,
+  Button,
+  ChipRow,
+  Inline,
+  Notice,
+  Row,
+  RowGroup,
+  SectionHeading,
+  Text,
+} from '../../components';
+import { ImportColumns } from './ImportColumns';
+import { useImportWords } from './useImportWords';
+
+const SHOWN_AT_FIRST = 8;
+const COUNT_TONES = { added: 'success', changed: 'info', unchanged: 'neutral' };
+
+export function ImportNotes({ notes }) {
+  const { t } = useTranslation();
+  return notes.map((note) => (
+    <Notice
+      key={note.message}
+      icon="information-outline"
+      message={t(`imports.notes.${note.code}`, { replace: note })}
+    />
+  ));
+}
+
+/** `total` is how many there are, of which the server lists only the first. */
+function ReportList({ title, entries, total, describe }) {
+  const { t } = useTranslation();
+  const [showsAll, setShowsAll] = useState(false);
+  if (total === 0) return null;
+  const shown = showsAll ? entries : entries.slice(0, SHOWN_AT_FIRST);
+
+  return (
+    <>
+      <SectionHeading title={`${title} · ${total}`} />
+      <RowGroup>
+        {shown.map((entry, index) => (
+          <Row key={index} {...describe(entry)} />
+        ))}
+      </RowGroup>
+      {shown.length < entries.length ? (
+        <Button variant="link" label={t('imports.showMore')} onPress={() => setShowsAll(true)} />
+      ) : (
+        total > shown.length && (
+          <Text variant="small" center>
+            {t('imports.unlisted', { more: total - shown.length })}
+          </Text>
+        )
+      )}
+    </>
+  );
+}
+
+function DateOrder({ value, doubt, onChange }) {
+  const { t } = useTranslation();
+  const options = ['dmy', 'mdy'].map((order) => ({
+    value: order,
+    label: t(`imports.dates.${order}`),
+  }));
+  const chips = <ChipRow wrap options={options} value={value} onChange={onChange} />;
+
+  return doubt ? (
+    <Notice
+      role="alert"
+      tone="warning"
+      title={t('imports.dates.question')}
+      message={t('imports.problems.ambiguous_dates', { replace: doubt })}
+    >
+      {chips}
+    </Notice>
+  ) : (
+    <>
+      <SectionHeading title={t('imports.dates.title')} />
+      {chips}
+    </>
+  );
+}
+
+export function ImportPreview({ report, isBusy, onCorrect }) {
+  const { t } = useTranslation();
+  const words = useImportWords();
+  const { counts, problems, problemCount, removals } = report;
+  const doubt = problems.find(({ code }) => code === 'ambiguous_dates');
+  const isSound = problemCount === 0;
+
+  return (
+    <>
+      {isSound && (
+        <Inline wrap role="status">
+          {Object.entries(COUNT_TONES).map(([name, tone]) => (
+            <Badge key={name} tone={tone} label={t(`imports.counts.${name}`, counts)} />
+          ))}
+        </Inline>
+      )}
+      {!isSound && !doubt && (
+        <>
+          <Notice
+            role="alert"
+            tone="danger"
+            icon="alert-circle-outline"
+            title={t('imports.blocked')}
+            message={t('imports.howToMend')}
+          />
+          <ReportList
+            title={t('imports.problemsTitle')}
+            entries={problems}
+            total={problemCount}
+            describe={words.problem}
+          />
+        </>
+      )}
+      {isSound && removals.length > 0 && (
+        <Notice
+          tone="warning"
+          icon="alert-outline"
+          title={t('imports.removals')}
+          message={removals.map(words.removal).join('\n')}
+        />
+      )}
+      {isSound && <ImportNotes notes={report.notes} />}
+      {(doubt || report.dates) && (
+        <DateOrder value={report.dates} doubt={doubt} onChange={(dates) => onCorrect({ dates })} />
+      )}
+      <ImportColumns
+        report={report}
+        disabled={isBusy}
+        onChange={(columns) => onCorrect({ columns })}
+      />
+      {isSound && (
+        <>
+          <ReportList
+            title={t('imports.toChange')}
+            entries={report.changed}
+            total={counts.changed}
+            describe={words.change}
+          />
+          <ReportList
+            title={t('imports.toAdd')}
+            entries={report.added}
+            total={counts.added}
+            describe={words.addition}
+          />
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { needList, tagName } from '../../components/dietary/words';
+import { useFormat } from '../../hooks/useFormat';
+
+/** Puts the entries of an import's report into words, as a `Row`'s title and subtitle. */
+export function useImportWords() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const fieldName = (field) => t(`imports.fields.${field}`);
+  const tagList = (tags) => tags.map((tag) => tagName(t, tag)).join(', ');
+  const formats = {
+    priceIdr: format.money,
+    checkIn: format.date,
+    checkOut: format.date,
+    tags: tagList,
+    dietary: (needs) => needList(t, needs),
+    status: (status) => t(`imports.statuses.${status}`),
+  };
+
+  function show(field, value) {
+    if (typeof value === 'boolean') return t(value ? 'imports.yes' : 'imports.no');
+    if (value == null || value.length === 0) return t('imports.none');
+    return formats[field]?.(value) ?? value;
+  }
+
+  const stated = ({ field, to }) => `${fieldName(field)}: ${show(field, to)}`;
+  const changed = ({ field, from, to }) =>
+    from == null
+      ? stated({ field, to })
+      : `${fieldName(field)}: ${show(field, from)} → ${show(field, to)}`;
+
+  return {
+    addition: ({ title, changes }) => ({ title, subtitle: changes.map(stated).join(' · ') }),
+    change: ({ title, changes }) => ({ title, subtitle: changes.map(changed).join('\n') }),
+    removal: ({ title, tags }) => `${title}: ${tagList(tags)}`,
+    problem: ({ row, column, code, field, ...details }) => ({
+      title: [row ? t('imports.row', { row }) : t('imports.wholeFile'), column]
+        .filter(Boolean)
+        .join(' · '),
+      subtitle: t(`imports.problems.${code}`, {
+        replace: { ...details, row, field: field && fieldName(field) },
+      }),
+    }),
+  };
+}
