@@ -7,7 +7,14 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { filesUnder, mobile, resolveFromApp, root } from './web/paths.js';
 
-const INPUT_FOLDERS = ['mobile/app', 'mobile/src', 'mobile/public', 'rules', 'scripts/web'];
+const INPUT_FOLDERS = [
+  'mobile/app',
+  'mobile/assets',
+  'mobile/src',
+  'mobile/public',
+  'rules',
+  'scripts/web',
+];
 const INPUT_FILES = [
   'mobile/app.config.js',
   'mobile/babel.config.js',
@@ -51,6 +58,7 @@ function exportBundles(folder) {
 async function build(stamp) {
   const { writeIconSubset, writeTextFonts } = await import('./web/fonts.js');
   const { compress } = await import('./web/compress.js');
+  const { writeServiceWorker } = await import('./web/serviceWorker.js');
   const draft = path.join(mobile, 'dist/web');
 
   console.log('Building the web app. The first time takes a minute or two…');
@@ -60,6 +68,7 @@ async function build(stamp) {
   // The scanner would otherwise fetch its QR decoder from a CDN.
   const decoder = 'zxing_reader.wasm';
   copyFileSync(resolveFromApp(`zxing-wasm/reader/${decoder}`), path.join(draft, decoder));
+  await writeServiceWorker(draft);
   await compress(draft, { smallest: release });
 
   rmSync(output, { recursive: true, force: true });

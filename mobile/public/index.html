@@ -7,7 +7,9 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <title>%WEB_TITLE%</title>
-    <link rel="icon" href="data:," />
+    <link rel="icon" href="/app/icon-192.png" />
+    <link rel="apple-touch-icon" href="/app/icon-192.png" />
+    <link rel="manifest" href="/app/manifest.json" />
     <link rel="preload" href="/app/fonts/bold.woff2" as="font" crossorigin />
     <link rel="preload" href="/app/fonts/medium.woff2" as="font" crossorigin />
     <style>

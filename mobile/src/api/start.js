@@ -1,10 +1,14 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
+import { onUncaughtError } from '../services/crashes';
 import { watchNetwork } from '../services/network';
+import { watchReleases } from '../services/releases';
 import { useConnection } from '../stores/connection';
 import { useDevice } from '../stores/device';
+import { offerRelease } from '../stores/feedback';
 import { closeOutbox, openOutbox, outbox } from '../stores/outbox';
 import { onSessionChange, restoreSession } from '../stores/session';
+import { reportCrash } from './diagnostics';
 import { eventTables } from './events';
 import { closeSocket, openSocketFor, wakeSocket } from './live';
 import { outboxKinds } from './outbox';
@@ -28,7 +32,7 @@ function catchUp() {
   outbox.wake();
 }
 
-/** Follows the network and the app's place in the foreground. Returns the function that stops. */
+/** Follows the network, the foreground, releases and crashes. Returns the function that stops. */
 export function watchDevice() {
   const stopNetwork = watchNetwork((online) => {
     useConnection.setState({ online });
@@ -39,8 +43,12 @@ export function watchDevice() {
     focusManager.setFocused(state === 'active');
     if (state === 'active') catchUp();
   });
+  const stopReleases = watchReleases(offerRelease);
+  const stopReporting = onUncaughtError(reportCrash);
   return () => {
     stopNetwork();
+    stopReleases();
+    stopReporting();
     appState.remove();
   };
 }

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../stores/connection';
+import { useInstallRelease } from '../stores/feedback';
 import { useOutboxSaveFailed } from '../stores/outbox';
 import { useStayEnded } from '../stores/session';
+import { Button } from './Button';
 import { Stack } from './Layout';
 import { Notice } from './Notice';
 
@@ -11,7 +13,8 @@ export function Banners({ style }) {
   const stayEnded = useStayEnded();
   const offline = !useOnline() && !stayEnded;
   const saveFailed = useOutboxSaveFailed();
-  if (!stayEnded && !offline && !saveFailed) return null;
+  const installRelease = useInstallRelease();
+  if (!stayEnded && !offline && !saveFailed && !installRelease) return null;
 
   return (
     <Stack gap="sm" role="status" style={style}>
@@ -24,6 +27,15 @@ export function Banners({ style }) {
       )}
       {offline && <Notice tone="warning" icon="wifi-off" message={t('common.offline.banner')} />}
       {saveFailed && <Notice tone="danger" icon="alert-outline" message={t('common.saveFailed')} />}
+      {installRelease && (
+        <Button
+          compact
+          variant="secondary"
+          icon="refresh"
+          label={t('common.newRelease')}
+          onPress={installRelease}
+        />
+      )}
     </Stack>
   );
 }

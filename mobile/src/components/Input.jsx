@@ -40,7 +40,7 @@ export function Input({
 
   return (
     <FieldFrame label={hideLabel ? null : label} hint={hint} error={error} style={style}>
-      <View style={[fieldStyles.box, focused && styles.focused, error && fieldStyles.invalid]}>
+      <View style={[fieldStyles.box, error && fieldStyles.invalid, focused && styles.focused]}>
         {icon ? <Icon name={icon} size={20} color="muted" /> : null}
         <Field
           aria-label={label}

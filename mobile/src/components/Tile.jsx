@@ -44,8 +44,8 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minHeight: 110,
     alignItems: 'center',
-    paddingHorizontal: spacing.xxs,
+    paddingHorizontal: spacing.xs,
     paddingTop: 14,
-    paddingBottom: spacing.xs,
+    paddingBottom: spacing.sm,
   },
 });

@@ -2,10 +2,13 @@ import { create } from 'zustand';
 import { describeError } from '../api/describeError';
 import { onSessionChange } from './session';
 
-const useFeedback = create(() => ({ question: null, toast: null }));
+const useFeedback = create(() => ({ question: null, toast: null, installRelease: null }));
 
 export const useQuestion = () => useFeedback((feedback) => feedback.question);
 export const useToast = () => useFeedback((feedback) => feedback.toast);
+export const useInstallRelease = () => useFeedback((feedback) => feedback.installRelease);
+
+export const offerRelease = (installRelease) => useFeedback.setState({ installRelease });
 
 export function answerQuestion(answer) {
   useFeedback.getState().question?.resolve(answer);

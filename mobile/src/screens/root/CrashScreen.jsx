@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { reportCrash } from '../../api/diagnostics';
 import { EmptyState } from '../../components/EmptyState';
+import { recoverFromCrash } from '../../services/crashes';
 import { colors } from '../../theme';
 
 export function CrashScreen({ error, retry }) {
@@ -19,7 +20,7 @@ export function CrashScreen({ error, retry }) {
         icon="lifebuoy"
         title={t('common.crash.title')}
         message={t('common.crash.message')}
-        action={{ label: t('common.retry'), onPress: retry }}
+        action={{ label: t('common.retry'), onPress: () => recoverFromCrash(retry) }}
       />
     </View>
   );

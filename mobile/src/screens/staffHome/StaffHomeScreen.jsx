@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { useMenu } from '../../api/menu';
 import { useResort } from '../../api/resort';
 import { signOut } from '../../api/signOut';
 import { Button, SectionHeading, StaffScreen, Tile, TileGrid } from '../../components';
@@ -11,6 +12,7 @@ export function StaffHomeScreen() {
   const { t } = useTranslation();
   const person = usePerson();
   const resort = useResort();
+  const outlets = useMenu().data?.outlets;
   const { isWide } = useLayout();
   const department = t(`common.departments.${person.department}`);
 
@@ -30,7 +32,7 @@ export function StaffHomeScreen() {
     >
       <SectionHeading title={resort.name} />
       <TileGrid columns={isWide ? 4 : 3}>
-        {toolsFor(person).map(({ name, icon }) => (
+        {toolsFor(person, outlets).map(({ name, icon }) => (
           <Tile
             key={name}
             icon={icon}

@@ -2,7 +2,7 @@ const EVERYONE = ['front', 'kitchen', 'spa', 'activities', 'housekeeping'];
 
 /** The server decides what each account may do. This only decides which tiles are offered. */
 const TOOLS = [
-  { name: 'board', icon: 'view-column-outline', departments: ['kitchen', 'front'] },
+  { name: 'board', icon: 'view-column-outline', departments: ['kitchen', 'front'], outlets: true },
   { name: 'inbox', icon: 'inbox-outline', departments: EVERYONE },
   { name: 'rooms', icon: 'bed-outline', departments: ['housekeeping'] },
   { name: 'calendar', icon: 'calendar-blank-outline', departments: ['spa', 'activities'] },
@@ -23,8 +23,15 @@ const LANDINGS = {
   housekeeping: 'rooms',
 };
 
-export const toolsFor = ({ department, isAdmin }) =>
-  TOOLS.filter((tool) => tool.departments.includes(department) || (isAdmin && tool.admins));
+export function toolsFor({ department, isAdmin }, outlets = []) {
+  const runsAnOutlet = outlets.some((outlet) => outlet.department === department);
+  return TOOLS.filter(
+    (tool) =>
+      tool.departments.includes(department) ||
+      (isAdmin && tool.admins) ||
+      (runsAnOutlet && tool.outlets),
+  );
+}
 
 /** An admin has many jobs, so they start from the tiles. */
 export const landingFor = ({ department, isAdmin }) =>

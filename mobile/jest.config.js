@@ -1,0 +1,12 @@
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/test', '<rootDir>/src', '<rootDir>/app'],
+  setupFiles: ['<rootDir>/test/support/device.js'],
+  // Node's builds of these, so that the app under test talks to a real server.
+  moduleNameMapper: {
+    '^axios$': require.resolve('axios'),
+    '^ws$': require.resolve('ws'),
+  },
+});
+
+module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 120_000, maxWorkers: 2 };

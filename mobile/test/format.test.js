@@ -1,0 +1,22 @@
+import { i18n } from '../src/locales';
+import { createFormat } from '../src/utils/format';
+
+const formatIn = (language) =>
+  createFormat({ utcOffset: '+08:00', language, t: i18n.getFixedT(language) });
+
+beforeAll(() => jest.useFakeTimers({ now: Date.parse('2027-03-09T23:30:00Z') }));
+
+test.each([
+  ['money', 210_000, '210,000 IDR', 'Rp210.000'],
+  ['money', -1_500_000, '−1,500,000 IDR', '−Rp1.500.000'],
+  ['money', 0, '0 IDR', 'Rp0'],
+  ['dateTime', '2027-03-09T23:30:00Z', 'Wed 10 Mar, 07:30', 'Rab 10 Mar, 07:30'],
+  ['date', '2027-05-01', '1 May 2027', '1 Mei 2027'],
+  ['relativeDay', '2027-03-10', 'Today', 'Hari ini'],
+  ['relativeDay', '2027-03-10T16:00:00Z', 'Tomorrow', 'Besok'],
+  ['relativeDay', '2027-03-12', 'Fri 12 Mar', 'Jum 12 Mar'],
+  ['duration', 90, '90 min', '90 mnt'],
+  ['duration', 150, '2 h 30 min', '2 jam 30 mnt'],
+])('%s(%s) reads %s, and %s', (name, value, english, indonesian) => {
+  expect([formatIn('en')[name](value), formatIn('id')[name](value)]).toEqual([english, indonesian]);
+});
