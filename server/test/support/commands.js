@@ -4,7 +4,10 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
-const BIN = fileURLToPath(new URL('../../cli/concierge.js', import.meta.url));
+const FROM_CHECKOUT = [
+  process.execPath,
+  fileURLToPath(new URL('../../cli/concierge.js', import.meta.url)),
+];
 const COMMAND_TIMEOUT_MS = 120_000;
 
 const environmentFor = (place, env) => ({
@@ -14,14 +17,12 @@ const environmentFor = (place, env) => ({
 });
 
 /** Runs `concierge ...args --data` on a scratch place or a started resort: `{code, output}`. */
-export const concierge = (place, args, { input = '', env } = {}) =>
+export const concierge = (place, args, { input = '', env, launcher = FROM_CHECKOUT } = {}) =>
   new Promise((resolve) => {
     const options = { env: environmentFor(place, env), timeout: COMMAND_TIMEOUT_MS };
-    execFile(
-      process.execPath,
-      [BIN, ...args, '--data', place.dataDir],
-      options,
-      (error, stdout, stderr) => resolve({ code: error ? error.code : 0, output: stdout + stderr }),
+    const [program, ...rest] = [...launcher, ...args, '--data', place.dataDir];
+    execFile(program, rest, options, (error, stdout, stderr) =>
+      resolve({ code: error ? error.code : 0, output: stdout + stderr }),
     ).stdin.end(input);
   });
 
@@ -35,7 +36,7 @@ export async function initFrom(place, resortFile) {
 /** Starts `concierge serve` (or `demo`) in its own process, and resolves once it has printed its address. */
 export async function spawnServer(
   place,
-  { command = 'serve', port = 0, env, launcher = [process.execPath, BIN] } = {},
+  { command = 'serve', port = 0, env, launcher = FROM_CHECKOUT } = {},
 ) {
   const [program, ...args] = [
     ...launcher,
