@@ -1,1 +1,13 @@
-export const messagingEvents = {};
+import { refetch } from '../queryClient';
+import { receiveRequest, REQUESTS } from '../requests';
+import { receiveRoom } from '../rooms';
+import { receiveMessage, receiveTicks, THREADS } from '../threads';
+
+export const messagingEvents = {
+  'message.new': receiveMessage,
+  'message.status': receiveTicks,
+  'request.update': receiveRequest,
+  'room.status': receiveRoom,
+  // A move or a check-out changes whose restocks a guest sees, and the villa beside a name.
+  'stay.update': () => [REQUESTS, THREADS].forEach(refetch),
+};

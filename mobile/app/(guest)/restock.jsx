@@ -1,0 +1,1 @@
+export { RestockScreen as default } from '../../src/screens/messaging/RestockScreen';

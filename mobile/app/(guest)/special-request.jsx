@@ -1,0 +1,1 @@
+export { SpecialRequestScreen as default } from '../../src/screens/messaging/SpecialRequestScreen';

@@ -1,0 +1,1 @@
+export { RoomBoardScreen as default } from '../../src/screens/messaging/RoomBoardScreen';

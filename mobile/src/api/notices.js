@@ -1,0 +1,46 @@
+import { i18n } from '../locales';
+
+const t = (key, values) => i18n.t(`messaging.notices.${key}`, values);
+const threadPath = (department) => `/thread/${department}`;
+
+/**
+ * What each event is worth telling a guest, if anything. `path` opens on a tap, and `alsoShownOn`
+ * lists the beginnings of other paths whose screens show the change by themselves.
+ */
+export const noticeFor = {
+  'message.new': ({ senderType, threadId, department, body }) =>
+    senderType === 'staff' && {
+      id: threadId,
+      title: i18n.t(`common.departments.${department}`),
+      body,
+      path: threadPath(department),
+      alsoShownOn: ['/messages'],
+    },
+
+  'request.update': ({ id, kind, status, department }) =>
+    status !== 'open' && {
+      id,
+      title: i18n.t(`messaging.requests.kinds.${kind}`),
+      body: t(`request.${status}`),
+      path: kind === 'minibar' ? '/restock' : threadPath(department),
+      alsoShownOn: kind === 'minibar' ? [] : ['/special-request'],
+    },
+
+  'order.status': ({ id, number, status }) =>
+    ['on_the_way', 'delivered', 'cancelled'].includes(status) && {
+      id,
+      title: t('order.title', { number }),
+      body: t(`order.${status}`),
+      path: `/orders/${id}`,
+      alsoShownOn: ['/orders'],
+    },
+
+  'booking.update': ({ id, resourceName, status }) =>
+    ['confirmed', 'cancelled'].includes(status) && {
+      id,
+      title: resourceName,
+      body: t(`booking.${status}`),
+      path: '/bookings',
+      alsoShownOn: ['/experiences', '/spa'],
+    },
+};

@@ -1,0 +1,34 @@
+import { nextRequestStatus } from '@concierge/rules/requests';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { toastError } from '../stores/feedback';
+import { usePerson } from '../stores/session';
+import { api } from './client';
+import { refetch, updateCached, upsert } from './queryClient';
+
+export const REQUESTS = ['requests'];
+
+export const isUnfinished = (request) => request.status !== 'done';
+
+/** A guest's own requests and their villa's restocks, or a department's unfinished ones. */
+export function useRequests() {
+  const path = usePerson()?.role === 'staff' ? '/staff/requests' : '/requests';
+  return useQuery({ queryKey: REQUESTS, queryFn: async () => (await api.get(path)).data.requests });
+}
+
+export const receiveRequest = (request) =>
+  updateCached(REQUESTS, (requests) => {
+    // A slow reply can arrive after the event of a later change.
+    const known = requests.find(({ id }) => id === request.id);
+    return known?.updatedAt > request.updatedAt ? requests : upsert(requests, request);
+  });
+
+export const useAdvanceRequest = ({ id, status }) =>
+  useMutation({
+    mutationFn: async () =>
+      (await api.patch(`/staff/requests/${id}`, { status: nextRequestStatus(status) })).data,
+    onSuccess: receiveRequest,
+    onError(error) {
+      toastError(error);
+      refetch(REQUESTS);
+    },
+  });

@@ -1,0 +1,74 @@
+import { infiniteQueryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { usePerson } from '../stores/session';
+import { api } from './client';
+import { queryClient, refetch, updateCached, upsert } from './queryClient';
+
+export const THREADS = ['threads'];
+export const MESSAGES = ['messages'];
+const messagesKey = (threadId) => [...MESSAGES, threadId];
+
+const messagesQuery = (threadId) =>
+  infiniteQueryOptions({
+    queryKey: messagesKey(threadId),
+    queryFn: async ({ pageParam: before }) =>
+      (await api.get(`/threads/${threadId}/messages`, { params: { before } })).data.messages,
+    initialPageParam: null,
+    getNextPageParam: (page) => (page.at(-1)?.position > 1 ? page.at(-1).id : null),
+  });
+
+async function fetchGuestThreads() {
+  const { threads } = (await api.get('/threads')).data;
+  // So that a thread reads offline even if it was never opened on this phone.
+  for (const { id } of threads)
+    queryClient.prefetchInfiniteQuery({ ...messagesQuery(id), staleTime: Infinity });
+  return threads;
+}
+
+const fetchStaffThreads = async () => (await api.get('/staff/threads')).data.threads;
+
+/** A guest's own threads, or a staff member's department's. */
+export function useThreads() {
+  const isStaff = usePerson()?.role === 'staff';
+  return useQuery({ queryKey: THREADS, queryFn: isStaff ? fetchStaffThreads : fetchGuestThreads });
+}
+
+const joinPages = ({ pages }) => pages.flat();
+
+/** Newest first. A thread that nobody has started has no id. */
+export const useMessages = (threadId) =>
+  useInfiniteQuery({ ...messagesQuery(threadId), select: joinPages, enabled: Boolean(threadId) });
+
+const updatePages = (threadId, update) =>
+  updateCached(messagesKey(threadId), (data) => ({ ...data, pages: update(data.pages) }));
+
+// A message can come twice, by reply and by event, and the later copy may have the older ticks.
+function withMessage(pages, message) {
+  if (pages.flat().some(({ id }) => id === message.id)) return pages;
+  const [newest, ...older] = pages;
+  return [[message, ...newest].sort((a, b) => b.position - a.position), ...older];
+}
+
+/** Lets a guest's open screen find the thread that their first message started. */
+function startThread({ threadId, department, sentAt, ...lastMessage }) {
+  const thread = { id: threadId, department, lastMessageAt: sentAt, unreadGuest: 0, lastMessage };
+  queryClient.setQueryData(
+    messagesKey(threadId),
+    (data) => data ?? { pages: [[]], pageParams: [null] },
+  );
+  updateCached(THREADS, (threads) => upsert(threads, thread));
+}
+
+export function receiveMessage(message, person) {
+  if (person.role === 'guest' && message.position === 1) startThread(message);
+  updatePages(message.threadId, (pages) => withMessage(pages, message));
+  refetch(THREADS);
+}
+
+export function receiveTicks({ threadId, messageIds, status, at }) {
+  const stamp = (message) =>
+    messageIds.includes(message.id)
+      ? { ...message, deliveredAt: message.deliveredAt ?? at, [`${status}At`]: at }
+      : message;
+  updatePages(threadId, (pages) => pages.map((page) => page.map(stamp)));
+  if (status === 'read') refetch(THREADS);
+}

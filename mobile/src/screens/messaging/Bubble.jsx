@@ -1,0 +1,103 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Inline, Stack, Text } from '../../components';
+import { useFormat } from '../../hooks/useFormat';
+import { colors, radii, spacing } from '../../theme';
+import { RequestStatus } from './RequestStatus';
+import { QueuedPhoto, SentPhoto } from './SentPhoto';
+import { UnsentActions, useUnsentStatus } from './Unsent';
+
+const TICKS = {
+  sent: { icon: 'check', color: 'muted' },
+  delivered: { icon: 'check-all', color: 'muted' },
+  read: { icon: 'check-all', color: 'green' },
+};
+
+function Bubble({ isOurs, isRequest, photo, body, children }) {
+  const { t } = useTranslation();
+  return (
+    <Stack gap="xs" style={[styles.place, isOurs ? styles.right : styles.left]}>
+      <View style={[styles.bubble, isOurs ? styles.ours : styles.theirs]}>
+        {isRequest && (
+          <Text variant="eyebrow" color={isOurs ? 'gold' : 'orangeText'}>
+            {t('messaging.requests.kinds.special')}
+          </Text>
+        )}
+        {photo}
+        <Text selectable color={isOurs ? 'onNavy' : 'ink'}>
+          {body}
+        </Text>
+      </View>
+      {children}
+    </Stack>
+  );
+}
+
+function Mark({ icon, label, color = 'muted' }) {
+  return (
+    <Inline gap="xxs">
+      <Icon name={icon} size={15} color={color} />
+      <Text variant="small" color={color}>
+        {label}
+      </Text>
+    </Inline>
+  );
+}
+
+export function SentBubble({ message, request, isOurs }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { body, photoId, requestId, staffName, sentAt, deliveredAt, readAt } = message;
+  const tick = (readAt && 'read') || (deliveredAt && 'delivered') || 'sent';
+  const byline = [staffName?.split(' ')[0], format.time(sentAt)].filter(Boolean).join(' · ');
+
+  return (
+    <Bubble
+      isOurs={isOurs}
+      isRequest={Boolean(requestId)}
+      body={body}
+      photo={photoId && <SentPhoto photoId={photoId} />}
+    >
+      <Inline wrap style={styles.footnote}>
+        {request && <RequestStatus status={request.status} />}
+        <Text variant="small">{byline}</Text>
+        {isOurs && <Mark {...TICKS[tick]} label={t(`messaging.ticks.${tick}`)} />}
+      </Inline>
+    </Bubble>
+  );
+}
+
+export function UnsentBubble({ entry }) {
+  const { icon, label } = useUnsentStatus(entry);
+  return (
+    <Bubble
+      isOurs
+      isRequest={entry.kind === 'request'}
+      body={entry.payload.body}
+      photo={entry.payload.hasPhoto && <QueuedPhoto entryId={entry.id} />}
+    >
+      <Inline style={styles.footnote}>
+        <Mark icon={icon} label={label} color={entry.state === 'refused' ? 'red' : 'amber'} />
+        {entry.state !== 'refused' && <UnsentActions entry={entry} />}
+      </Inline>
+      {entry.state === 'refused' && <UnsentActions entry={entry} />}
+    </Bubble>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: { maxWidth: '86%', marginTop: spacing.md },
+  left: { alignSelf: 'flex-start', alignItems: 'flex-start' },
+  right: { alignSelf: 'flex-end', alignItems: 'flex-end' },
+  bubble: {
+    maxWidth: '100%',
+    gap: spacing.sm,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    borderRadius: radii.lg,
+    borderWidth: 1,
+  },
+  ours: { borderBottomRightRadius: 6, borderColor: colors.navy, backgroundColor: colors.navy },
+  theirs: { borderBottomLeftRadius: 6, borderColor: colors.line, backgroundColor: colors.surface },
+  footnote: { paddingHorizontal: spacing.xs },
+});

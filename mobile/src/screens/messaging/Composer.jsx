@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { IconButton, Inline, Input } from '../../components';
+import { useStayEnded } from '../../stores/session';
+import { colors, sizes, type } from '../../theme';
+import { AttachedPhoto, PhotoPicker } from './PhotoPicker';
+import { useDraft } from './useDraft';
+import { useTellTyping } from './useTyping';
+
+const ONE_LINE = 52;
+const FIVE_LINES = ONE_LINE + 4 * type.input.lineHeight;
+
+/** `address` is `{ department }` for a guest and `{ threadId }` for staff. */
+export function Composer({ address, threadId }) {
+  const { t } = useTranslation();
+  const draft = useDraft('message', address);
+  const tellTyping = useTellTyping(threadId);
+  // A browser's text area does not grow by itself.
+  const [textHeight, setTextHeight] = useState(ONE_LINE);
+  if (useStayEnded()) return null;
+
+  return (
+    <>
+      {draft.photo && <AttachedPhoto photo={draft.photo} onRemove={() => draft.setPhoto(null)} />}
+      <Inline style={styles.bar}>
+        <View style={styles.beside}>
+          <PhotoPicker onPick={draft.setPhoto}>
+            {({ open, busy }) =>
+              busy ? (
+                <ActivityIndicator color={colors.navy} aria-label={t('common.loading')} />
+              ) : (
+                <IconButton icon="camera-outline" label={t('messaging.photo.add')} onPress={open} />
+              )
+            }
+          </PhotoPicker>
+        </View>
+        <Input
+          hideLabel
+          multiline
+          rows={1}
+          label={t('messaging.thread.message')}
+          placeholder={t('messaging.thread.message')}
+          value={draft.text}
+          error={draft.error}
+          onChangeText={(text) => {
+            draft.setText(text);
+            tellTyping();
+          }}
+          onContentSizeChange={({ nativeEvent }) => setTextHeight(nativeEvent.contentSize.height)}
+          style={styles.field}
+          inputStyle={{
+            minHeight: draft.text ? Math.min(textHeight, FIVE_LINES) : ONE_LINE,
+            maxHeight: FIVE_LINES,
+          }}
+        />
+        <View style={styles.beside}>
+          <IconButton
+            variant="accent"
+            icon="send"
+            label={t('messaging.thread.send')}
+            disabled={draft.isEmpty || Boolean(draft.error)}
+            onPress={draft.send}
+          />
+        </View>
+      </Inline>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { alignItems: 'flex-end' },
+  beside: { width: sizes.touch, height: sizes.button, justifyContent: 'center' },
+  field: { flex: 1 },
+});

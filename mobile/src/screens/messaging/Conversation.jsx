@@ -1,0 +1,100 @@
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useRequests } from '../../api/requests';
+import { useMessages } from '../../api/threads';
+import { Button, QueryState, Text } from '../../components';
+import { useFormat } from '../../hooks/useFormat';
+import { useOutboxEntries } from '../../stores/outbox';
+import { usePerson } from '../../stores/session';
+import { spacing } from '../../theme';
+import { SentBubble, UnsentBubble } from './Bubble';
+import { useReadReceipts } from './useReceipts';
+
+const isFor = ({ department, threadId }, { kind, payload }) =>
+  kind === 'request'
+    ? payload.kind === 'special' && department === 'front'
+    : payload.department === department && payload.threadId === threadId;
+
+/** What waits in the outbox for this thread, newest first, less what the socket has confirmed. */
+function useUnsent(address, messages) {
+  return useOutboxEntries('message', 'request')
+    .filter((entry) => isFor(address, entry))
+    .filter((entry) => !messages.some(({ clientId }) => clientId === entry.id))
+    .reverse();
+}
+
+function Earlier({ history }) {
+  const { t } = useTranslation();
+  if (!history.hasNextPage) return null;
+  return (
+    <Button
+      variant="link"
+      label={t('messaging.thread.earlier')}
+      loading={history.isFetchingNextPage && !history.isPaused}
+      onPress={() => history.fetchNextPage()}
+    />
+  );
+}
+
+/** A thread's messages. `placeholder` is shown for a thread that has not begun. */
+export function Conversation({ address, threadId, placeholder }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { role } = usePerson();
+  const { data: requests } = useRequests();
+  const history = useMessages(threadId);
+  const messages = history.data ?? [];
+  const unsent = useUnsent(address, messages);
+  useReadReceipts(threadId, messages);
+
+  if (unsent.length + messages.length === 0) {
+    return (
+      <View style={styles.middle}>
+        {threadId ? <QueryState query={history}>{() => placeholder}</QueryState> : placeholder}
+      </View>
+    );
+  }
+
+  function renderRow({ item, index }) {
+    if (index < unsent.length) return <UnsentBubble entry={item} />;
+    const previous = messages[index - unsent.length + 1];
+    const day = format.relativeDay(item.sentAt);
+    return (
+      <View>
+        {(!previous || format.relativeDay(previous.sentAt) !== day) && (
+          <Text variant="eyebrow" center style={styles.day}>
+            {day}
+          </Text>
+        )}
+        <SentBubble
+          message={item}
+          isOurs={item.senderType === role}
+          request={requests?.find(({ id }) => id === item.requestId)}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <FlatList
+      inverted
+      role="log"
+      aria-label={t('messaging.list.title')}
+      tabIndex={0}
+      data={[...unsent, ...messages]}
+      keyExtractor={(item) => item.id}
+      renderItem={renderRow}
+      initialNumToRender={20}
+      keyboardShouldPersistTaps="handled"
+      onEndReached={() => history.hasNextPage && !history.isFetching && history.fetchNextPage()}
+      ListFooterComponent={<Earlier history={history} />}
+      contentContainerStyle={styles.list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  middle: { flex: 1, justifyContent: 'center', overflow: 'hidden' },
+  list: { paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
+  day: { marginTop: spacing.lg },
+});

@@ -1,0 +1,85 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { SectionList, StyleSheet } from 'react-native';
+import { EmptyState, listPadding, QueryState, SectionHeading, StaffScreen } from '../../components';
+import { useNow } from '../../hooks/useNow';
+import { usePerson } from '../../stores/session';
+import { spacing } from '../../theme';
+import { StaffRequestCard } from './StaffRequestCard';
+import { LastMessageTime, ThreadCard } from './ThreadCard';
+import { useInbox } from './useInbox';
+import { WaitingBadge, waitingTone } from './WaitingBadge';
+
+const CLOCK_TICK_MS = 10_000;
+
+function InboxThread({ thread, now }) {
+  const { t } = useTranslation();
+  const { id, waitingSince, lastMessageAt, lastMessage, unreadStaff } = thread;
+  return (
+    <ThreadCard
+      title={t('messaging.inbox.who', thread)}
+      tone={waitingTone(waitingSince, now)}
+      corner={
+        waitingSince ? (
+          <WaitingBadge since={waitingSince} now={now} />
+        ) : (
+          <LastMessageTime at={lastMessageAt} />
+        )
+      }
+      lastMessage={lastMessage}
+      unread={unreadStaff}
+      onPress={() => router.push(`/staff/thread/${id}`)}
+    />
+  );
+}
+
+function InboxList({ inbox }) {
+  const { t } = useTranslation();
+  const now = useNow(CLOCK_TICK_MS);
+  const sections = Object.entries(inbox).map(([key, data]) => ({ key, data }));
+
+  return (
+    <SectionList
+      sections={sections.filter(({ data }) => data.length > 0)}
+      stickySectionHeadersEnabled={false}
+      contentContainerStyle={[listPadding, styles.list]}
+      ListHeaderComponent={
+        inbox.waiting.length + inbox.inProgress.length === 0 ? (
+          <EmptyState
+            icon="inbox-outline"
+            title={t('messaging.inbox.empty')}
+            message={t('messaging.inbox.emptyHint')}
+          />
+        ) : null
+      }
+      renderSectionHeader={({ section: { key, data } }) => (
+        <SectionHeading title={`${t(`messaging.inbox.${key}`)} · ${data.length}`} />
+      )}
+      renderItem={({ item: { thread, request } }) =>
+        thread ? (
+          <InboxThread thread={thread} now={now} />
+        ) : (
+          <StaffRequestCard request={request} now={now} />
+        )
+      }
+    />
+  );
+}
+
+export function InboxScreen() {
+  const { t } = useTranslation();
+  const { department } = usePerson();
+  return (
+    <StaffScreen
+      scroll={false}
+      title={t('common.staff.tools.inbox')}
+      subtitle={t(`common.departments.${department}`)}
+    >
+      <QueryState query={useInbox()}>{(inbox) => <InboxList inbox={inbox} />}</QueryState>
+    </StaffScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.md },
+});

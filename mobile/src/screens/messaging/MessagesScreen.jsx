@@ -1,0 +1,67 @@
+import { MESSAGE_DEPARTMENTS } from '@concierge/rules/departments';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useThreads } from '../../api/threads';
+import { Badge, QueryState, Screen, SectionHeading } from '../../components';
+import { useOutboxEntries } from '../../stores/outbox';
+import { DEPARTMENT_ICONS } from './departments';
+import { LastMessageTime, ThreadCard } from './ThreadCard';
+import { useUnsentStatus } from './Unsent';
+
+function UnsentBadge({ entry }) {
+  return <Badge {...useUnsentStatus(entry)} />;
+}
+
+function DepartmentCard({ department, thread }) {
+  const { t } = useTranslation();
+  const unsent = useOutboxEntries('message').filter(
+    ({ payload }) => payload.department === department,
+  );
+  const newest = unsent.at(-1);
+
+  return (
+    <ThreadCard
+      icon={DEPARTMENT_ICONS[department]}
+      title={t(`common.departments.${department}`)}
+      corner={thread && !newest && <LastMessageTime at={thread.lastMessageAt} />}
+      lastMessage={
+        newest ? { senderType: 'guest', body: newest.payload.body } : thread?.lastMessage
+      }
+      hint={t(`messaging.about.${department}`)}
+      unread={thread?.unreadGuest}
+      onPress={() => router.push(`/thread/${department}`)}
+    >
+      {newest && <UnsentBadge entry={unsent[0]} />}
+    </ThreadCard>
+  );
+}
+
+export function MessagesScreen() {
+  const { t } = useTranslation();
+  const threads = useThreads();
+  // A guest can write with no signal, even before any thread has been fetched.
+  const query = threads.isPaused ? { data: threads.data ?? [] } : threads;
+
+  return (
+    <Screen
+      title={t('messaging.list.title')}
+      subtitle={t('messaging.replyHint')}
+      onRefresh={threads.refetch}
+    >
+      <QueryState query={query}>
+        {(started) => (
+          <>
+            {started.length === 0 && <SectionHeading title={t('messaging.sayHello')} />}
+            {MESSAGE_DEPARTMENTS.map((department) => (
+              <DepartmentCard
+                key={department}
+                department={department}
+                thread={started.find((thread) => thread.department === department)}
+              />
+            ))}
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

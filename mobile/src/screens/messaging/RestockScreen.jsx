@@ -1,0 +1,86 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useMe } from '../../api/me';
+import { isUnfinished } from '../../api/requests';
+import { Button, EmptyState, Input, Screen, SectionHeading } from '../../components';
+import { GuestRequestCard, UnsentRequestCard, useRequestsOfKind } from './GuestRequestCard';
+import { useDraft } from './useDraft';
+
+export function RestockScreen() {
+  const { t } = useTranslation();
+  const stay = useMe().data?.stay;
+  const { query, requests, unsent } = useRequestsOfKind('minibar');
+  const draft = useDraft('request', { kind: 'minibar' });
+  const open = requests.find(isUnfinished);
+  const frame = {
+    title: t('messaging.requests.kinds.minibar'),
+    subtitle: stay && t('messaging.villa', { number: stay.villaNumber }),
+    onRefresh: query.refetch,
+  };
+
+  if (open || unsent.length > 0) {
+    const stage = open?.status ?? 'unsent';
+    return (
+      <Screen {...frame}>
+        <EmptyState
+          icon="fridge-outline"
+          title={t(`messaging.restock.${stage}.title`)}
+          message={t(`messaging.restock.${stage}.message`)}
+        />
+        {open && <GuestRequestCard request={open} />}
+        {unsent.map((entry) => (
+          <UnsentRequestCard key={entry.id} entry={entry} />
+        ))}
+      </Screen>
+    );
+  }
+
+  if (stay && !stay.roomStatus) {
+    return (
+      <Screen {...frame}>
+        <EmptyState
+          icon="fridge-outline"
+          title={t('messaging.restock.unavailable')}
+          message={t('errors.villa_not_held')}
+          action={{
+            label: t('messaging.restock.askDesk'),
+            onPress: () => router.push('/thread/front'),
+          }}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      {...frame}
+      footer={
+        <Button
+          label={t('messaging.restock.confirm')}
+          disabled={Boolean(draft.error)}
+          onPress={draft.send}
+        />
+      }
+    >
+      <EmptyState
+        icon="fridge-outline"
+        title={t('messaging.restock.title')}
+        message={t('messaging.restock.message')}
+      />
+      <Input
+        multiline
+        label={t('messaging.restock.note')}
+        placeholder={t('messaging.restock.notePlaceholder')}
+        value={draft.text}
+        onChangeText={draft.setText}
+        error={draft.error}
+      />
+      {requests.length > 0 && (
+        <>
+          <SectionHeading title={t('messaging.restock.last')} />
+          <GuestRequestCard request={requests[0]} />
+        </>
+      )}
+    </Screen>
+  );
+}

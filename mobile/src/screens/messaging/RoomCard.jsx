@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useMarkRoomDone } from '../../api/rooms';
+import { Badge, Button, Card, confirm, Stack, Text } from '../../components';
+import { useFormat } from '../../hooks/useFormat';
+import { spacing } from '../../theme';
+import { ROOM_LOOKS } from './roomStatuses';
+
+export function RoomBadge({ roomStatus }) {
+  const { t } = useTranslation();
+  return <Badge {...ROOM_LOOKS[roomStatus]} label={t(`messaging.room.${roomStatus}`)} />;
+}
+
+export function RoomCard({ villa, style }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const markDone = useMarkRoomDone();
+  const { number, roomStatus, roomStatusAt } = villa;
+  const name = t('messaging.villa', { number });
+  const isSet = roomStatus !== 'none';
+
+  async function finish() {
+    // The status can turn to Do Not Disturb just as a finger comes down.
+    const question = {
+      title: t('messaging.board.clearTitle', { number }),
+      message: t('messaging.board.clearMessage'),
+      confirmLabel: t('messaging.board.clear'),
+      destructive: true,
+    };
+    if (roomStatus !== 'dnd' || (await confirm(question))) markDone.mutate(villa);
+  }
+
+  return (
+    <Card
+      role="group"
+      aria-label={name}
+      tone={isSet && ROOM_LOOKS[roomStatus].tone}
+      style={[styles.card, style]}
+    >
+      <Stack gap="xs" style={styles.details}>
+        <Text variant="heading">{name}</Text>
+        {isSet ? (
+          <RoomBadge roomStatus={roomStatus} />
+        ) : (
+          <Text variant="small">{t('messaging.board.nothing')}</Text>
+        )}
+        {roomStatusAt && (
+          <Text variant="small">{`${format.relativeDay(roomStatusAt)} ${format.time(roomStatusAt)}`}</Text>
+        )}
+      </Stack>
+      {isSet && (
+        <Button
+          compact
+          variant={roomStatus === 'dnd' ? 'secondary' : 'primary'}
+          label={t('messaging.board.done')}
+          loading={markDone.isPending}
+          onPress={finish}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.md },
+  details: { flexGrow: 1 },
+});

@@ -1,0 +1,73 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { Button, Input, Screen, SectionHeading } from '../../components';
+import { GuestRequestCard, UnsentRequestCard, useRequestsOfKind } from './GuestRequestCard';
+import { AttachedPhoto, PhotoPicker } from './PhotoPicker';
+import { useDraft } from './useDraft';
+
+export function SpecialRequestScreen() {
+  const { t } = useTranslation();
+  const { query, requests, unsent } = useRequestsOfKind('special');
+  const draft = useDraft('request', { kind: 'special' });
+
+  function send() {
+    // The request appears below the field, where the keyboard would hide it.
+    Keyboard.dismiss();
+    draft.send();
+  }
+
+  return (
+    <Screen
+      title={t('messaging.requests.kinds.special')}
+      subtitle={t('messaging.replyHint')}
+      onRefresh={query.refetch}
+      footer={
+        <Button
+          label={t('messaging.special.send')}
+          disabled={draft.isEmpty || Boolean(draft.error)}
+          onPress={send}
+        />
+      }
+    >
+      <Input
+        multiline
+        label={t('messaging.special.label')}
+        placeholder={t('messaging.special.placeholder')}
+        hint={t('messaging.special.hint')}
+        value={draft.text}
+        onChangeText={draft.setText}
+        error={draft.error}
+      />
+      <PhotoPicker onPick={draft.setPhoto}>
+        {({ open, busy }) =>
+          draft.photo ? (
+            <AttachedPhoto photo={draft.photo} onRemove={() => draft.setPhoto(null)} />
+          ) : (
+            <Button
+              variant="secondary"
+              icon="camera-outline"
+              label={t('messaging.photo.add')}
+              loading={busy}
+              onPress={open}
+            />
+          )
+        }
+      </PhotoPicker>
+
+      {unsent.length + requests.length > 0 && (
+        <SectionHeading title={t('messaging.special.yours')} />
+      )}
+      {unsent.map((entry) => (
+        <UnsentRequestCard key={entry.id} entry={entry} />
+      ))}
+      {requests.map((request) => (
+        <GuestRequestCard
+          key={request.id}
+          request={request}
+          onPress={() => router.push('/thread/front')}
+        />
+      ))}
+    </Screen>
+  );
+}

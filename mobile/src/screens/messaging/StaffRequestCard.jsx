@@ -1,0 +1,55 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useAdvanceRequest } from '../../api/requests';
+import { Button, Card, Inline, Stack, Text } from '../../components';
+import { RequestStatus } from './RequestStatus';
+import { SentPhoto } from './SentPhoto';
+import { WaitingBadge, waitingTone } from './WaitingBadge';
+
+export function StaffRequestCard({ request, now, style, children }) {
+  const { t } = useTranslation();
+  const advance = useAdvanceRequest(request);
+  const { kind, status, createdAt, villaNumber, guestName, body, photoId, threadId } = request;
+  const isOpen = status === 'open';
+
+  return (
+    <Card tone={waitingTone(isOpen && createdAt, now)} style={style}>
+      <Inline spread wrap>
+        <Text variant="eyebrow">{t(`messaging.requests.kinds.${kind}`)}</Text>
+        {isOpen ? <WaitingBadge since={createdAt} now={now} /> : <RequestStatus status={status} />}
+      </Inline>
+      <Stack gap="xxs" style={styles.details}>
+        <Text variant="strong">{t('messaging.inbox.who', { villaNumber, guestName })}</Text>
+        {body && <Text selectable>{body}</Text>}
+      </Stack>
+      {photoId && <SentPhoto photoId={photoId} />}
+      {children}
+      <Inline>
+        {threadId && (
+          <Button
+            compact
+            variant="secondary"
+            icon="message-outline"
+            label={t('messaging.inbox.reply')}
+            onPress={() => router.push(`/staff/thread/${threadId}`)}
+            style={styles.action}
+          />
+        )}
+        <Button
+          compact
+          variant={isOpen ? 'primary' : 'navy'}
+          label={t(`messaging.requests.advance.${status}`)}
+          loading={advance.isPending}
+          onPress={() => advance.mutate()}
+          style={styles.action}
+        />
+      </Inline>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { flexGrow: 1 },
+  action: { flex: 1 },
+});

@@ -1,0 +1,28 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useThreads } from '../../api/threads';
+import { StaffScreen } from '../../components';
+import { Composer } from './Composer';
+import { Conversation } from './Conversation';
+import { useOtherIsTyping } from './useTyping';
+
+export function StaffThreadScreen() {
+  const { t } = useTranslation();
+  const { id: threadId } = useLocalSearchParams();
+  const listed = useThreads().data?.find(({ id }) => id === threadId);
+  const villa = listed && t('messaging.villa', { number: listed.villaNumber });
+  const typing = useOtherIsTyping(threadId);
+  const thread = { address: { threadId }, threadId };
+
+  return (
+    <StaffScreen
+      key={threadId}
+      scroll={false}
+      title={listed?.guestName ?? t('messaging.list.title')}
+      subtitle={typing ? t('messaging.thread.typing') : villa}
+      footer={<Composer {...thread} />}
+    >
+      <Conversation {...thread} />
+    </StaffScreen>
+  );
+}

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Badge, Card, IconPlate, Inline, Stack, Text } from '../../components';
+import { useFormat } from '../../hooks/useFormat';
+import { usePerson } from '../../stores/session';
+
+export function LastMessageTime({ at }) {
+  const format = useFormat();
+  const isToday = format.date(at) === format.date(format.today());
+  return (
+    <Text variant="small" style={styles.whole}>
+      {isToday ? format.time(at) : format.relativeDay(at)}
+    </Text>
+  );
+}
+
+/** One thread in a list. `hint` stands in for the last message of a thread that has none. */
+export function ThreadCard({ icon, title, corner, lastMessage, hint, unread, children, ...props }) {
+  const { t } = useTranslation();
+  const isOurs = lastMessage?.senderType === usePerson().role;
+  const preview = isOurs ? t('messaging.list.you', lastMessage) : (lastMessage?.body ?? hint);
+
+  return (
+    <Card {...props}>
+      <Inline gap="md">
+        {icon && <IconPlate icon={icon} />}
+        <Stack gap="xxs" grow>
+          <Inline spread>
+            <Text variant="strong">{title}</Text>
+            {corner}
+          </Inline>
+          <Text variant="small" color={unread ? 'ink' : 'muted'} numberOfLines={2}>
+            {preview}
+          </Text>
+          {(unread > 0 || Boolean(children)) && (
+            <Inline wrap style={styles.badges}>
+              {unread > 0 && (
+                <Badge icon="circle-medium" label={t('messaging.list.unread', { count: unread })} />
+              )}
+              {children}
+            </Inline>
+          )}
+        </Stack>
+      </Inline>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  whole: { flexShrink: 0 },
+  badges: { marginTop: 4 },
+});

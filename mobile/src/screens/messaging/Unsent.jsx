@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { describeError } from '../../api/describeError';
+import { Button, Inline, Notice } from '../../components';
+import { useOnline } from '../../stores/connection';
+import { outbox } from '../../stores/outbox';
+
+/** How an outbox entry stands, as `{ label, icon, tone }`. */
+export function useUnsentStatus({ state }) {
+  const { t } = useTranslation();
+  const online = useOnline();
+  if (state === 'refused')
+    return { label: t('messaging.unsent.refused'), icon: 'alert-circle-outline', tone: 'danger' };
+  const label = t(online ? 'messaging.unsent.sending' : 'messaging.unsent.waiting');
+  return { label, icon: 'clock-outline', tone: 'warning' };
+}
+
+/** Why an entry was refused, and what can still be done with it. */
+export function UnsentActions({ entry }) {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const remove = { label: t('messaging.unsent.remove'), onPress: () => outbox.withdraw(entry.id) };
+
+  if (entry.state !== 'refused')
+    return online || entry.attempted ? null : <Button variant="link" {...remove} />;
+  return (
+    <Notice tone="danger" role="alert" message={describeError(entry.error)}>
+      <Inline wrap>
+        <Button
+          compact
+          variant="secondary"
+          label={t('common.retry')}
+          onPress={() => outbox.resend(entry.id)}
+        />
+        <Button compact variant="secondary" {...remove} />
+      </Inline>
+    </Notice>
+  );
+}

@@ -1,0 +1,30 @@
+import { useRequests } from '../../api/requests';
+import { useThreads } from '../../api/threads';
+
+const oldestFirst = (rows) => rows.sort((a, b) => Date.parse(a.since) - Date.parse(b.since));
+
+function sortInbox(threads, requests) {
+  const threadRows = threads.map((thread) => ({
+    key: thread.id,
+    since: thread.waitingSince,
+    thread,
+  }));
+  const requestRows = (status) =>
+    requests
+      .filter((request) => request.status === status)
+      .map((request) => ({ key: request.id, since: request.createdAt, request }));
+
+  return {
+    waiting: oldestFirst([...requestRows('open'), ...threadRows.filter(({ since }) => since)]),
+    inProgress: oldestFirst(requestRows('in_progress')),
+    answered: threadRows.filter(({ since }) => !since),
+  };
+}
+
+/** The department's threads and requests as one query, whose data is rows by section. */
+export function useInbox() {
+  const threads = useThreads();
+  const requests = useRequests();
+  const missing = [threads, requests].find(({ data }) => !data);
+  return missing ?? { data: sortInbox(threads.data, requests.data) };
+}
