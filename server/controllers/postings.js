@@ -73,7 +73,9 @@ export async function describeStatement({ db, resort }, { id }) {
     totalIdr: total(charges),
     unpostedCount: unposted.length,
     unpostedIdr: total(unposted),
-    openOrders: (await openOrdersOfStay(db, id)).map(({ id, number }) => ({ id, number })),
+    openOrders: (await openOrdersOfStay(db, id))
+      .map(({ id, number }) => ({ id, number }))
+      .sort((a, b) => a.number - b.number),
   };
 }
 

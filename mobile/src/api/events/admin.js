@@ -1,1 +1,8 @@
-export const adminEvents = {};
+import { refetch } from '../queryClient';
+
+export const adminEvents = {
+  'resort.update': () => refetch(['resort']),
+  'stay.erased': () => refetch([]),
+  'menu.update': () => refetch(['catalogue']),
+  'order.status': () => refetch(['roomCharges']),
+};

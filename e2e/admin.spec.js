@@ -1,0 +1,237 @@
+import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+
+import sharp from 'sharp';
+
+import { findRow } from '../server/models/rows.js';
+import { day, ids } from '../server/test/support/sampleResort.js';
+import { choose, field, press } from './support/forms.js';
+import { checkAccess, expect, screenshot, test } from './support/index.js';
+
+async function review(page, name) {
+  await checkAccess(page);
+  await screenshot(page, `admin-${name}`);
+}
+
+async function orderCoconuts(resort, who, qty) {
+  const lines = [{ itemId: ids.coconut, qty }];
+  const order = { clientId: randomUUID(), destinationType: 'spot', spotId: ids.sunBed14, lines };
+  await (await resort.as(who)).post('/orders', order).expect(201);
+}
+
+test('every tile leads to a list and a form', async ({ startResort }) => {
+  const resort = await startResort();
+  const page = await resort.open('admin', { path: '/staff/admin' });
+  await expect(page.getByText('1 dish hasn’t had its allergens reviewed')).toBeVisible();
+  await review(page, 'home');
+
+  const tiles = {
+    'Menu items': 'Chicken satay',
+    Outlets: 'Restaurant',
+    'Spot tags': 'Sun bed 14',
+    Experiences: 'Reef snorkelling',
+    Treatments: 'Balinese massage',
+    Villas: 'Villa 12',
+    Staff: 'Ayu Kartika',
+  };
+  for (const [tile, record] of Object.entries(tiles)) {
+    const row = page.getByRole('button', { name: record });
+    await press(page, tile);
+    await expect(row).toBeVisible();
+    await review(page, tile);
+    await row.click();
+    await expect(page.getByRole('button', { name: 'Archive', exact: true })).toBeVisible();
+    await review(page, record);
+    await press(page, 'Save');
+    await expect(row).toBeVisible();
+    await press(page, 'Back');
+  }
+
+  await press(page, 'Resort details');
+  await field(page, 'Resort name').fill('Senja Retreat');
+  await review(page, 'resort');
+  await press(page, 'Save');
+  await press(page, 'Back');
+  await expect(page.getByRole('heading', { name: 'Senja Retreat' })).toBeVisible();
+});
+
+test('a dish is made with a photo, allergens and choices, then archived and restored', async ({
+  startResort,
+}) => {
+  const resort = await startResort();
+  const anna = await resort.as('anna');
+  const onMenu = async () =>
+    (await anna.get('/menu')).body.items.find(({ name }) => name === 'Gado-gado');
+  const page = await resort.open('admin', { path: '/staff/admin/menuItems' });
+  await press(page, 'Add a menu item');
+
+  await press(page, 'Save');
+  await expect(page.getByText('Please fill this in')).toHaveCount(3);
+  await review(page, 'dish-errors');
+
+  await field(page, 'Name').fill('Gado-gado');
+  await choose(page, 'Outlet', 'Kitchen');
+  await field(page, 'Price in rupiah').fill('75.000');
+  const picking = page.waitForEvent('filechooser');
+  await press(page, 'Add a photo');
+  const buffer = await sharp({
+    create: { width: 80, height: 60, channels: 3, background: 'olive' },
+  })
+    .png()
+    .toBuffer();
+  await (await picking).setFiles({ name: 'plate.png', mimeType: 'image/png', buffer });
+  await expect(page.getByRole('button', { name: 'Remove: Photo' })).toBeVisible();
+  await page.getByRole('button', { name: /: Allergens and diets/ }).click();
+  await page.getByRole('button', { name: /^Contains peanuts$/i }).click();
+
+  await press(page, 'Add a choice');
+  await field(page, 'What is being chosen').fill('Extras');
+  await field(page, 'Option name').fill('Tempeh');
+  await field(page, 'Extra price in rupiah').fill('10000');
+  await field(page, 'Pick at least').fill('2');
+  await press(page, 'Save');
+  await expect(page.getByText('There aren’t that many options')).toBeVisible();
+  await review(page, 'dish-choices');
+  await field(page, 'Pick at least').fill('0');
+  await press(page, 'Save');
+
+  await page.getByRole('button', { name: 'Gado-gado' }).click();
+  expect(await onMenu()).toMatchObject({
+    priceIdr: 75_000,
+    tags: ['contains_peanuts'],
+    photoId: expect.any(String),
+    modifiers: [{ name: 'Extras', options: [{ name: 'Tempeh', priceIdr: 10_000 }] }],
+  });
+
+  await press(page, 'Archive');
+  await press(page.getByRole('dialog'), 'Archive');
+  await press(page, 'Archived');
+  expect(await onMenu()).toBeUndefined();
+  await page.getByRole('button', { name: 'Gado-gado' }).click();
+  await press(page, 'Restore');
+  await expect.poll(onMenu).toBeDefined();
+});
+
+test('a form left open keeps what the kitchen marked meanwhile', async ({ startResort }) => {
+  const resort = await startResort();
+  const page = await resort.open('admin', { path: `/staff/admin/menuItems/${ids.satay}` });
+  await field(page, 'Extra price in rupiah').last().fill('5000');
+
+  await (
+    await resort.as('kitchen')
+  )
+    .patch(`/staff/menu-items/${ids.satay}`, {
+      available: false,
+      options: [{ id: ids.sambal, tags: ['contains_fish'] }],
+    })
+    .expect(200);
+  await press(page, 'Save');
+
+  await expect(page.getByRole('button', { name: 'Chicken satay' })).toContainText('Sold out');
+  const { modifiers, allergensReviewed } = await findRow(resort.db, 'menuItems', ids.satay);
+  expect(modifiers[0].options[1]).toMatchObject({ priceIdr: 5000, tags: ['contains_fish'] });
+  expect(allergensReviewed).toBe(true);
+});
+
+test('a weekly pattern fills the calendar, and a booked slot says what is in the way', async ({
+  startResort,
+}) => {
+  const resort = await startResort();
+  const booking = { clientId: randomUUID(), slotId: ids.snorkelTomorrow, partySize: 3 };
+  await (await resort.as('anna')).post('/bookings', booking).expect(201);
+  const page = await resort.open('admin', { path: '/staff/admin/slots' });
+  await expect(page.getByText('No slots on this day')).toBeVisible();
+  await review(page, 'slots-empty');
+
+  await press(page, 'Weekly pattern');
+  await choose(page, 'Experience or treatment', 'Balinese massage');
+  await field(page, 'Last day').fill(day(6));
+  await press(page, 'Sun');
+  await field(page, 'Starts at').fill('1600');
+  await press(page, 'Gede Surya');
+  await review(page, 'weekly');
+  await press(page, 'Save');
+  await expect(page.getByText('6 slots added')).toBeVisible();
+  await expect(page.getByRole('button', { name: '16:00–17:30' })).toContainText('Gede Surya');
+
+  await press(page, 'Next day');
+  const snorkelling = page.getByRole('button', { name: '09:00–11:00' });
+  await expect(snorkelling).toContainText('3 of 8 booked');
+  await review(page, 'slots');
+  await snorkelling.click();
+  await field(page, 'Places').fill('2');
+  await press(page, 'Save');
+  await expect(page.getByText('3 places are already booked')).toBeVisible();
+  await press(page, 'Archive');
+  await press(page.getByRole('dialog'), 'Archive');
+  await expect(page.getByText('3 guests are booked at this time')).toBeVisible();
+  await review(page, 'slot-in-the-way');
+  await field(page, 'Places').fill('4');
+  await press(page, 'Save');
+  await expect(snorkelling).toContainText('3 of 4 booked');
+});
+
+test('refusals are worded in Indonesian too', async ({ startResort }) => {
+  const resort = await startResort();
+  const page = await resort.open('admin', {
+    path: `/staff/admin/staff/${ids.admin}`,
+    language: 'id',
+  });
+  await press(page, 'Arsipkan');
+  await press(page.getByRole('dialog'), 'Arsipkan');
+  await expect(page.getByText('Ini satu-satunya admin')).toBeVisible();
+});
+
+test('spot tags print with their label, QR code and typed code', async ({ startResort }) => {
+  const resort = await startResort();
+  await (
+    await resort.as('admin')
+  )
+    .post('/staff/spots', { label: '<b>Deck</b> & bar', area: 'Pool' })
+    .expect(201);
+  const page = await resort.open('admin', { path: '/staff/admin/spots' });
+  await press(page, 'Pool');
+  await press(page, 'Print tags');
+
+  const tags = page.frameLocator('iframe').locator('section');
+  await expect(tags).toContainText(['<b>Deck</b> & bar', 'TAG3HM92']);
+  await expect(tags.locator('svg')).toHaveCount(2);
+});
+
+test('an export lost on the way is fetched again, and nothing is posted twice', async ({
+  startResort,
+}) => {
+  const resort = await startResort();
+  const desk = await resort.as('front');
+  await orderCoconuts(resort, 'anna', 1);
+  await orderCoconuts(resort, 'ren', 1);
+  await desk.patch(`/staff/reservations/${ids.tanakaStay}`, { status: 'checked_out' }).expect(200);
+  resort.clock.advance(60_000);
+  await orderCoconuts(resort, 'ren', 3);
+  const page = await resort.open('front', { path: '/staff/charges' });
+  await expect(page.getByText('Charged after check-out')).toBeVisible();
+  await review(page, 'charges');
+
+  await page.getByRole('button', { name: 'Villa 7 · Tanaka' }).click();
+  await expect(page.getByText('Orders 2, 3 haven’t been delivered yet')).toBeVisible();
+  await review(page, 'statement');
+  await page.route('**/staff/postings', (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+  await page.getByRole('button', { name: 'Export 2 charges' }).click();
+  await press(page, 'Export and mark as posted');
+  await expect(page.getByText('won’t post anything twice')).toBeVisible();
+
+  const saving = page.waitForEvent('download');
+  await press(page, 'Try again');
+  const csv = await readFile(await (await saving).path(), 'utf8');
+  expect(csv).toMatch(/^\uFEFF"Export".*\r\n.*,40000,""\r\n.*,120000,"After check-out"\r\n$/);
+
+  await press(page, 'Back');
+  const savingAgain = page.waitForEvent('download');
+  await press(page, 'Download export 1 again');
+  expect(await readFile(await (await savingAgain).path(), 'utf8')).toBe(csv);
+  await expect(page.getByRole('button', { name: 'Export 1 charge' })).toBeVisible();
+  await review(page, 'charges-exported');
+  expect((await desk.get('/staff/postings')).body.postings).toHaveLength(1);
+});

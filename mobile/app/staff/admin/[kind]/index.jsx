@@ -1,0 +1,1 @@
+export { RecordListScreen as default } from '../../../../src/screens/admin/RecordListScreen';

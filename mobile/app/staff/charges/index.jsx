@@ -1,0 +1,1 @@
+export { RoomChargesScreen as default } from '../../../src/screens/charges/RoomChargesScreen';

@@ -1,0 +1,53 @@
+import { useQuery } from '@tanstack/react-query';
+import { api } from './client';
+import { useFreshOnScreen } from './onScreen';
+import { refetch } from './queryClient';
+
+const PATHS = {
+  menuItems: '/staff/menu-items',
+  outlets: '/staff/outlets',
+  resources: '/staff/resources',
+  slots: '/staff/slots',
+  spots: '/staff/spots',
+  villas: '/staff/villas',
+  staff: '/staff/members',
+};
+
+/** The named lists, as `{ outlets: […], menuItems: […] }`. Slots are those of `date`. */
+export const useCatalogue = (lists, date) =>
+  useQuery({
+    ...useFreshOnScreen(),
+    queryKey: ['catalogue', lists, date],
+    async queryFn() {
+      const replies = await Promise.all(
+        lists.map((list) => api.get(PATHS[list], { params: { date } })),
+      );
+      return Object.assign({}, ...replies.map((reply) => reply.data));
+    },
+  });
+
+export const useSetUp = () =>
+  useQuery({
+    ...useFreshOnScreen(),
+    queryKey: ['catalogue', 'setUp'],
+    queryFn: async () => (await api.get('/staff/set-up')).data,
+  });
+
+async function change(request, queryKey = ['catalogue']) {
+  const { data } = await request;
+  await refetch(queryKey);
+  return data;
+}
+
+export const createRecord = (list, fields) => change(api.post(PATHS[list], fields));
+
+export const editRecord = (list, id, changes) => change(api.patch(`${PATHS[list]}/${id}`, changes));
+
+export const applyWeeklyPattern = (pattern) => change(api.post('/staff/slots/weekly', pattern));
+
+export const editResort = (changes) => change(api.patch('/staff/resort', changes), ['resort']);
+
+export const fetchSpotTags = async (params) =>
+  (await api.get('/staff/spot-tags', { params })).data.tags;
+
+export const eraseGuests = (stayId) => change(api.post(`/staff/reservations/${stayId}/erase`), []);

@@ -1,0 +1,49 @@
+import { shiftDate } from '@concierge/rules/resortTime';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button, IconButton, Inline, Sheet } from '../../components';
+import { Calendar } from '../../components/form/Calendar';
+import { useFormat } from '../../hooks/useFormat';
+
+export function DayPicker({ date, onChange }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [picking, setPicking] = useState(false);
+
+  return (
+    <Inline>
+      <IconButton
+        icon="chevron-left"
+        label={t('admin.dayBefore')}
+        onPress={() => onChange(shiftDate(date, -1))}
+      />
+      <Button
+        compact
+        variant="secondary"
+        icon="calendar-blank-outline"
+        label={format.day(date)}
+        onPress={() => setPicking(true)}
+        style={styles.day}
+      />
+      <IconButton
+        icon="chevron-right"
+        label={t('admin.dayAfter')}
+        onPress={() => onChange(shiftDate(date, 1))}
+      />
+      <Sheet visible={picking} title={t('admin.fields.date')} onClose={() => setPicking(false)}>
+        <Calendar
+          value={date}
+          onChange={(picked) => {
+            setPicking(false);
+            onChange(picked);
+          }}
+        />
+      </Sheet>
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: { flex: 1 },
+});

@@ -1,0 +1,46 @@
+import { hasDeparted } from '@concierge/rules/erasure';
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { eraseGuests } from '../../api/catalogue';
+import { useResort } from '../../api/resort';
+import { Button, confirm, Notice, toast } from '../../components';
+import { useNow } from '../../hooks/useNow';
+import { usePerson } from '../../stores/session';
+import { describeRefusal } from './faults';
+
+/** For an admin, on a stay whose guests have left. */
+export function EraseGuests({ stay }) {
+  const { t } = useTranslation();
+  const { isAdmin } = usePerson();
+  const { utcOffset } = useResort();
+  const now = useNow();
+  const erase = useMutation({
+    mutationFn: () => eraseGuests(stay.id),
+    onSuccess: () => toast(t('admin.erase.done')),
+  });
+  if (!isAdmin || !hasDeparted(stay, now, utcOffset)) return null;
+
+  async function askThenErase() {
+    const question = {
+      title: t('admin.erase.question', { name: stay.lastName }),
+      message: t('admin.erase.effect'),
+      confirmLabel: t('admin.erase.confirm'),
+      destructive: true,
+    };
+    if (await confirm(question)) erase.mutate();
+  }
+
+  return (
+    <>
+      {erase.error && <Notice role="alert" tone="danger" message={describeRefusal(erase.error)} />}
+      <Button
+        compact
+        variant="danger"
+        icon="account-remove-outline"
+        label={t('admin.erase.label')}
+        loading={erase.isPending}
+        onPress={askThenErase}
+      />
+    </>
+  );
+}

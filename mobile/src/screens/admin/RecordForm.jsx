@@ -1,0 +1,93 @@
+import { useIsMutating, useMutation } from '@tanstack/react-query';
+import { useContext } from 'react';
+import { editRecord } from '../../api/catalogue';
+import { Button, confirm, Divider, Notice, StaffScreen, toast } from '../../components';
+import { FormError } from '../../components/form';
+import { Fields, RecordContext } from './fields/Fields';
+import { UPLOAD_KEY } from './fields/PhotoField';
+import { isArchived } from './kinds/shared';
+import { useRecordForm } from './useRecordForm';
+
+export function RecordForm({ kind, title, words, home }) {
+  const context = useContext(RecordContext);
+  const { t, record } = context;
+  const { form, leave, showRefusal, save, saveAndAdd } = useRecordForm(kind, context, home);
+  const isUploading = useIsMutating({ mutationKey: UPLOAD_KEY }) > 0;
+  const { isSubmitting, isDirty } = form.formState;
+  const name = record && kind.describe(record, context).title;
+
+  const archiving = useMutation({
+    mutationFn: (archived) =>
+      editRecord(kind.list, record.id, 'active' in record ? { active: !archived } : { archived }),
+    onSuccess(saved, archived) {
+      toast(t(archived ? 'admin.archived' : 'admin.restored', { name }));
+      if (archived || !isDirty) leave();
+    },
+    onError: showRefusal,
+  });
+
+  async function archive() {
+    const question = {
+      title: t('admin.archiveQuestion', { name }),
+      message: words('archiveEffect'),
+      confirmLabel: t('admin.archive'),
+      destructive: true,
+    };
+    if (await confirm(question)) archiving.mutate(true);
+  }
+
+  return (
+    <StaffScreen
+      title={title}
+      subtitle={name}
+      footer={
+        <>
+          <FormError form={form} />
+          <Button
+            label={t('common.save')}
+            loading={isSubmitting}
+            disabled={isUploading}
+            onPress={save}
+          />
+        </>
+      }
+    >
+      {record && isArchived(record) && (
+        <Notice
+          tone="warning"
+          icon="archive-outline"
+          message={t('admin.isArchived')}
+          action={{
+            label: t('admin.restore'),
+            loading: archiving.isPending,
+            onPress: () => archiving.mutate(false),
+          }}
+        />
+      )}
+      <Fields control={form.control} fields={kind.fields} />
+      {kind.list && !record && (
+        <Button
+          variant="link"
+          icon="plus"
+          label={t('admin.saveAndAdd')}
+          disabled={isSubmitting || isUploading}
+          onPress={saveAndAdd}
+        />
+      )}
+      {record && !isArchived(record) && (
+        <>
+          <Divider />
+          {kind.RecordTool && <kind.RecordTool record={record} />}
+          <Button
+            compact
+            variant="danger"
+            icon="archive-outline"
+            label={t('admin.archive')}
+            loading={archiving.isPending}
+            onPress={archive}
+          />
+        </>
+      )}
+    </StaffScreen>
+  );
+}

@@ -1,0 +1,92 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Chip, ChipRow, EmptyState, Input, listPadding, Stack } from '../../components';
+import { spacing } from '../../theme';
+import { isArchived } from './kinds/shared';
+import { RecordRow } from './RecordRow';
+
+const FEWEST_WORTH_SEARCHING = 9;
+
+const plain = (text) =>
+  text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+
+export function RecordList({ kind, records, context, group, onGroup, onOpen }) {
+  const { t } = context;
+  const [search, setSearch] = useState('');
+  const [wantsArchived, setWantsArchived] = useState(false);
+
+  const hasArchived = records.some(isArchived);
+  const showsArchived = wantsArchived && hasArchived;
+  const rows = records
+    .filter((record) => isArchived(record) === showsArchived)
+    .map((record) => ({
+      id: record.id,
+      group: kind.groupOf?.(record, context),
+      ...kind.describe(record, context),
+    }));
+  const groups = [...new Set([...rows.map((row) => row.group), group].filter(Boolean))];
+  const hasGroups = groups.length > 1 || Boolean(group);
+  const wanted = plain(search.trim());
+  const shown = rows.filter(
+    (row) =>
+      (!group || row.group === group) &&
+      plain(`${row.title} ${row.subtitle ?? ''}`).includes(wanted),
+  );
+
+  const filters = (
+    <Stack gap="sm" style={styles.filters}>
+      {(records.length >= FEWEST_WORTH_SEARCHING || search !== '') && (
+        <Input
+          hideLabel
+          label={t('common.search')}
+          placeholder={t('common.search')}
+          icon="magnify"
+          value={search}
+          onChangeText={setSearch}
+        />
+      )}
+      {(hasGroups || hasArchived) && (
+        <ChipRow>
+          {hasArchived && (
+            <Chip
+              icon="archive-outline"
+              label={t('admin.showArchived')}
+              selected={showsArchived}
+              onPress={() => setWantsArchived(!showsArchived)}
+            />
+          )}
+          {hasGroups &&
+            [undefined, ...groups].map((each) => (
+              <Chip
+                key={each ?? ''}
+                label={each ?? t('admin.all')}
+                selected={each === group}
+                onPress={() => onGroup(each)}
+              />
+            ))}
+        </ChipRow>
+      )}
+    </Stack>
+  );
+
+  return (
+    <FlashList
+      data={shown}
+      keyExtractor={(row) => row.id}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={listPadding}
+      ListHeaderComponent={filters}
+      ListEmptyComponent={<EmptyState icon="magnify" title={t('admin.noMatch')} />}
+      renderItem={({ item }) => <RecordRow {...item} onPress={() => onOpen(item.id)} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { paddingBottom: spacing.sm },
+});

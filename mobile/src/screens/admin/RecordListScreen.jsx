@@ -1,0 +1,87 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button, EmptyState, Inline, QueryState, Stack, StaffScreen } from '../../components';
+import { spacing } from '../../theme';
+import { NotFoundScreen } from '../root/NotFoundScreen';
+import { DayPicker } from './DayPicker';
+import { KINDS } from './kinds';
+import { isArchived } from './kinds/shared';
+import { RecordList } from './RecordList';
+import { useKind } from './useKind';
+
+export function RecordListScreen() {
+  const { kind, name, query, words, context } = useKind();
+  const [group, setGroup] = useState();
+  if (!kind?.list) return <NotFoundScreen />;
+
+  const { t, date } = context;
+  const open = (id) =>
+    router.push({
+      pathname: `/staff/admin/${name}/${id}`,
+      params: { ...(group && { group }), ...(date && { date }) },
+    });
+  const records = query.data?.[kind.list].filter(kind.only ?? Boolean).sort(kind.sort);
+  const mustWait = kind.requires && query.data?.[KINDS[kind.requires].list].every(isArchived);
+
+  const add = mustWait ? (
+    <Button
+      label={t(`admin.kinds.${kind.requires}.add`)}
+      onPress={() => router.push(`/staff/admin/${kind.requires}/new`)}
+    />
+  ) : (
+    <Button icon="plus" label={words('add')} onPress={() => open('new')} />
+  );
+
+  return (
+    <StaffScreen title={words('title')} scroll={false} footer={query.data && add}>
+      <Stack style={styles.tools}>
+        {kind.byDay && (
+          <DayPicker date={date} onChange={(picked) => router.setParams({ date: picked })} />
+        )}
+        {query.data && (kind.importKind || kind.ListTool) && (
+          <Inline wrap>
+            {kind.ListTool && !mustWait && (
+              <kind.ListTool group={group} isEmpty={records.every(isArchived)} />
+            )}
+            {kind.importKind && (
+              <Button
+                compact
+                variant="secondary"
+                icon="file-upload-outline"
+                label={t('admin.import')}
+                onPress={() => router.push(`/staff/import?kind=${kind.importKind}`)}
+              />
+            )}
+          </Inline>
+        )}
+      </Stack>
+      <QueryState
+        query={query}
+        isEmpty={() => records.length === 0}
+        empty={
+          <EmptyState
+            icon={kind.icon}
+            title={words('empty')}
+            message={words(mustWait ? 'requires' : 'emptyHint')}
+          />
+        }
+      >
+        {() => (
+          <RecordList
+            kind={kind}
+            records={records}
+            context={context}
+            group={group}
+            onGroup={setGroup}
+            onOpen={open}
+          />
+        )}
+      </QueryState>
+    </StaffScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  tools: { paddingHorizontal: spacing.xl, paddingBottom: spacing.sm },
+});

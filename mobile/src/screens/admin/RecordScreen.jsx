@@ -1,0 +1,34 @@
+import { QueryState, StaffScreen } from '../../components';
+import { NotFoundScreen } from '../root/NotFoundScreen';
+import { RecordContext } from './fields/Fields';
+import { RecordForm } from './RecordForm';
+import { useKind } from './useKind';
+
+export function RecordScreen() {
+  const { kind, name, id, query, words, context } = useKind();
+  if (!kind) return <NotFoundScreen />;
+
+  const record = query.data?.[kind.list]?.find((each) => each.id === id);
+  const isEditing = Boolean(kind.list) && id !== 'new';
+  const title = words(isEditing ? 'edit' : 'add');
+
+  if (!query.data) {
+    return (
+      <StaffScreen title={title}>
+        <QueryState query={query} />
+      </StaffScreen>
+    );
+  }
+  if (isEditing && !record) return <NotFoundScreen />;
+
+  return (
+    <RecordContext value={{ ...context, record }}>
+      <RecordForm
+        kind={kind}
+        title={title}
+        words={words}
+        home={kind.list ? `/staff/admin/${name}` : '/staff/admin'}
+      />
+    </RecordContext>
+  );
+}

@@ -1,0 +1,16 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components';
+
+export function WeeklyPatternButton() {
+  const { t } = useTranslation();
+  return (
+    <Button
+      compact
+      variant="secondary"
+      icon="calendar-sync-outline"
+      label={t('admin.kinds.weeklySlots.add')}
+      onPress={() => router.push('/staff/admin/weeklySlots/new')}
+    />
+  );
+}

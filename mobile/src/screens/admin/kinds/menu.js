@@ -1,0 +1,129 @@
+import { menuItemSchema, outletSchema } from '@concierge/rules/records';
+import { TagsField } from '../../../components/dietary';
+import {
+  NumberField,
+  SelectField,
+  TextField,
+  TimeField,
+  ToggleField,
+} from '../../../components/form';
+import { ListField } from '../fields/ListField';
+import { PhotoField } from '../fields/PhotoField';
+import {
+  choicesFrom,
+  departmentField,
+  descriptionField,
+  inOrder,
+  joined,
+  nameField,
+  nameOf,
+} from './shared';
+
+const blankOption = { name: '', priceIdr: 0, tags: [], isDefault: false, available: true };
+
+const optionsField = {
+  name: 'options',
+  Field: ListField,
+  nested: true,
+  least: 1,
+  blank: blankOption,
+  fields: [
+    { ...nameField, label: 'optionName' },
+    { name: 'priceIdr', label: 'extraPrice', Field: NumberField },
+    { name: 'tags', label: 'optionTags', Field: TagsField },
+    { name: 'isDefault', Field: ToggleField },
+    { name: 'available', label: 'optionAvailable', Field: ToggleField },
+  ],
+};
+
+const modifiersField = {
+  name: 'modifiers',
+  Field: ListField,
+  blank: { name: '', min: 0, max: 1, options: [blankOption] },
+  fields: [
+    { ...nameField, label: 'groupName' },
+    { name: 'min', Field: NumberField, half: true },
+    { name: 'max', Field: NumberField, half: true },
+    optionsField,
+  ],
+};
+
+export const menuItems = {
+  icon: 'silverware-fork-knife',
+  list: 'menuItems',
+  needs: ['outlets'],
+  requires: 'outlets',
+  importKind: 'menu',
+  keepForNext: ['outletId', 'section'],
+  schema: menuItemSchema,
+  sort: inOrder,
+  groupOf: (dish, { outlets }) => nameOf(outlets, dish.outletId),
+  describe: (dish, { t, format, outlets }) => ({
+    title: dish.name,
+    subtitle: joined(format.money(dish.priceIdr), nameOf(outlets, dish.outletId), dish.section),
+    picture: { photoId: dish.photoId, icon: 'silverware-fork-knife' },
+    badges: [
+      !dish.available && { tone: 'danger', label: t('admin.badges.soldOut') },
+      !dish.allergensReviewed && { tone: 'warning', label: t('admin.badges.unreviewed') },
+    ],
+  }),
+  blank: ({ outlets, group }) => ({
+    outletId: outlets.find((outlet) => outlet.name === group)?.id ?? null,
+    name: '',
+    priceIdr: null,
+    section: '',
+    description: '',
+    photoId: null,
+    tags: [],
+    allergensReviewed: false,
+    available: true,
+    modifiers: [],
+  }),
+  fields: [
+    nameField,
+    {
+      name: 'outletId',
+      Field: SelectField,
+      options: ({ outlets, record }) => choicesFrom(outlets, record?.outletId),
+    },
+    { name: 'priceIdr', Field: NumberField },
+    { name: 'section', Field: TextField },
+    descriptionField,
+    { name: 'photoId', Field: PhotoField },
+    { name: 'available', Field: ToggleField },
+    { name: 'tags', Field: TagsField },
+    modifiersField,
+    { name: 'allergensReviewed', Field: ToggleField },
+  ],
+};
+
+export const outlets = {
+  icon: 'storefront-outline',
+  list: 'outlets',
+  schema: outletSchema,
+  sort: inOrder,
+  describe: ({ name, open, close, breaks }, { t }) => ({
+    title: name,
+    subtitle: joined(
+      open === close ? t('admin.alwaysOpen') : `${open}–${close}`,
+      ...breaks.map((pause) => t('admin.closedFor', pause)),
+    ),
+  }),
+  blank: () => ({ name: '', open: '07:00', close: '22:00', breaks: [], department: 'kitchen' }),
+  fields: [
+    nameField,
+    { name: 'open', Field: TimeField, half: true },
+    { name: 'close', Field: TimeField, half: true },
+    { note: 'hours' },
+    {
+      name: 'breaks',
+      Field: ListField,
+      blank: { from: '', to: '' },
+      fields: [
+        { name: 'from', label: 'breakFrom', Field: TimeField, half: true },
+        { name: 'to', label: 'breakTo', Field: TimeField, half: true },
+      ],
+    },
+    { ...departmentField, label: 'preparedBy' },
+  ],
+};

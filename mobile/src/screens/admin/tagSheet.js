@@ -1,0 +1,31 @@
+import { colors } from '../../theme';
+import { escapeHtml } from '../../utils/escapeHtml';
+
+// Nine tags to a page, on A4 or US Letter.
+const STYLE = `
+  @page { margin: 10mm }
+  body { margin: 0; font-family: system-ui, sans-serif; color: ${colors.navy}; font-size: 0 }
+  section { display: inline-block; vertical-align: top; box-sizing: border-box; width: 62mm;
+    min-height: 84mm; padding: 5mm 4mm; border: 0.2mm dashed ${colors.outline}; text-align: center;
+    break-inside: avoid; overflow-wrap: anywhere }
+  h1, p { margin: 0 }
+  h1 { margin-top: 1mm; font-size: 15pt }
+  p { font-size: 9pt }
+  svg { display: block; width: 44mm; height: 44mm; margin: 0 auto }
+  .resort { font-size: 7pt; font-weight: 700; letter-spacing: 0.15em; text-transform: uppercase;
+    color: ${colors.orangeText} }
+  .code { margin-top: 1mm; font: 700 14pt ui-monospace, monospace; letter-spacing: 0.12em }`;
+
+export function tagSheetHtml(tags, { resortName, caption }) {
+  const toSection = (tag) => `
+    <section>
+      <p class="resort">${escapeHtml(resortName)}</p>
+      <h1>${escapeHtml(tag.label)}</h1>
+      <p>${escapeHtml(tag.area)}</p>
+      ${tag.qrSvg}
+      <p>${escapeHtml(caption)}</p>
+      <p class="code">${escapeHtml(tag.tagCode)}</p>
+    </section>`;
+  return `<!doctype html><meta charset="utf-8"><title>${escapeHtml(resortName)}</title>
+    <style>${STYLE}</style>${tags.map(toSection).join('')}`;
+}

@@ -1,0 +1,28 @@
+import { formatIdr } from '@concierge/rules/money';
+import { fetchStatement } from '../../api/roomCharges';
+import { confirm } from '../../components';
+import { i18n } from '../../locales';
+
+/** Resolves with whether to go ahead, asking first if the stay has open orders or unposted charges. */
+export async function confirmCheckOut(stay) {
+  const { openOrders, unpostedCount, unpostedIdr } = await fetchStatement(stay.id);
+  const warnings = [
+    openOrders.length > 0 &&
+      i18n.t('admin.charges.openOrders', {
+        count: openOrders.length,
+        numbers: openOrders.map((order) => order.number).join(', '),
+      }),
+    unpostedCount > 0 &&
+      i18n.t('admin.charges.unposted', {
+        count: unpostedCount,
+        amount: formatIdr(unpostedIdr, i18n.language),
+      }),
+  ].filter(Boolean);
+  if (warnings.length === 0) return true;
+
+  return confirm({
+    title: i18n.t('admin.charges.checkOutQuestion'),
+    message: warnings.join('\n'),
+    confirmLabel: i18n.t('admin.charges.checkOutAnyway'),
+  });
+}
