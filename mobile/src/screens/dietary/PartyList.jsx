@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useParty } from '../../api/dietary';
 import { useMe } from '../../api/me';
 import { Button, QueryState, RowGroup } from '../../components';
-import { OpenQuestions } from '../../components/dietary';
+import { NeedsSummary, OpenQuestions } from '../../components/dietary';
 import { usePerson, useStayEnded } from '../../stores/session';
 import { AddCompanionSheet } from './AddCompanionSheet';
-import { PersonRow } from './PersonRow';
+import { BadgedRow } from './BadgedRow';
 
 export function PartyList() {
   const { t } = useTranslation();
@@ -23,12 +23,13 @@ export function PartyList() {
           <OpenQuestions />
           <RowGroup>
             {party.map((person) => (
-              <PersonRow
+              <BadgedRow
                 key={person.id}
-                person={person}
                 title={person.id === id ? t('dietary.you', { name: person.name }) : person.name}
                 onPress={() => router.push(`/dietary/${person.id}`)}
-              />
+              >
+                <NeedsSummary person={person} />
+              </BadgedRow>
             ))}
             {!stayEnded && (
               <Button

@@ -1,25 +1,15 @@
-import { matcherFor, searchTextOf } from '@concierge/rules/menuSearch';
-import { FlashList } from '@shopify/flash-list';
+import { searchTextOf } from '@concierge/rules/menuSearch';
 import { router } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useMenu } from '../../api/menu';
-import {
-  Badge,
-  Card,
-  EmptyState,
-  Inline,
-  listPadding,
-  QueryState,
-  StaffScreen,
-  Text,
-} from '../../components';
+import { Badge, Card, EmptyState, Inline, Text } from '../../components';
 import { TagBadges } from '../../components/dietary';
 import { usePerson } from '../../stores/session';
 import { spacing } from '../../theme';
-import { ListFilter } from './ListFilter';
-import { BadgedRow } from './PersonRow';
+import { BadgedRow } from './BadgedRow';
+import { FilteredList } from './FilteredList';
 
 /** The dishes that this person may review, each with its outlet's name. */
 function ownDishes({ outlets, items }, { department, isAdmin }) {
@@ -56,58 +46,35 @@ export function ReviewListScreen() {
   const { t } = useTranslation();
   const menu = useMenu();
   const person = usePerson();
-  const [view, setView] = useState('todo');
-  const [search, setSearch] = useState('');
-
   const lists = useMemo(() => {
     const all = menu.data ? ownDishes(menu.data, person) : [];
     return { todo: all.filter((dish) => !dish.allergensReviewed), all };
   }, [menu.data, person]);
-  const matches = matcherFor(search);
-  const shown = lists[view].filter(({ searchText }) => matches(searchText));
-  const isDone = lists.todo.length === 0 && lists.all.length > 0 && view === 'todo';
+
+  const emptyFor = (view) =>
+    view === 'todo' && lists.todo.length === 0 ? (
+      <EmptyState
+        icon="check-circle-outline"
+        title={t('dietary.review.done')}
+        message={t('dietary.review.doneHint')}
+      />
+    ) : (
+      <EmptyState icon="magnify" title={t('dietary.review.noMatch')} />
+    );
 
   return (
-    <StaffScreen title={t('common.staff.tools.allergens')} scroll={false}>
-      <ListFilter
-        label={t('common.staff.tools.allergens')}
-        views={Object.entries(lists).map(([value, { length }]) => ({
-          value,
-          label: t(`dietary.review.${value}`, { dishes: length }),
-        }))}
-        view={view}
-        onView={setView}
-        searchLabel={t('dietary.review.search')}
-        search={search}
-        onSearch={setSearch}
-      />
-      <QueryState
-        query={menu}
-        isEmpty={() => shown.length === 0}
-        empty={
-          isDone ? (
-            <EmptyState
-              icon="check-circle-outline"
-              title={t('dietary.review.done')}
-              message={t('dietary.review.doneHint')}
-            />
-          ) : (
-            <EmptyState icon="magnify" title={t('dietary.review.noMatch')} />
-          )
-        }
-      >
-        {() => (
-          <FlashList
-            data={shown}
-            keyExtractor={({ id }) => id}
-            renderItem={({ item }) => <Dish dish={item} />}
-            keyboardShouldPersistTaps="handled"
-            maintainVisibleContentPosition={{ disabled: true }}
-            contentContainerStyle={listPadding}
-          />
-        )}
-      </QueryState>
-    </StaffScreen>
+    <FilteredList
+      title={t('common.staff.tools.allergens')}
+      query={menu}
+      views={Object.entries(lists).map(([value, { length }]) => ({
+        value,
+        label: t(`dietary.review.${value}`, { dishes: length }),
+      }))}
+      searchLabel={t('dietary.review.search')}
+      rowsFor={(view, matches) => lists[view].filter(({ searchText }) => matches(searchText))}
+      renderRow={(dish) => <Dish dish={dish} />}
+      emptyFor={emptyFor}
+    />
   );
 }
 

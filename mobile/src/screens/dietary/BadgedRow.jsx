@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native';
 import { Icon, Stack, Text, Touchable } from '../../components';
-import { NeedsSummary } from '../../components/dietary';
 import { sizes, spacing } from '../../theme';
 
 /** A row that opens something, with badges under its title. */
@@ -13,14 +12,6 @@ export function BadgedRow({ title, children, onPress }) {
       </Stack>
       <Icon name="chevron-right" size={20} color="muted" />
     </Touchable>
-  );
-}
-
-export function PersonRow({ person, title, onPress }) {
-  return (
-    <BadgedRow title={title} onPress={onPress}>
-      <NeedsSummary person={person} />
-    </BadgedRow>
   );
 }
 

@@ -1,0 +1,240 @@
+import { MINUTE, toInstant } from '@concierge/rules/resortTime';
+
+import { advanceTo, fetchBoard, line, placeOrder } from '../server/test/support/orders.js';
+import { ids } from '../server/test/support/sampleResort.js';
+import { checkAccess, expect, screenshot, test } from './support/index.js';
+
+const button = (within, name) =>
+  within.getByRole('button', { name, exact: typeof name === 'string' });
+const shown = (page, text) => page.getByText(text).filter({ visible: true });
+const tick = (page, name) => page.getByRole('checkbox', { name }).click();
+const tab = (page, name) => page.getByRole('tab', { name }).click();
+
+async function openBoard(resort) {
+  const board = await resort.open('kitchen', { path: '/staff/board', size: 'tablet' });
+  await expect(board.getByText('Live', { exact: true })).toBeVisible();
+  return { board, card: board.getByRole('group', { name: '1 · Kitchen' }) };
+}
+
+async function addNeed(page, person, need) {
+  await button(page, new RegExp(`^${person}`)).click();
+  await tick(page, need);
+  await button(page, 'Save').click();
+}
+
+/** The desk adds to Anna's needs, a few minutes on. */
+async function deskAdds(resort, dietary) {
+  resort.clock.advance(5 * MINUTE);
+  const edit = { dietary, seen: { dietary: [] }, dietaryUpdatedAt: toInstant(resort.clock.now()) };
+  await (await resort.as('front')).patch(`/staff/guests/${ids.anna}/dietary`, edit).expect(200);
+}
+
+const annasRecord = async (resort) => (await (await resort.as('anna')).get('/me')).body.guest;
+
+/** Anna's phone on Profile, with the menu and the checklist already fetched, and then no signal. */
+async function openAndGoOffline(resort) {
+  const phone = await resort.open('anna', { path: '/order' });
+  await button(phone, 'Add Mango lassi').click();
+  await tab(phone, 'Profile');
+  await button(phone, /^Anna Müller/).click();
+  await button(phone, 'Back').click();
+  await tab(phone, 'Order');
+  await button(phone, /^View cart/).click();
+  await expect(button(phone, /^Place order/)).toBeVisible();
+  await phone.context().setOffline(true);
+  await button(phone, /^The kitchen will see/).click();
+  return phone;
+}
+
+test('Acceptance 10: Dietary update', async ({ startResort }) => {
+  const resort = await startResort();
+  const { card } = await openBoard(resort);
+  const phone = await resort.open('anna', { path: '/profile' });
+
+  await button(phone, /^Anna Müller/).click();
+  await tick(phone, 'Gluten free');
+  await phone.getByLabel('Anything else?').fill('No <b>raw</b> kiwi, please');
+  await checkAccess(phone);
+  await screenshot(phone, 'dietary-form-foot');
+  await button(phone, 'Save').click();
+  await expect(button(phone, /^Anna Müller/)).toContainText('Gluten free');
+  await expect(shown(phone, 'Not with the kitchen yet')).toBeHidden();
+  await checkAccess(phone);
+  await screenshot(phone, 'dietary-profile');
+
+  await tab(phone, 'Order');
+  await expect(button(phone, /^Nasi goreng/)).toContainText('Gluten · Anna');
+  await expect(button(phone, /^Green papaya salad/)).toContainText('Ask about allergens');
+  await expect(button(phone, /^Young coconut/)).toContainText('Gluten free');
+  await screenshot(phone, 'dietary-menu');
+  await button(phone, 'Hide conflicts').click();
+  await expect(button(phone, /^Nasi goreng/)).toBeHidden();
+  await button(phone, 'Hide conflicts').click();
+
+  await button(phone, 'Add Nasi goreng').click();
+  await button(phone, /^View cart/).click();
+  await button(phone, /^Place order/).click();
+  await expect(card).toContainText(
+    /Mia: peanut allergy.*Anna: “No <b>raw<\/b> kiwi, please”.*Anna: gluten free.*Contains gluten · Anna/,
+  );
+});
+
+test('an allergy added while the order is being prepared reaches an untouched board', async ({
+  startResort,
+}) => {
+  const resort = await startResort();
+  const order = await placeOrder(await resort.as('anna'), [
+    line('nasiGoreng'),
+    line('papayaSalad'),
+  ]);
+  await advanceTo(await resort.as('kitchen'), order.tickets[0], 'preparing');
+  const { board, card } = await openBoard(resort);
+  await expect(button(card, 'On the way')).toBeVisible();
+  const phone = await resort.open('anna', { path: `/dietary/${ids.jonas}` });
+  await tick(phone, 'Soy');
+  await screenshot(phone, 'dietary-form');
+
+  // Both moments are taken inside the pages, so that the test's own pace is not counted.
+  const tapped = phone.evaluate(
+    () => new Promise((done) => addEventListener('click', () => done(Date.now()), true)),
+  );
+  const appeared = board.waitForFunction(
+    () => document.body.textContent.includes('Jonas: soy allergy') && Date.now(),
+  );
+  await button(phone, 'Save').click();
+  const tookMs = (await (await appeared).jsonValue()) - (await tapped);
+  console.log(`From the tap on Save to the board: ${tookMs} ms`);
+
+  await expect(card.getByRole('alert')).toContainText(/Changed 12:0\d.*Jonas: soy allergy/);
+  await expect(card).toContainText('Contains soy · Jonas · not confirmed');
+  await expect(button(card, 'On the way')).toBeHidden();
+  await checkAccess(board);
+  await screenshot(board, 'dietary-board-alert');
+  await button(card, 'Seen the change').click();
+  await button(card, 'On the way').click();
+  await expect(button(card, 'Delivered')).toBeVisible();
+});
+
+test('an allergy conflict is ordered only once the guest confirms it', async ({ startResort }) => {
+  const resort = await startResort();
+  const { card } = await openBoard(resort);
+  const phone = await resort.open('anna', { path: '/order' });
+  await button(phone, /^Chicken satay/).click();
+  await phone.getByRole('radio', { name: /Peanut sauce/ }).click();
+  const warning = phone.getByRole('dialog').getByRole('alert');
+  await expect(warning).toContainText(/Mia is allergic to peanuts.*Peanut sauce contains peanuts/);
+  await checkAccess(phone);
+  await screenshot(phone, 'dietary-sheet');
+  await button(phone, 'Jonas').click();
+  await expect(warning).toBeHidden();
+  await button(phone, 'To share').click();
+  await button(phone, /^Add · /).click();
+
+  await button(phone, /^View cart/).click();
+  await expect(shown(phone, 'Peanuts · Mia')).toBeVisible();
+  await screenshot(phone, 'dietary-cart');
+  await button(phone, /^Place order/).click();
+  await expect(phone.getByText('Chicken satay: Mia is allergic to peanuts.')).toBeVisible();
+  await screenshot(phone, 'dietary-confirm');
+  await button(phone, 'Change my order').click();
+  expect(await fetchBoard(await resort.as('kitchen'))).toEqual([]);
+
+  await button(phone, /^Place order/).click();
+  await button(phone, 'Order anyway').click();
+  await expect(card).toContainText('Contains peanuts · Mia · guest confirmed');
+});
+
+test('an offline edit that loses holds the order until it is sent again', async ({
+  startResort,
+}) => {
+  const resort = await startResort();
+  const phone = await openAndGoOffline(resort);
+  await addNeed(phone, 'Anna Müller', 'Sesame');
+  await expect(shown(phone, 'Not with the kitchen yet')).toBeVisible();
+  await screenshot(phone, 'dietary-unsent');
+  await button(phone, 'Back').click();
+  await button(phone, /^Place order/).click();
+  await deskAdds(resort, ['halal']);
+
+  await phone.context().setOffline(false);
+  await expect(shown(phone, 'A change for Anna wasn’t kept')).toBeVisible();
+  await expect(shown(phone, 'Add: sesame allergy')).toBeVisible();
+  await checkAccess(phone);
+  await screenshot(phone, 'dietary-lost');
+  const cook = await resort.as('kitchen');
+  expect(await fetchBoard(cook)).toEqual([]);
+  expect((await annasRecord(resort)).unconfirmed.allergies).toEqual(['allergy_sesame']);
+
+  await button(phone, 'Send it again').click();
+  await expect.poll(() => fetchBoard(cook)).toHaveLength(1);
+  const [{ party, dietaryAlert }] = await fetchBoard(cook);
+  expect([party[0].dietary, dietaryAlert]).toEqual([['halal', 'allergy_sesame'], null]);
+});
+
+for (const [who, answer, dietary] of [
+  ['the guest', 'Leave it out', ['halal']],
+  ['staff', 'Confirm', ['halal', 'allergy_sesame']],
+]) {
+  test(`${who} can settle a lost allergy, which frees the order`, async ({ startResort }) => {
+    const resort = await startResort();
+    await placeOrder(await resort.as('jonas'), [line('nasiGoreng')]);
+    const { card } = await openBoard(resort);
+    const phone = await openAndGoOffline(resort);
+    await addNeed(phone, 'Anna Müller', 'Sesame');
+    await button(phone, 'Back').click();
+    await button(phone, /^Place order/).click();
+    await deskAdds(resort, ['halal']);
+    await phone.context().setOffline(false);
+    await expect(card).toContainText('Anna: sesame allergy (reported, unconfirmed)');
+
+    const page =
+      who === 'staff' ? await resort.open('front', { path: `/staff/needs/${ids.anna}` }) : phone;
+    await expect(button(page, answer)).toBeVisible();
+    if (who === 'staff') await screenshot(page, 'dietary-staff-report');
+    await button(page, answer).click();
+
+    await expect.poll(async () => fetchBoard(await resort.as('kitchen'))).toHaveLength(2);
+    await expect(card).not.toContainText('sesame allergy (reported, unconfirmed)');
+    expect((await annasRecord(resort)).dietary).toEqual(dietary);
+  });
+}
+
+test('a form that is open keeps what the desk adds meanwhile', async ({ startResort }) => {
+  const resort = await startResort();
+  const phone = await resort.open('anna', { path: `/dietary/${ids.anna}` });
+  await expect(phone.getByRole('checkbox', { name: 'Eggs' })).not.toBeChecked();
+  await deskAdds(resort, ['allergy_eggs']);
+  await expect(phone.getByRole('checkbox', { name: 'Eggs' })).toBeChecked();
+
+  await tick(phone, 'Vegan');
+  const other = await resort.open('jonas', { path: '/dietary' });
+  await deskAdds(resort, ['allergy_peanuts']);
+  await expect(button(other, /^Anna Müller/)).toContainText('Peanut allergy');
+  await button(phone, 'Save').click();
+  await expect(button(other, /^Anna Müller/)).toContainText(/Egg allergy.*Peanut allergy.*Vegan/);
+});
+
+test('Home asks once, and a guest adds a child with an allergy', async ({ startResort }) => {
+  const resort = await startResort();
+  const phone = await resort.open('ren', { path: '/home' });
+  await expect(phone.getByText('Any allergies or diets?')).toBeVisible();
+  await checkAccess(phone);
+  await screenshot(phone, 'dietary-prompt');
+  await button(phone, 'Not now').click();
+  await phone.reload();
+  await expect(phone.getByText(/Villa 7/)).toBeVisible();
+  await expect(phone.getByText('Any allergies or diets?')).toBeHidden();
+
+  await tab(phone, 'Profile');
+  await button(phone, 'Add a child or companion').click();
+  await phone.getByLabel('Full name').fill('Hana Tanaka');
+  await checkAccess(phone);
+  await screenshot(phone, 'dietary-companion');
+  await button(phone, 'Add to my stay').click();
+  await tick(phone, 'Eggs');
+  await button(phone, 'Save').click();
+  await expect(button(phone, /^Hana Tanaka/)).toContainText('Egg allergy');
+
+  const cook = await resort.open('kitchen', { path: '/staff/needs' });
+  await expect(button(cook, /^Hana Tanaka · Child/)).toContainText('Egg allergy');
+});

@@ -1,0 +1,97 @@
+import { ids, sampleResort } from '../server/test/support/sampleResort.js';
+import { checkAccess, expect, screenshot, test } from './support/index.js';
+
+const button = (within, name) =>
+  within.getByRole('button', { name, exact: typeof name === 'string' });
+
+const fetchDish = async (client, id) =>
+  (await client.get('/menu')).body.items.find((item) => item.id === id);
+
+test('the kitchen records what a guest tells them, and the history says who did', async ({
+  startResort,
+}) => {
+  const resort = await startResort();
+  const phone = await resort.open('ren', { path: '/profile' });
+  const cook = await resort.open('kitchen', { path: '/staff/needs' });
+  await expect(button(cook, /^Mia Müller/)).toContainText('Peanut allergy');
+  await expect(button(cook, /^Ren Tanaka/)).toBeHidden();
+
+  await cook.getByRole('radio', { name: 'Everyone' }).click();
+  await cook.getByLabel('Name or villa').fill('villa 7');
+  await expect(button(cook, /^Mia Müller/)).toBeHidden();
+  await button(cook, /^Ren Tanaka/).click();
+  await cook.getByRole('checkbox', { name: 'Crustaceans' }).click();
+  await cook.getByLabel('Anything else?').fill('Shrimp paste too');
+  await button(cook, 'Save').click();
+  await expect(button(phone, /^Ren Tanaka/)).toContainText(/Crustacean allergy.*Shrimp paste too/);
+
+  await cook.getByLabel('Name or villa').fill('');
+  await expect(button(cook, /^Mia Müller/)).toBeVisible();
+  await checkAccess(cook);
+  await screenshot(cook, 'dietary-staff-list');
+  await button(cook, /^Ren Tanaka/).click();
+  await cook.getByRole('radio', { name: 'History' }).click();
+  await expect(cook.getByText('Added: crustacean allergy')).toBeVisible();
+  await expect(cook.getByText('Made Wirawan · Kitchen')).toBeVisible();
+  await checkAccess(cook);
+  await screenshot(cook, 'dietary-history');
+});
+
+test('reviewing a dish turns “Ask about allergens” into what the kitchen said', async ({
+  startResort,
+}) => {
+  const resort = await startResort();
+  const phone = await resort.open('anna', { path: '/order' });
+  await expect(button(phone, /^Green papaya salad/)).toContainText('Ask about allergens');
+  const cook = await resort.open('kitchen', { path: '/staff/allergens' });
+  await expect(cook.getByRole('radio', { name: 'To review · 1' })).toBeChecked();
+  await cook.getByRole('radio', { name: /^All dishes/ }).click();
+  await checkAccess(cook);
+  await screenshot(cook, 'dietary-review-list');
+  await cook.getByRole('radio', { name: /^To review/ }).click();
+
+  await button(cook, /^Green papaya salad/).click();
+  for (const tag of ['Contains peanuts', 'Contains fish']) await button(cook, tag).click();
+  await screenshot(cook, 'dietary-review');
+  await button(cook, 'Vegan').click();
+  await button(cook, 'Save as reviewed').click();
+  await expect(cook.getByText('It can’t be marked both “Vegan” and “Contains fish”')).toBeVisible();
+  await checkAccess(cook);
+  await button(cook, 'Vegan').click();
+  await button(cook, 'Save as reviewed').click();
+
+  await expect(cook.getByText('Every dish is reviewed')).toBeVisible();
+  await expect(button(phone, /^Green papaya salad/)).toContainText('Peanuts · Mia');
+});
+
+test('a review never covers an option that was added while it was open', async ({
+  startResort,
+}) => {
+  const resort = await startResort();
+  const admin = await resort.as('admin');
+  const cook = await resort.open('kitchen', {
+    path: `/staff/allergens/${ids.satay}`,
+    size: 'tablet',
+  });
+  await button(cook, 'Contains soy').click();
+
+  const [sauce] = sampleResort().menuItems[1].modifiers;
+  const modifiers = [{ ...sauce, options: [...sauce.options, { name: 'Cashew cream' }] }];
+  await admin.patch(`/staff/menu-items/${ids.satay}`, { modifiers }).expect(200);
+  await button(cook, 'Save as reviewed').click();
+  await expect(cook.getByText(/options changed while you were reviewing/)).toBeVisible();
+  expect((await fetchDish(admin, ids.satay)).allergensReviewed).toBe(false);
+
+  const cream = cook.getByRole('group', { name: 'Sauce: Cashew cream' });
+  await button(cream, /^Edit/).click();
+  await screenshot(cook, 'dietary-review-options');
+  await button(cream, 'Contains tree nuts').click();
+  await button(cook, 'Save as reviewed').click();
+  await expect(button(cook, /^Green papaya/)).toBeVisible();
+  const dish = await fetchDish(admin, ids.satay);
+  expect(dish).toMatchObject({
+    allergensReviewed: true,
+    tags: expect.arrayContaining(['contains_soy']),
+  });
+  expect(dish.modifiers[0].options[2].tags).toEqual(['contains_tree_nuts']);
+});
