@@ -19,7 +19,7 @@ import { DishFlags } from '../../components/dietary';
 import { useFormat } from '../../hooks/useFormat';
 import { cart } from '../../stores/cart';
 import { sizes, spacing } from '../../theme';
-import { lineDetails, problemLabel } from '../menu/wording';
+import { lineDetails, problemLabel, unbroken } from '../menu/wording';
 
 function CartLine({ line, onEdit }) {
   const { t } = useTranslation();
@@ -28,7 +28,7 @@ function CartLine({ line, onEdit }) {
   const { key, item, name, optionIds, forGuestId, problem } = line;
   const remove = () => cart.remove([key]);
   const setQty = (qty) => (qty > 0 ? cart.put({ ...toCartLine(line), qty }, key) : remove());
-  const price = item && format.money(line.qty * line.unitPriceIdr);
+  const price = item && unbroken(format.money(line.qty * line.unitPriceIdr));
 
   return (
     <Stack gap="xs">
@@ -61,7 +61,13 @@ function CartLine({ line, onEdit }) {
       {problem ? (
         <Badge tone="danger" icon="cancel" label={problemLabel(t, problem)} />
       ) : (
-        <DishFlags item={item} optionIds={optionIds} forGuestId={forGuestId} party={party} />
+        <DishFlags
+          warningsOnly
+          item={item}
+          optionIds={optionIds}
+          forGuestId={forGuestId}
+          party={party}
+        />
       )}
     </Stack>
   );

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../api/me';
 import { useMenu } from '../../api/menu';
-import { Button, EmptyState, QueryState, Screen, Text } from '../../components';
+import { Button, EmptyState, QueryState, Screen, Stack, Text } from '../../components';
 import { KitchenWillSee } from '../../components/dietary';
 import { useFormat } from '../../hooks/useFormat';
 import { useDishSheet } from '../menu/useDishSheet';
@@ -23,9 +23,12 @@ export function CartScreen() {
   const footer = menu.data && (
     <>
       {!isEmpty && (
-        <Text variant="small" center>
-          {t(villa ? 'menu.cart.chargedToVilla' : 'menu.taxIncluded', { villa })}
-        </Text>
+        <Stack gap="none">
+          <Text variant="strong">{t('menu.total')}</Text>
+          <Text variant="small">
+            {t(villa ? 'menu.cart.chargedToVilla' : 'menu.taxIncluded', { villa })}
+          </Text>
+        </Stack>
       )}
       <Button
         label={t('menu.cart.place')}

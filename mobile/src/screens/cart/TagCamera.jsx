@@ -2,11 +2,12 @@ import { useIsFocused } from '@react-navigation/native';
 import { Camera, CameraView } from 'expo-camera';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState, StyleSheet, View } from 'react-native';
+import { AppState, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Notice, Text } from '../../components';
 import { openCameraSettings, prepareScanner } from '../../services/scanner';
 import { colors, radii, spacing } from '../../theme';
 
+const SHARE_OF_SCREEN = 0.35;
 const QR_ONLY = { barcodeTypes: ['qr'] };
 
 /** `starting`, `ready`, `denied` or `missing`, and the function that reports a failed camera. */
@@ -33,6 +34,7 @@ function useCamera() {
 /** Calls `onScan(text)` once for each QR code held up to the camera. */
 export function TagCamera({ onScan }) {
   const { t } = useTranslation();
+  const { height } = useWindowDimensions();
   const focused = useIsFocused();
   const [state, onFailure] = useCamera();
 
@@ -62,7 +64,7 @@ export function TagCamera({ onScan }) {
   }
   return (
     <>
-      <View style={styles.finder}>
+      <View style={[styles.finder, { height: height * SHARE_OF_SCREEN }]}>
         {state === 'ready' && focused && (
           <CameraView
             facing="back"
@@ -83,8 +85,6 @@ export function TagCamera({ onScan }) {
 
 const styles = StyleSheet.create({
   finder: {
-    width: '100%',
-    aspectRatio: 4 / 3,
     alignItems: 'center',
     padding: spacing.xxxl,
     overflow: 'hidden',

@@ -2,11 +2,11 @@ import { priceLines } from '@concierge/rules/cart';
 import { totalOf } from '@concierge/rules/pricing';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { useCart } from '../../stores/cart';
-import { shadows, spacing } from '../../theme';
+import { colors, shadows, spacing } from '../../theme';
 import { useResortTime } from './useResortTime';
 import { countOf } from './wording';
 
@@ -19,21 +19,26 @@ export function CartBar({ menu }) {
   if (lines.length === 0) return null;
 
   return (
-    <Button
-      label={t('menu.viewCart', { items: countOf(lines) })}
-      detail={format.money(totalOf(priceLines(lines, menu, time)))}
-      onPress={() => router.navigate('/cart')}
-      style={styles.bar}
-    />
+    <View style={styles.place}>
+      <View style={styles.ground} />
+      <Button
+        label={t('menu.viewCart', { items: countOf(lines) })}
+        detail={format.money(totalOf(priceLines(lines, menu, time)))}
+        onPress={() => router.navigate('/cart')}
+        style={shadows.floating}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {
+  place: {
     position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
-    bottom: spacing.sm,
-    ...shadows.floating,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
   },
+  ground: { ...StyleSheet.absoluteFillObject, top: '50%', backgroundColor: colors.ground },
 });

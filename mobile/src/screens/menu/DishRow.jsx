@@ -6,10 +6,13 @@ import { StyleSheet } from 'react-native';
 import { Badge, Card, IconButton, Stack, Text, Touchable } from '../../components';
 import { DishFlags } from '../../components/dietary';
 import { useFormat } from '../../hooks/useFormat';
+import { useLayout } from '../../hooks/useLayout';
 import { cart, useCart } from '../../stores/cart';
 import { spacing } from '../../theme';
 import { DishPicture } from './DishPicture';
 import { countOf } from './wording';
+
+const NARROW_PHONE = 360;
 
 function AddButton({ item, optionIds, onOpen }) {
   const { t } = useTranslation();
@@ -36,12 +39,13 @@ export const DishRow = memo(function DishRow({ item, party, canOrder, onOpen }) 
   const { t } = useTranslation();
   const format = useFormat();
   const optionIds = defaultOptionIds(item);
+  const pictureSize = useLayout().width < NARROW_PHONE ? 56 : 72;
   const soldOut = isSoldOut(item);
 
   return (
     <Card style={styles.card}>
       <Touchable onPress={() => onOpen(item.id)} style={styles.dish}>
-        <DishPicture item={item} size={72} style={soldOut && styles.faded} />
+        <DishPicture item={item} size={pictureSize} style={soldOut && styles.faded} />
         <Stack gap="xs" grow>
           <Stack gap="none">
             <Text variant="strong" numberOfLines={3}>

@@ -24,6 +24,9 @@ export function lineDetails(t, { modifiers, forGuestId, note }, party) {
   ].filter(Boolean);
 }
 
+/** Keeps an amount and its currency on one line. */
+export const unbroken = (text) => text.replace(/ /g, '\u00A0');
+
 export const countOf = (lines) => lines.reduce((count, { qty }) => count + qty, 0);
 
 /** A tag scanned with no signal is known only by its code. */

@@ -104,5 +104,5 @@ export function PlacedOrder({ order, onRefresh }) {
 
 const styles = StyleSheet.create({
   progress: { gap: spacing.lg, padding: spacing.xl },
-  action: { flexGrow: 1, flexBasis: 130 },
+  action: { flexGrow: 1, minWidth: '40%' },
 });

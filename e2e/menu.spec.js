@@ -1,0 +1,142 @@
+import { at, ids, sampleResort } from '../server/test/support/sampleResort.js';
+import { checkAccess, expect, test } from './support/index.js';
+import { button, changeDish, fillCart, heading, shown } from './support/ordering.js';
+
+const dishRow = (page, name) => button(page, new RegExp(`^${name}`));
+
+test('chips and search narrow the menu, whatever the case and accents', async ({ startResort }) => {
+  const file = sampleResort();
+  file.menuItems.push({ outletId: ids.restaurant, name: 'Crème brûlée', priceIdr: 85_000 });
+  const anna = await (await startResort(file)).open('anna', { path: '/order' });
+  await expect(shown(anna, 'Open until 18:00')).toBeVisible();
+  await checkAccess(anna);
+
+  await button(anna, 'Restaurant').click();
+  await expect(shown(anna, 'Opens at 18:00')).toBeVisible();
+  await expect(dishRow(anna, 'Nasi goreng')).toBeHidden();
+  await expect(button(anna, 'Add Grilled snapper')).toBeHidden();
+
+  await button(anna, 'Search').click();
+  await anna.getByLabel('Search the menu').fill('BRULEE creme');
+  await expect(dishRow(anna, 'Grilled snapper')).toBeHidden();
+  await expect(dishRow(anna, 'Crème brûlée')).toBeVisible();
+
+  await anna.getByLabel('Search the menu').fill('pizza');
+  await button(anna, 'Show everything').click();
+  await expect(dishRow(anna, 'Nasi goreng')).toBeVisible();
+});
+
+test('one chip hides the dishes that conflict, and keeps the unknown', async ({ startResort }) => {
+  const file = sampleResort();
+  file.reservations[0].guests[0].dietary = ['gluten_free'];
+  const anna = await (await startResort(file)).open('anna', { path: '/order' });
+  await expect(dishRow(anna, 'Nasi goreng')).toContainText('Gluten · Anna');
+
+  await button(anna, 'Hide conflicts').click();
+  await expect(dishRow(anna, 'Nasi goreng')).toBeHidden();
+  await expect(dishRow(anna, 'Green papaya salad')).toContainText('Ask about allergens');
+});
+
+test('prices and sold-out dishes reach an untouched menu', async ({ startResort }) => {
+  const resort = await startResort();
+  const anna = await resort.open('anna', { path: '/order' });
+  await expect(dishRow(anna, 'Nasi goreng')).toContainText('85,000 IDR');
+
+  await changeDish(resort, ids.nasiGoreng, { priceIdr: 90_000 });
+  await changeDish(resort, ids.coconut, { available: false });
+  await expect(dishRow(anna, 'Nasi goreng')).toContainText('90,000 IDR');
+  await expect(dishRow(anna, 'Young coconut')).toContainText('Sold out');
+  await expect(button(anna, 'Add Young coconut')).toBeHidden();
+});
+
+test('a menu of 2,000 dishes draws only what is near the screen', async ({ startResort }) => {
+  const file = sampleResort();
+  file.menuItems = Array.from({ length: 2000 }, (_, index) => ({
+    outletId: ids.mainKitchen,
+    name: `Dish ${index + 1}`,
+    priceIdr: 50_000,
+  }));
+  const ren = await (await startResort(file)).open('ren', { path: '/order' });
+  await dishRow(ren, 'Dish 1 ').hover();
+
+  await expect(async () => {
+    await ren.mouse.wheel(0, 500_000);
+    await expect(dishRow(ren, 'Dish 2000')).toBeInViewport({ timeout: 1000 });
+  }).toPass();
+  expect(await button(ren, 'Add Dish').count()).toBeLessThan(60);
+});
+
+test('the sheet asks for a required choice, and keeps a note when closed', async ({
+  startResort,
+}) => {
+  const anna = await (await startResort()).open('anna', { path: '/order' });
+  const sheet = anna.getByRole('dialog');
+
+  await button(anna, 'Add Chicken satay').click();
+  await button(sheet, 'Add · 95,000 IDR').click();
+  await expect(sheet.getByRole('alert').getByText('Sauce · Choose 1')).toBeVisible();
+  await sheet.getByRole('radio', { name: 'Peanut sauce' }).click();
+  await expect(sheet).toContainText('Peanut sauce contains peanuts');
+  await sheet.getByLabel('Note for the kitchen').fill('Sauce on the side');
+  await checkAccess(anna);
+
+  await anna.keyboard.press('Escape');
+  await dishRow(anna, 'Chicken satay').click();
+  await expect(sheet.getByLabel('Note for the kitchen')).toHaveValue('Sauce on the side');
+  await expect(sheet.getByRole('radio', { name: 'Peanut sauce' })).toBeChecked();
+});
+
+test('choices make separate lines, which can be edited and survive a restart', async ({
+  startResort,
+}) => {
+  const anna = await (await startResort()).open('anna', { path: '/order' });
+  const sheet = anna.getByRole('dialog');
+
+  await dishRow(anna, 'Nasi goreng').click();
+  await sheet.getByRole('checkbox', { name: 'Fried egg' }).click();
+  await button(sheet, 'More').click();
+  await button(sheet, 'Add · 200,000 IDR').click();
+  await fillCart(anna, 'Nasi goreng');
+  await expect(anna.getByRole('group', { name: 'Nasi goreng' })).toHaveCount(2);
+
+  await anna.reload();
+  await expect(button(anna, 'Place order')).toContainText('285,000 IDR');
+  await button(anna, 'Fried egg').click();
+  await sheet.getByRole('checkbox', { name: 'Fried egg' }).click();
+  await button(sheet, 'Save · 170,000 IDR').click();
+  await expect(anna.getByRole('group', { name: 'Nasi goreng' })).toContainText('3');
+
+  for (let left = 3; left > 0; left--) await button(anna, 'Fewer').click();
+  await expect(shown(anna, 'Your cart is empty')).toBeVisible();
+  await expect(button(anna, 'Place order')).toBeDisabled();
+  await checkAccess(anna);
+});
+
+test('the cart marks what has sold out or closed, and offers to remove it', async ({
+  startResort,
+}) => {
+  const resort = await startResort();
+  const anna = await resort.open('anna', { path: '/order' });
+  await fillCart(anna, 'Nasi goreng', 'Green papaya salad', 'Young coconut');
+
+  await changeDish(resort, ids.papayaSalad, { available: false });
+  await expect(button(anna, 'Remove it')).toBeVisible();
+  resort.clock.set(at(0, '18:00'));
+  await anna.reload();
+  await expect(shown(anna, 'Green papaya salad, Young coconut')).toBeVisible();
+  await expect(shown(anna, 'Not served at this hour')).toBeVisible();
+  await expect(button(anna, 'Place order')).toBeDisabled();
+  await checkAccess(anna);
+
+  await button(anna, 'Remove them').click();
+  await expect(button(anna, 'Place order')).toContainText('85,000 IDR');
+  await expect(button(anna, 'Place order')).toBeEnabled();
+});
+
+test('prices are written the Indonesian way in Indonesian', async ({ startResort }) => {
+  const anna = await (await startResort()).open('anna', { path: '/order', language: 'id' });
+  await button(anna, 'Tambah Nasi goreng').click();
+  await button(anna, 'Keranjang · 1').click();
+  await expect(heading(anna, 'Keranjang Anda')).toBeVisible();
+  await expect(button(anna, 'Pesan sekarang')).toContainText('Rp85.000');
+});
