@@ -115,7 +115,10 @@ test('a dish is made with a photo, allergens and choices, then archived and rest
 test('a form left open keeps what the kitchen marked meanwhile', async ({ startResort }) => {
   const resort = await startResort();
   const page = await resort.open('admin', { path: `/staff/admin/menuItems/${ids.satay}` });
-  await field(page, 'Extra price in rupiah').last().fill('5000');
+  await page.getByRole('button', { name: 'Sauce' }).click();
+  await page.getByRole('button', { name: 'Sambal matah' }).click();
+  await field(page, 'Extra price in rupiah').fill('5000');
+  await review(page, 'dish-option');
 
   await (
     await resort.as('kitchen')
@@ -218,7 +221,7 @@ test('an export lost on the way is fetched again, and nothing is posted twice', 
   await page.route('**/staff/postings', (route) => route.fetch().then(() => route.abort()), {
     times: 1,
   });
-  await page.getByRole('button', { name: 'Export 2 charges' }).click();
+  await page.getByRole('button', { name: 'Export · 2' }).click();
   await press(page, 'Export and mark as posted');
   await expect(page.getByText('won’t post anything twice')).toBeVisible();
 
@@ -231,7 +234,7 @@ test('an export lost on the way is fetched again, and nothing is posted twice', 
   const savingAgain = page.waitForEvent('download');
   await press(page, 'Download export 1 again');
   expect(await readFile(await (await savingAgain).path(), 'utf8')).toBe(csv);
-  await expect(page.getByRole('button', { name: 'Export 1 charge' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Export · 1' })).toBeVisible();
   await review(page, 'charges-exported');
   expect((await desk.get('/staff/postings')).body.postings).toHaveLength(1);
 });

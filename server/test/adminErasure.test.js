@@ -8,6 +8,7 @@ import sharp from 'sharp';
 
 import { toInstant } from '@concierge/rules/resortTime';
 
+import { backUp } from '../controllers/backups.js';
 import { ids } from './support/sampleResort.js';
 import { resortFor } from './support/startResort.js';
 
@@ -145,7 +146,7 @@ test('a backup made afterwards holds nothing of them, even in its free pages', a
   await admin.post(`${STAY}/erase`).expect(204);
 
   const copy = join(resort.dataDir, 'copy.db');
-  await resort.ctx.database.copyTo(copy);
+  await backUp(resort.dataDir, copy);
 
   assert.equal((await readFile(copy, 'utf8')).match(/Müller|anna@example|private/)?.[0], undefined);
 });

@@ -47,7 +47,7 @@ export const saveSlots = recordSaver({
       const isActive = (member) => member.id === slot.staffId && member.active;
       if (slot.staffId && slot.staffId !== before?.staffId && !staff.some(isActive))
         throw invalid('staffId', 'There is no such member of staff');
-      if (resource.type === 'treatment' && slot.staffId && slot.capacity !== 1)
+      if (resource.type === 'treatment' && slot.staffId && slot.capacity !== 1 && !slot.archived)
         throw inTheWay('oneGuestPerTherapist', 'A therapist’s time has one place', {
           field: 'capacity',
         });

@@ -7,7 +7,7 @@ import { printHtml } from '../../services/print';
 import { tagSheetHtml } from './tagSheet';
 
 /** Prints one spot's tag, or a sheet of those in the chosen area, or of all. */
-export function PrintTagsButton({ record, group, isEmpty }) {
+export function PrintTagsButton({ record, group, isEmpty, style }) {
   const { t } = useTranslation();
   const resort = useResort();
   const print = useMutation({
@@ -28,6 +28,7 @@ export function PrintTagsButton({ record, group, isEmpty }) {
       icon="printer-outline"
       label={t(record ? 'admin.tags.printOne' : 'admin.tags.print')}
       loading={print.isPending}
+      style={style}
       onPress={() => print.mutate()}
     />
   );

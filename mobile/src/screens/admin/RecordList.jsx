@@ -1,3 +1,4 @@
+import { matcherFor, searchTextOf } from '@concierge/rules/menuSearch';
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -7,12 +8,6 @@ import { isArchived } from './kinds/shared';
 import { RecordRow } from './RecordRow';
 
 const FEWEST_WORTH_SEARCHING = 9;
-
-const plain = (text) =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
 
 export function RecordList({ kind, records, context, group, onGroup, onOpen }) {
   const { t } = context;
@@ -30,11 +25,11 @@ export function RecordList({ kind, records, context, group, onGroup, onOpen }) {
     }));
   const groups = [...new Set([...rows.map((row) => row.group), group].filter(Boolean))];
   const hasGroups = groups.length > 1 || Boolean(group);
-  const wanted = plain(search.trim());
+  const matches = matcherFor(search);
   const shown = rows.filter(
     (row) =>
       (!group || row.group === group) &&
-      plain(`${row.title} ${row.subtitle ?? ''}`).includes(wanted),
+      (!search || matches(searchTextOf({ name: row.title, description: row.subtitle }))),
   );
 
   const filters = (
@@ -51,14 +46,6 @@ export function RecordList({ kind, records, context, group, onGroup, onOpen }) {
       )}
       {(hasGroups || hasArchived) && (
         <ChipRow>
-          {hasArchived && (
-            <Chip
-              icon="archive-outline"
-              label={t('admin.showArchived')}
-              selected={showsArchived}
-              onPress={() => setWantsArchived(!showsArchived)}
-            />
-          )}
           {hasGroups &&
             [undefined, ...groups].map((each) => (
               <Chip
@@ -68,6 +55,14 @@ export function RecordList({ kind, records, context, group, onGroup, onOpen }) {
                 onPress={() => onGroup(each)}
               />
             ))}
+          {hasArchived && (
+            <Chip
+              icon="archive-outline"
+              label={t('admin.showArchived')}
+              selected={showsArchived}
+              onPress={() => setWantsArchived(!showsArchived)}
+            />
+          )}
         </ChipRow>
       )}
     </Stack>
@@ -88,5 +83,5 @@ export function RecordList({ kind, records, context, group, onGroup, onOpen }) {
 }
 
 const styles = StyleSheet.create({
-  filters: { paddingBottom: spacing.sm },
+  filters: { paddingBottom: spacing.md },
 });

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, EmptyState, Inline, QueryState, Stack, StaffScreen } from '../../components';
+import { DayPicker } from '../../components/DayPicker';
 import { spacing } from '../../theme';
 import { NotFoundScreen } from '../root/NotFoundScreen';
-import { DayPicker } from './DayPicker';
 import { KINDS } from './kinds';
 import { isArchived } from './kinds/shared';
 import { RecordList } from './RecordList';
@@ -35,14 +35,18 @@ export function RecordListScreen() {
 
   return (
     <StaffScreen title={words('title')} scroll={false} footer={query.data && add}>
-      <Stack style={styles.tools}>
+      <Stack gap="sm" style={styles.tools}>
         {kind.byDay && (
           <DayPicker date={date} onChange={(picked) => router.setParams({ date: picked })} />
         )}
         {query.data && (kind.importKind || kind.ListTool) && (
           <Inline wrap>
             {kind.ListTool && !mustWait && (
-              <kind.ListTool group={group} isEmpty={records.every(isArchived)} />
+              <kind.ListTool
+                group={group}
+                isEmpty={records.every(isArchived)}
+                style={styles.tool}
+              />
             )}
             {kind.importKind && (
               <Button
@@ -50,6 +54,7 @@ export function RecordListScreen() {
                 variant="secondary"
                 icon="file-upload-outline"
                 label={t('admin.import')}
+                style={styles.tool}
                 onPress={() => router.push(`/staff/import?kind=${kind.importKind}`)}
               />
             )}
@@ -84,4 +89,5 @@ export function RecordListScreen() {
 
 const styles = StyleSheet.create({
   tools: { paddingHorizontal: spacing.xl, paddingBottom: spacing.sm },
+  tool: { flexGrow: 1 },
 });

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { QueryState, StaffScreen } from '../../components';
 import { NotFoundScreen } from '../root/NotFoundScreen';
 import { RecordContext } from './fields/Fields';
@@ -6,9 +7,13 @@ import { useKind } from './useKind';
 
 export function RecordScreen() {
   const { kind, name, id, query, words, context } = useKind();
+  const listed = query.data?.[kind?.list]?.find((each) => each.id === id);
+  // A slot moved to another day leaves the list while its form is still showing.
+  const [opened, setOpened] = useState();
+  if (listed && !opened) setOpened(listed);
   if (!kind) return <NotFoundScreen />;
 
-  const record = query.data?.[kind.list]?.find((each) => each.id === id);
+  const record = listed ?? opened;
   const isEditing = Boolean(kind.list) && id !== 'new';
   const title = words(isEditing ? 'edit' : 'add');
 

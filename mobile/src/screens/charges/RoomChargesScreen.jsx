@@ -2,17 +2,17 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useUnpostedStays } from '../../api/roomCharges';
 import {
-  Badge,
+  Card,
   EmptyState,
+  Inline,
   QueryState,
-  Row,
-  RowGroup,
   SectionHeading,
   Stack,
   StaffScreen,
   Text,
 } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
+import { AfterCheckOutBadge, Amount } from './chargeParts';
 import { EarlierExports } from './EarlierExports';
 import { ExportButton } from './ExportButton';
 
@@ -25,17 +25,19 @@ function StayRow({ stay }) {
   const { t } = useTranslation();
   const format = useFormat();
   return (
-    <Stack gap="xs">
-      <Row
-        title={`${t('admin.villa', { number: stay.villaNumber })} · ${stay.lastName}`}
-        subtitle={`${t('admin.charges.count', { count: stay.unpostedCount })} · ${t('admin.charges.checkOut', { day: format.relativeDay(stay.checkOut) })}`}
-        trailing={<Text variant="strong">{format.money(stay.unpostedIdr)}</Text>}
-        onPress={() => router.push(`/staff/charges/${stay.id}`)}
-      />
-      {stay.afterCheckOut && (
-        <Badge tone="danger" icon="alert-outline" label={t('admin.charges.afterCheckOut')} />
-      )}
-    </Stack>
+    <Card
+      onPress={() => router.push(`/staff/charges/${stay.id}`)}
+      tone={stay.afterCheckOut ? 'danger' : undefined}
+    >
+      <Stack gap="xxs">
+        <Inline spread>
+          <Text variant="strong">{`${t('admin.villa', { number: stay.villaNumber })} · ${stay.lastName}`}</Text>
+          <Amount value={stay.unpostedIdr} />
+        </Inline>
+        <Text variant="small">{`${t('admin.charges.count', { count: stay.unpostedCount })} · ${t('admin.charges.checkOut', { day: format.relativeDay(stay.checkOut) })}`}</Text>
+      </Stack>
+      {stay.afterCheckOut && <AfterCheckOutBadge />}
+    </Card>
   );
 }
 
@@ -69,11 +71,10 @@ export function RoomChargesScreen() {
         {() => (
           <>
             <SectionHeading title={t('admin.charges.notPosted')} />
-            <RowGroup>
-              {[...stays].sort(soonestLeaving).map((stay) => (
-                <StayRow key={stay.id} stay={stay} />
-              ))}
-            </RowGroup>
+
+            {[...stays].sort(soonestLeaving).map((stay) => (
+              <StayRow key={stay.id} stay={stay} />
+            ))}
           </>
         )}
       </QueryState>

@@ -9,11 +9,14 @@ import {
   QueryState,
   Row,
   RowGroup,
+  SectionHeading,
   Stack,
   StaffScreen,
   Text,
 } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
+import { AfterCheckOutBadge, Amount } from './chargeParts';
+import { describeOpenOrders } from './confirmCheckOut';
 import { ExportButton } from './ExportButton';
 
 function ChargeRow({ charge }) {
@@ -25,7 +28,7 @@ function ChargeRow({ charge }) {
         <Text variant="strong">
           {t(`admin.charges.kinds.${charge.kind}`, { number: charge.orderNumber })}
         </Text>
-        <Text variant="strong">{format.money(charge.amountIdr)}</Text>
+        <Amount value={charge.amountIdr} />
       </Inline>
       <Text variant="small">{`${format.dateTime(charge.createdAt)} · ${charge.description}`}</Text>
       <Inline wrap gap="xs">
@@ -38,9 +41,7 @@ function ChargeRow({ charge }) {
         ) : (
           <Badge tone="warning" label={t('admin.charges.notPosted')} />
         )}
-        {charge.afterCheckOut && (
-          <Badge tone="danger" icon="alert-outline" label={t('admin.charges.afterCheckOut')} />
-        )}
+        {charge.afterCheckOut && <AfterCheckOutBadge />}
       </Inline>
     </Stack>
   );
@@ -73,17 +74,14 @@ export function StatementScreen() {
               <Notice
                 tone="warning"
                 icon="clock-outline"
-                message={t('admin.charges.openOrders', {
-                  count: openOrders.length,
-                  numbers: openOrders.map((order) => order.number).join(', '),
-                })}
+                message={describeOpenOrders(openOrders)}
               />
             )}
+            <SectionHeading title={`${format.day(stay.checkIn)} – ${format.day(stay.checkOut)}`} />
             <RowGroup>
               <Row
                 title={t('admin.charges.total')}
-                subtitle={`${format.day(stay.checkIn)} – ${format.day(stay.checkOut)}`}
-                trailing={<Text variant="heading">{format.money(totalIdr)}</Text>}
+                trailing={<Amount variant="heading" value={totalIdr} />}
               />
               {charges.map((charge) => (
                 <ChargeRow key={charge.id} charge={charge} />

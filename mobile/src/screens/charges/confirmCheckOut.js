@@ -3,15 +3,17 @@ import { fetchStatement } from '../../api/roomCharges';
 import { confirm } from '../../components';
 import { i18n } from '../../locales';
 
+export const describeOpenOrders = (orders) =>
+  i18n.t('admin.charges.openOrders', {
+    count: orders.length,
+    numbers: orders.map((order) => order.number).join(', '),
+  });
+
 /** Resolves with whether to go ahead, asking first if the stay has open orders or unposted charges. */
 export async function confirmCheckOut(stay) {
   const { openOrders, unpostedCount, unpostedIdr } = await fetchStatement(stay.id);
   const warnings = [
-    openOrders.length > 0 &&
-      i18n.t('admin.charges.openOrders', {
-        count: openOrders.length,
-        numbers: openOrders.map((order) => order.number).join(', '),
-      }),
+    openOrders.length > 0 && describeOpenOrders(openOrders),
     unpostedCount > 0 &&
       i18n.t('admin.charges.unposted', {
         count: unpostedCount,

@@ -1,5 +1,5 @@
+import { useContext, useState } from 'react';
 import { get, useFieldArray, useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import {
   Button,
   Card,
@@ -7,45 +7,83 @@ import {
   FieldFrame,
   IconButton,
   Inline,
+  Row,
   Stack,
   Text,
 } from '../../../components';
-import { Fields } from './Fields';
+import { Fields, RecordContext } from './Fields';
 
-/** Entries that can be added and removed, each with the same `fields`. */
-export function ListField({ control, name, label, hint, fields, blank, least = 0, nested }) {
-  const { t } = useTranslation();
+function Entry({ title, summary, error, onRemove, nested, ...fieldsProps }) {
+  const { t } = useContext(RecordContext);
+  const [isOpen, setOpen] = useState(!summary?.title);
+  if (error && !isOpen) setOpen(true);
+  const Frame = nested ? Stack : Card;
+
+  return (
+    <Frame role="group" aria-label={title}>
+      {nested && <Divider />}
+      {isOpen ? (
+        <>
+          <Inline spread>
+            <Text variant="eyebrow">{title}</Text>
+            {onRemove && (
+              <IconButton
+                variant="plain"
+                icon="trash-can-outline"
+                label={t('admin.remove', { name: title })}
+                onPress={onRemove}
+              />
+            )}
+          </Inline>
+          <FieldFrame error={error?.message}>
+            <Fields {...fieldsProps} />
+          </FieldFrame>
+        </>
+      ) : (
+        <Row {...summary} aria-expanded={false} onPress={() => setOpen(true)} />
+      )}
+    </Frame>
+  );
+}
+
+/**
+ * Entries that can be added and removed, each with the same `fields`. With `summarise`, a filled
+ * entry is one row until it is opened.
+ */
+export function ListField({
+  control,
+  name,
+  label,
+  hint,
+  blank,
+  least = 0,
+  summarise,
+  nested,
+  fields,
+}) {
+  const context = useContext(RecordContext);
+  const { t } = context;
   const list = useFieldArray({ control, name, keyName: 'key' });
   const error = get(useFormState({ control, name }).errors, name);
   const words = `admin.lists.${name.split('.').at(-1)}`;
-  const Entry = nested ? Stack : Card;
 
   return (
     <FieldFrame label={nested ? null : label} error={error?.root?.message ?? error?.message}>
       {hint ? <Text variant="small">{hint}</Text> : null}
       <Stack>
-        {list.fields.map((entry, index) => {
-          const title = t(`${words}.entry`, { number: index + 1 });
-          return (
-            <Entry key={entry.key} role="group" aria-label={title}>
-              {nested && <Divider />}
-              <Inline spread>
-                <Text variant="eyebrow">{title}</Text>
-                {list.fields.length > least && (
-                  <IconButton
-                    variant="plain"
-                    icon="trash-can-outline"
-                    label={t('admin.remove', { name: title })}
-                    onPress={() => list.remove(index)}
-                  />
-                )}
-              </Inline>
-              <FieldFrame error={error?.[index]?.message}>
-                <Fields control={control} fields={fields} prefix={`${name}.${index}.`} />
-              </FieldFrame>
-            </Entry>
-          );
-        })}
+        {list.fields.map((entry, index) => (
+          <Entry
+            key={entry.key}
+            title={t(`${words}.entry`, { number: index + 1 })}
+            summary={summarise?.(entry, context)}
+            error={error?.[index]}
+            onRemove={list.fields.length > least ? () => list.remove(index) : undefined}
+            nested={nested}
+            control={control}
+            fields={fields}
+            prefix={`${name}.${index}.`}
+          />
+        ))}
         <Button
           compact
           variant="secondary"

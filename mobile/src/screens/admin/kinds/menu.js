@@ -9,6 +9,7 @@ import {
 } from '../../../components/form';
 import { ListField } from '../fields/ListField';
 import { PhotoField } from '../fields/PhotoField';
+import { PriceField } from '../fields/PriceField';
 import {
   choicesFrom,
   departmentField,
@@ -27,9 +28,16 @@ const optionsField = {
   nested: true,
   least: 1,
   blank: blankOption,
+  summarise: (option, { t, format }) => ({
+    title: option.name,
+    subtitle: joined(
+      option.priceIdr && `+${format.money(option.priceIdr)}`,
+      !option.available && t('admin.badges.soldOut'),
+    ),
+  }),
   fields: [
     { ...nameField, label: 'optionName' },
-    { name: 'priceIdr', label: 'extraPrice', Field: NumberField },
+    { name: 'priceIdr', label: 'extraPrice', Field: PriceField },
     { name: 'tags', label: 'optionTags', Field: TagsField },
     { name: 'isDefault', Field: ToggleField },
     { name: 'available', label: 'optionAvailable', Field: ToggleField },
@@ -40,6 +48,10 @@ const modifiersField = {
   name: 'modifiers',
   Field: ListField,
   blank: { name: '', min: 0, max: 1, options: [blankOption] },
+  summarise: ({ name, options }) => ({
+    title: name,
+    subtitle: options.map((option) => option.name).join(', '),
+  }),
   fields: [
     { ...nameField, label: 'groupName' },
     { name: 'min', Field: NumberField, half: true },
@@ -86,7 +98,7 @@ export const menuItems = {
       Field: SelectField,
       options: ({ outlets, record }) => choicesFrom(outlets, record?.outletId),
     },
-    { name: 'priceIdr', Field: NumberField },
+    { name: 'priceIdr', Field: PriceField },
     { name: 'section', Field: TextField },
     descriptionField,
     { name: 'photoId', Field: PhotoField },

@@ -15,6 +15,7 @@ import {
 import { ChipsField } from '../fields/ChipsField';
 import { ListField } from '../fields/ListField';
 import { PhotoField } from '../fields/PhotoField';
+import { PriceField } from '../fields/PriceField';
 import { WeeklyPatternButton } from '../WeeklyPatternButton';
 import { choicesFrom, descriptionField, inOrder, joined, nameField, nameOf } from './shared';
 
@@ -44,7 +45,7 @@ const resourcesOf = (type, icon, usualCapacity) => ({
     nameField,
     descriptionField,
     { name: 'photoId', Field: PhotoField },
-    { name: 'priceIdr', label: 'pricePerGuest', Field: NumberField },
+    { name: 'priceIdr', label: 'pricePerGuest', Field: PriceField },
     { name: 'durationMin', Field: NumberField },
     { name: 'capacity', Field: NumberField },
     { name: 'cancelCutoffHours', Field: NumberField },

@@ -2,10 +2,14 @@ import { shiftDate } from '@concierge/rules/resortTime';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, IconButton, Inline, Sheet } from '../../components';
-import { Calendar } from '../../components/form/Calendar';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormat } from '../hooks/useFormat';
+import { Button } from './Button';
+import { Calendar } from './form/Calendar';
+import { IconButton } from './IconButton';
+import { Inline } from './Layout';
+import { Sheet } from './Sheet';
 
+/** Steps a day at a time, or jumps by a calendar. `date` is `YYYY-MM-DD`. */
 export function DayPicker({ date, onChange }) {
   const { t } = useTranslation();
   const format = useFormat();
