@@ -20,7 +20,8 @@ export function checkLayout(sheet, columns, fields, findings) {
 
 /** Rows as `{row, ...field: cell}`. A list may be spread over several columns. */
 export function cellsByField(sheet, columns) {
-  return sheet.rows.map(({ number, cells }) => {
+  const saysSomething = ({ cells }) => columns.some(({ field }, index) => field && cells[index]);
+  return sheet.rows.filter(saysSomething).map(({ number, cells }) => {
     const record = { row: number, hasExtraCells: cells.slice(columns.length).some(Boolean) };
     columns.forEach(({ field }, index) => {
       if (!field) return;

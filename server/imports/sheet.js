@@ -7,8 +7,13 @@ import { findHeader, ROWS_SEARCHED } from './columns.js';
 import { isWorkbook, readWorkbook } from './workbook.js';
 
 const MOST_ROWS = 20_000;
+const MOST_COLUMNS = 500;
+// Leaves room for empty rows and line breaks in cells, and spares decoding a hopeless file.
+const MOST_LINES = 5 * MOST_ROWS;
 const SEPARATORS = [',', ';', '\t', '|'];
 const EXCEL_SEPARATOR_LINE = /^"?sep=.*\n/i;
+
+const tooManyRows = () => tooLarge('A file can have at most 20,000 rows');
 
 const tidyCell = (cell) =>
   cell instanceof Date
@@ -39,6 +44,9 @@ function parseText(text, delimiter, limits) {
 
 /** The separator is the one under which the headings make sense, whatever title is above them. */
 function readText(bytes, fields) {
+  if (bytes.toString('latin1').split(/\r\n?|\n/, MOST_LINES).length === MOST_LINES)
+    throw tooManyRows();
+
   const text = iconv
     .decode(bytes, chardet.detect(bytes))
     .replace(/\r\n?/g, '\n')
@@ -70,6 +78,7 @@ async function openSheet(bytes, fields) {
 export async function readSheet(bytes, fields) {
   const sheet = await openSheet(bytes, fields);
   const { header } = sheet;
+  if (header.cells.length > MOST_COLUMNS) throw tooLarge('A file can have at most 500 columns');
   const isHeader = (cells) => header.cells.every((heading, index) => cells[index] === heading);
 
   const rows = [];
@@ -77,7 +86,7 @@ export async function readSheet(bytes, fields) {
     const cells = sheet.rows[number - 1].map(tidyCell);
     // Printed reports repeat their headings on each page.
     if (cells.some(Boolean) && !isHeader(cells)) rows.push({ number, cells });
-    if (rows.length > MOST_ROWS) throw tooLarge('A file can have at most 20,000 rows');
+    if (rows.length > MOST_ROWS) throw tooManyRows();
   }
   return { ...sheet, rows };
 }

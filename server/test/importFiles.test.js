@@ -60,6 +60,11 @@ test('a file gives the same dishes however it was saved', async (t) => {
       HEADINGS,
       DISHES[1],
     ]),
+    'a remark in a column of its own': text([
+      [...HEADINGS, 'Notes'],
+      ...DISHES,
+      ['', '', '', '', 'Checked'],
+    ]),
     'Indonesian headings': text([[' GERAI', 'Nama Menu ', 'Harga (Rp)', 'alergen'], ...DISHES]),
     'more columns, in reverse': text(table.map((cells, n) => [...cells, n || 'Cost'].reverse())),
     'a workbook with a cover sheet': await workbook(['Cover', [['Spring menu']]], ['Menu', table]),
@@ -137,6 +142,8 @@ test('a file past a limit is refused', async (t) => {
   const farCorner = '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row></sheetData>';
 
   await send(['Outlet,Name,Price', ...rows]).expect(413);
+  await send(['Outlet,Name,Price', '\n'.repeat(100_000)]).expect(413);
+  await send([`Outlet,Name,Price${',More'.repeat(500)}`, rows[0]]).expect(413);
   await send(Buffer.alloc(10 * 1024 * 1024 + 1, 'a')).expect(413);
   await send(withSheet(' '.repeat(65 * 1024 * 1024))).expect(413);
   await send(withSheet(strFromU8(parts[sheet]).replace('</sheetData>', farCorner))).expect(413);

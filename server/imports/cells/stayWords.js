@@ -1,4 +1,4 @@
-import { glossary, readText, readWord, wordKey } from './text.js';
+import { asTyped, glossary, readWord, wordKey } from './text.js';
 
 // Opera puts the kind of guarantee (GCC, NON, 6PM) in the status of a stay that has not begun.
 const STATUSES = glossary([
@@ -18,10 +18,8 @@ export const readStatus = (cell) => readWord(cell, STATUSES, 'unknown_status');
 
 /** The same for `0012`, `12` and `Villa 12`. */
 export const villaKey = (number) =>
-  readText(number)
-    .normalize('NFKC')
+  asTyped(number)
     .replace(/^(villa|vila|room|kamar)?\s*(no\b\.?|#)?/i, '')
-    .replace(/^(\d+)[.,]00?$/, '$1')
     .split(/(?<=\d)[\s.,/-]+(?=\d)/)
     .map((part) => wordKey(part).replace(/(?<!\d)0+(?=\d)/g, ''))
     .join('-');

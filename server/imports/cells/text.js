@@ -39,12 +39,18 @@ const YES_OR_NO = glossary([
 
 export const readYesOrNo = (cell) => readWord(cell, YES_OR_NO, 'not_yes_or_no');
 
-/** An identifier that a spreadsheet may have taken for a quantity. */
-export function readCode(cell) {
-  const code = readText(cell)
+/** Undoes what a spreadsheet does to an identifier that it takes for a quantity, where it can. */
+export const asTyped = (cell) =>
+  readText(cell)
     .normalize('NFKC')
     .replace(/^'|^="(.*)"$/, '$1')
-    .replace(/^(\d+)[.,]00?$/, '$1');
+    .replace(/^(\d+)[.,]00?$/, '$1')
+    .replace(/^(\d)[.,]?(\d*)e\+(\d+)$/i, (written, first, rest, exponent) =>
+      rest.length === Number(exponent) ? first + rest : written,
+    );
+
+export function readCode(cell) {
+  const code = asTyped(cell);
   if (/^\d[.,]?\d*e\+\d+$|^\d[.,]\d+e\d+$/i.test(code)) throw new BadCell('lost_digits');
   if (/^(nan|null|inf|infinity|tba|)$/i.test(code)) throw new BadCell('empty');
   return /^[1-9]\d{0,2}([., ]\d{3})+$/.test(code) ? code.replace(/\D/g, '') : code;

@@ -25,7 +25,6 @@ export function BookingCard({ booking, mayCancel }) {
   const details = [
     partySize > 1 && t('bookings.guests', { count: partySize }),
     staffName && t('bookings.with', { name: staffName }),
-    unitPriceIdr > 0 && booking.status !== 'cancelled' && format.money(unitPriceIdr * partySize),
   ].filter(Boolean);
 
   async function cancel() {
@@ -51,6 +50,9 @@ export function BookingCard({ booking, mayCancel }) {
             {format.relativeDay(start)} · {format.time(start)}–{format.time(end)}
           </Text>
           {details.length > 0 && <Text variant="small">{details.join(' · ')}</Text>}
+          {unitPriceIdr > 0 && booking.status !== 'cancelled' && (
+            <Text variant="small">{format.money(unitPriceIdr * partySize)}</Text>
+          )}
         </Stack>
       </Inline>
       {note ? <Text variant="small">“{note}”</Text> : null}

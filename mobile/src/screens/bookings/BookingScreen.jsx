@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useBookTime, useResources, useSlots } from '../../api/bookings';
 import { describeError } from '../../api/describeError';
-import { Button, EmptyState, QueryState, Screen, Text, toast } from '../../components';
+import { Button, Card, EmptyState, QueryState, Screen, Text, toast } from '../../components';
 import { FormError, useZodForm } from '../../components/form';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
@@ -61,8 +61,10 @@ function BookingForm({ resource }) {
 
   return (
     <Screen title={resource.name} footer={footer} onRefresh={query.refetch}>
-      <ResourceSummary resource={resource} />
-      {resource.description ? <Text color="muted">{resource.description}</Text> : null}
+      <Card>
+        <ResourceSummary resource={resource} />
+        {resource.description ? <Text color="muted">{resource.description}</Text> : null}
+      </Card>
       {query.isPaused && !query.data ? (
         <EmptyState icon="wifi-off" title={t('bookings.needsConnection')} />
       ) : (

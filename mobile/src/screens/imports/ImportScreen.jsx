@@ -6,10 +6,10 @@ import { fetchTemplate, useImport, usePreviewImport } from '../../api/imports';
 import {
   Button,
   Card,
+  ChipRow,
   Notice,
   Row,
   RowGroup,
-  Segmented,
   StaffScreen,
   Text,
   toastError,
@@ -132,9 +132,7 @@ export function ImportScreen() {
     <ImportOfKind
       key={kind}
       kind={kind}
-      kindChooser={
-        <Segmented label={t('imports.what')} options={options} value={kind} onChange={setKind} />
-      }
+      kindChooser={<ChipRow options={options} value={kind} onChange={setKind} />}
     />
   );
 }
