@@ -14,9 +14,9 @@ const ANSWERED_THREADS_LISTED_MS = 14 * DAY;
 export const requireThread = async ({ db, actor }, id) =>
   requireConcerned(actor, await findThread(db, { id }));
 
-const withLastMessage = ({ body, senderType, deliveredAt, ...thread }) => ({
+const withLastMessage = ({ body, senderType, deliveredAt, requestId, ...thread }) => ({
   ...thread,
-  lastMessage: { body, senderType, deliveredAt },
+  lastMessage: { body, senderType, deliveredAt, requestId },
 });
 
 export async function listGuestThreads({ db, actor }) {

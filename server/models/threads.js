@@ -62,7 +62,7 @@ const selectThreads = (db) =>
       join.onRef('threadId', '=', 'threads.id').onRef('messages.position', '=', 'messageCount'),
     )
     .selectAll('threads')
-    .select(['body', 'senderType', 'deliveredAt'])
+    .select(['body', 'senderType', 'deliveredAt', 'requestId'])
     .orderBy('lastMessageAt', 'desc');
 
 export const threadsOfGuest = (db, guestId) =>

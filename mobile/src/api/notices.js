@@ -41,6 +41,6 @@ export const noticeFor = {
       title: resourceName,
       body: t(`booking.${status}`),
       path: '/bookings',
-      alsoShownOn: ['/experiences', '/spa'],
+      alsoShownOn: ['/book/'],
     },
 };

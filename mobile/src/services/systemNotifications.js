@@ -26,7 +26,8 @@ export const systemNotifications = {
       name: channelName,
       importance: AndroidImportance.HIGH,
     });
-    if ((await getPermissionsAsync()).status === 'undetermined') await requestPermissionsAsync();
+    const { granted, canAskAgain } = await getPermissionsAsync();
+    if (!granted && canAskAgain) await requestPermissionsAsync();
   },
 
   /** Resolves with false if the phone does not allow it. One with the same `id` is replaced. */

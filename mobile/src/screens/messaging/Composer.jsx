@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { IconButton, Inline, Input } from '../../components';
@@ -6,18 +5,17 @@ import { useStayEnded } from '../../stores/session';
 import { colors, sizes, type } from '../../theme';
 import { AttachedPhoto, PhotoPicker } from './PhotoPicker';
 import { useDraft } from './useDraft';
+import { useGrowingField } from './useGrowingField';
 import { useTellTyping } from './useTyping';
 
-const ONE_LINE = 52;
-const FIVE_LINES = ONE_LINE + 4 * type.input.lineHeight;
+const FIELD_HEIGHTS = { minHeight: 52, maxHeight: 52 + 4 * type.input.lineHeight };
 
 /** `address` is `{ department }` for a guest and `{ threadId }` for staff. */
 export function Composer({ address, threadId }) {
   const { t } = useTranslation();
   const draft = useDraft('message', address);
   const tellTyping = useTellTyping(threadId);
-  // A browser's text area does not grow by itself.
-  const [textHeight, setTextHeight] = useState(ONE_LINE);
+  const growing = useGrowingField(draft.text, FIELD_HEIGHTS);
   if (useStayEnded()) return null;
 
   return (
@@ -38,7 +36,6 @@ export function Composer({ address, threadId }) {
         <Input
           hideLabel
           multiline
-          rows={1}
           label={t('messaging.thread.message')}
           placeholder={t('messaging.thread.message')}
           value={draft.text}
@@ -47,12 +44,8 @@ export function Composer({ address, threadId }) {
             draft.setText(text);
             tellTyping();
           }}
-          onContentSizeChange={({ nativeEvent }) => setTextHeight(nativeEvent.contentSize.height)}
           style={styles.field}
-          inputStyle={{
-            minHeight: draft.text ? Math.min(textHeight, FIVE_LINES) : ONE_LINE,
-            maxHeight: FIVE_LINES,
-          }}
+          {...growing}
         />
         <View style={styles.beside}>
           <IconButton

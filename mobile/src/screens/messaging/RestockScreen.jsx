@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../api/me';
 import { isUnfinished } from '../../api/requests';
-import { Button, EmptyState, Input, Screen, SectionHeading } from '../../components';
+import { Button, EmptyState, Input, Loading, Screen, SectionHeading } from '../../components';
 import { GuestRequestCard, UnsentRequestCard, useRequestsOfKind } from './GuestRequestCard';
 import { useDraft } from './useDraft';
 
@@ -34,6 +34,13 @@ export function RestockScreen() {
       </Screen>
     );
   }
+
+  if (query.isLoading)
+    return (
+      <Screen {...frame}>
+        <Loading />
+      </Screen>
+    );
 
   if (stay && !stay.roomStatus) {
     return (

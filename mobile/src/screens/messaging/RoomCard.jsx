@@ -3,12 +3,17 @@ import { StyleSheet } from 'react-native';
 import { useMarkRoomDone } from '../../api/rooms';
 import { Badge, Button, Card, confirm, Stack, Text } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
+import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../theme';
 import { ROOM_LOOKS } from './roomStatuses';
 
+const NARROWEST_WITH_ICON = 360;
+
 export function RoomBadge({ roomStatus }) {
   const { t } = useTranslation();
-  return <Badge {...ROOM_LOOKS[roomStatus]} label={t(`messaging.room.${roomStatus}`)} />;
+  const { tone, icon } = ROOM_LOOKS[roomStatus];
+  const iconFits = useLayout().width >= NARROWEST_WITH_ICON;
+  return <Badge tone={tone} icon={iconFits && icon} label={t(`messaging.room.${roomStatus}`)} />;
 }
 
 export function RoomCard({ villa, style }) {

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Badge, Card, IconPlate, Inline, Stack, Text } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { usePerson } from '../../stores/session';
+import { spacing } from '../../theme';
 
 export function LastMessageTime({ at }) {
   const format = useFormat();
@@ -25,7 +26,7 @@ export function ThreadCard({ icon, title, corner, lastMessage, hint, unread, chi
       <Inline gap="md">
         {icon && <IconPlate icon={icon} />}
         <Stack gap="xxs" grow>
-          <Inline spread>
+          <Inline spread wrap gap="xs">
             <Text variant="strong">{title}</Text>
             {corner}
           </Inline>
@@ -48,5 +49,5 @@ export function ThreadCard({ icon, title, corner, lastMessage, hint, unread, chi
 
 const styles = StyleSheet.create({
   whole: { flexShrink: 0 },
-  badges: { marginTop: 4 },
+  badges: { marginTop: spacing.xs },
 });

@@ -3,12 +3,14 @@ import { useThreads } from '../../api/threads';
 
 const oldestFirst = (rows) => rows.sort((a, b) => Date.parse(a.since) - Date.parse(b.since));
 
+/** A thread in which nothing waits but an open request would only repeat that request's card. */
+const standsFor = ({ id, status }, { lastMessage, lastMessageAt, waitingSince }) =>
+  status === 'open' && id === lastMessage.requestId && waitingSince === lastMessageAt;
+
 function sortInbox(threads, requests) {
-  const threadRows = threads.map((thread) => ({
-    key: thread.id,
-    since: thread.waitingSince,
-    thread,
-  }));
+  const threadRows = threads
+    .filter((thread) => !requests.some((request) => standsFor(request, thread)))
+    .map((thread) => ({ key: thread.id, since: thread.waitingSince, thread }));
   const requestRows = (status) =>
     requests
       .filter((request) => request.status === status)

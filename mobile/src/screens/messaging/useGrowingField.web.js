@@ -1,0 +1,15 @@
+import { useLayoutEffect, useRef } from 'react';
+
+// A browser's text area keeps its height, so it is measured after each change.
+export function useGrowingField(text, heights) {
+  const ref = useRef(null);
+
+  useLayoutEffect(() => {
+    const field = ref.current;
+    if (!field) return;
+    field.style.height = 'auto';
+    field.style.height = `${field.scrollHeight}px`;
+  }, [text]);
+
+  return { ref, rows: 1, inputStyle: heights };
+}
