@@ -29,12 +29,7 @@ export const chosenGuestSchema = z.object({ guestId: typed });
 export const unlockSchema = z.object({ who: optionalText(254) });
 
 export const contactSchema = z.object({
-  email: z
-    .union(
-      [z.literal('').transform(() => null), email],
-      'Enter an email address like ana@example.com',
-    )
-    .nullish(),
+  email: optionalText(254).pipe(email.nullish()),
   phone: optionalText(40),
 });
 
@@ -42,3 +37,13 @@ export const contactSchema = z.object({
 export const newPassword = z.string().min(10).max(72);
 
 export const passwordChangeSchema = z.object({ currentPassword: typed.min(1), newPassword });
+
+// The app's forms only catch what is plainly unfinished; the server judges the rest.
+const filledIn = typed.trim().min(1);
+
+export const signInForms = {
+  code: z.object({ code: filledIn, lastName: filledIn }),
+  email: z.object({ email }),
+  otp: z.object({ otp: z.string().length(EMAIL_CODE.digits, 'identity.email.sixDigits') }),
+  staff: z.object({ username: filledIn, password: typed.min(1) }),
+};

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { id } from './fields.js';
+import { id, optionalText } from './fields.js';
 import { guestSchema, reservationSchema } from './records.js';
 import { contactSchema } from './signIn.js';
 
@@ -33,3 +33,22 @@ export const stayChangesSchema = reservationSchema
   })
   .partial()
   .extend({ id: z.string() });
+
+// The desk's forms.
+
+export const stayEditForm = reservationSchema
+  .pick({ lastName: true, villaId: true, checkIn: true, checkOut: true, reference: true })
+  .refine((stay) => stay.checkIn <= stay.checkOut, {
+    path: ['checkOut'],
+    message: 'identity.form.backwards',
+  });
+
+export const newStayForm = stayEditForm.safeExtend({
+  name: guestSchema.shape.name,
+  ...contactSchema.shape,
+});
+
+export const guestForm = guestChangesSchema.extend({
+  name: guestSchema.shape.name,
+  lastName: optionalText(120),
+});

@@ -1,3 +1,4 @@
+import { DEPARTMENTS } from '@concierge/rules/departments';
 import { toInstant } from '@concierge/rules/resortTime';
 import { canSignIn } from '@concierge/rules/stay';
 
@@ -14,12 +15,12 @@ import { hasAny, planStay } from './stayPlans.js';
 import { transaction } from './transaction.js';
 import { handOverVillas } from './villaHold.js';
 
-const STAFF_WHO_SEE_STAYS = [to.department('front'), to.department('kitchen'), to.admins];
+const ALL_STAFF = DEPARTMENTS.map(to.department);
 
-/** Tells these stays' phones, and the staff who list stays, to fetch again. */
+/** Tells these stays' phones to fetch again. Staff, whose boards show stays, aren't told which. */
 export function announceStays(tx, ids) {
   for (const id of ids) tx.announce('stay.update', { id }, [to.stay(id)]);
-  tx.announce('stay.update', {}, STAFF_WHO_SEE_STAYS);
+  tx.announce('stay.update', {}, ALL_STAFF);
 }
 
 async function applyChanges(tx, { after, changes, edited }, party) {

@@ -9,50 +9,13 @@
 //   resort    A function that changes the sample resort file before it is loaded.
 
 import assert from 'node:assert/strict';
-import { readdirSync } from 'node:fs';
 import { test } from 'node:test';
 
 import { eventsAfter, newestEventId } from '../models/events.js';
 import { routes } from '../routes/index.js';
 import { clientFor, EVERYONE, PARTY } from './support/callers.js';
-import { ids, sampleResort } from './support/sampleResort.js';
-import { startResort } from './support/startResort.js';
-
-const folder = new URL('access/', import.meta.url);
-const areas = await Promise.all(readdirSync(folder).map((file) => import(new URL(file, folder))));
-const rows = areas.flatMap((area) => area.rows);
-
-async function overHttp(client, { route, attach }, input) {
-  const [method, pattern] = route.split(' ');
-  const rest = { ...input };
-  const path = pattern.replace(/:(\w+)/g, (_, name) => {
-    delete rest[name];
-    return encodeURIComponent(input[name]);
-  });
-
-  const request = client[method.toLowerCase()](path);
-  if (attach) request.field(rest).attach(...attach);
-  else if (method === 'GET') request.query(rest);
-  else request.send(rest);
-  const { ok, body, text } = await request;
-  return { outcome: ok ? 'allowed' : body.error, text: text ?? '' };
-}
-
-const REFUSED_UPGRADES = { 401: 'signed_out', 403: 'stay_ended' };
-
-async function overSocket(client, { route }, input) {
-  const socket = await client.socket().catch((error) => error);
-  if (socket instanceof Error) {
-    return { outcome: REFUSED_UPGRADES[socket.message.match(/\d{3}/)], text: '' };
-  }
-  socket.send(route.split(' ')[1], input);
-  // Frames are answered in order, so any refusal comes before the pong.
-  socket.send('ping');
-  await socket.next('pong');
-  socket.close();
-  const refusal = socket.frames.find(({ type }) => type === 'error');
-  return { outcome: refusal?.data.error ?? 'allowed', text: JSON.stringify(socket.frames) };
-}
+import { onFreshResort, overHttp, overSocket, rows } from './support/routeCalls.js';
+import { ids } from './support/sampleResort.js';
 
 async function call(resort, row, caller, input) {
   const client = await clientFor(resort, caller);
@@ -62,13 +25,6 @@ async function call(resort, row, caller, input) {
   const send = row.route.startsWith('WS') ? overSocket : overHttp;
   const reply = await send(client, row, { ...(poses && { guestId: ids.ren }), ...given });
   return { ...reply, poses, events: await eventsAfter(resort.db, { after }) };
-}
-
-async function onFreshResort(row, work) {
-  const file = sampleResort();
-  row.resort?.(file);
-  const resort = await startResort(file);
-  await work(resort).finally(resort.stop);
 }
 
 function refusalFor(row, caller) {

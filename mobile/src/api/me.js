@@ -1,5 +1,34 @@
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { refreshPerson } from '../stores/session';
 import { api } from './client';
+import { refetch, updateCached } from './queryClient';
 
-export const useMe = () =>
-  useQuery({ queryKey: ['me'], queryFn: async () => (await api.get('/me')).data });
+export const meKey = ['me'];
+const devicesKey = ['devices'];
+
+async function fetchMe() {
+  const me = (await api.get('/me')).data;
+  // The desk may have corrected the guest's name.
+  refreshPerson(me);
+  return me;
+}
+
+export const useMe = () => useQuery({ queryKey: meKey, queryFn: fetchMe });
+
+export async function saveContact(contact) {
+  const guest = (await api.patch('/guest/contact', contact)).data;
+  updateCached(meKey, (me) => ({ ...me, guest }));
+}
+
+export const useDevices = () =>
+  useQuery({
+    queryKey: devicesKey,
+    queryFn: async () => (await api.get('/guest/devices')).data.devices,
+    staleTime: 0,
+  });
+
+export const useSignOutDevice = () =>
+  useMutation({
+    mutationFn: (id) => api.delete(`/guest/devices/${id}`),
+    onSettled: () => refetch(devicesKey),
+  });

@@ -1,3 +1,53 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMe } from '../../api/me';
+import { Row, RowGroup, SectionHeading, Sheet } from '../../components';
+import { LanguageChoice } from './LanguageChoice';
+import { OwnDevices } from './OwnDevices';
+import { PartyList } from './PartyList';
+
 export function ProfileSections() {
-  return null;
+  const { t } = useTranslation();
+  const { guest, party } = useMe().data ?? {};
+  const [sheet, setSheet] = useState(null);
+  const sheetProps = (name) => ({
+    title: t(`identity.profile.${name}`),
+    visible: sheet === name,
+    onClose: () => setSheet(null),
+  });
+
+  return (
+    <>
+      <SectionHeading title={t('identity.profile.aboutYou')} />
+      <RowGroup>
+        <Row
+          icon="card-account-details-outline"
+          title={t('identity.profile.contact')}
+          subtitle={[guest?.email, guest?.phone].filter(Boolean).join(' · ')}
+          lines={1}
+          onPress={() => router.push('/contact')}
+        />
+        <Row
+          icon="account-multiple-outline"
+          title={t('identity.profile.party')}
+          subtitle={party && t('identity.guestCount', { count: party.length })}
+          onPress={() => setSheet('party')}
+        />
+        <Row
+          icon="cellphone"
+          title={t('identity.profile.devices')}
+          onPress={() => setSheet('devices')}
+        />
+      </RowGroup>
+      <LanguageChoice />
+
+      <Sheet {...sheetProps('party')}>
+        <PartyList />
+      </Sheet>
+      <Sheet {...sheetProps('devices')}>
+        <OwnDevices onLeave={() => setSheet(null)} />
+      </Sheet>
+    </>
+  );
 }

@@ -1,0 +1,1 @@
+export { EmailSignInScreen as default } from '../../src/screens/identity/EmailSignInScreen';

@@ -1,0 +1,1 @@
+export { StaffSignInScreen as default } from '../../src/screens/identity/StaffSignInScreen';

@@ -1,0 +1,52 @@
+import { useQuery } from '@tanstack/react-query';
+import { api } from './client';
+import { queryClient, refetch } from './queryClient';
+
+const STAYS = '/staff/reservations';
+
+export const staysKey = ['stays'];
+const stayKey = (id) => [...staysKey, 'one', id];
+
+// Stays hold sign-in codes, so they are never saved on the device.
+const useDeskQuery = (queryKey, path, options) =>
+  useQuery({
+    queryKey,
+    queryFn: async () => (await api.get(path)).data,
+    meta: { persist: false },
+    ...options,
+  });
+
+export const useStays = ({ past = false } = {}) =>
+  useDeskQuery([...staysKey, 'list', { past }], `${STAYS}?past=${past}`, {
+    select: (reply) => reply.reservations,
+  });
+
+// No event announces a sign-in or a throttle, so a stay is read afresh each time it is opened.
+export const useStay = (id) => useDeskQuery(stayKey(id), `${STAYS}/${id}`, { staleTime: 0 });
+
+export const useVillaChoices = () =>
+  useDeskQuery([...staysKey, 'villas'], '/staff/desk/villas', {
+    select: (reply) => reply.villas,
+    staleTime: 0,
+  });
+
+/** Every change answers with the stay as it then is. */
+async function change(method, path, data) {
+  const stay = (await api.request({ method, url: STAYS + path, data })).data;
+  queryClient.setQueryData(stayKey(stay.id), stay);
+  refetch(staysKey);
+  return stay;
+}
+
+export const createStay = (stay) => change('post', '', stay);
+export const updateStay = (id, changes) => change('patch', `/${id}`, changes);
+export const reissueCode = (id) => change('post', `/${id}/code`);
+export const unlockStay = (id) => change('post', `/${id}/unlock`);
+export const addGuest = (id, guest) => change('post', `/${id}/guests`, guest);
+export const updateGuest = (id, guestId, changes) =>
+  change('patch', `/${id}/guests/${guestId}`, changes);
+export const removeGuest = (id, guestId) => change('delete', `/${id}/guests/${guestId}`);
+export const revokeDevice = (id, deviceId) => change('delete', `/${id}/devices/${deviceId}`);
+
+export const fetchWelcomeCard = async (id) => (await api.get(`${STAYS}/${id}/card`)).data;
+export const unlockSignIn = (who) => api.post('/staff/desk/unlock', { who });

@@ -1,0 +1,102 @@
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useStays } from '../../api/stays';
+import {
+  Button,
+  ChipRow,
+  EmptyState,
+  IconButton,
+  Input,
+  listPadding,
+  QueryState,
+  Stack,
+  StaffScreen,
+} from '../../components';
+import { useFormat } from '../../hooks/useFormat';
+import { spacing } from '../../theme';
+import { StayRow } from './StayRow';
+import { searchStays, VIEWS } from './stayViews';
+import { UnlockSheet } from './UnlockSheet';
+
+export function DeskScreen() {
+  const { t } = useTranslation();
+  const today = useFormat().today();
+  const [search, setSearch] = useState('');
+  const [view, setView] = useState('all');
+  const [unlocking, setUnlocking] = useState(false);
+  const query = useStays({ past: view === 'past' });
+  const shown = searchStays(query.data ?? [], search).filter((stay) => VIEWS[view](stay, today));
+
+  return (
+    <StaffScreen
+      title={t('common.staff.tools.desk')}
+      scroll={false}
+      action={
+        <IconButton
+          variant="onNavy"
+          icon="lock-open-variant-outline"
+          label={t('identity.desk.unlock.title')}
+          onPress={() => setUnlocking(true)}
+        />
+      }
+      footer={
+        <Button
+          icon="plus"
+          label={t('identity.desk.new')}
+          onPress={() => router.push('/staff/desk/new')}
+        />
+      }
+    >
+      <Stack gap="md" style={styles.filters}>
+        <Input
+          hideLabel
+          icon="magnify"
+          label={t('identity.desk.search')}
+          placeholder={t('identity.desk.search')}
+          autoCorrect={false}
+          enterKeyHint="search"
+          value={search}
+          onChangeText={setSearch}
+        />
+        <ChipRow
+          options={Object.keys(VIEWS).map((value) => ({
+            value,
+            label: t(`identity.desk.views.${value}`),
+          }))}
+          value={view}
+          onChange={setView}
+        />
+      </Stack>
+      <QueryState
+        query={query}
+        isEmpty={() => shown.length === 0}
+        empty={
+          <EmptyState
+            icon="key-outline"
+            title={t('identity.desk.none')}
+            message={t('identity.desk.noneHint')}
+          />
+        }
+      >
+        {() => (
+          <FlashList
+            data={shown}
+            keyExtractor={(stay) => stay.id}
+            renderItem={({ item }) => <StayRow stay={item} />}
+            keyboardShouldPersistTaps="handled"
+            maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={listPadding}
+          />
+        )}
+      </QueryState>
+      {unlocking && <UnlockSheet onClose={() => setUnlocking(false)} />}
+    </StaffScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
+});

@@ -1,0 +1,107 @@
+import { guestForm } from '@concierge/rules/stayForms';
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { addGuest, removeGuest, updateGuest, useStay } from '../../api/stays';
+import { Button, goBack, Notice, QueryState, StaffScreen } from '../../components';
+import { FormError, ToggleField, useZodForm } from '../../components/form';
+import { newId } from '../../services/ids';
+import { ContactFields } from '../identity/ContactFields';
+import { useSaveAndLeave } from '../identity/useSaveAndLeave';
+import { ActionButton } from './ActionButton';
+import { LastNameField, NameField } from './StayFields';
+
+const NEW_GUEST = { name: '', lastName: '', email: '', phone: '', isChild: false, maySignIn: true };
+
+function RemoveGuest({ stay, guest }) {
+  const { t } = useTranslation();
+  return (
+    <ActionButton
+      variant="danger"
+      label={t('identity.form.remove')}
+      question={{
+        title: t('identity.form.removeTitle', { name: guest.name }),
+        message: t('identity.form.removeMessage'),
+        confirmLabel: t('identity.form.removeConfirm'),
+        destructive: true,
+      }}
+      action={() => removeGuest(stay.id, guest.id).then(() => goBack())}
+    />
+  );
+}
+
+function GuestForm({ stay, guest }) {
+  const { t } = useTranslation();
+  const [clientId] = useState(newId);
+  const form = useZodForm(guestForm, guest ?? NEW_GUEST);
+  const { control } = form;
+  const isChild = useWatch({ control, name: 'isChild' });
+
+  const saveButton = useSaveAndLeave(form, {
+    save(values, changed) {
+      const lastName = values.lastName ?? stay.lastName;
+      return guest
+        ? updateGuest(stay.id, guest.id, { ...changed, lastName })
+        : addGuest(stay.id, { ...values, lastName, clientId });
+    },
+  });
+
+  return (
+    <>
+      <NameField control={control} name="name" label={t('identity.form.name')} />
+      <LastNameField
+        control={control}
+        hint={t('identity.form.sameLastName', { name: stay.lastName })}
+      />
+      <ToggleField
+        control={control}
+        name="isChild"
+        label={t('identity.form.isChild')}
+        hint={t('identity.form.childHint')}
+      />
+      {!isChild && (
+        <>
+          <ToggleField
+            control={control}
+            name="maySignIn"
+            label={t('identity.form.maySignIn')}
+            hint={t('identity.form.maySignInHint')}
+          />
+          <ContactFields control={control} emailHint={t('identity.form.emailHint')} />
+        </>
+      )}
+      {guest?.contactEmail && guest.contactEmail !== guest.email ? (
+        <Notice message={t('identity.form.contactEmail', { email: guest.contactEmail })} />
+      ) : null}
+      <FormError form={form} />
+      <Button {...saveButton} />
+      {guest && stay.guests.length > 1 && <RemoveGuest stay={stay} guest={guest} />}
+    </>
+  );
+}
+
+/** Edits the guest whom `guestId` names, or without one adds a guest. */
+export function GuestScreen() {
+  const { t } = useTranslation();
+  const { id, guestId } = useLocalSearchParams();
+  const query = useStay(id);
+  const guest = query.data?.guests.find((each) => each.id === guestId);
+
+  return (
+    <StaffScreen
+      title={guest?.name ?? t(guestId ? 'identity.stay.guests' : 'identity.stay.addGuest')}
+      subtitle={query.data?.lastName}
+    >
+      <QueryState query={query}>
+        {(stay) =>
+          guestId && !guest ? (
+            <Notice message={t('identity.form.removed')} />
+          ) : (
+            <GuestForm stay={stay} guest={guest} />
+          )
+        }
+      </QueryState>
+    </StaffScreen>
+  );
+}

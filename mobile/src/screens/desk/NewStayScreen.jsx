@@ -1,0 +1,50 @@
+import { shiftDate } from '@concierge/rules/resortTime';
+import { newStayForm } from '@concierge/rules/stayForms';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { createStay } from '../../api/stays';
+import { Button, StaffScreen } from '../../components';
+import { FormError, useZodForm } from '../../components/form';
+import { useFormat } from '../../hooks/useFormat';
+import { newId } from '../../services/ids';
+import { ContactFields } from '../identity/ContactFields';
+import { useSaveAndLeave } from '../identity/useSaveAndLeave';
+import { showStayError } from './showStayError';
+import { LastNameField, NameField, ReferenceField, WhenAndWhereFields } from './StayFields';
+
+const BLANK = { name: '', lastName: '', email: '', phone: '', villaId: '', reference: '' };
+
+export function NewStayScreen() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [clientId] = useState(newId);
+  const checkIn = format.today();
+  const form = useZodForm(newStayForm, { ...BLANK, checkIn, checkOut: shiftDate(checkIn, 1) });
+  const { control } = form;
+
+  const saveButton = useSaveAndLeave(form, {
+    save: ({ name, email, phone, ...stay }) =>
+      createStay({ ...stay, clientId, guests: [{ name, email, phone }] }),
+    leave: ({ id }) => router.replace(`/staff/desk/${id}`),
+    onError: showStayError(format),
+  });
+
+  return (
+    <StaffScreen
+      title={t('identity.desk.new')}
+      footer={
+        <>
+          <FormError form={form} />
+          <Button {...saveButton} />
+        </>
+      }
+    >
+      <NameField control={control} name="name" label={t('identity.form.leadName')} />
+      <LastNameField control={control} />
+      <WhenAndWhereFields control={control} />
+      <ContactFields control={control} emailHint={t('identity.form.emailHint')} />
+      <ReferenceField control={control} />
+    </StaffScreen>
+  );
+}

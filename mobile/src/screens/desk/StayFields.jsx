@@ -1,0 +1,86 @@
+import { isLive, shareANight } from '@concierge/rules/stay';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useStays, useVillaChoices } from '../../api/stays';
+import { QueryState } from '../../components';
+import { DateField, SelectField, TextField } from '../../components/form';
+import { useFormat } from '../../hooks/useFormat';
+import { datesOf } from './stayViews';
+
+/** The resort's villas, each saying who has it on the nights that the form asks for. */
+function VillaField({ control, stayId }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [checkIn, checkOut, villaId] = useWatch({
+    control,
+    name: ['checkIn', 'checkOut', 'villaId'],
+  });
+  const inTheWay = (useStays().data ?? []).filter(
+    (stay) => stay.id !== stayId && isLive(stay) && shareANight(stay, { checkIn, checkOut }),
+  );
+
+  function takenBy(id) {
+    const stay = inTheWay.find((each) => each.villaId === id);
+    return (
+      stay && t('identity.form.takenBy', { name: stay.lastName, dates: datesOf(stay, format) })
+    );
+  }
+
+  return (
+    <QueryState query={useVillaChoices()}>
+      {(villas) => (
+        <SelectField
+          control={control}
+          name="villaId"
+          label={t('identity.form.villa')}
+          hint={villas.length === 0 ? t('identity.form.noVillas') : takenBy(villaId)}
+          options={villas.map(({ id, number }) => ({
+            value: id,
+            label: t('identity.desk.villa', { number }),
+            hint: takenBy(id),
+          }))}
+        />
+      )}
+    </QueryState>
+  );
+}
+
+export function WhenAndWhereFields({ control, stayId }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <DateField control={control} name="checkIn" label={t('identity.form.checkIn')} />
+      <DateField control={control} name="checkOut" label={t('identity.form.checkOut')} />
+      <VillaField control={control} stayId={stayId} />
+    </>
+  );
+}
+
+export function NameField(props) {
+  return <TextField autoCapitalize="words" autoComplete="off" autoCorrect={false} {...props} />;
+}
+
+export function LastNameField(props) {
+  const { t } = useTranslation();
+  return (
+    <NameField
+      name="lastName"
+      label={t('identity.signIn.lastName')}
+      hint={t('identity.form.lastNameHint')}
+      {...props}
+    />
+  );
+}
+
+export function ReferenceField({ control }) {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      control={control}
+      name="reference"
+      label={t('identity.form.reference')}
+      hint={t('identity.form.referenceHint')}
+      autoCorrect={false}
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card, Inline, Stack, Text } from '../../components';
+import { useFormat } from '../../hooks/useFormat';
+import { spacing } from '../../theme';
+import { StandingBadge } from './StandingBadge';
+import { datesOf } from './stayViews';
+
+export function StayRow({ stay }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const villa = t('identity.desk.villa', { number: stay.villaNumber });
+
+  return (
+    <Card onPress={() => router.push(`/staff/desk/${stay.id}`)} style={styles.card}>
+      <Stack gap="xxs">
+        <Inline spread>
+          <Text variant="eyebrow">{villa}</Text>
+          <StandingBadge stay={stay} />
+        </Inline>
+        <Text variant="heading">{stay.guests[0]?.name ?? stay.lastName}</Text>
+        <Text variant="small">
+          {datesOf(stay, format)} · {t('identity.guestCount', { count: stay.guests.length })}
+        </Text>
+      </Stack>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginBottom: spacing.sm, paddingVertical: spacing.md },
+});

@@ -1,0 +1,69 @@
+import { isLive } from '@concierge/rules/stay';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { updateStay, useStay } from '../../api/stays';
+import { QueryState, Row, RowGroup, StaffScreen } from '../../components';
+import { EraseGuests } from '../admin/EraseGuests';
+import { ActionButton } from './ActionButton';
+import { StayDevices } from './StayDevices';
+import { StayGuests } from './StayGuests';
+import { StaySummary } from './StaySummary';
+import { WelcomeCardSection } from './WelcomeCardSection';
+
+function CancelStay({ stay }) {
+  const { t } = useTranslation();
+  return (
+    <ActionButton
+      variant="danger"
+      label={t('identity.stay.cancel.label')}
+      question={{
+        title: t('identity.stay.cancel.title'),
+        message: t('identity.stay.cancel.message'),
+        confirmLabel: t('identity.stay.cancel.confirm'),
+        cancelLabel: t('identity.stay.cancel.keep'),
+        destructive: true,
+      }}
+      action={() => updateStay(stay.id, { status: 'cancelled' })}
+    />
+  );
+}
+
+export function StayScreen() {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams();
+  const query = useStay(id);
+
+  return (
+    <StaffScreen
+      title={query.data?.lastName ?? t('identity.stay.title')}
+      subtitle={query.data?.reference}
+      onRefresh={query.refetch}
+    >
+      <QueryState query={query}>
+        {(stay) => (
+          <>
+            <StaySummary stay={stay} />
+            <RowGroup>
+              <Row
+                icon="calendar-edit-outline"
+                title={t('identity.stay.edit')}
+                subtitle={t('identity.stay.editHint')}
+                onPress={() => router.push(`/staff/desk/${id}/edit`)}
+              />
+              <Row
+                icon="receipt-text-outline"
+                title={t('identity.stay.charges')}
+                onPress={() => router.push(`/staff/charges/${id}`)}
+              />
+            </RowGroup>
+            {isLive(stay) && <WelcomeCardSection stay={stay} />}
+            <StayGuests stay={stay} />
+            <StayDevices stay={stay} />
+            {isLive(stay) && <CancelStay stay={stay} />}
+            <EraseGuests stay={stay} />
+          </>
+        )}
+      </QueryState>
+    </StaffScreen>
+  );
+}

@@ -1,0 +1,95 @@
+import { DAY } from '@concierge/rules/resortTime';
+import { isLive } from '@concierge/rules/stay';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { updateStay } from '../../api/stays';
+import { Card, Inline, Notice, Stack, Text } from '../../components';
+import { useFormat } from '../../hooks/useFormat';
+import { confirmCheckOut } from '../charges/confirmCheckOut';
+import { ActionButton } from './ActionButton';
+import { StandingBadge } from './StandingBadge';
+import { datesOf } from './stayViews';
+
+/** The one thing that the desk does next with a stay in this status. */
+function NextStep({ stay }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = format.today();
+  const setStatus = (status, dates) => updateStay(stay.id, { status, ...dates });
+
+  const isEarly = today < stay.checkIn;
+  // Leaving early shortens the stay, so that its access and bookings end with it.
+  const leavesEarly = !isEarly && today < stay.checkOut;
+
+  const steps = {
+    booked: {
+      label: t('identity.stay.checkIn'),
+      question: isEarly && {
+        title: t('identity.stay.early.title'),
+        message: t('identity.stay.early.message', { day: format.day(stay.checkIn) }),
+        confirmLabel: t('identity.stay.checkIn'),
+      },
+      action: () => setStatus('in_house', isEarly && { checkIn: today }),
+    },
+    in_house: {
+      label: t('identity.stay.checkOut'),
+      variant: today < stay.checkOut ? 'secondary' : 'primary',
+      action: async () =>
+        (await confirmCheckOut(stay)) &&
+        setStatus('checked_out', leavesEarly && { checkOut: today }),
+    },
+    checked_out: {
+      label: t('identity.stay.reopen'),
+      variant: 'secondary',
+      action: () => setStatus('in_house'),
+    },
+    cancelled: {
+      label: t('identity.stay.restore'),
+      variant: 'secondary',
+      action: () => setStatus('booked'),
+    },
+  };
+  return <ActionButton {...steps[stay.status]} />;
+}
+
+function StillOccupied({ occupant }) {
+  const { t } = useTranslation();
+  const name = occupant.lastName;
+  return (
+    <Notice
+      tone="warning"
+      icon="door-closed"
+      message={t('identity.stay.occupied', { name })}
+      action={{
+        label: t('identity.stay.openOccupant', { name }),
+        onPress: () => router.push(`/staff/desk/${occupant.id}`),
+      }}
+    />
+  );
+}
+
+export function StaySummary({ stay }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = format.today();
+  const count = (Date.parse(stay.checkOut) - Date.parse(stay.checkIn)) / DAY;
+  const isDue = isLive(stay) && stay.checkIn <= today && today < stay.checkOut;
+
+  return (
+    <Card>
+      <Stack gap="md">
+        <Stack gap="xxs">
+          <Inline spread>
+            <Text variant="title">{t('identity.desk.villa', { number: stay.villaNumber })}</Text>
+            <StandingBadge stay={stay} />
+          </Inline>
+          <Text color="muted">
+            {datesOf(stay, format)} · {t('identity.desk.nights', { count })}
+          </Text>
+        </Stack>
+        {isDue && stay.stillInVilla && <StillOccupied occupant={stay.stillInVilla} />}
+        <NextStep stay={stay} />
+      </Stack>
+    </Card>
+  );
+}

@@ -1,0 +1,36 @@
+import { spaceCode } from '@concierge/rules/codes';
+import { colors } from '../../theme';
+import { escapeHtml } from '../../utils/escapeHtml';
+
+const STYLE = `
+  @page { margin: 10mm }
+  body { margin: 0; color: ${colors.ink}; font: 10pt/1.45 -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif }
+  main { box-sizing: border-box; width: 105mm; min-height: 148mm; margin: 0 auto; padding: 10mm; text-align: center;
+    border: 0.3mm solid ${colors.navy}; border-radius: 6mm; overflow-wrap: anywhere }
+  h1 { margin: 2mm 0 1mm; color: ${colors.navy}; font-size: 19pt; line-height: 1.2 }
+  p { margin: 0; text-wrap: balance }
+  svg { display: block; width: 40mm; height: 40mm; margin: 7mm auto 5mm }
+  .resort { color: ${colors.orangeText}; font-size: 8pt; font-weight: 700; letter-spacing: 0.16em; text-transform: uppercase }
+  .code { margin: 5mm 0 2mm; padding-top: 4mm; border-top: 0.2mm solid ${colors.line}; color: ${colors.navy};
+    font-size: 22pt; font-weight: 700; letter-spacing: 0.12em }
+  .small { margin-top: 1mm; color: ${colors.muted}; font-size: 8.5pt }`;
+
+/**
+ * An A6 card. `card` is the server’s reply, with its QR code as SVG. It names nobody: the last name
+ * is the other half of the sign-in, so a card left on a sun bed is not enough to get in.
+ */
+export function welcomeCardHtml({ card, stay, resortName, t, format }) {
+  const say = (key, values) => escapeHtml(t(key, values));
+  return `<!doctype html><meta charset="utf-8"><title>${say('identity.stay.card.heading')}</title>
+    <style>${STYLE}</style>
+    <main>
+      <p class="resort">${escapeHtml(resortName)}</p>
+      <h1>${say('identity.card.welcome')}</h1>
+      <p>${say('common.home.stay', { villa: stay.villaNumber, day: format.day(stay.checkOut) })}</p>
+      ${card.qrSvg}
+      <p>${say('identity.card.scan')}</p>
+      <p class="code">${escapeHtml(spaceCode(card.code))}</p>
+      <p class="small">${say('identity.card.orType', { address: card.address })}</p>
+      <p class="small">${say('identity.card.keepSafe')}</p>
+    </main>`;
+}

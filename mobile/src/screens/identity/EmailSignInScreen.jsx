@@ -1,0 +1,53 @@
+import { signInForms } from '@concierge/rules/signIn';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { requestEmailCode } from '../../api/signIn';
+import { Button } from '../../components';
+import { FormError, showServerError, TextField, useZodForm } from '../../components/form';
+import { EmailCodeStep } from './EmailCodeStep';
+import { SignInFrame } from './SignInFrame';
+
+export function EmailSignInScreen() {
+  const { t } = useTranslation();
+  const [sentTo, setSentTo] = useState(null);
+  const form = useZodForm(signInForms.email, { email: '' });
+  const { isSubmitting } = form.formState;
+
+  const submit = form.handleSubmit(({ email }) =>
+    requestEmailCode(email).then(
+      () => setSentTo(email),
+      (error) => showServerError(form, error),
+    ),
+  );
+
+  if (sentTo) return <EmailCodeStep email={sentTo} onBack={() => setSentTo(null)} />;
+
+  return (
+    <SignInFrame
+      title={t('identity.email.title')}
+      subtitle={t('identity.email.subtitle')}
+      links={
+        <Button
+          variant="link"
+          label={t('identity.email.useCard')}
+          onPress={() => router.dismissTo('/sign-in')}
+        />
+      }
+    >
+      <TextField
+        control={form.control}
+        name="email"
+        label={t('identity.fields.email')}
+        inputMode="email"
+        autoCapitalize="none"
+        autoComplete="email"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onSubmitEditing={submit}
+      />
+      <FormError form={form} />
+      <Button label={t('identity.email.send')} loading={isSubmitting} onPress={submit} />
+    </SignInFrame>
+  );
+}

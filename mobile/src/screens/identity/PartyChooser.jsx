@@ -1,0 +1,48 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { describeError } from '../../api/describeError';
+import { chooseGuest } from '../../api/signIn';
+import { Button, Notice, Row, RowGroup } from '../../components';
+import { startSession } from '../../stores/session';
+import { SignInFrame } from './SignInFrame';
+
+export function PartyChooser({ reply, onStartOver }) {
+  const { t } = useTranslation();
+  const choice = useMutation({
+    mutationFn: async (guestId) => startSession(await chooseGuest(reply, guestId)),
+  });
+
+  return (
+    <SignInFrame
+      title={t('identity.chooser.title')}
+      subtitle={t('identity.chooser.subtitle')}
+      links={
+        <Button variant="link" label={t('identity.chooser.startOver')} onPress={onStartOver} />
+      }
+    >
+      <RowGroup>
+        {[reply.guest, ...reply.alsoMatches].map(({ id, name }) => (
+          <Row
+            key={id}
+            icon="account-outline"
+            title={name}
+            disabled={choice.isPending}
+            onPress={() => choice.mutate(id)}
+          />
+        ))}
+      </RowGroup>
+      {choice.error && (
+        <Notice
+          role="alert"
+          tone="danger"
+          icon="alert-circle-outline"
+          message={
+            choice.error.status === 404
+              ? t('identity.chooser.tooLate')
+              : describeError(choice.error)
+          }
+        />
+      )}
+    </SignInFrame>
+  );
+}

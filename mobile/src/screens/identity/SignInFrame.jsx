@@ -1,0 +1,44 @@
+import { Image } from 'expo-image';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import mark from '../../../assets/images/mark.png';
+import { useResort } from '../../api/resort';
+import { Screen, Stack, Text } from '../../components';
+import { spacing } from '../../theme';
+
+// On anything shorter the picture would push the form's button off the screen.
+const TALL_SCREEN = 700;
+
+/** The navy welcome above a sign-in form, with `links` at the foot of the screen. */
+export function SignInFrame({ title, subtitle, links, children }) {
+  const { name } = useResort();
+  const { height } = useWindowDimensions();
+
+  return (
+    <Screen
+      hero={
+        <>
+          {height >= TALL_SCREEN && <Image source={mark} alt="" style={styles.mark} />}
+          <Text variant="eyebrow" color="gold" style={styles.resort}>
+            {name}
+          </Text>
+          <Text variant="title" color="onNavy" role="heading">
+            {title}
+          </Text>
+          <Text color="onNavyMuted">{subtitle}</Text>
+        </>
+      }
+    >
+      <Stack gap="lg" style={styles.form}>
+        {children}
+      </Stack>
+      <View style={styles.links}>{links}</View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  mark: { width: 88, height: 88, marginTop: spacing.xxxl, marginBottom: spacing.lg },
+  resort: { minHeight: spacing.lg },
+  form: { marginTop: spacing.xs },
+  links: { marginTop: 'auto', flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+});
