@@ -37,6 +37,15 @@ function hashInputs() {
   return hash.digest('hex');
 }
 
+/** Lets the router know every address before it has every screen; see mobile/src/split/. */
+function writeRouteList() {
+  const app = path.join(mobile, 'app');
+  const files = filesUnder(app).map((file) =>
+    `.${file.slice(app.length)}`.replaceAll(path.sep, '/'),
+  );
+  writeFileSync(path.join(mobile, 'dist/routeFiles.json'), JSON.stringify(files));
+}
+
 function exportBundles(folder) {
   const command = ['export', '--platform', 'web', '--max-workers', '2', '--output-dir', folder];
   const { status, stdout, stderr } = spawnSync(
@@ -63,6 +72,7 @@ async function build(stamp) {
 
   console.log('Building the web app. The first time takes a minute or two…');
   await writeIconSubset();
+  writeRouteList();
   exportBundles(draft);
   await writeTextFonts(path.join(draft, 'fonts'));
   // The scanner would otherwise fetch its QR decoder from a CDN.

@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing } from '../theme';
+import { colors, radii } from '../theme';
 import { Text } from './Text';
 
-/** A number pinned to the corner of its parent's icon. */
-export function Count({ value }) {
+/** A number pinned beside the middle of its parent. Put it last, so that it is read last. */
+export function Count({ value, style }) {
   if (!value) return null;
   return (
-    <View style={styles.count}>
+    <View style={[styles.count, style]}>
       <Text variant="tab" color="navyDeep" maxFontSizeMultiplier={1} numberOfLines={1}>
-        {value > 9 ? '9+' : value}
+        {Math.min(value, 99)}
       </Text>
     </View>
   );
@@ -17,8 +17,7 @@ export function Count({ value }) {
 const styles = StyleSheet.create({
   count: {
     position: 'absolute',
-    top: -spacing.xs,
-    right: -10,
+    left: '50%',
     width: 20,
     height: 20,
     alignItems: 'center',

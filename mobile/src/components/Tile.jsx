@@ -9,13 +9,11 @@ import { Text } from './Text';
 export function Tile({ icon, label, count, onPress }) {
   return (
     <Card onPress={onPress} style={styles.tile}>
-      <View>
-        <IconPlate icon={icon} size={46} />
-        <Count value={count} />
-      </View>
+      <IconPlate icon={icon} size={46} />
       <Text variant="smallStrong" center maxFontSizeMultiplier={1.2}>
         {label}
       </Text>
+      <Count value={count} style={styles.count} />
     </Card>
   );
 }
@@ -39,6 +37,7 @@ const GUTTER = 5;
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -GUTTER },
+  count: { top: 10, marginLeft: spacing.md },
   cell: { padding: GUTTER },
   tile: {
     flexGrow: 1,

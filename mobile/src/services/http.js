@@ -4,7 +4,8 @@ const TIMEOUT_MS = 15_000;
 
 /** The server's `{ error, message, ... }` with its `status`, which is 0 when nothing answered. */
 function toApiError({ response, code }) {
-  if (!response) {
+  // A reply that was cut short comes with its success status, and is no answer either.
+  if (!(response?.status >= 400)) {
     const error = code === 'ETIMEDOUT' ? 'timeout' : 'offline';
     return Object.assign(new Error(), { status: 0, error });
   }
@@ -13,6 +14,13 @@ function toApiError({ response, code }) {
     status: response.status,
     retryAfterSeconds: Number(response.headers['retry-after']) || undefined,
   });
+}
+
+// A Wi-Fi sign-in page answers anything with 200, which must not count as a write having arrived.
+function refuseCaptivePortal(response) {
+  const isPage = response.headers['content-type']?.startsWith('text/html');
+  if (isPage && response.config.method !== 'get') throw toApiError({});
+  return response;
 }
 
 /** `onRefusal(error, token)` is told which token was sent, since the session may have changed. */
@@ -28,7 +36,7 @@ export function createHttp({ baseURL, getToken, onRefusal, timeout = TIMEOUT_MS 
     null,
     { synchronous: true },
   );
-  http.interceptors.response.use(null, (failure) => {
+  http.interceptors.response.use(refuseCaptivePortal, (failure) => {
     if (isCancel(failure)) throw failure;
     const error = toApiError(failure);
     onRefusal?.(error, failure.config?.token);

@@ -28,7 +28,7 @@ export function onSessionChange(member) {
 }
 
 // A store that cannot be read or written must not lock anyone in or out.
-const everyMember = (step) => Promise.allSettled(members.map(async (member) => step(member)));
+const forgiving = (step) => new Promise((resolve) => resolve(step())).catch(() => {});
 
 function inTurn(change) {
   const done = lastChange.then(change);
@@ -44,7 +44,8 @@ function personOf({ guest, staff }) {
 
 async function open({ token, person, stayEnded = false }) {
   useSession.setState({ token, stayEnded });
-  await everyMember((member) => member.open?.(person));
+  // One by one, because opening one member may load more of them.
+  for (const member of members) await forgiving(() => member.open?.(person));
   useSession.setState({ person });
 }
 
@@ -83,7 +84,7 @@ export const endSession = ({ wipe }) =>
     if (!person) return;
     useSession.setState(SIGNED_OUT);
     await Promise.all([
-      everyMember((member) => member.close?.({ wipe, person })),
+      ...members.map((member) => forgiving(() => member.close?.({ wipe, person }))),
       secureStorage.removeItem(SESSION_KEY),
     ]);
     if (!wipe) return;

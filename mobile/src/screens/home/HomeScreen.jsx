@@ -4,8 +4,8 @@ import { refetch } from '../../api/queryClient';
 import { Screen, Tile, TileGrid } from '../../components';
 import { UpcomingStrip } from '../bookings/UpcomingStrip';
 import { DietaryPrompt } from '../dietary/DietaryPrompt';
-import { OpenOrders } from '../menu/OpenOrders';
 import { useUnreadCount } from '../messaging/useUnreadCount';
+import { OpenOrders } from '../orders/OpenOrders';
 import { Welcome } from './Welcome';
 
 const TILES = [

@@ -3,12 +3,14 @@ import { SplashScreen, Stack } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { queryClient } from '../../api/queryClient';
 import { useResortRefresh } from '../../api/resort';
-import { restoreDevice, watchDevice } from '../../api/start';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Toast } from '../../components/Toast';
-import { usePerson } from '../../stores/session';
+import { prefetchSignedInCode } from '../../split/signedInCode';
+import { useDevice } from '../../stores/device';
+import { restoreSession, usePerson } from '../../stores/session';
 import { PlatformRoot } from './PlatformRoot';
 import { stackOptions } from './stackOptions';
+import { useDeviceWatch } from './useDeviceWatch';
 
 SplashScreen.preventAutoHideAsync();
 
@@ -18,6 +20,7 @@ function GuardedRoutes() {
   useResortRefresh();
   useEffect(() => {
     SplashScreen.hideAsync();
+    prefetchSignedInCode();
   }, []);
 
   return (
@@ -38,9 +41,11 @@ function GuardedRoutes() {
 
 export function RootLayout() {
   const [restored, setRestored] = useState(false);
+  useDeviceWatch();
   useEffect(() => {
-    restoreDevice().then(() => setRestored(true));
-    return watchDevice();
+    // If what the device saved cannot be read, the app starts signed out.
+    const restoring = Promise.resolve(useDevice.persist.rehydrate()).then(restoreSession);
+    restoring.catch(() => {}).then(() => setRestored(true));
   }, []);
 
   return (

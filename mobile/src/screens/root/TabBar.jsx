@@ -26,13 +26,11 @@ function Tab({ name, selected, count, onPress }) {
       onPress={onPress}
       style={styles.tab}
     >
-      <View>
-        <Icon name={TAB_ICONS[name]} size={24} color={color} />
-        <Count value={count} />
-      </View>
+      <Icon name={TAB_ICONS[name]} size={24} color={color} />
       <Text variant="tab" color={color} numberOfLines={1} maxFontSizeMultiplier={1.1}>
         {label}
       </Text>
+      <Count value={count} style={styles.count} />
       <View style={[styles.mark, selected && styles.selectedMark]} />
     </Touchable>
   );
@@ -80,6 +78,7 @@ const styles = StyleSheet.create({
     paddingBottom: 7,
     borderRadius: radii.card,
   },
+  count: { top: 6, marginLeft: 6 },
   mark: { width: 14, height: 3, marginTop: 1, borderRadius: radii.pill },
   selectedMark: { backgroundColor: colors.gold },
 });

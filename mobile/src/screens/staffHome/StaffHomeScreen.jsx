@@ -6,6 +6,8 @@ import { signOut } from '../../api/signOut';
 import { Button, SectionHeading, StaffScreen, Tile, TileGrid } from '../../components';
 import { useLayout } from '../../hooks/useLayout';
 import { usePerson } from '../../stores/session';
+import { SetUpSteps } from '../admin/SetUpSteps';
+import { useInbox } from '../messaging/useInbox';
 import { toolsFor } from './staffTools';
 
 export function StaffHomeScreen() {
@@ -13,6 +15,7 @@ export function StaffHomeScreen() {
   const person = usePerson();
   const resort = useResort();
   const outlets = useMenu().data?.outlets;
+  const counts = { inbox: useInbox().data?.waiting.length };
   const { isWide } = useLayout();
   const department = t(`common.departments.${person.department}`);
 
@@ -30,6 +33,7 @@ export function StaffHomeScreen() {
         />
       }
     >
+      {person.isAdmin && <SetUpSteps />}
       <SectionHeading title={resort.name} />
       <TileGrid columns={isWide ? 4 : 3}>
         {toolsFor(person, outlets).map(({ name, icon }) => (
@@ -37,6 +41,7 @@ export function StaffHomeScreen() {
             key={name}
             icon={icon}
             label={t(`common.staff.tools.${name}`)}
+            count={counts[name]}
             onPress={() => router.push(`/staff/${name}`)}
           />
         ))}

@@ -5,7 +5,12 @@ const TOOLS = [
   { name: 'board', icon: 'view-column-outline', departments: ['kitchen', 'front'], outlets: true },
   { name: 'inbox', icon: 'inbox-outline', departments: EVERYONE },
   { name: 'rooms', icon: 'bed-outline', departments: ['housekeeping'] },
-  { name: 'calendar', icon: 'calendar-blank-outline', departments: ['spa', 'activities'] },
+  {
+    name: 'calendar',
+    icon: 'calendar-blank-outline',
+    departments: ['spa', 'activities'],
+    admins: true,
+  },
   { name: 'desk', icon: 'key-outline', departments: ['front'], admins: true },
   { name: 'needs', icon: 'account-alert-outline', departments: ['kitchen', 'front'] },
   { name: 'allergens', icon: 'peanut-outline', departments: ['kitchen'], admins: true },

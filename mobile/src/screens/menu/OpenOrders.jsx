@@ -1,1 +1,0 @@
-export { OpenOrders } from '../orders/OpenOrders';

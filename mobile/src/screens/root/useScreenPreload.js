@@ -1,2 +1,0 @@
-/** A phone's app has all its screens with it. */
-export function useScreenPreload() {}

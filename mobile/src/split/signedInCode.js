@@ -1,0 +1,4 @@
+import '../api/sync';
+
+/** A phone's app has all its code with it. */
+export function prefetchSignedInCode() {}

@@ -1,0 +1,3 @@
+import '../api/sync';
+
+export const routeFiles = require.context('../../app', true, /^\.\/(\(guest\)|staff)\/.*\.jsx$/);
