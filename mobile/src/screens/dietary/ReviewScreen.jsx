@@ -38,7 +38,9 @@ function Review({ dish, draft, onOvertaken }) {
   const save = (allergensReviewed) =>
     form.handleSubmit(
       async (values) => {
-        const edit = { ...values, allergensReviewed, seen };
+        // Only the tags are differences from `seen`: the review itself is always this person's word.
+        const { tags, modifiers } = seen;
+        const edit = { ...values, allergensReviewed, seen: { tags, modifiers } };
         try {
           await review.mutateAsync(edit);
           toast(t('common.saved'));
