@@ -1,6 +1,5 @@
 import { i18n } from '../locales';
 
-const t = (key, values) => i18n.t(`messaging.notices.${key}`, values);
 const threadPath = (department) => `/thread/${department}`;
 
 /**
@@ -21,7 +20,7 @@ export const noticeFor = {
     status !== 'open' && {
       id,
       title: i18n.t(`messaging.requests.kinds.${kind}`),
-      body: t(`request.${status}`),
+      body: i18n.t(`messaging.notices.request.${status}`),
       path: kind === 'minibar' ? '/restock' : threadPath(department),
       alsoShownOn: kind === 'minibar' ? [] : ['/special-request'],
     },
@@ -29,8 +28,8 @@ export const noticeFor = {
   'order.status': ({ id, number, status }) =>
     ['on_the_way', 'delivered', 'cancelled'].includes(status) && {
       id,
-      title: t('order.title', { number }),
-      body: t(`order.${status}`),
+      title: i18n.t('messaging.notices.order.title', { number }),
+      body: i18n.t(`messaging.notices.order.${status}`),
       path: `/orders/${id}`,
       alsoShownOn: ['/orders'],
     },
@@ -39,7 +38,7 @@ export const noticeFor = {
     ['confirmed', 'cancelled'].includes(status) && {
       id,
       title: resourceName,
-      body: t(`booking.${status}`),
+      body: i18n.t(`messaging.notices.booking.${status}`),
       path: '/bookings',
       alsoShownOn: ['/book/'],
     },

@@ -1,0 +1,50 @@
+import { findRow } from '../server/models/rows.js';
+import { ids } from '../server/test/support/sampleResort.js';
+import { expect, test } from './support/index.js';
+import { bubbles, button, look, post, reply, type, write } from './support/messaging.js';
+
+test('a reply raises a notification that opens its thread, unless they are off', async ({
+  startResort,
+}) => {
+  const resort = await startResort();
+  const hello = await write(resort, 'anna', 'Hello');
+  const savedToken = async () => (await findRow(resort.db, 'guests', ids.anna)).pushToken;
+  const anna = await resort.open('anna', { path: '/profile' });
+  await expect.poll(savedToken).toMatch(/^local:/);
+  await expect(async () => {
+    await reply(resort, hello, 'Your boat is here');
+    await expect(anna.getByRole('alert')).toContainText('Your boat is here', { timeout: 1000 });
+  }).toPass();
+  await look(anna, 'notification');
+
+  await anna.getByRole('button', { name: /Your boat is here/ }).click();
+  await expect(bubbles(anna)).toContainText('Your boat is here');
+  await button(anna, 'Back').click();
+  await expect(anna.getByRole('tab', { name: 'Messages', exact: true })).toBeVisible();
+
+  await anna.getByRole('switch', { name: /Notifications/ }).click();
+  await expect.poll(savedToken).toBeNull();
+  await reply(resort, hello, 'The captain is waiting');
+  await expect(anna.getByRole('tab', { name: 'Messages, 1 unread' })).toBeVisible();
+  await expect(anna.getByText('The captain is waiting')).toHaveCount(0);
+});
+
+test('an order on its way raises one notification, which opens the order', async ({
+  startResort,
+}) => {
+  const resort = await startResort();
+  const lines = [{ itemId: ids.coconut, qty: 1 }];
+  const order = await post(resort, 'anna', '/orders', { destinationType: 'villa', lines });
+  const anna = await resort.open('anna', { path: '/thread/front' });
+  await type(anna, 'Hello');
+  // A tick that turns shows that the socket is open.
+  await resort.open('front', { path: '/staff/inbox' });
+  await expect(anna.getByText('Delivered')).toBeVisible();
+
+  const kitchen = await resort.as('kitchen');
+  for (const status of ['accepted', 'preparing', 'on_the_way'])
+    await kitchen.patch(`/staff/tickets/${order.tickets[0].id}`, { status }).expect(200);
+
+  await anna.getByRole('button', { name: /We’re bringing it to you now/ }).click();
+  await expect(anna).toHaveURL(new RegExp(`/orders/${order.id}$`));
+});
