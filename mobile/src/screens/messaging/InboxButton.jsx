@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components';
 import { Count } from '../../components/Count';
+import { spacing } from '../../theme';
 import { useInbox } from './useInbox';
 
 /** For the header of a board that staff keep open all day. It appears only while a guest waits. */
@@ -19,7 +20,11 @@ export function InboxButton() {
         label={t('messaging.inbox.open', { count })}
         onPress={() => router.push('/staff/inbox')}
       />
-      <Count value={count} />
+      <Count value={count} style={styles.count} />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  count: { top: -spacing.xs, marginLeft: spacing.xs, pointerEvents: 'none' },
+});
