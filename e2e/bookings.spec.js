@@ -82,10 +82,12 @@ test('a guest books an experience in resort time, sees it on Home, and cancels i
   await button(anna, 'More: Guests').click();
   await button(anna, '09:00').click();
   await expect(confirmButton(anna)).toContainText('900,000 IDR');
+  await anna.getByLabel('Anything we should know?').fill('One of us is a beginner');
   await look(anna, 'book-experience');
   await confirmButton(anna).click();
 
   await expect(anna.getByText('Tomorrow · 09:00–11:00')).toBeVisible();
+  await expect(anna.getByText('“One of us is a beginner”')).toBeVisible();
   await anna.getByRole('tab', { name: 'Home' }).click();
   await anna.getByText('Tomorrow 09:00 · 2 guests').click();
   await button(anna, 'Cancel booking').click();

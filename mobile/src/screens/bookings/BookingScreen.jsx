@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useBookTime, useResources, useSlots } from '../../api/bookings';
 import { describeError } from '../../api/describeError';
 import { Button, Card, EmptyState, QueryState, Screen, Text, toast } from '../../components';
-import { FormError, useZodForm } from '../../components/form';
+import { FormError, useLeaveGuard, useZodForm } from '../../components/form';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import { haptics } from '../../services/haptics';
@@ -24,6 +24,7 @@ function BookingForm({ resource }) {
   const deskAction = useDeskAction(resource.type);
   const form = useZodForm(detailsSchema, { start: null, gender: '', partySize: 1, note: '' });
   const choices = useWatch({ control: form.control });
+  const allowLeaving = useLeaveGuard(Boolean(choices.note));
 
   const slots = query.data?.filter((slot) => givesEnoughNotice(slot, now)) ?? [];
   const times = freeTimes(slots, choices);
@@ -35,6 +36,7 @@ function BookingForm({ resource }) {
       const { status, start } = await booking.mutateAsync({ ...details, slots: time.slots });
       haptics.success();
       toast(t(`bookings.done.${status}`, { when: format.dateTime(start) }));
+      allowLeaving();
       router.dismissTo('/bookings');
     } catch (failure) {
       const message =

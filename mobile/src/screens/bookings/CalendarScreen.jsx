@@ -21,6 +21,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { useNow } from '../../hooks/useNow';
 import { usePerson } from '../../stores/session';
 import { spacing } from '../../theme';
+import { InboxButton } from '../messaging/InboxButton';
 import { CalendarCard } from './CalendarCard';
 import { MoveSheet } from './MoveSheet';
 
@@ -107,7 +108,12 @@ export function CalendarScreen() {
   }
 
   return (
-    <StaffScreen wide title={t('common.staff.tools.calendar')} onRefresh={query.refetch}>
+    <StaffScreen
+      wide
+      action={<InboxButton />}
+      title={t('common.staff.tools.calendar')}
+      onRefresh={query.refetch}
+    >
       <Inline spread wrap gap="md">
         <Inline>
           <IconButton
