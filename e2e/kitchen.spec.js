@@ -156,7 +156,7 @@ test('staff void a line with a reason, and mark a dish and an option sold out', 
 
   await button(board, 'Sold out').click();
   await sheet.getByRole('switch', { name: 'Green papaya salad' }).click();
-  await button(sheet, 'Options of Nasi goreng').click();
+  await button(sheet, 'Options · 2, Nasi goreng').click();
   await sheet.getByRole('switch', { name: 'Prawns' }).click();
   await expect(sheet.getByRole('switch', { name: 'Sold out', checked: false })).toHaveCount(2);
   await checkAccess(board);
@@ -185,6 +185,21 @@ test('the board says when it is not live, and catches up by itself', async ({ st
   await board.context().setOffline(false);
   await expect(card(board, '1 · Juice Bar')).toBeVisible();
   await expect(board.getByText('This board is not live')).toBeHidden();
+});
+
+test('a board that hears of an order but can’t fetch it says so, and tries again', async ({
+  startResort,
+}) => {
+  const resort = await startResort();
+  const board = await openBoard(resort);
+  await expect(board.getByText('No new orders')).toBeVisible();
+
+  await board.route('**/staff/tickets', (route) => route.fulfill({ status: 503, json: {} }));
+  await placeOrder(await resort.as('ren'), [line('coconut')]);
+  await expect(board.getByText('This board is not live')).toBeVisible();
+
+  await board.unroute('**/staff/tickets');
+  await expect(card(board, '1 · Juice Bar')).toBeVisible();
 });
 
 test('the board stays awake, says when sound is blocked, and chimes until a ticket is accepted', async ({

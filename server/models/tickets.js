@@ -32,6 +32,7 @@ const withOrderAndStay = (tickets) =>
       'record',
       'sequence',
       'department',
+      'outlets.position as outletPosition',
       'orders.reservationId',
       'guests.name as guestName',
       'villas.number as villaNumber',
@@ -53,7 +54,7 @@ const selectBoard = prepared((db) => withOrderAndStay(selectOpenTickets(db)));
 /** Oldest first. Sorted here, so that no query planner is tempted to walk every past order. */
 export const openTickets = async (db) =>
   (await selectBoard(db))
-    .sort((a, b) => a.sequence - b.sequence || a.id.localeCompare(b.id))
+    .sort((a, b) => a.sequence - b.sequence || a.outletPosition - b.outletPosition)
     .map(withOrder);
 
 /** The departments that have an open ticket for this stay. */

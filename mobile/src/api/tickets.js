@@ -5,12 +5,15 @@ import { MENU } from './menu';
 import { refetch, updateCached } from './queryClient';
 
 const TICKETS = ['tickets'];
+const RETRY_MS = 3000;
 
 export const useTickets = () =>
   useQuery({
     queryKey: TICKETS,
     queryFn: async () => (await api.get('/staff/tickets')).data.tickets,
     refetchOnMount: 'always',
+    // The event that asked for a failed fetch won't come again.
+    refetchInterval: ({ state }) => state.status === 'error' && RETRY_MS,
   });
 
 let refreshing = false;
@@ -63,9 +66,5 @@ export const useSetAvailable = (itemId) =>
         `/staff/menu-items/${itemId}`,
         optionId ? { options: [{ id: optionId, available }] } : { available },
       ),
-    onSuccess: ({ data: saved }) =>
-      updateCached(MENU, (menu) => ({
-        ...menu,
-        items: menu.items.map((item) => (item.id === itemId ? saved : item)),
-      })),
+    onSuccess: () => refetch(MENU),
   });

@@ -8,6 +8,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { useChosenOutlets } from '../../stores/boardFilter';
 import { usePerson } from '../../stores/session';
 import { spacing } from '../../theme';
+import { InboxButton } from '../messaging/InboxButton';
 import { BoardColumns } from './BoardColumns';
 import { BoardWarnings } from './BoardWarnings';
 import { OutletFilter } from './OutletFilter';
@@ -49,9 +50,19 @@ export function BoardScreen() {
       scroll={false}
       title={t('kitchen.title')}
       subtitle={readOnly ? t('kitchen.readOnly') : undefined}
-      action={isWide && tools}
+      action={
+        <>
+          <InboxButton />
+          {isWide && tools}
+        </>
+      }
       // Below the cards, so that a warning that comes or goes never moves one under a finger.
-      footer={<BoardWarnings chimeFor={readOnly ? null : tickets.filter(isOwn)} />}
+      footer={
+        <BoardWarnings
+          fetchFailed={query.isRefetchError}
+          chimeFor={readOnly ? null : tickets.filter(isOwn)}
+        />
+      }
     >
       {!isWide && tools}
       <QueryState query={query}>

@@ -45,8 +45,8 @@ function Chime({ tickets }) {
 }
 
 /** The ways in which the board could let an order pass unnoticed. It rings for `chimeFor`, if given. */
-export function BoardWarnings({ chimeFor }) {
-  const live = useLive();
+export function BoardWarnings({ chimeFor, fetchFailed }) {
+  const live = useLive() && !fetchFailed;
   return (
     <Stack gap="sm" role="alert">
       {!live && <NotLive />}

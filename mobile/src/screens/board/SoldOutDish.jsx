@@ -14,10 +14,12 @@ export function SoldOutDish({ item, outlet }) {
   const options = optionsOf(item);
   const [expanded, setExpanded] = useState(options.some(({ available }) => !available));
   const { mutate, isPending, error } = useSetAvailable(item.id);
+  const optionsLabel = `${t('kitchen.soldOut.options')} · ${options.length}`;
   const stateOf = (soldOut) => t(soldOut ? 'kitchen.soldOut.label' : 'kitchen.soldOut.onSale');
 
   return (
-    <Stack gap="xs">
+    <Stack gap="sm">
+      <Divider />
       <Toggle
         label={item.name}
         hint={`${outlet.name} · ${stateOf(isSoldOut(item))}`}
@@ -28,13 +30,13 @@ export function SoldOutDish({ item, outlet }) {
       {options.length > 0 && (
         <Touchable
           aria-expanded={expanded}
-          aria-label={t('kitchen.soldOut.optionsOf', { dish: item.name })}
+          aria-label={`${optionsLabel}, ${item.name}`}
           onPress={() => setExpanded(!expanded)}
           style={styles.disclosure}
         >
           <Icon name={expanded ? 'chevron-down' : 'chevron-right'} size={18} />
           <Text variant="smallStrong" color="navy">
-            {t('kitchen.soldOut.options')} · {options.length}
+            {optionsLabel}
           </Text>
         </Touchable>
       )}
@@ -57,7 +59,6 @@ export function SoldOutDish({ item, outlet }) {
           {describeError(error)}
         </Text>
       )}
-      <Divider />
     </Stack>
   );
 }

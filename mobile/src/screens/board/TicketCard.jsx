@@ -3,18 +3,8 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 import { useAcknowledgeAlert, useAdvanceTicket } from '../../api/tickets';
-import {
-  Badge,
-  Button,
-  Card,
-  IconButton,
-  Inline,
-  Notice,
-  Stack,
-  Text,
-  toastError,
-} from '../../components';
-import { DietaryAlert, PartyNeeds } from '../../components/dietary';
+import { Badge, Button, Card, IconButton, Inline, Stack, Text, toastError } from '../../components';
+import { CardBox, DietaryAlert, PartyNeeds } from '../../components/dietary';
 import { useFormat } from '../../hooks/useFormat';
 import { haptics } from '../../services/haptics';
 import { radii, spacing } from '../../theme';
@@ -51,12 +41,14 @@ function Destination({ ticket: { destination, guest, movedAt, movedFrom } }) {
         <Text variant="small">{[guest.name, destination.area].filter(Boolean).join(' · ')}</Text>
       </Stack>
       {movedAt ? (
-        <Notice
-          tone="warning"
-          icon="map-marker-outline"
-          title={t('kitchen.moved', { time: time(movedAt) })}
-          message={t('kitchen.movedFrom', { place: movedFrom })}
-        />
+        <CardBox tone="warning">
+          <Text variant="smallStrong" color="amber">
+            {t('kitchen.moved', { time: time(movedAt) })}
+          </Text>
+          <Text variant="small" color="amber">
+            {t('kitchen.movedFrom', { place: movedFrom })}
+          </Text>
+        </CardBox>
       ) : null}
     </>
   );
