@@ -119,6 +119,7 @@ test('an allergy conflict is ordered only once the guest confirms it', async ({ 
   const resort = await startResort();
   const { card } = await openBoard(resort);
   const phone = await resort.open('anna', { path: '/order' });
+  await expect(button(phone, /^Chicken satay/)).toContainText('Option with peanuts · Mia');
   await button(phone, /^Chicken satay/).click();
   await phone.getByRole('radio', { name: /Peanut sauce/ }).click();
   const warning = phone.getByRole('dialog').getByRole('alert');
@@ -198,6 +199,29 @@ for (const [who, answer, dietary] of [
     expect((await annasRecord(resort)).dietary).toEqual(dietary);
   });
 }
+
+test('a refused allergy holds later orders, after a restart too', async ({ startResort }) => {
+  const resort = await startResort();
+  const phone = await resort.open('anna', { path: '/profile' });
+  const json = { error: 'invalid_request', message: 'That could not be saved' };
+  await phone.route('**/party/*/dietary', (route) => route.fulfill({ status: 400, json }));
+  await addNeed(phone, 'Mia Müller', 'Sesame');
+  await expect(shown(phone, 'A change for Mia wasn’t kept')).toBeVisible();
+  await phone.unroute('**/party/*/dietary');
+
+  await phone.goto(`${resort.url}/app/order`);
+  await button(phone, 'Add Mango lassi').click();
+  await button(phone, /^View cart/).click();
+  await button(phone, /^Place order/).click();
+  await expect(button(phone, 'Withdraw order')).toBeVisible();
+  const cook = await resort.as('kitchen');
+  expect(await fetchBoard(cook)).toEqual([]);
+
+  await button(phone, 'Send it again').click();
+  await expect.poll(() => fetchBoard(cook)).toHaveLength(1);
+  const [{ party, dietaryAlert }] = await fetchBoard(cook);
+  expect([party[2].dietary, dietaryAlert]).toEqual([['allergy_peanuts', 'allergy_sesame'], null]);
+});
 
 test('a form that is open keeps what the desk adds meanwhile', async ({ startResort }) => {
   const resort = await startResort();

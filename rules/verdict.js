@@ -92,6 +92,17 @@ export function flagsFor(party, dish, forGuestId) {
     .sort((a, b) => urgency(a) - urgency(b));
 }
 
+/** The further conflicts among the options of required groups in which nothing is chosen yet. */
+export function conflictsAhead(party, item, optionIds = [], forGuestId) {
+  const offered = item.modifiers
+    .filter(({ min, options }) => min > 0 && !options.some(({ id }) => optionIds.includes(id)))
+    .flatMap(({ options }) => options.map(({ id }) => id));
+  const { tags } = serving(item, optionIds);
+  return flagsFor(party, serving(item, [...optionIds, ...offered]), forGuestId).filter(
+    ({ status, tag }) => status === 'conflict' && !tags.includes(tag),
+  );
+}
+
 /** Only a conflict with an allergy on the record stops an order. */
 export const needsConfirming = (flag) =>
   flag.status === 'conflict' && isAllergy(flag.need) && !flag.unconfirmed;

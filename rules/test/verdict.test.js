@@ -2,7 +2,14 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { ALLERGENS, DISH_TAGS, findContradiction, NEEDS } from '../dietary.js';
-import { allergyConflicts, claimsOf, flagsFor, serving, verdict } from '../verdict.js';
+import {
+  allergyConflicts,
+  claimsOf,
+  conflictsAhead,
+  flagsFor,
+  serving,
+  verdict,
+} from '../verdict.js';
 
 const item = (tags, allergensReviewed = true) => ({
   id: 'dish',
@@ -10,6 +17,7 @@ const item = (tags, allergensReviewed = true) => ({
   allergensReviewed,
   modifiers: [
     {
+      min: 1,
       options: [
         { id: 'egg', name: 'Fried egg', tags: ['contains_eggs'] },
         { id: 'sauce', name: 'Peanut sauce', tags: ['contains_peanuts'] },
@@ -121,4 +129,11 @@ test('only allergies on the record need confirming, each once', () => {
     { itemId: 'dish', guestId: 'mia', need: 'allergy_peanuts' },
   ]);
   assert.deepEqual(allergyConflicts(party, [{ ...line, forGuestId: 'anna' }]), []);
+});
+
+test('a required choice is flagged for what it may bring, until it is made', () => {
+  const needsAhead = (optionIds) =>
+    conflictsAhead(party, item([]), optionIds, 'mia').map(({ need }) => need);
+  assert.deepEqual(needsAhead([]), ['allergy_peanuts']);
+  assert.deepEqual(needsAhead(['tofu']), []);
 });

@@ -1,6 +1,13 @@
 import { isTrace } from '@concierge/rules/dietary';
 import { without } from '@concierge/rules/dietarySync';
-import { claimsOf, flagsFor, needsConfirming, serving, worstOf } from '@concierge/rules/verdict';
+import {
+  claimsOf,
+  conflictsAhead,
+  flagsFor,
+  needsConfirming,
+  serving,
+  worstOf,
+} from '@concierge/rules/verdict';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../Badge';
 import { Inline } from '../Layout';
@@ -21,8 +28,24 @@ function describe(t, { status, need, tag }) {
 /** One badge for each thing found, naming everyone whom it concerns: "Peanuts · Mia". */
 export function FlagBadges({ flags, party }) {
   const { t } = useTranslation();
-  return groupBy(flags, (flag) => describe(t, flag)).map(([what, group]) => (
-    <Badge key={what} label={joined(what, namesOf(group, party))} {...LOOKS[group[0].status]} />
+  return groupBy(flags, (flag) => describe(t, flag)).map(([what, group]) => {
+    const [{ status, need }] = group;
+    const concernsAnyone = status === 'unknown' && hangsOnReview(need);
+    const label = concernsAnyone ? what : joined(what, namesOf(group, party));
+    return <Badge key={what} label={label} {...LOOKS[status]} />;
+  });
+}
+
+/** A choice that the guest still has to make can hide a conflict, such as a peanut sauce. */
+function ChoiceBadges({ flags, party }) {
+  const { t } = useTranslation();
+  return groupBy(flags, ({ tag }) => foodName(t, tag).toLowerCase()).map(([food, group]) => (
+    <Badge
+      key={food}
+      tone="warning"
+      icon="alert-outline"
+      label={joined(t('dietary.inOption', { food }), namesOf(group, party))}
+    />
   ));
 }
 
@@ -44,12 +67,14 @@ function headlineClaims(claims, party) {
 export function DishFlags({ item, optionIds, forGuestId, party, warningsOnly, style }) {
   const dish = serving(item, optionIds);
   const flags = flagsFor(party, dish, forGuestId);
-  const showClaims = !warningsOnly && worstOf(flags) !== 'conflict';
+  const ahead = conflictsAhead(party, item, optionIds, forGuestId);
+  const showClaims = !warningsOnly && worstOf([...flags, ...ahead]) !== 'conflict';
   const claims = showClaims ? headlineClaims(claimsOf(dish), party) : [];
-  if (flags.length + claims.length === 0) return null;
+  if (flags.length + ahead.length + claims.length === 0) return null;
   return (
     <Inline wrap gap="xs" style={style}>
       <FlagBadges flags={flags} party={party} />
+      <ChoiceBadges flags={ahead} party={party} />
       <ClaimBadges claims={claims} />
     </Inline>
   );

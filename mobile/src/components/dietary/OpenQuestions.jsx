@@ -42,7 +42,11 @@ function LostEdit({ entry, party }) {
     <Question
       title={t('dietary.lost.title', { name: shortName(name, party) })}
       lines={changes ? describeChanges(t, changes) : []}
-      message={addsAllergy(entry.payload) ? `${cause}\n${t('dietary.lost.holding')}` : cause}
+      message={
+        addsAllergy(entry.payload)
+          ? `${cause.replace(/\.?$/, '.')} ${t('dietary.lost.holding')}`
+          : cause
+      }
       yes={{ label: t('dietary.lost.again'), onPress: () => sendAgain(entry, person) }}
       no={{
         label: t('dietary.lost.drop'),

@@ -6,14 +6,23 @@ import { Notice } from '../Notice';
 import { Text } from '../Text';
 import { needName, quoted } from './words';
 
+export function Answers({ yes, no }) {
+  return (
+    <Inline wrap>
+      <Button compact variant="navy" style={styles.answer} {...yes} />
+      <Button compact variant="secondary" style={styles.answer} {...no} />
+    </Inline>
+  );
+}
+
 export function Question({ title, lines, message, yes, no }) {
   return (
-    <Notice role="alert" tone="warning" icon="alert-circle-outline" title={title} message={message}>
-      <Text variant="strong">{lines.join('\n')}</Text>
-      <Inline wrap>
-        <Button compact variant="navy" style={styles.answer} {...yes} />
-        <Button compact variant="secondary" style={styles.answer} {...no} />
-      </Inline>
+    <Notice role="alert" tone="warning" icon="alert-circle-outline" title={title}>
+      {lines.length > 0 && <Text variant="strong">{lines.join('\n')}</Text>}
+      <Text variant="small" color="amber">
+        {message}
+      </Text>
+      <Answers yes={yes} no={no} />
     </Notice>
   );
 }

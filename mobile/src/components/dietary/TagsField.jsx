@@ -52,7 +52,6 @@ function TagChips({ tags, onChange }) {
             key={tag}
             label={group === 'claims' ? needName(t, tag) : foodName(t, tag)}
             aria-label={tagName(t, tag)}
-            icon={tags.includes(tag) ? 'check' : 'plus'}
             selected={tags.includes(tag)}
             onPress={() => toggle(tag)}
           />

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useParty } from '../../api/dietary';
-import { Card, IconButton, Inline, Row } from '../../components';
+import { Card, Row } from '../../components';
 import { OpenQuestions } from '../../components/dietary';
 import { needsPath } from '../../components/dietary/KitchenWillSee';
+import { Answers } from '../../components/dietary/Question';
 import { createPersonalStore } from '../../stores/personalStore';
 import { usePerson, useStayEnded } from '../../stores/session';
 
@@ -28,20 +28,15 @@ function FirstQuestion() {
   };
   return (
     <Card>
-      <Inline gap="xs">
-        <Row
-          title={t('dietary.prompt.title')}
-          subtitle={t('dietary.prompt.message')}
-          onPress={open}
-          style={styles.question}
-        />
-        <IconButton
-          variant="tint"
-          icon="close"
-          label={t('dietary.prompt.no')}
-          onPress={markAnswered}
-        />
-      </Inline>
+      <Row
+        icon="chef-hat"
+        title={t('dietary.prompt.title')}
+        subtitle={t('dietary.prompt.message')}
+      />
+      <Answers
+        yes={{ label: t('dietary.prompt.yes'), onPress: open }}
+        no={{ label: t('dietary.prompt.no'), onPress: markAnswered }}
+      />
     </Card>
   );
 }
@@ -54,7 +49,3 @@ export function DietaryPrompt() {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  question: { flex: 1 },
-});

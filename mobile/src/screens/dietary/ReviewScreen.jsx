@@ -70,7 +70,13 @@ function Review({ dish, draft, onOvertaken }) {
     >
       {dish.description ? <Text>{dish.description}</Text> : null}
       <Notice icon="information-outline" message={t('dietary.review.promise')} />
-      <TagsField startOpen control={form.control} name="tags" label={t('dietary.review.dish')} />
+      {/* With options, everything starts closed, so that none is out of sight when saving. */}
+      <TagsField
+        startOpen={seen.modifiers.length === 0}
+        control={form.control}
+        name="tags"
+        label={t('dietary.review.dish')}
+      />
       {seen.modifiers.length > 0 && <SectionHeading title={t('dietary.review.options')} />}
       {optionsOf(seen).map((option, index) => (
         <TagsField
