@@ -157,7 +157,7 @@ test('the spa sees a booking arrive, moves it and cancels it, and the guest sees
   const spa = await resort.open('spa', { path: '/staff/calendar', size: 'tablet' });
   const anna = await resort.open('anna', { path: '/bookings' });
   await button(spa, 'Next day').click();
-  await expect(spa.getByText('Free: 14:00, 15:00, 15:30, 16:00')).toBeVisible();
+  await expect(spa.getByText('Still available: 14:00, 15:00, 15:30, 16:00')).toBeVisible();
 
   await book(await resort.as('ren'), 'massageTomorrow', { note: 'Sore left shoulder' }).expect(201);
   await book(await resort.as('anna'), 'facial1600').expect(201);

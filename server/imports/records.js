@@ -3,11 +3,17 @@ import { isDeepStrictEqual } from 'node:util';
 import { BadCell } from './findings.js';
 
 const SAYS_NOTHING = /^([-–—?]+|n\/a)$/i;
+const ABOUT_ALLERGENS = /all?erg|diet/i;
 const SPREADSHEET_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|#+)$/;
 
 export function checkLayout(sheet, columns, fields, findings) {
   if (sheet.badQuoteRow) return findings.problem('bad_quote', { row: sheet.badQuoteRow });
   if (sheet.rows.length === 0) return findings.problem('no_rows');
+
+  for (const { field, heading, sample } of columns) {
+    if (!field && sample && ABOUT_ALLERGENS.test(heading))
+      findings.note('unread_allergens', { heading });
+  }
 
   const row = sheet.header.number;
   const countOf = (field) => columns.filter((column) => column.field === field).length;

@@ -34,6 +34,8 @@ export const NOTES = {
   status_kept: ({ count }) =>
     `Stays that are further on than the file says, and stay so: ${count}.`,
   cancelled_skipped: ({ count }) => `Cancelled stays with no villa, left out: ${count}.`,
+  unread_allergens: ({ heading }) =>
+    `The column “${heading}” seems to be about allergens or diets, and was not read.`,
   unread_sheets: ({ name, others }) => `Only the sheet “${name}” was read, not ${others}.`,
   dates_maybe_swapped: () =>
     'Some dates are text and some are Excel’s own. Excel may have swapped days and months: check them.',

@@ -48,6 +48,18 @@ test('allergens spread over several columns are all read', async (t) => {
   ]);
 });
 
+test('a column of allergens that is not read is pointed out', async (t) => {
+  const { preview } = await menuImporter(t);
+  const { notes } = await preview([
+    `${HEADINGS};Other allergens;Cost`,
+    'Kitchen;Soto;60K;egg;soy;9K',
+  ]);
+  assert.deepEqual(
+    notes.map(({ code, heading }) => [code, heading]),
+    [['unread_allergens', 'Other allergens']],
+  );
+});
+
 test('importing again updates in place, and keeps what the file leaves out', async (t) => {
   const { apply, dish } = await menuImporter(t);
   const before = await dish('Nasi goreng');

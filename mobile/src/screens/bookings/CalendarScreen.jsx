@@ -1,14 +1,11 @@
 import { hasStarted } from '@concierge/rules/bookings';
-import { shiftDate } from '@concierge/rules/resortTime';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCalendarDay } from '../../api/bookings';
 import {
-  Button,
   ChipRow,
   EmptyState,
-  IconButton,
   Inline,
   QueryState,
   SectionHeading,
@@ -16,6 +13,7 @@ import {
   StaffScreen,
   Text,
 } from '../../components';
+import { DayPicker } from '../../components/DayPicker';
 import { useFormat } from '../../hooks/useFormat';
 import { useLayout } from '../../hooks/useLayout';
 import { useNow } from '../../hooks/useNow';
@@ -115,26 +113,9 @@ export function CalendarScreen() {
       onRefresh={query.refetch}
     >
       <Inline spread wrap gap="md">
-        <Inline>
-          <IconButton
-            variant="outline"
-            icon="chevron-left"
-            label={t('bookings.calendar.previous')}
-            onPress={() => setDate(shiftDate(date, -1))}
-          />
-          <Text variant="heading" center aria-live="polite" style={styles.date}>
-            {format.day(date)}
-          </Text>
-          <IconButton
-            variant="outline"
-            icon="chevron-right"
-            label={t('bookings.calendar.next')}
-            onPress={() => setDate(shiftDate(date, 1))}
-          />
-          {date !== format.today() && (
-            <Button variant="link" label={t('common.today')} onPress={() => setDate(null)} />
-          )}
-        </Inline>
+        <View style={styles.day}>
+          <DayPicker date={date} onChange={setDate} />
+        </View>
         <ChipRow wrap options={groupings} value={by} onChange={setBy} />
       </Inline>
       <QueryState query={query}>{drawDay}</QueryState>
@@ -144,7 +125,7 @@ export function CalendarScreen() {
 }
 
 const styles = StyleSheet.create({
-  date: { minWidth: 100 },
+  day: { width: 280 },
   lanes: {
     flexDirection: 'row',
     flexWrap: 'wrap',
