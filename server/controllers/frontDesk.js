@@ -1,7 +1,9 @@
 import { randomInt } from 'node:crypto';
 
 import { randomCode } from '@concierge/rules/codes';
+import { byText } from '@concierge/rules/sorting';
 import { earliestOpenCheckOut } from '@concierge/rules/stay';
+import { PAST_STAYS_LISTED, searchStays } from '@concierge/rules/staySearch';
 
 import { findParties, findParty } from '../models/guests.js';
 import { findDevices } from '../models/sessions.js';
@@ -15,7 +17,7 @@ import { clearCounters, per, timeToWait, unlockSignIn } from './throttles.js';
 import { Created, once, transaction } from './transaction.js';
 import { stayHolding } from './villaHold.js';
 
-const PAST_STAYS_SHOWN = 500;
+const PAST_STAYS_SEARCHED = 50_000;
 
 // To the desk `email` is the address that it recorded, so saving a record back changes nothing.
 const presentToDesk = (guest) => ({
@@ -36,18 +38,23 @@ async function loadStay(db, id) {
   return { stay, party: await findParty(db, { reservationId: id }) };
 }
 
-/** Every stay that has not ended, or with `past` the latest that have. */
-export async function listStays({ db, now, resort }, { past }) {
-  const from = earliestOpenCheckOut(now(), resort.utcOffset);
-  const stays = await (past
-    ? findStaysBefore(db, from, PAST_STAYS_SHOWN)
-    : findStaysFrom(db, from));
+async function withGuests(db, stays) {
   const guests = await findParties(
     db,
     stays.map(({ id }) => id),
   );
   const parties = groupBy(guests.map(presentToDesk), 'reservationId');
-  return { reservations: stays.map((stay) => ({ ...stay, guests: parties.get(stay.id) ?? [] })) };
+  return stays.map((stay) => ({ ...stay, guests: parties.get(stay.id) ?? [] }));
+}
+
+/** Every stay that has not ended; or with `past` the latest that have, or that `search` finds. */
+export async function listStays({ db, now, resort }, { past, search = '' }) {
+  const from = earliestOpenCheckOut(now(), resort.utcOffset);
+  if (!past) return { reservations: await withGuests(db, await findStaysFrom(db, from)) };
+
+  const stays = await findStaysBefore(db, from, search ? PAST_STAYS_SEARCHED : PAST_STAYS_LISTED);
+  const matching = searchStays(await withGuests(db, stays), search);
+  return { reservations: matching.slice(0, PAST_STAYS_LISTED) };
 }
 
 export async function describeStay(ctx, { id }) {
@@ -71,8 +78,7 @@ export async function describeStay(ctx, { id }) {
 
 export async function listVillaChoices({ db }) {
   const villas = (await findVillas(db)).filter(({ archived }) => !archived);
-  villas.sort((a, b) => a.number.localeCompare(b.number, 'en', { numeric: true }));
-  return { villas: villas.map(({ id, number }) => ({ id, number })) };
+  return { villas: villas.sort(byText('number')).map(({ id, number }) => ({ id, number })) };
 }
 
 const reload = (tx, id) => describeStay(tx, { id });

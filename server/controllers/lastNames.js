@@ -9,7 +9,7 @@ const PARTICLES = new Set(
 );
 
 // As passports write them.
-const SPELLED_OUT = { ä: 'ae', ö: 'oe', ü: 'ue', ø: 'oe', å: 'aa' };
+const SPELLED_OUT = { ä: 'ae', ö: 'oe', ü: 'ue', ø: 'oe', å: 'aa', ə: 'a' };
 
 const HAN = /\p{Script=Han}/u;
 
@@ -31,7 +31,7 @@ function fold(text) {
 
 const spellingsOf = (text) => [
   fold(text),
-  fold(text.replace(/[äöüøå]/g, (letter) => SPELLED_OUT[letter])),
+  fold(text.replace(/[äöüøåə]/g, (letter) => SPELLED_OUT[letter])),
 ];
 
 function isSameName(one, other) {

@@ -6,7 +6,7 @@ import { findParties } from '../models/guests.js';
 import { insertRows, updateRow } from '../models/rows.js';
 import { findStaysBy } from '../models/stays.js';
 import { found } from '../refusal.js';
-import { to } from './audiences.js';
+import { recheckSockets, to } from './audiences.js';
 import { releaseUncoveredBookings } from './bookingChanges.js';
 import { groupBy } from './groupBy.js';
 import { endSessions } from './sessions.js';
@@ -36,6 +36,7 @@ async function applyChanges(tx, { after, changes, edited }, party) {
   if (changes.code || changes.status === 'cancelled') {
     for (const { id } of party) await endSessions(tx, { guestId: id });
   }
+  if (changes.checkOut) recheckSockets(tx, [to.stay(after.id)]);
   if (changes.status || changes.checkIn || changes.checkOut) {
     await releaseUncoveredBookings(tx, after);
   }

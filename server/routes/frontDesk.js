@@ -14,10 +14,14 @@ import { admins, departments, either } from './roles.js';
 
 const STAYS = '/staff/reservations';
 
+const listQuery = z.object({
+  past: z.stringbool().optional(),
+  search: z.string().max(120).optional(),
+});
 const byGuest = byId.extend({ guestId: z.string() });
 
 export const routes = [
-  [`GET ${STAYS}`, desk.listStays, z.object({ past: z.stringbool().optional() })],
+  [`GET ${STAYS}`, desk.listStays, listQuery],
   [`POST ${STAYS}`, desk.addStay, newStaySchema],
   [`GET ${STAYS}/:id`, desk.describeStay, byId],
   [`PATCH ${STAYS}/:id`, desk.editStay, stayChangesSchema],

@@ -8,16 +8,17 @@ export const staysKey = ['stays'];
 const stayKey = (id) => [...staysKey, 'one', id];
 
 // Stays hold sign-in codes, so they are never saved on the device.
-const useDeskQuery = (queryKey, path, options) =>
+const useDeskQuery = (queryKey, path, { params, ...options }) =>
   useQuery({
     queryKey,
-    queryFn: async () => (await api.get(path)).data,
+    queryFn: async () => (await api.get(path, { params })).data,
     meta: { persist: false },
     ...options,
   });
 
-export const useStays = ({ past = false } = {}) =>
-  useDeskQuery([...staysKey, 'list', { past }], `${STAYS}?past=${past}`, {
+export const useStays = (params = {}) =>
+  useDeskQuery([...staysKey, 'list', params], STAYS, {
+    params,
     select: (reply) => reply.reservations,
   });
 

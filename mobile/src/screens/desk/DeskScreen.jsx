@@ -1,3 +1,4 @@
+import { PAST_STAYS_LISTED, searchStays } from '@concierge/rules/staySearch';
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -18,7 +19,7 @@ import {
 import { useFormat } from '../../hooks/useFormat';
 import { spacing } from '../../theme';
 import { StayRow } from './StayRow';
-import { searchStays, VIEWS } from './stayViews';
+import { VIEWS } from './stayViews';
 import { UnlockSheet } from './UnlockSheet';
 
 export function DeskScreen() {
@@ -27,7 +28,12 @@ export function DeskScreen() {
   const [search, setSearch] = useState('');
   const [view, setView] = useState('all');
   const [unlocking, setUnlocking] = useState(false);
-  const query = useStays({ past: view === 'past' });
+  const [searchedInFull, setSearchedInFull] = useState(null);
+  const past = view === 'past';
+  const isFullSearch = past && search === searchedInFull;
+  const query = useStays({ ...(past && { past }), ...(isFullSearch && { search }) });
+  const mayBeOlder =
+    past && !isFullSearch && search !== '' && query.data?.length === PAST_STAYS_LISTED;
   const shown = searchStays(query.data ?? [], search).filter((stay) => VIEWS[view](stay, today));
 
   return (
@@ -69,6 +75,14 @@ export function DeskScreen() {
           value={view}
           onChange={setView}
         />
+        {mayBeOlder && (
+          <Button
+            compact
+            variant="secondary"
+            label={t('identity.desk.searchOlder')}
+            onPress={() => setSearchedInFull(search)}
+          />
+        )}
       </Stack>
       <QueryState
         query={query}

@@ -18,7 +18,6 @@ function NextStep({ stay }) {
   const setStatus = (status, dates) => updateStay(stay.id, { status, ...dates });
 
   const isEarly = today < stay.checkIn;
-  // Leaving early shortens the stay, so that its access and bookings end with it.
   const leavesEarly = !isEarly && today < stay.checkOut;
 
   const steps = {
@@ -34,6 +33,11 @@ function NextStep({ stay }) {
     in_house: {
       label: t('identity.stay.checkOut'),
       variant: today < stay.checkOut ? 'secondary' : 'primary',
+      question: leavesEarly && {
+        title: t('identity.stay.leavesEarly.title'),
+        message: t('identity.stay.leavesEarly.message', { day: format.day(stay.checkOut) }),
+        confirmLabel: t('identity.stay.checkOut'),
+      },
       action: async () =>
         (await confirmCheckOut(stay)) &&
         setStatus('checked_out', leavesEarly && { checkOut: today }),

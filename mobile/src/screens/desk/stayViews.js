@@ -1,6 +1,3 @@
-import { tidyCode } from '@concierge/rules/codes';
-import { matcherFor, searchTextOf } from '@concierge/rules/menuSearch';
-
 /** A stay's status as the desk thinks of it today. */
 export function standingOf({ status, checkIn, checkOut }, today) {
   if (status === 'booked' && checkIn <= today && today <= checkOut) return 'arriving';
@@ -16,25 +13,6 @@ export const VIEWS = {
   leaving: (stay, today) => ['leaving', 'overdue'].includes(standingOf(stay, today)),
   past: () => true,
 };
-
-// Shorter than this, a search is more likely a villa or a name, and would match codes by chance.
-const SHORTEST_CODE_SEARCH = 4;
-
-export function searchStays(stays, typed) {
-  const matchesName = matcherFor(typed);
-  const code = tidyCode(typed);
-  const villa = code.replace(/^VILL?A/, '');
-
-  return stays.filter(
-    (stay) =>
-      tidyCode(stay.villaNumber) === villa ||
-      stay.guests.some(({ name }) =>
-        matchesName(searchTextOf({ name: `${name} ${stay.lastName}` })),
-      ) ||
-      (code.length >= SHORTEST_CODE_SEARCH &&
-        [stay.code, tidyCode(stay.reference ?? '')].some((each) => each.startsWith(code))),
-  );
-}
 
 export const datesOf = (stay, format) =>
   `${format.day(stay.checkIn)} – ${format.day(stay.checkOut)}`;

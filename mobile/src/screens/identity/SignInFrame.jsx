@@ -17,7 +17,9 @@ export function SignInFrame({ title, subtitle, links, children }) {
     <Screen
       hero={
         <>
-          {height >= TALL_SCREEN && <Image source={mark} alt="" style={styles.mark} />}
+          {height >= TALL_SCREEN && (
+            <Image source={mark} accessibilityLabel="" style={styles.mark} />
+          )}
           <Text variant="eyebrow" color="gold" style={styles.resort}>
             {name}
           </Text>

@@ -1,0 +1,145 @@
+import { day, ids, sampleResort } from '../server/test/support/sampleResort.js';
+import { checkAccess, expect, screenshot, test } from './support/index.js';
+
+const button = (page, name) => page.getByRole('button', { name }).filter({ visible: true });
+const field = (page, name) => page.getByLabel(name, { exact: true }).filter({ visible: true });
+const text = (page, words) => page.getByText(words).filter({ visible: true });
+const MULLERS = { path: `/staff/desk/${ids.mullerStay}` };
+
+async function review(page, name) {
+  await checkAccess(page);
+  await screenshot(page, name);
+}
+
+async function chooseVilla(page, name) {
+  await button(page, /^Villa: /).click();
+  await page.getByRole('radio', { name }).click();
+}
+
+test('the desk finds a stay by name, villa or code', async ({ startResort }) => {
+  const page = await (await startResort()).open('front', { path: '/staff/desk' });
+  const stays = button(page, /guests?$/);
+  await expect(stays).toHaveCount(2);
+  await review(page, 'desk');
+
+  for (const [typed, found] of [
+    ['muller', 'Anna Müller'],
+    ['villa 7', 'Ren Tanaka'],
+    ['weber', 'Anna Müller'],
+    ['r4tn 9', 'Ren Tanaka'],
+  ]) {
+    await field(page, 'Name, villa or code').fill(typed);
+    await expect(stays).toHaveText([new RegExp(found)]);
+  }
+  await field(page, 'Name, villa or code').fill('rossi');
+  await expect(text(page, 'No stays here')).toBeVisible();
+  await text(page, /^Past$/).click();
+  await expect(stays).toHaveText([/Giulia Rossi/]);
+});
+
+test('the desk creates a stay, checks it in, adds a guest and prints a card that works', async ({
+  startResort,
+}) => {
+  const resort = await startResort();
+  const page = await resort.open('front', { path: '/staff/desk' });
+  await button(page, 'New stay').click();
+  await field(page, 'Lead guest’s full name').fill('Chidi Okafor');
+  await field(page, 'Last name').fill('Okafor');
+  await chooseVilla(page, /Villa 12/);
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText('Taken by Müller, Tue 9 Mar – Sat 13 Mar');
+  await review(page, 'desk-new');
+  await chooseVilla(page, /Villa 9/);
+  await button(page, 'Save').click();
+
+  await button(page, 'Check in').click();
+  await expect(button(page, 'Check out')).toBeVisible();
+  await button(page, 'Add a guest').click();
+  await field(page, 'Full name').fill('Ada Eze');
+  await field(page, 'Last name').fill('Eze');
+  await review(page, 'desk-guest');
+  await button(page, 'Save').click();
+  await expect(button(page, /^Ada Eze/)).toBeVisible();
+
+  await button(page, 'Print card').click();
+  const card = page.frameLocator('iframe');
+  const code = await card.locator('.code').textContent();
+  await expect(card.locator('svg')).toHaveCount(1);
+  await expect(card.locator('main')).not.toContainText('Okafor');
+  await resort.nobody.post('/auth/session', { code, lastName: 'Eze' }).expect(200);
+
+  const paper = await page.context().newPage();
+  await paper.setViewportSize({ width: 440, height: 620 });
+  await paper.setContent(await page.locator('iframe').getAttribute('srcdoc'));
+  await screenshot(paper, 'welcome-card');
+});
+
+test('extending and moving a stay reaches the guest’s Home, and a new code signs them out', async ({
+  startResort,
+}) => {
+  const resort = await startResort();
+  const anna = await resort.open('anna');
+  const page = await resort.open('front', MULLERS);
+  await expect(anna.getByText('Villa 12')).toBeVisible();
+  await review(page, 'desk-stay');
+
+  await button(page, /Extend or move villa/).click();
+  await field(page, 'Check-out').fill(day(6));
+  await chooseVilla(page, /Villa 9/);
+  await review(page, 'desk-edit');
+  await button(page, 'Save').click();
+  await expect(anna.getByText('Villa 9 · Check-out Tue 16 Mar')).toBeVisible();
+
+  await button(page, 'New code').click();
+  await button(page, 'Issue new code').click();
+  await expect(field(anna, 'Reservation code')).toBeVisible();
+  await expect(text(page, 'Nobody has signed in yet.')).toBeVisible();
+  await expect(text(page, 'K7MP 4XQ2')).toHaveCount(0);
+});
+
+test('the desk unlocks a stay, revokes a device, removes a guest and cancels', async ({
+  startResort,
+}) => {
+  const resort = await startResort();
+  for (let tries = 0; tries < 10; tries += 1) {
+    await resort.nobody.post('/auth/session', { code: 'K7MP4XQ2', lastName: 'Guess' });
+  }
+  const [anna, jonas] = [await resort.as('anna'), await resort.as('jonas')];
+  const page = await resort.open('front', { ...MULLERS, viewport: { width: 820, height: 1500 } });
+  await expect(text(page, /Sign-in is paused/)).toBeVisible();
+  await review(page, 'desk-stay-locked');
+  await button(page, 'Unlock').click();
+  await expect(text(page, /Sign-in is paused/)).toHaveCount(0);
+
+  await button(page, /Sign out: Anna/).click();
+  await expect(button(page, /Sign out: Anna/)).toHaveCount(0);
+  await anna.get('/me').expect(401);
+
+  await button(page, /^Jonas Weber/).click();
+  await button(page, 'Remove from this stay').click();
+  await button(page, /^Remove$/).click();
+  await expect(button(page, 'Add a guest')).toBeVisible();
+  await jonas.get('/me').expect(401);
+
+  await button(page, 'Cancel this stay').click();
+  await button(page, 'Cancel stay').click();
+  await expect(button(page, 'Restore this stay')).toBeVisible();
+});
+
+test('an arrival is led to the stay that has not checked out', async ({ startResort }) => {
+  const file = sampleResort();
+  file.reservations[0].checkOut = day(0);
+  Object.assign(file.reservations[1], { villaId: ids.villa12, checkIn: day(0), status: 'booked' });
+  const page = await (
+    await startResort(file)
+  ).open('front', { path: `/staff/desk/${ids.tanakaStay}` });
+  await expect(text(page, /Müller has not checked out/)).toBeVisible();
+  await review(page, 'desk-turnover');
+
+  await button(page, 'Open Müller’s stay').click();
+  await button(page, 'Check out').click();
+  await expect(button(page, 'Undo check-out')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(button(page, 'Check in')).toBeVisible();
+  await expect(text(page, /has not checked out/)).toHaveCount(0);
+});

@@ -1,0 +1,218 @@
+import { DAY } from '@concierge/rules/resortTime';
+
+import { startMailServer } from '../server/test/support/mailServer.js';
+import { ids, PASSWORD, sampleResort } from '../server/test/support/sampleResort.js';
+import { checkAccess, expect, screenshot, test } from './support/index.js';
+
+const NO_STAY = 'No active stay found for these details';
+
+const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
+const field = (page, name) => page.getByLabel(name, { exact: true }).filter({ visible: true });
+const greeting = (page, name) => page.getByRole('heading', { name: new RegExp(`, ${name}$`) });
+
+async function signIn(page, code, lastName) {
+  await field(page, 'Reservation code').fill(code);
+  await field(page, 'Last name').fill(lastName);
+  await press(page, 'Sign in');
+}
+
+async function review(page, name) {
+  await checkAccess(page);
+  await screenshot(page, name);
+}
+
+function withTwoMullers() {
+  const file = sampleResort();
+  Object.assign(file.reservations[0].guests[1], {
+    name: 'Jonas Müller',
+    lastName: 'Müller',
+    email: 'anna@example.com',
+  });
+  return file;
+}
+
+test('Acceptance 1: Valid sign-in', async ({ startResort }) => {
+  const page = await (await startResort()).open(null);
+  await expect(page.getByText('Pulau Senja Resort')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Email me a code' })).toHaveCount(0);
+  await checkAccess(page);
+
+  await signIn(page, 'k7mp-4xq2', 'mueller');
+  await expect(page.getByText('Villa 12 · Check-out Sat 13 Mar')).toBeVisible();
+});
+
+test('Acceptance 2: Expired reservation', async ({ startResort }) => {
+  const page = await (await startResort()).open(null);
+  await signIn(page, 'E3DD7HJ4', 'Rossi');
+  await expect(page.getByRole('alert')).toContainText(NO_STAY);
+  await expect(field(page, 'Last name')).toHaveValue('Rossi');
+  await review(page, 'sign-in-refused');
+});
+
+test('the welcome card’s link fills in the code, and keeps it from the server', async ({
+  startResort,
+}) => {
+  const resort = await startResort();
+  const card = await (await resort.as('front')).get(`/staff/reservations/${ids.mullerStay}/card`);
+  const page = await resort.open(null, { path: card.body.link.replace(`${resort.url}/app`, '') });
+
+  await expect(field(page, 'Reservation code')).toHaveValue('K7MP 4XQ2');
+  await expect(field(page, 'Last name')).toBeFocused();
+  await page.keyboard.type('Weber');
+  await page.keyboard.press('Enter');
+  await expect(greeting(page, 'Jonas')).toBeVisible();
+  expect(page.url()).not.toContain('K7MP');
+});
+
+test('adults who share a name are asked which of them it is', async ({ startResort }) => {
+  const page = await (await startResort(withTwoMullers())).open(null);
+  await signIn(page, 'K7MP4XQ2', 'Müller');
+  await expect(page.getByRole('heading', { name: 'Which of you is this?' })).toBeVisible();
+  await expect(page.getByText('Mia')).toHaveCount(0);
+  await review(page, 'sign-in-chooser');
+
+  await page.getByRole('button', { name: 'Jonas Müller' }).click();
+  await expect(greeting(page, 'Jonas')).toBeVisible();
+});
+
+test('an emailed code signs in when pasted, through the chooser', async ({ startResort }) => {
+  const mail = await startMailServer();
+  const page = await (await startResort(withTwoMullers(), { smtpUrl: mail.url })).open(null);
+  await expect(page.getByRole('button', { name: 'Email me a code' })).toBeVisible();
+  await screenshot(page, 'sign-in');
+  await press(page, 'Email me a code');
+  await field(page, 'Email').fill(' Anna@Example.com');
+  await review(page, 'sign-in-email');
+  await press(page, 'Send the code');
+  const { code } = await mail.next().finally(mail.stop);
+
+  const box = field(page, 'Six-digit code');
+  await expect(box).toHaveAttribute('autocomplete', 'one-time-code');
+  await box.fill(code === '000000' ? '111111' : '000000');
+  await expect(page.getByRole('alert')).toContainText(NO_STAY);
+  await review(page, 'sign-in-email-code');
+
+  await box.fill(`Your sign-in code is ${code}`);
+  await page.getByRole('button', { name: 'Jonas Müller' }).click();
+  await expect(greeting(page, 'Jonas')).toBeVisible();
+});
+
+test('a throttled guest is told how long to wait, in their language', async ({ startResort }) => {
+  const resort = await startResort();
+  for (let tries = 0; tries < 10; tries += 1) {
+    await resort.nobody.post('/auth/session', { code: 'K7MP4XQ2', lastName: 'Guess' });
+  }
+  const page = await resort.open(null);
+  await signIn(page, 'K7MP4XQ2', 'Müller');
+  await expect(page.getByRole('alert')).toContainText('try again in 15 minutes');
+
+  await press(page, 'Indonesia');
+  await press(page, 'Masuk');
+  await expect(page.getByRole('alert')).toContainText('Coba lagi dalam 15 menit');
+  await screenshot(page, 'sign-in-throttled-id');
+});
+
+test('an ended stay keeps its screens, read-only, and can still sign out', async ({
+  startResort,
+}) => {
+  const resort = await startResort();
+  const page = await resort.open(null);
+  await signIn(page, 'K7MP4XQ2', 'Müller');
+  await expect(page.getByText('Villa 12')).toBeVisible();
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage).includes('villaNumber')))
+    .toBe(true);
+
+  resort.clock.advance(4 * DAY);
+  await page.reload();
+  await expect(page.getByText('Your stay has ended')).toBeVisible();
+  await expect(page.getByText('Villa 12')).toBeVisible();
+  await review(page, 'stay-ended');
+
+  await page.goto(`${resort.url}/app/contact`);
+  await expect(field(page, 'Email')).toHaveValue('anna@example.com');
+  await expect(page.getByRole('button', { name: 'Save' })).toBeDisabled();
+  await press(page, 'Back');
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await press(page, 'Sign out');
+  await expect(field(page, 'Reservation code')).toBeVisible();
+});
+
+test('the next person on a phone finds nothing of the last', async ({ startResort }) => {
+  const page = await (await startResort()).open(null);
+  await signIn(page, 'K7MP4XQ2', 'Müller');
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await expect(page.getByText('anna@example.com')).toBeVisible();
+  await press(page, 'Sign out');
+  await expect(field(page, 'Reservation code')).toHaveValue('');
+
+  await signIn(page, 'R4TN9WC6', 'Tanaka');
+  await expect(page.getByText('Villa 7')).toBeVisible();
+  await expect(page.getByText(/Anna|Müller|Villa 12/)).toHaveCount(0);
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/anna|Müller/i);
+});
+
+test('a guest edits their contact details and signs another device out', async ({
+  startResort,
+}) => {
+  const resort = await startResort();
+  const lost = await resort.open(null);
+  await signIn(lost, 'K7MP4XQ2', 'Müller');
+  await expect(lost.getByText('Villa 12')).toBeVisible();
+
+  const page = await resort.open('anna', { path: '/profile' });
+  await page.getByRole('button', { name: /Contact details/ }).click();
+  await field(page, 'Email').fill('not an address');
+  await press(page, 'Save');
+  await expect(page.getByText('Enter an email address')).toBeVisible();
+  await field(page, 'Email').fill('anna@holiday.example');
+  await review(page, 'contact');
+  await press(page, 'Save');
+  await expect(page.getByText('anna@holiday.example')).toBeVisible();
+
+  await page.getByRole('button', { name: /Your party/ }).click();
+  await expect(page.getByText('Can sign in with the same code')).toBeVisible();
+  await review(page, 'party');
+  await page.keyboard.press('Escape');
+
+  await page.getByRole('button', { name: /Your devices/ }).click();
+  await expect(page.getByText('This device')).toBeVisible();
+  await review(page, 'devices');
+  await page.getByRole('button', { name: /Sign out: .*Chrome/ }).click();
+  await expect(field(lost, 'Reservation code')).toBeVisible();
+  await expect(page.getByRole('button', { name: /Sign out: / })).toHaveCount(1);
+  await page.keyboard.press('Escape');
+
+  await page.getByText('Indonesia').click();
+  await expect(page.getByText('Detail kontak')).toBeVisible();
+  await screenshot(page, 'profile-id');
+});
+
+test('staff land on their department’s screen and change their password', async ({
+  startResort,
+}) => {
+  const resort = await startResort();
+  const page = await resort.open(null);
+  await press(page, 'Staff sign in');
+  await field(page, 'Username').fill('Kitchen');
+  await field(page, 'Password').fill('not the password');
+  await press(page, 'Sign in');
+  await expect(page.getByRole('alert')).toContainText('don’t match');
+  await review(page, 'sign-in-staff');
+  await field(page, 'Password').fill(PASSWORD);
+  await press(page, 'Sign in');
+  await expect(page).toHaveURL(/\/staff\/board$/);
+
+  await page.goto(`${resort.url}/app/staff/account`);
+  await field(page, 'Current password').fill(PASSWORD);
+  await field(page, 'New password').fill('too short');
+  await press(page, 'Change password');
+  await expect(page.getByText('Use at least 10 characters')).toBeVisible();
+  await review(page, 'account');
+  await field(page, 'New password').fill('long enough this time');
+  await press(page, 'Change password');
+  await expect(page.getByText('Your password is changed')).toBeVisible();
+  await resort.nobody
+    .post('/auth/session', { username: 'kitchen', password: 'long enough this time' })
+    .expect(200);
+});

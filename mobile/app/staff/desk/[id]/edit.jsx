@@ -1,0 +1,1 @@
+export { EditStayScreen as default } from '../../../../src/screens/desk/EditStayScreen';

@@ -1,0 +1,1 @@
+export { GuestScreen as default } from '../../../../src/screens/desk/GuestScreen';

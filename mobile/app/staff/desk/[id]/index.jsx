@@ -1,0 +1,1 @@
+export { StayScreen as default } from '../../../../src/screens/desk/StayScreen';

@@ -1,0 +1,1 @@
+export { NewStayScreen as default } from '../../../src/screens/desk/NewStayScreen';
