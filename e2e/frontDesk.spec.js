@@ -81,6 +81,7 @@ test('extending and moving a stay reaches the guest’s Home, and a new code sig
   const anna = await resort.open('anna');
   const page = await resort.open('front', MULLERS);
   await expect(anna.getByText('Villa 12')).toBeVisible();
+  await expect(text(page, 'K7MP 4XQ2')).toBeVisible();
   await review(page, 'desk-stay');
 
   await button(page, /Extend or move villa/).click();

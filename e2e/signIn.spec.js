@@ -21,6 +21,9 @@ async function review(page, name) {
   await screenshot(page, name);
 }
 
+const savedOn = async (page) =>
+  JSON.stringify(await page.context().storageState({ indexedDB: true }));
+
 function withTwoMullers() {
   const file = sampleResort();
   Object.assign(file.reservations[0].guests[1], {
@@ -119,9 +122,7 @@ test('an ended stay keeps its screens, read-only, and can still sign out', async
   const page = await resort.open(null);
   await signIn(page, 'K7MP4XQ2', 'Müller');
   await expect(page.getByText('Villa 12')).toBeVisible();
-  await expect
-    .poll(() => page.evaluate(() => JSON.stringify(localStorage).includes('villaNumber')))
-    .toBe(true);
+  await expect.poll(() => savedOn(page)).toContain('villaNumber');
 
   resort.clock.advance(4 * DAY);
   await page.reload();
@@ -142,14 +143,14 @@ test('the next person on a phone finds nothing of the last', async ({ startResor
   const page = await (await startResort()).open(null);
   await signIn(page, 'K7MP4XQ2', 'Müller');
   await page.getByRole('tab', { name: 'Profile' }).click();
-  await expect(page.getByText('anna@example.com')).toBeVisible();
+  await expect.poll(() => savedOn(page)).toContain('anna@example.com');
   await press(page, 'Sign out');
   await expect(field(page, 'Reservation code')).toHaveValue('');
 
   await signIn(page, 'R4TN9WC6', 'Tanaka');
   await expect(page.getByText('Villa 7')).toBeVisible();
   await expect(page.getByText(/Anna|Müller|Villa 12/)).toHaveCount(0);
-  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/anna|Müller/i);
+  expect(await savedOn(page)).not.toMatch(/anna|Müller/i);
 });
 
 test('a guest edits their contact details and signs another device out', async ({

@@ -23,19 +23,23 @@ export function announceStays(tx, ids) {
   tx.announce('stay.update', {}, ALL_STAFF);
 }
 
-async function applyChanges(tx, { after, changes, edited }, party) {
+async function endLostSessions(tx, { changes, edited }, party = []) {
+  const shutOut =
+    changes.code || changes.status === 'cancelled'
+      ? party
+      : edited
+          .map((edit) => ({ ...edit.guest, ...edit.changes }))
+          .filter((guest) => !canSignIn(guest));
+  for (const { id } of shutOut) await endSessions(tx, { guestId: id });
+}
+
+async function applyChanges(tx, { after, changes, edited }) {
   const checkedOutAt =
     changes.status && (changes.status === 'checked_out' ? toInstant(tx.now()) : null);
   if (hasAny(changes))
     await updateRow(tx.db, 'reservations', after.id, { ...changes, checkedOutAt });
 
-  for (const { guest, changes: edit } of edited) {
-    const updated = await updateRow(tx.db, 'guests', guest.id, edit);
-    if (!canSignIn(updated)) await endSessions(tx, { guestId: guest.id });
-  }
-  if (changes.code || changes.status === 'cancelled') {
-    for (const { id } of party) await endSessions(tx, { guestId: id });
-  }
+  for (const edit of edited) await updateRow(tx.db, 'guests', edit.guest.id, edit.changes);
   if (changes.checkOut) recheckSockets(tx, [to.stay(after.id)]);
   if (changes.status || changes.checkIn || changes.checkOut) {
     await releaseUncoveredBookings(tx, after);
@@ -55,6 +59,8 @@ async function save(tx, inputs, stored) {
     ({ before, changes, added, edited }) => before && [changes, added, edited].some(hasAny),
   );
   if (created.length + changed.length > 0) {
+    // First, so that a revoked socket hears nothing of this write.
+    for (const plan of changed) await endLostSessions(tx, plan, parties.get(plan.after.id));
     // Before as well as after, so that a hold which nothing has recorded yet is seen to end.
     await handOverVillas(tx);
     await insertRows(tx.db, 'reservations', created);
@@ -63,7 +69,7 @@ async function save(tx, inputs, stored) {
       'guests',
       plans.flatMap(({ added }) => added),
     );
-    for (const plan of changed) await applyChanges(tx, plan, parties.get(plan.after.id) ?? []);
+    for (const plan of changed) await applyChanges(tx, plan);
     await handOverVillas(tx);
     announceStays(
       tx,

@@ -68,6 +68,26 @@ test('on a turnover day the villa passes on at check-out, clean', async (t) => {
   assert.equal((await stayOf(chidi)).roomStatus, 'none');
   await restock(chidi).expect(201);
   await assertShutOut(anna, /checked out/);
+  assert.deepEqual((await anna.get('/requests')).body.requests, []);
+});
+
+test('neither stay hears of the other’s time in the villa', async (t) => {
+  const { anna, chidi, setStatus } = await turnover(t);
+  const annas = (await restock(anna)).body;
+  await setStatus('mullerStay', 'checked_out');
+  const chidis = (await restock(chidi)).body;
+  await doNotDisturb(chidi).expect(200);
+
+  async function heardBy(guest) {
+    const socket = await guest.socket(0);
+    socket.send('ping');
+    await socket.next('pong');
+    return socket.frames
+      .filter(({ type }) => ['request.update', 'room.status'].includes(type))
+      .map(({ data }) => data.id);
+  }
+  assert.deepEqual(await heardBy(anna), [annas.id]);
+  assert.deepEqual(await heardBy(chidi), [chidis.id, ids.villa12]);
 });
 
 test('a check-out that the desk forgot yields the next day to a guest who is checked in', async (t) => {

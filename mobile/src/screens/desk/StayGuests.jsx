@@ -9,6 +9,7 @@ import {
   RowGroup,
   SectionHeading,
   Stack,
+  Text,
   Touchable,
 } from '../../components';
 import { NeedsSummary } from '../../components/dietary/NeedsSummary';
@@ -31,14 +32,10 @@ function StayGuest({ stay, guest }) {
         subtitle={facts.filter(Boolean).join(' · ')}
         onPress={() => router.push(`/staff/desk/${stay.id}/guest?guestId=${guest.id}`)}
       />
-      <Touchable
-        aria-label={t('identity.stay.needsOf', { name: guest.name })}
-        onPress={() => router.push(`/staff/needs/${guest.id}`)}
-        style={styles.needs}
-      >
+      <Touchable onPress={() => router.push(`/staff/needs/${guest.id}`)} style={styles.needs}>
         <Inline>
-          <Icon name="silverware-fork-knife" size={16} color="muted" />
-          <Stack grow>
+          <Stack gap="xs" grow>
+            <Text variant="smallStrong">{t('identity.stay.needs')}</Text>
             <NeedsSummary person={guest} />
           </Stack>
           <Icon name="pencil-outline" size={16} color="muted" />
