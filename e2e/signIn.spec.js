@@ -195,6 +195,8 @@ test('staff land on their department’s screen and change their password', asyn
   const resort = await startResort();
   const page = await resort.open(null);
   await press(page, 'Staff sign in');
+  await press(page, 'I’m a guest');
+  await press(page, 'Staff sign in');
   await field(page, 'Username').fill('Kitchen');
   await field(page, 'Password').fill('not the password');
   await press(page, 'Sign in');

@@ -7,20 +7,20 @@ const printMail = async ({ to, subject, text }) =>
 export function createMailer(settings) {
   if (!settings.smtpUrl) return settings.printMail ? printMail : undefined;
 
-  const transport = import('nodemailer').then(({ createTransport }) =>
-    createTransport({
-      url: settings.smtpUrl,
-      connectionTimeout: SMTP_TIMEOUT_MS,
-      greetingTimeout: SMTP_TIMEOUT_MS,
-      socketTimeout: SMTP_TIMEOUT_MS,
-    }),
-  );
   const ownAddress = `concierge@${new URL(settings.publicUrl ?? settings.smtpUrl).hostname}`;
+  const transport = {
+    url: settings.smtpUrl,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  };
 
-  return async ({ fromName, to, ...mail }) =>
-    (await transport).sendMail({
+  return async ({ fromName, to, ...mail }) => {
+    const { createTransport } = await import('nodemailer');
+    await createTransport(transport).sendMail({
       ...mail,
       from: settings.mailFrom ?? { name: fromName, address: ownAddress },
       to: { address: to },
     });
+  };
 }

@@ -1,6 +1,6 @@
 import { DEPARTMENTS } from '@concierge/rules/departments';
 import { toInstant } from '@concierge/rules/resortTime';
-import { canSignIn } from '@concierge/rules/stay';
+import { canSignIn, isLive } from '@concierge/rules/stay';
 
 import { findParties } from '../models/guests.js';
 import { insertRows, updateRow } from '../models/rows.js';
@@ -33,15 +33,17 @@ async function endLostSessions(tx, { changes, edited }, party = []) {
   for (const { id } of shutOut) await endSessions(tx, { guestId: id });
 }
 
-async function applyChanges(tx, { after, changes, edited }) {
+async function applyChanges(tx, { before, after, changes, edited }) {
   const checkedOutAt =
     changes.status && (changes.status === 'checked_out' ? toInstant(tx.now()) : null);
   if (hasAny(changes))
     await updateRow(tx.db, 'reservations', after.id, { ...changes, checkedOutAt });
 
   for (const edit of edited) await updateRow(tx.db, 'guests', edit.guest.id, edit.changes);
-  if (changes.checkOut) recheckSockets(tx, [to.stay(after.id)]);
-  if (changes.status || changes.checkIn || changes.checkOut) {
+
+  const endsSooner = after.checkOut < before.checkOut;
+  if (endsSooner) recheckSockets(tx, [to.stay(after.id)]);
+  if (endsSooner || after.checkIn > before.checkIn || (changes.status && !isLive(after))) {
     await releaseUncoveredBookings(tx, after);
   }
 }

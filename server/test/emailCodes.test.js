@@ -154,5 +154,6 @@ test('a mail server that hangs and dies delays nothing, is logged, and is used a
   const mail = await startMailServer(port);
   t.after(mail.stop);
   await ask();
-  assert.equal((await mail.next()).to, ANNA);
+  const { from, to } = await mail.next();
+  assert.deepEqual([from, to], ['concierge@127.0.0.1', ANNA]);
 });

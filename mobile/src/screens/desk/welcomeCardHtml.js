@@ -5,7 +5,7 @@ import { escapeHtml } from '../../utils/escapeHtml';
 const STYLE = `
   @page { margin: 10mm }
   body { margin: 0; color: ${colors.ink}; font: 10pt/1.45 -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif }
-  main { box-sizing: border-box; width: 105mm; min-height: 148mm; margin: 0 auto; padding: 10mm; text-align: center;
+  main { display: grid; align-content: center; box-sizing: border-box; width: 105mm; min-height: 148mm; margin: 0 auto; padding: 10mm; text-align: center;
     border: 0.3mm solid ${colors.navy}; border-radius: 6mm; overflow-wrap: anywhere }
   h1 { margin: 2mm 0 1mm; color: ${colors.navy}; font-size: 19pt; line-height: 1.2 }
   p { margin: 0; text-wrap: balance }

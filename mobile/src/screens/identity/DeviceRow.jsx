@@ -12,7 +12,7 @@ export function DeviceRow({ device, owner, onSignOut, loading }) {
   return (
     <Row
       title={owner ?? name}
-      subtitle={owner ? `${name}\n${since}` : since}
+      subtitle={owner && device.device ? `${name}\n${since}` : since}
       trailing={
         <Button
           compact

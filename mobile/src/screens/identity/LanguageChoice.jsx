@@ -13,7 +13,7 @@ export function LanguageChoice() {
   const label = t('identity.profile.language');
   return (
     <>
-      <SectionHeading title={label} />
+      <SectionHeading title={t('identity.profile.preferences')} />
       <Segmented label={label} options={LANGUAGES} value={useLanguage()} onChange={setLanguage} />
     </>
   );

@@ -39,7 +39,8 @@ export function SignInFrame({ title, subtitle, links, children }) {
 }
 
 const styles = StyleSheet.create({
-  mark: { width: 88, height: 88, marginTop: spacing.xxxl, marginBottom: spacing.lg },
+  // The drawing fills the middle half of its file, as the app's icon needs.
+  mark: { width: 160, height: 160, marginLeft: -40, marginBottom: -spacing.lg },
   resort: { minHeight: spacing.lg },
   form: { marginTop: spacing.xs },
   links: { marginTop: 'auto', flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
