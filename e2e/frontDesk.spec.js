@@ -1,15 +1,10 @@
-import { day, ids, sampleResort } from '../server/test/support/sampleResort.js';
-import { checkAccess, expect, screenshot, test } from './support/index.js';
+import { day, ids, PASSWORD, sampleResort } from '../server/test/support/sampleResort.js';
+import { field } from './support/forms.js';
+import { expect, screenshot, test } from './support/index.js';
+import { look } from './support/messaging.js';
+import { button, shown } from './support/ordering.js';
 
-const button = (page, name) => page.getByRole('button', { name }).filter({ visible: true });
-const field = (page, name) => page.getByLabel(name, { exact: true }).filter({ visible: true });
-const text = (page, words) => page.getByText(words).filter({ visible: true });
 const MULLERS = { path: `/staff/desk/${ids.mullerStay}` };
-
-async function review(page, name) {
-  await checkAccess(page);
-  await screenshot(page, name);
-}
 
 async function chooseVilla(page, name) {
   await button(page, /^Villa: /).click();
@@ -20,7 +15,7 @@ test('the desk finds a stay by name, villa or code', async ({ startResort }) => 
   const page = await (await startResort()).open('front', { path: '/staff/desk' });
   const stays = button(page, /guests?$/);
   await expect(stays).toHaveCount(2);
-  await review(page, 'desk');
+  await look(page, 'desk');
 
   for (const [typed, found] of [
     ['muller', 'Anna Müller'],
@@ -32,8 +27,8 @@ test('the desk finds a stay by name, villa or code', async ({ startResort }) => 
     await expect(stays).toHaveText([new RegExp(found)]);
   }
   await field(page, 'Name, villa or code').fill('rossi');
-  await expect(text(page, 'No stays here')).toBeVisible();
-  await text(page, /^Past$/).click();
+  await expect(shown(page, 'No stays here')).toBeVisible();
+  await shown(page, /^Past$/).click();
   await expect(stays).toHaveText([/Giulia Rossi/]);
 });
 
@@ -43,12 +38,12 @@ test('the desk creates a stay, checks it in, adds a guest and prints a card that
   const resort = await startResort();
   const page = await resort.open('front', { path: '/staff/desk' });
   await button(page, 'New stay').click();
-  await field(page, 'Lead guest’s full name').fill('Chidi Okafor');
+  await field(page, 'Full name').fill('Chidi Okafor');
   await field(page, 'Last name').fill('Okafor');
   await chooseVilla(page, /Villa 12/);
   await button(page, 'Save').click();
   await expect(page.getByRole('alert')).toContainText('Taken by Müller, Tue 9 Mar – Sat 13 Mar');
-  await review(page, 'desk-new');
+  await look(page, 'desk-new');
   await chooseVilla(page, /Villa 9/);
   await button(page, 'Save').click();
 
@@ -57,7 +52,7 @@ test('the desk creates a stay, checks it in, adds a guest and prints a card that
   await button(page, 'Add a guest').click();
   await field(page, 'Full name').fill('Ada Eze');
   await field(page, 'Last name').fill('Eze');
-  await review(page, 'desk-guest');
+  await look(page, 'desk-guest');
   await button(page, 'Save').click();
   await expect(button(page, /^Ada Eze/)).toBeVisible();
 
@@ -81,21 +76,21 @@ test('extending and moving a stay reaches the guest’s Home, and a new code sig
   const anna = await resort.open('anna');
   const page = await resort.open('front', MULLERS);
   await expect(anna.getByText('Villa 12')).toBeVisible();
-  await expect(text(page, 'K7MP 4XQ2')).toBeVisible();
-  await review(page, 'desk-stay');
+  await expect(shown(page, 'K7MP 4XQ2')).toBeVisible();
+  await look(page, 'desk-stay');
 
   await button(page, /Extend or move villa/).click();
   await field(page, 'Check-out').fill(day(6));
   await chooseVilla(page, /Villa 9/);
-  await review(page, 'desk-edit');
+  await look(page, 'desk-edit');
   await button(page, 'Save').click();
   await expect(anna.getByText('Villa 9 · Check-out Tue 16 Mar')).toBeVisible();
 
   await button(page, 'New code').click();
   await button(page, 'Issue new code').click();
   await expect(field(anna, 'Reservation code')).toBeVisible();
-  await expect(text(page, 'Nobody has signed in yet.')).toBeVisible();
-  await expect(text(page, 'K7MP 4XQ2')).toHaveCount(0);
+  await expect(shown(page, 'Nobody has signed in yet.')).toBeVisible();
+  await expect(shown(page, 'K7MP 4XQ2')).toHaveCount(0);
 });
 
 test('the desk unlocks a stay, revokes a device, removes a guest and cancels', async ({
@@ -107,10 +102,10 @@ test('the desk unlocks a stay, revokes a device, removes a guest and cancels', a
   }
   const [anna, jonas] = [await resort.as('anna'), await resort.as('jonas')];
   const page = await resort.open('front', { ...MULLERS, viewport: { width: 820, height: 1500 } });
-  await expect(text(page, /Sign-in is paused/)).toBeVisible();
-  await review(page, 'desk-stay-locked');
+  await expect(shown(page, /Sign-in is paused/)).toBeVisible();
+  await look(page, 'desk-stay-locked');
   await button(page, 'Unlock').click();
-  await expect(text(page, /Sign-in is paused/)).toHaveCount(0);
+  await expect(shown(page, /Sign-in is paused/)).toHaveCount(0);
 
   await button(page, /Sign out: Anna/).click();
   await expect(button(page, /Sign out: Anna/)).toHaveCount(0);
@@ -134,13 +129,42 @@ test('an arrival is led to the stay that has not checked out', async ({ startRes
   const page = await (
     await startResort(file)
   ).open('front', { path: `/staff/desk/${ids.tanakaStay}` });
-  await expect(text(page, /Müller has not checked out/)).toBeVisible();
-  await review(page, 'desk-turnover');
+  await expect(shown(page, /Müller has not checked out/)).toBeVisible();
+  await look(page, 'desk-turnover');
 
   await button(page, 'Open Müller’s stay').click();
   await button(page, 'Check out').click();
   await expect(button(page, 'Undo check-out')).toBeVisible();
   await button(page, 'Back').click();
   await expect(button(page, 'Check in')).toBeVisible();
-  await expect(text(page, /has not checked out/)).toHaveCount(0);
+  await expect(shown(page, /has not checked out/)).toHaveCount(0);
+});
+
+test('checking in or out early moves that date to today', async ({ startResort }) => {
+  const file = sampleResort();
+  Object.assign(file.reservations[0], { checkIn: day(1), status: 'booked' });
+  const page = await (await startResort(file)).open('front', MULLERS);
+  const confirm = (name) => button(page.getByRole('dialog'), name).click();
+
+  await button(page, 'Check in').click();
+  await confirm('Check in');
+  await expect(shown(page, 'Wed 10 Mar – Sat 13 Mar')).toBeVisible();
+  await button(page, 'Check out').click();
+  await confirm('Check out');
+  await expect(shown(page, 'Wed 10 Mar – Wed 10 Mar')).toBeVisible();
+});
+
+test('the desk unlocks a colleague', async ({ startResort }) => {
+  const resort = await startResort();
+  const signIn = (password) => resort.nobody.post('/auth/session', { username: 'spa', password });
+  for (let tries = 0; tries < 10; tries += 1) await signIn('guess');
+  await signIn(PASSWORD).expect(429);
+
+  const page = await resort.open('front', { path: '/staff/desk' });
+  await button(page, 'Unlock sign-in').click();
+  await field(page, 'Code, email or username').fill('spa');
+  await look(page, 'desk-unlock');
+  await button(page, /^Unlock$/).click();
+  await expect(shown(page, 'Sign-in is unlocked')).toBeVisible();
+  await signIn(PASSWORD).expect(200);
 });

@@ -2,23 +2,18 @@ import { DAY } from '@concierge/rules/resortTime';
 
 import { startMailServer } from '../server/test/support/mailServer.js';
 import { ids, PASSWORD, sampleResort } from '../server/test/support/sampleResort.js';
+import { field, press } from './support/forms.js';
 import { checkAccess, expect, screenshot, test } from './support/index.js';
+import { composer, look, storedBodies, type } from './support/messaging.js';
 
 const NO_STAY = 'No active stay found for these details';
 
-const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
-const field = (page, name) => page.getByLabel(name, { exact: true }).filter({ visible: true });
 const greeting = (page, name) => page.getByRole('heading', { name: new RegExp(`, ${name}$`) });
 
 async function signIn(page, code, lastName) {
   await field(page, 'Reservation code').fill(code);
   await field(page, 'Last name').fill(lastName);
   await press(page, 'Sign in');
-}
-
-async function review(page, name) {
-  await checkAccess(page);
-  await screenshot(page, name);
 }
 
 const savedOn = async (page) =>
@@ -49,7 +44,7 @@ test('Acceptance 2: Expired reservation', async ({ startResort }) => {
   await signIn(page, 'E3DD7HJ4', 'Rossi');
   await expect(page.getByRole('alert')).toContainText(NO_STAY);
   await expect(field(page, 'Last name')).toHaveValue('Rossi');
-  await review(page, 'sign-in-refused');
+  await look(page, 'sign-in-refused');
 });
 
 test('the welcome card’s link fills in the code, and keeps it from the server', async ({
@@ -72,7 +67,7 @@ test('adults who share a name are asked which of them it is', async ({ startReso
   await signIn(page, 'K7MP4XQ2', 'Müller');
   await expect(page.getByRole('heading', { name: 'Which of you is this?' })).toBeVisible();
   await expect(page.getByText('Mia')).toHaveCount(0);
-  await review(page, 'sign-in-chooser');
+  await look(page, 'sign-in-chooser');
 
   await page.getByRole('button', { name: 'Jonas Müller' }).click();
   await expect(greeting(page, 'Jonas')).toBeVisible();
@@ -85,7 +80,7 @@ test('an emailed code signs in when pasted, through the chooser', async ({ start
   await screenshot(page, 'sign-in');
   await press(page, 'Email me a code');
   await field(page, 'Email').fill(' Anna@Example.com');
-  await review(page, 'sign-in-email');
+  await look(page, 'sign-in-email');
   await press(page, 'Send the code');
   const { code } = await mail.next().finally(mail.stop);
 
@@ -93,7 +88,7 @@ test('an emailed code signs in when pasted, through the chooser', async ({ start
   await expect(box).toHaveAttribute('autocomplete', 'one-time-code');
   await box.fill(code === '000000' ? '111111' : '000000');
   await expect(page.getByRole('alert')).toContainText(NO_STAY);
-  await review(page, 'sign-in-email-code');
+  await look(page, 'sign-in-email-code');
 
   await box.fill(`Your sign-in code is ${code}`);
   await page.getByRole('button', { name: 'Jonas Müller' }).click();
@@ -128,7 +123,7 @@ test('an ended stay keeps its screens, read-only, and can still sign out', async
   await page.reload();
   await expect(page.getByText('Your stay has ended')).toBeVisible();
   await expect(page.getByText('Villa 12')).toBeVisible();
-  await review(page, 'stay-ended');
+  await look(page, 'stay-ended');
 
   await page.goto(`${resort.url}/app/contact`);
   await expect(field(page, 'Email')).toHaveValue('anna@example.com');
@@ -153,6 +148,56 @@ test('the next person on a phone finds nothing of the last', async ({ startResor
   expect(await savedOn(page)).not.toMatch(/anna|Müller/i);
 });
 
+/** Leaves a message on the page's device that can't reach the server. Returns how to let it. */
+async function leaveUnsent(resort, page) {
+  await page.route(`${resort.url}/messages`, (route) => route.abort());
+  await page.goto(`${resort.url}/app/thread/front`);
+  await expect(composer(page)).toBeVisible();
+  await page.context().setOffline(true);
+  await type(page, 'Two more towels');
+  await expect(page.getByText('Not sent yet')).toBeVisible();
+  await page.context().setOffline(false);
+  return () => page.unroute(`${resort.url}/messages`);
+}
+
+test('signing out warns of what is unsent, and then it is gone', async ({ startResort }) => {
+  const resort = await startResort();
+  const page = await resort.open('anna');
+  await leaveUnsent(resort, page);
+  await page.goto(`${resort.url}/app/profile`);
+  await press(page, 'Sign out');
+  await expect(page.getByText('1 item hasn’t been sent')).toBeVisible();
+  await press(page, 'Sign out anyway');
+
+  await expect.poll(() => savedOn(page)).not.toContain('towels');
+  expect(await storedBodies(resort)).toEqual([]);
+});
+
+test('a revoked session’s unsent message waits for that guest, and nobody else', async ({
+  startResort,
+}) => {
+  const resort = await startResort();
+  const page = await resort.open('anna');
+  const letThrough = await leaveUnsent(resort, page);
+  const { code } = (
+    await (await resort.as('front')).post(`/staff/reservations/${ids.mullerStay}/code`)
+  ).body;
+  await expect(field(page, 'Reservation code')).toBeVisible();
+  await letThrough();
+
+  await signIn(page, code, 'Weber');
+  await expect(greeting(page, 'Jonas')).toBeVisible();
+  await page.goto(`${resort.url}/app/thread/front`);
+  await type(page, 'From Jonas');
+  await expect.poll(() => storedBodies(resort)).toEqual(['From Jonas']);
+  await expect(page.getByText('towels')).toHaveCount(0);
+  await page.goto(`${resort.url}/app/profile`);
+  await press(page, 'Sign out');
+
+  await signIn(page, code, 'Müller');
+  await expect.poll(() => storedBodies(resort)).toEqual(['From Jonas', 'Two more towels']);
+});
+
 test('a guest edits their contact details and signs another device out', async ({
   startResort,
 }) => {
@@ -167,18 +212,18 @@ test('a guest edits their contact details and signs another device out', async (
   await press(page, 'Save');
   await expect(page.getByText('Enter an email address')).toBeVisible();
   await field(page, 'Email').fill('anna@holiday.example');
-  await review(page, 'contact');
+  await look(page, 'contact');
   await press(page, 'Save');
   await expect(page.getByText('anna@holiday.example')).toBeVisible();
 
   await page.getByRole('button', { name: /Your party/ }).click();
   await expect(page.getByText('Can sign in with the same code')).toBeVisible();
-  await review(page, 'party');
+  await look(page, 'party');
   await page.keyboard.press('Escape');
 
   await page.getByRole('button', { name: /Your devices/ }).click();
   await expect(page.getByText('This device')).toBeVisible();
-  await review(page, 'devices');
+  await look(page, 'devices');
   await page.getByRole('button', { name: /Sign out: .*Chrome/ }).click();
   await expect(field(lost, 'Reservation code')).toBeVisible();
   await expect(page.getByRole('button', { name: /Sign out: / })).toHaveCount(1);
@@ -201,7 +246,7 @@ test('staff land on their department’s screen and change their password', asyn
   await field(page, 'Password').fill('not the password');
   await press(page, 'Sign in');
   await expect(page.getByRole('alert')).toContainText('don’t match');
-  await review(page, 'sign-in-staff');
+  await look(page, 'sign-in-staff');
   await field(page, 'Password').fill(PASSWORD);
   await press(page, 'Sign in');
   await expect(page).toHaveURL(/\/staff\/board$/);
@@ -211,7 +256,7 @@ test('staff land on their department’s screen and change their password', asyn
   await field(page, 'New password').fill('too short');
   await press(page, 'Change password');
   await expect(page.getByText('Use at least 10 characters')).toBeVisible();
-  await review(page, 'account');
+  await look(page, 'account');
   await field(page, 'New password').fill('long enough this time');
   await press(page, 'Change password');
   await expect(page.getByText('Your password is changed')).toBeVisible();

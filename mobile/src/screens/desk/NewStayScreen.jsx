@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createStay } from '../../api/stays';
-import { Button, StaffScreen } from '../../components';
+import { Button, SectionHeading, StaffScreen } from '../../components';
 import { FormError, useZodForm } from '../../components/form';
 import { useFormat } from '../../hooks/useFormat';
 import { newId } from '../../services/ids';
@@ -31,20 +31,16 @@ export function NewStayScreen() {
   });
 
   return (
-    <StaffScreen
-      title={t('identity.desk.new')}
-      footer={
-        <>
-          <FormError form={form} />
-          <Button {...saveButton} />
-        </>
-      }
-    >
-      <NameField control={control} name="name" label={t('identity.form.leadName')} />
+    <StaffScreen title={t('identity.desk.new')}>
+      <SectionHeading title={t('identity.stay.lead')} />
+      <NameField control={control} name="name" label={t('identity.form.name')} />
       <LastNameField control={control} />
-      <WhenAndWhereFields control={control} />
       <ContactFields control={control} emailHint={t('identity.form.emailHint')} />
+      <SectionHeading title={t('identity.stay.title')} />
       <ReferenceField control={control} />
+      <WhenAndWhereFields control={control} />
+      <FormError form={form} />
+      <Button {...saveButton} />
     </StaffScreen>
   );
 }
