@@ -73,6 +73,7 @@ test('a review never covers an option that was added while it was open', async (
     path: `/staff/allergens/${ids.satay}`,
     size: 'tablet',
   });
+  await button(cook, 'Edit: The dish itself').click();
   await button(cook, 'Contains soy').click();
 
   const [sauce] = sampleResort().menuItems[1].modifiers;
