@@ -4,6 +4,7 @@ import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 
 import { findRow } from '../server/models/rows.js';
+import { line, placeOrder, toSpot } from '../server/test/support/orders.js';
 import { day, ids } from '../server/test/support/sampleResort.js';
 import { choose, field, press } from './support/forms.js';
 import { checkAccess, expect, screenshot, test } from './support/index.js';
@@ -13,11 +14,8 @@ async function review(page, name) {
   await screenshot(page, `admin-${name}`);
 }
 
-async function orderCoconuts(resort, who, qty) {
-  const lines = [{ itemId: ids.coconut, qty }];
-  const order = { clientId: randomUUID(), destinationType: 'spot', spotId: ids.sunBed14, lines };
-  await (await resort.as(who)).post('/orders', order).expect(201);
-}
+const orderCoconuts = async (resort, who, qty) =>
+  placeOrder(await resort.as(who), [line('coconut', qty)], toSpot('sunBed14'));
 
 test('every tile leads to a list and a form', async ({ startResort }) => {
   const resort = await startResort();

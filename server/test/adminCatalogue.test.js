@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
+import { placeOrder } from './support/orders.js';
 import { ids, PASSWORD } from './support/sampleResort.js';
 import { resortFor } from './support/startResort.js';
 
@@ -110,15 +111,7 @@ test('guests see an archived dish or outlet leave the menu, and come back', asyn
 
 test('an outlet with open orders and a villa with a stay to come say what is in the way', async (t) => {
   const { resort, admin } = await asAdmin(t);
-  await (
-    await resort.as('anna')
-  )
-    .post('/orders', {
-      clientId: randomUUID(),
-      destinationType: 'villa',
-      lines: [{ itemId: ids.coconut, qty: 1 }],
-    })
-    .expect(201);
+  await placeOrder(await resort.as('anna'));
 
   for (const change of [{ archived: true }, { department: 'front' }])
     assert.equal(

@@ -6,16 +6,13 @@ import Papa from 'papaparse';
 
 import { MINUTE } from '@concierge/rules/resortTime';
 
+import { line, placeOrder, toSpot } from './support/orders.js';
 import { ids, sampleResort } from './support/sampleResort.js';
 import { resortFor } from './support/startResort.js';
 
 const STATEMENT = `/staff/reservations/${ids.mullerStay}/charges`;
 
-async function orderCoconuts(guest, qty) {
-  const lines = [{ itemId: ids.coconut, qty }];
-  const order = { clientId: randomUUID(), destinationType: 'spot', spotId: ids.sunBed14, lines };
-  return (await guest.post('/orders', order).expect(201)).body;
-}
+const orderCoconuts = (guest, qty) => placeOrder(guest, [line('coconut', qty)], toSpot('sunBed14'));
 
 const post = (desk, more) => desk.post('/staff/postings', { clientId: randomUUID(), ...more });
 

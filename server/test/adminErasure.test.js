@@ -9,6 +9,7 @@ import sharp from 'sharp';
 import { toInstant } from '@concierge/rules/resortTime';
 
 import { backUp } from '../controllers/backups.js';
+import { line, placeOrder } from './support/orders.js';
 import { ids } from './support/sampleResort.js';
 import { resortFor } from './support/startResort.js';
 
@@ -28,10 +29,7 @@ async function uploadPhoto(client) {
 }
 
 const order = (guest, note) =>
-  create(guest, '/orders', {
-    destinationType: 'villa',
-    lines: [{ itemId: ids.coconut, qty: 2, note, forGuestId: ids.mia }],
-  });
+  placeOrder(guest, [line('coconut', 2, [], { note, forGuestId: ids.mia })]);
 
 /** Uses every feature that keeps something about a guest. */
 async function leaveTraces(resort) {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { DESK } from '../support/callers.js';
+import { placeOrder } from '../support/orders.js';
 import { at, day, ids, PASSWORD } from '../support/sampleResort.js';
 
 const forAdmins = (route, input) => ({ route, allowed: ['admin'], input });
@@ -13,10 +14,7 @@ const recordRows = (path, { query, fresh, change, editors = ['admin'] }) => [
 ];
 
 async function withCharge(resort) {
-  const lines = [{ itemId: ids.coconut, qty: 1 }];
-  await (
-    await resort.as('anna')
-  ).post('/orders', { clientId: randomUUID(), destinationType: 'villa', lines });
+  await placeOrder(await resort.as('anna'));
   return { clientId: randomUUID() };
 }
 

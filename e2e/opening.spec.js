@@ -1,0 +1,159 @@
+import { readFile } from 'node:fs/promises';
+
+import { resortDate, shiftDate } from '@concierge/rules/resortTime';
+
+import { concierge, spawnServer } from '../server/test/support/commands.js';
+import { createScratch } from '../server/test/support/scratch.js';
+import { choose, field, press } from './support/forms.js';
+import { checkAccess, expect, screenshot, test as base } from './support/index.js';
+import { button, fillCart, placeCart, shown } from './support/ordering.js';
+import { openPage } from './support/pages.js';
+
+const PASSWORD = 'frangipani at dusk';
+const today = resortDate(Date.now(), '+08:00');
+
+const MENU = [
+  'Outlet,Name,Price,Allergens',
+  'Beach Grill,Sate ayam,Rp 95.000,kacang tanah',
+  'Beach Grill,Es kelapa,40K,none',
+];
+const ARRIVALS = [
+  'Confirmation No;Guest Name;Room;Arrival;Departure',
+  `88120;OKAFOR,CHIDI,Mr.;0012;${today};${shiftDate(today, 3)}`,
+];
+
+const test = base.extend({
+  /** Opens signed-out pages on a resort that `concierge init` has just made. */
+  async openNewResort({ browser, faults }, use) {
+    const place = await createScratch();
+    const input = ['Teluk Biru', '+08:00', 'Dewi Lestari', 'dewi', PASSWORD, ''].join('\n');
+    expect(await concierge(place, ['init'], { input })).toMatchObject({ code: 0 });
+    const resort = await spawnServer(place);
+    const pages = [];
+
+    await use(async (options) => {
+      pages.push(await openPage({ browser, resort, faults }, null, options));
+      return pages.at(-1);
+    });
+
+    for (const page of pages) await page.context().close();
+    await resort.stop();
+    await place.remove();
+  },
+});
+
+async function signInStaff(page, username) {
+  await press(page, 'Staff sign in');
+  await field(page, 'Username').fill(username);
+  await field(page, 'Password').fill(PASSWORD);
+  await press(page, 'Sign in');
+}
+
+async function importFile(page, lines) {
+  const choosing = page.waitForEvent('filechooser');
+  await press(page, 'Choose a file');
+  const buffer = Buffer.from(lines.join('\r\n'));
+  await (await choosing).setFiles({ name: 'export.csv', mimeType: 'text/csv', buffer });
+  await press(page, 'Import');
+  await expect(page.getByText('Imported', { exact: true })).toBeVisible();
+}
+
+async function saveAndGoHome(page, row) {
+  await press(page, 'Save');
+  await expect(button(page, row)).toBeVisible();
+  await press(page, 'Back');
+}
+
+test('a manager opens a new resort through the screens alone', async ({ openNewResort }) => {
+  test.slow();
+  const admin = await openNewResort();
+  await signInStaff(admin, 'dewi');
+  await expect(admin.getByText('0 of 6')).toBeVisible();
+  await checkAccess(admin);
+  await screenshot(admin, 'admin-first-day');
+
+  await test.step('villas', async () => {
+    await button(admin, 'Add your villas').click();
+    await press(admin, 'Add a villa');
+    await field(admin, 'Villa number').fill('7');
+    await press(admin, 'Save and add another');
+    await expect(field(admin, 'Villa number')).toBeEmpty();
+    await field(admin, 'Villa number').fill('12');
+    await saveAndGoHome(admin, 'Villa 7');
+  });
+
+  await test.step('an outlet that is always open', async () => {
+    await button(admin, '2. Add an outlet').click();
+    await press(admin, 'Add an outlet');
+    await field(admin, 'Name').fill('Beach Grill');
+    await field(admin, 'Closes').fill('07:00');
+    await saveAndGoHome(admin, 'Always open');
+  });
+
+  await test.step('a kitchen account', async () => {
+    await button(admin, 'Give your team accounts').click();
+    await press(admin, 'Add a staff member');
+    await field(admin, 'Full name').fill('Made Wirawan');
+    await field(admin, 'Username').fill('made');
+    await field(admin, 'Password').fill(PASSWORD);
+    await choose(admin, 'Department', 'Kitchen');
+    await saveAndGoHome(admin, 'Made Wirawan');
+  });
+
+  await test.step('the menu and the arrivals', async () => {
+    await button(admin, 'Add the menu').click();
+    await press(admin, 'Import');
+    await importFile(admin, MENU);
+    await press(admin, 'Back');
+    await expect(button(admin, 'Sate ayam')).toContainText('95,000 IDR');
+    await press(admin, 'Back');
+    await button(admin, 'Bring in the arrivals').click();
+    await importFile(admin, ARRIVALS);
+    await press(admin, 'Back');
+    await expect(admin.getByText('5 of 6')).toBeVisible();
+  });
+
+  const tagCode = await test.step('a spot tag', async () => {
+    await button(admin, 'Make spot tags').click();
+    await press(admin, 'Add a spot');
+    await field(admin, 'Spot name').fill('Sun bed 1');
+    await field(admin, 'Area').fill('Beach');
+    await press(admin, 'Save');
+    await press(admin, 'Print tags');
+    const printed = await admin.frameLocator('iframe').locator('.code').textContent();
+    await press(admin, 'Back');
+    await expect(admin.getByText('Set up your resort')).toBeHidden();
+    return printed;
+  });
+
+  await press(admin, 'Front desk');
+  await button(admin, /Okafor/i).click();
+  const code = await shown(admin, /^[A-Z2-9]{4}\s?[A-Z2-9]{4}$/).textContent();
+  const cook = await openNewResort({ size: 'tablet' });
+  await signInStaff(cook, 'made');
+
+  await test.step('an imported guest orders to the spot', async () => {
+    const guest = await openNewResort();
+    await field(guest, 'Reservation code').fill(code);
+    await field(guest, 'Last name').fill('Okafor');
+    await press(guest, 'Sign in');
+    await guest.getByRole('tab', { name: 'Order' }).click();
+    await fillCart(guest, 'Sate ayam', 'Es kelapa');
+    await guest.getByRole('radio', { name: 'A spot' }).click();
+    await guest.getByLabel('Or enter the code on the tag').fill(tagCode);
+    await press(guest, 'Deliver here');
+    await placeCart(guest);
+    await expect(cook.getByRole('group', { name: '1 · Beach Grill' })).toContainText('Sun bed 1');
+  });
+
+  await test.step('the desk exports the charge', async () => {
+    await button(admin, 'Room charges').click();
+    await button(admin, 'Export · 1').click();
+    const saving = admin.waitForEvent('download');
+    await press(admin, 'Export and mark as posted');
+    expect(await readFile(await (await saving).path(), 'utf8')).toMatch(
+      /"12","Okafor","88120",1,"order","1 × Sate ayam, 1 × Es kelapa",135000/i,
+    );
+    await expect(admin.getByText('Posted in export 1')).toBeVisible();
+  });
+});
