@@ -236,3 +236,20 @@ test('an export lost on the way is fetched again, and nothing is posted twice', 
   await review(page, 'charges-exported');
   expect((await desk.get('/staff/postings')).body.postings).toHaveLength(1);
 });
+
+test('an outlet gets a break, and a half-typed time is marked beside its field', async ({
+  startResort,
+}) => {
+  const resort = await startResort();
+  const page = await resort.open('admin', { path: `/staff/admin/outlets/${ids.juiceBar}` });
+  await press(page, 'Add a break');
+  await field(page, 'From').fill('1500');
+  await field(page, 'Until').fill('17:3');
+  await press(page, 'Save');
+  await expect(field(page, 'Until')).toHaveAttribute('aria-invalid', 'true');
+  await expect(page.getByRole('group', { name: 'Break 1' }).getByRole('alert')).toBeVisible();
+
+  await field(page, 'Until').fill('1730');
+  await press(page, 'Save');
+  await expect(page.getByRole('button', { name: 'Juice Bar' })).toContainText('closed 15:00–17:30');
+});
