@@ -3,7 +3,12 @@ import * as Haptics from 'expo-haptics';
 import { Linking } from 'react-native';
 import { openApp, startResort } from './support/phone';
 
-// A phone whose owner has refused the camera.
+// A phone whose owner has refused notifications and the camera.
+jest.mock('expo-notifications', () => ({
+  ...jest.createMockFromModule('expo-notifications'),
+  getPermissionsAsync: async () => ({ granted: false, canAskAgain: false }),
+  addNotificationResponseReceivedListener: () => ({ remove() {} }),
+}));
 jest.mock('expo-camera', () => ({
   Camera: { requestCameraPermissionsAsync: async () => ({ granted: false }) },
 }));

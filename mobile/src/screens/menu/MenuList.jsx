@@ -15,6 +15,9 @@ import { hoursLabel } from './wording';
 // Filters replace the list's contents, so there is no position worth holding on to.
 const FREE_POSITION = { disabled: true };
 
+// Each row drawn beyond the screen is drawn again for every chip and keystroke.
+const DRAW_BEYOND_SCREEN = 120;
+
 const keyOf = (row) => row.key;
 const typeOf = (row) => row.type;
 
@@ -67,6 +70,7 @@ export const MenuList = memo(function MenuList({ menu, party, filters, onOpen, o
       renderItem={renderRow}
       keyExtractor={keyOf}
       getItemType={typeOf}
+      drawDistance={DRAW_BEYOND_SCREEN}
       maintainVisibleContentPosition={FREE_POSITION}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
