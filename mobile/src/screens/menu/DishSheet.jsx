@@ -14,6 +14,7 @@ import { Button, Inline, Input, Notice, Sheet, Stack, Stepper, Text } from '../.
 import { DishWarning, ForWhom } from '../../components/dietary';
 import { useFormat } from '../../hooks/useFormat';
 import { cart } from '../../stores/cart';
+import { spacing } from '../../theme';
 import { DishPicture } from './DishPicture';
 import { limitsLabel, OptionGroup } from './OptionGroup';
 import { useResortTime } from './useResortTime';
@@ -114,5 +115,5 @@ export function DishSheet({ item, outlet, line, visible, onClose, onDone }) {
 }
 
 const styles = StyleSheet.create({
-  save: { flex: 1 },
+  save: { flex: 1, paddingHorizontal: spacing.xs },
 });

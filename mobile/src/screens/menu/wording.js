@@ -24,7 +24,7 @@ export function lineDetails(t, { modifiers, forGuestId, note }, party) {
   ].filter(Boolean);
 }
 
-/** Keeps an amount and its currency on one line. */
+/** Keeps words on one line, such as an amount and its currency. */
 export const unbroken = (text) => text.replace(/ /g, '\u00A0');
 
 export const countOf = (lines) => lines.reduce((count, { qty }) => count + qty, 0);

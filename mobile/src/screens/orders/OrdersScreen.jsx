@@ -16,6 +16,7 @@ import {
 } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { sizes, spacing } from '../../theme';
+import { unbroken } from '../menu/wording';
 import { OrderAgain } from './OrderAgain';
 import { OpenOrderCard, UnsentOrderCard } from './OrderCards';
 import { StatusBadge } from './StatusBadge';
@@ -24,17 +25,19 @@ function PastOrder({ order }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { id, number, createdAt, status, lines } = order;
-  const when = `${format.relativeDay(createdAt)} ${format.time(createdAt)}`;
+  const dishes = lines.map(({ qty, name }) => unbroken(`${qty} × `) + name);
 
   return (
     <Card style={styles.past}>
       <Row
         title={t('menu.order.title', { number })}
-        subtitle={`${when} · ${lines.map(({ qty, name }) => `${qty} × ${name}`).join(', ')}`}
-        lines={3}
+        subtitle={`${format.relativeDay(createdAt)} ${format.time(createdAt)}`}
         trailing={<StatusBadge status={status} />}
         onPress={() => router.navigate(`/orders/${id}`)}
       />
+      <Text variant="small" color="ink" numberOfLines={3}>
+        {dishes.join(', ')}
+      </Text>
       <Divider />
       <Inline spread wrap style={styles.foot}>
         <Text variant="strong">
