@@ -7,7 +7,6 @@ import { button, changeDish, fillCart, heading, ordersOf, shown } from './suppor
 const reconnect = (page) => page.context().setOffline(false);
 
 async function disconnect(page) {
-  await page.waitForLoadState('networkidle');
   await page.context().setOffline(true);
   await expect(shown(page, 'You’re offline')).toBeVisible();
 }

@@ -5,7 +5,10 @@ import { openApp, startResort } from './support/phone';
 
 // A phone whose owner has refused notifications and the camera.
 jest.mock('expo-notifications', () => ({
-  ...jest.createMockFromModule('expo-notifications'),
+  AndroidImportance: {},
+  setNotificationHandler() {},
+  setNotificationChannelAsync: async () => {},
+  dismissAllNotificationsAsync: async () => {},
   getPermissionsAsync: async () => ({ granted: false, canAskAgain: false }),
   addNotificationResponseReceivedListener: () => ({ remove() {} }),
 }));
