@@ -20,6 +20,7 @@ const INPUT_FILES = [
   'mobile/babel.config.js',
   'mobile/metro.config.js',
   'mobile/package.json',
+  'mobile/webTrims.js',
   'scripts/buildWeb.js',
 ];
 

@@ -15,6 +15,11 @@ const icon = (size) =>
 
 await mark().resize(1024).toFile(inApp('assets/images/mark.png'));
 await (await icon(1024)).toFile(inApp('assets/images/icon.png'));
+await sharp(await mark().toBuffer())
+  .trim()
+  .resize(264)
+  .png({ palette: true })
+  .toFile(inApp('assets/images/mark-small.png'));
 for (const size of [192, 512]) {
   await (await icon(size)).png({ palette: true }).toFile(inApp(`public/icon-${size}.png`));
 }

@@ -33,6 +33,15 @@
         background: #f4f7fb;
         -webkit-font-smoothing: antialiased;
       }
+      /* Seen only while the app's code is on its way. */
+      body::before {
+        content: '';
+        position: fixed;
+        inset: calc(50% - 48px) calc(50% - 48px);
+        z-index: -1;
+        border-radius: 22px;
+        background: url(/app/icon-192.png) center / cover;
+      }
       #root {
         display: flex;
       }

@@ -21,7 +21,8 @@ const LETTER_RANGES = [
 
 async function writeSubset(source, codePoints, file, targetFormat) {
   const font = await readFile(resolveFromApp(source));
-  const subset = await subsetFont(font, String.fromCodePoint(...codePoints), { targetFormat });
+  const options = { targetFormat, keepFeatures: ['kern'], noHinting: true };
+  const subset = await subsetFont(font, String.fromCodePoint(...codePoints), options);
   await mkdir(path.dirname(file), { recursive: true });
   await writeFile(file, subset);
 }

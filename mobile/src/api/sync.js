@@ -2,6 +2,7 @@
 import { AppState } from 'react-native';
 import { useConnection } from '../stores/connection';
 import { closeOutbox, openOutbox, outbox } from '../stores/outbox';
+import '../stores/personalStore';
 import { onSessionChange } from '../stores/session';
 import { eventTables } from './events';
 import { closeSocket, openSocketFor, wakeSocket } from './live';

@@ -1,15 +1,11 @@
-import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { serverUrl } from '../config/server';
+import { useOnline } from '../stores/connection';
 import { currentToken } from '../stores/session';
 import { colors, radii } from '../theme';
 import { Icon } from './Icon';
-
-function photoSource(photoId, secured) {
-  const uri = `${serverUrl}/photos/${photoId}`;
-  return secured ? { uri, headers: { Authorization: `Bearer ${currentToken()}` } } : { uri };
-}
+import { PictureImage } from './PictureImage';
 
 export function Picture({
   photoId,
@@ -21,21 +17,20 @@ export function Picture({
   label = '',
   style,
 }) {
-  const key = uri ?? photoId;
-  const [failedKey, setFailedKey] = useState(null);
+  const address = uri ?? (photoId && `${serverUrl}/photos/${photoId}`);
+  // A picture that failed offline gets another try when the connection returns.
+  const attempt = `${address} ${useOnline()}`;
+  const [failedAttempt, setFailedAttempt] = useState(null);
 
   return (
     <View style={[styles.frame, size && { width: size, height: size }, style]}>
-      {key && key !== failedKey ? (
-        <Image
-          source={uri ? { uri } : photoSource(photoId, secured)}
-          recyclingKey={key}
-          contentFit={fit}
-          // A guest's own photo must not outlive their session on the phone's disk.
-          cachePolicy={secured ? 'memory' : 'disk'}
-          accessibilityLabel={label}
-          onError={() => setFailedKey(key)}
-          style={StyleSheet.absoluteFill}
+      {address && attempt !== failedAttempt ? (
+        <PictureImage
+          uri={address}
+          token={secured && !uri ? currentToken() : null}
+          fit={fit}
+          label={label}
+          onError={() => setFailedAttempt(attempt)}
         />
       ) : (
         <Icon name={icon} size={size ? Math.round(size * 0.42) : 40} color="orangeText" />

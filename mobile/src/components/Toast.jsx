@@ -11,6 +11,8 @@ const LOOKS = {
   info: { tone: 'info', icon: 'information-outline', shownMs: 5000 },
 };
 
+const BELOW_THE_HEADER = 78;
+
 export function Toast() {
   const toast = useToast();
   const { top } = useSafeAreaInsets();
@@ -24,7 +26,7 @@ export function Toast() {
   }, [toast, shownMs]);
 
   return (
-    <View role="status" style={[styles.place, { top: top + spacing.md }]}>
+    <View role="status" style={[styles.place, { top: top + BELOW_THE_HEADER }]}>
       {toast ? <Notice {...look} title={toast.message} style={styles.toast} /> : null}
     </View>
   );

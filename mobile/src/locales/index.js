@@ -1,16 +1,7 @@
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { en } from './en';
-import { id } from './id';
-
-/** Any area may add words for its own error codes to the shared `errors`. */
-const withErrors = (areas) => ({
-  translation: {
-    ...areas,
-    errors: Object.assign({}, ...Object.values(areas).map((area) => area.errors)),
-  },
-});
+import { en, id } from './atStart';
 
 // Older Android phones report Indonesian by its former code.
 const deviceIsIndonesian = ['id', 'in'].includes(getLocales()[0]?.languageCode);
@@ -18,9 +9,19 @@ const deviceIsIndonesian = ['id', 'in'].includes(getLocales()[0]?.languageCode);
 export const i18n = createInstance();
 
 i18n.use(initReactI18next).init({
-  resources: { en: withErrors(en), id: withErrors(id) },
+  resources: {},
   lng: deviceIsIndonesian ? 'id' : 'en',
   fallbackLng: 'en',
   initAsync: false,
   interpolation: { escapeValue: false },
 });
+
+/** Takes each language's strings by area. Any area may add words to the shared `errors`. */
+export function addStrings(languages) {
+  for (const [language, areas] of Object.entries(languages)) {
+    const errors = Object.assign({}, ...Object.values(areas).map((area) => area.errors));
+    i18n.addResourceBundle(language, 'translation', { ...areas, errors });
+  }
+}
+
+addStrings({ en, id });

@@ -1,3 +1,8 @@
 import '../api/sync';
+import { addStrings } from '../locales';
+import { en } from '../locales/en';
+import { id } from '../locales/id';
+
+addStrings({ en, id });
 
 export const routeFiles = require.context('../../app', true, /^\.\/(\(guest\)|staff)\/.*\.jsx$/);

@@ -1,6 +1,5 @@
-import { Image } from 'expo-image';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import mark from '../../../assets/images/mark.png';
+import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
+import mark from '../../../assets/images/mark-small.png';
 import { useResort } from '../../api/resort';
 import { Screen, Stack, Text } from '../../components';
 import { spacing } from '../../theme';
@@ -17,9 +16,7 @@ export function SignInFrame({ title, subtitle, links, children }) {
     <Screen
       hero={
         <>
-          {height >= TALL_SCREEN && (
-            <Image source={mark} accessibilityLabel="" style={styles.mark} />
-          )}
+          {height >= TALL_SCREEN && <Image source={mark} aria-hidden resizeMode="contain" style={styles.mark} />}
           <Text variant="eyebrow" color="gold" style={styles.resort}>
             {name}
           </Text>

@@ -1,0 +1,17 @@
+import { Image } from 'expo-image';
+import { StyleSheet } from 'react-native';
+
+export function PictureImage({ uri, token, fit, label, onError }) {
+  return (
+    <Image
+      source={token ? { uri, headers: { Authorization: `Bearer ${token}` } } : { uri }}
+      recyclingKey={uri}
+      contentFit={fit}
+      // A guest's own photo must not outlive their session on the phone's disk.
+      cachePolicy={token ? 'memory' : 'disk'}
+      accessibilityLabel={label}
+      onError={onError}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
