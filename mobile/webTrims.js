@@ -1,5 +1,5 @@
 // What the web build swaps or leaves out, to keep the download before sign-in small. Metro does no
-// tree shaking, so a library's index brings all of the library. docs/app.md has the figures.
+// tree shaking, so a library's index brings all of the library.
 const path = require('node:path');
 
 const inApp = (file) => path.join(__dirname, file);

@@ -5,7 +5,6 @@ import { serverUrl } from '../config/server';
 export function watchNetwork(onChange) {
   NetInfo.configure({
     reachabilityUrl: `${serverUrl}/health`,
-    reachabilityMethod: 'GET',
     reachabilityTest: async (response) => response.ok,
     reachabilityShortTimeout: 3_000,
     useNativeReachability: false,

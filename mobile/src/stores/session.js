@@ -58,7 +58,7 @@ function update(changes) {
 export const restoreSession = () =>
   inTurn(async () => {
     const saved = JSON.parse(await secureStorage.getItem(SESSION_KEY));
-    if (saved?.person) await open(saved);
+    if (saved?.person && !currentPerson()) await open(saved);
   });
 
 export const startSession = (reply) =>

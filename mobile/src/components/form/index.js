@@ -1,4 +1,4 @@
-export { DateField } from './DateField';
+// DateField is imported from its own file, which keeps date-fns out of the sign-in download.
 export { FormError } from './FormError';
 export { SelectField } from './SelectField';
 export { NumberField, TextField, TimeField } from './TextField';

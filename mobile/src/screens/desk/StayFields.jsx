@@ -3,7 +3,8 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useStays, useVillaChoices } from '../../api/stays';
 import { QueryState } from '../../components';
-import { DateField, SelectField, TextField } from '../../components/form';
+import { SelectField, TextField } from '../../components/form';
+import { DateField } from '../../components/form/DateField';
 import { useFormat } from '../../hooks/useFormat';
 import { datesOf } from './stayViews';
 

@@ -36,8 +36,7 @@ export function SignInFrame({ title, subtitle, links, children }) {
 }
 
 const styles = StyleSheet.create({
-  // The drawing fills the middle half of its file, as the app's icon needs.
-  mark: { width: 160, height: 160, marginLeft: -40, marginBottom: -spacing.lg },
+  mark: { width: 84, height: 88, marginTop: spacing.xxl, marginBottom: spacing.lg },
   resort: { minHeight: spacing.lg },
   form: { marginTop: spacing.xs },
   links: { marginTop: 'auto', flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },

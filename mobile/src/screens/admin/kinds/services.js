@@ -6,12 +6,12 @@ import { slotAt, WEEKDAYS, weeklyPatternSchema } from '@concierge/rules/weeklySl
 import { z } from 'zod';
 import { applyWeeklyPattern } from '../../../api/catalogue';
 import {
-  DateField,
   NumberField,
   SelectField,
   TimeField,
   ToggleField,
 } from '../../../components/form';
+import { DateField } from '../../../components/form/DateField';
 import { ChipsField } from '../fields/ChipsField';
 import { ListField } from '../fields/ListField';
 import { PhotoField } from '../fields/PhotoField';
