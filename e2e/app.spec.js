@@ -40,7 +40,10 @@ test('staff are offered their own tools', async ({ startResort }) => {
   await checkAccess(sari);
 });
 
-test('a crash is reported without the token, and can be retried', async ({ startResort, faults }) => {
+test('a crash is reported without the token, and can be retried', async ({
+  startResort,
+  faults,
+}) => {
   const anna = await (await startResort()).open('anna');
   await expect(anna.getByText('Villa 12')).toBeVisible();
   await anna.route('**/signedInPart-*', (route) => route.abort(), { times: 1 });

@@ -22,7 +22,9 @@ test('each person reaches only their own screens, and leaves nothing for the nex
   fireEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
   await waitFor(() => expect(app.getPathname()).toBe('/sign-in'));
 
-  await signIn('admin', { staff: { id: 'admin', name: 'Dewi', department: 'front', isAdmin: true } });
+  await signIn('admin', {
+    staff: { id: 'admin', name: 'Dewi', department: 'front', isAdmin: true },
+  });
   await screen.findByRole('button', { name: 'Catalogue' });
   expect(screen.queryByText(/Anna/, { includeHiddenElements: true })).toBeNull();
   expect(require('expo-router').router.canGoBack()).toBe(false);

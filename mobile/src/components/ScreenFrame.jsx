@@ -1,7 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { createContext, useContext, useState } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  RefreshControl,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../theme';
 import { Banners } from './Banners';
@@ -39,7 +46,7 @@ export function ScreenFrame({
   const banners = <Banners style={[column, styles.banners]} />;
 
   return (
-    <View role="main" style={[styles.screen, { paddingBottom }]}>
+    <View role="main" style={[styles.screen, { paddingBottom }, !focused && styles.behind]}>
       {focused && <StatusBar style={statusBar} />}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {header}
@@ -66,6 +73,8 @@ export function ScreenFrame({
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.ground },
+  // On the web, a tab that was left stays under the new one, where the keyboard could reach it.
+  behind: Platform.select({ web: { visibility: 'hidden' }, default: {} }),
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
   column: { width: '100%', alignSelf: 'center' },

@@ -16,7 +16,9 @@ export function SignInFrame({ title, subtitle, links, children }) {
     <Screen
       hero={
         <>
-          {height >= TALL_SCREEN && <Image source={mark} aria-hidden resizeMode="contain" style={styles.mark} />}
+          {height >= TALL_SCREEN && (
+            <Image source={mark} aria-hidden resizeMode="contain" style={styles.mark} />
+          )}
           <Text variant="eyebrow" color="gold" style={styles.resort}>
             {name}
           </Text>

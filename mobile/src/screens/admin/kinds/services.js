@@ -5,12 +5,7 @@ import { byText } from '@concierge/rules/sorting';
 import { slotAt, WEEKDAYS, weeklyPatternSchema } from '@concierge/rules/weeklySlots';
 import { z } from 'zod';
 import { applyWeeklyPattern } from '../../../api/catalogue';
-import {
-  NumberField,
-  SelectField,
-  TimeField,
-  ToggleField,
-} from '../../../components/form';
+import { NumberField, SelectField, TimeField, ToggleField } from '../../../components/form';
 import { DateField } from '../../../components/form/DateField';
 import { ChipsField } from '../fields/ChipsField';
 import { ListField } from '../fields/ListField';
