@@ -4,14 +4,6 @@ import { Linking } from 'react-native';
 import { openApp, startResort } from './support/phone';
 
 // A phone whose owner has refused notifications and the camera.
-jest.mock('expo-notifications', () => ({
-  AndroidImportance: {},
-  setNotificationHandler() {},
-  setNotificationChannelAsync: async () => {},
-  dismissAllNotificationsAsync: async () => {},
-  getPermissionsAsync: async () => ({ granted: false, canAskAgain: false }),
-  addNotificationResponseReceivedListener: () => ({ remove() {} }),
-}));
 jest.mock('expo-camera', () => ({
   Camera: { requestCameraPermissionsAsync: async () => ({ granted: false }) },
 }));

@@ -20,3 +20,11 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => keychain.delete(key),
   };
 });
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: {},
+  setNotificationHandler() {},
+  setNotificationChannelAsync: async () => {},
+  dismissAllNotificationsAsync: async () => {},
+  getPermissionsAsync: async () => ({ granted: false, canAskAgain: false }),
+  addNotificationResponseReceivedListener: () => ({ remove() {} }),
+}));
