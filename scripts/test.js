@@ -35,6 +35,7 @@ step('The rules and the server.', [
   'node',
   '--test',
   '--test-reporter=spec',
+  '--disable-warning=MODULE_TYPELESS_PACKAGE_JSON',
   ...testsIn('rules/test'),
   ...testsIn('server/test'),
 ]);
