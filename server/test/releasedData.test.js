@@ -1,0 +1,68 @@
+// Each fixture is a backup of the sample resort, made by that release after Anna used every feature.
+// They are never regenerated: every later release must open them whole.
+
+import assert from 'node:assert/strict';
+import { readdirSync } from 'node:fs';
+import { readFile, writeFile } from 'node:fs/promises';
+import { test } from 'node:test';
+import { gunzipSync } from 'node:zlib';
+
+import { openContext } from '../context.js';
+import { upgradeDatabase } from '../controllers/upgrade.js';
+import { sqliteFile } from '../models/database/sqlite.js';
+import { startServer } from '../server.js';
+import { readSettings } from '../settings.js';
+import { signInGuest, signInStaff } from './support/generatedResort.js';
+import { START } from './support/sampleResort.js';
+import { scratchFor } from './support/scratch.js';
+
+const fixtures = new URL('fixtures/', import.meta.url);
+
+async function serveFixture(t, name) {
+  const { dataDir, beforeRemoving } = await scratchFor(t, { embedded: true });
+  await writeFile(sqliteFile(dataDir), gunzipSync(await readFile(new URL(name, fixtures))));
+  const ctx = await openContext({
+    dataDir,
+    settings: readSettings({ LOG_LEVEL: 'warn' }),
+    now: () => START + 60_000,
+  });
+  await upgradeDatabase(ctx);
+  const server = await startServer(ctx, { port: 0, host: '127.0.0.1' });
+  beforeRemoving.push(() => server.stop().then(ctx.database.close));
+  return server.url;
+}
+
+for (const name of readdirSync(fixtures).filter((file) => file.startsWith('release-'))) {
+  test(`${name} opens whole`, async (t) => {
+    const url = await serveFixture(t, name);
+    const anna = await signInGuest(url, { code: 'K7MP4XQ2', lastName: 'Müller' });
+    const read = async (path, client = anna) => (await client.get(path).expect(200)).body;
+
+    const { guest, party, stay } = await read('/me');
+    assert.deepEqual([guest.dietary, guest.dietaryNote], [['gluten_free'], 'No coriander']);
+    assert.deepEqual(party.find(({ isChild }) => isChild).dietary, ['allergy_peanuts']);
+    assert.deepEqual([stay.villaNumber, stay.roomStatus], ['12', 'dnd']);
+    assert.equal((await read('/menu')).items.length, 7);
+
+    const [order] = (await read('/orders')).orders;
+    assert.deepEqual([order.status, order.totalIdr], ['accepted', 210_000]);
+    assert.equal((await read('/charges')).totalIdr, 210_000);
+    assert.equal(
+      (await read('/staff/tickets', await signInStaff(url, 'kitchen'))).tickets.length,
+      2,
+    );
+    assert.equal(
+      (await read('/staff/postings', await signInStaff(url, 'front'))).postings.length,
+      1,
+    );
+
+    const thread = (await read('/threads')).threads.find(
+      ({ department }) => department === 'front',
+    );
+    const [message] = (await read(`/threads/${thread.id}/messages`)).messages;
+    assert.equal(message.body, 'Two more towels, please');
+    await anna.get(`/photos/${message.photoId}`).expect(200).expect('Content-Type', /image/);
+    assert.equal((await read('/requests')).requests[0].kind, 'minibar');
+    assert.equal((await read('/bookings')).bookings[0].partySize, 2);
+  });
+}
