@@ -2,17 +2,26 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 
 import { createApp } from './app.js';
+import { refuseOnStream } from './middleware/refuseOnStream.js';
 import { createWriteLimit } from './middleware/writeLimit.js';
 import { serveSockets } from './realtime/sockets.js';
+import { tooLarge } from './refusal.js';
 
 const FINISH_CALLS_MS = 5000;
 // Longer than a reverse proxy keeps an idle connection, so it never reuses one that we are closing.
 const KEEP_ALIVE_MS = 125_000;
 
+// Anything else is a broken or stalled connection, and the app retries what gets no answer.
+function onUnreadableRequest({ code }, stream) {
+  if (code !== 'HPE_HEADER_OVERFLOW' || !stream.writable) return stream.destroy();
+  refuseOnStream(stream, tooLarge('The address or headers are too long'));
+}
+
 /** Serves HTTP and sockets for an open resort. `stop()` lets calls in progress finish. */
 export async function startServer(opened, { port, host }) {
   const ctx = { ...opened, countWrite: await createWriteLimit(opened) };
   const http = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createApp(ctx));
+  http.on('clientError', onUnreadableRequest);
   const sockets = await serveSockets(http, ctx);
   await once(http.listen(port, host), 'listening');
 

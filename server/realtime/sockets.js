@@ -1,9 +1,8 @@
-import { STATUS_CODES } from 'node:http';
-
 import { WebSocket, WebSocketServer } from 'ws';
 
 import { admit } from '../middleware/admit.js';
 import { toRefusal } from '../middleware/errors.js';
+import { refuseOnStream } from '../middleware/refuseOnStream.js';
 import { notFound } from '../refusal.js';
 import { signedIn } from '../routes/roles.js';
 import { answerFrame } from './clientEvents.js';
@@ -18,11 +17,6 @@ const CLOSE_TIMEOUT_MS = 1000;
 const GOING_AWAY = 1001;
 const TRY_AGAIN = 1013;
 const TOO_MANY_SOCKETS = 4429;
-
-function refuseUpgrade(stream, refusal) {
-  const head = `HTTP/1.1 ${refusal.status} ${STATUS_CODES[refusal.status]}\r\nConnection: close\r\nContent-Type: application/json`;
-  stream.end(`${head}\r\n\r\n${JSON.stringify(refusal)}`, () => stream.destroy());
-}
 
 /** Serves `/ws` on this HTTP server. */
 export async function serveSockets(http, ctx) {
@@ -81,7 +75,7 @@ export async function serveSockets(http, ctx) {
         connect(socket, token, since ? Math.trunc(since) : undefined),
       );
     } catch (error) {
-      refuseUpgrade(stream, toRefusal(error, ctx.log));
+      refuseOnStream(stream, toRefusal(error, ctx.log));
     }
   });
 

@@ -35,6 +35,7 @@ function openSocket(since) {
 }
 
 export function openSocketFor(person, eventTables) {
+  closeSocket();
   realtime = createRealtime({
     openSocket,
     onEvent(type, data) {
