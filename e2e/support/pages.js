@@ -40,7 +40,7 @@ export async function openPage({ browser, resort, faults }, who, options = {}) {
   );
 
   const page = await context.newPage();
-  page.on('pageerror', (error) => faults.push(error.stack ?? error.message));
+  page.on('pageerror', (error) => faults.push(error.stack || String(error)));
   page.on('console', (message) => {
     if (message.text().includes('Content Security Policy')) faults.push(message.text());
   });
