@@ -55,13 +55,14 @@ export async function releaseBooking(tx, booking) {
   return changeBooking(tx, booking, { status: 'cancelled' });
 }
 
-/** Cancels the bookings still to come that a stay, as it now is, no longer covers. */
-export async function releaseUncoveredBookings(tx, stay) {
+/** Cancels the bookings still to come that a stay, as it now is, no longer covers, and those of guests who left it. */
+export async function releaseUncoveredBookings(tx, stay, removedGuestIds = []) {
   const now = tx.now();
   for (const booking of await bookingsToComeOfStay(tx.db, {
     stayId: stay.id,
     now: toInstant(now),
   })) {
-    if (!stayCovers(stay, booking, now, tx.resort.utcOffset)) await releaseBooking(tx, booking);
+    const isCovered = stayCovers(stay, booking, now, tx.resort.utcOffset);
+    if (!isCovered || removedGuestIds.includes(booking.guestId)) await releaseBooking(tx, booking);
   }
 }

@@ -43,9 +43,10 @@ async function applyChanges(tx, { before, after, changes, edited }) {
 
   const endsSooner = after.checkOut < before.checkOut;
   if (endsSooner) recheckSockets(tx, [to.stay(after.id)]);
-  if (endsSooner || after.checkIn > before.checkIn || (changes.status && !isLive(after))) {
-    await releaseUncoveredBookings(tx, after);
-  }
+  const coversLess =
+    endsSooner || after.checkIn > before.checkIn || (changes.status && !isLive(after));
+  const removedIds = edited.filter((edit) => edit.changes.removed).map((edit) => edit.guest.id);
+  if (coversLess || removedIds.length > 0) await releaseUncoveredBookings(tx, after, removedIds);
 }
 
 async function save(tx, inputs, stored) {

@@ -188,3 +188,21 @@ for (const [change, stay, statuses] of [
     );
   });
 }
+
+test('a guest removed from a stay gives their places back, and the others keep theirs', async (t) => {
+  const resort = await resortFor(t, spaResort());
+  await book(await resort.as('anna'), 'snorkelTomorrow').expect(201);
+  await book(await resort.as('jonas'), 'snorkelTomorrow').expect(201);
+  const front = await resort.as('front');
+  await front.delete(`/staff/reservations/${ids.mullerStay}/guests/${ids.jonas}`).expect(200);
+
+  const rows = await resort.db
+    .selectFrom('bookings')
+    .select(['guestId', 'status'])
+    .orderBy('status')
+    .execute();
+  assert.deepEqual(rows, [
+    { guestId: ids.jonas, status: 'cancelled' },
+    { guestId: ids.anna, status: 'confirmed' },
+  ]);
+});
