@@ -1,1 +1,1 @@
-export { RestockScreen as default } from '../../src/screens/messaging/RestockScreen';
+export { RestockScreen as default } from '../../src/screens/requests/RestockScreen';

@@ -1,1 +1,1 @@
-export { SpecialRequestScreen as default } from '../../src/screens/messaging/SpecialRequestScreen';
+export { SpecialRequestScreen as default } from '../../src/screens/requests/SpecialRequestScreen';

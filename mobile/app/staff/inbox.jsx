@@ -1,1 +1,1 @@
-export { InboxScreen as default } from '../../src/screens/messaging/InboxScreen';
+export { InboxScreen as default } from '../../src/screens/inbox/InboxScreen';

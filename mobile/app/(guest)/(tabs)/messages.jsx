@@ -1,1 +1,1 @@
-export { MessagesScreen as default } from '../../../src/screens/messaging/MessagesScreen';
+export { MessagesScreen as default } from '../../../src/screens/messages/MessagesScreen';

@@ -8,7 +8,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { useChosenOutlets } from '../../stores/boardFilter';
 import { usePerson } from '../../stores/session';
 import { spacing } from '../../theme';
-import { InboxButton } from '../messaging/InboxButton';
+import { InboxButton } from '../inbox/InboxButton';
 import { BoardColumns } from './BoardColumns';
 import { BoardWarnings } from './BoardWarnings';
 import { OutletFilter } from './OutletFilter';

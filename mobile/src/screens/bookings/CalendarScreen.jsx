@@ -19,7 +19,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { useNow } from '../../hooks/useNow';
 import { usePerson } from '../../stores/session';
 import { spacing } from '../../theme';
-import { InboxButton } from '../messaging/InboxButton';
+import { InboxButton } from '../inbox/InboxButton';
 import { CalendarCard } from './CalendarCard';
 import { MoveSheet } from './MoveSheet';
 

@@ -4,7 +4,7 @@ import { refetch } from '../../api/queryClient';
 import { Screen, Tile, TileGrid } from '../../components';
 import { UpcomingStrip } from '../bookings/UpcomingStrip';
 import { DietaryPrompt } from '../dietary/DietaryPrompt';
-import { useUnreadCount } from '../messaging/useUnreadCount';
+import { useUnreadCount } from '../messages/useUnreadCount';
 import { OpenOrders } from '../orders/OpenOrders';
 import { Welcome } from './Welcome';
 

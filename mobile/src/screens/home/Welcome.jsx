@@ -7,7 +7,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import { usePerson } from '../../stores/session';
 import { spacing, type } from '../../theme';
-import { RoomStatusControl } from '../messaging/RoomStatusControl';
+import { RoomStatusControl } from '../rooms/RoomStatusControl';
 
 function partOfDay(clockTime) {
   if (clockTime < '04:00' || clockTime >= '18:00') return 'evening';

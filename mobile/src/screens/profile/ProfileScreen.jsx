@@ -5,7 +5,7 @@ import { Button, Row, RowGroup, Screen, SectionHeading } from '../../components'
 import { usePerson } from '../../stores/session';
 import { DietarySection } from '../dietary/DietarySection';
 import { ProfileSections } from '../identity/ProfileSections';
-import { NotificationToggle } from '../messaging/NotificationToggle';
+import { NotificationToggle } from '../notifications/NotificationToggle';
 
 export function ProfileScreen() {
   const { t } = useTranslation();

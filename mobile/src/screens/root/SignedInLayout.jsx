@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 import { usePerson } from '../../stores/session';
-import { Notifications } from '../messaging/Notifications';
+import { Notifications } from '../notifications/Notifications';
 import { stackOptions } from './stackOptions';
 
 /** Screens below may count on a person: they are gone in the render that signs one out. */

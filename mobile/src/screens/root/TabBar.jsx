@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text, Touchable } from '../../components';
 import { Count } from '../../components/Count';
 import { colors, radii, sizes, spacing } from '../../theme';
-import { useUnreadCount } from '../messaging/useUnreadCount';
+import { useUnreadCount } from '../messages/useUnreadCount';
 
 export const TAB_ICONS = {
   home: 'home-variant-outline',

@@ -7,7 +7,7 @@ import { Button, SectionHeading, StaffScreen, Tile, TileGrid } from '../../compo
 import { useLayout } from '../../hooks/useLayout';
 import { usePerson } from '../../stores/session';
 import { SetUpSteps } from '../admin/SetUpSteps';
-import { useInbox } from '../messaging/useInbox';
+import { useInbox } from '../inbox/useInbox';
 import { toolsFor } from './staffTools';
 
 export function StaffHomeScreen() {

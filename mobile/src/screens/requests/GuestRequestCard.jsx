@@ -3,8 +3,8 @@ import { useRequests } from '../../api/requests';
 import { Badge, Card, Inline, Text } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { useOutboxEntries } from '../../stores/outbox';
+import { UnsentActions, useUnsentStatus } from '../messages/Unsent';
 import { RequestStatus } from './RequestStatus';
-import { UnsentActions, useUnsentStatus } from './Unsent';
 
 /** A guest's requests of one kind, newest first: those the server has, and those still to send. */
 export function useRequestsOfKind(kind) {

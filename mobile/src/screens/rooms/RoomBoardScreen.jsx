@@ -7,8 +7,8 @@ import { EmptyState, QueryState, SectionHeading, StaffScreen } from '../../compo
 import { useLayout } from '../../hooks/useLayout';
 import { useNow } from '../../hooks/useNow';
 import { spacing } from '../../theme';
+import { StaffRequestCard } from '../inbox/StaffRequestCard';
 import { RoomBadge, RoomCard } from './RoomCard';
-import { StaffRequestCard } from './StaffRequestCard';
 
 const GAP = spacing.sm;
 

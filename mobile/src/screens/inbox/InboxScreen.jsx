@@ -5,8 +5,8 @@ import { EmptyState, listPadding, QueryState, SectionHeading, StaffScreen } from
 import { useNow } from '../../hooks/useNow';
 import { usePerson } from '../../stores/session';
 import { spacing } from '../../theme';
+import { LastMessageTime, ThreadCard } from '../messages/ThreadCard';
 import { StaffRequestCard } from './StaffRequestCard';
-import { LastMessageTime, ThreadCard } from './ThreadCard';
 import { useInbox } from './useInbox';
 import { WaitingBadge, waitingTone } from './WaitingBadge';
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAdvanceRequest } from '../../api/requests';
 import { Button, Card, Inline, Stack, Text } from '../../components';
-import { RequestStatus } from './RequestStatus';
-import { SentPhoto } from './SentPhoto';
+import { SentPhoto } from '../messages/SentPhoto';
+import { RequestStatus } from '../requests/RequestStatus';
 import { WaitingBadge, waitingTone } from './WaitingBadge';
 
 export function StaffRequestCard({ request, now, style, children }) {

@@ -4,8 +4,8 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { PushService } from '../../api/pushService';
 import { useNotificationsEnabled } from '../../stores/notifications';
 import { usePerson } from '../../stores/session';
+import { useDeliveryReceipts } from '../messages/useReceipts';
 import { NoticeBanner } from './NoticeBanner';
-import { useDeliveryReceipts } from './useReceipts';
 
 const isShownAt = (pathname, { path, alsoShownOn }) =>
   focusManager.isFocused() && [path, ...alsoShownOn].some((start) => pathname.startsWith(start));

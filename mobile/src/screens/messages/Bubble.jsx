@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Inline, Stack, Text } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { colors, radii, spacing } from '../../theme';
-import { RequestStatus } from './RequestStatus';
+import { RequestStatus } from '../requests/RequestStatus';
 import { QueuedPhoto, SentPhoto } from './SentPhoto';
 import { UnsentActions, useUnsentStatus } from './Unsent';
 

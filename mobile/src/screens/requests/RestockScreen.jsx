@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useMe } from '../../api/me';
 import { isUnfinished } from '../../api/requests';
 import { Button, EmptyState, Input, Loading, Screen, SectionHeading } from '../../components';
+import { useDraft } from '../messages/useDraft';
 import { GuestRequestCard, UnsentRequestCard, useRequestsOfKind } from './GuestRequestCard';
-import { useDraft } from './useDraft';
 
 export function RestockScreen() {
   const { t } = useTranslation();

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { Button, Input, Screen, SectionHeading } from '../../components';
+import { AttachedPhoto, PhotoPicker } from '../messages/PhotoPicker';
+import { useDraft } from '../messages/useDraft';
 import { GuestRequestCard, UnsentRequestCard, useRequestsOfKind } from './GuestRequestCard';
-import { AttachedPhoto, PhotoPicker } from './PhotoPicker';
-import { useDraft } from './useDraft';
 
 export function SpecialRequestScreen() {
   const { t } = useTranslation();
