@@ -6,13 +6,7 @@ import sharp from 'sharp';
 import { findRow } from '../server/models/rows.js';
 import { line, placeOrder, toSpot } from '../server/test/support/orders.js';
 import { day, ids } from '../server/test/support/sampleResort.js';
-import { choose, field, press } from './support/forms.js';
-import { checkAccess, expect, screenshot, test } from './support/index.js';
-
-async function review(page, name) {
-  await checkAccess(page);
-  await screenshot(page, `admin-${name}`);
-}
+import { choose, expect, field, look, press, test } from './support/index.js';
 
 const orderCoconuts = async (resort, who, qty) =>
   placeOrder(await resort.as(who), [line('coconut', qty)], toSpot('sunBed14'));
@@ -21,7 +15,7 @@ test('every tile leads to a list and a form', async ({ startResort }) => {
   const resort = await startResort();
   const page = await resort.open('admin', { path: '/staff/admin' });
   await expect(page.getByText('1 dish hasn’t had its allergens reviewed')).toBeVisible();
-  await review(page, 'home');
+  await look(page, 'admin-home');
 
   const tiles = {
     'Menu items': 'Chicken satay',
@@ -36,10 +30,10 @@ test('every tile leads to a list and a form', async ({ startResort }) => {
     const row = page.getByRole('button', { name: record });
     await press(page, tile);
     await expect(row).toBeVisible();
-    await review(page, tile);
+    await look(page, `admin-${tile}`);
     await row.click();
     await expect(page.getByRole('button', { name: 'Archive', exact: true })).toBeVisible();
-    await review(page, record);
+    await look(page, `admin-${record}`);
     await press(page, 'Save');
     await expect(row).toBeVisible();
     await press(page, 'Back');
@@ -47,7 +41,7 @@ test('every tile leads to a list and a form', async ({ startResort }) => {
 
   await press(page, 'Resort details');
   await field(page, 'Resort name').fill('Senja Retreat');
-  await review(page, 'resort');
+  await look(page, 'admin-resort');
   await press(page, 'Save');
   await press(page, 'Back');
   await expect(page.getByRole('heading', { name: 'Senja Retreat' })).toBeVisible();
@@ -65,7 +59,7 @@ test('a dish is made with a photo, allergens and choices, then archived and rest
 
   await press(page, 'Save');
   await expect(page.getByText('Please fill this in')).toHaveCount(3);
-  await review(page, 'dish-errors');
+  await look(page, 'admin-dish-errors');
 
   await field(page, 'Name').fill('Gado-gado');
   await choose(page, 'Outlet', 'Kitchen');
@@ -89,7 +83,7 @@ test('a dish is made with a photo, allergens and choices, then archived and rest
   await field(page, 'Pick at least').fill('2');
   await press(page, 'Save');
   await expect(page.getByText('There aren’t that many options')).toBeVisible();
-  await review(page, 'dish-choices');
+  await look(page, 'admin-dish-choices');
   await field(page, 'Pick at least').fill('0');
   await press(page, 'Save');
 
@@ -116,7 +110,7 @@ test('a form left open keeps what the kitchen marked meanwhile', async ({ startR
   await page.getByRole('button', { name: 'Sauce' }).click();
   await page.getByRole('button', { name: 'Sambal matah' }).click();
   await field(page, 'Extra price in rupiah').fill('5000');
-  await review(page, 'dish-option');
+  await look(page, 'admin-dish-option');
 
   await (
     await resort.as('kitchen')
@@ -142,7 +136,7 @@ test('a weekly pattern fills the calendar, and a booked slot says what is in the
   await (await resort.as('anna')).post('/bookings', booking).expect(201);
   const page = await resort.open('admin', { path: '/staff/admin/slots' });
   await expect(page.getByText('No slots on this day')).toBeVisible();
-  await review(page, 'slots-empty');
+  await look(page, 'admin-slots-empty');
 
   await press(page, 'Weekly pattern');
   await choose(page, 'Experience or treatment', 'Balinese massage');
@@ -150,7 +144,7 @@ test('a weekly pattern fills the calendar, and a booked slot says what is in the
   await press(page, 'Sun');
   await field(page, 'Starts at').fill('1600');
   await press(page, 'Gede Surya');
-  await review(page, 'weekly');
+  await look(page, 'admin-weekly');
   await press(page, 'Save');
   await expect(page.getByText('6 slots added')).toBeVisible();
   await expect(page.getByRole('button', { name: '16:00–17:30' })).toContainText('Gede Surya');
@@ -158,7 +152,7 @@ test('a weekly pattern fills the calendar, and a booked slot says what is in the
   await press(page, 'Next day');
   const snorkelling = page.getByRole('button', { name: '09:00–11:00' });
   await expect(snorkelling).toContainText('3 of 8 booked');
-  await review(page, 'slots');
+  await look(page, 'admin-slots');
   await snorkelling.click();
   await field(page, 'Places').fill('2');
   await press(page, 'Save');
@@ -166,7 +160,7 @@ test('a weekly pattern fills the calendar, and a booked slot says what is in the
   await press(page, 'Archive');
   await press(page.getByRole('dialog'), 'Archive');
   await expect(page.getByText('3 guests are booked at this time')).toBeVisible();
-  await review(page, 'slot-in-the-way');
+  await look(page, 'admin-slot-in-the-way');
   await field(page, 'Places').fill('4');
   await press(page, 'Save');
   await expect(snorkelling).toContainText('3 of 4 booked');
@@ -211,11 +205,11 @@ test('an export lost on the way is fetched again, and nothing is posted twice', 
   await orderCoconuts(resort, 'ren', 3);
   const page = await resort.open('front', { path: '/staff/charges' });
   await expect(page.getByText('Charged after check-out')).toBeVisible();
-  await review(page, 'charges');
+  await look(page, 'admin-charges');
 
   await page.getByRole('button', { name: 'Villa 7 · Tanaka' }).click();
   await expect(page.getByText('Orders 2, 3 haven’t been delivered yet')).toBeVisible();
-  await review(page, 'statement');
+  await look(page, 'admin-statement');
   await page.route('**/staff/postings', (route) => route.fetch().then(() => route.abort()), {
     times: 1,
   });
@@ -233,7 +227,7 @@ test('an export lost on the way is fetched again, and nothing is posted twice', 
   await press(page, 'Download export 1 again');
   expect(await readFile(await (await savingAgain).path(), 'utf8')).toBe(csv);
   await expect(page.getByRole('button', { name: 'Export · 1' })).toBeVisible();
-  await review(page, 'charges-exported');
+  await look(page, 'admin-charges-exported');
   expect((await desk.get('/staff/postings')).body.postings).toHaveLength(1);
 });
 

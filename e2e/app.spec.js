@@ -1,12 +1,11 @@
 import { once } from 'node:events';
 import { createServer, request } from 'node:http';
-import { checkAccess, expect, screenshot, test } from './support/index.js';
+import { checkAccess, expect, look, test } from './support/index.js';
 
 test('Home and Profile work by keyboard alone', async ({ startResort }) => {
   const anna = await (await startResort()).open('anna');
   await expect(anna.getByText('Villa 12 · Check-out Sat 13 Mar')).toBeVisible();
-  await checkAccess(anna);
-  await screenshot(anna, 'home');
+  await look(anna, 'home');
 
   const profile = anna.getByRole('tab', { name: 'Profile' });
   await anna.getByRole('tab', { name: 'Bookings' }).focus();
@@ -14,8 +13,7 @@ test('Home and Profile work by keyboard alone', async ({ startResort }) => {
   await expect(profile).toHaveCSS('outline-width', '2px');
   await anna.keyboard.press('Space');
   await expect(anna.getByRole('heading', { name: 'Profile' })).toBeVisible();
-  await checkAccess(anna);
-  await screenshot(anna, 'profile');
+  await look(anna, 'profile');
 
   // Focus must never land on the tab that was left.
   await anna.getByText('Room charges').waitFor();

@@ -2,70 +2,8 @@ import { MINUTE } from '@concierge/rules/resortTime';
 
 import { at, ids } from '../server/test/support/sampleResort.js';
 import { book, placesTaken, spaResort } from '../server/test/support/spaResort.js';
-import { checkAccess, expect, screenshot, test } from './support/index.js';
-
-const button = (page, name) => page.getByRole('button', { name });
-const confirmButton = (page) => button(page, /^Confirm/);
-
-async function look(page, name) {
-  await checkAccess(page);
-  await screenshot(page, name);
-}
-
-async function chooseTime(resort, who, path, resource, time, options) {
-  const page = await resort.open(who, { path, ...options });
-  await button(page, resource).click();
-  await button(page, time).click();
-  return page;
-}
-
-/** Holds back the pages' bookings until each has sent one, so that they reach the server together. */
-async function holdUntilAllHaveSent(pages) {
-  const held = [];
-  for (const page of pages) {
-    await page.route(
-      ({ pathname }) => pathname === '/bookings',
-      (route) => {
-        if (route.request().method() !== 'POST') return route.fallback();
-        if (held.push(route) === pages.length) held.forEach((each) => each.fallback());
-      },
-    );
-  }
-}
-
-test('Acceptance 6: Simultaneous spa booking', async ({ startResort }) => {
-  const resort = await startResort();
-  const pages = await Promise.all(
-    ['anna', 'ren'].map((who) => chooseTime(resort, who, '/spa', 'Balinese massage', '14:00')),
-  );
-  await holdUntilAllHaveSent(pages);
-
-  await Promise.all(pages.map((page) => confirmButton(page).click()));
-
-  const outcomes = pages.map((page) =>
-    page.getByText(/^(Confirmed|That time was just taken)$/).innerText(),
-  );
-  expect((await Promise.all(outcomes)).sort()).toEqual(['Confirmed', 'That time was just taken']);
-  for (const page of pages)
-    await expect(page.getByRole('button', { name: '14:00', exact: true })).toBeHidden();
-  expect(await placesTaken(resort, 'massageTomorrow')).toBe(1);
-});
-
-test('Acceptance 11: Late cancellation', async ({ startResort }) => {
-  const resort = await startResort();
-  await book(await resort.as('anna'), 'massageTomorrow').expect(201);
-  resort.clock.set(at(1, '13:00'));
-  const anna = await resort.open('anna', { path: '/bookings' });
-
-  await expect(anna.getByText('Today · 14:00–15:30')).toBeVisible();
-  await button(anna, 'Cancel booking').click();
-
-  await expect(anna.getByText('Please message the desk')).toBeVisible();
-  expect(await placesTaken(resort, 'massageTomorrow')).toBe(1);
-  await look(anna, 'bookings-late');
-  await button(anna, 'Message the spa').click();
-  await expect(anna).toHaveURL(/thread\/spa$/);
-});
+import { chooseTime, confirmButton } from './support/bookings.js';
+import { buttonWith, expect, look, test } from './support/index.js';
 
 test('a guest books an experience in resort time, sees it on Home, and cancels it', async ({
   startResort,
@@ -75,12 +13,12 @@ test('a guest books an experience in resort time, sees it on Home, and cancels i
   await expect(anna.getByText('Nothing planned yet')).toBeVisible();
   await look(anna, 'bookings-empty');
 
-  await button(anna, 'Book an experience').click();
-  await expect(button(anna, 'Discovery dive')).toContainText('Up to 2');
+  await buttonWith(anna, 'Book an experience').click();
+  await expect(buttonWith(anna, 'Discovery dive')).toContainText('Up to 2');
   await look(anna, 'experiences');
-  await button(anna, 'Reef snorkelling').click();
-  await button(anna, 'More: Guests').click();
-  await button(anna, '09:00').click();
+  await buttonWith(anna, 'Reef snorkelling').click();
+  await buttonWith(anna, 'More: Guests').click();
+  await buttonWith(anna, '09:00').click();
   await expect(confirmButton(anna)).toContainText('900,000 IDR');
   await anna.getByLabel('Anything we should know?').fill('One of us is a beginner');
   await look(anna, 'book-experience');
@@ -90,8 +28,8 @@ test('a guest books an experience in resort time, sees it on Home, and cancels i
   await expect(anna.getByText('“One of us is a beginner”')).toBeVisible();
   await anna.getByRole('tab', { name: 'Home' }).click();
   await anna.getByText('Tomorrow 09:00 · 2 guests').click();
-  await button(anna, 'Cancel booking').click();
-  await button(anna, 'Yes, cancel it').click();
+  await buttonWith(anna, 'Cancel booking').click();
+  await buttonWith(anna, 'Yes, cancel it').click();
   await expect(anna.getByText('Nothing planned yet')).toBeVisible();
   expect(await placesTaken(resort, 'snorkelTomorrow')).toBe(0);
 });
@@ -104,7 +42,7 @@ test('the spa shows each time once, heeds a preference, and warns inside the cut
   const anna = await chooseTime(resort, 'anna', '/spa', 'Facial', '15:00');
 
   await anna.getByRole('button', { name: 'Male', exact: true }).click();
-  await expect(button(anna, '15:30')).toBeHidden();
+  await expect(buttonWith(anna, '15:30')).toBeHidden();
   await expect(anna.getByText('you won’t be able to cancel it')).toBeVisible();
   await look(anna, 'book-treatment');
   await confirmButton(anna).click();
@@ -156,7 +94,7 @@ test('the spa sees a booking arrive, moves it and cancels it, and the guest sees
   const resort = await startResort(spaResort());
   const spa = await resort.open('spa', { path: '/staff/calendar', size: 'tablet' });
   const anna = await resort.open('anna', { path: '/bookings' });
-  await button(spa, 'Next day').click();
+  await buttonWith(spa, 'Next day').click();
   await expect(spa.getByText('Still available: 14:00, 15:00, 15:30, 16:00')).toBeVisible();
 
   await book(await resort.as('ren'), 'massageTomorrow', { note: 'Sore left shoulder' }).expect(201);
@@ -165,14 +103,14 @@ test('the spa sees a booking arrive, moves it and cancels it, and the guest sees
   await expect(card).toContainText('Villa 12');
   await look(spa, 'calendar');
 
-  await button(card, 'Move').click();
-  await button(spa, '15:00 · Gede Surya').click();
+  await buttonWith(card, 'Move').click();
+  await buttonWith(spa, '15:00 · Gede Surya').click();
   await look(spa, 'calendar-move');
-  await button(spa, 'Move to this time').click();
+  await buttonWith(spa, 'Move to this time').click();
   await expect(anna.getByText('Tomorrow · 15:00–16:00')).toBeVisible();
 
-  await button(card, 'Cancel').click();
-  await button(spa, 'Yes, cancel it').click();
+  await buttonWith(card, 'Cancel').click();
+  await buttonWith(spa, 'Yes, cancel it').click();
   await expect(anna.getByText('Cancelled', { exact: true })).toBeVisible();
 });
 
@@ -192,6 +130,6 @@ test('the activities desk confirms a request from any day’s page, then complet
 
   resort.clock.set(at(2, '10:00'));
   await desk.reload();
-  await button(desk, 'Complete').click();
+  await buttonWith(desk, 'Complete').click();
   await expect(anna.getByText('Completed')).toBeVisible();
 });

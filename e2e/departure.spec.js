@@ -1,8 +1,6 @@
 import { line, placeOrder } from '../server/test/support/orders.js';
 import { ids } from '../server/test/support/sampleResort.js';
-import { press } from './support/forms.js';
-import { checkAccess, expect, screenshot, test } from './support/index.js';
-import { button, shown } from './support/ordering.js';
+import { buttonWith, expect, look, press, shown, test } from './support/index.js';
 
 test('check-out warns of what is unsettled, and an admin can then erase the party', async ({
   startResort,
@@ -18,9 +16,8 @@ test('check-out warns of what is unsettled, and an admin can then erase the part
   await press(dialog, 'Check out');
   await expect(dialog).toContainText('Order 1 hasn’t been delivered yet');
   await expect(dialog).toContainText('1 charge of 80,000 IDR hasn’t been posted');
-  await expect(button(page, 'Erase personal data')).toHaveCount(0);
-  await checkAccess(page);
-  await screenshot(page, 'admin-check-out');
+  await expect(buttonWith(page, 'Erase personal data')).toHaveCount(0);
+  await look(page, 'admin-check-out');
   await press(dialog, 'Check out anyway');
 
   await press(page, 'Erase personal data');
@@ -29,11 +26,11 @@ test('check-out warns of what is unsettled, and an admin can then erase the part
 
   await ren.post(`/orders/${order.id}/cancel`).expect(200);
   await press(page, 'Erase personal data');
-  await screenshot(page, 'admin-erase');
+  await look(page, 'admin-erase');
   await press(dialog, 'Erase for good');
   await expect(shown(page, 'Erased guest').first()).toBeVisible();
   await expect(page.getByText('Tanaka')).toHaveCount(0);
 
-  await button(page, 'Room charges').click();
+  await buttonWith(page, 'Room charges').click();
   await expect(page.getByText('Order 1 cancelled')).toBeVisible();
 });

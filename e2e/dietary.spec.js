@@ -2,19 +2,8 @@ import { MINUTE, toInstant } from '@concierge/rules/resortTime';
 
 import { advanceTo, fetchBoard, line, placeOrder } from '../server/test/support/orders.js';
 import { ids } from '../server/test/support/sampleResort.js';
-import { checkAccess, expect, screenshot, test } from './support/index.js';
-
-const button = (within, name) =>
-  within.getByRole('button', { name, exact: typeof name === 'string' });
-const shown = (page, text) => page.getByText(text).filter({ visible: true });
-const tick = (page, name) => page.getByRole('checkbox', { name }).click();
-const tab = (page, name) => page.getByRole('tab', { name }).click();
-
-async function openBoard(resort) {
-  const board = await resort.open('kitchen', { path: '/staff/board', size: 'tablet' });
-  await expect(board.getByText('Live', { exact: true })).toBeVisible();
-  return { board, card: board.getByRole('group', { name: '1 · Kitchen' }) };
-}
+import { button, expect, look, shown, tab, test, tick } from './support/index.js';
+import { kitchenCard, openBoard } from './support/ordering.js';
 
 async function addNeed(page, person, need) {
   await button(page, new RegExp(`^${person}`)).click();
@@ -46,39 +35,6 @@ async function openAndGoOffline(resort) {
   return phone;
 }
 
-test('Acceptance 10: Dietary update', async ({ startResort }) => {
-  const resort = await startResort();
-  const { card } = await openBoard(resort);
-  const phone = await resort.open('anna', { path: '/profile' });
-
-  await button(phone, /^Anna Müller/).click();
-  await tick(phone, 'Gluten free');
-  await phone.getByLabel('Anything else?').fill('No <b>raw</b> kiwi, please');
-  await checkAccess(phone);
-  await screenshot(phone, 'dietary-form-foot');
-  await button(phone, 'Save').click();
-  await expect(button(phone, /^Anna Müller/)).toContainText('Gluten free');
-  await expect(shown(phone, 'Not with the kitchen yet')).toBeHidden();
-  await checkAccess(phone);
-  await screenshot(phone, 'dietary-profile');
-
-  await tab(phone, 'Order');
-  await expect(button(phone, /^Nasi goreng/)).toContainText('Gluten · Anna');
-  await expect(button(phone, /^Green papaya salad/)).toContainText('Ask about allergens');
-  await expect(button(phone, /^Young coconut/)).toContainText('Gluten free');
-  await screenshot(phone, 'dietary-menu');
-  await button(phone, 'Hide conflicts').click();
-  await expect(button(phone, /^Nasi goreng/)).toBeHidden();
-  await button(phone, 'Hide conflicts').click();
-
-  await button(phone, 'Add Nasi goreng').click();
-  await button(phone, /^View cart/).click();
-  await button(phone, /^Place order/).click();
-  await expect(card).toContainText(
-    /Mia: peanut allergy.*Anna: “No <b>raw<\/b> kiwi, please”.*Anna: gluten free.*Contains gluten · Anna/,
-  );
-});
-
 test('an allergy added while the order is being prepared reaches an untouched board', async ({
   startResort,
 }) => {
@@ -88,11 +44,12 @@ test('an allergy added while the order is being prepared reaches an untouched bo
     line('papayaSalad'),
   ]);
   await advanceTo(await resort.as('kitchen'), order.tickets[0], 'preparing');
-  const { board, card } = await openBoard(resort);
+  const board = await openBoard(resort);
+  const card = kitchenCard(board);
   await expect(button(card, 'On the way')).toBeVisible();
   const phone = await resort.open('anna', { path: `/dietary/${ids.jonas}` });
   await tick(phone, 'Soy');
-  await screenshot(phone, 'dietary-form');
+  await look(phone, 'dietary-form');
 
   // Both moments are taken inside the pages, so that the test's own pace is not counted.
   const tapped = phone.evaluate(
@@ -108,8 +65,7 @@ test('an allergy added while the order is being prepared reaches an untouched bo
   await expect(card.getByRole('alert')).toContainText(/Changed 12:0\d.*Jonas: soy allergy/);
   await expect(card).toContainText('Contains soy · Jonas · not confirmed');
   await expect(button(card, 'On the way')).toBeHidden();
-  await checkAccess(board);
-  await screenshot(board, 'dietary-board-alert');
+  await look(board, 'dietary-board-alert');
   await button(card, 'Seen the change').click();
   await button(card, 'On the way').click();
   await expect(button(card, 'Delivered')).toBeVisible();
@@ -117,15 +73,14 @@ test('an allergy added while the order is being prepared reaches an untouched bo
 
 test('an allergy conflict is ordered only once the guest confirms it', async ({ startResort }) => {
   const resort = await startResort();
-  const { card } = await openBoard(resort);
+  const card = kitchenCard(await openBoard(resort));
   const phone = await resort.open('anna', { path: '/order' });
   await expect(button(phone, /^Chicken satay/)).toContainText('Option with peanuts · Mia');
   await button(phone, /^Chicken satay/).click();
   await phone.getByRole('radio', { name: /Peanut sauce/ }).click();
   const warning = phone.getByRole('dialog').getByRole('alert');
   await expect(warning).toContainText(/Mia is allergic to peanuts.*Peanut sauce contains peanuts/);
-  await checkAccess(phone);
-  await screenshot(phone, 'dietary-sheet');
+  await look(phone, 'dietary-sheet');
   await button(phone, 'Jonas').click();
   await expect(warning).toBeHidden();
   await button(phone, 'To share').click();
@@ -133,10 +88,10 @@ test('an allergy conflict is ordered only once the guest confirms it', async ({ 
 
   await button(phone, /^View cart/).click();
   await expect(shown(phone, 'Peanuts · Mia')).toBeVisible();
-  await screenshot(phone, 'dietary-cart');
+  await look(phone, 'dietary-cart');
   await button(phone, /^Place order/).click();
   await expect(phone.getByText('Chicken satay: Mia is allergic to peanuts.')).toBeVisible();
-  await screenshot(phone, 'dietary-confirm');
+  await look(phone, 'dietary-confirm');
   await button(phone, 'Change my order').click();
   expect(await fetchBoard(await resort.as('kitchen'))).toEqual([]);
 
@@ -152,7 +107,7 @@ test('an offline edit that loses holds the order until it is sent again', async 
   const phone = await openAndGoOffline(resort);
   await addNeed(phone, 'Anna Müller', 'Sesame');
   await expect(shown(phone, 'Not with the kitchen yet')).toBeVisible();
-  await screenshot(phone, 'dietary-unsent');
+  await look(phone, 'dietary-unsent');
   await button(phone, 'Back').click();
   await button(phone, /^Place order/).click();
   await deskAdds(resort, ['halal']);
@@ -160,8 +115,7 @@ test('an offline edit that loses holds the order until it is sent again', async 
   await phone.context().setOffline(false);
   await expect(shown(phone, 'A change for Anna wasn’t kept')).toBeVisible();
   await expect(shown(phone, 'Add: sesame allergy')).toBeVisible();
-  await checkAccess(phone);
-  await screenshot(phone, 'dietary-lost');
+  await look(phone, 'dietary-lost');
   const cook = await resort.as('kitchen');
   expect(await fetchBoard(cook)).toEqual([]);
   expect((await annasRecord(resort)).unconfirmed.allergies).toEqual(['allergy_sesame']);
@@ -179,7 +133,7 @@ for (const [who, answer, dietary] of [
   test(`${who} can settle a lost allergy, which frees the order`, async ({ startResort }) => {
     const resort = await startResort();
     await placeOrder(await resort.as('jonas'), [line('nasiGoreng')]);
-    const { card } = await openBoard(resort);
+    const card = kitchenCard(await openBoard(resort));
     const phone = await openAndGoOffline(resort);
     await addNeed(phone, 'Anna Müller', 'Sesame');
     await button(phone, 'Back').click();
@@ -191,7 +145,7 @@ for (const [who, answer, dietary] of [
     const page =
       who === 'staff' ? await resort.open('front', { path: `/staff/needs/${ids.anna}` }) : phone;
     await expect(button(page, answer)).toBeVisible();
-    if (who === 'staff') await screenshot(page, 'dietary-staff-report');
+    if (who === 'staff') await look(page, 'dietary-staff-report');
     await button(page, answer).click();
 
     await expect.poll(async () => fetchBoard(await resort.as('kitchen'))).toHaveLength(2);
@@ -242,8 +196,7 @@ test('Home asks once, and a guest adds a child with an allergy', async ({ startR
   const resort = await startResort();
   const phone = await resort.open('ren', { path: '/home' });
   await expect(phone.getByText('Any allergies or diets?')).toBeVisible();
-  await checkAccess(phone);
-  await screenshot(phone, 'dietary-prompt');
+  await look(phone, 'dietary-prompt');
   await button(phone, 'Not now').click();
   await phone.reload();
   await expect(phone.getByText(/Villa 7/)).toBeVisible();
@@ -252,8 +205,7 @@ test('Home asks once, and a guest adds a child with an allergy', async ({ startR
   await tab(phone, 'Profile');
   await button(phone, 'Add a child or companion').click();
   await phone.getByLabel('Full name').fill('Hana Tanaka');
-  await checkAccess(phone);
-  await screenshot(phone, 'dietary-companion');
+  await look(phone, 'dietary-companion');
   await button(phone, 'Add to my stay').click();
   await tick(phone, 'Eggs');
   await button(phone, 'Save').click();

@@ -1,8 +1,5 @@
 import { ids, sampleResort } from '../server/test/support/sampleResort.js';
-import { checkAccess, expect, screenshot, test } from './support/index.js';
-
-const button = (within, name) =>
-  within.getByRole('button', { name, exact: typeof name === 'string' });
+import { button, checkAccess, expect, look, test } from './support/index.js';
 
 const fetchDish = async (client, id) =>
   (await client.get('/menu')).body.items.find((item) => item.id === id);
@@ -27,14 +24,12 @@ test('the kitchen records what a guest tells them, and the history says who did'
 
   await cook.getByLabel('Name or villa').fill('');
   await expect(button(cook, /^Mia Müller/)).toBeVisible();
-  await checkAccess(cook);
-  await screenshot(cook, 'dietary-staff-list');
+  await look(cook, 'dietary-staff-list');
   await button(cook, /^Ren Tanaka/).click();
   await cook.getByRole('radio', { name: 'History' }).click();
   await expect(cook.getByText('Added: crustacean allergy')).toBeVisible();
   await expect(cook.getByText('Made Wirawan · Kitchen')).toBeVisible();
-  await checkAccess(cook);
-  await screenshot(cook, 'dietary-history');
+  await look(cook, 'dietary-history');
 });
 
 test('reviewing a dish turns “Ask about allergens” into what the kitchen said', async ({
@@ -46,13 +41,12 @@ test('reviewing a dish turns “Ask about allergens” into what the kitchen sai
   const cook = await resort.open('kitchen', { path: '/staff/allergens' });
   await expect(cook.getByRole('radio', { name: 'To review · 1' })).toBeChecked();
   await cook.getByRole('radio', { name: /^All dishes/ }).click();
-  await checkAccess(cook);
-  await screenshot(cook, 'dietary-review-list');
+  await look(cook, 'dietary-review-list');
   await cook.getByRole('radio', { name: /^To review/ }).click();
 
   await button(cook, /^Green papaya salad/).click();
   for (const tag of ['Contains peanuts', 'Contains fish']) await button(cook, tag).click();
-  await screenshot(cook, 'dietary-review');
+  await look(cook, 'dietary-review');
   await button(cook, 'Vegan').click();
   await button(cook, 'Save as reviewed').click();
   await expect(cook.getByText('It can’t be marked both “Vegan” and “Contains fish”')).toBeVisible();
@@ -85,7 +79,7 @@ test('a review never covers an option that was added while it was open', async (
 
   const cream = cook.getByRole('group', { name: 'Sauce: Cashew cream' });
   await button(cream, /^Edit/).click();
-  await screenshot(cook, 'dietary-review-options');
+  await look(cook, 'dietary-review-options');
   await button(cream, 'Contains tree nuts').click();
   await button(cook, 'Save as reviewed').click();
   await expect(button(cook, /^Green papaya/)).toBeVisible();

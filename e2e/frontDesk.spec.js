@@ -1,19 +1,16 @@
 import { day, ids, PASSWORD, sampleResort } from '../server/test/support/sampleResort.js';
-import { field } from './support/forms.js';
-import { expect, screenshot, test } from './support/index.js';
-import { look } from './support/messaging.js';
-import { button, shown } from './support/ordering.js';
+import { buttonWith, expect, field, look, shown, test } from './support/index.js';
 
 const MULLERS = { path: `/staff/desk/${ids.mullerStay}` };
 
 async function chooseVilla(page, name) {
-  await button(page, /^Villa: /).click();
+  await buttonWith(page, /^Villa: /).click();
   await page.getByRole('radio', { name }).click();
 }
 
 test('the desk finds a stay by name, villa or code', async ({ startResort }) => {
   const page = await (await startResort()).open('front', { path: '/staff/desk' });
-  const stays = button(page, /guests?$/);
+  const stays = buttonWith(page, /guests?$/);
   await expect(stays).toHaveCount(2);
   await look(page, 'desk');
 
@@ -37,26 +34,26 @@ test('the desk creates a stay, checks it in, adds a guest and prints a card that
 }) => {
   const resort = await startResort();
   const page = await resort.open('front', { path: '/staff/desk' });
-  await button(page, 'New stay').click();
+  await buttonWith(page, 'New stay').click();
   await field(page, 'Full name').fill('Chidi Okafor');
   await field(page, 'Last name').fill('Okafor');
   await chooseVilla(page, /Villa 12/);
-  await button(page, 'Save').click();
+  await buttonWith(page, 'Save').click();
   await expect(page.getByRole('alert')).toContainText('Taken by Müller, Tue 9 Mar – Sat 13 Mar');
   await look(page, 'desk-new');
   await chooseVilla(page, /Villa 9/);
-  await button(page, 'Save').click();
+  await buttonWith(page, 'Save').click();
 
-  await button(page, 'Check in').click();
-  await expect(button(page, 'Check out')).toBeVisible();
-  await button(page, 'Add a guest').click();
+  await buttonWith(page, 'Check in').click();
+  await expect(buttonWith(page, 'Check out')).toBeVisible();
+  await buttonWith(page, 'Add a guest').click();
   await field(page, 'Full name').fill('Ada Eze');
   await field(page, 'Last name').fill('Eze');
   await look(page, 'desk-guest');
-  await button(page, 'Save').click();
-  await expect(button(page, /^Ada Eze/)).toBeVisible();
+  await buttonWith(page, 'Save').click();
+  await expect(buttonWith(page, /^Ada Eze/)).toBeVisible();
 
-  await button(page, 'Print card').click();
+  await buttonWith(page, 'Print card').click();
   const card = page.frameLocator('iframe');
   const code = await card.locator('.code').textContent();
   await expect(card.locator('svg')).toHaveCount(1);
@@ -66,7 +63,7 @@ test('the desk creates a stay, checks it in, adds a guest and prints a card that
   const paper = await page.context().newPage();
   await paper.setViewportSize({ width: 440, height: 620 });
   await paper.setContent(await page.locator('iframe').getAttribute('srcdoc'));
-  await screenshot(paper, 'welcome-card');
+  await look(paper, 'welcome-card');
 });
 
 test('extending and moving a stay reaches the guest’s Home, and a new code signs them out', async ({
@@ -79,15 +76,15 @@ test('extending and moving a stay reaches the guest’s Home, and a new code sig
   await expect(shown(page, 'K7MP 4XQ2')).toBeVisible();
   await look(page, 'desk-stay');
 
-  await button(page, /Extend or move villa/).click();
+  await buttonWith(page, /Extend or move villa/).click();
   await field(page, 'Check-out').fill(day(6));
   await chooseVilla(page, /Villa 9/);
   await look(page, 'desk-edit');
-  await button(page, 'Save').click();
+  await buttonWith(page, 'Save').click();
   await expect(anna.getByText('Villa 9 · Check-out Tue 16 Mar')).toBeVisible();
 
-  await button(page, 'New code').click();
-  await button(page, 'Issue new code').click();
+  await buttonWith(page, 'New code').click();
+  await buttonWith(page, 'Issue new code').click();
   await expect(field(anna, 'Reservation code')).toBeVisible();
   await expect(shown(page, 'Nobody has signed in yet.')).toBeVisible();
   await expect(shown(page, 'K7MP 4XQ2')).toHaveCount(0);
@@ -104,22 +101,22 @@ test('the desk unlocks a stay, revokes a device, removes a guest and cancels', a
   const page = await resort.open('front', { ...MULLERS, viewport: { width: 820, height: 1500 } });
   await expect(shown(page, /Sign-in is paused/)).toBeVisible();
   await look(page, 'desk-stay-locked');
-  await button(page, 'Unlock').click();
+  await buttonWith(page, 'Unlock').click();
   await expect(shown(page, /Sign-in is paused/)).toHaveCount(0);
 
-  await button(page, /Sign out: Anna/).click();
-  await expect(button(page, /Sign out: Anna/)).toHaveCount(0);
+  await buttonWith(page, /Sign out: Anna/).click();
+  await expect(buttonWith(page, /Sign out: Anna/)).toHaveCount(0);
   await anna.get('/me').expect(401);
 
-  await button(page, /^Jonas Weber/).click();
-  await button(page, 'Remove from this stay').click();
-  await button(page, /^Remove$/).click();
-  await expect(button(page, 'Add a guest')).toBeVisible();
+  await buttonWith(page, /^Jonas Weber/).click();
+  await buttonWith(page, 'Remove from this stay').click();
+  await buttonWith(page, /^Remove$/).click();
+  await expect(buttonWith(page, 'Add a guest')).toBeVisible();
   await jonas.get('/me').expect(401);
 
-  await button(page, 'Cancel this stay').click();
-  await button(page, 'Cancel stay').click();
-  await expect(button(page, 'Restore this stay')).toBeVisible();
+  await buttonWith(page, 'Cancel this stay').click();
+  await buttonWith(page, 'Cancel stay').click();
+  await expect(buttonWith(page, 'Restore this stay')).toBeVisible();
 });
 
 test('an arrival is led to the stay that has not checked out', async ({ startResort }) => {
@@ -132,11 +129,11 @@ test('an arrival is led to the stay that has not checked out', async ({ startRes
   await expect(shown(page, /Müller has not checked out/)).toBeVisible();
   await look(page, 'desk-turnover');
 
-  await button(page, 'Open Müller’s stay').click();
-  await button(page, 'Check out').click();
-  await expect(button(page, 'Undo check-out')).toBeVisible();
-  await button(page, 'Back').click();
-  await expect(button(page, 'Check in')).toBeVisible();
+  await buttonWith(page, 'Open Müller’s stay').click();
+  await buttonWith(page, 'Check out').click();
+  await expect(buttonWith(page, 'Undo check-out')).toBeVisible();
+  await buttonWith(page, 'Back').click();
+  await expect(buttonWith(page, 'Check in')).toBeVisible();
   await expect(shown(page, /has not checked out/)).toHaveCount(0);
 });
 
@@ -144,12 +141,12 @@ test('checking in or out early moves that date to today', async ({ startResort }
   const file = sampleResort();
   Object.assign(file.reservations[0], { checkIn: day(1), status: 'booked' });
   const page = await (await startResort(file)).open('front', MULLERS);
-  const confirm = (name) => button(page.getByRole('dialog'), name).click();
+  const confirm = (name) => buttonWith(page.getByRole('dialog'), name).click();
 
-  await button(page, 'Check in').click();
+  await buttonWith(page, 'Check in').click();
   await confirm('Check in');
   await expect(shown(page, 'Wed 10 Mar – Sat 13 Mar')).toBeVisible();
-  await button(page, 'Check out').click();
+  await buttonWith(page, 'Check out').click();
   await confirm('Check out');
   await expect(shown(page, 'Wed 10 Mar – Wed 10 Mar')).toBeVisible();
 });
@@ -161,10 +158,10 @@ test('the desk unlocks a colleague', async ({ startResort }) => {
   await signIn(PASSWORD).expect(429);
 
   const page = await resort.open('front', { path: '/staff/desk' });
-  await button(page, 'Unlock sign-in').click();
+  await buttonWith(page, 'Unlock sign-in').click();
   await field(page, 'Code, email or username').fill('spa');
   await look(page, 'desk-unlock');
-  await button(page, /^Unlock$/).click();
+  await buttonWith(page, /^Unlock$/).click();
   await expect(shown(page, 'Sign-in is unlocked')).toBeVisible();
   await signIn(PASSWORD).expect(200);
 });

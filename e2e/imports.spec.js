@@ -1,11 +1,10 @@
-import { checkAccess, expect, screenshot, test } from './support/index.js';
+import { buttonWith, expect, look, test } from './support/index.js';
 
-const button = (page, name) => page.getByRole('button', { name });
 const importButton = (page) => page.getByRole('button', { name: 'Import', exact: true });
 
 async function chooseFile(page, lines) {
   const chooser = page.waitForEvent('filechooser');
-  await button(page, /Choose (a|another) file/).click();
+  await buttonWith(page, /Choose (a|another) file/).click();
   const file = { name: 'export.csv', mimeType: 'text/csv', buffer: Buffer.from(lines.join('\n')) };
   await (await chooser).setFiles(file);
 }
@@ -16,9 +15,9 @@ test('an admin corrects a column, sees what would be removed, and imports a menu
   const resort = await startResort();
   const admin = await resort.open('admin', { path: '/staff/import' });
   const download = admin.waitForEvent('download');
-  await button(admin, 'Download a template').click();
+  await buttonWith(admin, 'Download a template').click();
   expect((await download).suggestedFilename()).toBe('menu.csv');
-  await screenshot(admin, 'import');
+  await look(admin, 'import');
 
   await chooseFile(admin, [
     'Outlet;Nama;Tarif;Alergen',
@@ -27,14 +26,13 @@ test('an admin corrects a column, sees what would be removed, and imports a menu
   ]);
   await expect(admin.getByText('No column is read as “Price”')).toBeVisible();
   await expect(importButton(admin)).toBeDisabled();
-  await screenshot(admin, 'import-problems');
-  await button(admin, 'Tarif').click();
+  await look(admin, 'import-problems');
+  await buttonWith(admin, 'Tarif').click();
   await admin.getByRole('radio', { name: 'Price' }).click();
 
   await expect(admin.getByText('Mango lassi · Juice Bar: Contains milk')).toBeVisible();
   await expect(admin.getByText('Pool Bar is a new outlet')).toBeVisible();
-  await checkAccess(admin);
-  await screenshot(admin, 'import-preview');
+  await look(admin, 'import-preview');
   await importButton(admin).click();
 
   await expect(admin.getByText('1 added, 1 changed, 0 unchanged.')).toBeVisible();
@@ -54,9 +52,8 @@ test('an admin is asked whether the day or the month comes first', async ({ star
   ]);
 
   await expect(admin.getByText('Does the day or the month come first?')).toBeVisible();
-  await checkAccess(admin);
-  await screenshot(admin, 'import-dates');
-  await button(admin, 'Day first').click();
+  await look(admin, 'import-dates');
+  await buttonWith(admin, 'Day first').click();
   await expect(admin.getByText('Check-in: 4 May 2027')).toBeVisible();
   await importButton(admin).click();
   await expect(admin.getByText('Imported', { exact: true })).toBeVisible();

@@ -9,17 +9,11 @@ import {
   toSpot,
 } from '../server/test/support/orders.js';
 import { ids } from '../server/test/support/sampleResort.js';
-import { checkAccess, expect, screenshot, test } from './support/index.js';
+import { button, checkAccess, expect, look, test } from './support/index.js';
+import { openBoard } from './support/ordering.js';
 
-const button = (within, name) => within.getByRole('button', { name, exact: true });
 const card = (within, name) => within.getByRole('group', { name, exact: true });
 const column = (page, name) => page.getByRole('region', { name, exact: true });
-
-async function openBoard(resort, who = 'kitchen', options = {}) {
-  const page = await resort.open(who, { path: '/staff/board', size: 'tablet', ...options });
-  await expect(page.getByText('Live', { exact: true })).toBeVisible();
-  return page;
-}
 
 /** Something in every column: a late ticket, a guest who moved, and a dietary alert. */
 async function fillBoard(resort) {
@@ -54,7 +48,7 @@ test('a new order arrives live, and each tap moves its ticket one step', async (
   const anna = await resort.as('anna');
   const board = await openBoard(resort);
   await expect(board.getByText('No new orders')).toBeVisible();
-  await screenshot(board, 'board-empty');
+  await look(board, 'board-empty');
 
   const order = await placeOrder(anna, [
     line('nasiGoreng', 2, ['friedEgg'], { note: '<b>Hot</b>' }),
@@ -90,8 +84,8 @@ test('the board calls out what is late, moved or changed, and front of house onl
     await expect(card(page, '3 · Juice Bar')).toContainText('Mango lassi: contains sesame');
     await checkAccess(page);
   }
-  await screenshot(board, 'board');
-  await screenshot(front, 'board-front');
+  await look(board, 'board');
+  await look(front, 'board-front');
   await expect(front.getByRole('region').getByRole('button')).toHaveCount(0);
 
   await button(board, 'Seen the change').click();
@@ -106,8 +100,7 @@ test('a phone has a tab for each status, and a double tap takes only one ticket'
   await fillBoard(resort);
   const board = await openBoard(resort, 'kitchen', { size: 'phone' });
   await expect(board.getByRole('tab', { name: '2 Placed, needs attention' })).toBeVisible();
-  await checkAccess(board);
-  await screenshot(board, 'board-phone');
+  await look(board, 'board-phone');
 
   await card(board, '1 · Kitchen').getByText('Villa 7').dblclick();
 
@@ -115,7 +108,7 @@ test('a phone has a tab for each status, and a double tap takes only one ticket'
   await expect(card(board, '4 · Beach Club Bar')).toBeVisible();
   await board.getByRole('tab', { name: '1 Preparing' }).click();
   await expect(card(board, '2 · Kitchen')).toContainText('For Mia Müller');
-  await screenshot(board, 'board-phone-preparing');
+  await look(board, 'board-phone-preparing');
 });
 
 test('the outlet filter is remembered', async ({ startResort }) => {
@@ -125,8 +118,7 @@ test('the outlet filter is remembered', async ({ startResort }) => {
 
   await button(board, 'All outlets').click();
   await board.getByRole('checkbox', { name: 'Juice Bar' }).click();
-  await checkAccess(board);
-  await screenshot(board, 'board-filter');
+  await look(board, 'board-filter');
   await button(board, 'Done').click();
   await board.reload();
 
@@ -147,8 +139,7 @@ test('staff void a line with a reason, and mark a dish and an option sold out', 
   await sheet.getByRole('button', { name: 'Void' }).click();
   await expect(sheet.getByText('Please fill this in')).toBeVisible();
   await button(sheet, 'Sold out').click();
-  await checkAccess(board);
-  await screenshot(board, 'board-void');
+  await look(board, 'board-void');
   await sheet.getByRole('button', { name: 'Void' }).click();
   await expect(card(board, '1 · Kitchen')).toContainText('Voided: Sold out');
   expect((await fetchOrder(anna, order)).status).toBe('placed');
@@ -159,8 +150,7 @@ test('staff void a line with a reason, and mark a dish and an option sold out', 
   await button(sheet, 'Options · 2, Nasi goreng').click();
   await sheet.getByRole('switch', { name: 'Prawns' }).click();
   await expect(sheet.getByRole('switch', { name: 'Sold out', checked: false })).toHaveCount(2);
-  await checkAccess(board);
-  await screenshot(board, 'board-sold-out');
+  await look(board, 'board-sold-out');
   await sheet.getByLabel('Find a dish or option').fill('SAMBÁL');
   await expect(sheet.getByRole('switch')).toHaveText([/^Chicken satay/]);
 
@@ -179,8 +169,7 @@ test('the board says when it is not live, and catches up by itself', async ({ st
   await board.context().setOffline(true);
   await expect(board.getByText('This board is not live')).toBeVisible();
   await placeOrder(await resort.as('ren'), [line('coconut')]);
-  await checkAccess(board);
-  await screenshot(board, 'board-not-live');
+  await look(board, 'board-not-live');
 
   await board.context().setOffline(false);
   await expect(card(board, '1 · Juice Bar')).toBeVisible();
@@ -232,8 +221,7 @@ test('the board stays awake, says when sound is blocked, and chimes until a tick
   await placeOrder(await resort.as('ren'), [line('coconut')]);
 
   await expect(board.getByText('Sound is off')).toBeVisible();
-  await checkAccess(board);
-  await screenshot(board, 'board-sound-off');
+  await look(board, 'board-sound-off');
   expect([await heard('chimes'), await heard('wakeLocks')]).toEqual([0, 1]);
   await board.getByText('Sound is off').click();
   await expect(board.getByText('Sound is off')).toBeHidden();

@@ -1,8 +1,8 @@
 import { at, ids, sampleResort } from '../server/test/support/sampleResort.js';
-import { checkAccess, expect, test } from './support/index.js';
-import { button, changeDish, fillCart, heading, shown } from './support/ordering.js';
+import { buttonWith, checkAccess, expect, heading, shown, test } from './support/index.js';
+import { changeDish, fillCart } from './support/ordering.js';
 
-const dishRow = (page, name) => button(page, new RegExp(`^${name}`));
+const dishRow = (page, name) => buttonWith(page, new RegExp(`^${name}`));
 
 test('chips and search narrow the menu, whatever the case and accents', async ({ startResort }) => {
   const file = sampleResort();
@@ -11,18 +11,18 @@ test('chips and search narrow the menu, whatever the case and accents', async ({
   await expect(shown(anna, 'Open until 18:00')).toBeVisible();
   await checkAccess(anna);
 
-  await button(anna, 'Restaurant').click();
+  await buttonWith(anna, 'Restaurant').click();
   await expect(shown(anna, 'Opens at 18:00')).toBeVisible();
   await expect(dishRow(anna, 'Nasi goreng')).toBeHidden();
-  await expect(button(anna, 'Add Grilled snapper')).toBeHidden();
+  await expect(buttonWith(anna, 'Add Grilled snapper')).toBeHidden();
 
-  await button(anna, 'Search').click();
+  await buttonWith(anna, 'Search').click();
   await anna.getByLabel('Search the menu').fill('BRULEE creme');
   await expect(dishRow(anna, 'Grilled snapper')).toBeHidden();
   await expect(dishRow(anna, 'Crème brûlée')).toBeVisible();
 
   await anna.getByLabel('Search the menu').fill('pizza');
-  await button(anna, 'Show everything').click();
+  await buttonWith(anna, 'Show everything').click();
   await expect(dishRow(anna, 'Nasi goreng')).toBeVisible();
 });
 
@@ -32,7 +32,7 @@ test('one chip hides the dishes that conflict, and keeps the unknown', async ({ 
   const anna = await (await startResort(file)).open('anna', { path: '/order' });
   await expect(dishRow(anna, 'Nasi goreng')).toContainText('Gluten · Anna');
 
-  await button(anna, 'Hide conflicts').click();
+  await buttonWith(anna, 'Hide conflicts').click();
   await expect(dishRow(anna, 'Nasi goreng')).toBeHidden();
   await expect(dishRow(anna, 'Green papaya salad')).toContainText('Ask about allergens');
 });
@@ -46,7 +46,7 @@ test('prices and sold-out dishes reach an untouched menu', async ({ startResort 
   await changeDish(resort, ids.coconut, { available: false });
   await expect(dishRow(anna, 'Nasi goreng')).toContainText('90,000 IDR');
   await expect(dishRow(anna, 'Young coconut')).toContainText('Sold out');
-  await expect(button(anna, 'Add Young coconut')).toBeHidden();
+  await expect(buttonWith(anna, 'Add Young coconut')).toBeHidden();
 });
 
 test('a menu of 2,000 dishes draws only what is near the screen', async ({ startResort }) => {
@@ -63,7 +63,7 @@ test('a menu of 2,000 dishes draws only what is near the screen', async ({ start
     await ren.mouse.wheel(0, 500_000);
     await expect(dishRow(ren, 'Dish 2000')).toBeInViewport({ timeout: 1000 });
   }).toPass();
-  expect(await button(ren, 'Add Dish').count()).toBeLessThan(60);
+  expect(await buttonWith(ren, 'Add Dish').count()).toBeLessThan(60);
 });
 
 test('the sheet asks for a required choice, and keeps a note when closed', async ({
@@ -72,8 +72,8 @@ test('the sheet asks for a required choice, and keeps a note when closed', async
   const anna = await (await startResort()).open('anna', { path: '/order' });
   const sheet = anna.getByRole('dialog');
 
-  await button(anna, 'Add Chicken satay').click();
-  await button(sheet, 'Add · 95,000 IDR').click();
+  await buttonWith(anna, 'Add Chicken satay').click();
+  await buttonWith(sheet, 'Add · 95,000 IDR').click();
   await expect(sheet.getByRole('alert').getByText('Sauce · Choose 1')).toBeVisible();
   await sheet.getByRole('radio', { name: 'Peanut sauce' }).click();
   await expect(sheet).toContainText('Peanut sauce contains peanuts');
@@ -94,21 +94,21 @@ test('choices make separate lines, which can be edited and survive a restart', a
 
   await dishRow(anna, 'Nasi goreng').click();
   await sheet.getByRole('checkbox', { name: 'Fried egg' }).click();
-  await button(sheet, 'More').click();
-  await button(sheet, 'Add · 200,000 IDR').click();
+  await buttonWith(sheet, 'More').click();
+  await buttonWith(sheet, 'Add · 200,000 IDR').click();
   await fillCart(anna, 'Nasi goreng');
   await expect(anna.getByRole('group', { name: 'Nasi goreng' })).toHaveCount(2);
 
   await anna.reload();
-  await expect(button(anna, 'Place order')).toContainText('285,000 IDR');
-  await button(anna, 'Fried egg').click();
+  await expect(buttonWith(anna, 'Place order')).toContainText('285,000 IDR');
+  await buttonWith(anna, 'Fried egg').click();
   await sheet.getByRole('checkbox', { name: 'Fried egg' }).click();
-  await button(sheet, 'Save · 170,000 IDR').click();
+  await buttonWith(sheet, 'Save · 170,000 IDR').click();
   await expect(anna.getByRole('group', { name: 'Nasi goreng' })).toContainText('3');
 
-  for (let left = 3; left > 0; left--) await button(anna, 'Fewer').click();
+  for (let left = 3; left > 0; left--) await buttonWith(anna, 'Fewer').click();
   await expect(shown(anna, 'Your cart is empty')).toBeVisible();
-  await expect(button(anna, 'Place order')).toBeDisabled();
+  await expect(buttonWith(anna, 'Place order')).toBeDisabled();
   await checkAccess(anna);
 });
 
@@ -120,23 +120,23 @@ test('the cart marks what has sold out or closed, and offers to remove it', asyn
   await fillCart(anna, 'Nasi goreng', 'Green papaya salad', 'Young coconut');
 
   await changeDish(resort, ids.papayaSalad, { available: false });
-  await expect(button(anna, 'Remove it')).toBeVisible();
+  await expect(buttonWith(anna, 'Remove it')).toBeVisible();
   resort.clock.set(at(0, '18:00'));
   await anna.reload();
   await expect(shown(anna, 'Green papaya salad, Young coconut')).toBeVisible();
   await expect(shown(anna, 'Not served at this hour')).toBeVisible();
-  await expect(button(anna, 'Place order')).toBeDisabled();
+  await expect(buttonWith(anna, 'Place order')).toBeDisabled();
   await checkAccess(anna);
 
-  await button(anna, 'Remove them').click();
-  await expect(button(anna, 'Place order')).toContainText('85,000 IDR');
-  await expect(button(anna, 'Place order')).toBeEnabled();
+  await buttonWith(anna, 'Remove them').click();
+  await expect(buttonWith(anna, 'Place order')).toContainText('85,000 IDR');
+  await expect(buttonWith(anna, 'Place order')).toBeEnabled();
 });
 
 test('prices are written the Indonesian way in Indonesian', async ({ startResort }) => {
   const anna = await (await startResort()).open('anna', { path: '/order', language: 'id' });
-  await button(anna, 'Tambah Nasi goreng').click();
-  await button(anna, 'Keranjang · 1').click();
+  await buttonWith(anna, 'Tambah Nasi goreng').click();
+  await buttonWith(anna, 'Keranjang · 1').click();
   await expect(heading(anna, 'Keranjang Anda')).toBeVisible();
-  await expect(button(anna, 'Pesan sekarang')).toContainText('Rp85.000');
+  await expect(buttonWith(anna, 'Pesan sekarang')).toContainText('Rp85.000');
 });

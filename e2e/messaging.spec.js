@@ -1,10 +1,8 @@
-import { expect, test } from './support/index.js';
+import { button, expect, look, test } from './support/index.js';
 import {
   attach,
   bubbles,
-  button,
   composer,
-  look,
   reply,
   shownSize,
   sidewaysPhoto,
@@ -12,29 +10,6 @@ import {
   type,
   write,
 } from './support/messaging.js';
-
-test('Acceptance 9: Offline message', async ({ startResort }) => {
-  const resort = await startResort();
-  const desk = await resort.open('front', { path: '/staff/inbox' });
-  const anna = await resort.open('anna', { path: '/thread/front' });
-  await expect(anna.getByText('Say hello to the team')).toBeVisible();
-  await expect(desk.getByText('Nobody is waiting')).toBeVisible();
-  await look(anna, 'thread-empty');
-  await look(desk, 'inbox-empty');
-
-  await anna.context().setOffline(true);
-  await type(anna, 'Two more towels, please');
-  await expect(anna.getByText('Not sent yet')).toBeVisible();
-  await look(anna, 'thread-offline');
-  expect(await storedBodies(resort)).toEqual([]);
-  await anna.context().setOffline(false);
-
-  await desk.getByRole('button', { name: /Anna Müller/ }).click();
-  await expect(anna.getByText('Read', { exact: true })).toBeVisible();
-  for (const page of [desk, anna])
-    await expect(bubbles(page).getByText('Two more towels, please')).toHaveCount(1);
-  expect(await storedBodies(resort)).toEqual(['Two more towels, please']);
-});
 
 test('A, B and C are queued and A’s reply is lost: staff see each once, in order', async ({
   startResort,

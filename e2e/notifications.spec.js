@@ -1,7 +1,7 @@
 import { findRow } from '../server/models/rows.js';
 import { ids } from '../server/test/support/sampleResort.js';
-import { expect, test } from './support/index.js';
-import { bubbles, button, look, post, reply, type, write } from './support/messaging.js';
+import { button, expect, look, test } from './support/index.js';
+import { bubbles, post, reply, type, write } from './support/messaging.js';
 
 test('a reply raises a notification that opens its thread, unless they are off', async ({
   startResort,

@@ -4,9 +4,17 @@ import { resortDate, shiftDate } from '@concierge/rules/resortTime';
 
 import { concierge, spawnServer } from '../server/test/support/commands.js';
 import { createScratch } from '../server/test/support/scratch.js';
-import { choose, field, press } from './support/forms.js';
-import { checkAccess, expect, screenshot, test as base } from './support/index.js';
-import { button, fillCart, placeCart, shown } from './support/ordering.js';
+import {
+  buttonWith,
+  choose,
+  expect,
+  field,
+  look,
+  press,
+  shown,
+  test as base,
+} from './support/index.js';
+import { fillCart, placeCart } from './support/ordering.js';
 import { openPage } from './support/pages.js';
 
 const PASSWORD = 'frangipani at dusk';
@@ -60,7 +68,7 @@ async function importFile(page, lines) {
 
 async function saveAndGoHome(page, row) {
   await press(page, 'Save');
-  await expect(button(page, row)).toBeVisible();
+  await expect(buttonWith(page, row)).toBeVisible();
   await press(page, 'Back');
 }
 
@@ -69,11 +77,10 @@ test('a manager opens a new resort through the screens alone', async ({ openNewR
   const admin = await openNewResort();
   await signInStaff(admin, 'dewi');
   await expect(admin.getByText('0 of 6')).toBeVisible();
-  await checkAccess(admin);
-  await screenshot(admin, 'admin-first-day');
+  await look(admin, 'admin-first-day');
 
   await test.step('villas', async () => {
-    await button(admin, 'Add your villas').click();
+    await buttonWith(admin, 'Add your villas').click();
     await press(admin, 'Add a villa');
     await field(admin, 'Villa number').fill('7');
     await press(admin, 'Save and add another');
@@ -83,7 +90,7 @@ test('a manager opens a new resort through the screens alone', async ({ openNewR
   });
 
   await test.step('an outlet that is always open', async () => {
-    await button(admin, '2. Add an outlet').click();
+    await buttonWith(admin, '2. Add an outlet').click();
     await press(admin, 'Add an outlet');
     await field(admin, 'Name').fill('Beach Grill');
     await field(admin, 'Closes').fill('07:00');
@@ -91,7 +98,7 @@ test('a manager opens a new resort through the screens alone', async ({ openNewR
   });
 
   await test.step('a kitchen account', async () => {
-    await button(admin, 'Give your team accounts').click();
+    await buttonWith(admin, 'Give your team accounts').click();
     await press(admin, 'Add a staff member');
     await field(admin, 'Full name').fill('Made Wirawan');
     await field(admin, 'Username').fill('made');
@@ -101,20 +108,20 @@ test('a manager opens a new resort through the screens alone', async ({ openNewR
   });
 
   await test.step('the menu and the arrivals', async () => {
-    await button(admin, 'Add the menu').click();
+    await buttonWith(admin, 'Add the menu').click();
     await press(admin, 'Import');
     await importFile(admin, MENU);
     await press(admin, 'Back');
-    await expect(button(admin, 'Sate ayam')).toContainText('95,000 IDR');
+    await expect(buttonWith(admin, 'Sate ayam')).toContainText('95,000 IDR');
     await press(admin, 'Back');
-    await button(admin, 'Bring in the arrivals').click();
+    await buttonWith(admin, 'Bring in the arrivals').click();
     await importFile(admin, ARRIVALS);
     await press(admin, 'Back');
     await expect(admin.getByText('5 of 6')).toBeVisible();
   });
 
   const tagCode = await test.step('a spot tag', async () => {
-    await button(admin, 'Make spot tags').click();
+    await buttonWith(admin, 'Make spot tags').click();
     await press(admin, 'Add a spot');
     await field(admin, 'Spot name').fill('Sun bed 1');
     await field(admin, 'Area').fill('Beach');
@@ -127,7 +134,7 @@ test('a manager opens a new resort through the screens alone', async ({ openNewR
   });
 
   await press(admin, 'Front desk');
-  await button(admin, /Okafor/i).click();
+  await buttonWith(admin, /Okafor/i).click();
   const code = await shown(admin, /^[A-Z2-9]{4}\s?[A-Z2-9]{4}$/).textContent();
   const cook = await openNewResort({ size: 'tablet' });
   await signInStaff(cook, 'made');
@@ -147,8 +154,8 @@ test('a manager opens a new resort through the screens alone', async ({ openNewR
   });
 
   await test.step('the desk exports the charge', async () => {
-    await button(admin, 'Room charges').click();
-    await button(admin, 'Export · 1').click();
+    await buttonWith(admin, 'Room charges').click();
+    await buttonWith(admin, 'Export · 1').click();
     const saving = admin.waitForEvent('download');
     await press(admin, 'Export and mark as posted');
     expect(await readFile(await (await saving).path(), 'utf8')).toMatch(

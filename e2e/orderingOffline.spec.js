@@ -1,8 +1,8 @@
 import { MINUTE, toInstant } from '@concierge/rules/resortTime';
 import { fetchCharges, line, placeOrder } from '../server/test/support/orders.js';
 import { ids } from '../server/test/support/sampleResort.js';
-import { checkAccess, expect, test } from './support/index.js';
-import { button, changeDish, fillCart, heading, ordersOf, shown } from './support/ordering.js';
+import { buttonWith, checkAccess, expect, heading, shown, test } from './support/index.js';
+import { changeDish, fillCart, ordersOf } from './support/ordering.js';
 
 const reconnect = (page) => page.context().setOffline(false);
 
@@ -21,7 +21,7 @@ async function openCart(resort) {
 async function orderOffline(resort) {
   const anna = await openCart(resort);
   await disconnect(anna);
-  await button(anna, 'Place order').click();
+  await buttonWith(anna, 'Place order').click();
   await expect(heading(anna, 'Not sent yet')).toBeVisible();
   return anna;
 }
@@ -35,7 +35,7 @@ async function orderWithReplyLost(resort) {
     if (route.request().method() === 'POST') await route.fetch();
     await route.abort();
   });
-  await button(anna, 'Place order').click();
+  await buttonWith(anna, 'Place order').click();
   await expect.poll(() => ordersOf(resort, 'anna')).toHaveLength(1);
   await expect(heading(anna, 'Checking')).toBeVisible();
   return anna;
@@ -63,12 +63,12 @@ test('an order made offline goes out by itself on reconnecting', async ({ startR
 test('an order that never left can be withdrawn to the cart', async ({ startResort }) => {
   const resort = await startResort();
   const anna = await orderOffline(resort);
-  await button(anna, 'Withdraw order').click();
-  await expect(button(anna, 'Place order')).toContainText('125,000 IDR');
+  await buttonWith(anna, 'Withdraw order').click();
+  await expect(buttonWith(anna, 'Place order')).toContainText('125,000 IDR');
 
   await reconnect(anna);
-  await button(anna, 'Fewer: Nasi goreng').click();
-  await button(anna, 'Place order').click();
+  await buttonWith(anna, 'Fewer: Nasi goreng').click();
+  await buttonWith(anna, 'Place order').click();
   await expectOneOrder(resort, anna, 40_000);
 });
 
@@ -78,8 +78,8 @@ test('a tag entered offline is checked when the order is sent', async ({ startRe
   await disconnect(anna);
   await anna.getByRole('radio', { name: 'A spot' }).click();
   await anna.getByLabel('enter the code').fill('tag14xq7');
-  await button(anna, 'Deliver here').click();
-  await button(anna, 'Place order').click();
+  await buttonWith(anna, 'Deliver here').click();
+  await buttonWith(anna, 'Place order').click();
   await expect(shown(anna, 'Tag TAG14XQ7')).toBeVisible();
 
   await reconnect(anna);
@@ -90,7 +90,7 @@ test('menu, cart and orders open after a cold start offline', async ({ startReso
   const resort = await startResort();
   await placeOrder(await resort.as('anna'), [line('lassi')]);
   const first = await resort.open('anna', { path: '/home', serviceWorkers: 'allow' });
-  await button(first, /Order$/).click();
+  await buttonWith(first, /Order$/).click();
   await fillCart(first, 'Nasi goreng');
   await first.evaluate(() => navigator.serviceWorker.ready);
   await disconnect(first);
@@ -98,34 +98,34 @@ test('menu, cart and orders open after a cold start offline', async ({ startReso
   const anna = await first.context().newPage();
   await expect(async () => {
     await anna.goto(`${resort.url}/app/home`);
-    await expect(button(anna, 'Your order is placed')).toBeVisible({ timeout: 5000 });
+    await expect(buttonWith(anna, 'Your order is placed')).toBeVisible({ timeout: 5000 });
   }).toPass();
   await first.close();
-  await button(anna, /Order$/).click();
+  await buttonWith(anna, /Order$/).click();
   await fillCart(anna, 'Young coconut');
-  await button(anna, 'Place order').click();
+  await buttonWith(anna, 'Place order').click();
   await expect(heading(anna, 'Not sent yet')).toBeVisible();
 
   await anna.goto(`${resort.url}/app/home`);
-  await expect(button(anna, 'Not sent yet')).toContainText('2 items to your villa');
+  await expect(buttonWith(anna, 'Not sent yet')).toContainText('2 items to your villa');
   await reconnect(anna);
-  await expect(button(anna, 'Your order is placed')).toHaveCount(2);
+  await expect(buttonWith(anna, 'Your order is placed')).toHaveCount(2);
 });
 
 test('a double tap makes one order', async ({ startResort }) => {
   const resort = await startResort();
   const anna = await openCart(resort);
-  await button(anna, 'Place order').evaluate((place) => [place.click(), place.click()]);
+  await buttonWith(anna, 'Place order').evaluate((place) => [place.click(), place.click()]);
   await expectOneOrder(resort, anna);
 });
 
 test('a lost reply and a killed app make one order', async ({ startResort }) => {
   const resort = await startResort();
   const anna = await orderWithReplyLost(resort);
-  await expect(button(anna, 'Withdraw order')).toBeHidden();
+  await expect(buttonWith(anna, 'Withdraw order')).toBeHidden();
 
   await anna.goto(`${resort.url}/app/home`);
-  await button(anna, 'Checking').click();
+  await buttonWith(anna, 'Checking').click();
   await anna.unrouteAll({ behavior: 'wait' });
   await expectOneOrder(resort, anna);
 });
@@ -138,7 +138,7 @@ test('after 15 minutes an order waits for the guest’s word', async ({ startRes
 
   await expect(heading(anna, 'Still want it?')).toBeVisible();
   expect(await ordersOf(resort, 'anna')).toEqual([]);
-  await button(anna, 'Send it now').click();
+  await buttonWith(anna, 'Send it now').click();
   await expectOneOrder(resort, anna);
 });
 
@@ -163,7 +163,7 @@ test('a new total is charged only once the guest accepts it', async ({ startReso
   await expect(shown(anna, 'changed from 125,000 IDR to 130,000 IDR')).toBeVisible();
   expect(await ordersOf(resort, 'anna')).toEqual([]);
   await checkAccess(anna);
-  await button(anna, 'Accept').click();
+  await buttonWith(anna, 'Accept').click();
   await expectOneOrder(resort, anna, 130_000);
 });
 
@@ -174,9 +174,9 @@ test('a dish that sold out meanwhile is named, and marked in the cart', async ({
   await reconnect(anna);
 
   await expect(shown(anna, 'Young coconut · Sold out')).toBeVisible();
-  await button(anna, 'Back to cart').click();
-  await button(anna, 'Remove it').click();
-  await button(anna, 'Place order').click();
+  await buttonWith(anna, 'Back to cart').click();
+  await buttonWith(anna, 'Remove it').click();
+  await buttonWith(anna, 'Place order').click();
   await expectOneOrder(resort, anna, 85_000);
 });
 
@@ -187,7 +187,7 @@ test('an allergy recorded meanwhile must be confirmed', async ({ startResort }) 
   await (await resort.as('front')).patch(`/staff/guests/${ids.jonas}/dietary`, edit).expect(200);
   await reconnect(anna);
 
-  await button(anna, 'Review the allergy').click();
+  await buttonWith(anna, 'Review the allergy').click();
   await expect(anna.getByRole('dialog')).toContainText(/Nasi goreng.*Jonas/);
   await anna.getByRole('dialog').getByRole('button').first().click();
   await expectOneOrder(resort, anna);

@@ -1,54 +1,6 @@
 import { MINUTE } from '@concierge/rules/resortTime';
-
-import { expect, test } from './support/index.js';
-import {
-  attach,
-  bubbles,
-  button,
-  look,
-  post,
-  reply,
-  sidewaysPhoto,
-  write,
-} from './support/messaging.js';
-
-test('Acceptance 7: Room status toggle', async ({ startResort }) => {
-  const resort = await startResort();
-  await (await resort.as('anna')).patch('/villa/status', { roomStatus: 'dnd' }).expect(200);
-  const anna = await resort.open('anna', { path: '/home' });
-  const board = await resort.open('housekeeping', { path: '/staff/rooms', size: 'tablet' });
-  const villa = board.getByRole('group', { name: 'Villa 12' });
-  await expect(villa).toContainText('Do Not Disturb');
-  await expect(anna.getByRole('radio', { name: 'Do Not Disturb' })).toBeChecked();
-
-  await anna.getByRole('radio', { name: 'Clean my room' }).click();
-
-  await expect(villa).toContainText('Clean my room', { timeout: 5000 });
-  await expect(villa).not.toContainText('Do Not Disturb');
-  await expect(anna.getByRole('radio', { name: 'Do Not Disturb' })).not.toBeChecked();
-  await look(anna, 'room-status');
-
-  await button(villa, 'Mark done').click();
-  await expect(anna.getByRole('radio', { name: 'None' })).toBeChecked();
-});
-
-test('Acceptance 8: Single restock', async ({ startResort }) => {
-  const resort = await startResort();
-  const anna = await resort.open('anna', { path: '/home' });
-  await button(anna, 'Mini bar restock').click();
-  await anna.getByRole('textbox', { name: 'Note (optional)' }).fill('Extra sparkling water');
-  await look(anna, 'restock');
-  await button(anna, 'Restock my mini bar').click();
-  await expect(anna.getByText('Housekeeping has your request')).toBeVisible();
-
-  await button(anna, 'Back').click();
-  await button(anna, 'Mini bar restock').click();
-
-  await expect(anna.getByText('Extra sparkling water')).toBeVisible();
-  await expect(button(anna, 'Restock my mini bar')).toHaveCount(0);
-  expect(await resort.db.selectFrom('requests').select('id').execute()).toHaveLength(1);
-  await look(anna, 'restock-open');
-});
+import { button, expect, look, test } from './support/index.js';
+import { attach, bubbles, post, reply, sidewaysPhoto, write } from './support/messaging.js';
 
 test('a special request reaches the inbox and the thread, and the guest follows it', async ({
   startResort,

@@ -1,47 +1,11 @@
-import { placeOrder, toSpot } from '../server/test/support/orders.js';
+import { placeOrder } from '../server/test/support/orders.js';
 import { ids } from '../server/test/support/sampleResort.js';
 import { holdUpToCamera, withFakeCamera } from './support/fakeCamera.js';
-import { checkAccess, expect, test } from './support/index.js';
-import { button, fillCart, ordersOf, placeCart, shown } from './support/ordering.js';
+import { buttonWith, expect, shown, test } from './support/index.js';
+import { fillCart, ordersOf, placeCart } from './support/ordering.js';
+import { NOT_RECOGNISED, enterCode, openScanner } from './support/scanner.js';
 
 test.use(withFakeCamera);
-
-const NOT_RECOGNISED = 'Tag not recognised – enter code or deliver to villa';
-
-async function openScanner(resort, permissions = ['camera']) {
-  const anna = await resort.open('anna', { path: '/order', permissions });
-  await fillCart(anna, 'Young coconut');
-  await anna.getByRole('radio', { name: 'A spot' }).click();
-  return anna;
-}
-
-async function enterCode(page, code) {
-  await page.getByLabel('Or enter the code on the tag').fill(code);
-  await button(page, 'Deliver here').click();
-}
-
-test('Acceptance 4: Tag scan', async ({ startResort }) => {
-  const resort = await startResort();
-  await holdUpToCamera(`${resort.url}/app/spot/TAG14XQ7`);
-  const anna = await openScanner(resort);
-
-  await expect(shown(anna, 'Sun bed 14')).toBeVisible();
-  await expect(anna.getByRole('radio', { name: 'A spot' })).toBeChecked();
-  await placeCart(anna);
-  await expect(shown(anna, 'Sun bed 14 · Beach Club')).toBeVisible();
-  expect(await ordersOf(resort, 'anna')).toMatchObject([toSpot('sunBed14')]);
-});
-
-test('Acceptance 5: Unknown tag', async ({ startResort }) => {
-  const resort = await startResort();
-  await holdUpToCamera(`${resort.url}/app/spot/NOSUCHTAG`);
-  const anna = await openScanner(resort);
-
-  await expect(shown(anna, NOT_RECOGNISED)).toBeVisible();
-  await checkAccess(anna);
-  await enterCode(anna, ' tag3hm92 ');
-  await expect(shown(anna, 'Sun bed 3')).toBeVisible();
-});
 
 test('with the camera denied, a retired tag is refused and the villa offered', async ({
   startResort,
@@ -51,7 +15,7 @@ test('with the camera denied, a retired tag is refused and the villa offered', a
 
   await enterCode(anna, 'TAG9DEAD');
   await expect(shown(anna, NOT_RECOGNISED)).toBeVisible();
-  await button(anna, 'Deliver to my villa').click();
+  await buttonWith(anna, 'Deliver to my villa').click();
   await expect(anna.getByRole('radio', { name: 'My villa' })).toBeChecked();
 });
 
@@ -61,12 +25,12 @@ test('the next order starts at the villa, with the last spot a tap away', async 
   const anna = await openScanner(await startResort(), []);
   await enterCode(anna, 'TAG14XQ7');
   await placeCart(anna);
-  await button(anna, 'Back').click();
+  await buttonWith(anna, 'Back').click();
 
   await fillCart(anna, 'Mango lassi');
   await expect(anna.getByRole('radio', { name: 'My villa' })).toBeChecked();
   await anna.getByRole('radio', { name: 'A spot' }).click();
-  await button(anna, 'Sun bed 14').click();
+  await buttonWith(anna, 'Sun bed 14').click();
   await expect(anna.getByRole('radio', { name: 'A spot' })).toBeChecked();
 });
 
@@ -76,7 +40,7 @@ test('“I’ve moved” sends an order after the guest', async ({ startResort }
   await holdUpToCamera('tag3hm92');
   const anna = await resort.open('anna', { path: `/orders/${order.id}`, permissions: ['camera'] });
 
-  await button(anna, 'I’ve moved').click();
+  await buttonWith(anna, 'I’ve moved').click();
   await expect(shown(anna, /^Sun bed 3 · Pool/)).toBeVisible();
   expect(await ordersOf(resort, 'anna')).toMatchObject([{ spotId: ids.sunBed3 }]);
 });
@@ -90,7 +54,7 @@ test('a tag’s link chooses the spot, also across signing in', async ({ startRe
   const ren = await resort.open(null, { path: '/spot/TAG3HM92' });
   await ren.getByLabel('Reservation code').fill('R4TN9WC6');
   await ren.getByLabel('Last name').fill('Tanaka');
-  await button(ren, /^Sign in/).click();
+  await buttonWith(ren, /^Sign in/).click();
   await ren.getByRole('tab', { name: 'Order' }).click();
   await fillCart(ren, 'Young coconut');
   await expect(shown(ren, /^Sun bed 3/)).toBeVisible();

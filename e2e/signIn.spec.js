@@ -2,19 +2,11 @@ import { DAY } from '@concierge/rules/resortTime';
 
 import { startMailServer } from '../server/test/support/mailServer.js';
 import { ids, PASSWORD, sampleResort } from '../server/test/support/sampleResort.js';
-import { field, press } from './support/forms.js';
-import { checkAccess, expect, screenshot, test } from './support/index.js';
-import { composer, look, storedBodies, type } from './support/messaging.js';
-
-const NO_STAY = 'No active stay found for these details';
+import { expect, field, look, press, test } from './support/index.js';
+import { composer, storedBodies, type } from './support/messaging.js';
+import { NO_STAY, signIn } from './support/signIn.js';
 
 const greeting = (page, name) => page.getByRole('heading', { name: new RegExp(`, ${name}$`) });
-
-async function signIn(page, code, lastName) {
-  await field(page, 'Reservation code').fill(code);
-  await field(page, 'Last name').fill(lastName);
-  await press(page, 'Sign in');
-}
 
 const savedOn = async (page) =>
   JSON.stringify(await page.context().storageState({ indexedDB: true }));
@@ -28,24 +20,6 @@ function withTwoMullers() {
   });
   return file;
 }
-
-test('Acceptance 1: Valid sign-in', async ({ startResort }) => {
-  const page = await (await startResort()).open(null);
-  await expect(page.getByText('Pulau Senja Resort')).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Email me a code' })).toHaveCount(0);
-  await checkAccess(page);
-
-  await signIn(page, 'k7mp-4xq2', 'mueller');
-  await expect(page.getByText('Villa 12 · Check-out Sat 13 Mar')).toBeVisible();
-});
-
-test('Acceptance 2: Expired reservation', async ({ startResort }) => {
-  const page = await (await startResort()).open(null);
-  await signIn(page, 'E3DD7HJ4', 'Rossi');
-  await expect(page.getByRole('alert')).toContainText(NO_STAY);
-  await expect(field(page, 'Last name')).toHaveValue('Rossi');
-  await look(page, 'sign-in-refused');
-});
 
 test('the welcome card’s link fills in the code, and keeps it from the server', async ({
   startResort,
@@ -77,7 +51,7 @@ test('an emailed code signs in when pasted, through the chooser', async ({ start
   const mail = await startMailServer();
   const page = await (await startResort(withTwoMullers(), { smtpUrl: mail.url })).open(null);
   await expect(page.getByRole('button', { name: 'Email me a code' })).toBeVisible();
-  await screenshot(page, 'sign-in');
+  await look(page, 'sign-in');
   await press(page, 'Email me a code');
   await field(page, 'Email').fill(' Anna@Example.com');
   await look(page, 'sign-in-email');
@@ -107,7 +81,7 @@ test('a throttled guest is told how long to wait, in their language', async ({ s
   await press(page, 'Indonesia');
   await press(page, 'Masuk');
   await expect(page.getByRole('alert')).toContainText('Coba lagi dalam 15 menit');
-  await screenshot(page, 'sign-in-throttled-id');
+  await look(page, 'sign-in-throttled-id');
 });
 
 test('an ended stay keeps its screens, read-only, and can still sign out', async ({
@@ -231,7 +205,7 @@ test('a guest edits their contact details and signs another device out', async (
 
   await page.getByText('Indonesia').click();
   await expect(page.getByText('Detail kontak')).toBeVisible();
-  await screenshot(page, 'profile-id');
+  await look(page, 'profile-id');
 });
 
 test('staff land on their department’s screen and change their password', async ({

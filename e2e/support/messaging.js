@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { picture } from '../../server/test/support/pictures.js';
-import { checkAccess, expect, screenshot } from './index.js';
+import { button, expect } from './index.js';
 
-export const button = (page, name) => page.getByRole('button', { name, exact: true });
 export const bubbles = (page) => page.getByRole('log');
 export const composer = (page) => page.getByRole('textbox', { name: 'Message' });
 
@@ -43,8 +42,3 @@ export const shownSize = (page) =>
     .getByRole('img', { name: 'Photo' })
     .first()
     .evaluate((image) => [image.naturalWidth, image.naturalHeight]);
-
-export async function look(page, name) {
-  await checkAccess(page);
-  await screenshot(page, name);
-}

@@ -1,21 +1,14 @@
-import { expect } from '@playwright/test';
-
-export const button = (within, name) => within.getByRole('button', { name });
-
-export const heading = (page, name) => page.getByRole('heading', { name, exact: true });
-
-/** Screens further back in the stack stay in the page, hidden. */
-export const shown = (page, text) => page.getByText(text).filter({ visible: true });
+import { buttonWith, expect, heading } from './index.js';
 
 /** From the menu: taps each dish's plus, then opens the cart. */
 export async function fillCart(page, ...dishes) {
-  for (const dish of dishes) await button(page, `Add ${dish}`).click();
-  await button(page, 'View cart').click();
+  for (const dish of dishes) await buttonWith(page, `Add ${dish}`).click();
+  await buttonWith(page, 'View cart').click();
   await expect(heading(page, 'Your cart')).toBeVisible();
 }
 
 export async function placeCart(page) {
-  await button(page, 'Place order').click();
+  await buttonWith(page, 'Place order').click();
   await expect(heading(page, 'Order placed')).toBeVisible();
 }
 
@@ -25,3 +18,12 @@ export const ordersOf = async (resort, who) =>
 
 export const changeDish = async (resort, id, changes) =>
   (await resort.as('admin')).patch(`/staff/menu-items/${id}`, changes).expect(200);
+
+export async function openBoard(resort, who = 'kitchen', options = {}) {
+  const page = await resort.open(who, { path: '/staff/board', size: 'tablet', ...options });
+  await expect(page.getByText('Live', { exact: true })).toBeVisible();
+  return page;
+}
+
+/** The Kitchen's ticket of the day's first order. */
+export const kitchenCard = (board) => board.getByRole('group', { name: '1 · Kitchen' });

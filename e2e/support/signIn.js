@@ -1,0 +1,9 @@
+import { field, press } from './index.js';
+
+export const NO_STAY = 'No active stay found for these details';
+
+export async function signIn(page, code, lastName) {
+  await field(page, 'Reservation code').fill(code);
+  await field(page, 'Last name').fill(lastName);
+  await press(page, 'Sign in');
+}
