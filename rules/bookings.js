@@ -38,7 +38,7 @@ export const isPastCutoff = (booking, now) => now > cancelDeadline(booking);
 /** Whether the guest is on the island for the whole slot. */
 export function stayCovers(stay, slot, now, utcOffset) {
   if (stay.status === 'cancelled') return false;
-  // Someone who checks out early still has that morning, as on the day they had planned.
+  // Whoever checks out keeps what they booked for that morning, before their boat.
   const today = resortDate(now, utcOffset);
   const checkOut = stay.status === 'checked_out' && today < stay.checkOut ? today : stay.checkOut;
   return (

@@ -55,7 +55,7 @@ export async function releaseBooking(tx, booking) {
   return changeBooking(tx, booking, { status: 'cancelled' });
 }
 
-/** Cancels the bookings still to come that a stay, as it now is, no longer covers, and those of guests who left it. */
+/** Cancels what is still to come that the stay no longer covers, or that removed guests booked. */
 export async function releaseUncoveredBookings(tx, stay, removedGuestIds = []) {
   const now = tx.now();
   for (const booking of await bookingsToComeOfStay(tx.db, {

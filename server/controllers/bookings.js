@@ -8,8 +8,14 @@ import {
   stayCovers,
 } from '@concierge/rules/bookings';
 import { DAY, toInstant } from '@concierge/rules/resortTime';
+import { isLive } from '@concierge/rules/stay';
 
-import { bookingsOfGuest, findBooking, insertBooking } from '../models/bookings.js';
+import {
+  bookingsOfGuest,
+  findBooking,
+  findStayOfGuest,
+  insertBooking,
+} from '../models/bookings.js';
 import { freeSlotsOfResource, resourcesOfType } from '../models/slots.js';
 import { notFound, Refusal } from '../refusal.js';
 import {
@@ -31,6 +37,8 @@ export const listTreatments = async ({ db }) => ({
 });
 
 export async function listBookableSlots(ctx, { resourceId }) {
+  if (!isLive(ctx.actor.stay)) return { slots: [] };
+
   const now = ctx.now();
   const slots = await freeSlotsOfResource(ctx.db, {
     resourceId,
@@ -48,6 +56,10 @@ export const listOwnBookings = async ({ db, actor }) => ({
 
 export const bookSlot = once('booking.create', {
   async work(tx, { slotId, partySize, note }) {
+    if (!isLive(await findStayOfGuest(tx.db, { guestId: tx.actor.id }))) {
+      throw notBookable('checked_out', 'You have checked out. Please message the desk to book');
+    }
+
     const booking = { id: randomUUID(), guestId: tx.actor.id, slotId, partySize, note };
     const slot = await requireSlotFor(tx, booking);
     if (!givesEnoughNotice(slot, tx.now())) {

@@ -22,29 +22,22 @@ export const resourcesOfType = prepared((db, { type }) =>
     .orderBy('position'),
 );
 
-/** The live bookings that a therapist or guide has, in other slots, during this one. */
-const overlapping = (db, { id, staffId, start, end }) =>
+/** The live bookings that a therapist or guide has, in other slots, during the outer query's slot. */
+const overlapping = (db) =>
   db
     .selectFrom('slots as other')
     .innerJoin('bookings', 'bookings.slotId', 'other.id')
     .select('bookings.id')
     .where('other.booked', '>', sql.lit(0))
-    .where('other.staffId', '=', staffId)
-    .where('other.id', '!=', id)
-    .where('other.end', '>', start)
-    .where('other.start', '<', end)
+    .whereRef('other.staffId', '=', 'slots.staffId')
+    .whereRef('other.id', '!=', 'slots.id')
+    .whereRef('other.end', '>', 'slots.start')
+    .whereRef('other.start', '<', 'slots.end')
     .where(sql`bookings.status <> 'cancelled'`);
-
-export const isStaffBusyDuring = async (db, slot) =>
-  Boolean(await overlapping(db, slot).executeTakeFirst());
-
-const OUTER_SLOT = Object.fromEntries(
-  ['id', 'staffId', 'start', 'end'].map((column) => [column, sql.ref(`slots.${column}`)]),
-);
 
 // A booking that is being moved is no obstacle to itself.
 const staffIsFree = (exceptBookingId) => (eb) =>
-  eb.not(eb.exists(overlapping(eb, OUTER_SLOT).where('bookings.id', '!=', exceptBookingId)));
+  eb.not(eb.exists(overlapping(eb).where('bookings.id', '!=', exceptBookingId)));
 
 const slotsOnOffer = (db) =>
   db

@@ -4,12 +4,12 @@ import { test } from 'node:test';
 
 import { HOUR, MINUTE } from '@concierge/rules/resortTime';
 
-import { releaseUncoveredBookings } from '../controllers/bookingChanges.js';
-import { withResort } from '../controllers/resort.js';
-import { transaction } from '../controllers/transaction.js';
 import { book, offered, placesTaken, spaResort } from './support/spaResort.js';
 import { at, day, ids } from './support/sampleResort.js';
 import { resortFor } from './support/startResort.js';
+
+const editStay = async (resort, changes) =>
+  (await resort.as('front')).patch(`/staff/reservations/${ids.mullerStay}`, changes).expect(200);
 
 test('a booking is confirmed at once, and only the guest and the department hear of it', async (t) => {
   const resort = await resortFor(t, spaResort());
@@ -168,13 +168,7 @@ for (const [change, stay, statuses] of [
     await book(anna, 'snorkelTomorrow').expect(201);
     await book(anna, 'snorkelToNoon').expect(201);
 
-    await transaction(releaseUncoveredBookings)(await withResort(resort.ctx), {
-      id: ids.mullerStay,
-      checkIn: day(-1),
-      checkOut: day(3),
-      status: 'in_house',
-      ...stay,
-    });
+    await editStay(resort, stay);
 
     const kept = await resort.db
       .selectFrom('bookings')
@@ -188,6 +182,24 @@ for (const [change, stay, statuses] of [
     );
   });
 }
+
+test('a guest who has checked out keeps that morning’s booking, and can make no other', async (t) => {
+  const resort = await resortFor(t, spaResort());
+  const anna = await resort.as('anna');
+  await book(anna, 'snorkelTomorrow').expect(201);
+  resort.clock.set(at(1, '06:00'));
+  await editStay(resort, { status: 'checked_out' });
+  assert.equal(await placesTaken(resort, 'snorkelTomorrow'), 1);
+
+  for (const [days, slot] of [
+    [1, 'snorkelTomorrow'],
+    [3, 'snorkelToNoon'],
+  ]) {
+    resort.clock.set(at(days, '06:00'));
+    assert.deepEqual(await offered(anna, 'snorkelling'), []);
+    assert.equal((await book(anna, slot).expect(422)).body.reason, 'checked_out');
+  }
+});
 
 test('a guest removed from a stay gives their places back, and the others keep theirs', async (t) => {
   const resort = await resortFor(t, spaResort());

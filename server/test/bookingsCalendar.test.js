@@ -103,3 +103,17 @@ test('staff cancel after the cutoff, and complete only what has started', async 
   await move(kept, 'snorkelToNoon').expect(409);
   assert.equal(await placesTaken(resort, 'snorkelTomorrow'), 1);
 });
+
+test('staff and guests hear of each change to what is offered', async (t) => {
+  const { resort, anna, staff } = await openCalendar(t, 'spa');
+  const admin = await resort.as('admin');
+  const sockets = await Promise.all([anna.socket(), staff.socket()]);
+
+  for (const [path, changes] of [
+    [`/staff/slots/${ids.facial1600}`, { archived: true }],
+    [`/staff/resources/${ids.facial}`, { priceIdr: 650_000 }],
+  ]) {
+    await admin.patch(path, changes).expect(200);
+    for (const socket of sockets) assert.deepEqual((await socket.next('calendar.update')).data, {});
+  }
+});

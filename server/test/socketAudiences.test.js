@@ -38,6 +38,7 @@ const SOURCES = {
   ],
   'stay.update': (data) => (data.id ? [['/me', data.id]] : nothingPrivate(data)),
   'menu.update': () => [['/menu']],
+  'calendar.update': nothingPrivate,
   'stay.erased': nothingPrivate,
   'resort.update': nothingPrivate,
 };

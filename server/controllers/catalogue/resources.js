@@ -2,6 +2,7 @@ import { resourceSchema } from '@concierge/rules/records';
 import { toInstant } from '@concierge/rules/resortTime';
 
 import { bookedToCome, resizeSlotsToCome } from '../../models/catalogue.js';
+import { announceCalendarChange } from './calendarChange.js';
 import { checkPhoto, inTheWay, isBeingArchived, recordSaver } from './saveRecords.js';
 import { requireRoomFor } from './slots.js';
 
@@ -21,6 +22,7 @@ export const saveResources = recordSaver({
   table: 'resources',
   schema: resourceSchema,
   isOrdered: true,
+  afterwards: announceCalendarChange,
   prepare: (tx) => async (resource, before) => {
     await checkPhoto(tx.db, resource, before);
     if (!before) return resource;

@@ -6,6 +6,7 @@ import { allRows, slotsStartingIn } from '../../models/catalogue.js';
 import { findRow } from '../../models/rows.js';
 import { invalid } from '../../refusal.js';
 import { transaction } from '../transaction.js';
+import { announceCalendarChange } from './calendarChange.js';
 import { inTheWay, isBeingArchived, recordSaver } from './saveRecords.js';
 
 const noSuchResource = () => invalid('resourceId', 'There is no such experience or treatment');
@@ -37,6 +38,7 @@ function checkBookedSlot(slot, before) {
 export const saveSlots = recordSaver({
   table: 'slots',
   schema: slotSchema,
+  afterwards: announceCalendarChange,
   async prepare({ db }) {
     const resources = await allRows(db, 'resources');
     const staff = await allRows(db, 'staff');

@@ -1,5 +1,7 @@
 import { refetch, updateCached, upsert } from '../queryClient';
 
+const refetchEach = (names) => names.forEach((name) => refetch([name]));
+
 export function onBookingChanged(booking) {
   updateCached(['bookings'], (bookings) => upsert(bookings, booking));
   refetch(['slots']);
@@ -8,6 +10,8 @@ export function onBookingChanged(booking) {
 
 export const bookingsEvents = {
   'booking.update': onBookingChanged,
-  // Which times are offered depends on the day of check-out.
-  'stay.update': () => refetch(['slots']),
+  'calendar.update': () =>
+    refetchEach(['calendar', 'slots', 'experiences', 'treatments', 'bookings']),
+  // The times offered depend on the day of check-out, and the calendar names guests and villas.
+  'stay.update': () => refetchEach(['slots', 'calendar']),
 };
