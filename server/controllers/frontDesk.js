@@ -5,7 +5,7 @@ import { byText } from '@concierge/rules/sorting';
 import { earliestOpenCheckOut } from '@concierge/rules/stay';
 import { PAST_STAYS_LISTED, searchStays } from '@concierge/rules/staySearch';
 
-import { findParties, findParty } from '../models/guests.js';
+import { findGuestsOfStays, findGuests } from '../models/guests.js';
 import { findDevices } from '../models/sessions.js';
 import { findStay, findStaysBefore, findStaysFrom, findVillas } from '../models/stays.js';
 import { found } from '../refusal.js';
@@ -15,7 +15,7 @@ import { endSessions } from './sessions.js';
 import { createStay, updateStay } from './stays.js';
 import { clearCounters, per, timeToWait, unlockSignIn } from './throttles.js';
 import { Created, once, transaction } from './transaction.js';
-import { stayHolding } from './villaHold.js';
+import { stayHolding } from './villaHolder.js';
 
 const PAST_STAYS_SEARCHED = 50_000;
 
@@ -35,11 +35,11 @@ const countersOf = (stay, party) => [
 
 async function loadStay(db, id) {
   const { roomStatus, ...stay } = found(await findStay(db, { id }));
-  return { stay, party: await findParty(db, { reservationId: id }) };
+  return { stay, party: await findGuests(db, { reservationId: id }) };
 }
 
 async function withGuests(db, stays) {
-  const guests = await findParties(
+  const guests = await findGuestsOfStays(
     db,
     stays.map(({ id }) => id),
   );

@@ -1,7 +1,7 @@
 import { MINUTE } from '@concierge/rules/resortTime';
 import { canSignIn, isOpenForSignIn } from '@concierge/rules/stay';
 
-import { findParty } from '../models/guests.js';
+import { findGuests } from '../models/guests.js';
 import { findRow, updateRow } from '../models/rows.js';
 import { findStaysBy } from '../models/stays.js';
 import { notFound, Refusal } from '../refusal.js';
@@ -22,7 +22,7 @@ async function adultsWithName(tx, { code, lastName }) {
   const [stay] = await findStaysBy(tx.db, 'code', [code]);
   if (!stay || !isOpenForSignIn(stay, tx.now(), tx.resort.utcOffset)) return [];
 
-  const adults = (await findParty(tx.db, { reservationId: stay.id })).filter(canSignIn);
+  const adults = (await findGuests(tx.db, { reservationId: stay.id })).filter(canSignIn);
   const named = adults.filter((guest) => matchesLastName(lastName, guest.lastName));
   // A stay booked in a name that none of its adults has could be any of them.
   return named.length === 0 && matchesLastName(lastName, stay.lastName) ? adults : named;

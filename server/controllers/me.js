@@ -1,4 +1,4 @@
-import { findParty } from '../models/guests.js';
+import { findGuests } from '../models/guests.js';
 import { findRow, updateRow } from '../models/rows.js';
 import { findDevices } from '../models/sessions.js';
 import { findStay } from '../models/stays.js';
@@ -20,7 +20,9 @@ export async function describeMe(ctx) {
   const { id } = actor.stay;
   const villaHeld = await holdsVilla(ctx);
   const { villaNumber, checkIn, checkOut, status, roomStatus } = await findStay(db, { id });
-  const party = (await findParty(db, { reservationId: id })).map((row) => presentGuest(row, actor));
+  const party = (await findGuests(db, { reservationId: id })).map((row) =>
+    presentGuest(row, actor),
+  );
   return {
     guest: party.find((guest) => guest.id === actor.id),
     party,

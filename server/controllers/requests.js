@@ -16,7 +16,8 @@ import { audienceOf, requireConcerned } from './concerned.js';
 import { appendMessage } from './messages.js';
 import { requireOwnPhoto, withPhotoUrl } from './photos.js';
 import { Created, once, transaction } from './transaction.js';
-import { holdsVilla, requireVillaHeld, stayHolding } from './villaHold.js';
+import { holdsVilla, requireVillaHeld } from './villaHold.js';
+import { stayHolding } from './villaHolder.js';
 
 const loadRequest = async (tx, id) => withPhotoUrl(await findRequest(tx.db, id));
 

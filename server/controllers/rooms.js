@@ -8,7 +8,8 @@ import { to } from './audiences.js';
 import { withPhotoUrl } from './photos.js';
 import { moveRequest } from './requests.js';
 import { once, transaction } from './transaction.js';
-import { handOverVillas, requireVillaHeld, stayHolding } from './villaHold.js';
+import { handOverVillas, requireVillaHeld } from './villaHold.js';
+import { stayHolding } from './villaHolder.js';
 
 const byNumber = new Intl.Collator('en', { numeric: true });
 

@@ -2,7 +2,7 @@ import { DEPARTMENTS } from '@concierge/rules/departments';
 import { toInstant } from '@concierge/rules/resortTime';
 import { canSignIn, isLive } from '@concierge/rules/stay';
 
-import { findParties } from '../models/guests.js';
+import { findGuestsOfStays } from '../models/guests.js';
 import { insertRows, updateRow } from '../models/rows.js';
 import { findStaysBy } from '../models/stays.js';
 import { found } from '../refusal.js';
@@ -51,7 +51,7 @@ async function applyChanges(tx, { before, after, changes, edited }) {
 
 async function save(tx, inputs, stored) {
   const storedById = new Map(stored.map((stay) => [stay.id, stay]));
-  const parties = groupBy(await findParties(tx.db, [...storedById.keys()]), 'reservationId');
+  const parties = groupBy(await findGuestsOfStays(tx.db, [...storedById.keys()]), 'reservationId');
   const plans = inputs.map((input) =>
     planStay(input, storedById.get(input.id), parties.get(input.id)),
   );

@@ -1,23 +1,10 @@
-import { resortDate } from '@concierge/rules/resortTime';
-import { earliestOpenCheckOut, villaHolder } from '@concierge/rules/stay';
-
-import { findClaims, findClaimsOnVilla, findHolds, recordHold } from '../models/stays.js';
+import { findClaims, findHolds, recordHold } from '../models/stays.js';
 import { Refusal } from '../refusal.js';
 import { to } from './audiences.js';
 import { groupBy } from './groupBy.js';
 import { resetVilla } from './rooms.js';
 import { transaction } from './transaction.js';
-
-const claimDates = ({ now, resort }) => ({
-  from: earliestOpenCheckOut(now(), resort.utcOffset),
-  today: resortDate(now(), resort.utcOffset),
-});
-
-const holderAmong = (ctx, claims = []) => villaHolder(claims, ctx.now(), ctx.resort.utcOffset);
-
-/** The stay that holds this villa now, if any. */
-export const stayHolding = async (ctx, villaId) =>
-  holderAmong(ctx, await findClaimsOnVilla(ctx.db, { villaId, ...claimDates(ctx) }));
+import { claimDates, holderAmong, stayHolding } from './villaHolder.js';
 
 /**
  * Hands over each villa whose stay has changed, by an edit or with the clock: the last stay's room

@@ -1,16 +1,16 @@
 import { prepared } from './database/prepared.js';
 import { selectAmong } from './selectAmong.js';
 
-const inPartyOrder = (db) =>
-  db.selectFrom('guests').selectAll().where('removed', '=', false).orderBy('position');
+export const inPartyOrder = (db) =>
+  db.selectFrom('guests').where('removed', '=', false).orderBy('position');
 
-/** Everyone on a stay, the lead first. */
-export const findParty = prepared((db, { reservationId }) =>
-  inPartyOrder(db).where('reservationId', '=', reservationId),
+/** Everyone on a stay, the lead first, with contact details. */
+export const findGuests = prepared((db, { reservationId }) =>
+  inPartyOrder(db).selectAll().where('reservationId', '=', reservationId),
 );
 
-export const findParties = (db, reservationIds) =>
-  selectAmong(inPartyOrder(db), 'reservationId', reservationIds);
+export const findGuestsOfStays = (db, reservationIds) =>
+  selectAmong(inPartyOrder(db).selectAll(), 'reservationId', reservationIds);
 
 /** The guests for whom the desk recorded this address, each with the stay's dates and status. */
 export const findGuestsByEmail = (db, email) =>

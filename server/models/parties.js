@@ -1,20 +1,20 @@
+// People as the kitchen may see them: their needs, and no contact details.
+
 import { prepared, preparedOne } from './database/prepared.js';
+import { inPartyOrder } from './guests.js';
+import { selectAmong } from './selectAmong.js';
 
 const selectPeople = (db) =>
-  db
-    .selectFrom('guests')
-    .select([
-      'guests.id',
-      'reservationId',
-      'name',
-      'isChild',
-      'dietary',
-      'dietaryNote',
-      'dietaryUpdatedAt',
-      'unconfirmed',
-    ])
-    .where('removed', '=', false)
-    .orderBy('position');
+  inPartyOrder(db).select([
+    'id',
+    'reservationId',
+    'name',
+    'isChild',
+    'dietary',
+    'dietaryNote',
+    'dietaryUpdatedAt',
+    'unconfirmed',
+  ]);
 
 export const findPerson = preparedOne((db, { id }) => selectPeople(db).where('id', '=', id));
 
@@ -26,10 +26,7 @@ export const findParty = prepared((db, { reservationId }) =>
 /** A Map from each of these stays to its party. */
 export async function findParties(db, reservationIds) {
   const parties = new Map(reservationIds.map((id) => [id, []]));
-  if (parties.size === 0) return parties;
-  const people = await selectPeople(db)
-    .where('reservationId', 'in', [...parties.keys()])
-    .execute();
+  const people = await selectAmong(selectPeople(db), 'reservationId', [...parties.keys()]);
   for (const person of people) parties.get(person.reservationId).push(person);
   return parties;
 }

@@ -6,7 +6,7 @@ import { groupBy } from '../../controllers/groupBy.js';
 import { matchesLastName } from '../../controllers/lastNames.js';
 import { saveStays } from '../../controllers/stays.js';
 import { allRows } from '../../models/catalogue.js';
-import { findParties } from '../../models/guests.js';
+import { findGuestsOfStays } from '../../models/guests.js';
 import { parse, Refusal } from '../../refusal.js';
 import { personKey, toPerson } from '../cells/people.js';
 import { villaKey } from '../cells/stayWords.js';
@@ -175,7 +175,7 @@ export const reservations = {
     ).map((rows) => ({ rows, stay: findStay(rows[0]) }));
     const usable = matched.filter(({ rows, stay }) => stay || rows[0].villaId);
     const parties = groupBy(
-      await findParties(
+      await findGuestsOfStays(
         db,
         usable.flatMap(({ stay }) => stay?.id ?? []),
       ),
