@@ -52,7 +52,7 @@ export function Button({
         </Text>
       </View>
       {detail ? (
-        <Text variant={textVariant} color={text} style={styles.detail}>
+        <Text variant={textVariant} color={text}>
           {detail}
         </Text>
       ) : null}
@@ -66,14 +66,18 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.md,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
     borderRadius: radii.lg,
     borderWidth: 1,
   },
   compact: { minHeight: sizes.touch, borderRadius: radii.md },
-  spread: { justifyContent: 'space-between', paddingHorizontal: spacing.xl },
+  spread: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    paddingHorizontal: spacing.xl,
+  },
   label: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  detail: { flexShrink: 0 },
 });

@@ -1,8 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { spacing } from '../theme';
-import { Detail } from './Detail';
+import { WithDetail } from './Detail';
 import { Icon } from './Icon';
-import { Stack } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -15,11 +14,10 @@ export function ChoiceRow({ kind = 'checkbox', label, hint, checked, trailing, s
   return (
     <Touchable role={kind} aria-checked={Boolean(checked)} style={[styles.row, style]} {...props}>
       <Icon name={MARKS[kind][checked ? 'on' : 'off']} size={24} />
-      <Stack gap="none" grow>
+      <WithDetail detail={trailing}>
         <Text>{label}</Text>
         {hint ? <Text variant="small">{hint}</Text> : null}
-      </Stack>
-      <Detail>{trailing}</Detail>
+      </WithDetail>
     </Touchable>
   );
 }

@@ -26,7 +26,7 @@ export function IconButton({ icon, text, label, variant = 'outline', style, ...p
       {...props}
     >
       {text ? (
-        <Text variant="strong" color={ink}>
+        <Text variant="strong" color={ink} maxFontSizeMultiplier={1.3}>
           {text}
         </Text>
       ) : (

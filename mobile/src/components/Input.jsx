@@ -1,6 +1,6 @@
 import { createContext, useContext, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { colors, radii, sizes, spacing, type } from '../theme';
+import { colors, radii, sizes, spacing, type, typeScaleLimits } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -46,7 +46,7 @@ export function Input({
           aria-label={label}
           aria-invalid={Boolean(error)}
           placeholderTextColor={colors.muted}
-          maxFontSizeMultiplier={1.8}
+          maxFontSizeMultiplier={typeScaleLimits.usual}
           style={[styles.input, props.multiline && styles.multiline, inputStyle]}
           onFocus={(event) => {
             setFocused(true);

@@ -2,10 +2,10 @@ import { Children, Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../theme';
 import { Card } from './Card';
-import { Detail } from './Detail';
+import { WithDetail } from './Detail';
 import { Icon } from './Icon';
 import { IconPlate } from './IconPlate';
-import { Divider, Stack } from './Layout';
+import { Divider } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -14,15 +14,14 @@ export function Row({ title, subtitle, icon, leading, trailing, lines, style, ..
   return (
     <Frame style={[styles.row, style]} {...props}>
       {icon ? <IconPlate icon={icon} /> : leading}
-      <Stack gap="none" grow>
+      <WithDetail detail={trailing}>
         <Text variant="strong">{title}</Text>
         {subtitle ? (
           <Text variant="small" numberOfLines={lines}>
             {subtitle}
           </Text>
         ) : null}
-      </Stack>
-      <Detail>{trailing}</Detail>
+      </WithDetail>
       {props.onPress ? <Icon name="chevron-right" size={20} color="muted" /> : null}
     </Frame>
   );

@@ -36,13 +36,15 @@ export function Screen({ title, subtitle, action, hero, back, ...props }) {
       header={
         <Inline gap="md" style={[styles.column, styles.header, { marginTop: top + spacing.lg }]}>
           {showBack && <BackButton onPress={typeof back === 'function' ? back : undefined} />}
-          <Stack gap="none" grow>
-            <Text variant={showBack ? 'section' : 'title'} role="heading" numberOfLines={2}>
-              {title}
-            </Text>
-            {subtitle ? <Text variant="small">{subtitle}</Text> : null}
-          </Stack>
-          {action}
+          <Inline grow wrap spread>
+            <Stack gap="none" style={styles.shrink}>
+              <Text variant={showBack ? 'section' : 'title'} role="heading" numberOfLines={3}>
+                {title}
+              </Text>
+              {subtitle ? <Text variant="small">{subtitle}</Text> : null}
+            </Stack>
+            {action ? <Inline style={styles.shrink}>{action}</Inline> : null}
+          </Inline>
         </Inline>
       }
       {...props}
@@ -58,6 +60,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
   },
   header: { minHeight: sizes.touch, marginBottom: spacing.md },
+  shrink: { flexShrink: 1 },
   behindStatusBar: { backgroundColor: colors.navy },
   hero: {
     marginBottom: spacing.lg,

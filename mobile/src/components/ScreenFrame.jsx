@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { createContext, useContext, useState } from 'react';
+import { createContext, useContext, useEffect, useState } from 'react';
 import {
   KeyboardAvoidingView,
   Platform,
@@ -10,6 +10,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { showToastsBelow } from '../stores/feedback';
 import { colors, spacing } from '../theme';
 import { Banners } from './Banners';
 
@@ -41,6 +42,10 @@ export function ScreenFrame({
 }) {
   const insets = useSafeAreaInsets();
   const focused = useIsFocused();
+  const [headerHeight, setHeaderHeight] = useState(0);
+  useEffect(() => {
+    if (focused) showToastsBelow(headerHeight);
+  }, [focused, headerHeight]);
   const paddingBottom = useContext(InTabsContext) ? 0 : insets.bottom;
   const column = [styles.column, { maxWidth }];
   const banners = <Banners style={[column, styles.banners]} />;
@@ -49,7 +54,9 @@ export function ScreenFrame({
     <View role="main" style={[styles.screen, { paddingBottom }, !focused && styles.behind]}>
       {focused && <StatusBar style={statusBar} />}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        {header}
+        <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
+          {header}
+        </View>
         {!hero && banners}
         {scroll ? (
           <ScrollView

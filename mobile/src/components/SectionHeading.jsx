@@ -6,7 +6,7 @@ import { Text } from './Text';
 
 export function SectionHeading({ title, detail, style }) {
   return (
-    <Inline spread style={[styles.heading, style]}>
+    <Inline spread wrap style={[styles.heading, style]}>
       <Text variant="eyebrow" role="heading" aria-level={2}>
         {title}
       </Text>
@@ -16,5 +16,5 @@ export function SectionHeading({ title, detail, style }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { marginTop: spacing.xs },
+  heading: { marginTop: spacing.xs, rowGap: spacing.xxs },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../hooks/useLayout';
-import { colors, radii, sizes, spacing } from '../theme';
+import { colors, radii, sizes, spacing, typeScaleLimits } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -8,8 +8,11 @@ import { Touchable } from './Touchable';
 const NARROWEST_WITH_ICONS = 375;
 
 export function Segmented({ label, options, value, onChange, onNavy, disabled }) {
-  const showIcons = useLayout().width >= NARROWEST_WITH_ICONS || options.length < 3;
+  const { width, isCramped } = useLayout();
+  const showIcons = (width >= NARROWEST_WITH_ICONS && !isCramped) || options.length < 3;
   const look = onNavy ? ON_NAVY : ON_GROUND;
+  // Just under an equal share, which leaves room for the gaps and for a longer label.
+  const share = !onNavy && { minWidth: `${Math.floor(100 / options.length) - 5}%` };
 
   return (
     <View role="radiogroup" aria-label={label} style={[styles.group, look.group]}>
@@ -23,12 +26,17 @@ export function Segmented({ label, options, value, onChange, onNavy, disabled })
             aria-checked={checked}
             disabled={disabled}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, look.segment, checked && look.checked]}
+            style={[styles.segment, look.segment, share, checked && look.checked]}
           >
             {option.icon && showIcons ? (
               <Icon name={option.icon} size={look.iconSize} color={ink} />
             ) : null}
-            <Text variant={look.text} color={ink} center>
+            <Text
+              variant={look.text}
+              color={ink}
+              center
+              maxFontSizeMultiplier={look.textScaleLimit}
+            >
               {option.label}
             </Text>
           </Touchable>
@@ -52,9 +60,10 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
   },
   inTrackChecked: { backgroundColor: colors.surface },
-  apart: { gap: 10 },
+  apart: { flexWrap: 'wrap', gap: 10 },
   button: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: sizes.button,
     gap: spacing.sm,
     paddingHorizontal: spacing.sm,
@@ -73,6 +82,7 @@ const ON_NAVY = {
   ink: 'onNavy',
   checkedInk: 'navy',
   text: 'smallStrong',
+  textScaleLimit: 1.3,
   iconSize: 15,
 };
 
@@ -83,5 +93,6 @@ const ON_GROUND = {
   ink: 'navy',
   checkedInk: 'onNavy',
   text: 'strong',
+  textScaleLimit: typeScaleLimits.usual,
   iconSize: 18,
 };

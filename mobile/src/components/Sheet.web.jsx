@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useLayout } from '../hooks/useLayout';
 import { colors, radii, sizes, spacing } from '../theme';
+import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -15,8 +16,12 @@ export function Sheet({ visible, title, label = title, footer, onClose, children
     <Modal transparent aria-label={label} onRequestClose={onClose}>
       <View style={[styles.scrim, isWide && styles.centred]}>
         <View style={[styles.sheet, isWide && styles.floating]} dataSet={{ rise: true }}>
-          <Touchable aria-label={t('common.close')} onPress={onClose} style={styles.grip}>
-            <View style={styles.handle} />
+          <Touchable
+            aria-label={t('common.close')}
+            onPress={onClose}
+            style={[styles.grip, isWide && styles.corner]}
+          >
+            {isWide ? <Icon name="close" /> : <View style={styles.handle} />}
           </Touchable>
           <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
             {title ? (
@@ -53,7 +58,20 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   floating: { borderRadius: radii.sheet },
-  grip: { height: 32, alignItems: 'center', justifyContent: 'center', borderRadius: radii.sheet },
+  grip: {
+    zIndex: 1,
+    height: sizes.touch,
+    marginBottom: -spacing.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.sheet,
+  },
+  corner: {
+    width: sizes.touch,
+    alignSelf: 'flex-end',
+    marginTop: spacing.xs,
+    marginRight: spacing.sm,
+  },
   handle: { width: 40, height: 5, borderRadius: radii.pill, backgroundColor: colors.line },
   content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingBottom: spacing.md },

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLayout } from '../hooks/useLayout';
 import { useLive } from '../stores/connection';
 import { colors, sizes, spacing } from '../theme';
 import { BackButton } from './BackButton';
@@ -24,6 +25,7 @@ function LiveBadge() {
 
 export function StaffScreen({ title, subtitle, action, back = true, wide, ...props }) {
   const { top } = useSafeAreaInsets();
+  const { isWide } = useLayout();
   const maxWidth = wide ? undefined : sizes.staffColumn;
 
   return (
@@ -40,18 +42,21 @@ export function StaffScreen({ title, subtitle, action, back = true, wide, ...pro
                 onPress={typeof back === 'function' ? back : undefined}
               />
             )}
-            <Stack gap="none" grow style={back && styles.besideBack}>
+            <Stack gap="xxs" grow style={back && styles.besideBack}>
               <Text variant="section" color="onNavy" role="heading" numberOfLines={2}>
                 {title}
               </Text>
-              {subtitle ? (
-                <Text variant="small" color="onNavyMuted" numberOfLines={2}>
-                  {subtitle}
-                </Text>
-              ) : null}
+              <Inline wrap style={styles.underTitle}>
+                {!isWide && <LiveBadge />}
+                {subtitle ? (
+                  <Text variant="small" color="onNavyMuted" numberOfLines={2}>
+                    {subtitle}
+                  </Text>
+                ) : null}
+              </Inline>
             </Stack>
             {action}
-            <LiveBadge />
+            {isWide && <LiveBadge />}
           </Inline>
         </View>
       }
@@ -69,5 +74,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.sm,
   },
+  underTitle: { rowGap: spacing.xxs },
   besideBack: { marginLeft: spacing.xs },
 });

@@ -15,7 +15,13 @@ export function Stepper({ label, value, min = 1, max = Infinity, onChange }) {
         disabled={value <= min}
         onPress={() => onChange(value - 1)}
       />
-      <Text variant="strong" center aria-live="polite" style={styles.value}>
+      <Text
+        variant="strong"
+        center
+        maxFontSizeMultiplier={1.4}
+        aria-live="polite"
+        style={styles.value}
+      >
         {value}
       </Text>
       <IconButton

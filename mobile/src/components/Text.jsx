@@ -1,5 +1,5 @@
 import { Text as NativeText, StyleSheet } from 'react-native';
-import { colors, type } from '../theme';
+import { colors, type, typeScaleLimits } from '../theme';
 
 const USUAL_COLORS = { small: 'muted', eyebrow: 'orangeText' };
 
@@ -7,7 +7,7 @@ export function Text({ variant = 'body', color, center, style, ...props }) {
   const ink = colors[color ?? USUAL_COLORS[variant] ?? 'ink'];
   return (
     <NativeText
-      maxFontSizeMultiplier={1.8}
+      maxFontSizeMultiplier={typeScaleLimits[variant] ?? typeScaleLimits.usual}
       style={[styles[variant], styles.base, { color: ink }, center && styles.center, style]}
       {...props}
     />

@@ -1,5 +1,6 @@
 import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../hooks/useLayout';
 import { spacing } from '../theme';
 import { Card } from './Card';
 import { Count } from './Count';
@@ -7,10 +8,11 @@ import { IconPlate } from './IconPlate';
 import { Text } from './Text';
 
 export function Tile({ icon, label, count, onPress }) {
+  const { isCramped } = useLayout();
   return (
     <Card onPress={onPress} style={styles.tile}>
       <IconPlate icon={icon} size={46} />
-      <Text variant="smallStrong" center maxFontSizeMultiplier={1.2}>
+      <Text variant="smallStrong" center maxFontSizeMultiplier={isCramped ? 1.5 : 1.2}>
         {label}
       </Text>
       <Count value={count} style={styles.count} />
@@ -18,7 +20,8 @@ export function Tile({ icon, label, count, onPress }) {
   );
 }
 
-export function TileGrid({ columns = 3, children }) {
+export function TileGrid({ columns: wanted = 3, children }) {
+  const columns = useLayout().isCramped ? 2 : wanted;
   return (
     <View style={styles.grid}>
       {Children.toArray(children).map((tile) => (

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { dismissToast, useToast } from '../stores/feedback';
+import { dismissToast, useToast, useToastTop } from '../stores/feedback';
 import { radii, shadows, sizes, spacing } from '../theme';
+import { AboveSheets } from './AboveSheets';
 import { Notice } from './Notice';
 
 const LOOKS = {
@@ -11,11 +11,9 @@ const LOOKS = {
   info: { tone: 'info', icon: 'information-outline', shownMs: 5000 },
 };
 
-const BELOW_THE_HEADER = 78;
-
 export function Toast() {
   const toast = useToast();
-  const { top } = useSafeAreaInsets();
+  const top = useToastTop() + spacing.xs;
   const { shownMs, ...look } = LOOKS[toast?.tone] ?? LOOKS.info;
 
   useEffect(() => {
@@ -26,15 +24,18 @@ export function Toast() {
   }, [toast, shownMs]);
 
   return (
-    <View role="status" style={[styles.place, { top: top + BELOW_THE_HEADER }]}>
-      {toast ? <Notice {...look} title={toast.message} style={styles.toast} /> : null}
-    </View>
+    <AboveSheets>
+      <View role="status" style={[styles.place, { top }]}>
+        {toast ? <Notice {...look} title={toast.message} style={styles.toast} /> : null}
+      </View>
+    </AboveSheets>
   );
 }
 
 const styles = StyleSheet.create({
   place: {
     position: 'absolute',
+    zIndex: 10_000, // A modal on the web has 9,999.
     left: spacing.lg,
     right: spacing.lg,
     alignItems: 'center',

@@ -1,21 +1,12 @@
 import { Pressable, StyleSheet } from 'react-native';
+import { keysFor } from './choiceKeys';
 
-const TICKED_ROLES = ['checkbox', 'radio', 'switch', 'tab'];
-
-export function Touchable({ role = 'button', style, disabled, onPress, ...props }) {
-  // On the web, Pressable answers the space bar only for buttons.
-  const pressOnSpace = (event) => {
-    if (event.key !== ' ' || disabled) return;
-    event.preventDefault();
-    onPress?.();
-  };
-
+export function Touchable({ role = 'button', style, disabled, ...props }) {
   return (
     <Pressable
       role={role}
       disabled={disabled}
-      onPress={onPress}
-      onKeyDown={TICKED_ROLES.includes(role) ? pressOnSpace : undefined}
+      onKeyDown={keysFor[role]}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...props}
     />

@@ -1,7 +1,8 @@
 import { useWindowDimensions } from 'react-native';
 import { sizes } from '../theme';
 
+/** `isCramped`: a small phone, or a larger one whose text is enlarged. */
 export function useLayout() {
-  const { width } = useWindowDimensions();
-  return { width, isWide: width >= sizes.wide };
+  const { width, fontScale } = useWindowDimensions();
+  return { width, isWide: width >= sizes.wide, isCramped: width / fontScale < sizes.cramped };
 }

@@ -2,10 +2,16 @@ import { create } from 'zustand';
 import { describeError } from '../api/describeError';
 import { onSessionChange } from './session';
 
-const useFeedback = create(() => ({ question: null, toast: null, installRelease: null }));
+const useFeedback = create(() => ({
+  question: null,
+  toast: null,
+  toastTop: 0,
+  installRelease: null,
+}));
 
 export const useQuestion = () => useFeedback((feedback) => feedback.question);
 export const useToast = () => useFeedback((feedback) => feedback.toast);
+export const useToastTop = () => useFeedback((feedback) => feedback.toastTop);
 export const useInstallRelease = () => useFeedback((feedback) => feedback.installRelease);
 
 export const offerRelease = (installRelease) => useFeedback.setState({ installRelease });
@@ -23,6 +29,7 @@ export function confirm(question) {
 export const toast = (message, tone = 'success') =>
   useFeedback.setState({ toast: { message, tone } });
 export const toastError = (error) => toast(describeError(error), 'danger');
+export const showToastsBelow = (toastTop) => useFeedback.setState({ toastTop });
 export const dismissToast = () => useFeedback.setState({ toast: null });
 
 onSessionChange({

@@ -42,7 +42,14 @@ export const spacing = { none: 0, xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 20, 
 
 export const radii = { sm: 10, md: 14, lg: 18, card: 22, sheet: 28, pill: 999 };
 
-export const sizes = { touch: 44, button: 54, column: 480, staffColumn: 760, wide: 720 };
+export const sizes = {
+  touch: 44,
+  button: 54,
+  column: 480,
+  staffColumn: 760,
+  cramped: 360,
+  wide: 720,
+};
 
 export const fonts = { medium: 'PlusJakartaSans-Medium', bold: 'PlusJakartaSans-Bold' };
 
@@ -66,6 +73,9 @@ export const type = {
   tab: face(fonts.bold, 11, 14),
   eyebrow: { ...face(fonts.bold, 12, 16), letterSpacing: 1.6, textTransform: 'uppercase' },
 };
+
+/** How far a phone's text size may enlarge each variant. Type that is already large grows less. */
+export const typeScaleLimits = { title: 1.3, section: 1.5, heading: 1.7, usual: 1.8 };
 
 export const shadows = {
   card: { boxShadow: '0 4px 14px rgba(23, 59, 108, 0.06)' },

@@ -43,7 +43,7 @@ export function Calendar({ value, onChange }) {
       </Inline>
       <View style={styles.grid}>
         {dates.slice(0, 7).map((date) => (
-          <Text key={date} variant="small" center style={styles.cell}>
+          <Text key={date} variant="small" center maxFontSizeMultiplier={1.3} style={styles.cell}>
             {format.weekday(date)}
           </Text>
         ))}
@@ -67,6 +67,7 @@ export function Calendar({ value, onChange }) {
               <Text
                 variant={usualInk === 'ink' ? 'strong' : 'body'}
                 color={date === value ? 'onNavy' : usualInk}
+                maxFontSizeMultiplier={1.5}
               >
                 {Number(date.slice(8))}
               </Text>

@@ -34,7 +34,7 @@ export function SelectField({ control, name, label, hint, options, placeholder, 
         <Icon name="chevron-down" />
       </Touchable>
       <Sheet visible={choosing} title={label} onClose={() => setChoosing(false)}>
-        <View role="radiogroup" aria-label={label}>
+        <View role="radiogroup" aria-label={label} dataSet={{ closesOnChoice: true }}>
           {options.map((option) => (
             <ChoiceRow
               key={String(option.value)}

@@ -1,0 +1,2 @@
+/** On a phone, being drawn after the sheets is enough. */
+export const AboveSheets = ({ children }) => children;

@@ -1,0 +1,2 @@
+/** A phone's system moves among choices by itself. */
+export const keysFor = {};
