@@ -24,7 +24,8 @@ export const changesNothing = ({ added, removed, note }) =>
 // By whole lines: "no nuts" does not say what "nuts" says.
 const says = (text, other) => `\n${text ?? ''}\n`.includes(`\n${other}\n`);
 
-function keepBoth(stored, written) {
+/** Two notes as one, without saying anything twice. */
+export function keepBoth(stored, written) {
   if (!stored || !written) return stored || written;
   if (says(stored, written)) return stored;
   return says(written, stored) ? written : `${stored}\n${written}`;

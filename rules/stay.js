@@ -9,7 +9,14 @@ export const isLive = (stay) => LIVE_STATUSES.includes(stay.status);
 
 export const checkOutTime = (stay, utcOffset) => resortMoment(stay.checkOut, '12:00', utcOffset);
 
-export const hasAccessEnded = (stay, now, utcOffset) => now >= checkOutTime(stay, utcOffset) + DAY;
+/** The day of check-out: the one on the reservation, unless the stay was checked out sooner. */
+function lastDay({ checkOut, checkedOutAt }, utcOffset) {
+  const left = checkedOutAt && resortDate(Date.parse(checkedOutAt), utcOffset);
+  return left && left < checkOut ? left : checkOut;
+}
+
+export const hasAccessEnded = (stay, now, utcOffset) =>
+  now >= checkOutTime({ checkOut: lastDay(stay, utcOffset) }, utcOffset) + DAY;
 
 /** The earliest check-out date of a stay whose access has not ended. */
 export const earliestOpenCheckOut = (now, utcOffset) => resortDate(now - DAY / 2, utcOffset);
@@ -25,20 +32,33 @@ export const canSignIn = (guest) => guest.maySignIn && !guest.isChild && !guest.
 export const shareANight = (one, other) =>
   one.checkIn < other.checkOut && other.checkIn < one.checkOut;
 
+/** The nights that a stay needs from `today` on. One that moves villa leaves its past behind. */
+export const nightsAhead = ({ checkIn, checkOut }, today) => ({
+  checkIn: checkIn > today ? checkIn : today,
+  checkOut,
+});
+
+const turnOf = ({ checkOut, checkIn, id }) => `${checkOut} ${checkIn} ${id}`;
+
 /**
- * Which of one villa's stays holds it now. A stay in house comes before one that is only booked.
- * Among equals the first to arrive keeps the villa until it is due out, so that a check-out which
- * the desk forgot does not shut out the next guest.
+ * Which of one villa's stays is in it now. A stay in house remains until the desk checks it out,
+ * however late that is. Where nobody is checked in, the villa passes on at check-out time.
  */
-export function villaHolder(stays, now, utcOffset) {
+export function villaOccupant(stays, now, utcOffset) {
   const today = resortDate(now, utcOffset);
   const begun = stays
     .filter((stay) => isLive(stay) && stay.checkIn <= today)
-    .filter((stay) => !hasAccessEnded(stay, now, utcOffset))
-    .sort((a, b) => Date.parse(a.checkIn) - Date.parse(b.checkIn) || (a.id < b.id ? -1 : 1));
+    .sort((a, b) => (turnOf(a) < turnOf(b) ? -1 : 1));
 
-  const inHouse = begun.filter((stay) => stay.status === 'in_house');
-  return inHouse.length > 0
-    ? (inHouse.find((stay) => today <= stay.checkOut) ?? inHouse.at(-1))
-    : (begun.find((stay) => now < checkOutTime(stay, utcOffset)) ?? begun.at(-1));
+  return (
+    begun.find((stay) => stay.status === 'in_house') ??
+    begun.find((stay) => now < checkOutTime(stay, utcOffset)) ??
+    begun.at(-1)
+  );
+}
+
+/** The occupant, for as long as its access lasts. After that nobody holds the villa. */
+export function villaHolder(stays, now, utcOffset) {
+  const occupant = villaOccupant(stays, now, utcOffset);
+  return occupant && !hasAccessEnded(occupant, now, utcOffset) ? occupant : undefined;
 }

@@ -91,7 +91,7 @@ export const editNeeds = transaction(async (tx, edit) => {
 
 export const editOwnNeeds = (ctx, edit) => editNeeds(ctx, { ...edit, id: ctx.actor.id });
 
-/** For the desk's forms and imports: sets the fields given, as a change made now. */
+/** For stays that the desk or an import saves: sets the fields given, as a change made now. */
 export async function setNeeds(tx, guestId, values) {
   const before = found(await findPerson(tx.db, { id: guestId }));
   const record = withEdit(before, { ...values, dietary: values.dietary ?? before.dietary });
@@ -100,6 +100,10 @@ export async function setNeeds(tx, guestId, values) {
   await save(tx, { ...record, dietaryUpdatedAt: stampAfter(before, tx.now()) });
   await addToHistory(tx, before, 'applied', changes);
 }
+
+/** Takes nothing away, since whoever sends a whole stay may not have seen the latest needs. */
+export const addNeeds = (tx, { id, dietary = [], dietaryNote }) =>
+  setNeeds(tx, id, { dietary, dietaryNote, seen: { dietary: [], dietaryNote: null } });
 
 /** Confirms or dismisses the reports named, so that one made meanwhile stays open. */
 export const settleReports = once('guest.dietary.settle', {

@@ -2,12 +2,18 @@ import { randomInt } from 'node:crypto';
 
 import { randomCode } from '@concierge/rules/codes';
 import { byText } from '@concierge/rules/sorting';
-import { earliestOpenCheckOut } from '@concierge/rules/stay';
+import { earliestOpenCheckOut, villaOccupant } from '@concierge/rules/stay';
 import { PAST_STAYS_LISTED, searchStays } from '@concierge/rules/staySearch';
 
 import { findGuestsOfStays, findGuests } from '../models/guests.js';
 import { findDevices } from '../models/sessions.js';
-import { findStay, findStaysBefore, findStaysFrom, findVillas } from '../models/stays.js';
+import {
+  findOverdueStays,
+  findStay,
+  findStaysBefore,
+  findStaysFrom,
+  findVillas,
+} from '../models/stays.js';
 import { found } from '../refusal.js';
 import { groupBy } from './groupBy.js';
 import { presentGuest } from './guestRecord.js';
@@ -15,7 +21,7 @@ import { endSessions } from './sessions.js';
 import { createStay, updateStay } from './stays.js';
 import { clearCounters, per, timeToWait, unlockSignIn } from './throttles.js';
 import { Created, once, transaction } from './transaction.js';
-import { stayHolding } from './villaHolder.js';
+import { claimsOn } from './villaHolder.js';
 
 const PAST_STAYS_SEARCHED = 50_000;
 
@@ -47,21 +53,38 @@ async function withGuests(db, stays) {
   return stays.map((stay) => ({ ...stay, guests: parties.get(stay.id) ?? [] }));
 }
 
-/** Every stay that has not ended; or with `past` the latest that have, or that `search` finds. */
+/**
+ * Every stay that has not ended, and as `overdue` those that have but were never checked out.
+ * With `past`, the latest that have ended, or those that `search` finds.
+ */
 export async function listStays({ db, now, resort }, { past, search = '' }) {
   const from = earliestOpenCheckOut(now(), resort.utcOffset);
-  if (!past) return { reservations: await withGuests(db, await findStaysFrom(db, from)) };
+  if (!past) {
+    return {
+      reservations: await withGuests(db, await findStaysFrom(db, from)),
+      overdue: await withGuests(db, await findOverdueStays(db, from)),
+    };
+  }
 
   const stays = await findStaysBefore(db, from, search ? PAST_STAYS_SEARCHED : PAST_STAYS_LISTED);
   const matching = searchStays(await withGuests(db, stays), search);
   return { reservations: matching.slice(0, PAST_STAYS_LISTED) };
 }
 
+/** The other stay that the desk has yet to check out of this one's villa, if any. */
+async function stillInVilla(ctx, stay) {
+  const occupant = villaOccupant(
+    await claimsOn(ctx, stay.villaId),
+    ctx.now(),
+    ctx.resort.utcOffset,
+  );
+  if (occupant?.status !== 'in_house' || occupant.id === stay.id) return null;
+  const { id, lastName, checkOut } = await findStay(ctx.db, occupant);
+  return { id, lastName, checkOut };
+}
+
 export async function describeStay(ctx, { id }) {
   const { stay, party } = await loadStay(ctx.db, id);
-  const holder = await stayHolding(ctx, stay.villaId);
-  const occupant =
-    holder?.status === 'in_house' && holder.id !== id && (await findStay(ctx.db, holder));
   return {
     ...stay,
     guests: party.map(presentToDesk),
@@ -70,9 +93,7 @@ export async function describeStay(ctx, { id }) {
       party.map((guest) => guest.id),
     ),
     isLocked: (await timeToWait(ctx, countersOf(stay, party))) > 0,
-    stillInVilla: occupant
-      ? { id: occupant.id, lastName: occupant.lastName, checkOut: occupant.checkOut }
-      : null,
+    stillInVilla: await stillInVilla(ctx, stay),
   };
 }
 

@@ -42,12 +42,14 @@ export const openSession = transaction(async (tx, owner) => {
 
 /**
  * Ends sessions and closes their sockets: one by `{id}`, or all of `{guestId}` or `{staffId}` but
- * for the one whose id is `except`. Returns how many there were.
+ * for the one whose id is `except`. Returns how many there were. A guest's push token goes too,
+ * since it may be that device's; any other sends its own again when it next starts.
  */
 export const endSessions = transaction(async (tx, which) => {
   const ended = await deleteSessions(tx.db, which);
   if (ended.length > 0) {
     const [{ guestId, staffId }] = ended;
+    if (guestId) await updateRow(tx.db, 'guests', guestId, { pushToken: null });
     recheckSockets(tx, [guestId ? to.guest(guestId) : to.staffMember(staffId)]);
   }
   return ended.length;

@@ -1,4 +1,5 @@
-import { isLive, shareANight } from '@concierge/rules/stay';
+import { resortDate } from '@concierge/rules/resortTime';
+import { isLive, nightsAhead, shareANight } from '@concierge/rules/stay';
 
 import { findTakenGuestIds } from '../models/guests.js';
 import { findLiveStays, findStaysBy, findVillas } from '../models/stays.js';
@@ -57,16 +58,18 @@ async function checkGuestIds(db, plans) {
   }
 }
 
-async function checkNights(db, plans, villas) {
+async function checkNights({ db, now, resort }, plans, villas) {
   const moving = plans.filter((plan) => takesNewNights(plan) && villas.has(plan.after.villaId));
   if (moving.length === 0) return;
   const villaIds = [...new Set(moving.map(({ after }) => after.villaId))];
   const [from] = moving.map(({ after }) => after.checkIn).sort();
   const stays = afterWrite(await findLiveStays(db, villaIds, from), plans);
   const byVilla = groupBy(stays.filter(isLive), 'villaId');
+  const today = resortDate(now(), resort.utcOffset);
 
-  for (const { after, problems } of moving) {
-    const other = byVilla.get(after.villaId).find((s) => s !== after && shareANight(s, after));
+  for (const { before, after, problems } of moving) {
+    const nights = before?.checkIn === after.checkIn ? nightsAhead(after, today) : after;
+    const other = byVilla.get(after.villaId).find((s) => s !== after && shareANight(s, nights));
     if (!other) continue;
     const { id, lastName, checkIn, checkOut } = other;
     const villaNumber = villas.get(after.villaId).number;
@@ -79,12 +82,13 @@ async function checkNights(db, plans, villas) {
 }
 
 /** Refuses with the first problem, and lists all in `problems`, each with its plan's `index`. */
-export async function checkPlans(db, plans) {
+export async function checkPlans(ctx, plans) {
+  const { db } = ctx;
   const villas = new Map((await findVillas(db)).map((villa) => [villa.id, villa]));
   for (const plan of plans) checkFields(plan, villas.get(plan.after.villaId));
   for (const field of ['id', 'code', 'reference']) await checkUnique(db, plans, field);
   await checkGuestIds(db, plans);
-  await checkNights(db, plans, villas);
+  await checkNights(ctx, plans, villas);
 
   const problems = plans.flatMap((plan, index) =>
     plan.problems.map((each) => ({ index, ...each })),

@@ -1,5 +1,6 @@
 // A plan is one stay's change, worked out before anything is written:
-// {before, after, changes, added: [guest], edited: [{guest, changes}], problems: [{field, message}]}
+// {before, after, changes, added: [guest], edited: [{guest, changes}],
+//  needs: [{id, dietary, dietaryNote}], problems: [{field, message}]}
 
 import { randomInt, randomUUID } from 'node:crypto';
 
@@ -47,12 +48,13 @@ function guestChanges(guest, { email, ...wanted }, position, { before, after }) 
 }
 
 function planParty(stay, party, wanted) {
-  const plan = { added: [], edited: [], problems: [] };
+  const plan = { added: [], edited: [], needs: [], problems: [] };
   const leftOut = new Map(party.map((guest) => [guest.id, guest]));
 
   wanted.forEach((member, position) => {
     const guest = leftOut.get(member.id);
     leftOut.delete(member.id);
+    if (guest && (member.dietary?.length || member.dietaryNote)) plan.needs.push(member);
     if (guest) plan.edited.push({ guest, changes: guestChanges(guest, member, position, stay) });
     else if (member.name) plan.added.push(newGuest(stay.after, member, position));
     else plan.problems.push({ field: `guests.${position}.name`, message: 'A guest needs a name' });

@@ -3,11 +3,13 @@ import { toInstant } from '@concierge/rules/resortTime';
 import { canSignIn, isLive } from '@concierge/rules/stay';
 
 import { findGuestsOfStays } from '../models/guests.js';
-import { insertRows, updateRow } from '../models/rows.js';
-import { findStaysBy } from '../models/stays.js';
+import { insertRows } from '../models/rows.js';
+import { findStaysBy, findStaysWith } from '../models/stays.js';
+import { updateMany } from '../models/updateMany.js';
 import { found } from '../refusal.js';
 import { recheckSockets, to } from './audiences.js';
 import { releaseUncoveredBookings } from './bookingChanges.js';
+import { addNeeds } from './dietary.js';
 import { groupBy } from './groupBy.js';
 import { endSessions } from './sessions.js';
 import { checkPlans } from './stayChecks.js';
@@ -23,6 +25,14 @@ export function announceStays(tx, ids) {
   tx.announce('stay.update', {}, ALL_STAFF);
 }
 
+const idsOf = (plans) => plans.map(({ after }) => after.id);
+
+/** The plans for stays with rows in `table`. Of the thousands in an import, few have any. */
+async function having(tx, table, plans) {
+  const ids = await findStaysWith(tx.db, table, idsOf(plans));
+  return plans.filter(({ after }) => ids.has(after.id));
+}
+
 async function endLostSessions(tx, { changes, edited }, party = []) {
   const shutOut =
     changes.code || changes.status === 'cancelled'
@@ -33,20 +43,52 @@ async function endLostSessions(tx, { changes, edited }, party = []) {
   for (const { id } of shutOut) await endSessions(tx, { guestId: id });
 }
 
-async function applyChanges(tx, { before, after, changes, edited }) {
-  const checkedOutAt =
-    changes.status && (changes.status === 'checked_out' ? toInstant(tx.now()) : null);
-  if (hasAny(changes))
-    await updateRow(tx.db, 'reservations', after.id, { ...changes, checkedOutAt });
+async function writeRows(tx, created, changed) {
+  const now = toInstant(tx.now());
+  const checkedOutAt = (status) => status && (status === 'checked_out' ? now : null);
+  const stays = changed
+    .filter(({ changes }) => hasAny(changes))
+    .map(({ after, changes }) => [
+      after.id,
+      { ...changes, checkedOutAt: checkedOutAt(changes.status) },
+    ]);
+  const guests = changed.flatMap(({ edited }) =>
+    edited.map((edit) => [edit.guest.id, edit.changes]),
+  );
+  const added = [...created, ...changed].flatMap((plan) => plan.added);
 
-  for (const edit of edited) await updateRow(tx.db, 'guests', edit.guest.id, edit.changes);
+  await insertRows(
+    tx.db,
+    'reservations',
+    created.map(({ after }) => after),
+  );
+  await insertRows(tx.db, 'guests', added);
+  await updateMany(tx.db, 'reservations', stays);
+  await updateMany(tx.db, 'guests', guests);
+}
 
-  const endsSooner = after.checkOut < before.checkOut;
-  if (endsSooner) recheckSockets(tx, [to.stay(after.id)]);
+async function releaseBookings(tx, { before, after, changes, edited }) {
   const coversLess =
-    endsSooner || after.checkIn > before.checkIn || (changes.status && !isLive(after));
+    after.checkOut < before.checkOut ||
+    after.checkIn > before.checkIn ||
+    (changes.status && !isLive(after));
   const removedIds = edited.filter((edit) => edit.changes.removed).map((edit) => edit.guest.id);
   if (coversLess || removedIds.length > 0) await releaseUncoveredBookings(tx, after, removedIds);
+}
+
+async function carryOut(tx, { created, changed, parties }) {
+  const signedIn = await having(tx, 'sessions', changed);
+  // First, so that a revoked socket hears nothing of this write.
+  for (const plan of signedIn) await endLostSessions(tx, plan, parties.get(plan.after.id));
+  // Before as well as after, so that a hold which nothing has recorded yet is seen to end.
+  await handOverVillas(tx);
+  await writeRows(tx, created, changed);
+
+  for (const { before, after } of signedIn)
+    if (after.checkOut < before.checkOut) recheckSockets(tx, [to.stay(after.id)]);
+  for (const plan of await having(tx, 'bookings', changed)) await releaseBookings(tx, plan);
+  await handOverVillas(tx);
+  announceStays(tx, idsOf(signedIn));
 }
 
 async function save(tx, inputs, stored) {
@@ -55,30 +97,14 @@ async function save(tx, inputs, stored) {
   const plans = inputs.map((input) =>
     planStay(input, storedById.get(input.id), parties.get(input.id)),
   );
-  await checkPlans(tx.db, plans);
+  await checkPlans(tx, plans);
 
-  const created = plans.filter(({ before }) => !before).map(({ after }) => after);
+  const created = plans.filter(({ before }) => !before);
   const changed = plans.filter(
     ({ before, changes, added, edited }) => before && [changes, added, edited].some(hasAny),
   );
-  if (created.length + changed.length > 0) {
-    // First, so that a revoked socket hears nothing of this write.
-    for (const plan of changed) await endLostSessions(tx, plan, parties.get(plan.after.id));
-    // Before as well as after, so that a hold which nothing has recorded yet is seen to end.
-    await handOverVillas(tx);
-    await insertRows(tx.db, 'reservations', created);
-    await insertRows(
-      tx.db,
-      'guests',
-      plans.flatMap(({ added }) => added),
-    );
-    for (const plan of changed) await applyChanges(tx, plan);
-    await handOverVillas(tx);
-    announceStays(
-      tx,
-      changed.map(({ after }) => after.id),
-    );
-  }
+  if (created.length + changed.length > 0) await carryOut(tx, { created, changed, parties });
+  for (const needs of plans.flatMap((plan) => plan.needs)) await addNeeds(tx, needs);
   return plans.map(({ after }) => after);
 }
 

@@ -1,5 +1,5 @@
 import { prepared } from './database/prepared.js';
-import { selectAmong } from './selectAmong.js';
+import { executeAmong } from './executeAmong.js';
 
 export const inPartyOrder = (db) =>
   db.selectFrom('guests').where('removed', '=', false).orderBy('position');
@@ -10,7 +10,7 @@ export const findGuests = prepared((db, { reservationId }) =>
 );
 
 export const findGuestsOfStays = (db, reservationIds) =>
-  selectAmong(inPartyOrder(db).selectAll(), 'reservationId', reservationIds);
+  executeAmong(inPartyOrder(db).selectAll(), 'reservationId', reservationIds);
 
 /** The guests for whom the desk recorded this address, each with the stay's dates and status. */
 export const findGuestsByEmail = (db, email) =>
@@ -25,4 +25,4 @@ export const findGuestsByEmail = (db, email) =>
     .execute();
 
 export const findTakenGuestIds = async (db, ids) =>
-  (await selectAmong(db.selectFrom('guests').select('id'), 'id', ids)).map(({ id }) => id);
+  (await executeAmong(db.selectFrom('guests').select('id'), 'id', ids)).map(({ id }) => id);

@@ -2,7 +2,7 @@
 
 import { prepared, preparedOne } from './database/prepared.js';
 import { inPartyOrder } from './guests.js';
-import { selectAmong } from './selectAmong.js';
+import { executeAmong } from './executeAmong.js';
 
 const selectPeople = (db) =>
   inPartyOrder(db).select([
@@ -26,7 +26,7 @@ export const findParty = prepared((db, { reservationId }) =>
 /** A Map from each of these stays to its party. */
 export async function findParties(db, reservationIds) {
   const parties = new Map(reservationIds.map((id) => [id, []]));
-  const people = await selectAmong(selectPeople(db), 'reservationId', [...parties.keys()]);
+  const people = await executeAmong(selectPeople(db), 'reservationId', [...parties.keys()]);
   for (const person of people) parties.get(person.reservationId).push(person);
   return parties;
 }

@@ -14,6 +14,7 @@ export const findGuestSession = preparedOne((db, { tokenHash }) =>
       'checkIn',
       'checkOut',
       'status',
+      'checkedOutAt',
     ])
     .where('tokenHash', '=', tokenHash)
     .where('removed', '=', false)

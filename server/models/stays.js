@@ -1,7 +1,7 @@
 import { LIVE_STATUSES } from '@concierge/rules/stay';
 
 import { prepared, preparedOne } from './database/prepared.js';
-import { selectAmong } from './selectAmong.js';
+import { executeAmong } from './executeAmong.js';
 
 const withVilla = (db) =>
   db
@@ -16,7 +16,7 @@ export const findStay = preparedOne((db, { id }) =>
 
 /** The stays whose `column` holds one of these values. */
 export const findStaysBy = (db, column, values) =>
-  selectAmong(db.selectFrom('reservations').selectAll(), column, values);
+  executeAmong(db.selectFrom('reservations').selectAll(), column, values);
 
 /** Stays that check out on or after `from`, the first to arrive first. */
 export const findStaysFrom = (db, from) =>
@@ -34,6 +34,26 @@ export const findStaysBefore = (db, date, limit) =>
     .orderBy('reservations.id')
     .limit(limit)
     .execute();
+
+/** Stays still in house that should have checked out before `date`. */
+export const findOverdueStays = (db, date) =>
+  withVilla(db)
+    .where('status', '=', 'in_house')
+    .where('checkOut', '<', date)
+    .orderBy('checkOut')
+    .orderBy('reservations.id')
+    .execute();
+
+/** Which of these stays have a guest with a row in `table`, as a Set of ids. */
+export async function findStaysWith(db, table, ids) {
+  const query = db
+    .selectFrom(table)
+    .innerJoin('guests', 'guests.id', `${table}.guestId`)
+    .select('guests.reservationId')
+    .distinct();
+  const rows = await executeAmong(query, 'guests.reservationId', ids);
+  return new Set(rows.map(({ reservationId }) => reservationId));
+}
 
 export const findLiveStays = (db, villaIds, from) =>
   db
@@ -53,7 +73,7 @@ const claims = (db, { from, today }) =>
     .leftJoin('villaHolds', 'villaHolds.villaId', 'reservations.villaId')
     .select(['id', 'reservations.villaId', 'checkIn', 'checkOut', 'status'])
     .select('villaHolds.reservationId as recordedHolder')
-    .where('checkOut', '>=', from)
+    .where((eb) => eb.or([eb('checkOut', '>=', from), eb('status', '=', 'in_house')]))
     .where('checkIn', '<=', today);
 
 /** The stays that could hold a villa now, each with the holder that was last recorded. */

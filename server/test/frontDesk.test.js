@@ -4,6 +4,7 @@ import { test } from 'node:test';
 
 import { withResort } from '../controllers/resort.js';
 import { saveStays } from '../controllers/stays.js';
+import { findRow } from '../models/rows.js';
 import { day, ids, sampleResort } from './support/sampleResort.js';
 import { resortFor } from './support/startResort.js';
 
@@ -108,6 +109,23 @@ test('saving back a stale record undoes neither an allergy nor a contact address
   );
 });
 
+test('needs sent with a stay’s guests are added, and none is taken away', async (t) => {
+  const { front } = await desk(t);
+  const save = async (needs) => {
+    const guests = [{ id: ids.anna }, { id: ids.jonas }, { id: ids.mia, ...needs }];
+    const mia = (await front.patch(MULLERS, { guests }).expect(200)).body.guests[2];
+    return [mia.dietary, mia.dietaryNote];
+  };
+  const both = ['allergy_peanuts', 'allergy_sesame'];
+  assert.deepEqual(await save({ dietary: ['allergy_sesame'], dietaryNote: 'Kiwi' }), [
+    both,
+    'Kiwi',
+  ]);
+  assert.deepEqual(await save({ dietary: [], dietaryNote: null }), [both, 'Kiwi']);
+  assert.deepEqual(await save({ dietaryNote: 'Mango' }), [both, 'Kiwi\nMango']);
+  assert.equal((await front.get(`/staff/guests/${ids.mia}/dietary`)).body.changes.length, 2);
+});
+
 test('correcting the stay’s name corrects it for those who shared it', async (t) => {
   const { front, signIn } = await desk(t);
   await front.patch(MULLERS, { lastName: 'Möller' }).expect(200);
@@ -129,7 +147,7 @@ test('someone whom a guest added signs in only once the desk allows it', async (
   assert.deepEqual(await choices(), [{ id, name: 'Lena Müller' }]);
 });
 
-/** [what the desk does to Jonas, whether Anna stays signed in] */
+/** [what ends Jonas's session, whether Anna stays signed in] */
 const ENDINGS = {
   'cancelling the stay, even if it is restored': [
     async (front) => {
@@ -138,6 +156,7 @@ const ENDINGS = {
     },
     false,
   ],
+  'signing out': [(front, jonas) => jonas.delete('/auth/session'), true],
   'reissuing the code': [(front) => front.post(`${MULLERS}/code`), false],
   'setting another code': [(front) => front.patch(MULLERS, { code: 'AAAA2222' }), false],
   'removing the guest': [(front) => front.delete(`${MULLERS}/guests/${ids.jonas}`), true],
@@ -161,13 +180,15 @@ const ENDINGS = {
 };
 
 for (const [name, [act, sparesAnna]] of Object.entries(ENDINGS)) {
-  test(`${name} ends the session and closes its socket`, async (t) => {
+  test(`${name} ends the session, its socket and its push token`, async (t) => {
     const { resort, front } = await desk(t);
     const [anna, jonas, ren] = await Promise.all(['anna', 'jonas', 'ren'].map(resort.as));
     const socket = await jonas.socket();
-    await act(front);
+    await jonas.patch('/guest/push-token', { pushToken: 'local:1' }).expect(204);
+    await act(front, jonas);
 
     assert.equal(await socket.closed, 4401);
+    assert.equal((await findRow(resort.db, 'guests', ids.jonas)).pushToken, null);
     await jonas.get('/me').expect(401);
     await anna.get('/me').expect(sparesAnna ? 200 : 401);
     await ren.get('/me').expect(200);

@@ -137,6 +137,20 @@ test('a session lasts until noon after check-out, and follows the dates', async 
   await anna.get('/me').expect(401);
 });
 
+test('a stay checked out early ends at noon the next day, unless that is undone', async (t) => {
+  const resort = await resortFor(t);
+  const [anna, front] = [await resort.as('anna'), await resort.as('front')];
+  const setStatus = (status) =>
+    front.patch(`/staff/reservations/${ids.mullerStay}`, { status }).expect(200);
+  await setStatus('checked_out');
+  resort.clock.set(at(1, '11:59'));
+  await anna.get('/charges').expect(200);
+  resort.clock.set(at(1, '12:00'));
+  await anna.get('/charges').expect(403);
+  await setStatus('in_house');
+  await anna.get('/charges').expect(200);
+});
+
 test('a token is 256 bits, and neither it nor a code is stored or logged', async (t) => {
   const resort = await resortFor(t);
   await signIn(resort, { ...MULLER, lastName: 'Wrong' });

@@ -90,23 +90,36 @@ test('neither stay hears of the other’s time in the villa', async (t) => {
   assert.deepEqual(await heardBy(chidi), [chidis.id, ids.villa12]);
 });
 
-test('a check-out that the desk forgot yields the next day to a guest who is checked in', async (t) => {
-  const { resort, anna, chidi, setStatus } = await turnover(t);
-  await doNotDisturb(anna).expect(200);
-  await setStatus('okaforStay', 'in_house');
-  assert.deepEqual(await holding(anna, chidi), [true, false]);
+for (const status of ['booked', 'in_house']) {
+  test(`a stay that is still in house keeps out the next, ${status}, until it is checked out`, async (t) => {
+    const { resort, anna, chidi, front, setStatus } = await turnover(t);
+    await setStatus('okaforStay', status);
+    await doNotDisturb(anna).expect(200);
+    resort.clock.set(at(1, '11:59'));
+    assert.deepEqual(await holding(anna, chidi), [true, false]);
 
-  resort.clock.set(at(1, '00:01'));
-  assert.deepEqual(await holding(anna, chidi), [false, true]);
-  assert.equal((await stayOf(chidi)).roomStatus, 'none');
-});
+    resort.clock.set(at(3, '12:00'));
+    await assertShutOut(chidi, /isn’t quite ready/);
+    const { overdue } = (await front.get('/staff/reservations')).body;
+    const { stillInVilla } = (await front.get(`/staff/reservations/${ids.okaforStay}`)).body;
+    assert.deepEqual(
+      [overdue.map(({ id }) => id), stillInVilla.id],
+      [[ids.mullerStay], ids.mullerStay],
+    );
 
-test('it yields to one who is only booked when its own access ends', async (t) => {
-  const { resort, chidi } = await turnover(t);
-  resort.clock.set(at(1, '11:59'));
-  assert.deepEqual(await holding(chidi), [false]);
-  resort.clock.set(at(1, '12:00'));
-  assert.deepEqual(await holding(chidi), [true]);
+    await setStatus('mullerStay', 'checked_out');
+    assert.equal((await stayOf(chidi)).roomStatus, 'none');
+  });
+}
+
+test('a stay may move into a villa on the day it falls free, and waits for the check-out', async (t) => {
+  const { resort, anna, front, setStatus } = await turnover(t);
+  await setStatus('okaforStay', 'cancelled');
+  await front.patch(`/staff/reservations/${ids.tanakaStay}`, { villaId: ids.villa12 }).expect(200);
+  const ren = await resort.as('ren');
+  assert.deepEqual(await holding(anna, ren), [true, false]);
+  await setStatus('mullerStay', 'checked_out');
+  assert.deepEqual(await holding(anna, ren), [false, true]);
 });
 
 test('where the desk checks nobody in, the villa passes on at noon', async (t) => {

@@ -16,10 +16,13 @@ const useDeskQuery = (queryKey, path, { params, ...options }) =>
     ...options,
   });
 
+// Those never checked out come first: each keeps the next guests out of its villa.
+const listOf = ({ overdue = [], reservations }) => [...overdue, ...reservations];
+
 export const useStays = (params = {}) =>
   useDeskQuery([...staysKey, 'list', params], STAYS, {
     params,
-    select: (reply) => reply.reservations,
+    select: listOf,
   });
 
 // No event announces a sign-in or a throttle, so a stay is read afresh each time it is opened.

@@ -1,4 +1,4 @@
-import { isLive, shareANight } from '@concierge/rules/stay';
+import { isLive, nightsAhead, shareANight } from '@concierge/rules/stay';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useStays, useVillaChoices } from '../../api/stays';
@@ -16,8 +16,9 @@ function VillaField({ control, stayId }) {
     control,
     name: ['checkIn', 'checkOut', 'villaId'],
   });
+  const nights = nightsAhead({ checkIn, checkOut }, format.today());
   const inTheWay = (useStays().data ?? []).filter(
-    (stay) => stay.id !== stayId && isLive(stay) && shareANight(stay, { checkIn, checkOut }),
+    (stay) => stay.id !== stayId && isLive(stay) && shareANight(stay, nights),
   );
 
   function takenBy(id) {

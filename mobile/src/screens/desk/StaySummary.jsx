@@ -53,7 +53,9 @@ function NextStep({ stay }) {
       action: () => setStatus('booked'),
     },
   };
-  return <ActionButton {...steps[stay.status]} />;
+  // Reopening a stay of the past would take the villa from whoever has it now.
+  const isHistory = !isLive(stay) && stay.checkOut < today;
+  return isHistory ? null : <ActionButton {...steps[stay.status]} />;
 }
 
 function StillOccupied({ occupant }) {

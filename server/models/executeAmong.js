@@ -1,8 +1,8 @@
 // Both databases cap the values in one statement, and PostgreSQL refuses an empty list.
 const VALUES_PER_QUERY = 5000;
 
-/** The query's rows whose `column` is among `values`, however many or few those are. */
-export async function selectAmong(query, column, values) {
+/** Runs the query on the rows whose `column` is among `values`, however many or few those are. */
+export async function executeAmong(query, column, values) {
   const batches = [];
   for (let from = 0; from < values.length; from += VALUES_PER_QUERY) {
     const batch = values.slice(from, from + VALUES_PER_QUERY);
