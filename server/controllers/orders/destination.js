@@ -1,4 +1,5 @@
 import { tidyCode } from '@concierge/rules/codes';
+import { villaLabel } from '@concierge/rules/orderWords';
 
 import { findActiveSpot, findActiveSpotByTag, findVillaOfStay } from '../../models/destinations.js';
 import { Refusal } from '../../refusal.js';
@@ -18,7 +19,7 @@ export async function lookUpSpot({ db }, { tagCode }) {
 
 export const villaDestination = (number) => ({
   type: 'villa',
-  label: `Villa ${number}`,
+  label: villaLabel(number),
   area: null,
 });
 

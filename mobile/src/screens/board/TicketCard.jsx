@@ -1,4 +1,5 @@
 import { nextStatus } from '@concierge/rules/orderStatus';
+import { villaLabel } from '@concierge/rules/orderWords';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
@@ -30,14 +31,13 @@ function Age({ minutesOld, overdue }) {
 function Destination({ ticket: { destination, guest, movedAt, movedFrom } }) {
   const { t } = useTranslation();
   const { time } = useFormat();
-  const isVilla = destination.type === 'villa';
+  const villa = t('menu.villa', { number: guest.villaNumber });
+  const formerPlace = movedFrom === villaLabel(guest.villaNumber) ? villa : movedFrom;
 
   return (
     <>
       <Stack gap="none">
-        <Text variant="section">
-          {isVilla ? t('kitchen.villa', { number: guest.villaNumber }) : destination.label}
-        </Text>
+        <Text variant="section">{destination.type === 'villa' ? villa : destination.label}</Text>
         <Text variant="small">{[guest.name, destination.area].filter(Boolean).join(' · ')}</Text>
       </Stack>
       {movedAt ? (
@@ -46,7 +46,7 @@ function Destination({ ticket: { destination, guest, movedAt, movedFrom } }) {
             {t('kitchen.moved', { time: time(movedAt) })}
           </Text>
           <Text variant="small" color="amber">
-            {t('kitchen.movedFrom', { place: movedFrom })}
+            {t('kitchen.movedFrom', { place: formerPlace })}
           </Text>
         </CardBox>
       ) : null}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Stack, Text } from '../../components';
 import { LineFlags } from '../../components/dietary';
+import { voidReasonLabel } from '../menu/wording';
 
 export const choicesOf = (line) => line.modifiers.map(({ name }) => name).join(', ');
 
@@ -15,7 +16,9 @@ export function TicketLine({ line, party }) {
         <Text color="muted" style={styles.voided}>
           {line.qty} × {line.name}
         </Text>
-        <Text variant="small">{t('kitchen.voided', { reason: line.voidReason })}</Text>
+        <Text variant="small">
+          {t('kitchen.voided', { reason: voidReasonLabel(t, line.voidReason) })}
+        </Text>
       </Stack>
     );
   }

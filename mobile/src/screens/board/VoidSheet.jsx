@@ -1,5 +1,6 @@
 import { voidReasonSchema } from '@concierge/rules/orderSchemas';
 import { unvoided } from '@concierge/rules/orderStatus';
+import { USUAL_VOID_REASONS } from '@concierge/rules/orderWords';
 import { totalOf } from '@concierge/rules/pricing';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,10 +8,9 @@ import { useVoidTicket } from '../../api/tickets';
 import { Button, Chip, ChipRow, ChoiceRow, Sheet, Stack, toast } from '../../components';
 import { FormError, showServerError, TextField, useZodForm } from '../../components/form';
 import { useFormat } from '../../hooks/useFormat';
+import { voidReasonLabel } from '../menu/wording';
 import { titleOf } from './TicketCard';
 import { choicesOf } from './TicketLine';
-
-const USUAL_REASONS = ['soldOut', 'guestAsked', 'allergy'];
 
 export function VoidSheet({ ticket, onClose }) {
   const { t } = useTranslation();
@@ -29,8 +29,12 @@ export function VoidSheet({ ticket, onClose }) {
   const choices = lines.length > 1 ? [...singleLines, wholeTicket] : singleLines;
   const [chosenKey, setChosenKey] = useState(choices.length === 1 ? choices[0].key : null);
   const chosen = choices.find(({ key }) => key === chosenKey);
+  const usualReasons = new Map(
+    Object.values(USUAL_VOID_REASONS).map((reason) => [voidReasonLabel(t, reason), reason]),
+  );
 
-  const submit = form.handleSubmit(async ({ reason }) => {
+  const submit = form.handleSubmit(async ({ reason: typed }) => {
+    const reason = usualReasons.get(typed) ?? typed;
     try {
       await voidTicket.mutateAsync({ reason, lineId: chosen.lineId });
       toast(t('kitchen.void.done', { amount: money(chosen.amountIdr) }));
@@ -79,7 +83,7 @@ export function VoidSheet({ ticket, onClose }) {
         hint={t('kitchen.void.reasonHint')}
       />
       <ChipRow wrap>
-        {USUAL_REASONS.map((key) => t(`kitchen.void.reasons.${key}`)).map((reason) => (
+        {[...usualReasons.keys()].map((reason) => (
           <Chip
             key={reason}
             label={reason}

@@ -8,7 +8,7 @@ import { readTag } from '../../api/spots';
 import { Button, goBack, Input, Row, RowGroup, Screen, toast } from '../../components';
 import { haptics } from '../../services/haptics';
 import { cart, useCart } from '../../stores/cart';
-import { destinationLabel } from '../menu/wording';
+import { useDestinationName } from '../orders/useDestinationName';
 import { TagCamera } from './TagCamera';
 
 /** Chooses where the cart is delivered or, with `?order=`, moves an order that is under way. */
@@ -17,7 +17,11 @@ export function ScanScreen() {
   const { order: orderId } = useLocalSearchParams();
   const lastSpot = useCart((state) => state.lastSpot);
   const move = useMoveOrder(orderId);
+  const nameOf = useDestinationName();
   const [typed, setTyped] = useState('');
+  // Kept through the next try, so that the message doesn't flicker as the camera reads again.
+  const [failure, setFailure] = useState(null);
+  const leave = () => goBack(orderId ? `/orders/${orderId}` : '/cart');
 
   const choice = useMutation({
     /** `tag` is what was scanned or typed, or null for the villa. */
@@ -25,7 +29,7 @@ export function ScanScreen() {
       const spot = tag === null ? null : await readTag(tag);
       if (!orderId) return cart.deliverTo(spot);
       const order = await move.mutateAsync(spot);
-      return toast(t('menu.scan.moved', { place: destinationLabel(order) }));
+      return toast(t('menu.scan.moved', { place: nameOf(order) }));
     },
   });
 
@@ -34,10 +38,16 @@ export function ScanScreen() {
     choice.mutate(tag, {
       onSuccess() {
         haptics.tap();
-        goBack(orderId ? `/orders/${orderId}` : '/cart');
+        leave();
+      },
+      onError(error) {
+        if (error.error !== 'wrong_status') return setFailure({ tag, error });
+        toast(t('menu.scan.tooLate'), 'info');
+        return leave();
       },
     });
   }
+  const isKnownBad = (tag) => failure?.tag === tag && failure.error.error === 'tag_not_recognised';
   const submit = () => typed.trim() && choose(typed);
 
   return (
@@ -47,7 +57,7 @@ export function ScanScreen() {
         <>
           <Input
             label={t('menu.scan.code')}
-            error={choice.error && describeError(choice.error)}
+            error={failure && describeError(failure.error)}
             value={typed}
             onChangeText={setTyped}
             onSubmitEditing={submit}
@@ -66,7 +76,7 @@ export function ScanScreen() {
         </>
       }
     >
-      <TagCamera onScan={choose} />
+      <TagCamera onScan={(tag) => isKnownBad(tag) || choose(tag)} />
       <RowGroup>
         {lastSpot && (
           <Row

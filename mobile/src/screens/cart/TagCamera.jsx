@@ -8,6 +8,7 @@ import { openCameraSettings, prepareScanner } from '../../services/scanner';
 import { colors, radii, spacing } from '../../theme';
 
 const SHARE_OF_SCREEN = 0.35;
+const READ_AGAIN_AFTER_MS = 3000;
 const QR_ONLY = { barcodeTypes: ['qr'] };
 
 /** `starting`, `ready`, `denied` or `missing`, and the function that reports a failed camera. */
@@ -31,7 +32,7 @@ function useCamera() {
   return [state, () => setState('missing')];
 }
 
-/** Calls `onScan(text)` once for each QR code held up to the camera. */
+/** Calls `onScan(text)` for a QR code held up to the camera, and every few seconds while it stays. */
 export function TagCamera({ onScan }) {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
@@ -39,14 +40,15 @@ export function TagCamera({ onScan }) {
   const [state, onFailure] = useCamera();
 
   // The camera reports a code several times a second, and on the web keeps its first callback.
-  const lastText = useRef(null);
+  const lastRead = useRef({});
   const latest = useRef(onScan);
   useEffect(() => {
     latest.current = onScan;
   });
   function onBarcodeScanned({ data }) {
-    if (data === lastText.current) return;
-    lastText.current = data;
+    const { text, at } = lastRead.current;
+    if (data === text && Date.now() - at < READ_AGAIN_AFTER_MS) return;
+    lastRead.current = { text: data, at: Date.now() };
     latest.current(data);
   }
 

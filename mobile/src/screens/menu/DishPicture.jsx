@@ -1,5 +1,6 @@
+import { memo } from 'react';
 import { Picture } from '../../components';
 
-export function DishPicture({ item, ...props }) {
-  return <Picture photoId={item.photoId} icon="silverware-variant" {...props} />;
-}
+export const DishPicture = memo(function DishPicture(props) {
+  return <Picture icon="silverware-variant" {...props} />;
+});

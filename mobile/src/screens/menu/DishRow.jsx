@@ -1,21 +1,22 @@
 import { isSoldOut } from '@concierge/rules/availability';
 import { defaultOptionIds, groupsOutOfLimits, unitPriceOf } from '@concierge/rules/pricing';
-import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Badge, Card, IconButton, Stack, Text, Touchable } from '../../components';
+import { StyleSheet, View } from 'react-native';
+import { Badge, Card, IconButton, Text, Touchable } from '../../components';
 import { DishFlags } from '../../components/dietary';
-import { useFormat } from '../../hooks/useFormat';
-import { useLayout } from '../../hooks/useLayout';
 import { cart, useCart } from '../../stores/cart';
 import { spacing } from '../../theme';
 import { DishPicture } from './DishPicture';
 import { countOf } from './wording';
 
 const NARROW_PHONE = 360;
+const PADDING = 10;
 
-function AddButton({ item, optionIds, onOpen }) {
-  const { t } = useTranslation();
+export function dishRowSizes(screenWidth) {
+  const pictureSize = screenWidth < NARROW_PHONE ? 56 : 72;
+  return { pictureSize, leastHeight: pictureSize + 2 * PADDING + spacing.sm };
+}
+
+function AddButton({ item, optionIds, onOpen, t }) {
   const count = useCart(({ lines }) => countOf(lines.filter(({ itemId }) => itemId === item.id)));
 
   function add() {
@@ -34,45 +35,43 @@ function AddButton({ item, optionIds, onOpen }) {
   );
 }
 
-/** The price and flags are those of the dish with its usual choices, which is what the plus adds. */
-export const DishRow = memo(function DishRow({ item, party, canOrder, onOpen }) {
-  const { t } = useTranslation();
-  const format = useFormat();
+/**
+ * The price and flags are those of the dish with its usual choices, which is what the plus adds.
+ * `t` and `format` come from the list: their hooks cost too much to run in every row.
+ */
+export function DishRow({ item, party, canOrder, pictureSize, onOpen, t, format }) {
   const optionIds = defaultOptionIds(item);
-  const pictureSize = useLayout().width < NARROW_PHONE ? 56 : 72;
   const soldOut = isSoldOut(item);
 
   return (
     <Card style={styles.card}>
       <Touchable onPress={() => onOpen(item.id)} style={styles.dish}>
-        <DishPicture item={item} size={pictureSize} style={soldOut && styles.faded} />
-        <Stack gap="xs" grow>
-          <Stack gap="none">
-            <Text variant="strong" numberOfLines={3}>
-              {item.name}
-            </Text>
-            <Text variant="small">{format.money(unitPriceOf(item, optionIds))}</Text>
-          </Stack>
+        <DishPicture photoId={item.photoId} size={pictureSize} style={soldOut && styles.faded} />
+        <View style={styles.words}>
+          <Text variant="strong">{item.name}</Text>
+          <Text variant="small">{format.money(unitPriceOf(item, optionIds))}</Text>
           {soldOut ? (
-            <Badge tone="neutral" label={t('menu.problem.sold_out')} />
+            <Badge tone="neutral" label={t('menu.problem.sold_out')} style={styles.flags} />
           ) : (
-            <DishFlags item={item} optionIds={optionIds} party={party} />
+            <DishFlags item={item} optionIds={optionIds} party={party} style={styles.flags} />
           )}
-        </Stack>
+        </View>
       </Touchable>
-      {canOrder && !soldOut && <AddButton item={item} optionIds={optionIds} onOpen={onOpen} />}
+      {canOrder && !soldOut && <AddButton {...{ item, optionIds, onOpen, t }} />}
     </Card>
   );
-});
+}
 
 const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
     marginBottom: spacing.sm,
-    padding: 10,
+    padding: PADDING,
     paddingRight: spacing.md,
   },
   dish: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  words: { flex: 1 },
+  flags: { marginTop: spacing.xs },
   faded: { opacity: 0.5 },
 });

@@ -84,7 +84,7 @@ export function DishSheet({ item, outlet, line, visible, onClose, onDone }) {
   return (
     <Sheet visible={visible} label={item.name} footer={footer} onClose={onClose}>
       <Inline gap="md">
-        <DishPicture item={item} size={92} />
+        <DishPicture photoId={item.photoId} size={92} />
         <Stack gap="xxs" grow>
           <Text variant="section" role="heading" aria-level={2}>
             {item.name}

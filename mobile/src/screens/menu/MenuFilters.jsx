@@ -1,39 +1,56 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ChipRow, Input, Stack } from '../../components';
+import { Chip, ChipRow, Input, Stack } from '../../components';
 import { spacing } from '../../theme';
+import { ALL_OUTLETS, setFilters, useFilters } from './filters';
 
-export const ALL_OUTLETS = '';
-
-export function MenuFilters({ outlets, filters, searching, onChange }) {
+function SearchField() {
   const { t } = useTranslation();
-  const options = [
-    { value: ALL_OUTLETS, label: t('menu.allOutlets') },
-    ...outlets.map(({ id, name }) => ({ value: id, label: name })),
-  ];
+  return (
+    <Input
+      autoFocus
+      hideLabel
+      icon="magnify"
+      label={t('menu.search')}
+      placeholder={t('menu.search')}
+      value={useFilters(({ search }) => search)}
+      onChangeText={(search) => setFilters({ search })}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      maxLength={100}
+    />
+  );
+}
 
+function OutletChip({ id, name }) {
+  const selected = useFilters(({ outletId }) => outletId === id);
+  return <Chip label={name} selected={selected} onPress={() => setFilters({ outletId: id })} />;
+}
+
+export function HideConflictsChip() {
+  const { t } = useTranslation();
+  const selected = useFilters(({ hideConflicts }) => hideConflicts);
+  return (
+    <Chip
+      label={t('menu.hideConflicts')}
+      selected={selected}
+      onPress={() => setFilters({ hideConflicts: !selected })}
+    />
+  );
+}
+
+export function MenuFilters({ outlets, searching }) {
+  const { t } = useTranslation();
   return (
     <Stack style={styles.filters}>
-      {searching && (
-        <Input
-          autoFocus
-          hideLabel
-          icon="magnify"
-          label={t('menu.search')}
-          placeholder={t('menu.search')}
-          value={filters.search}
-          onChangeText={(search) => onChange({ search })}
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint="search"
-          maxLength={100}
-        />
-      )}
-      <ChipRow
-        options={options}
-        value={filters.outletId}
-        onChange={(outletId) => onChange({ outletId })}
-      />
+      {searching && <SearchField />}
+      <ChipRow>
+        <OutletChip id={ALL_OUTLETS} name={t('menu.allOutlets')} />
+        {outlets.map(({ id, name }) => (
+          <OutletChip key={id} id={id} name={name} />
+        ))}
+      </ChipRow>
     </Stack>
   );
 }

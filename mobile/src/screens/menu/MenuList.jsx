@@ -1,22 +1,25 @@
 import { isOpenAt } from '@concierge/rules/hours';
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { memo, useCallback, useLayoutEffect, useRef } from 'react';
+import { memo, useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Button, EmptyState, listPadding, SectionHeading, Text } from '../../components';
+import { useFormat } from '../../hooks/useFormat';
+import { useLayout } from '../../hooks/useLayout';
 import { useStayEnded } from '../../stores/session';
 import { sizes, spacing } from '../../theme';
-import { DishRow } from './DishRow';
+import { DishRow, dishRowSizes } from './DishRow';
+import { clearFilters, useFilters } from './filters';
+import { MenuCell } from './MenuCell';
+import { useFirstScreenful } from './useFirstScreenful';
 import { useMenuRows } from './useMenuRows';
 import { useResortTime } from './useResortTime';
 import { hoursLabel } from './wording';
 
 // Filters replace the list's contents, so there is no position worth holding on to.
 const FREE_POSITION = { disabled: true };
-
-// Each row drawn beyond the screen is drawn again for every chip and keystroke.
-const DRAW_BEYOND_SCREEN = 120;
+const DRAW_BEYOND_SCREEN = 150;
 
 const keyOf = (row) => row.key;
 const typeOf = (row) => row.type;
@@ -33,12 +36,31 @@ function PastOrdersLink() {
   );
 }
 
-export const MenuList = memo(function MenuList({ menu, party, filters, onOpen, onShowAll }) {
+function NoMatch() {
   const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="magnify"
+      title={t('menu.noMatch.title')}
+      message={t('menu.noMatch.message')}
+      action={{ label: t('menu.noMatch.showAll'), onPress: clearFilters }}
+    />
+  );
+}
+
+export const MenuList = memo(function MenuList({ menu, party, onOpen }) {
+  const { t } = useTranslation();
+  const format = useFormat();
   const list = useRef(null);
   const time = useResortTime();
   const stayEnded = useStayEnded();
-  const rows = useMenuRows({ menu, party, time, ...filters });
+  const filters = useFilters();
+  const [height, setHeight] = useState(0);
+  const { pictureSize, leastHeight } = dishRowSizes(useLayout().width);
+  const rows = useFirstScreenful(useMenuRows({ menu, party, time, filters }), {
+    filters,
+    dishesOnScreen: Math.ceil(height / leastHeight),
+  });
 
   useLayoutEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -57,10 +79,10 @@ export const MenuList = memo(function MenuList({ menu, party, filters, onOpen, o
           </Text>
         );
       }
-      const isOpen = menu.outlets.some((each) => each.id === item.outletId && isOpenAt(each, time));
-      return <DishRow item={item} party={party} canOrder={isOpen && !stayEnded} onOpen={onOpen} />;
+      const canOrder = isOpenAt(outlet, time) && !stayEnded;
+      return <DishRow {...{ item, party, canOrder, pictureSize, onOpen, t, format }} />;
     },
-    [menu.outlets, onOpen, party, stayEnded, t, time],
+    [format, onOpen, party, pictureSize, stayEnded, t, time],
   );
 
   return (
@@ -72,16 +94,12 @@ export const MenuList = memo(function MenuList({ menu, party, filters, onOpen, o
       getItemType={typeOf}
       drawDistance={DRAW_BEYOND_SCREEN}
       maintainVisibleContentPosition={FREE_POSITION}
+      CellRendererComponent={MenuCell}
+      renderScrollComponent={ScrollView}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
-      ListEmptyComponent={
-        <EmptyState
-          icon="magnify"
-          title={t('menu.noMatch.title')}
-          message={t('menu.noMatch.message')}
-          action={{ label: t('menu.noMatch.showAll'), onPress: onShowAll }}
-        />
-      }
+      ListEmptyComponent={NoMatch}
       ListFooterComponent={rows.length > 0 ? PastOrdersLink : null}
     />
   );

@@ -1,40 +1,31 @@
-import { useCallback, useState } from 'react';
+import { router } from 'expo-router';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useParty } from '../../api/dietary';
 import { useMenu } from '../../api/menu';
-import { Chip, EmptyState, IconButton, Inline, QueryState, Screen } from '../../components';
+import { EmptyState, IconButton, Inline, QueryState, Screen } from '../../components';
 import { CartBar } from './CartBar';
-import { ALL_OUTLETS, MenuFilters } from './MenuFilters';
+import { clearFilters, setFilters } from './filters';
+import { HideConflictsChip, MenuFilters } from './MenuFilters';
 import { MenuList } from './MenuList';
 import { useDishSheet } from './useDishSheet';
-
-const NO_FILTERS = { outletId: ALL_OUTLETS, search: '', hideConflicts: false };
 
 export function MenuScreen() {
   const { t } = useTranslation();
   const query = useMenu();
   const party = useParty();
-  const [filters, setFilters] = useState(NO_FILTERS);
   const [searching, setSearching] = useState(false);
   const { sheet, openDish } = useDishSheet(query.data);
-
-  const filter = (change) => setFilters({ ...filters, ...change });
-  const showAll = useCallback(() => setFilters(NO_FILTERS), []);
+  useEffect(() => clearFilters, []);
 
   function toggleSearch() {
     setSearching(!searching);
-    if (filters.search) filter({ search: '' });
+    if (searching) setFilters({ search: '' });
   }
 
   const actions = query.data?.items.length > 0 && (
     <Inline>
-      {party.some(({ dietary }) => dietary.length > 0) && (
-        <Chip
-          label={t('menu.hideConflicts')}
-          selected={filters.hideConflicts}
-          onPress={() => filter({ hideConflicts: !filters.hideConflicts })}
-        />
-      )}
+      {party.some(({ dietary }) => dietary.length > 0) && <HideConflictsChip />}
       <IconButton
         icon={searching ? 'close' : 'magnify'}
         label={t(searching ? 'menu.closeSearch' : 'common.search')}
@@ -53,24 +44,17 @@ export function MenuScreen() {
             icon="silverware-fork-knife"
             title={t('menu.empty.title')}
             message={t('menu.empty.message')}
+            action={{
+              label: t('menu.order.messageKitchen'),
+              onPress: () => router.navigate('/thread/kitchen'),
+            }}
           />
         }
       >
         {(menu) => (
           <>
-            <MenuFilters
-              outlets={menu.outlets}
-              filters={filters}
-              searching={searching}
-              onChange={filter}
-            />
-            <MenuList
-              menu={menu}
-              party={party}
-              filters={filters}
-              onOpen={openDish}
-              onShowAll={showAll}
-            />
+            <MenuFilters outlets={menu.outlets} searching={searching} />
+            <MenuList menu={menu} party={party} onOpen={openDish} />
             <CartBar menu={menu} />
           </>
         )}

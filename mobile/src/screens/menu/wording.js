@@ -1,4 +1,5 @@
 import { hoursAt } from '@concierge/rules/hours';
+import { USUAL_VOID_REASONS } from '@concierge/rules/orderWords';
 
 /** "Open until 22:00", "Opens at 18:00", and the like. */
 export function hoursLabel(t, outlet, time) {
@@ -32,6 +33,8 @@ export const countOf = (lines) => lines.reduce((count, { qty }) => count + qty, 
 /** A tag scanned with no signal is known only by its code. */
 export const spotLabel = (t, { label, tagCode }) => label ?? t('menu.scan.tag', { tagCode });
 
-/** "Sun bed 14 · Beach Club", or "Villa 12". */
-export const destinationLabel = ({ destination: { label, area } }) =>
-  [label, area].filter(Boolean).join(' · ');
+/** One of the usual reasons in the reader's language, and any other as the cook typed it. */
+export function voidReasonLabel(t, reason) {
+  const usual = Object.keys(USUAL_VOID_REASONS).find((key) => USUAL_VOID_REASONS[key] === reason);
+  return usual ? t(`menu.voidReasons.${usual}`) : reason;
+}

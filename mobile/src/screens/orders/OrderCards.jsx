@@ -6,6 +6,7 @@ import { Card, Icon, Inline, Text } from '../../components';
 import { colors, radii, tones } from '../../theme';
 import { countOf, spotLabel } from '../menu/wording';
 import { unsentState } from './unsentState';
+import { useDestinationName } from './useDestinationName';
 
 function OrderCard({ id, title, icon, tone, children }) {
   return (
@@ -37,6 +38,7 @@ export function UnsentOrderCard({ entry }) {
 
 export function OpenOrderCard({ order }) {
   const { t } = useTranslation();
+  const nameOf = useDestinationName();
   const reached = ORDER_STEPS.indexOf(order.status);
   const count = countOf(liveLines(order));
   const voided = order.lines.filter((line) => line.voidReason).map((line) => line.name);
@@ -50,9 +52,7 @@ export function OpenOrderCard({ order }) {
               <View key={step} style={[styles.step, index <= reached && styles.reached]} />
             ))}
           </Inline>
-          <Text variant="small">
-            {t('menu.itemsTo', { count, place: order.destination.label })}
-          </Text>
+          <Text variant="small">{t('menu.itemsTo', { count, place: nameOf(order) })}</Text>
         </>
       )}
       {voided.length > 0 && (

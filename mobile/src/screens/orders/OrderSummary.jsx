@@ -4,7 +4,7 @@ import { useParty } from '../../api/dietary';
 import { Card, Divider, Inline, Stack, Text } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { spacing } from '../../theme';
-import { lineDetails } from '../menu/wording';
+import { lineDetails, voidReasonLabel } from '../menu/wording';
 import { StatusBadge } from './StatusBadge';
 
 function SummaryLine({ line }) {
@@ -26,7 +26,7 @@ function SummaryLine({ line }) {
       {details ? <Text variant="small">{details}</Text> : null}
       {line.voidReason && (
         <Text variant="smallStrong" color="red">
-          {t('menu.order.voided', { reason: line.voidReason })}
+          {t('menu.order.voided', { reason: voidReasonLabel(t, line.voidReason) })}
         </Text>
       )}
     </Stack>

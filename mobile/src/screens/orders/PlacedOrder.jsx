@@ -7,10 +7,10 @@ import { Button, Card, confirm, Inline, Screen, Text, toast, toastError } from '
 import { useFormat } from '../../hooks/useFormat';
 import { useStayEnded } from '../../stores/session';
 import { spacing } from '../../theme';
-import { destinationLabel } from '../menu/wording';
 import { OrderAgain } from './OrderAgain';
 import { OrderSummary } from './OrderSummary';
 import { Timeline } from './Timeline';
+import { useDestinationName } from './useDestinationName';
 
 function CancelButton({ order }) {
   const { t } = useTranslation();
@@ -76,12 +76,13 @@ export function PlacedOrder({ order, onRefresh }) {
   const { t } = useTranslation();
   const format = useFormat();
   const stayEnded = useStayEnded();
+  const nameOf = useDestinationName();
   const parts = order.tickets.map((ticket) => ({ ...ticket, lines: linesOf(order, ticket) }));
 
   return (
     <Screen
       title={t('menu.order.title', { number: order.number })}
-      subtitle={destinationLabel(order)}
+      subtitle={[nameOf(order), order.destination.area].filter(Boolean).join(' · ')}
       onRefresh={onRefresh}
     >
       <Card style={styles.progress}>

@@ -1,0 +1,1 @@
+export { View as MenuCell } from 'react-native';
