@@ -58,7 +58,7 @@ test('only what was never transmitted can be withdrawn, even after the app is ki
 
   rig.online = false;
   outbox = await rig.launch();
-  expect([outbox.withdraw(first), outbox.withdraw(second)]).toEqual([false, true]);
+  expect([await outbox.withdraw(first), await outbox.withdraw(second)]).toEqual([false, true]);
   await settle();
   expect(rig.saved()).toMatchObject([{ id: first }]);
   expect(rig.onRemoved).toHaveBeenCalledTimes(1);
@@ -80,10 +80,8 @@ describe('an order that has waited over 15 minutes', () => {
     outbox.wake();
     await settle();
     expect(rig.transmitted).toHaveLength(1);
-    expect(outbox.store.getState()).toMatchObject({
-      entries: [],
-      sent: { [id]: { id: 'order-42' } },
-    });
+    expect(rig.onSent).toHaveBeenCalledWith({ id: 'order-42' }, expect.objectContaining({ id }));
+    expect(outbox.entries()).toEqual([]);
   });
 
   test('waits for the guest if it had not, then goes with the same clientId', async () => {
@@ -124,7 +122,7 @@ test('orders wait behind a losing allergy until the guest has answered', async (
   outbox = await rig.launch();
   expect(rig.names()).toEqual(['peanuts']);
 
-  expect(outbox.resend(edit, { name: 'peanuts again' })).not.toBe(edit);
+  expect(await outbox.resend(edit, { name: 'peanuts again' })).not.toBe(edit);
   await settle();
   expect(rig.names()).toEqual(['peanuts', 'peanuts again', 'satay']);
 });
@@ -155,4 +153,75 @@ test('a session that ends mid-send stops there, and resumes only for the same gu
   expect(rig.names()).toEqual(['A']);
   await rig.launch('anna');
   expect(rig.names()).toEqual(['A', 'A']);
+});
+
+describe('two tabs that have heard nothing of each other', () => {
+  let other;
+
+  beforeEach(async () => {
+    rig.online = false;
+    other = await rig.launch();
+  });
+
+  async function reconnect(...tabs) {
+    rig.online = true;
+    tabs.forEach((tab) => tab.wake());
+    await settle();
+  }
+
+  test('keep every entry, and send them in the order written', async () => {
+    await add('message', 'A');
+    await other.add('message', { name: 'B' });
+    await add('message', 'C');
+    await reconnect(other, outbox);
+
+    expect([...new Set(rig.names())]).toEqual(['A', 'B', 'C']);
+    expect(new Set(rig.transmitted.map(({ id }) => id)).size).toBe(3);
+    expect(rig.saved()).toEqual([]);
+  });
+
+  test('do not send what the other has withdrawn', async () => {
+    expect(await other.withdraw(await add('order', 'lunch'))).toBe(true);
+    await reconnect(outbox);
+    expect(rig.names()).toEqual([]);
+    expect(outbox.entries()).toEqual([]);
+  });
+
+  test('do not withdraw what the other is sending', async () => {
+    rig.answer = never;
+    const id = await add('order', 'lunch');
+    await reconnect(await rig.launch());
+    expect(await outbox.withdraw(id)).toBe(false);
+    expect(outbox.entries()).toMatchObject([{ id, attempted: true }]);
+  });
+
+  test('ask the server about an old order that the other had tried', async () => {
+    rig.answer = never;
+    await add('order', 'lunch');
+    await reconnect(await rig.launch());
+    await settle(16 * MINUTE);
+    rig.find.mockResolvedValue({ id: 'order-42' });
+    await reconnect(outbox);
+    expect(rig.saved()).toEqual([]);
+  });
+});
+
+test('an outbox saved by release 1.0.0 opens whole', async () => {
+  const text = `{"version":1,"entries":[
+    {"id":"a","kind":"message","payload":{"name":"photo","hasPhoto":true,"photoId":"p"},"state":"waiting","attempted":true,"queuedAt":1804651200000},
+    {"id":"b","kind":"order","payload":{"name":"satay"},"state":"refused","attempted":true,"queuedAt":1804651201000,"error":{"status":409,"error":"price_changed","totalIdr":95000,"message":"The total has changed."}},
+    {"id":"c","kind":"order","payload":{"name":"lunch"},"state":"stale","attempted":false,"queuedAt":1804651202000},
+    {"id":"d","kind":"allergy","payload":{"name":"peanuts"},"state":"unsettled","attempted":true,"queuedAt":1804651203000,"result":{"applied":false}},
+    {"id":"e","kind":"message","payload":{"name":"towels"},"state":"waiting","attempted":false,"queuedAt":1804651204000}]}`;
+  const { entries } = JSON.parse(text);
+  rig.disk.set('anna', text);
+  rig.online = false;
+  outbox = await rig.launch();
+  expect(outbox.entries()).toEqual(entries);
+
+  rig.online = true;
+  outbox.wake();
+  await settle();
+  expect(rig.transmitted.map(({ id }) => id)).toEqual(['a', 'e']);
+  expect(rig.saved()).toEqual(entries.slice(1, 4));
 });

@@ -9,6 +9,7 @@ import { WebSocket } from 'ws';
 import { createHttp } from '../../mobile/src/services/http.js';
 import { createOutbox } from '../../mobile/src/services/outbox.js';
 import { createRealtime } from '../../mobile/src/services/realtime.js';
+import { memoryStorage } from '../../mobile/test/support/memoryStorage.js';
 import { startBadProxy } from './support/badProxy.js';
 import { ids } from './support/sampleResort.js';
 import { resortFor } from './support/startResort.js';
@@ -35,10 +36,7 @@ async function launchOutbox(t, { url, token, disk }) {
   });
   const outbox = createOutbox({
     kinds: { message: kind('messages', '/messages'), order: kind('orders', '/orders') },
-    storage: {
-      getItem: (key) => disk.get(key) ?? null,
-      setItem: (key, text) => disk.set(key, text),
-    },
+    storage: memoryStorage(disk),
     key: 'anna',
     now: Date.now,
     newId: randomUUID,

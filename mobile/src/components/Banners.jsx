@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { signOut } from '../api/signOut';
 import { useOnline } from '../stores/connection';
 import { useInstallRelease } from '../stores/feedback';
 import { useOutboxSaveFailed } from '../stores/outbox';
@@ -23,6 +24,7 @@ export function Banners({ style }) {
           icon="hand-wave-outline"
           title={t('common.stayEnded.title')}
           message={t('common.stayEnded.message')}
+          action={{ label: t('common.stayEnded.newStay'), onPress: signOut }}
         />
       )}
       {offline && <Notice tone="warning" icon="wifi-off" message={t('common.offline.banner')} />}

@@ -4,9 +4,22 @@ import { createOutboxQueue } from './outboxQueue.js';
 const RETRY = { firstMs: 1_000, longestMs: 30_000 };
 // An entry that the server itself keeps failing on must not hold up its lane for ever.
 const SERVER_ERRORS_BEFORE_ASKING = 6;
+// The tab that made a change gets the first try. If both send, the clientId makes it count once.
+const TAKE_OVER_AFTER_MS = 3_000;
 
 // A 401 ends the session, and the entry waits for the same person to sign in again.
 const isPassing = ({ status }) => [0, 401, 408, 429].includes(status) || status >= 500;
+
+const isWaiting = ({ state }) => state === 'waiting';
+const mayHaveArrived = (entry) => isWaiting(entry) && entry.attempted;
+
+// While an entry was on its way, another tab may have settled it, and its guest sent it afresh.
+const isStill = (entry) => (other) =>
+  other?.id === entry.id && other.queuedAt === entry.queuedAt && isWaiting(other);
+
+const changeWhere = (matches, changes) => (entries) =>
+  entries.map((entry) => (matches(entry) ? { ...entry, ...changes } : entry));
+const removeWhere = (matches) => (entries) => entries.filter((entry) => !matches(entry));
 
 /**
  * Sends one person's queued writes, one at a time and in order within each lane.
@@ -16,48 +29,63 @@ export function createOutbox({ kinds, storage, key, now, newId, isOnline, retry 
   const queue = createOutboxQueue({ storage, key });
   const lanes = Object.values(kinds).map((kind) => kind.lane);
   const workers = [...new Set(lanes)].map((lane) => ({ lane, failures: 0, serverErrors: 0 }));
+  const sentIds = new Set();
   let open = false;
+  let stopWatching;
+  let takeOver;
 
-  function nextIn(lane) {
-    const entries = queue.entries().filter((entry) => kinds[entry.kind].lane === lane);
+  function nextIn(lane, entries = queue.entries()) {
     const awaitingGuest = [];
-    for (const entry of entries) {
-      if (entry.state !== 'waiting') awaitingGuest.push(entry);
+    for (const entry of entries.filter(({ kind }) => kinds[kind].lane === lane)) {
+      if (!isWaiting(entry)) awaitingGuest.push(entry);
       else if (!awaitingGuest.some((held) => kinds[held.kind].holds?.(held, entry))) return entry;
     }
     return null;
   }
 
   // Throws once the session has changed, so that no step goes out under the next person's token.
-  async function record(id, changes) {
-    if (open) await queue.update(id, changes);
+  async function whileOpen(change) {
+    if (open) await queue.change(change);
     if (!open) throw new Error('The outbox was closed');
+  }
+
+  const record = (entry, changes) => whileOpen(changeWhere(isStill(entry), changes));
+
+  /** Saved before sending, so that no tab, and no later launch, withdraws what may have arrived. */
+  async function claim(entry, lane) {
+    const attempted = changeWhere(isStill(entry), { attempted: true });
+    await whileOpen((entries) =>
+      isStill(entry)(nextIn(lane, entries)) ? attempted(entries) : entries,
+    );
+    const next = nextIn(lane);
+    return isStill(entry)(next) && next.attempted ? next : null;
   }
 
   async function finish(entry, result) {
     if (!open) return;
     const kind = kinds[entry.kind];
     kind.onSent?.(result, entry);
-    if (kind.needsAnswer?.(result, entry)) {
-      await queue.update(entry.id, { state: 'unsettled', result });
-    } else {
-      await queue.remove(entry.id, result);
-      kind.onRemoved?.(entry);
-    }
+    if (kind.needsAnswer?.(result, entry)) return record(entry, { state: 'unsettled', result });
+    sentIds.add(entry.id);
+    await queue.change(removeWhere(({ id }) => id === entry.id));
+    kind.onRemoved?.(entry);
   }
 
   async function deliver(entry) {
     const kind = kinds[entry.kind];
     if (now() - entry.queuedAt > (kind.staleAfterMinutes ?? Infinity) * 60_000) {
       const found = entry.attempted && (await kind.find(entry));
-      return found ? finish(entry, found) : record(entry.id, { state: 'stale' });
+      if (found) return finish(entry, found);
+      // If another tab has tried it meanwhile, it comes round again, and the server is asked.
+      const isAsRead = (other) => isStill(entry)(other) && other.attempted === entry.attempted;
+      return whileOpen(changeWhere(isAsRead, { state: 'stale' }));
     }
 
-    // Saved first, so that an app killed mid-send never offers to withdraw what may have arrived.
-    if (!entry.attempted) await record(entry.id, { attempted: true });
-    const remember = (patch) =>
-      record(entry.id, { payload: { ...queue.find(entry.id).payload, ...patch } });
-    return finish(entry, await kind.send(entry, { remember }));
+    const claimed = await claim(entry, kind.lane);
+    if (!claimed) return;
+    let { payload } = claimed;
+    const remember = (patch) => record(entry, { payload: (payload = { ...payload, ...patch }) });
+    return finish(claimed, await kind.send(claimed, { remember }));
   }
 
   async function attempt(worker, entry) {
@@ -71,10 +99,8 @@ export function createOutbox({ kinds, storage, key, now, newId, isOnline, retry 
         worker.timer = setTimeout(() => resume(worker), backoffMs(worker.failures, retry));
         return;
       }
-      await queue.update(entry.id, {
-        state: 'refused',
-        error: { ...error, message: error.message },
-      });
+      const refusal = { state: 'refused', error: { ...error, message: error.message } };
+      await queue.change(changeWhere(isStill(entry), refusal));
     }
     Object.assign(worker, { failures: 0, serverErrors: 0 });
   }
@@ -95,6 +121,12 @@ export function createOutbox({ kinds, storage, key, now, newId, isOnline, retry 
     work(worker);
   }
 
+  function followOtherTab() {
+    queue.load();
+    clearTimeout(takeOver);
+    takeOver = setTimeout(() => workers.forEach(work), TAKE_OVER_AFTER_MS);
+  }
+
   const wake = () => workers.forEach(resume);
   const fresh = () => ({ state: 'waiting', attempted: false, queuedAt: now() });
 
@@ -103,6 +135,7 @@ export function createOutbox({ kinds, storage, key, now, newId, isOnline, retry 
     wake,
 
     async open() {
+      stopWatching = storage.watch(key, followOtherTab);
       await queue.load();
       open = true;
       wake();
@@ -111,39 +144,47 @@ export function createOutbox({ kinds, storage, key, now, newId, isOnline, retry 
     /** Stops sending. The entries stay in storage for the same person's return. */
     close() {
       open = false;
-      workers.forEach((worker) => clearTimeout(worker.timer));
-      return queue.saved();
+      stopWatching();
+      [takeOver, ...workers.map(({ timer }) => timer)].forEach((timer) => clearTimeout(timer));
+      return queue.settled();
     },
 
     async add(kind, payload, id = newId()) {
       if (!kinds[kind]) throw new Error(`The outbox has no kind named ${kind}`);
-      if (queue.find(id) || queue.store.getState().sent[id]) return id;
-      const saved = queue.append({ id, kind, payload, ...fresh() });
+      if (sentIds.has(id)) return id;
+      const entry = { id, kind, payload, ...fresh() };
+      await queue.change((entries) =>
+        entries.some((other) => other.id === id) ? entries : [...entries, entry],
+      );
       workers.forEach(work);
-      await saved;
       return id;
     },
 
-    withdraw(id) {
-      const entry = queue.find(id);
-      if (!entry || (entry.state === 'waiting' && entry.attempted)) return false;
-      queue.remove(id).then(() => kinds[entry.kind].onRemoved?.(entry));
+    async withdraw(id) {
+      const isWithdrawn = (entry) => entry.id === id && !mayHaveArrived(entry);
+      const entry = (await queue.change(removeWhere(isWithdrawn))).find(isWithdrawn);
+      if (!entry) return false;
+      kinds[entry.kind].onRemoved?.(entry);
       wake();
       return true;
     },
 
-    resend(id, payload) {
-      const entry = queue.find(id);
-      if (entry && entry.state !== 'waiting') {
-        // The server has used up an unsettled entry's clientId, and would only repeat its answer.
-        const nextId = entry.state === 'unsettled' ? newId() : id;
-        const cleared = { error: undefined, result: undefined, ...fresh() };
-        queue.update(id, { ...cleared, id: nextId, payload: payload ?? entry.payload });
-        wake();
-        return nextId;
-      }
+    async resend(id, payload) {
+      const entry = queue.entries().find((other) => other.id === id);
+      // The server has used up an unsettled entry's clientId, and would only repeat its answer.
+      const nextId = entry?.state === 'unsettled' ? newId() : id;
+      const again = {
+        id: nextId,
+        payload: payload ?? entry?.payload,
+        error: undefined,
+        result: undefined,
+        ...fresh(),
+      };
+      const isAsShown = (other) =>
+        other.id === id && other.state === entry?.state && !isWaiting(other);
+      await queue.change(changeWhere(isAsShown, again));
       wake();
-      return id;
+      return nextId;
     },
   };
 }

@@ -1,47 +1,49 @@
 import { createStore } from 'zustand/vanilla';
+import { createTurns } from './turns.js';
 
 const FORMAT_VERSION = 1;
 
-/** One person's unsent entries, oldest first, written to storage after every change. */
+const toText = (entries) => JSON.stringify({ version: FORMAT_VERSION, entries });
+
+function fromText(text) {
+  const saved = JSON.parse(text);
+  return saved?.version === FORMAT_VERSION ? saved.entries : [];
+}
+
+/**
+ * One person's unsent entries, oldest first. A browser's tabs share them, so each change is a
+ * function of the entries, and is applied to what storage holds at that moment.
+ */
 export function createOutboxQueue({ storage, key }) {
-  const store = createStore(() => ({ entries: [], sent: {}, saveFailed: false }));
+  const store = createStore(() => ({ entries: [], saveFailed: false }));
   const entries = () => store.getState().entries;
-  let lastSave = Promise.resolve();
+  const inTurn = createTurns();
+  // What storage refused. The entries still go out from memory, and the next change tries again.
+  let unsaved = [];
 
-  async function write() {
+  const withUnsaved = (text) => unsaved.reduce((result, change) => change(result), fromText(text));
+  const show = (list) =>
+    store.setState({ entries: list, saveFailed: unsaved.length > 0 && list.length > 0 });
+
+  async function apply(change) {
+    let before = entries();
     try {
-      await storage.setItem(key, JSON.stringify({ version: FORMAT_VERSION, entries: entries() }));
-      store.setState({ saveFailed: false });
+      await storage.update(key, (text) => toText(change((before = withUnsaved(text)))));
+      unsaved = [];
     } catch {
-      // The entries still go out from memory; the guest is told to keep the app open.
-      store.setState({ saveFailed: entries().length > 0 });
+      unsaved.push(change);
     }
-  }
-
-  function change(state) {
-    store.setState(state);
-    lastSave = lastSave.then(write);
-    return lastSave;
+    show(change(before));
+    return before;
   }
 
   return {
     store,
     entries,
-    find: (id) => entries().find((entry) => entry.id === id),
-    saved: () => lastSave,
-    async load() {
-      const saved = JSON.parse(await storage.getItem(key));
-      if (saved?.version === FORMAT_VERSION) store.setState({ entries: saved.entries });
-    },
-    append: (entry) => change({ entries: [...entries(), entry] }),
-    update: (id, changes) =>
-      change({
-        entries: entries().map((entry) => (entry.id === id ? { ...entry, ...changes } : entry)),
-      }),
-    remove: (id, record) =>
-      change({
-        entries: entries().filter((entry) => entry.id !== id),
-        sent: { ...store.getState().sent, [id]: record },
-      }),
+    /** Resolves with the entries as the change found them. */
+    change: (change) => inTurn(() => apply(change)),
+    // A failed read loses nothing: the next change starts from storage again.
+    load: () => inTurn(async () => show(withUnsaved(await storage.getItem(key)))).catch(() => {}),
+    settled: () => inTurn(() => {}),
   };
 }

@@ -18,6 +18,8 @@ useDevice.subscribe(({ language, clockCorrectionMs }) => {
   if (language && language !== i18n.language) i18n.changeLanguage(language);
 });
 
+storage.watch('device', () => useDevice.persist.rehydrate());
+
 export const useLanguage = () => useDevice((device) => device.language ?? i18n.language);
 export const setLanguage = (language) => useDevice.setState({ language });
 

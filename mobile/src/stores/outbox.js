@@ -7,7 +7,7 @@ import { storage } from '../services/storage';
 import { isOnline } from './connection';
 import { hasStayEnded, personalKey } from './session';
 
-const EMPTY = { entries: [], sent: {}, saveFailed: false };
+const EMPTY = { entries: [], saveFailed: false };
 
 /** Mirrors the signed-in person's outbox. Each person gets a new one, so nothing carries over. */
 const useOutbox = create(() => EMPTY);
@@ -44,7 +44,4 @@ export const outbox = {
 
 export const useOutboxEntries = (...kinds) =>
   useOutbox(useShallow(({ entries }) => entries.filter((entry) => kinds.includes(entry.kind))));
-export const useOutboxEntry = (id) =>
-  useOutbox(({ entries }) => entries.find((entry) => entry.id === id));
-export const useSentRecord = (id) => useOutbox(({ sent }) => sent[id]);
 export const useOutboxSaveFailed = () => useOutbox(({ saveFailed }) => saveFailed);

@@ -3,35 +3,66 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import { storage } from '../services/storage';
 import { onSessionChange, personalKey } from './session';
 
-// Read as the session opens, so that a store whose code loads later is whole from its first use.
-let saved = null;
+const stores = new Map();
+let shelf = null;
 
+/** All of one person's stores, as texts by name under one key, which a browser's tabs share. */
+function createShelf(key) {
+  let texts = {};
+  const unsaved = {};
+  let lastSave;
+
+  async function load() {
+    const saved = JSON.parse(await storage.getItem(key));
+    const before = texts;
+    texts = { ...saved, ...unsaved };
+    stores.forEach((store, name) => texts[name] !== before[name] && store.persist.rehydrate());
+  }
+
+  // Only what this tab changed is written, so that another tab's stores stay as it left them.
+  async function save(name, text) {
+    await storage.update(key, (saved) => JSON.stringify({ ...JSON.parse(saved), [name]: text }));
+    if (unsaved[name] === text) delete unsaved[name];
+  }
+
+  const stopWatching = storage.watch(key, () => load().catch(() => {}));
+
+  return {
+    load,
+    get: (name) => texts[name],
+    set(name, text) {
+      texts[name] = unsaved[name] = text;
+      // Losing a cart to a full disk is not worth interrupting the guest for.
+      lastSave = save(name, text).catch(() => {});
+    },
+    close() {
+      stopWatching();
+      return lastSave;
+    },
+  };
+}
+
+// Read as the session opens, so that a store whose code loads later is whole from its first use.
 onSessionChange({
-  async open(person) {
-    saved = { key: personalKey(person, 'stores'), texts: {} };
-    Object.assign(saved.texts, JSON.parse(await storage.getItem(saved.key)));
+  open(person) {
+    shelf = createShelf(personalKey(person, 'stores'));
+    return shelf.load();
   },
   close() {
-    saved = null;
+    const closing = shelf;
+    shelf = null;
+    stores.forEach((store) => store.setState(store.getInitialState(), true));
+    return closing.close();
   },
 });
 
 const personalStorage = createJSONStorage(() => ({
-  getItem: (name) => saved?.texts[name] ?? null,
-  setItem(name, text) {
-    if (!saved) return;
-    saved.texts[name] = text;
-    // Losing a draft to a full disk is not worth interrupting the guest for.
-    storage.setItem(saved.key, JSON.stringify(saved.texts)).catch(() => {});
-  },
+  getItem: (name) => shelf?.get(name) ?? null,
+  setItem: (name, text) => shelf?.set(name, text),
 }));
 
 /** A zustand store that is saved for whoever is signed in, and is empty for the next person. */
 export function createPersonalStore(name, initializer) {
-  const useStore = create(persist(initializer, { name, storage: personalStorage }));
-  onSessionChange({
-    open: () => useStore.persist.rehydrate(),
-    close: () => useStore.setState(useStore.getInitialState(), true),
-  });
-  return useStore;
+  stores.set(name, create(persist(initializer, { name, storage: personalStorage })));
+  return stores.get(name);
 }

@@ -1,13 +1,14 @@
 import { create } from 'zustand';
 import { secureStorage } from '../services/secureStorage';
 import { storage } from '../services/storage';
+import { createTurns } from '../services/turns';
 
 const SESSION_KEY = 'concierge.session';
 const SIGNED_OUT = { token: null, person: null, stayEnded: false };
 
 const useSession = create(() => SIGNED_OUT);
 const members = [];
-let lastChange = Promise.resolve();
+const inTurn = createTurns();
 
 export const usePerson = () => useSession((session) => session.person);
 export const useStayEnded = () => useSession((session) => session.stayEnded);
@@ -30,12 +31,6 @@ export function onSessionChange(member) {
 // A store that cannot be read or written must not lock anyone in or out.
 const forgiving = (step) => new Promise((resolve) => resolve(step())).catch(() => {});
 
-function inTurn(change) {
-  const done = lastChange.then(change);
-  lastChange = done.catch(() => {});
-  return done;
-}
-
 function personOf({ guest, staff }) {
   if (guest) return { role: 'guest', id: guest.id, name: guest.name };
   const { id, name, department, isAdmin } = staff;
@@ -49,22 +44,45 @@ async function open({ token, person, stayEnded = false }) {
   useSession.setState({ person });
 }
 
-function update(changes) {
-  useSession.setState(changes);
-  return inTurn(() => secureStorage.setItem(SESSION_KEY, JSON.stringify(useSession.getState())));
+async function close({ wipe }) {
+  const person = currentPerson();
+  if (!person) return;
+  useSession.setState(SIGNED_OUT);
+  await Promise.all(members.map((member) => forgiving(() => member.close?.({ wipe, person }))));
+  if (!wipe) return;
+  const theirs = (await storage.keys()).filter((key) => key.startsWith(personalKey(person, '')));
+  await Promise.all(theirs.map((key) => storage.removeItem(key)));
 }
 
-/** Needs no connection, so the app starts signed in anywhere on the island. */
+const readSaved = async () => JSON.parse(await secureStorage.getItem(SESSION_KEY));
+const save = (session) => secureStorage.setItem(SESSION_KEY, JSON.stringify(session));
+
+// Another tab may have saved a later session, which this one must leave alone.
+const isSaved = async (token) => (await readSaved())?.token === token;
+
+function update(changes) {
+  useSession.setState(changes);
+  const session = useSession.getState();
+  inTurn(async () => (await isSaved(session.token)) && save(session));
+}
+
+/** Takes up the saved session. Needs no connection, so the app starts signed in anywhere. */
 export const restoreSession = () =>
   inTurn(async () => {
-    const saved = JSON.parse(await secureStorage.getItem(SESSION_KEY));
-    if (saved?.person && !currentPerson()) await open(saved);
+    const saved = await readSaved();
+    if (saved?.token === currentToken()) return;
+    await close({ wipe: false });
+    if (saved?.person) await open(saved);
   });
+
+// A browser's tabs are signed in and out together.
+secureStorage.watch(SESSION_KEY, restoreSession);
 
 export const startSession = (reply) =>
   inTurn(async () => {
     const session = { token: reply.token, person: personOf(reply) };
-    await secureStorage.setItem(SESSION_KEY, JSON.stringify(session));
+    await close({ wipe: false });
+    await save(session);
     await open(session);
   });
 
@@ -78,16 +96,10 @@ export function setStayEnded(stayEnded) {
   if (currentPerson() && stayEnded !== hasStayEnded()) update({ stayEnded });
 }
 
-export const endSession = ({ wipe }) =>
-  inTurn(async () => {
-    const person = currentPerson();
-    if (!person) return;
-    useSession.setState(SIGNED_OUT);
-    await Promise.all([
-      ...members.map((member) => forgiving(() => member.close?.({ wipe, person }))),
-      secureStorage.removeItem(SESSION_KEY),
-    ]);
-    if (!wipe) return;
-    const theirs = (await storage.keys()).filter((key) => key.startsWith(personalKey(person, '')));
-    await Promise.all(theirs.map((key) => storage.removeItem(key)));
+export function endSession({ wipe }) {
+  const token = currentToken();
+  return inTurn(async () => {
+    const forget = async () => (await isSaved(token)) && secureStorage.removeItem(SESSION_KEY);
+    await Promise.all([token === currentToken() && close({ wipe }), forget()]);
   });
+}

@@ -1,4 +1,5 @@
 import { createOutbox } from '../../src/services/outbox';
+import { memoryStorage } from './memoryStorage';
 
 export const settle = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
 
@@ -9,6 +10,7 @@ export function createRig() {
   const disk = new Map();
   let ids = 0;
   const rig = {
+    disk,
     online: true,
     diskIsFull: false,
     transmitted: [],
@@ -38,11 +40,12 @@ export function createRig() {
       holds: (_, later) => later.kind === 'order',
     },
   };
+  const memory = memoryStorage(disk);
   const storage = {
-    getItem: async (key) => disk.get(key) ?? null,
-    async setItem(key, text) {
+    ...memory,
+    async update(key, change) {
       if (rig.diskIsFull) throw new Error('No space left');
-      disk.set(key, text);
+      await memory.update(key, change);
     },
   };
 

@@ -5,6 +5,7 @@ import { editOf, stampAfter, withNewer } from '@concierge/rules/dietarySync';
 
 import { createDietaryKinds, withUnsent } from '../../../mobile/src/services/dietaryOutbox.js';
 import { createOutbox } from '../../../mobile/src/services/outbox.js';
+import { memoryStorage } from '../../../mobile/test/support/memoryStorage.js';
 
 /**
  * A phone that keeps one person's needs with the app's own outbox, and hears of changes only
@@ -28,7 +29,7 @@ export async function startPhone({ client, record, now, send }) {
       api: { patch: call('patch'), post: call('post') },
       onRecord: receive,
     }),
-    storage: { getItem: async () => null, setItem: async () => {} },
+    storage: memoryStorage(),
     newId: randomUUID,
     isOnline: () => online,
     now,
@@ -81,7 +82,7 @@ export async function startPhone({ client, record, now, send }) {
       const { id, payload } = entries().find(({ state }) => state === 'unsettled') ?? {};
       if (!id) return;
       const edit = { ...payload.edit, dietaryUpdatedAt: stampAfter(record, now()) };
-      onResend(id, outbox.resend(id, { ...payload, edit }));
+      onResend(id, await outbox.resend(id, { ...payload, edit }));
       await drain();
     },
   };

@@ -46,8 +46,8 @@ export const menuKinds = {
 };
 
 /** Takes an order out of the outbox and puts its dishes back. False if the server may have it. */
-export function withdrawToCart({ id, payload, error }) {
-  if (!outbox.withdraw(id)) return false;
+export async function withdrawToCart({ id, payload, error }) {
+  if (!(await outbox.withdraw(id))) return false;
   if (useCart.getState().lines.length === 0 && error?.error !== 'tag_not_recognised') {
     cart.deliverTo(payload.spot);
   }

@@ -21,7 +21,7 @@ export function useUnsentAdvice(entry) {
 
   const action = (key, onPress, more) => ({ label: t(`menu.unsent.${key}`), onPress, ...more });
   const resend = (changes) => outbox.resend(id, { ...payload, ...changes });
-  const toCart = () => withdrawToCart(entry) && router.replace('/cart');
+  const toCart = async () => (await withdrawToCart(entry)) && router.replace('/cart');
   const withdraw = action('withdraw', toCart, { variant: 'secondary' });
   const backToCart = action('backToCart', toCart);
 
