@@ -11,33 +11,12 @@ import {
 } from '../models/requests.js';
 import { insertRows, updateRow } from '../models/rows.js';
 import { Refusal } from '../refusal.js';
-import { to } from './audiences.js';
-import { audienceOf, requireConcerned } from './concerned.js';
+import { requireConcerned } from './concerned.js';
 import { appendMessage } from './messages.js';
 import { requireOwnPhoto, withPhotoUrl } from './photos.js';
+import { announceRequest, loadRequest, moveRequest } from './requestChanges.js';
 import { Created, once, transaction } from './transaction.js';
 import { holdsVilla, requireVillaHeld } from './villaHold.js';
-import { stayHolding } from './villaHolder.js';
-
-const loadRequest = async (tx, id) => withPhotoUrl(await findRequest(tx.db, id));
-
-/** A restock is the whole party's, for as long as they hold the villa. */
-async function audienceOfRestock(tx, { villaId, reservationId, department }) {
-  const isStillTheirs = (await stayHolding(tx, villaId))?.id === reservationId;
-  return [to.department(department), ...(isStillTheirs ? [to.stay(reservationId)] : [])];
-}
-
-async function announceRequest(tx, id) {
-  const request = await loadRequest(tx, id);
-  const audience = request.villaId ? await audienceOfRestock(tx, request) : audienceOf(request);
-  tx.announce('request.update', request, audience);
-  return request;
-}
-
-export async function moveRequest(tx, id, status) {
-  await updateRow(tx.db, 'requests', id, { status, updatedAt: toInstant(tx.now()) });
-  return announceRequest(tx, id);
-}
 
 async function insertRequest(tx, { clientId, kind, body, photoId }, place) {
   await requireOwnPhoto(tx, photoId);

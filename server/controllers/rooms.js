@@ -1,33 +1,12 @@
-import { toInstant } from '@concierge/rules/resortTime';
-
-import { findOpenRestock, unfinishedRequests } from '../models/requests.js';
+import { unfinishedRequests } from '../models/requests.js';
 import { allRooms, findRoom } from '../models/rooms.js';
-import { updateRow } from '../models/rows.js';
 import { found, Refusal } from '../refusal.js';
-import { to } from './audiences.js';
 import { withPhotoUrl } from './photos.js';
-import { moveRequest } from './requests.js';
+import { changeRoomStatus } from './roomChanges.js';
 import { once, transaction } from './transaction.js';
 import { handOverVillas, requireVillaHeld } from './villaHold.js';
-import { stayHolding } from './villaHolder.js';
 
 const byNumber = new Intl.Collator('en', { numeric: true });
-
-async function changeStatus(tx, room, roomStatus) {
-  if (room.roomStatus === roomStatus) return room;
-
-  // Always later than the last, so that it tells two changes in one millisecond apart.
-  const roomStatusAt = toInstant(Math.max(tx.now(), Date.parse(room.roomStatusAt) + 1 || 0));
-  await updateRow(tx.db, 'villas', room.id, { roomStatus, roomStatusAt });
-
-  const changed = { ...room, roomStatus, roomStatusAt };
-  const holder = await stayHolding(tx, room.id);
-  tx.announce('room.status', changed, [
-    to.department('housekeeping'),
-    ...(holder ? [to.stay(holder.id)] : []),
-  ]);
-  return changed;
-}
 
 async function ownRoom(tx) {
   await requireVillaHeld(tx);
@@ -35,17 +14,20 @@ async function ownRoom(tx) {
 }
 
 export const setRoomStatus = once('room.status', {
-  work: async (tx, { roomStatus }) => changeStatus(tx, await ownRoom(tx), roomStatus),
+  work: async (tx, { roomStatus }) => changeRoomStatus(tx, await ownRoom(tx), roomStatus),
   reload: ownRoom,
 });
 
-/** `roomStatusAt` is the one that the board showed. */
+/** `roomStatusAt` is the one that the board showed, so that no later wish is wiped unseen. */
 export const markRoomDone = transaction(async (tx, { id, roomStatusAt }) => {
   const room = found(await findRoom(tx.db, id));
-  if (room.roomStatus === 'dnd' && room.roomStatusAt !== roomStatusAt) {
-    throw new Refusal(409, 'wrong_status', `Villa ${room.number} has just set Do Not Disturb`);
+  // A Do Not Disturb is cleared only by someone who shows that they saw it.
+  const mustMatch = room.roomStatus === 'dnd' || (room.roomStatus !== 'none' && roomStatusAt);
+  if (mustMatch && room.roomStatusAt !== roomStatusAt) {
+    const wish = room.roomStatus === 'dnd' ? 'set Do Not Disturb' : 'asked to be cleaned';
+    throw new Refusal(409, 'wrong_status', `Villa ${room.number} has just ${wish}`);
   }
-  return changeStatus(tx, room, 'none');
+  return changeRoomStatus(tx, room, 'none');
 });
 
 export async function listRooms(ctx) {
@@ -57,11 +39,4 @@ export async function listRooms(ctx) {
     villas: villas.sort((a, b) => byNumber.compare(a.number, b.number)),
     requests: (await unfinishedRequests(db, 'housekeeping')).map(withPhotoUrl),
   };
-}
-
-/** For when a villa changes stay: nothing of the last one's is left for the next. */
-export async function resetVilla(tx, villaId) {
-  await changeStatus(tx, await findRoom(tx.db, villaId), 'none');
-  const restock = await findOpenRestock(tx.db, villaId);
-  if (restock) await moveRequest(tx, restock.id, 'done');
 }

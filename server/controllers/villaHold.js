@@ -2,7 +2,7 @@ import { findClaims, findHolds, recordHold } from '../models/stays.js';
 import { Refusal } from '../refusal.js';
 import { to } from './audiences.js';
 import { groupBy } from './groupBy.js';
-import { resetVilla } from './rooms.js';
+import { resetVilla } from './roomChanges.js';
 import { transaction } from './transaction.js';
 import { claimDates, holderAmong, stayHolding } from './villaHolder.js';
 

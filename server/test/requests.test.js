@@ -138,6 +138,15 @@ test('marking done never wipes a Do Not Disturb set since the board showed it', 
   assert.equal((await room()).roomStatus, 'none');
 });
 
+test('clearing a Do Not Disturb never wipes a Clean my room set since', async (t) => {
+  const { anna, housekeeping, room } = await villaTwelve(t);
+  const { body: shown } = await setRoom(anna, 'dnd');
+  await setRoom(anna, 'clean_requested');
+
+  await markDone(housekeeping, shown).expect(409);
+  assert.equal((await room()).roomStatus, 'clean_requested');
+});
+
 test('a stay that does not hold the villa can neither set nor see what is the villa’s', async (t) => {
   const { resort, anna, front } = await villaTwelve(t, changeoverDay());
   const chidi = await resort.as('chidi');

@@ -26,7 +26,7 @@ export const useSetRoomStatus = () =>
     onSuccess: receiveRoom,
   });
 
-/** Takes the villa as the board showed it, so that a newer Do Not Disturb is left alone. */
+/** Takes the villa as the board showed it, so that a newer status is left alone. */
 export const useMarkRoomDone = () =>
   useMutation({
     mutationFn: async ({ id, roomStatusAt }) =>
