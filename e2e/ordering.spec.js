@@ -1,6 +1,6 @@
-import { advanceTo, line, placeOrder, voidTicket } from '../server/test/support/orders.js';
+import { advanceTo, line, placeOrder, toSpot, voidTicket } from '../server/test/support/orders.js';
 import { day, ids, sampleResort } from '../server/test/support/sampleResort.js';
-import { buttonWith, checkAccess, expect, heading, shown, test } from './support/index.js';
+import { button, buttonWith, expect, heading, look, shown, test } from './support/index.js';
 import { changeDish, fillCart, ordersOf, placeCart } from './support/ordering.js';
 
 test('from Home, two different dishes reach the villa in five taps', async ({ startResort }) => {
@@ -25,6 +25,13 @@ test('from Home, two different dishes reach the villa in five taps', async ({ st
   await expect(buttonWith(anna, 'View cart')).toBeHidden();
   await anna.getByRole('tab', { name: 'Home' }).click();
   await expect(buttonWith(anna, 'Your order is placed')).toContainText('2 items to Villa 12');
+
+  await (
+    await resort.as('front')
+  )
+    .patch(`/staff/reservations/${ids.mullerStay}`, { villaId: ids.villa3 })
+    .expect(200);
+  await expect(buttonWith(anna, 'Your order is placed')).toContainText('2 items to Villa 3');
 });
 
 test('an allergy is confirmed before ordering, unless the dish is for someone else', async ({
@@ -75,7 +82,7 @@ test('cancelling takes the charge off the room, and ends once accepted', async (
   await expect(buttonWith(anna, 'Order 1 cancelled')).toContainText('−210,000 IDR');
   await expect(shown(anna, '195,000 IDR')).toBeVisible();
   await expect(shown(anna, 'Jonas Weber')).toBeVisible();
-  await checkAccess(anna);
+  await look(anna, 'charges');
 
   await buttonWith(anna, 'Order 2').click();
   await buttonWith(anna, 'Cancel order').click();
@@ -88,13 +95,20 @@ test('cancelling takes the charge off the room, and ends once accepted', async (
 
 test('a voided order stays on Home, with the kitchen’s reason', async ({ startResort }) => {
   const resort = await startResort();
+  const anna = await resort.open('anna', { path: '/charges' });
+  await expect(shown(anna, 'No charges yet')).toBeVisible();
+  await look(anna, 'charges-empty');
+  await anna.goto(`${resort.url}/app/orders`);
+  await expect(shown(anna, 'No orders yet')).toBeVisible();
+  await look(anna, 'orders-empty');
   const order = await placeOrder(await resort.as('anna'), [line('lassi')]);
-  const anna = await resort.open('anna', { path: '/home' });
+  await anna.goto(`${resort.url}/app/home`);
   await expect(buttonWith(anna, 'Your order is placed')).toBeVisible();
 
   await voidTicket(await resort.as('kitchen'), order.tickets[0], { reason: 'No ripe mangoes' });
   await buttonWith(anna, 'Your order was cancelled').click();
   await expect(shown(anna, 'Not charged: No ripe mangoes')).toBeVisible();
+  await look(anna, 'order-voided');
 });
 
 test('“Order again” refills the cart and names what is no longer on offer', async ({
@@ -110,9 +124,11 @@ test('“Order again” refills the cart and names what is no longer on offer', 
 
   await buttonWith(anna, 'Show earlier orders').click();
   await expect(buttonWith(anna, 'Order again')).toBeEnabled();
-  await checkAccess(anna);
+  await buttonWith(anna, 'Order again').scrollIntoViewIfNeeded();
+  await look(anna, 'orders');
   await buttonWith(anna, 'Order again').click();
   await expect(shown(anna, 'Young coconut · Sold out')).toBeVisible();
+  await look(anna, 'cart-refilled');
   await expect(buttonWith(anna, 'Place order')).toContainText('200,000 IDR');
 
   await anna.goto(`${resort.url}/app/orders/${order.id}`);
@@ -128,9 +144,50 @@ test('a guest whose villa is not ready is steered to a spot', async ({ startReso
 
   await fillCart(ren, 'Young coconut');
   await expect(shown(ren, 'We can’t deliver to your villa just now')).toBeVisible();
+  await look(ren, 'cart-no-villa');
   await expect(buttonWith(ren, 'Place order')).toBeDisabled();
   await ren.getByRole('radio', { name: 'A spot' }).click();
   await ren.getByLabel('enter the code').fill('TAG3HM92');
   await buttonWith(ren, 'Deliver here').click();
   await placeCart(ren);
+});
+
+test('an order with long names reads in Indonesian, from the menu to the board', async ({
+  startResort,
+}) => {
+  const file = sampleResort();
+  file.outlets.find(({ id }) => id === ids.mainKitchen).name = 'Dapur Utama Pantai Matahari';
+  Object.assign(
+    file.menuItems.find(({ id }) => id === ids.nasiGoreng),
+    { name: 'Nasi goreng istimewa dengan lobster panggang Jimbaran', priceIdr: 1_285_000 },
+  );
+  const resort = await startResort(file);
+  const anna = await resort.open('anna', { path: '/order', language: 'id' });
+
+  await buttonWith(anna, 'Tambah Young coconut').click();
+  await look(anna, 'menu-id');
+  await buttonWith(anna, /^Nasi goreng/).click();
+  await look(anna, 'menu-dish-id');
+  await button(anna, 'Tambah · Rp1.285.000').click();
+  await buttonWith(anna, 'Keranjang · 2').click();
+  await expect(buttonWith(anna, 'Pesan sekarang')).toContainText('Rp1.325.000');
+  await look(anna, 'cart-id');
+  await buttonWith(anna, 'Pesan sekarang').click();
+  await expect(heading(anna, 'Pesanan masuk')).toBeVisible();
+  await expect(shown(anna, /^Vila 12$/)).toBeVisible();
+  await look(anna, 'order-id');
+
+  const [order] = await ordersOf(resort, 'anna');
+  const guest = await resort.as('anna');
+  await guest.patch(`/orders/${order.id}/destination`, toSpot('sunBed14')).expect(200);
+  const board = await resort.open('kitchen', { path: '/staff/board', language: 'id' });
+  await expect(shown(board, 'Sebelumnya Vila 12')).toHaveCount(2);
+  await look(board, 'board-id');
+  await button(board, 'Batalkan dari 1 · Juice Bar').click();
+  await button(board.getByRole('dialog'), 'Habis').click();
+  await buttonWith(board.getByRole('dialog'), /^Batalkan/).click();
+  await expect(shown(anna, 'Tidak ditagih: Habis')).toBeVisible();
+
+  const inEnglish = await resort.open('anna', { path: `/orders/${order.id}` });
+  await expect(shown(inEnglish, 'Not charged: Sold out')).toBeVisible();
 });

@@ -1,7 +1,7 @@
 import { MINUTE, toInstant } from '@concierge/rules/resortTime';
 import { fetchCharges, line, placeOrder } from '../server/test/support/orders.js';
 import { ids } from '../server/test/support/sampleResort.js';
-import { buttonWith, checkAccess, expect, heading, shown, test } from './support/index.js';
+import { buttonWith, expect, heading, look, shown, test } from './support/index.js';
 import { changeDish, fillCart, ordersOf } from './support/ordering.js';
 
 const reconnect = (page) => page.context().setOffline(false);
@@ -55,7 +55,7 @@ async function wait(resort, page, milliseconds) {
 test('an order made offline goes out by itself on reconnecting', async ({ startResort }) => {
   const resort = await startResort();
   const anna = await orderOffline(resort);
-  await checkAccess(anna);
+  await look(anna, 'order-not-sent');
   await reconnect(anna);
   await expectOneOrder(resort, anna);
 });
@@ -123,6 +123,7 @@ test('a lost reply and a killed app make one order', async ({ startResort }) => 
   const resort = await startResort();
   const anna = await orderWithReplyLost(resort);
   await expect(buttonWith(anna, 'Withdraw order')).toBeHidden();
+  await look(anna, 'order-checking');
 
   await anna.goto(`${resort.url}/app/home`);
   await buttonWith(anna, 'Checking').click();
@@ -137,6 +138,7 @@ test('after 15 minutes an order waits for the guest’s word', async ({ startRes
   await reconnect(anna);
 
   await expect(heading(anna, 'Still want it?')).toBeVisible();
+  await look(anna, 'order-stale');
   expect(await ordersOf(resort, 'anna')).toEqual([]);
   await buttonWith(anna, 'Send it now').click();
   await expectOneOrder(resort, anna);
@@ -162,7 +164,7 @@ test('a new total is charged only once the guest accepts it', async ({ startReso
 
   await expect(shown(anna, 'changed from 125,000 IDR to 130,000 IDR')).toBeVisible();
   expect(await ordersOf(resort, 'anna')).toEqual([]);
-  await checkAccess(anna);
+  await look(anna, 'order-new-total');
   await buttonWith(anna, 'Accept').click();
   await expectOneOrder(resort, anna, 130_000);
 });
@@ -174,6 +176,7 @@ test('a dish that sold out meanwhile is named, and marked in the cart', async ({
   await reconnect(anna);
 
   await expect(shown(anna, 'Young coconut · Sold out')).toBeVisible();
+  await look(anna, 'order-refused');
   await buttonWith(anna, 'Back to cart').click();
   await buttonWith(anna, 'Remove it').click();
   await buttonWith(anna, 'Place order').click();

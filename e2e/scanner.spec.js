@@ -1,7 +1,7 @@
 import { placeOrder } from '../server/test/support/orders.js';
 import { ids } from '../server/test/support/sampleResort.js';
 import { holdUpToCamera, withFakeCamera } from './support/fakeCamera.js';
-import { buttonWith, expect, shown, test } from './support/index.js';
+import { buttonWith, expect, look, shown, test } from './support/index.js';
 import { fillCart, ordersOf, placeCart } from './support/ordering.js';
 import { NOT_RECOGNISED, enterCode, openScanner } from './support/scanner.js';
 
@@ -15,6 +15,7 @@ test('with the camera denied, a retired tag is refused and the villa offered', a
 
   await enterCode(anna, 'TAG9DEAD');
   await expect(shown(anna, NOT_RECOGNISED)).toBeVisible();
+  await look(anna, 'scan-no-camera');
   await buttonWith(anna, 'Deliver to my villa').click();
   await expect(anna.getByRole('radio', { name: 'My villa' })).toBeChecked();
 });
@@ -32,15 +33,22 @@ test('the next order starts at the villa, with the last spot a tap away', async 
   await anna.getByRole('radio', { name: 'A spot' }).click();
   await buttonWith(anna, 'Sun bed 14').click();
   await expect(anna.getByRole('radio', { name: 'A spot' })).toBeChecked();
+  await look(anna, 'cart-spot');
 });
 
-test('“I’ve moved” sends an order after the guest', async ({ startResort }) => {
+test('“I’ve moved” sends an order after the guest, reading the tag again if it fails', async ({
+  startResort,
+}) => {
   const resort = await startResort();
   const order = await placeOrder(await resort.as('anna'));
   await holdUpToCamera('tag3hm92');
   const anna = await resort.open('anna', { path: `/orders/${order.id}`, permissions: ['camera'] });
 
+  await anna.route('**/destination', (route) => route.abort());
   await buttonWith(anna, 'I’ve moved').click();
+  await expect(shown(anna, 'We can’t reach the resort')).toBeVisible();
+  await look(anna, 'scan-move');
+  await anna.unroute('**/destination');
   await expect(shown(anna, /^Sun bed 3 · Pool/)).toBeVisible();
   expect(await ordersOf(resort, 'anna')).toMatchObject([{ spotId: ids.sunBed3 }]);
 });

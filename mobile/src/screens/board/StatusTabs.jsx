@@ -26,7 +26,7 @@ function Tab({ status, tickets, urgent, selected, onPress }) {
           {tickets.length}
         </Text>
       </Inline>
-      <Text variant="tab" color={ink} center>
+      <Text variant="tab" color={ink} center maxFontSizeMultiplier={1.3}>
         {name}
       </Text>
     </Touchable>

@@ -19,7 +19,7 @@ import { DishFlags } from '../../components/dietary';
 import { useFormat } from '../../hooks/useFormat';
 import { cart } from '../../stores/cart';
 import { sizes, spacing } from '../../theme';
-import { lineDetails, problemLabel, unbroken } from '../menu/wording';
+import { lineDetails, problemLabel } from '../menu/wording';
 
 function CartLine({ line, onEdit }) {
   const { t } = useTranslation();
@@ -28,7 +28,7 @@ function CartLine({ line, onEdit }) {
   const { key, item, name, optionIds, forGuestId, problem } = line;
   const remove = () => cart.remove([key]);
   const setQty = (qty) => (qty > 0 ? cart.put({ ...toCartLine(line), qty }, key) : remove());
-  const price = item && unbroken(format.money(line.qty * line.unitPriceIdr));
+  const details = lineDetails(t, line, party).join(' · ');
 
   return (
     <Stack gap="xs">
@@ -44,9 +44,8 @@ function CartLine({ line, onEdit }) {
             {'\u00A0'}
             {item && <Icon name="pencil-outline" size={14} color="muted" />}
           </Text>
-          <Text variant="small">
-            {[...lineDetails(t, line, party), price].filter(Boolean).join(' · ')}
-          </Text>
+          {details ? <Text variant="small">{details}</Text> : null}
+          {item && <Text variant="small">{format.money(line.qty * line.unitPriceIdr)}</Text>}
         </Touchable>
         {problem ? (
           <IconButton
@@ -79,7 +78,7 @@ export function CartLines({ lines, onEdit }) {
   return (
     <Card style={styles.card}>
       {outlets.map((outlet) => (
-        <Stack key={outlet?.id ?? 'gone'} gap="sm">
+        <Stack key={outlet?.id ?? 'gone'}>
           {outlet && <SectionHeading title={outlet.name} style={styles.outlet} />}
           {lines
             .filter((line) => line.outlet === outlet)
@@ -93,7 +92,7 @@ export function CartLines({ lines, onEdit }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md },
-  outlet: { marginBottom: -spacing.xs },
+  card: { gap: spacing.lg },
+  outlet: { marginBottom: -spacing.sm },
   words: { flex: 1, minHeight: sizes.touch, justifyContent: 'center' },
 });

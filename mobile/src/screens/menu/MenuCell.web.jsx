@@ -27,7 +27,7 @@ export function MenuCell({ index, ref, ...props }) {
     <View
       ref={cell}
       dataSet={{ index }}
-      onFocus={() => sortAmongSiblings(cell.current)}
+      onKeyDownCapture={() => sortAmongSiblings(cell.current)}
       {...props}
     />
   );

@@ -28,6 +28,12 @@ export function lineDetails(t, { modifiers, forGuestId, note }, party) {
 /** Keeps words on one line, such as an amount and its currency. */
 export const unbroken = (text) => text.replace(/ /g, '\u00A0');
 
+export const withQuantitiesUnbroken = (text) => text.replace(/ × /g, unbroken);
+
+/** "2 × Nasi goreng, 1 × Young coconut" */
+export const dishList = (lines) =>
+  withQuantitiesUnbroken(lines.map(({ qty, name }) => `${qty} × ${name}`).join(', '));
+
 export const countOf = (lines) => lines.reduce((count, { qty }) => count + qty, 0);
 
 /** A tag scanned with no signal is known only by its code. */

@@ -16,6 +16,7 @@ import {
 import { useFormat } from '../../hooks/useFormat';
 import { usePerson } from '../../stores/session';
 import { spacing } from '../../theme';
+import { withQuantitiesUnbroken } from '../menu/wording';
 
 function ChargeRow({ charge }) {
   const { t } = useTranslation();
@@ -23,14 +24,19 @@ function ChargeRow({ charge }) {
   const { kind, orderId, orderNumber, amountIdr } = charge;
   // A companion's order shares the bill, but what was in it is theirs alone.
   const isOwn = charge.guestId === usePerson().id;
+  const about = isOwn ? withQuantitiesUnbroken(charge.description) : charge.guestName;
 
   return (
     <Row
       title={t(`menu.charges.kind.${kind}`, { number: orderNumber })}
-      subtitle={`${format.time(charge.createdAt)} · ${isOwn ? charge.description : charge.guestName}`}
+      subtitle={`${format.time(charge.createdAt)} · ${about}`}
       lines={2}
       trailing={
-        <Text variant="smallStrong" color={amountIdr < 0 ? 'green' : 'ink'} style={styles.amount}>
+        <Text
+          variant="smallStrong"
+          color={amountIdr < 0 ? 'green' : 'ink'}
+          style={[styles.amount, !isOwn && styles.noChevron]}
+        >
           {format.money(amountIdr)}
         </Text>
       }
@@ -93,4 +99,5 @@ export function ChargesScreen() {
 const styles = StyleSheet.create({
   total: { gap: spacing.xs, padding: spacing.xl },
   amount: { flexShrink: 0 },
+  noChevron: { marginRight: spacing.xxxl },
 });

@@ -36,7 +36,7 @@ export function UnsentOrderCard({ entry }) {
   );
 }
 
-export function OpenOrderCard({ order }) {
+export function OpenOrderCard({ order, children }) {
   const { t } = useTranslation();
   const nameOf = useDestinationName();
   const reached = ORDER_STEPS.indexOf(order.status);
@@ -55,6 +55,7 @@ export function OpenOrderCard({ order }) {
           <Text variant="small">{t('menu.itemsTo', { count, place: nameOf(order) })}</Text>
         </>
       )}
+      {children}
       {voided.length > 0 && (
         <Text variant="smallStrong" color="red">
           {t('menu.news.voided', { names: [...new Set(voided)].join(', ') })}

@@ -1,4 +1,4 @@
-import { isOpen } from '@concierge/rules/orderStatus';
+import { isOpen, liveLines } from '@concierge/rules/orderStatus';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -16,16 +16,23 @@ import {
 } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { sizes, spacing } from '../../theme';
-import { unbroken } from '../menu/wording';
+import { dishList } from '../menu/wording';
 import { OrderAgain } from './OrderAgain';
 import { OpenOrderCard, UnsentOrderCard } from './OrderCards';
 import { StatusBadge } from './StatusBadge';
+
+function Dishes({ lines }) {
+  return (
+    <Text variant="small" color="ink" numberOfLines={3}>
+      {dishList(lines)}
+    </Text>
+  );
+}
 
 function PastOrder({ order }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { id, number, createdAt, status, lines } = order;
-  const dishes = lines.map(({ qty, name }) => unbroken(`${qty} × `) + name);
 
   return (
     <Card style={styles.past}>
@@ -35,9 +42,7 @@ function PastOrder({ order }) {
         trailing={<StatusBadge status={status} />}
         onPress={() => router.navigate(`/orders/${id}`)}
       />
-      <Text variant="small" color="ink" numberOfLines={3}>
-        {dishes.join(', ')}
-      </Text>
+      <Dishes lines={lines} />
       <Divider />
       <Inline spread wrap style={styles.foot}>
         <Text variant="strong">
@@ -75,7 +80,9 @@ export function OrdersScreen() {
         {({ orders, hasMore }) => (
           <>
             {orders.filter(isOpen).map((order) => (
-              <OpenOrderCard key={order.id} order={order} />
+              <OpenOrderCard key={order.id} order={order}>
+                <Dishes lines={liveLines(order)} />
+              </OpenOrderCard>
             ))}
             {orders.map((order) => !isOpen(order) && <PastOrder key={order.id} order={order} />)}
             {hasMore && (
