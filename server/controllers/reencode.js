@@ -34,8 +34,10 @@ export async function reencode(bytes, { longestSide, format }) {
     throw tooLarge(`A photo can be at most ${MOST_MEGAPIXELS} megapixels`);
 
   image.autoOrient().resize(longestSide, longestSide, { fit: 'inside', withoutEnlargement: true });
-  if (format === 'jpeg') image.flatten({ background: 'white' });
-  return oneAtATime(() => image.toFormat(format).toBuffer()).catch(() => {
+  // Optimised coding holds the whole picture in memory, where plain coding streams it.
+  if (format === 'jpeg') image.flatten({ background: 'white' }).jpeg({ optimiseCoding: false });
+  else image.toFormat(format);
+  return oneAtATime(() => image.toBuffer()).catch(() => {
     throw notAPhoto();
   });
 }
