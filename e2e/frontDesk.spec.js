@@ -1,5 +1,6 @@
 import { day, ids, PASSWORD, sampleResort } from '../server/test/support/sampleResort.js';
 import { buttonWith, expect, field, look, shown, test } from './support/index.js';
+import { LONG_NAME, withLongNames } from './support/longNames.js';
 
 const MULLERS = { path: `/staff/desk/${ids.mullerStay}` };
 
@@ -25,6 +26,7 @@ test('the desk finds a stay by name, villa or code', async ({ startResort }) => 
   }
   await field(page, 'Name, villa or code').fill('rossi');
   await expect(shown(page, 'No stays here')).toBeVisible();
+  await look(page, 'desk-empty');
   await shown(page, /^Past$/).click();
   await expect(stays).toHaveText([/Giulia Rossi/]);
 });
@@ -121,17 +123,18 @@ test('the desk unlocks a stay, revokes a device, removes a guest and cancels', a
 
 test('an arrival is led to the stay that has not checked out', async ({ startResort }) => {
   const file = sampleResort();
-  file.reservations[0].checkOut = day(0);
+  Object.assign(file.reservations[0], { checkIn: day(-6), checkOut: day(-2) });
   Object.assign(file.reservations[1], { villaId: ids.villa12, checkIn: day(0), status: 'booked' });
-  const page = await (
-    await startResort(file)
-  ).open('front', { path: `/staff/desk/${ids.tanakaStay}` });
+  const page = await (await startResort(file)).open('front', { path: '/staff/desk' });
+  await expect(buttonWith(page, /guests?$/)).toHaveText([/Not checked out.*Anna/, /Due in.*Ren/]);
+  await buttonWith(page, 'Ren Tanaka').click();
   await expect(shown(page, /Müller has not checked out/)).toBeVisible();
   await look(page, 'desk-turnover');
 
   await buttonWith(page, 'Open Müller’s stay').click();
   await buttonWith(page, 'Check out').click();
-  await expect(buttonWith(page, 'Undo check-out')).toBeVisible();
+  await expect(shown(page, /^Checked out$/)).toBeVisible();
+  await expect(buttonWith(page, 'Undo check-out')).toHaveCount(0);
   await buttonWith(page, 'Back').click();
   await expect(buttonWith(page, 'Check in')).toBeVisible();
   await expect(shown(page, /has not checked out/)).toHaveCount(0);
@@ -147,8 +150,10 @@ test('checking in or out early moves that date to today', async ({ startResort }
   await confirm('Check in');
   await expect(shown(page, 'Wed 10 Mar – Sat 13 Mar')).toBeVisible();
   await buttonWith(page, 'Check out').click();
+  await look(page, 'desk-early');
   await confirm('Check out');
   await expect(shown(page, 'Wed 10 Mar – Wed 10 Mar')).toBeVisible();
+  await expect(buttonWith(page, 'Undo check-out')).toBeVisible();
 });
 
 test('the desk unlocks a colleague', async ({ startResort }) => {
@@ -164,4 +169,25 @@ test('the desk unlocks a colleague', async ({ startResort }) => {
   await buttonWith(page, /^Unlock$/).click();
   await expect(shown(page, 'Sign-in is unlocked')).toBeVisible();
   await signIn(PASSWORD).expect(200);
+});
+
+test('the desk’s screens hold long names in Indonesian, and say when they are offline', async ({
+  startResort,
+}) => {
+  const resort = await startResort(withLongNames());
+  const page = await resort.open('front', { path: '/staff/desk', language: 'id' });
+  await expect(buttonWith(page, LONG_NAME)).toBeVisible();
+  await look(page, 'desk-id');
+  await buttonWith(page, LONG_NAME).click();
+  await expect(shown(page, 'K7MP 4XQ2')).toBeVisible();
+  await look(page, 'desk-stay-id');
+  await buttonWith(page, LONG_NAME).click();
+  await expect(field(page, 'Nama lengkap')).toHaveValue(LONG_NAME);
+
+  await page.context().setOffline(true);
+  await field(page, 'Telepon').fill('+62 811 000 111');
+  await buttonWith(page, 'Simpan').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await expect(field(page, 'Telepon')).toHaveValue('+62 811 000 111');
+  await look(page, 'desk-guest-offline-id');
 });

@@ -32,6 +32,9 @@ export const ALLERGIES = ALLERGENS.map((allergen) => `allergy_${allergen}`);
 /** What a guest's `dietary` may hold. */
 export const NEEDS = [...ALLERGIES, ...DIETS];
 
+/** The departments that keep guests' needs. */
+export const NEEDS_KEEPERS = ['front', 'kitchen'];
+
 export const isAllergy = (need) => need.startsWith('allergy_');
 
 /** Each need once, allergies first. */

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { NEEDS_KEEPERS } from '@concierge/rules/dietary';
 import { LONGEST_MERGED_NOTE, MOST_REPORTED_NOTES } from '@concierge/rules/dietarySchemas';
 import {
   changesIn,
@@ -42,7 +43,7 @@ async function save(tx, record) {
   await updateRow(tx.db, 'guests', record.id, fields);
 
   const serving = await departmentsServing(tx.db, record.reservationId);
-  const departments = new Set(['front', 'kitchen', ...serving]);
+  const departments = new Set([...NEEDS_KEEPERS, ...serving]);
   tx.announce('guest.dietary', { id: record.id, ...fields }, [
     to.stay(record.reservationId),
     ...[...departments].map(to.department),

@@ -1,3 +1,4 @@
+import { NEEDS_KEEPERS } from '@concierge/rules/dietary';
 import {
   companionSchema,
   dietaryEditSchema,
@@ -15,7 +16,7 @@ import {
 } from '../controllers/dietary.js';
 import { departments, guests } from './roles.js';
 
-const keepers = departments('front', 'kitchen');
+const keepers = departments(...NEEDS_KEEPERS);
 
 export const routes = [
   {

@@ -1,6 +1,7 @@
 import { ALLERGENS, DIETS, sortNeeds } from '@concierge/rules/dietary';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../theme';
 import { Card } from '../Card';
 import { ChoiceRow } from '../ChoiceRow';
@@ -25,6 +26,7 @@ const ALLERGEN_ORDER = [...new Set([...COMMON, ...ALLERGENS])];
 /** The checklist of allergies and diets, for a form's list of dietary keys. */
 export function NeedsField({ control, name }) {
   const { t } = useTranslation();
+  const { isCramped } = useLayout();
   const field = useField(control, name);
   const needs = field.value ?? [];
   const toggle = (need) =>
@@ -41,7 +43,7 @@ export function NeedsField({ control, name }) {
             key={need}
             checked={needs.includes(need)}
             onPress={() => toggle(need)}
-            style={styles.choice}
+            style={isCramped ? styles.wholeRow : styles.halfRow}
             {...words}
           />
         ))}
@@ -69,5 +71,7 @@ export function NeedsField({ control, name }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 0, paddingVertical: spacing.sm },
-  choice: { flexGrow: 1, flexBasis: '50%', minWidth: 140 },
+  wholeRow: { flexBasis: '100%' },
+  // A word too long for half the row takes all of it.
+  halfRow: { flexGrow: 1, flexBasis: '50%', minWidth: 'auto', paddingRight: spacing.xs },
 });

@@ -42,7 +42,7 @@ function GuestForm({ stay, guest }) {
     save(values, changed) {
       const lastName = values.lastName ?? stay.lastName;
       return guest
-        ? updateGuest(stay.id, guest.id, { ...changed, lastName })
+        ? updateGuest(stay.id, guest.id, { ...changed, ...('lastName' in changed && { lastName }) })
         : addGuest(stay.id, { ...values, lastName, clientId });
     },
   });

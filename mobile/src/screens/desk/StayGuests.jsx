@@ -1,46 +1,54 @@
+import { NEEDS_KEEPERS } from '@concierge/rules/dietary';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import {
-  Button,
-  Icon,
-  Inline,
-  Row,
-  RowGroup,
-  SectionHeading,
-  Stack,
-  Text,
-  Touchable,
-} from '../../components';
+import { StyleSheet, View } from 'react-native';
+import { Button, Icon, RowGroup, SectionHeading, Stack, Text, Touchable } from '../../components';
 import { NeedsSummary } from '../../components/dietary/NeedsSummary';
+import { usePerson } from '../../stores/session';
 import { colors, radii, sizes, spacing } from '../../theme';
+import { BadgedRow } from '../dietary/BadgedRow';
+
+/** An admin from another department reads these, but can't change them. */
+function Needs({ guest }) {
+  const { t } = useTranslation();
+  const mayEdit = NEEDS_KEEPERS.includes(usePerson().department);
+  const summary = (
+    <Stack gap="xs" grow>
+      <Text variant="smallStrong">{t('dietary.title')}</Text>
+      <NeedsSummary person={guest} />
+    </Stack>
+  );
+  if (!mayEdit) return <View style={styles.needs}>{summary}</View>;
+
+  return (
+    <Touchable onPress={() => router.push(`/staff/needs/${guest.id}`)} style={styles.needs}>
+      {summary}
+      <Icon name="pencil-outline" size={16} color="muted" />
+    </Touchable>
+  );
+}
 
 function StayGuest({ stay, guest }) {
   const { t } = useTranslation();
-  const facts = [
+  const standing = [
     guest === stay.guests[0] && t('identity.stay.lead'),
     guest.isChild ? t('identity.party.child') : !guest.maySignIn && t('identity.stay.noSignIn'),
-    guest.email,
-    guest.phone,
   ];
+  const facts = [standing.filter(Boolean).join(' · '), guest.email, guest.phone].filter(Boolean);
 
   return (
     <Stack gap="sm">
-      <Row
-        icon={guest.isChild ? 'account-child-outline' : 'account-outline'}
+      <BadgedRow
         title={guest.name}
-        subtitle={facts.filter(Boolean).join(' · ')}
         onPress={() => router.push(`/staff/desk/${stay.id}/guest?guestId=${guest.id}`)}
-      />
-      <Touchable onPress={() => router.push(`/staff/needs/${guest.id}`)} style={styles.needs}>
-        <Inline>
-          <Stack gap="xs" grow>
-            <Text variant="smallStrong">{t('identity.stay.needs')}</Text>
-            <NeedsSummary person={guest} />
-          </Stack>
-          <Icon name="pencil-outline" size={16} color="muted" />
-        </Inline>
-      </Touchable>
+      >
+        {facts.map((fact) => (
+          <Text key={fact} variant="small" numberOfLines={1}>
+            {fact}
+          </Text>
+        ))}
+      </BadgedRow>
+      <Needs guest={guest} />
     </Stack>
   );
 }
@@ -68,7 +76,9 @@ export function StayGuests({ stay }) {
 const styles = StyleSheet.create({
   needs: {
     minHeight: sizes.touch,
-    justifyContent: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radii.md,

@@ -15,7 +15,7 @@ export function StayRow({ stay }) {
   return (
     <Card onPress={() => router.push(`/staff/desk/${stay.id}`)} style={styles.card}>
       <Stack gap="xxs">
-        <Inline spread>
+        <Inline spread wrap>
           <Text variant="eyebrow">{villa}</Text>
           <StandingBadge stay={stay} />
         </Inline>

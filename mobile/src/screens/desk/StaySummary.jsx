@@ -53,8 +53,8 @@ function NextStep({ stay }) {
       action: () => setStatus('booked'),
     },
   };
-  // Reopening a stay of the past would take the villa from whoever has it now.
-  const isHistory = !isLive(stay) && stay.checkOut < today;
+  // Putting a stay of the past in house would take the villa from whoever has it now.
+  const isHistory = stay.status !== 'in_house' && stay.checkOut < today;
   return isHistory ? null : <ActionButton {...steps[stay.status]} />;
 }
 
@@ -85,7 +85,7 @@ export function StaySummary({ stay }) {
     <Card>
       <Stack gap="md">
         <Stack gap="xxs">
-          <Inline spread>
+          <Inline spread wrap>
             <Text variant="title">{t('identity.desk.villa', { number: stay.villaNumber })}</Text>
             <StandingBadge stay={stay} />
           </Inline>

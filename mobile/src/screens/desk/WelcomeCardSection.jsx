@@ -10,13 +10,15 @@ import { ActionButton } from './ActionButton';
 import { welcomeCardHtml } from './welcomeCardHtml';
 
 export function WelcomeCardSection({ stay }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const format = useFormat();
   const resortName = useResort().name;
 
   async function print() {
     const card = await fetchWelcomeCard(stay.id);
-    await printHtml(welcomeCardHtml({ card, stay, resortName, t, format }));
+    await printHtml(
+      welcomeCardHtml({ card, stay, resortName, language: i18n.language, t, format }),
+    );
   }
 
   return (
@@ -37,7 +39,7 @@ export function WelcomeCardSection({ stay }) {
               />
             </Notice>
           )}
-          <Inline>
+          <Inline wrap>
             <ActionButton
               compact
               variant="navy"

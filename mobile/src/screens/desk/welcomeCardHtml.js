@@ -19,9 +19,9 @@ const STYLE = `
  * An A6 card. `card` is the server’s reply, with its QR code as SVG. It names nobody: the last name
  * is the other half of the sign-in, so a card left on a sun bed is not enough to get in.
  */
-export function welcomeCardHtml({ card, stay, resortName, t, format }) {
+export function welcomeCardHtml({ card, stay, resortName, language, t, format }) {
   const say = (key, values) => escapeHtml(t(key, values));
-  return `<!doctype html><meta charset="utf-8"><title>${say('identity.stay.card.heading')}</title>
+  return `<!doctype html><html lang="${language}"><meta charset="utf-8"><title>${say('identity.stay.card.heading')}</title>
     <style>${STYLE}</style>
     <main>
       <p class="resort">${escapeHtml(resortName)}</p>

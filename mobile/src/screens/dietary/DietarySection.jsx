@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { SectionHeading } from '../../components';
-import { PartyList } from './PartyList';
+import { NeedsOfParty } from './NeedsOfParty';
 
 export function DietarySection() {
   const { t } = useTranslation();
   return (
     <>
       <SectionHeading title={t('dietary.title')} />
-      <PartyList />
+      <NeedsOfParty />
     </>
   );
 }

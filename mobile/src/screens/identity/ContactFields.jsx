@@ -1,21 +1,27 @@
 import { useTranslation } from 'react-i18next';
 import { TextField } from '../../components/form';
 
-/** `own` lets the device fill them in, which would be wrong on the desk's. */
+/** `own` lets the device fill it in, which would be wrong on the desk's. */
+export function EmailField({ own, ...props }) {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      name="email"
+      label={t('identity.fields.email')}
+      inputMode="email"
+      autoCapitalize="none"
+      autoComplete={own ? 'email' : 'off'}
+      autoCorrect={false}
+      {...props}
+    />
+  );
+}
+
 export function ContactFields({ control, emailHint, own }) {
   const { t } = useTranslation();
   return (
     <>
-      <TextField
-        control={control}
-        name="email"
-        label={t('identity.fields.email')}
-        hint={emailHint}
-        inputMode="email"
-        autoCapitalize="none"
-        autoComplete={own ? 'email' : 'off'}
-        autoCorrect={false}
-      />
+      <EmailField control={control} hint={emailHint} own={own} />
       <TextField
         control={control}
         name="phone"

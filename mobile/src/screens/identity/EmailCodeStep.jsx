@@ -48,7 +48,8 @@ export function EmailCodeStep({ email, onBack }) {
     <SignInFrame
       title={t('identity.email.checkTitle')}
       subtitle={t('identity.email.checkSubtitle', { email })}
-      links={<Button variant="link" label={t('identity.email.otherAddress')} onPress={onBack} />}
+      backLabel={t('identity.email.otherAddress')}
+      onBack={onBack}
     >
       <TextField
         control={form.control}

@@ -1,10 +1,10 @@
 import { signInForms } from '@concierge/rules/signIn';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { requestEmailCode } from '../../api/signIn';
 import { Button } from '../../components';
-import { FormError, showServerError, TextField, useZodForm } from '../../components/form';
+import { FormError, showServerError, useZodForm } from '../../components/form';
+import { EmailField } from './ContactFields';
 import { EmailCodeStep } from './EmailCodeStep';
 import { SignInFrame } from './SignInFrame';
 
@@ -27,25 +27,9 @@ export function EmailSignInScreen() {
     <SignInFrame
       title={t('identity.email.title')}
       subtitle={t('identity.email.subtitle')}
-      links={
-        <Button
-          variant="link"
-          label={t('identity.email.useCard')}
-          onPress={() => router.dismissTo('/sign-in')}
-        />
-      }
+      backLabel={t('identity.email.useCard')}
     >
-      <TextField
-        control={form.control}
-        name="email"
-        label={t('identity.fields.email')}
-        inputMode="email"
-        autoCapitalize="none"
-        autoComplete="email"
-        autoCorrect={false}
-        enterKeyHint="send"
-        onSubmitEditing={submit}
-      />
+      <EmailField own control={form.control} enterKeyHint="send" onSubmitEditing={submit} />
       <FormError form={form} />
       <Button label={t('identity.email.send')} loading={isSubmitting} onPress={submit} />
     </SignInFrame>

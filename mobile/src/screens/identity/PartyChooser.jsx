@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { describeError } from '../../api/describeError';
 import { chooseGuest } from '../../api/signIn';
-import { Button, Notice, Row, RowGroup } from '../../components';
+import { Notice, Row, RowGroup } from '../../components';
 import { startSession } from '../../stores/session';
 import { SignInFrame } from './SignInFrame';
 
@@ -16,9 +16,8 @@ export function PartyChooser({ reply, onStartOver }) {
     <SignInFrame
       title={t('identity.chooser.title')}
       subtitle={t('identity.chooser.subtitle')}
-      links={
-        <Button variant="link" label={t('identity.chooser.startOver')} onPress={onStartOver} />
-      }
+      backLabel={t('identity.chooser.startOver')}
+      onBack={onStartOver}
     >
       <RowGroup>
         {[reply.guest, ...reply.alsoMatches].map(({ id, name }) => (

@@ -5,7 +5,7 @@ import { useMe } from '../../api/me';
 import { Row, RowGroup, SectionHeading, Sheet } from '../../components';
 import { LanguageChoice } from './LanguageChoice';
 import { OwnDevices } from './OwnDevices';
-import { PartyList } from './PartyList';
+import { PartyMembers } from './PartyMembers';
 
 export function ProfileSections() {
   const { t } = useTranslation();
@@ -43,7 +43,7 @@ export function ProfileSections() {
       <LanguageChoice />
 
       <Sheet {...sheetProps('party')}>
-        <PartyList />
+        <PartyMembers />
       </Sheet>
       <Sheet {...sheetProps('devices')}>
         <OwnDevices onLeave={() => setSheet(null)} />

@@ -1,14 +1,24 @@
+import { router } from 'expo-router';
 import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import mark from '../../../assets/images/mark-small.png';
 import { useResort } from '../../api/resort';
-import { Screen, Stack, Text } from '../../components';
+import { Button, Screen, Stack, Text } from '../../components';
 import { spacing } from '../../theme';
 
 // On anything shorter the picture would push the form's button off the screen.
 const TALL_SCREEN = 700;
 
-/** The navy welcome above a sign-in form, with `links` at the foot of the screen. */
-export function SignInFrame({ title, subtitle, links, children }) {
+const toFirstScreen = () => router.dismissTo('/sign-in');
+
+/** The navy welcome above a sign-in form. At its foot is a way back, or else other `links`. */
+export function SignInFrame({
+  title,
+  subtitle,
+  backLabel,
+  onBack = toFirstScreen,
+  links,
+  children,
+}) {
   const { name } = useResort();
   const { height } = useWindowDimensions();
 
@@ -32,7 +42,9 @@ export function SignInFrame({ title, subtitle, links, children }) {
       <Stack gap="lg" style={styles.form}>
         {children}
       </Stack>
-      <View style={styles.links}>{links}</View>
+      <View style={styles.links}>
+        {links ?? <Button variant="link" label={backLabel} onPress={onBack} />}
+      </View>
     </Screen>
   );
 }

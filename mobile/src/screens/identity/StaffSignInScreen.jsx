@@ -1,5 +1,4 @@
 import { signInForms } from '@concierge/rules/signIn';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components';
 import { FormError, TextField, useZodForm } from '../../components/form';
@@ -16,13 +15,7 @@ export function StaffSignInScreen() {
     <SignInFrame
       title={t('identity.staff.title')}
       subtitle={t('identity.staff.subtitle')}
-      links={
-        <Button
-          variant="link"
-          label={t('identity.staff.guest')}
-          onPress={() => router.dismissTo('/sign-in')}
-        />
-      }
+      backLabel={t('identity.staff.guest')}
     >
       <TextField
         control={form.control}

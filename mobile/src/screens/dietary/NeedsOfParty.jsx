@@ -9,7 +9,7 @@ import { usePerson, useStayEnded } from '../../stores/session';
 import { AddCompanionSheet } from './AddCompanionSheet';
 import { BadgedRow } from './BadgedRow';
 
-export function PartyList() {
+export function NeedsOfParty() {
   const { t } = useTranslation();
   const { id } = usePerson();
   const party = useParty();

@@ -8,7 +8,7 @@ function standingOf(member, guest) {
   return member.maySignIn ? 'adult' : 'notAllowed';
 }
 
-export function PartyList() {
+export function PartyMembers() {
   const { t } = useTranslation();
   return (
     <QueryState query={useMe()}>
