@@ -11,42 +11,30 @@ import {
   chargesWithPostings,
   findChargedStay,
   findPosting,
+  markPosted,
   POSTINGS_PER_PAGE,
   postingsBefore,
-  unpostedCharges,
+  unpostedStays,
 } from '../models/postings.js';
 import { insertRows } from '../models/rows.js';
 import { found, Refusal } from '../refusal.js';
-import { groupBy } from './groupBy.js';
 import { Created, once } from './transaction.js';
 
-const total = (charges) => charges.reduce((sum, charge) => sum + charge.amountIdr, 0);
+const sumOf = (rows, field) => rows.reduce((sum, row) => sum + row[field], 0);
 
-/** `charge` carries its stay's columns. A stay that arrived already checked out has no stamp. */
-function isAfterCheckOut(charge, { utcOffset }) {
-  if (charge.status !== 'checked_out') return false;
-  const left = charge.checkedOutAt
-    ? Date.parse(charge.checkedOutAt)
-    : checkOutTime(charge, utcOffset);
-  return Date.parse(charge.createdAt) > left;
+/** A stay that arrived already checked out has no stamp. */
+function isAfterCheckOut(instant, stay, { utcOffset }) {
+  if (stay.status !== 'checked_out') return false;
+  const left = stay.checkedOutAt ? Date.parse(stay.checkedOutAt) : checkOutTime(stay, utcOffset);
+  return Date.parse(instant) > left;
 }
 
 export async function listUnpostedStays({ db, resort }) {
-  const byStay = groupBy(await unpostedCharges(db), 'reservationId');
-  const toStay = ([id, charges]) => {
-    const [{ villaNumber, lastName, status, checkOut }] = charges;
-    return {
-      id,
-      villaNumber,
-      lastName,
-      status,
-      checkOut,
-      unpostedCount: charges.length,
-      unpostedIdr: total(charges),
-      afterCheckOut: charges.some((charge) => isAfterCheckOut(charge, resort)),
-    };
-  };
-  return { stays: [...byStay].map(toStay) };
+  const toEntry = ({ lastChargedAt, ...stay }) => ({
+    ...stay,
+    afterCheckOut: isAfterCheckOut(lastChargedAt, stay, resort),
+  });
+  return { stays: (await unpostedStays(db)).map(toEntry) };
 }
 
 export async function describeStatement({ db, resort }, { id }) {
@@ -55,7 +43,7 @@ export async function describeStatement({ db, resort }, { id }) {
   const unposted = charges.filter((charge) => !charge.postingNumber);
   const toLine = (charge) => {
     const { id, orderNumber, kind, description, amountIdr, createdAt, postingNumber } = charge;
-    const afterCheckOut = isAfterCheckOut(charge, resort);
+    const afterCheckOut = isAfterCheckOut(createdAt, stay, resort);
     return {
       id,
       orderNumber,
@@ -70,9 +58,9 @@ export async function describeStatement({ db, resort }, { id }) {
   return {
     stay,
     charges: charges.map(toLine),
-    totalIdr: total(charges),
+    totalIdr: sumOf(charges, 'amountIdr'),
     unpostedCount: unposted.length,
-    unpostedIdr: total(unposted),
+    unpostedIdr: sumOf(unposted, 'amountIdr'),
     openOrders: (await openOrdersOfStay(db, id))
       .map(({ id, number }) => ({ id, number }))
       .sort((a, b) => a.number - b.number),
@@ -82,8 +70,8 @@ export async function describeStatement({ db, resort }, { id }) {
 /** Marks as posted every charge that is not yet, of one stay or of all. */
 export const postCharges = once('charges.post', {
   async work(tx, { reservationId }) {
-    const charges = await unpostedCharges(tx.db, reservationId);
-    if (charges.length === 0)
+    const stays = await unpostedStays(tx.db, reservationId);
+    if (stays.length === 0)
       throw new Refusal(409, 'nothing_to_post', 'Every charge has already been exported');
 
     const id = randomUUID();
@@ -91,16 +79,12 @@ export const postCharges = once('charges.post', {
       {
         id,
         staffId: tx.actor.id,
-        chargeCount: charges.length,
-        totalIdr: total(charges),
+        chargeCount: sumOf(stays, 'unpostedCount'),
+        totalIdr: sumOf(stays, 'unpostedIdr'),
         createdAt: toInstant(tx.now()),
       },
     ]);
-    await insertRows(
-      tx.db,
-      'postedCharges',
-      charges.map((charge) => ({ chargeId: charge.id, postingId: id })),
-    );
+    await markPosted(tx.db, id, reservationId);
     return new Created(await findPosting(tx.db, id));
   },
   reload: (tx, id) => findPosting(tx.db, id),
@@ -125,7 +109,7 @@ export async function writePostingCsv({ db, resort }, { id }) {
     Type: charge.kind,
     Description: charge.description,
     'Amount IDR': charge.amountIdr,
-    Note: isAfterCheckOut(charge, resort) ? 'After check-out' : '',
+    Note: isAfterCheckOut(charge.createdAt, charge, resort) ? 'After check-out' : '',
   });
   return stringify((await chargesOfPosting(db, id)).map(toRow), {
     header: true,

@@ -14,8 +14,7 @@ const selectCharges = (db) =>
     .selectFrom('charges')
     .innerJoin('reservations', 'reservations.id', 'charges.reservationId')
     .innerJoin('villas', 'villas.id', 'reservations.villaId')
-    .leftJoin('postedCharges', 'postedCharges.chargeId', 'charges.id')
-    .leftJoin('postings', 'postings.id', 'postedCharges.postingId')
+    .leftJoin('postings', 'postings.id', 'charges.postingId')
     .select(['charges.id', 'reservationId', 'orderNumber', 'kind', 'description', 'amountIdr'])
     .select(['charges.createdAt', 'postings.number as postingNumber', ...STAY_COLUMNS])
     .orderBy('charges.sequence');
@@ -23,11 +22,36 @@ const selectCharges = (db) =>
 export const chargesWithPostings = (db, reservationId) =>
   selectCharges(db).where('reservationId', '=', reservationId).execute();
 
-export const unpostedCharges = (db, reservationId) =>
-  selectCharges(db)
-    .where('chargeId', 'is', null)
-    .$if(Boolean(reservationId), (query) => query.where('reservationId', '=', reservationId))
+const isUnposted = (reservationId) => (eb) =>
+  eb.and([
+    eb('postingId', 'is', null),
+    ...(reservationId ? [eb('reservationId', '=', reservationId)] : []),
+  ]);
+
+/** Each stay with unposted charges, or that one: how many, how much, and when the last was made. */
+export const unpostedStays = (db, reservationId) =>
+  db
+    .selectFrom((eb) =>
+      eb
+        .selectFrom('charges')
+        .select(({ fn }) => [
+          'reservationId',
+          fn.countAll().as('unpostedCount'),
+          fn.sum('amountIdr').as('unpostedIdr'),
+          fn.max('createdAt').as('lastChargedAt'),
+        ])
+        .where(isUnposted(reservationId))
+        .groupBy('reservationId')
+        .as('unposted'),
+    )
+    .innerJoin('reservations', 'reservations.id', 'unposted.reservationId')
+    .innerJoin('villas', 'villas.id', 'reservations.villaId')
+    .select(['reservations.id', 'unpostedCount', 'unpostedIdr', 'lastChargedAt', ...STAY_COLUMNS])
+    .orderBy('lastChargedAt')
     .execute();
+
+export const markPosted = (db, postingId, reservationId) =>
+  db.updateTable('charges').set({ postingId }).where(isUnposted(reservationId)).execute();
 
 export const chargesOfPosting = (db, postingId) =>
   selectCharges(db).where('postingId', '=', postingId).execute();
