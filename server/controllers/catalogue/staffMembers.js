@@ -8,7 +8,10 @@ import { found } from '../../refusal.js';
 import { hashPassword } from '../passwords.js';
 import { endSessions } from '../sessions.js';
 import { Created, once, transaction } from '../transaction.js';
+import { announceCalendarChange } from './calendarChange.js';
 import { inTheWay, uniqueField } from './saveRecords.js';
+
+const SHOWN_IN_CALENDAR = ['name', 'gender', 'active'];
 
 const withoutPassword = ({ passwordHash, ...member }) => member;
 
@@ -71,6 +74,8 @@ export const editStaffMember = hashingFirst(
     // The app keeps a person's role, and what it let them see, until they sign in again.
     if (!member.active || changesRole || changes.passwordHash)
       await endSessions(tx, { staffId: id });
+    if (SHOWN_IN_CALENDAR.some((field) => member[field] !== before[field]))
+      announceCalendarChange(tx);
     return withoutPassword(member);
   }),
 );
