@@ -1,12 +1,11 @@
 import { stringify } from 'csv-stringify/sync';
 
 import { settleDateOrder } from '../imports/cells/dates.js';
-import { assignColumns } from '../imports/columns.js';
 import { Findings } from '../imports/findings.js';
 import { menu } from '../imports/kinds/menu.js';
 import { reservations } from '../imports/kinds/reservations.js';
 import { spots } from '../imports/kinds/spots.js';
-import { cellsByField, checkLayout, readRecords } from '../imports/records.js';
+import { checkLayout, readRecords } from '../imports/records.js';
 import { readSheet } from '../imports/sheet.js';
 import { Refusal } from '../refusal.js';
 import { transaction } from './transaction.js';
@@ -33,14 +32,11 @@ async function saveSteps(tx, { steps, save, columnsOf = {} }, findings) {
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     const { problems = [{ ...error.details, message: error.message }] } = error.details;
-    for (const { index, field = '', message } of problems) {
+    for (const { index, field = '', message, inTheWay } of problems) {
       const name = field.split('.').findLast((part) => Number.isNaN(Number(part)));
+      const place = { row: changing[index]?.row, field: columnsOf[name] ?? name };
       const reason = message.replace(`${field}: `, '');
-      findings.problem('refused', {
-        row: changing[index]?.row,
-        field: columnsOf[name] ?? name,
-        reason,
-      });
+      findings.problem('refused', { ...place, reason, inTheWay });
     }
     throw UNDO;
   }
@@ -86,25 +82,24 @@ async function readFile(
   { fields, dateFields = [] },
   { bytes, columns: chosen, dates: asked },
 ) {
-  const sheet = await readSheet(bytes, fields);
-  const columns = assignColumns(sheet, fields, chosen);
+  const sheet = await readSheet(bytes, fields, chosen);
+  const { headerRow, columns, rows } = sheet;
   const findings = new Findings(columns);
-  const read = { headerRow: sheet.header.number, columns, findings };
+  const read = { headerRow, columns, findings };
   if (sheet.unreadSheets?.length > 0)
     findings.note('unread_sheets', { name: sheet.name, others: sheet.unreadSheets.join(', ') });
 
-  checkLayout(sheet, columns, fields, findings);
+  checkLayout(sheet, fields, findings);
   if (findings.problemCount > 0) return read;
 
-  const rows = cellsByField(sheet, columns);
-  const dateCells = rows.flatMap((cells) =>
-    dateFields.map((field) => ({ row: cells.row, field, cell: cells[field] })),
+  const dateCells = rows.flatMap(({ row, cells }) =>
+    dateFields.map((field) => ({ row, field, cell: cells[field] })),
   );
   const dates = settleDateOrder(dateCells, asked, findings);
   if (findings.problemCount > 0) return read;
 
   const options = { dates, utcOffset: ctx.resort.utcOffset };
-  return { ...read, dates, records: readRecords(rows, fields, options, findings) };
+  return { ...read, dates, records: await readRecords(rows, fields, options, findings) };
 }
 
 /** Imports all of a file or none of it, and reports how it was read and what it does. */

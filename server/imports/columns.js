@@ -1,4 +1,5 @@
-import { wordKey } from './cells/text.js';
+import { tidyCell, wordKey } from './cells/text.js';
+import { MOST_COLUMNS } from './limits.js';
 
 /** How far down a title and a report's details may push the headings. */
 export const ROWS_SEARCHED = 30;
@@ -21,9 +22,10 @@ function recognise(heading, fields) {
 }
 
 /** The row that names most fields or, failing that, the first of the fullest. */
-export function findHeader(rows, fields) {
+function findHeader(rows, fields) {
   let best = { number: 1, cells: [], score: 0 };
-  rows.forEach((cells, index) => {
+  rows.slice(0, ROWS_SEARCHED).forEach((written, index) => {
+    const cells = written.slice(0, MOST_COLUMNS + 1).map(tidyCell);
     const filled = cells.filter(Boolean);
     const named = new Set(filled.flatMap((cell) => recognise(cell, fields)?.field ?? []));
     const score = (named.size > 1 ? named.size : 0) + filled.length / (filled.length + 1);
@@ -32,17 +34,23 @@ export function findHeader(rows, fields) {
   return best;
 }
 
+/** Of several tables' `rows`, the `table` whose `header` fits the fields best. */
+export const likeliest = (tables, fields) =>
+  tables
+    .map((table) => ({ table, header: findHeader(table.rows, fields) }))
+    .reduce((best, each) => (each.header.score > best.header.score ? each : best));
+
 /** Each column and the field that it is read as, if any. `chosen` is the admin's say, by position. */
-export function assignColumns({ header, rows }, fields, chosen) {
-  const matches = header.cells.map((heading) => recognise(heading, fields));
+export function assignColumns(headings, fields, chosen) {
+  const matches = headings.map((heading) => recognise(heading, fields));
   const surest = (match) =>
     match && !matches.some((other) => other?.field === match.field && other.rank < match.rank);
   const known = (field) => (Object.hasOwn(fields, field) ? field : null);
 
-  return header.cells.map((heading, index) => ({
+  return headings.map((heading, index) => ({
     letter: columnLetter(index),
     heading: String(heading),
-    sample: rows.find(({ cells }) => cells[index])?.cells[index] ?? '',
+    sample: '',
     field: chosen ? known(chosen[index]) : surest(matches[index]) ? matches[index].field : null,
   }));
 }

@@ -1,41 +1,27 @@
 import { isDeepStrictEqual } from 'node:util';
 
+import { mapInBatches } from '../models/batches.js';
 import { BadCell } from './findings.js';
 
-const SAYS_NOTHING = /^([-–—?]+|n\/a)$/i;
 const ABOUT_ALLERGENS = /all?erg|diet/i;
 const SPREADSHEET_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|#+)$/;
 
-export function checkLayout(sheet, columns, fields, findings) {
+export function checkLayout(sheet, fields, findings) {
+  const { columns, headerRow: row } = sheet;
   if (sheet.badQuoteRow) return findings.problem('bad_quote', { row: sheet.badQuoteRow });
-  if (sheet.rows.length === 0) return findings.problem('no_rows');
+  if (sheet.filledRows === 0) return findings.problem('no_rows');
 
   for (const { field, heading, sample } of columns) {
     if (!field && sample && ABOUT_ALLERGENS.test(heading))
       findings.note('unread_allergens', { heading });
   }
 
-  const row = sheet.header.number;
   const countOf = (field) => columns.filter((column) => column.field === field).length;
   for (const [field, { isRequired, unless, isList }] of Object.entries(fields)) {
     if (isRequired && !countOf(field) && !countOf(unless))
       findings.problem('missing_column', { row, field });
     if (countOf(field) > 1 && !isList) findings.problem('repeated_column', { row, field });
   }
-}
-
-/** Rows as `{row, ...field: cell}`. A list may be spread over several columns. */
-export function cellsByField(sheet, columns) {
-  const saysSomething = ({ cells }) => columns.some(({ field }, index) => field && cells[index]);
-  return sheet.rows.filter(saysSomething).map(({ number, cells }) => {
-    const record = { row: number, hasExtraCells: cells.slice(columns.length).some(Boolean) };
-    columns.forEach(({ field }, index) => {
-      if (!field) return;
-      const cell = SAYS_NOTHING.test(cells[index]) ? '' : (cells[index] ?? '');
-      record[field] = record[field] ? `${record[field]}\n${cell}` : cell;
-    });
-    return record;
-  });
 }
 
 function readCell(cell, { read, isRequired, unless, mayBeEmpty, mustBeFilled }, options) {
@@ -46,11 +32,11 @@ function readCell(cell, { read, isRequired, unless, mayBeEmpty, mustBeFilled }, 
 }
 
 /** The rows whose every cell could be read. An empty cell gives `undefined`. */
-export function readRecords(rows, fields, options, findings) {
-  return rows.flatMap(({ row, hasExtraCells, ...cells }) => {
+export async function readRecords(rows, fields, options, findings) {
+  const records = await mapInBatches(rows, ({ row, hasExtraCells, cells }) => {
     if (hasExtraCells) {
       findings.problem('extra_cells', { row });
-      return [];
+      return undefined;
     }
     const problemsBefore = findings.problemCount;
     const record = { row };
@@ -62,8 +48,9 @@ export function readRecords(rows, fields, options, findings) {
         findings.problem(error.code, { row, field, value: cell, ...error.details });
       }
     }
-    return findings.problemCount === problemsBefore ? [record] : [];
+    return findings.problemCount === problemsBefore ? record : undefined;
   });
+  return records.filter(Boolean);
 }
 
 /** Groups the rows that are about one thing. They must agree on the `sharedFields`. */

@@ -1,92 +1,55 @@
-import chardet from 'chardet';
-import iconv from 'iconv-lite';
-import Papa from 'papaparse';
+import { readText, tidyCell } from './cells/text.js';
+import { assignColumns } from './columns.js';
+import { openDelimited } from './delimited.js';
+import { LONGEST_CELL, MOST_COLUMNS, MOST_ROWS, refuseFile } from './limits.js';
+import { isWorkbook, openWorkbook } from './workbook.js';
 
-import { Refusal, tooLarge } from '../refusal.js';
-import { findHeader, ROWS_SEARCHED } from './columns.js';
-import { isWorkbook, readWorkbook } from './workbook.js';
+const LONGEST_SAMPLE = 80;
+const SAYS_NOTHING = /^([-–—?]+|n\/a)$/i;
 
-const MOST_ROWS = 20_000;
-const MOST_COLUMNS = 500;
-// Leaves room for empty rows and line breaks in cells, and spares decoding a hopeless file.
-const MOST_LINES = 5 * MOST_ROWS;
-const SEPARATORS = [',', ';', '\t', '|'];
-const EXCEL_SEPARATOR_LINE = /^"?sep=.*\n/i;
-
-const tooManyRows = () => tooLarge('A file can have at most 20,000 rows');
-
-const tidyCell = (cell) =>
-  cell instanceof Date
-    ? cell
-    : String(cell ?? '')
-        .normalize('NFC')
-        .replace(/[^\S\n]+/g, ' ')
-        .replace(/(?!\n)[\p{Cc}\u200b\u200e\u200f\u202a-\u202e]/gu, '')
-        .trim();
-
-const withHeader = (sheet, fields) => ({
-  ...sheet,
-  header: findHeader(
-    sheet.rows.slice(0, ROWS_SEARCHED).map((row) => row.map(tidyCell)),
-    fields,
-  ),
-});
-
-const likeliest = (sheets) =>
-  sheets.reduce((best, sheet) => (sheet.header.score > best.header.score ? sheet : best));
-
-function parseText(text, delimiter, limits) {
-  // A quote opens a cell only if nothing stands between it and the separator.
-  const tight = text.replace(new RegExp(`([${delimiter}]) +"(?!")`, 'g'), '$1"');
-  const { data, errors } = Papa.parse(tight, { delimiter, newline: '\n', ...limits });
-  return { delimiter, rows: data, badQuoteRow: errors[0] && errors[0].row + 1 };
+function checkedAndTidied(cells) {
+  if (cells.length > MOST_COLUMNS) throw refuseFile('too_many_columns');
+  if (cells.some((cell) => cell?.length > LONGEST_CELL)) throw refuseFile('long_cell');
+  return cells.map(tidyCell);
 }
 
-/** The separator is the one under which the headings make sense, whatever title is above them. */
-function readText(bytes, fields) {
-  if (bytes.toString('latin1').split(/\r\n?|\n/, MOST_LINES).length === MOST_LINES)
-    throw tooManyRows();
-
-  const text = iconv
-    .decode(bytes, chardet.detect(bytes))
-    .replace(/\r\n?/g, '\n')
-    .replace(EXCEL_SEPARATOR_LINE, '');
-  const { delimiter, header } = likeliest(
-    SEPARATORS.map((each) => withHeader(parseText(text, each, { preview: ROWS_SEARCHED }), fields)),
-  );
-  return { ...parseText(text, delimiter), header };
+/** A list may be spread over several columns. */
+function byField(cells, columns) {
+  const record = {};
+  columns.forEach(({ field }, index) => {
+    if (!field) return;
+    const cell = SAYS_NOTHING.test(cells[index]) ? '' : (cells[index] ?? '');
+    record[field] = record[field] ? `${record[field]}\n${cell}` : cell;
+  });
+  return record;
 }
 
-async function readLikeliestSheet(bytes, fields) {
-  const sheets = (await readWorkbook(bytes)).map((sheet) => withHeader(sheet, fields));
-  const chosen = likeliest(sheets);
-  const unread = sheets.filter((sheet) => sheet !== chosen && sheet.rows.length > 0);
-  return { ...chosen, unreadSheets: unread.map(({ name }) => name) };
-}
-
-async function openSheet(bytes, fields) {
-  try {
-    return isWorkbook(bytes) ? await readLikeliestSheet(bytes, fields) : readText(bytes, fields);
-  } catch (error) {
-    if (error instanceof Refusal) throw error;
-    const message = 'This file could not be read. Save it as CSV or as an .xlsx workbook';
-    throw new Refusal(400, 'invalid_request', message, { field: 'file', reason: 'unreadable' });
-  }
-}
-
-/** A file's `header`, and the filled `rows` below it, numbered as a spreadsheet shows them. */
-export async function readSheet(bytes, fields) {
-  const sheet = await openSheet(bytes, fields);
-  const { header } = sheet;
-  if (header.cells.length > MOST_COLUMNS) throw tooLarge('A file can have at most 500 columns');
+/**
+ * A file's `columns`, each with a sample, and the `rows` that say something in a column which is
+ * read, as `{row, hasExtraCells, cells: {field: cell}}`, numbered as a spreadsheet shows them.
+ */
+export async function readSheet(bytes, fields, chosenFields) {
+  const open = isWorkbook(bytes) ? openWorkbook : openDelimited;
+  const { header, eachRow, ...about } = await open(bytes, fields);
+  if (header.cells.length > MOST_COLUMNS) throw refuseFile('too_many_columns');
+  const columns = assignColumns(header.cells, fields, chosenFields);
+  const sheet = { ...about, headerRow: header.number, columns, rows: [], filledRows: 0 };
+  // Printed reports repeat their headings on each page.
   const isHeader = (cells) => header.cells.every((heading, index) => cells[index] === heading);
 
-  const rows = [];
-  for (let number = header.number + 1; number <= sheet.rows.length; number++) {
-    const cells = sheet.rows[number - 1].map(tidyCell);
-    // Printed reports repeat their headings on each page.
-    if (cells.some(Boolean) && !isHeader(cells)) rows.push({ number, cells });
-    if (rows.length > MOST_ROWS) throw tooManyRows();
-  }
-  return { ...sheet, rows };
+  eachRow((written, row, hasBadQuote) => {
+    if (hasBadQuote) sheet.badQuoteRow ??= row;
+    if (sheet.badQuoteRow || row <= header.number) return;
+    const cells = checkedAndTidied(written);
+    if (!cells.some(Boolean) || isHeader(cells)) return;
+    if (++sheet.filledRows > MOST_ROWS) throw refuseFile('too_many_rows');
+
+    columns.forEach((column, index) => {
+      column.sample ||= readText(cells[index] ?? '').slice(0, LONGEST_SAMPLE);
+    });
+    if (!columns.some(({ field }, index) => field && cells[index])) return;
+    const hasExtraCells = cells.slice(columns.length).some(Boolean);
+    sheet.rows.push({ row, hasExtraCells, cells: byField(cells, columns) });
+  });
+  return sheet;
 }

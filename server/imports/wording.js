@@ -34,6 +34,10 @@ export const NOTES = {
   status_kept: ({ count }) =>
     `Stays that are further on than the file says, and stay so: ${count}.`,
   cancelled_skipped: ({ count }) => `Cancelled stays with no villa, left out: ${count}.`,
+  overdue: ({ count }) =>
+    `Stays that are in house past their check-out, and hold their villa until checked out: ${count}.`,
+  unnamed_leads: ({ names }) =>
+    `Someone new joins the stay of ${names}. If the booking changed hands, remove the earlier guest at the Front desk.`,
   unread_allergens: ({ heading }) =>
     `The column “${heading}” seems to be about allergens or diets, and was not read.`,
   unread_sheets: ({ name, others }) => `Only the sheet “${name}” was read, not ${others}.`,

@@ -1,17 +1,12 @@
 import { sql } from 'kysely';
 
-const ROWS_PER_STATEMENT = 500;
-
-function* batchesOf(list) {
-  for (let from = 0; from < list.length; from += ROWS_PER_STATEMENT)
-    yield list.slice(from, from + ROWS_PER_STATEMENT);
-}
+import { batchesOf } from './batches.js';
 
 export const allRows = (db, table) => db.selectFrom(table).selectAll().execute();
 
 export async function rowsWithIds(db, table, ids) {
   const rows = [];
-  for (const batch of batchesOf(ids))
+  for await (const batch of batchesOf(ids))
     rows.push(...(await db.selectFrom(table).selectAll().where('id', 'in', batch).execute()));
   return rows;
 }
@@ -21,7 +16,7 @@ export async function putRows(db, table, rows) {
   const columns = [...new Set(rows.flatMap(Object.keys))];
   const incoming = columns.map((column) => [column, sql.ref(`excluded.${column}`)]);
   const stored = [];
-  for (const batch of batchesOf(rows)) {
+  for await (const batch of batchesOf(rows)) {
     const query = db
       .insertInto(table)
       .values(batch)

@@ -3,8 +3,8 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from 'node:test';
 
+import { windows1252fromString } from '@exodus/bytes/single-byte.js';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
-import iconv from 'iconv-lite';
 import writeXlsxFile from 'write-excel-file/node';
 
 import { concierge } from './support/commands.js';
@@ -28,6 +28,7 @@ const text = (rows, separator = ',', lineEnd = '\n') =>
 const table = [HEADINGS, ...DISHES];
 const workbook = (...sheets) =>
   writeXlsxFile(sheets.map(([sheet, data]) => ({ sheet, data }))).toBuffer();
+const utf16 = (content) => Buffer.from(`\ufeff${content}`, 'utf16le');
 const menuImporter = async (t) => importer(await resortFor(t), 'menu');
 
 test('a file gives the same dishes however it was saved', async (t) => {
@@ -47,8 +48,9 @@ test('a file gives the same dishes however it was saved', async (t) => {
     'tabs and old Mac line ends': text(table, '\t', '\r'),
     'a space after each comma': text(table, ', '),
     'a byte-order mark': `\ufeff${text(table)}`,
-    'UTF-16': iconv.encode(text(table, '\t'), 'utf-16le', { addBOM: true }),
-    'Windows-1252': iconv.encode(text(table), 'windows-1252'),
+    'UTF-16': utf16(text(table, '\t')),
+    'big-endian UTF-16': utf16(text(table)).swap16(),
+    'Windows-1252': windows1252fromString(text(table)),
     'accents stored apart': text(table).normalize('NFD'),
     'a title with commas': `Menu, spring, 2027, final, v2\n\n${text(table, ';')}`,
     'Excel’s sep line': `sep=;\n${text(table, ';')}`,
@@ -70,6 +72,16 @@ test('a file gives the same dishes however it was saved', async (t) => {
     'a workbook with a cover sheet': await workbook(['Cover', [['Spring menu']]], ['Menu', table]),
   };
   for (const [how, file] of Object.entries(savings)) assert.deepEqual(await read(file), clean, how);
+});
+
+test('a lone accent is read rightly, however much plain text is around it', async (t) => {
+  const { preview } = await menuImporter(t);
+  const prose = 'The fish of the day is grilled over the fire and served with rice. '.repeat(10);
+  for (const name of ['Café', 'Jalapeño', 'Chef’s tart', 'Smørrebrød', '€ menu']) {
+    const file = `Outlet,Description,Price,Name\nKitchen,${prose},50000,${name}`;
+    for (const bytes of [Buffer.from(file), Buffer.from(windows1252fromString(file))])
+      assert.equal((await preview(bytes)).added[0].title, `${name} · Kitchen`);
+  }
 });
 
 test('each problem names its row as a spreadsheet numbers it, and nothing is imported', async (t) => {
@@ -108,10 +120,9 @@ test('a file that makes no sense as a table says why', async (t) => {
   assert.deepEqual(await problems(['Outlet,Name,Price,Price', 'Kitchen,Tea,5000,6000']), [
     [1, 'Price', 'repeated_column'],
   ]);
-  assert.equal(
-    (await send(Buffer.from('PK\x03\x04 cut short')).expect(400)).body.reason,
-    'unreadable',
-  );
+  const oldWorkbook = Buffer.from('d0cf11e0a1b11ae100000000', 'hex');
+  for (const bytes of [Buffer.from('PK\x03\x04 cut short'), oldWorkbook])
+    assert.equal((await send(bytes).expect(400)).body.reason, 'unreadable');
 });
 
 test('the admin can say what an unknown column is', async (t) => {
@@ -141,12 +152,21 @@ test('a file past a limit is refused', async (t) => {
     Buffer.from(zipSync({ ...parts, [sheet]: strToU8(xml) }, { level: 1 }));
   const farCorner = '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row></sheetData>';
 
-  await send(['Outlet,Name,Price', ...rows]).expect(413);
-  await send(['Outlet,Name,Price', '\n'.repeat(100_000)]).expect(413);
-  await send([`Outlet,Name,Price${',More'.repeat(500)}`, rows[0]]).expect(413);
+  const manyRows = Array.from({ length: 30_000 }, (_, n) => `<c r="A${n + 4}"><v>1</v></c>`);
+  const endingWith = (xml) => withSheet(strFromU8(parts[sheet]).replace('</sheetData>', xml));
+  const refusals = [
+    ['too_many_rows', ['Outlet,Name,Price', ...rows]],
+    ['too_many_rows', ['Outlet,Name,Price', '\n'.repeat(100_000)]],
+    ['too_many_rows', endingWith(`<row>${manyRows.join('</row><row>')}</row></sheetData>`)],
+    ['too_many_columns', [`Outlet,Name,Price${',More'.repeat(500)}`, rows[0]]],
+    ['long_cell', ['Outlet,Name,Price', `Kitchen,${'a'.repeat(40_000)},5000`]],
+    ['large_workbook', withSheet(' '.repeat(65 * 1024 * 1024))],
+    ['large_workbook', endingWith(farCorner)],
+  ];
+
+  for (const [reason, file] of refusals)
+    assert.equal((await send(file).expect(413)).body.reason, reason);
   await send(Buffer.alloc(10 * 1024 * 1024 + 1, 'a')).expect(413);
-  await send(withSheet(' '.repeat(65 * 1024 * 1024))).expect(413);
-  await send(withSheet(strFromU8(parts[sheet]).replace('</sheetData>', farCorner))).expect(413);
 });
 
 test('every template imports as it is', async (t) => {

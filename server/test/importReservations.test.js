@@ -138,6 +138,37 @@ test('a corrected name or address changes the guest, and a cancellation is final
   assert.deepEqual([status, checkOut], ['cancelled', '2027-04-08']);
 });
 
+test('another person under the same reference inherits nothing of the lead guest’s', async (t) => {
+  const { apply, stay } = await stayImporter(t);
+  const importRow = (name, needs = '') =>
+    apply([HEADINGS, `A1;${name};9;2027-04-05;2027-04-08;;;${needs}`]);
+  await importRow('Lind, Eva', 'sesame');
+  await importRow('Lind, Eva Maria');
+
+  const { notes } = await importRow('Lind, Erik');
+  assert.deepEqual([notes[0].code, notes[0].names], ['unnamed_leads', 'Eva Maria Lind']);
+  assert.deepEqual(
+    (await stay('A1')).guests.map(({ name, dietary }) => [name, dietary]),
+    [
+      ['Eva Maria Lind', ['allergy_sesame']],
+      ['Erik Lind', []],
+    ],
+  );
+});
+
+test('a dietary note is added unless the guest’s record has that very line', async (t) => {
+  const { apply, stay } = await stayImporter(t);
+  for (const note of ['likes doughnuts', 'nuts', 'nuts'])
+    await apply([`${HEADINGS};Dietary note`, `A1;Eva Lind;9;2027-04-05;2027-04-08;;;;${note}`]);
+  assert.equal((await stay('A1')).guests[0].dietaryNote, 'likes doughnuts\nnuts');
+});
+
+test('a stay that is in house past its check-out is pointed out', async (t) => {
+  const { preview } = await stayImporter(t);
+  const { notes } = await preview([HEADINGS, 'A1;Eva Lind;9;2027-02-05;2027-02-08;In house']);
+  assert.deepEqual([notes[0].code, notes[0].count], ['overdue', 1]);
+});
+
 test('a file with no references can be imported twice', async (t) => {
   const { apply } = await stayImporter(t);
   const file = [

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 
+import { mapInBatches } from '../../models/batches.js';
 import {
   allRows,
   findPublicPhoto,
@@ -35,9 +36,8 @@ export const recordSaver = ({ table, schema, isOrdered, prepare, afterwards }) =
     const settle = await prepare(tx);
     let position = isOrdered && (await nextPosition(tx.db, table));
     const changed = new Map();
-    const ids = [];
 
-    for (const [index, edit] of edits.entries()) {
+    const ids = await mapInBatches(edits, async (edit, index) => {
       const id = edit.id ?? randomUUID();
       const before = changed.get(id) ?? stored.get(id);
       try {
@@ -49,8 +49,8 @@ export const recordSaver = ({ table, schema, isOrdered, prepare, afterwards }) =
         if (error instanceof Refusal) error.details.index = index;
         throw error;
       }
-      ids.push(id);
-    }
+      return id;
+    });
 
     const saved = byId(await putRows(tx.db, table, [...changed.values()]));
     if (saved.size > 0) await afterwards?.(tx, [...saved.values()]);

@@ -44,3 +44,24 @@ export function toPerson({ fullName = '', firstName, lastName }) {
 
 /** The same for one person, whichever way round their name is written. */
 export const personKey = (name) => name.split(/[\s-]/).map(nameKey).sort().join(' ');
+
+const MOST_LETTERS_MISTYPED = 2;
+
+/** What is left of `items` once each of `others` has taken its like. */
+function leftOver(items, others) {
+  const left = [...items];
+  for (const other of others) if (left.includes(other)) left.splice(left.indexOf(other), 1);
+  return left;
+}
+
+/** Whether two `personKey`s differ by no more than a slip of the keys, or by added names. */
+export function isRespelling(one, other) {
+  const [words, otherWords] = [one.split(' '), other.split(' ')];
+  const [own, others] = [
+    leftOver(words, otherWords).join(''),
+    leftOver(otherWords, words).join(''),
+  ];
+  if (!own || !others) return true;
+  const mistyped = leftOver(own, others).length + leftOver(others, own).length;
+  return mistyped <= MOST_LETTERS_MISTYPED && mistyped < Math.min(own.length, others.length);
+}

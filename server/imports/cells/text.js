@@ -2,6 +2,20 @@ import { email } from '@concierge/rules/fields';
 
 import { BadCell } from '../findings.js';
 
+const NEEDS_MORE_THAN_TRIMMING = /[^ -~]| {2}/;
+
+/** A cell as text, without stray spaces and unseen characters. A workbook's date stays a `Date`. */
+export function tidyCell(cell) {
+  if (cell instanceof Date) return cell;
+  const text = String(cell ?? '');
+  if (!NEEDS_MORE_THAN_TRIMMING.test(text)) return text.trim();
+  return text
+    .normalize('NFC')
+    .replace(/[^\S\n]{2,}|[^\S\n ]/g, ' ')
+    .replace(/(?!\n)[\p{Cc}\u200b\u200e\u200f\u202a-\u202e]/gu, '')
+    .trim();
+}
+
 const plainLetters = (text) =>
   text
     .normalize('NFKD')
@@ -24,7 +38,7 @@ export const glossary = (entries) =>
 export const readParagraphs = (cell) =>
   cell instanceof Date ? cell.toISOString().slice(0, 10) : cell;
 
-export const readText = (cell) => readParagraphs(cell).replace(/\s+/g, ' ');
+export const readText = (cell) => readParagraphs(cell).replace(/\s{2,}|\n/g, ' ');
 
 export function readWord(cell, known, problem) {
   const meaning = known.get(wordKey(readText(cell)));

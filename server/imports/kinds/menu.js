@@ -4,6 +4,7 @@ import { CLAIMS, findContradiction, foodOf } from '@concierge/rules/dietary';
 
 import { saveMenuItems } from '../../controllers/catalogue/menuItems.js';
 import { saveOutlets } from '../../controllers/catalogue/outlets.js';
+import { mapInBatches } from '../../models/batches.js';
 import { allRows } from '../../models/catalogue.js';
 import { isAllergenTag, readDishTags } from '../cells/foods.js';
 import { readPrice } from '../cells/prices.js';
@@ -150,7 +151,8 @@ export const menu = {
     );
 
     const mustAgree = ['priceIdr', 'allergens', 'mayContain', 'tags', 'available'];
-    const steps = groupRecords(records, keyOf, mustAgree, findings).map(([record]) =>
+    const groups = groupRecords(records, keyOf, mustAgree, findings);
+    const steps = await mapInBatches(groups, ([record]) =>
       stepFor(record, outletOf(record), dishes.get(keyOf(record))),
     );
 

@@ -1,6 +1,7 @@
 import { sortNeeds } from '@concierge/rules/dietary';
+import { keepBoth } from '@concierge/rules/dietarySync';
 
-import { personKey } from '../cells/people.js';
+import { isRespelling, personKey } from '../cells/people.js';
 import { asEdit, differences } from '../records.js';
 
 /** One person for each name in a stay's rows, with all that those rows say of them. */
@@ -13,14 +14,11 @@ function peopleIn(rows) {
       email: known.email ?? email,
       phone: known.phone ?? phone,
       dietary: sortNeeds([...known.dietary, ...dietary]),
-      dietaryNote: withNote(known.dietaryNote, dietaryNote),
+      dietaryNote: keepBoth(known.dietaryNote, dietaryNote),
     });
   }
   return people;
 }
-
-const withNote = (note, more) =>
-  !more || note?.includes(more) ? note : [note, more].filter(Boolean).join('\n');
 
 function changesToGuest(guest, person) {
   const isRenamed = personKey(person.name) !== personKey(guest.name);
@@ -38,7 +36,7 @@ function changesToGuest(guest, person) {
     { ...guest, dietary: sortNeeds(guest.dietary) },
     {
       dietary: sortNeeds([...guest.dietary, ...person.dietary]),
-      dietaryNote: withNote(guest.dietaryNote, person.dietaryNote),
+      dietaryNote: person.dietaryNote && keepBoth(guest.dietaryNote, person.dietaryNote),
     },
   );
   return { id: guest.id, details, needs };
@@ -48,14 +46,16 @@ const describeArrival = ({ name, email, dietary, dietaryNote }) =>
   differences({ dietary: [] }, { guest: name, email, dietary, dietaryNote });
 
 /**
- * The party once the file's people have joined it; nobody is removed. If neither the file's first
- * name nor the lead guest's is on the other side, the hotel has corrected the name.
+ * The party once the file's people have joined it; nobody is removed. A lead guest whose name is
+ * only spelled anew is renamed. Anyone else must not inherit their sessions, messages and needs.
  */
 export function planParty(party, rows) {
   const people = peopleIn(rows);
   const [firstKey] = people.keys();
   const keys = party.map((guest) => personKey(guest.name));
-  if (keys.length > 0 && !people.has(keys[0]) && !keys.includes(firstKey)) keys[0] = firstKey;
+  const hasNewLead = keys.length > 0 && !people.has(keys[0]) && !keys.includes(firstKey);
+  const isCorrection = hasNewLead && isRespelling(keys[0], firstKey);
+  if (isCorrection) keys[0] = firstKey;
 
   const kept = party.map((guest, index) =>
     people.has(keys[index]) && keys.indexOf(keys[index]) === index
@@ -68,6 +68,7 @@ export function planParty(party, rows) {
   return {
     guests,
     lastName: guests[0].lastName,
+    unnamedLead: hasNewLead && !isCorrection ? party[0].name : undefined,
     needs: kept.filter(({ needs }) => needs.length > 0).map(({ id, needs }) => [id, asEdit(needs)]),
     changes: [
       ...kept.flatMap(({ details, needs }) => [...details, ...needs]),

@@ -1,3 +1,4 @@
+import { resortDate } from '@concierge/rules/resortTime';
 import { isLive, STAY_STATUSES } from '@concierge/rules/stay';
 import { newStaySchema, stayChangesSchema } from '@concierge/rules/stayForms';
 
@@ -5,6 +6,7 @@ import { setNeeds } from '../../controllers/dietary.js';
 import { groupBy } from '../../controllers/groupBy.js';
 import { matchesLastName } from '../../controllers/lastNames.js';
 import { saveStays } from '../../controllers/stays.js';
+import { mapInBatches } from '../../models/batches.js';
 import { allRows } from '../../models/catalogue.js';
 import { findGuestsOfStays } from '../../models/guests.js';
 import { parse, Refusal } from '../../refusal.js';
@@ -13,6 +15,8 @@ import { villaKey } from '../cells/stayWords.js';
 import { asEdit, differences, groupRecords } from '../records.js';
 import { planParty } from './party.js';
 import { reservationFields } from './reservationFields.js';
+
+const MOST_NAMES_NOTED = 20;
 
 // A spreadsheet drops leading zeros when it saves.
 const referenceKey = ({ reference }) => reference?.toUpperCase().replace(/^0+(?=.)/, '');
@@ -41,9 +45,9 @@ function problemWith({ person, villa, villaId, status, checkIn, checkOut, ...cel
   return villaId ? undefined : ['unknown_villa', { field: 'villa', value: villa }];
 }
 
-function withPersonAndVilla(records, villas, findings) {
+async function withPersonAndVilla(records, villas, findings) {
   const findVilla = villaFinder(villas);
-  return records.flatMap((cells) => {
+  const completed = await mapInBatches(records, (cells) => {
     const villa = cells.villa && findVilla(cells.villa);
     const record = {
       ...cells,
@@ -53,8 +57,9 @@ function withPersonAndVilla(records, villas, findings) {
     };
     const [code, details] = problemWith(record) ?? [];
     if (code) findings.problem(code, { row: record.row, ...details });
-    return code ? [] : [record];
+    return code ? undefined : record;
   });
+  return completed.filter(Boolean);
 }
 
 /** Finds a row's stay by its reference or, where either side has none, by its arrival and name. */
@@ -102,9 +107,11 @@ function stepFor(rows, stay, party) {
     status: keepsStatus ? undefined : status,
   });
   // The guests of a stay that is over may have been erased, and must not come back.
-  const { changes = [], needs = [], ...people } = isOver ? {} : planParty(party, rows);
+  const { changes = [], needs = [], unnamedLead, ...people } = isOver ? {} : planParty(party, rows);
   return {
     ...step,
+    unnamedLead,
+    inHouseUntil: (keepsStatus ? stay.status : status) === 'in_house' ? checkOut : undefined,
     keepsStatus: keepsStatus && rows[0].status,
     changes: [...own.filter(({ field }) => stay || field !== 'reference'), ...changes],
     edit: { stay: { id: stay?.id, ...asEdit(own), villaId, ...people }, needs },
@@ -121,7 +128,7 @@ function checked({ stay }, index) {
 }
 
 async function save(tx, edits) {
-  await saveStays(tx, edits.map(checked));
+  await saveStays(tx, await mapInBatches(edits, checked));
   for (const [guestId, needs] of edits.flatMap((edit) => edit.needs))
     await setNeeds(tx, guestId, needs);
 }
@@ -157,7 +164,7 @@ export const reservations = {
     ],
   ],
 
-  async plan({ db }, records, findings) {
+  async plan({ db, now, resort }, records, findings) {
     const villas = await allRows(db, 'villas');
     const numbers = new Map(villas.map(({ id, number }) => [id, number]));
     const stays = (await allRows(db, 'reservations')).map((stay) => ({
@@ -168,7 +175,7 @@ export const reservations = {
 
     const mustAgree = ['villa', 'checkIn', 'checkOut', 'status'];
     const matched = groupRecords(
-      withPersonAndVilla(records, villas, findings),
+      await withPersonAndVilla(records, villas, findings),
       stayKey,
       mustAgree,
       findings,
@@ -181,10 +188,16 @@ export const reservations = {
       ),
       'reservationId',
     );
-    const steps = usable.map(({ rows, stay }) => stepFor(rows, stay, parties.get(stay?.id) ?? []));
+    const steps = await mapInBatches(usable, ({ rows, stay }) =>
+      stepFor(rows, stay, parties.get(stay?.id) ?? []),
+    );
 
     findings.noteCount('cancelled_skipped', matched.length - usable.length);
     findings.noteCount('status_kept', steps.filter((step) => step.keepsStatus).length);
+    const today = resortDate(now(), resort.utcOffset);
+    findings.noteCount('overdue', steps.filter((step) => step.inHouseUntil < today).length);
+    const leads = steps.flatMap((step) => step.unnamedLead ?? []).slice(0, MOST_NAMES_NOTED);
+    if (leads.length > 0) findings.note('unnamed_leads', { names: leads.join(', ') });
     return { steps, save, columnsOf: { villaId: 'villa' } };
   },
 };

@@ -84,7 +84,7 @@ function ImportOfKind({ kind, kindChooser }) {
           tone="danger"
           icon="alert-circle-outline"
           message={
-            failure.reason === 'unreadable' ? t('imports.unreadable') : describeError(failure)
+            failure.reason ? t(`imports.refusals.${failure.reason}`) : describeError(failure)
           }
         />
       )}

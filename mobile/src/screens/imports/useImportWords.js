@@ -29,17 +29,27 @@ export function useImportWords() {
       ? stated({ field, to })
       : `${fieldName(field)}: ${show(field, from)} → ${show(field, to)}`;
 
+  const cause = ({ code, field, inTheWay: stay, ...details }) =>
+    stay
+      ? t('imports.problems.villa_taken', {
+          replace: { ...stay, from: format.date(stay.checkIn), until: format.date(stay.checkOut) },
+        })
+      : t(`imports.problems.${code}`, {
+          replace: { ...details, field: field && fieldName(field) },
+        });
+
   return {
     addition: ({ title, changes }) => ({ title, subtitle: changes.map(stated).join(' · ') }),
     change: ({ title, changes }) => ({ title, subtitle: changes.map(changed).join('\n') }),
     removal: ({ title, tags }) => `${title}: ${tagList(tags)}`,
-    problem: ({ row, column, code, field, ...details }) => ({
-      title: [row ? t('imports.row', { row }) : t('imports.wholeFile'), column]
+    problem: (problem) => ({
+      title: [
+        problem.row ? t('imports.row', { row: problem.row }) : t('imports.wholeFile'),
+        problem.column,
+      ]
         .filter(Boolean)
         .join(' · '),
-      subtitle: t(`imports.problems.${code}`, {
-        replace: { ...details, row, field: field && fieldName(field) },
-      }),
+      subtitle: cause(problem),
     }),
   };
 }

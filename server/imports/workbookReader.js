@@ -1,0 +1,55 @@
+// The process that workbook.js starts. Sent an xlsx file, it answers `{sheets}` or `{reason}`.
+
+import { unzipSync } from 'fflate';
+import readXlsxFile from 'read-excel-file/universal';
+
+import { MOST_ROWS, refuseFile } from './limits.js';
+
+const MOST_UNPACKED_BYTES = 64 * 1024 * 1024;
+const MOST_CELLS = 4_000_000;
+// Leaves room for titles and repeated headings; the rows below those are counted exactly later.
+const MOST_FILLED_ROWS = 1.1 * MOST_ROWS;
+const EXCEL_LAST_ROW = 2 ** 20;
+const ADDRESS = /\sr\s*=\s*["']([A-Z]*)(\d+)["'][^<>]*?(\/?)>/g;
+
+const columnNumber = (letters) =>
+  [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0);
+
+/** The reader fills every gap, so one cell in a far corner costs as much as a full sheet. */
+function cellsSpanned(sheetXml) {
+  const filledRows = new Set();
+  let [rows, columns] = [0, 0];
+  for (const [, letters, digits, isEmpty] of sheetXml.matchAll(ADDRESS)) {
+    if (digits > EXCEL_LAST_ROW) return Infinity;
+    if (!letters || isEmpty) continue;
+    if (filledRows.add(digits).size > MOST_FILLED_ROWS) throw refuseFile('too_many_rows');
+    rows = Math.max(rows, digits);
+    columns = Math.max(columns, columnNumber(letters));
+  }
+  return rows * columns;
+}
+
+function checkSize(bytes) {
+  let size = 0;
+  const sheets = unzipSync(bytes, {
+    filter({ name, originalSize }) {
+      size += originalSize;
+      if (size > MOST_UNPACKED_BYTES) throw refuseFile('large_workbook');
+      return name.endsWith('.xml');
+    },
+  });
+  const cells = Object.values(sheets)
+    .map((xml) => cellsSpanned(Buffer.from(xml.buffer, xml.byteOffset, xml.length).toString()))
+    .reduce((sum, count) => sum + count, 0);
+  if (cells > MOST_CELLS) throw refuseFile('large_workbook');
+}
+
+process.on('message', async (bytes) => {
+  try {
+    checkSize(bytes);
+    const sheets = await readXlsxFile(bytes);
+    process.send({ sheets: sheets.map(({ sheet, data }) => ({ name: sheet, rows: data })) });
+  } catch (error) {
+    process.send({ reason: error.details?.reason });
+  }
+});
