@@ -38,7 +38,7 @@ const withOrderAndStay = (tickets) =>
       'villas.number as villaNumber',
     ]);
 
-const withOrder = ({ record, ...row }) => ({ ...row, order: JSON.parse(record) });
+const withOrder = ({ record, ...row }) => ({ order: JSON.parse(record), ...row });
 
 const selectTicket = preparedOne((db, { id }) =>
   withOrderAndStay(db.selectFrom('tickets')).where('tickets.id', '=', id),
