@@ -12,7 +12,8 @@ export class Refusal extends Error {
   }
 }
 
-export const invalid = (field, message) => new Refusal(400, 'invalid_request', message, { field });
+export const invalid = (field, message, details) =>
+  new Refusal(400, 'invalid_request', message, { field, ...details });
 
 export const forbidden = () => new Refusal(403, 'forbidden', 'You don’t have access to this');
 
@@ -35,7 +36,7 @@ export function found(record) {
 export function parse(schema, input) {
   const result = schema.safeParse(input);
   if (result.success) return result.data;
-  const [{ path, message }] = result.error.issues;
+  const [{ path, message, maximum }] = result.error.issues;
   const field = path.join('.') || 'body';
-  throw invalid(field, path.length ? `${field}: ${message}` : message);
+  throw invalid(field, path.length ? `${field}: ${message}` : message, { most: maximum });
 }

@@ -1,16 +1,10 @@
-// Both databases cap the values in one statement.
-const ROWS_PER_INSERT = 500;
+import { batchesOf } from './batches.js';
 
 export const findRow = (db, table, id) =>
   db.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirst();
 
 export async function insertRows(db, table, rows) {
-  for (let from = 0; from < rows.length; from += ROWS_PER_INSERT) {
-    await db
-      .insertInto(table)
-      .values(rows.slice(from, from + ROWS_PER_INSERT))
-      .execute();
-  }
+  for await (const batch of batchesOf(rows)) await db.insertInto(table).values(batch).execute();
 }
 
 /** Sets the fields that are not undefined, and returns the row as it then is. */

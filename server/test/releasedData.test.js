@@ -51,10 +51,9 @@ for (const name of readdirSync(fixtures).filter((file) => file.startsWith('relea
       (await read('/staff/tickets', await signInStaff(url, 'kitchen'))).tickets.length,
       2,
     );
-    assert.equal(
-      (await read('/staff/postings', await signInStaff(url, 'front'))).postings.length,
-      1,
-    );
+    const desk = await signInStaff(url, 'front');
+    assert.equal((await read('/staff/postings', desk)).postings.length, 1);
+    assert.deepEqual((await read('/staff/charges', desk)).stays, []);
 
     const thread = (await read('/threads')).threads.find(
       ({ department }) => department === 'front',
