@@ -27,7 +27,7 @@ test('the desk finds a stay by name, villa or code', async ({ startResort }) => 
   await field(page, 'Name, villa or code').fill('rossi');
   await expect(shown(page, 'No stays here')).toBeVisible();
   await look(page, 'desk-empty');
-  await shown(page, /^Past$/).click();
+  await buttonWith(page, 'Search past stays').click();
   await expect(stays).toHaveText([/Giulia Rossi/]);
 });
 
@@ -181,6 +181,8 @@ test('the desk’s screens hold long names in Indonesian, and say when they are 
   await buttonWith(page, LONG_NAME).click();
   await expect(shown(page, 'K7MP 4XQ2')).toBeVisible();
   await look(page, 'desk-stay-id');
+  await buttonWith(page, 'Cetak kartu').click();
+  await expect(page.frameLocator('iframe').locator('main')).toContainText(/Sat 13 Mar.*Pindai/s);
   await buttonWith(page, LONG_NAME).click();
   await expect(field(page, 'Nama lengkap')).toHaveValue(LONG_NAME);
 

@@ -84,7 +84,7 @@ test('a throttled guest is told how long to wait, in their language', async ({ s
   await look(page, 'sign-in-throttled-id');
 });
 
-test('an ended stay keeps its screens, read-only, and can still sign out', async ({
+test('an ended stay keeps its screens, read-only, and leads to the next sign-in', async ({
   startResort,
 }) => {
   const resort = await startResort();
@@ -103,8 +103,7 @@ test('an ended stay keeps its screens, read-only, and can still sign out', async
   await expect(field(page, 'Email')).toHaveValue('anna@example.com');
   await expect(page.getByRole('button', { name: 'Save' })).toBeDisabled();
   await press(page, 'Back');
-  await page.getByRole('tab', { name: 'Profile' }).click();
-  await press(page, 'Sign out');
+  await press(page, 'Sign in to a new stay');
   await expect(field(page, 'Reservation code')).toBeVisible();
 });
 

@@ -58,20 +58,31 @@ async function checkGuestIds(db, plans) {
   }
 }
 
+// Every pair of a villa's stays is compared, which is far quicker in numbers than in text.
+const inNumbers = ({ checkIn, checkOut }) => ({
+  checkIn: Date.parse(checkIn),
+  checkOut: Date.parse(checkOut),
+});
+
 async function checkNights({ db, now, resort }, plans, villas) {
   const moving = plans.filter((plan) => takesNewNights(plan) && villas.has(plan.after.villaId));
   if (moving.length === 0) return;
   const villaIds = [...new Set(moving.map(({ after }) => after.villaId))];
   const [from] = moving.map(({ after }) => after.checkIn).sort();
   const stays = afterWrite(await findLiveStays(db, villaIds, from), plans);
-  const byVilla = groupBy(stays.filter(isLive), 'villaId');
+  const spans = stays
+    .filter(isLive)
+    .map((stay) => ({ stay, villaId: stay.villaId, nights: inNumbers(stay) }));
+  const byVilla = groupBy(spans, 'villaId');
   const today = resortDate(now(), resort.utcOffset);
 
   for (const { before, after, problems } of moving) {
-    const nights = before?.checkIn === after.checkIn ? nightsAhead(after, today) : after;
-    const other = byVilla.get(after.villaId).find((s) => s !== after && shareANight(s, nights));
+    const wanted = inNumbers(before?.checkIn === after.checkIn ? nightsAhead(after, today) : after);
+    const other = byVilla
+      .get(after.villaId)
+      .find(({ stay, nights }) => shareANight(nights, wanted) && stay !== after);
     if (!other) continue;
-    const { id, lastName, checkIn, checkOut } = other;
+    const { id, lastName, checkIn, checkOut } = other.stay;
     const villaNumber = villas.get(after.villaId).number;
     problems.push({
       field: 'villaId',

@@ -2,6 +2,7 @@ import { DEPARTMENTS } from '@concierge/rules/departments';
 import { toInstant } from '@concierge/rules/resortTime';
 import { canSignIn, isLive } from '@concierge/rules/stay';
 
+import { mapInBatches } from '../models/batches.js';
 import { findGuestsOfStays } from '../models/guests.js';
 import { insertRows } from '../models/rows.js';
 import { findStaysBy, findStaysWith } from '../models/stays.js';
@@ -94,7 +95,7 @@ async function carryOut(tx, { created, changed, parties }) {
 async function save(tx, inputs, stored) {
   const storedById = new Map(stored.map((stay) => [stay.id, stay]));
   const parties = groupBy(await findGuestsOfStays(tx.db, [...storedById.keys()]), 'reservationId');
-  const plans = inputs.map((input) =>
+  const plans = await mapInBatches(inputs, (input) =>
     planStay(input, storedById.get(input.id), parties.get(input.id)),
   );
   await checkPlans(tx, plans);

@@ -35,6 +35,7 @@ export function DeskScreen() {
   const mayBeOlder =
     past && !isFullSearch && search !== '' && query.data?.length === PAST_STAYS_LISTED;
   const shown = searchStays(query.data ?? [], search).filter((stay) => VIEWS[view](stay, today));
+  const searchPast = { label: t('identity.desk.searchPast'), onPress: () => setView('past') };
 
   return (
     <StaffScreen
@@ -92,6 +93,7 @@ export function DeskScreen() {
             icon="key-outline"
             title={t('identity.desk.none')}
             message={t('identity.desk.noneHint')}
+            action={search && !past ? searchPast : undefined}
           />
         }
       >

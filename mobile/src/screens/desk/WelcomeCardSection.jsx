@@ -4,21 +4,17 @@ import { StyleSheet } from 'react-native';
 import { useResort } from '../../api/resort';
 import { fetchWelcomeCard, reissueCode, unlockStay } from '../../api/stays';
 import { Card, Inline, Notice, SectionHeading, Stack, Text } from '../../components';
-import { useFormat } from '../../hooks/useFormat';
 import { printHtml } from '../../services/print';
 import { ActionButton } from './ActionButton';
 import { welcomeCardHtml } from './welcomeCardHtml';
 
 export function WelcomeCardSection({ stay }) {
-  const { t, i18n } = useTranslation();
-  const format = useFormat();
-  const resortName = useResort().name;
+  const { t } = useTranslation();
+  const resort = useResort();
 
   async function print() {
     const card = await fetchWelcomeCard(stay.id);
-    await printHtml(
-      welcomeCardHtml({ card, stay, resortName, language: i18n.language, t, format }),
-    );
+    await printHtml(welcomeCardHtml({ card, stay, resort }));
   }
 
   return (

@@ -1,6 +1,8 @@
 import { spaceCode } from '@concierge/rules/codes';
+import { i18n } from '../../locales';
 import { colors } from '../../theme';
 import { escapeHtml } from '../../utils/escapeHtml';
+import { createFormat } from '../../utils/format';
 
 const STYLE = `
   @page { margin: 10mm }
@@ -17,18 +19,22 @@ const STYLE = `
 
 /**
  * An A6 card. `card` is the server’s reply, with its QR code as SVG. It names nobody: the last name
- * is the other half of the sign-in, so a card left on a sun bed is not enough to get in.
+ * is the other half of the sign-in, so a card left on a sun bed is not enough to get in. It is for
+ * the guest, so its languages don't follow the desk's.
  */
-export function welcomeCardHtml({ card, stay, resortName, language, t, format }) {
+export function welcomeCardHtml({ card, stay, resort }) {
+  const t = i18n.getFixedT('en');
+  const format = createFormat({ utcOffset: resort.utcOffset, language: 'en', t });
   const say = (key, values) => escapeHtml(t(key, values));
-  return `<!doctype html><html lang="${language}"><meta charset="utf-8"><title>${say('identity.stay.card.heading')}</title>
+  return `<!doctype html><html lang="en"><meta charset="utf-8"><title>${say('identity.stay.card.heading')}</title>
     <style>${STYLE}</style>
     <main>
-      <p class="resort">${escapeHtml(resortName)}</p>
+      <p class="resort">${escapeHtml(resort.name)}</p>
       <h1>${say('identity.card.welcome')}</h1>
       <p>${say('common.home.stay', { villa: stay.villaNumber, day: format.day(stay.checkOut) })}</p>
       ${card.qrSvg}
       <p>${say('identity.card.scan')}</p>
+      <p class="small" lang="id">${say('identity.card.scan', { lng: 'id' })}</p>
       <p class="code">${escapeHtml(spaceCode(card.code))}</p>
       <p class="small">${say('identity.card.orType', { address: card.address })}</p>
       <p class="small">${say('identity.card.keepSafe')}</p>
