@@ -3,7 +3,17 @@ import { MINUTE } from '@concierge/rules/resortTime';
 import { at, ids } from '../server/test/support/sampleResort.js';
 import { book, placesTaken, spaResort } from '../server/test/support/spaResort.js';
 import { chooseTime, confirmButton } from './support/bookings.js';
-import { buttonWith, expect, look, test } from './support/index.js';
+import { buttonWith, expect, look, press, test } from './support/index.js';
+
+async function loseOneReply(resort, page) {
+  let hasLostReply = false;
+  await page.route(`${resort.url}/bookings`, async (route) => {
+    if (hasLostReply || route.request().method() !== 'POST') return route.fallback();
+    hasLostReply = true;
+    await route.fetch();
+    await route.abort();
+  });
+}
 
 test('a guest books an experience in resort time, sees it on Home, and cancels it', async ({
   startResort,
@@ -65,27 +75,87 @@ test('offline a booking fails at once, and a retry after a lost reply books once
   startResort,
 }) => {
   const resort = await startResort();
-  const anna = await chooseTime(resort, 'anna', '/experiences', 'Reef snorkelling', '09:00');
+  const anna = await resort.open('anna');
+  // With no socket, only the retry can tell the app that the booking was made.
+  await anna.routeWebSocket(/\/ws/, () => {});
+  await anna.goto(`${resort.url}/app/experiences`);
+  await buttonWith(anna, 'Reef snorkelling').click();
+  await buttonWith(anna, '09:00').click();
 
   await anna.context().setOffline(true);
   await confirmButton(anna).click();
   await expect(anna.getByText('Booking needs a connection')).toBeVisible();
+  await look(anna, 'book-offline');
   await anna.context().setOffline(false);
   await expect(anna.getByText('You’re offline')).toHaveCount(0);
   expect(await placesTaken(resort, 'snorkelTomorrow')).toBe(0);
 
-  let hasLostReply = false;
-  await anna.route(`${resort.url}/bookings`, async (route) => {
-    if (hasLostReply || route.request().method() !== 'POST') return route.fallback();
-    hasLostReply = true;
-    await route.fetch();
-    await route.abort();
-  });
+  await loseOneReply(resort, anna);
   await confirmButton(anna).click();
   await expect.poll(() => placesTaken(resort, 'snorkelTomorrow')).toBe(1);
   await confirmButton(anna).click();
   await expect(anna.getByText('Tomorrow · 09:00–11:00')).toBeVisible();
   expect(await placesTaken(resort, 'snorkelTomorrow')).toBe(1);
+});
+
+test('a guest who took the last place but lost the reply is told that it is theirs', async ({
+  startResort,
+}) => {
+  const resort = await startResort();
+  const anna = await chooseTime(resort, 'anna', '/spa', 'Balinese massage', '14:00');
+  await loseOneReply(resort, anna);
+
+  await confirmButton(anna).click();
+
+  await expect(anna.getByText('Booked for Thu 11 Mar, 14:00')).toBeVisible();
+  await expect(anna.getByText('Tomorrow · 14:00–15:30')).toBeVisible();
+});
+
+test('My bookings reads offline, though only Home was opened, and can’t cancel there', async ({
+  startResort,
+}) => {
+  const resort = await startResort();
+  await book(await resort.as('anna'), 'massageTomorrow').expect(201);
+  const anna = await resort.open('anna', { path: '/home' });
+  await expect(anna.getByText('Tomorrow 14:00')).toBeVisible();
+  const saved = async () => JSON.stringify(await anna.context().storageState({ indexedDB: true }));
+  await expect.poll(saved).toContain('Balinese massage');
+
+  // The app itself still loads, as it would from the service worker.
+  await anna.route(
+    ({ pathname }) => !pathname.startsWith('/app'),
+    (route) => route.abort(),
+  );
+  await anna.routeWebSocket(/\/ws/, (socket) => socket.close());
+  await anna.goto(`${resort.url}/app/bookings`);
+  await expect(anna.getByText('Tomorrow · 14:00–15:30')).toBeVisible();
+  await expect(anna.getByText('You’re offline')).toBeVisible();
+  await look(anna, 'bookings-offline');
+
+  await press(anna, 'Cancel booking');
+  await look(anna, 'bookings-cancel');
+  await press(anna, 'Yes, cancel it');
+  await expect(anna.getByText('We can’t reach the resort')).toBeVisible();
+  await expect(anna.getByText('Confirmed')).toBeVisible();
+});
+
+test('an admin’s edits reach an open calendar and an open time picker', async ({ startResort }) => {
+  const resort = await startResort(spaResort());
+  const spa = await resort.open('spa', { path: '/staff/calendar' });
+  await expect(spa.getByText('Nothing on this day')).toBeVisible();
+  await look(spa, 'calendar-empty');
+  await buttonWith(spa, 'Next day').click();
+  await expect(spa.getByText('14:00, 15:00, 15:30, 16:00')).toBeVisible();
+  const anna = await chooseTime(resort, 'anna', '/spa', 'Balinese massage', '14:00');
+  const admin = await resort.as('admin');
+
+  await admin.patch(`/staff/resources/${ids.massage}`, { priceIdr: 900_000 }).expect(200);
+  await expect(confirmButton(anna)).toContainText('900,000 IDR');
+
+  await admin.patch(`/staff/slots/${ids.massageTomorrow}`, { archived: true }).expect(200);
+  await expect(spa.getByText('Still available: 15:00, 15:30, 16:00')).toBeVisible();
+  await expect(anna.getByText('No free times during your stay')).toBeVisible();
+  await look(anna, 'book-no-times');
 });
 
 test('the spa sees a booking arrive, moves it and cancels it, and the guest sees each step', async ({

@@ -36,10 +36,13 @@ async function bookFirstFree([slot, ...others], booking) {
   }
 }
 
+/** `booking` is the one made: from the reply or, if that was lost, from the guest's list. */
 export function useBookTime() {
   // One id for every try on a screen, so that a retry after a lost reply can't book twice.
   const [clientId] = useState(newId);
-  return useMutation({
+  const { data: bookings } = useBookings();
+  const attempt = useMutation({
+    onMutate: () => ({ before: bookings }),
     mutationFn({ slots, ...booking }) {
       if (!isOnline()) throw Object.assign(new Error(), { status: 0, error: 'offline' });
       return bookFirstFree(slots, { ...booking, clientId });
@@ -47,6 +50,13 @@ export function useBookTime() {
     onSuccess: (booking) => void onBookingChanged(booking),
     onError: ({ status }) => void (status && refetch(['slots'])),
   });
+
+  const { data, error, variables, context } = attempt;
+  const isFromAttempt = ({ id, slotId }) =>
+    variables.slots.some((slot) => slot.id === slotId) &&
+    context.before?.every((earlier) => earlier.id !== id);
+  const unanswered = error?.status === 0 ? bookings?.find(isFromAttempt) : undefined;
+  return { ...attempt, booking: data ?? unanswered };
 }
 
 const useBookingChange = (send) =>

@@ -25,6 +25,7 @@ export function BookingCard({ booking, mayCancel }) {
   const details = [
     partySize > 1 && t('bookings.guests', { count: partySize }),
     staffName && t('bookings.with', { name: staffName }),
+    unitPriceIdr > 0 && booking.status !== 'cancelled' && format.money(unitPriceIdr * partySize),
   ].filter(Boolean);
 
   async function cancel() {
@@ -50,13 +51,10 @@ export function BookingCard({ booking, mayCancel }) {
             {format.relativeDay(start)} · {format.time(start)}–{format.time(end)}
           </Text>
           {details.length > 0 && <Text variant="small">{details.join(' · ')}</Text>}
-          {unitPriceIdr > 0 && booking.status !== 'cancelled' && (
-            <Text variant="small">{format.money(unitPriceIdr * partySize)}</Text>
-          )}
         </Stack>
       </Inline>
       {note ? <Text variant="small">“{note}”</Text> : null}
-      <Inline spread>
+      <Inline spread wrap gap="none">
         <BookingStatus status={booking.status} />
         {mayCancel && !stayEnded && !isTooLate && (
           <Button

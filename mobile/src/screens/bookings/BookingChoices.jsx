@@ -62,26 +62,18 @@ export function BookingChoices({ form: { control }, resource, slots, times }) {
   );
 }
 
-/** What the guest should know of this time before confirming it. */
-export function BookingTerms({ resource, start, now }) {
+export function CancellationTerms({ resource, start, now }) {
   const { t } = useTranslation();
   const format = useFormat();
   const booking = { ...resource, start };
 
-  return (
-    <>
-      {isPastCutoff(booking, now) ? (
-        <Notice tone="warning" icon="clock-alert-outline" message={t('bookings.insideCutoff')} />
-      ) : (
-        <Text variant="small" center>
-          {t('bookings.cancelUntil', { when: format.dateTime(cancelDeadline(booking)) })}
-        </Text>
-      )}
-      {resource.needsApproval && (
-        <Text variant="small" center>
-          {t('bookings.needsApproval')}
-        </Text>
-      )}
-    </>
+  return isPastCutoff(booking, now) ? (
+    <Text variant="smallStrong" color="amber" center>
+      {t('bookings.insideCutoff')}
+    </Text>
+  ) : (
+    <Text variant="small" center>
+      {t('bookings.cancelUntil', { when: format.dateTime(cancelDeadline(booking)) })}
+    </Text>
   );
 }

@@ -1,26 +1,42 @@
 import { freeTimes, givesEnoughNotice, newBookingSchema } from '@concierge/rules/bookings';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useBookTime, useResources, useSlots } from '../../api/bookings';
 import { describeError } from '../../api/describeError';
-import { Button, Card, EmptyState, QueryState, Screen, Text, toast } from '../../components';
-import { FormError, useLeaveGuard, useZodForm } from '../../components/form';
+import {
+  Button,
+  Card,
+  EmptyState,
+  Notice,
+  QueryState,
+  Screen,
+  Text,
+  toast,
+} from '../../components';
+import { useLeaveGuard, useZodForm } from '../../components/form';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import { haptics } from '../../services/haptics';
-import { BookingChoices, BookingTerms } from './BookingChoices';
+import { BookingChoices, CancellationTerms } from './BookingChoices';
 import { ResourceSummary } from './ResourceSummary';
 import { useDeskAction } from './useDeskAction';
 
 const detailsSchema = newBookingSchema.pick({ partySize: true, note: true });
+
+function Failure({ error }) {
+  const { t } = useTranslation();
+  const message = error.error === 'offline' ? t('bookings.needsConnection') : describeError(error);
+  return <Notice role="alert" tone="danger" icon="alert-circle-outline" message={message} />;
+}
 
 function BookingForm({ resource }) {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
   const query = useSlots(resource.id);
-  const booking = useBookTime();
+  const { mutate, isPending, error, variables, booking } = useBookTime();
   const deskAction = useDeskAction(resource.type);
   const form = useZodForm(detailsSchema, { start: null, gender: '', partySize: 1, note: '' });
   const choices = useWatch({ control: form.control });
@@ -31,30 +47,29 @@ function BookingForm({ resource }) {
   const time = times.find(({ start }) => start === choices.start);
   const total = resource.priceIdr * choices.partySize;
 
-  const confirm = form.handleSubmit(async (details) => {
-    try {
-      const { status, start } = await booking.mutateAsync({ ...details, slots: time.slots });
-      haptics.success();
-      toast(t(`bookings.done.${status}`, { when: format.dateTime(start) }));
-      allowLeaving();
-      router.dismissTo('/bookings');
-    } catch (failure) {
-      const message =
-        failure.error === 'offline' ? t('bookings.needsConnection') : describeError(failure);
-      form.setError('root.server', { message });
-    }
+  const confirm = form.handleSubmit((details) => mutate({ ...details, slots: time.slots }));
+  const celebrate = useEffectEvent(() => {
+    haptics.success();
+    toast(t(`bookings.done.${booking.status}`, { when: format.dateTime(booking.start) }));
+    allowLeaving();
+    router.dismissTo('/bookings');
   });
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- an effect event is not a dependency
+  useEffect(() => void (booking?.id && celebrate()), [booking?.id]);
+
+  // A refusal is about the time that was tried, so it goes once another is chosen.
+  const failure = variables?.slots[0].start === choices.start && error;
 
   const footer = (
     <>
-      <FormError form={form} />
-      {time && <BookingTerms resource={resource} start={time.start} now={now} />}
+      {failure && <Failure error={failure} />}
+      {time && <CancellationTerms resource={resource} start={time.start} now={now} />}
       {slots.length > 0 && (
         <Button
           label={t(time ? 'bookings.confirm' : 'bookings.chooseTime')}
           detail={time && total > 0 ? format.money(total) : undefined}
           disabled={!time}
-          loading={booking.isPending}
+          loading={isPending}
           onPress={confirm}
         />
       )}
@@ -66,6 +81,7 @@ function BookingForm({ resource }) {
       <Card>
         <ResourceSummary resource={resource} />
         {resource.description ? <Text color="muted">{resource.description}</Text> : null}
+        {resource.needsApproval && <Text variant="small">{t('bookings.needsApproval')}</Text>}
       </Card>
       {query.isPaused && !query.data ? (
         <EmptyState icon="wifi-off" title={t('bookings.needsConnection')} />

@@ -37,7 +37,7 @@ export function CalendarCard({ booking, showDay, onMove }) {
       </Inline>
       <Stack gap="none">
         <Text variant="strong">
-          {guestName} · {t('bookings.calendar.villa', { number: villaNumber })}
+          {guestName} · {t('messaging.villa', { number: villaNumber })}
         </Text>
         <Text variant="small">
           {[resourceName, t('bookings.guests', { count: partySize }), staffName]
@@ -67,7 +67,7 @@ export function CalendarCard({ booking, showDay, onMove }) {
           <Button
             compact
             variant="secondary"
-            label={t('common.cancel')}
+            label={t('bookings.calendar.cancel')}
             onPress={cancel}
             style={styles.action}
           />

@@ -6,6 +6,11 @@ import { Button, EmptyState, Notice, QueryState, Sheet, Text, toast } from '../.
 import { useFormat } from '../../hooks/useFormat';
 import { TimePicker } from './TimePicker';
 
+const timesOf = (slots) =>
+  slots
+    .map(({ id, start, staffName }) => ({ value: id, start, detail: staffName }))
+    .sort((a, b) => `${a.start} ${a.detail}`.localeCompare(`${b.start} ${b.detail}`));
+
 export function MoveSheet({ booking, onClose }) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -28,7 +33,7 @@ export function MoveSheet({ booking, onClose }) {
       {move.error && <Notice role="alert" tone="danger" message={describeError(move.error)} />}
       <Button
         label={t('bookings.calendar.moveHere')}
-        disabled={!slotId}
+        disabled={!query.data?.some(({ id }) => id === slotId)}
         loading={move.isPending}
         onPress={save}
       />
@@ -52,17 +57,7 @@ export function MoveSheet({ booking, onClose }) {
           <EmptyState icon="calendar-remove-outline" title={t('bookings.calendar.nowhereToMove')} />
         }
       >
-        {(slots) => (
-          <TimePicker
-            times={slots.map(({ id, start, staffName }) => ({
-              value: id,
-              start,
-              detail: staffName,
-            }))}
-            value={slotId}
-            onChange={setSlotId}
-          />
-        )}
+        {(slots) => <TimePicker times={timesOf(slots)} value={slotId} onChange={setSlotId} />}
       </QueryState>
     </Sheet>
   );

@@ -4,12 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { useResort } from '../../api/resort';
 import { ChipRow, SectionHeading } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
+import { useLayout } from '../../hooks/useLayout';
 
 /** A day, then one of its `times`: `{value, start, detail?}`. Changing the day clears the choice. */
 export function TimePicker({ times, value, onChange }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { utcOffset } = useResort();
+  // A mouse cannot swipe a row sideways.
+  const { isWide } = useLayout();
   const [chosenDay, setChosenDay] = useState(null);
 
   const dayOf = ({ start }) => resortDate(Date.parse(start), utcOffset);
@@ -21,6 +24,7 @@ export function TimePicker({ times, value, onChange }) {
     <>
       <SectionHeading title={t('bookings.day')} />
       <ChipRow
+        wrap={isWide}
         options={days.map((each) => ({ value: each, label: format.relativeDay(each) }))}
         value={day}
         onChange={(each) => {

@@ -1,0 +1,104 @@
+import { hasStarted, placesLeft } from '@concierge/rules/bookings';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { EmptyState, SectionHeading, Stack, Text } from '../../components';
+import { useFormat } from '../../hooks/useFormat';
+import { useLayout } from '../../hooks/useLayout';
+import { useNow } from '../../hooks/useNow';
+import { colors, radii, spacing } from '../../theme';
+import { CalendarCard } from './CalendarCard';
+
+const NARROWEST_LANE = 300;
+
+/** A lane for each `resource` or member of `staff`, the busy ones first. */
+function lanesOf({ bookings, freeSlots }, by, now) {
+  const free = freeSlots.filter((slot) => !hasStarted(slot, now));
+  const idOf = (record) => record[`${by}Id`];
+  const names = new Map([...bookings, ...free].map((each) => [idOf(each), each[`${by}Name`]]));
+  return [...names].map(([id, name]) => ({
+    id,
+    name,
+    bookings: bookings.filter((booking) => idOf(booking) === id),
+    freeSlots: free.filter((slot) => idOf(slot) === id),
+  }));
+}
+
+function FreeTimes({ slots }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const describe = (slot) =>
+    slot.booked > 0
+      ? `${format.time(slot.start)} (${t('bookings.left', { left: placesLeft(slot) })})`
+      : format.time(slot.start);
+
+  return (
+    <View style={styles.free}>
+      <Text variant="small">
+        {t('bookings.calendar.free', { times: [...new Set(slots.map(describe))].join(', ') })}
+      </Text>
+    </View>
+  );
+}
+
+function Lane({ name, bookings, freeSlots = [], ...cardProps }) {
+  const { t } = useTranslation();
+  const { width } = useLayout();
+  const perRow = Math.max(1, Math.floor((width - spacing.xl) / NARROWEST_LANE));
+
+  return (
+    <Stack gap="sm" style={[styles.lane, { width: `${100 / perRow}%` }]}>
+      <SectionHeading title={name ?? t('bookings.calendar.unassigned')} />
+      {bookings.map((booking) => (
+        <CalendarCard key={booking.id} booking={booking} {...cardProps} />
+      ))}
+      {freeSlots.length > 0 && <FreeTimes slots={freeSlots} />}
+    </Stack>
+  );
+}
+
+export function CalendarLanes({ day, by, onMove }) {
+  const { t } = useTranslation();
+  const lanes = lanesOf(day, by, useNow());
+  const otherDaysRequests = day.requests.filter(
+    ({ id }) => !day.bookings.some((each) => each.id === id),
+  );
+
+  return (
+    <>
+      <View style={styles.lanes}>
+        {otherDaysRequests.length > 0 && (
+          <Lane
+            name={t('bookings.calendar.toConfirm')}
+            bookings={otherDaysRequests}
+            showDay
+            onMove={onMove}
+          />
+        )}
+        {lanes.map(({ id, ...lane }) => (
+          <Lane key={id} onMove={onMove} {...lane} />
+        ))}
+      </View>
+      {lanes.length === 0 && (
+        <EmptyState icon="calendar-blank-outline" title={t('bookings.calendar.empty')} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  lanes: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.md,
+    marginHorizontal: -spacing.sm,
+  },
+  lane: { paddingHorizontal: spacing.sm },
+  free: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.lg,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.outline,
+  },
+});
