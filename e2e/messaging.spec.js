@@ -117,6 +117,9 @@ test('a queued photo survives a restart, and arrives upright with a caption', as
 }) => {
   const resort = await startResort();
   const anna = await resort.open('anna', { path: '/thread/front' });
+  await button(anna, 'Add a photo').click();
+  await look(anna, 'photo-picker');
+  await anna.keyboard.press('Escape');
   await attach(anna, Buffer.from('a shopping list'));
   await expect(anna.getByText('We couldn’t open that as a photo')).toBeVisible();
 
@@ -155,4 +158,16 @@ test('a refused message says why and can be sent again, and an overlong one is s
 
   await button(anna, 'Try again').click();
   await expect.poll(() => storedBodies(resort)).toEqual(['Not held up', 'Refused at first']);
+});
+
+test('at a keyboard Enter sends, and Shift+Enter starts a new line', async ({ startResort }) => {
+  const resort = await startResort();
+  const { threadId } = await write(resort, 'anna', 'When is the boat?');
+  const desk = await resort.open('front', { path: `/staff/thread/${threadId}`, size: 'tablet' });
+
+  for (const key of ['Enter', '9', 'Shift+Enter', '5', 'Enter']) await composer(desk).press(key);
+
+  await expect.poll(() => storedBodies(resort)).toEqual(['When is the boat?', '9\n5']);
+  await expect(composer(desk)).toBeFocused();
+  await expect(composer(desk)).toHaveValue('');
 });

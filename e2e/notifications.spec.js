@@ -1,6 +1,7 @@
 import { findRow } from '../server/models/rows.js';
 import { ids } from '../server/test/support/sampleResort.js';
-import { button, expect, look, test } from './support/index.js';
+import { book, spaResort } from '../server/test/support/spaResort.js';
+import { button, buttonWith, expect, look, shown, test } from './support/index.js';
 import { bubbles, post, reply, type, write } from './support/messaging.js';
 
 test('a reply raises a notification that opens its thread, unless they are off', async ({
@@ -47,4 +48,26 @@ test('an order on its way raises one notification, which opens the order', async
 
   await anna.getByRole('button', { name: /We’re bringing it to you now/ }).click();
   await expect(anna).toHaveURL(new RegExp(`/orders/${order.id}$`));
+});
+
+test('a moved booking and a started request each raise a notification that opens it', async ({
+  startResort,
+}) => {
+  const resort = await startResort(spaResort());
+  const { body: facial } = await book(await resort.as('anna'), 'facial1600').expect(201);
+  const restock = await post(resort, 'anna', '/requests', { kind: 'minibar' });
+  const anna = await resort.open('anna', { path: '/thread/front' });
+  await type(anna, 'Hello');
+  await resort.open('front', { path: '/staff/inbox' });
+  await expect(anna.getByText('Delivered')).toBeVisible();
+
+  const spa = await resort.as('spa');
+  await spa.post(`/staff/bookings/${facial.id}/move`, { slotId: ids.facial1530 }).expect(200);
+  await buttonWith(anna, 'Confirmed for Thu 11 Mar, 15:30').click();
+  await expect(shown(anna, 'Tomorrow · 15:30–16:30')).toBeVisible();
+
+  const housekeeping = await resort.as('housekeeping');
+  await housekeeping.patch(`/staff/requests/${restock.id}`, { status: 'in_progress' }).expect(200);
+  await buttonWith(anna, 'We’re taking care of it now').click();
+  await expect(anna.getByText('Your restock is on its way')).toBeVisible();
 });

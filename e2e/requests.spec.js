@@ -1,4 +1,6 @@
 import { MINUTE } from '@concierge/rules/resortTime';
+
+import { ids } from '../server/test/support/sampleResort.js';
 import { button, expect, look, test } from './support/index.js';
 import { attach, bubbles, post, reply, sidewaysPhoto, write } from './support/messaging.js';
 
@@ -59,8 +61,7 @@ test('the room board shows restocks, and asks before clearing a Do Not Disturb',
   const board = await resort.open('housekeeping', { path: '/staff/rooms', size: 'tablet' });
   await expect(board.getByText('Extra sparkling water')).toBeVisible();
   await look(board, 'room-board');
-  await board.setViewportSize({ width: 390, height: 844 });
-  await look(board, 'room-board');
+  await expect(board.getByRole('main')).toContainText(/To cleanVilla 7.*disturbedVilla 12/);
 
   await button(board, 'Start').click();
   await expect(jonas.getByText('Your restock is on its way')).toBeVisible();
@@ -69,6 +70,7 @@ test('the room board shows restocks, and asks before clearing a Do Not Disturb',
 
   const villa = board.getByRole('group', { name: 'Villa 12' });
   await button(villa, 'Mark done').click();
+  await look(board, 'room-board-question');
   await button(board, 'Clear it').click();
   await expect(villa).toContainText('No request');
 });
@@ -97,4 +99,19 @@ test('offline, a room status fails visibly and a restock waits, then joins the v
   await expect(anna.getByText('no second request was made')).toBeVisible();
   await expect(anna.getByText('From Jonas')).toBeVisible();
   await expect(anna.getByText('Not sent yet')).toHaveCount(0);
+});
+
+test('a guest who has checked out is sent to the desk for a restock or a booking', async ({
+  startResort,
+}) => {
+  const resort = await startResort();
+  const front = await resort.as('front');
+  await front.patch(`/staff/reservations/${ids.mullerStay}`, { status: 'checked_out' }).expect(200);
+
+  const anna = await resort.open('anna', { path: '/restock' });
+  await expect(button(anna, 'Message the front desk')).toBeVisible();
+  await look(anna, 'restock-unavailable');
+
+  await anna.goto(`${resort.url}/app/book/${ids.massage}?type=treatment`);
+  await expect(button(anna, 'Message the spa')).toBeVisible();
 });

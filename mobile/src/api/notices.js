@@ -1,10 +1,15 @@
 import { i18n } from '../locales';
+import { createFormat } from '../utils/format';
+import { currentResort } from './resort';
 
 const threadPath = (department) => `/thread/${department}`;
 
+const dateTime = (instant) =>
+  createFormat({ ...currentResort(), language: i18n.language, t: i18n.t }).dateTime(instant);
+
 /**
  * What each event is worth telling a guest, if anything. `path` opens on a tap, and `alsoShownOn`
- * lists the beginnings of other paths whose screens show the change by themselves.
+ * matches the other paths whose screens show the change by themselves.
  */
 export const noticeFor = {
   'message.new': ({ senderType, threadId, department, body }) =>
@@ -13,7 +18,7 @@ export const noticeFor = {
       title: i18n.t(`common.departments.${department}`),
       body,
       path: threadPath(department),
-      alsoShownOn: ['/messages'],
+      alsoShownOn: /^\/messages$/,
     },
 
   'request.update': ({ id, kind, status, department }) =>
@@ -22,7 +27,7 @@ export const noticeFor = {
       title: i18n.t(`messaging.requests.kinds.${kind}`),
       body: i18n.t(`messaging.notices.request.${status}`),
       path: kind === 'minibar' ? '/restock' : threadPath(department),
-      alsoShownOn: kind === 'minibar' ? [] : ['/special-request'],
+      alsoShownOn: kind === 'special' ? /^\/special-request$/ : null,
     },
 
   'order.status': ({ id, number, status }) =>
@@ -31,15 +36,15 @@ export const noticeFor = {
       title: i18n.t('messaging.notices.order.title', { number }),
       body: i18n.t(`messaging.notices.order.${status}`),
       path: `/orders/${id}`,
-      alsoShownOn: ['/orders'],
+      alsoShownOn: /^\/orders$/,
     },
 
-  'booking.update': ({ id, resourceName, status }) =>
-    ['confirmed', 'cancelled'].includes(status) && {
+  'booking.update': ({ id, resourceName, status, start }) =>
+    status !== 'completed' && {
       id,
       title: resourceName,
-      body: i18n.t(`messaging.notices.booking.${status}`),
+      body: i18n.t(`messaging.notices.booking.${status}`, { when: dateTime(start) }),
       path: '/bookings',
-      alsoShownOn: ['/book/'],
+      alsoShownOn: /^\/book\//,
     },
 };

@@ -5,7 +5,7 @@ import { EmptyState, listPadding, QueryState, SectionHeading, StaffScreen } from
 import { useNow } from '../../hooks/useNow';
 import { usePerson } from '../../stores/session';
 import { spacing } from '../../theme';
-import { LastMessageTime, ThreadCard } from '../messages/ThreadCard';
+import { ThreadCard } from '../messages/ThreadCard';
 import { StaffRequestCard } from './StaffRequestCard';
 import { useInbox } from './useInbox';
 import { WaitingBadge, waitingTone } from './WaitingBadge';
@@ -19,17 +19,13 @@ function InboxThread({ thread, now }) {
     <ThreadCard
       title={t('messaging.inbox.who', thread)}
       tone={waitingTone(waitingSince, now)}
-      corner={
-        waitingSince ? (
-          <WaitingBadge since={waitingSince} now={now} />
-        ) : (
-          <LastMessageTime at={lastMessageAt} />
-        )
-      }
+      at={lastMessageAt}
       lastMessage={lastMessage}
       unread={unreadStaff}
       onPress={() => router.push(`/staff/thread/${id}`)}
-    />
+    >
+      {waitingSince && <WaitingBadge since={waitingSince} now={now} />}
+    </ThreadCard>
   );
 }
 

@@ -25,7 +25,7 @@ export function StaffRequestCard({ request, now, style, children }) {
       </Stack>
       {photoId && <SentPhoto photoId={photoId} />}
       {children}
-      <Inline>
+      <Inline wrap>
         {threadId && (
           <Button
             compact
@@ -51,5 +51,5 @@ export function StaffRequestCard({ request, now, style, children }) {
 
 const styles = StyleSheet.create({
   details: { flexGrow: 1 },
-  action: { flex: 1 },
+  action: { flexGrow: 1, minWidth: '45%' },
 });

@@ -76,7 +76,7 @@ export function UnsentBubble({ entry }) {
       body={entry.payload.body}
       photo={entry.payload.hasPhoto && <QueuedPhoto entryId={entry.id} />}
     >
-      <Inline style={styles.footnote}>
+      <Inline wrap style={styles.footnote}>
         <Mark icon={icon} label={label} color={entry.state === 'refused' ? 'red' : 'amber'} />
         {entry.state !== 'refused' && <UnsentActions entry={entry} />}
       </Inline>

@@ -5,17 +5,16 @@ import { useStayEnded } from '../../stores/session';
 import { colors, sizes, type } from '../../theme';
 import { AttachedPhoto, PhotoPicker } from './PhotoPicker';
 import { useDraft } from './useDraft';
-import { useGrowingField } from './useGrowingField';
+import { useMessageField } from './useMessageField';
 import { useTellTyping } from './useTyping';
-
-const FIELD_HEIGHTS = { minHeight: 52, maxHeight: 52 + 4 * type.input.lineHeight };
 
 /** `address` is `{ department }` for a guest and `{ threadId }` for staff. */
 export function Composer({ address, threadId }) {
   const { t } = useTranslation();
   const draft = useDraft('message', address);
   const tellTyping = useTellTyping(threadId);
-  const growing = useGrowingField(draft.text, FIELD_HEIGHTS);
+  const canSend = !draft.isEmpty && !draft.error;
+  const fieldProps = useMessageField(draft.text, () => canSend && draft.send());
   if (useStayEnded()) return null;
 
   return (
@@ -45,14 +44,15 @@ export function Composer({ address, threadId }) {
             tellTyping();
           }}
           style={styles.field}
-          {...growing}
+          inputStyle={styles.input}
+          {...fieldProps}
         />
         <View style={styles.beside}>
           <IconButton
             variant="accent"
             icon="send"
             label={t('messaging.thread.send')}
-            disabled={draft.isEmpty || Boolean(draft.error)}
+            disabled={!canSend}
             onPress={draft.send}
           />
         </View>
@@ -65,4 +65,5 @@ const styles = StyleSheet.create({
   bar: { alignItems: 'flex-end' },
   beside: { width: sizes.touch, height: sizes.button, justifyContent: 'center' },
   field: { flex: 1 },
+  input: { minHeight: 52, maxHeight: 52 + 4 * type.input.lineHeight },
 });

@@ -5,7 +5,7 @@ import { useThreads } from '../../api/threads';
 import { Badge, QueryState, Screen, SectionHeading } from '../../components';
 import { useOutboxEntries } from '../../stores/outbox';
 import { DEPARTMENT_ICONS } from './departments';
-import { LastMessageTime, ThreadCard } from './ThreadCard';
+import { ThreadCard } from './ThreadCard';
 import { useUnsentStatus } from './Unsent';
 
 function UnsentBadge({ entry }) {
@@ -23,7 +23,7 @@ function DepartmentCard({ department, thread }) {
     <ThreadCard
       icon={DEPARTMENT_ICONS[department]}
       title={t(`common.departments.${department}`)}
-      corner={thread && !newest && <LastMessageTime at={thread.lastMessageAt} />}
+      at={!newest && thread?.lastMessageAt}
       lastMessage={
         newest ? { senderType: 'guest', body: newest.payload.body } : thread?.lastMessage
       }

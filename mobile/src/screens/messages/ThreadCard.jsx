@@ -5,7 +5,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { usePerson } from '../../stores/session';
 import { spacing } from '../../theme';
 
-export function LastMessageTime({ at }) {
+function LastMessageTime({ at }) {
   const format = useFormat();
   const isToday = format.date(at) === format.date(format.today());
   return (
@@ -16,7 +16,7 @@ export function LastMessageTime({ at }) {
 }
 
 /** One thread in a list. `hint` stands in for the last message of a thread that has none. */
-export function ThreadCard({ icon, title, corner, lastMessage, hint, unread, children, ...props }) {
+export function ThreadCard({ icon, title, at, lastMessage, hint, unread, children, ...props }) {
   const { t } = useTranslation();
   const isOurs = lastMessage?.senderType === usePerson().role;
   const preview = isOurs ? t('messaging.list.you', lastMessage) : (lastMessage?.body ?? hint);
@@ -26,19 +26,21 @@ export function ThreadCard({ icon, title, corner, lastMessage, hint, unread, chi
       <Inline gap="md">
         {icon && <IconPlate icon={icon} />}
         <Stack gap="xxs" grow>
-          <Inline spread wrap gap="xs">
-            <Text variant="strong">{title}</Text>
-            {corner}
+          <Inline wrap gap="xs" style={styles.top}>
+            <Text variant="strong" style={styles.title}>
+              {title}
+            </Text>
+            {at && <LastMessageTime at={at} />}
           </Inline>
           <Text variant="small" color={unread ? 'ink' : 'muted'} numberOfLines={2}>
             {preview}
           </Text>
           {(unread > 0 || Boolean(children)) && (
-            <Inline wrap style={styles.badges}>
+            <Inline wrap gap="xs" style={styles.badges}>
+              {children}
               {unread > 0 && (
                 <Badge icon="circle-medium" label={t('messaging.list.unread', { count: unread })} />
               )}
-              {children}
             </Inline>
           )}
         </Stack>
@@ -48,6 +50,8 @@ export function ThreadCard({ icon, title, corner, lastMessage, hint, unread, chi
 }
 
 const styles = StyleSheet.create({
+  top: { alignItems: 'baseline' },
+  title: { flexGrow: 1, flexBasis: '65%' },
   whole: { flexShrink: 0 },
   badges: { marginTop: spacing.xs },
 });

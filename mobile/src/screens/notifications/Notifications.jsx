@@ -8,7 +8,7 @@ import { useDeliveryReceipts } from '../messages/useReceipts';
 import { NoticeBanner } from './NoticeBanner';
 
 const isShownAt = (pathname, { path, alsoShownOn }) =>
-  focusManager.isFocused() && [path, ...alsoShownOn].some((start) => pathname.startsWith(start));
+  focusManager.isFocused() && (pathname === path || alsoShownOn?.test(pathname));
 
 function GuestNotifications() {
   const enabled = useNotificationsEnabled();
@@ -25,14 +25,14 @@ function GuestNotifications() {
     if (!enabled) return void PushService.unregister();
     PushService.register({ isOnScreen: (notice) => isShownAt(currentPath.current, notice) });
     return PushService.onReceive((notice) => {
-      if (notice.tapped) router.push(notice.path);
+      if (notice.tapped) router.navigate(notice.path);
       else if (!notice.shown) setBanner(notice);
     });
   }, [enabled]);
 
   function open() {
     closeBanner();
-    router.push(banner.path);
+    router.navigate(banner.path);
   }
 
   if (!banner || banner.path === pathname) return null;

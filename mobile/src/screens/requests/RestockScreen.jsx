@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useMe } from '../../api/me';
 import { isUnfinished } from '../../api/requests';
 import { Button, EmptyState, Input, Loading, Screen, SectionHeading } from '../../components';
+import { useOnline } from '../../stores/connection';
 import { useDraft } from '../messages/useDraft';
 import { GuestRequestCard, UnsentRequestCard, useRequestsOfKind } from './GuestRequestCard';
 
@@ -11,6 +12,7 @@ export function RestockScreen() {
   const stay = useMe().data?.stay;
   const { query, requests, unsent } = useRequestsOfKind('minibar');
   const draft = useDraft('request', { kind: 'minibar' });
+  const online = useOnline();
   const open = requests.find(isUnfinished);
   const frame = {
     title: t('messaging.requests.kinds.minibar'),
@@ -19,7 +21,8 @@ export function RestockScreen() {
   };
 
   if (open || unsent.length > 0) {
-    const stage = open?.status ?? 'unsent';
+    const isSending = online && unsent[0]?.state === 'waiting';
+    const stage = open?.status ?? (isSending ? 'sending' : 'unsent');
     return (
       <Screen {...frame}>
         <EmptyState

@@ -3,12 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { refetch } from '../../api/queryClient';
 import { isUnfinished, useRequests } from '../../api/requests';
 import { useRooms } from '../../api/rooms';
-import { EmptyState, QueryState, SectionHeading, StaffScreen } from '../../components';
+import { EmptyState, Notice, QueryState, SectionHeading, StaffScreen } from '../../components';
 import { useLayout } from '../../hooks/useLayout';
 import { useNow } from '../../hooks/useNow';
 import { spacing } from '../../theme';
 import { StaffRequestCard } from '../inbox/StaffRequestCard';
 import { RoomBadge, RoomCard } from './RoomCard';
+import { ROOM_LOOKS } from './roomStatuses';
 
 const GAP = spacing.sm;
 
@@ -56,11 +57,38 @@ function Restocks({ requests, villas }) {
   );
 }
 
+/** The grid keeps each villa in its place, so this says at a glance which ones to look for. */
+function Summary({ villas }) {
+  const { t } = useTranslation();
+  const groups = ['clean_requested', 'dnd']
+    .map((id) => ({
+      id,
+      numbers: villas.filter(({ roomStatus }) => roomStatus === id).map(({ number }) => number),
+    }))
+    .filter(({ numbers }) => numbers.length > 0);
+  if (groups.length === 0) return null;
+
+  return (
+    <Grid items={groups} narrowest={300}>
+      {({ id, numbers }) => (
+        <Notice
+          {...ROOM_LOOKS[id]}
+          title={t(`messaging.board.summary.${id}`)}
+          message={t('messaging.board.villaList', {
+            count: numbers.length,
+            numbers: numbers.join(', '),
+          })}
+          style={styles.card}
+        />
+      )}
+    </Grid>
+  );
+}
+
 export function RoomBoardScreen() {
   const { t } = useTranslation();
   const rooms = useRooms();
   const requests = useRequests();
-  const toClean = (villas) => villas.filter(({ roomStatus }) => roomStatus === 'clean_requested');
 
   return (
     <StaffScreen wide title={t('common.staff.tools.rooms')} onRefresh={() => refetch([])}>
@@ -77,13 +105,11 @@ export function RoomBoardScreen() {
       >
         {(villas) => (
           <>
+            <Summary villas={villas} />
             <QueryState query={requests}>
               {(all) => <Restocks requests={all} villas={villas} />}
             </QueryState>
-            <SectionHeading
-              title={t('messaging.board.villas')}
-              detail={t('messaging.board.toClean', { count: toClean(villas).length })}
-            />
+            <SectionHeading title={t('messaging.board.villas')} />
             <Grid items={villas} narrowest={160} fewest={2}>
               {(villa) => <RoomCard villa={villa} style={styles.card} />}
             </Grid>

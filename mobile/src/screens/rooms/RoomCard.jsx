@@ -4,7 +4,7 @@ import { useMarkRoomDone } from '../../api/rooms';
 import { Badge, Button, Card, confirm, Stack, Text } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { useLayout } from '../../hooks/useLayout';
-import { spacing } from '../../theme';
+import { colors, spacing } from '../../theme';
 import { ROOM_LOOKS } from './roomStatuses';
 
 const NARROWEST_WITH_ICON = 360;
@@ -40,7 +40,7 @@ export function RoomCard({ villa, style }) {
       role="group"
       aria-label={name}
       tone={isSet && ROOM_LOOKS[roomStatus].tone}
-      style={[styles.card, style]}
+      style={[styles.card, !isSet && styles.quiet, style]}
     >
       <Stack gap="xs" style={styles.details}>
         <Text variant="heading">{name}</Text>
@@ -68,5 +68,6 @@ export function RoomCard({ villa, style }) {
 
 const styles = StyleSheet.create({
   card: { padding: spacing.md },
+  quiet: { backgroundColor: colors.clear, boxShadow: 'none' },
   details: { flexGrow: 1 },
 });
