@@ -118,15 +118,19 @@ test('“Order again” refills the cart and names what is no longer on offer', 
   const guest = await resort.as('anna');
   const order = await placeOrder(guest, [line('nasiGoreng', 2, ['friedEgg']), line('coconut')]);
   await guest.post(`/orders/${order.id}/cancel`, {}).expect(200);
-  for (let count = 0; count < 20; count++) await placeOrder(guest, [line('lassi')]);
+  const cook = await resort.as('kitchen');
+  for (let count = 0; count < 20; count++) {
+    const { tickets } = await placeOrder(guest, [line('lassi')]);
+    if (count < 19) await advanceTo(cook, tickets[0], 'delivered');
+  }
   await changeDish(resort, ids.coconut, { available: false });
   const anna = await resort.open('anna', { path: '/orders' });
 
-  await buttonWith(anna, 'Show earlier orders').click();
-  await expect(buttonWith(anna, 'Order again')).toBeEnabled();
-  await buttonWith(anna, 'Order again').scrollIntoViewIfNeeded();
+  await expect(buttonWith(anna, 'Your order is placed')).toContainText('1 × Mango lassi');
   await look(anna, 'orders');
-  await buttonWith(anna, 'Order again').click();
+  await buttonWith(anna, 'Show earlier orders').click();
+  await expect(buttonWith(anna, 'Order again')).toHaveCount(20);
+  await buttonWith(anna, 'Order again').last().click();
   await expect(shown(anna, 'Young coconut · Sold out')).toBeVisible();
   await look(anna, 'cart-refilled');
   await expect(buttonWith(anna, 'Place order')).toContainText('200,000 IDR');

@@ -164,6 +164,7 @@ test('a new total is charged only once the guest accepts it', async ({ startReso
 
   await expect(shown(anna, 'changed from 125,000 IDR to 130,000 IDR')).toBeVisible();
   expect(await ordersOf(resort, 'anna')).toEqual([]);
+  await expect(anna.getByRole('group', { name: 'Juice Bar' })).toContainText('45,000 IDR');
   await look(anna, 'order-new-total');
   await buttonWith(anna, 'Accept').click();
   await expectOneOrder(resort, anna, 130_000);

@@ -11,8 +11,8 @@ import { spacing } from '../../theme';
 import { InboxButton } from '../inbox/InboxButton';
 import { BoardColumns } from './BoardColumns';
 import { BoardWarnings } from './BoardWarnings';
-import { OutletFilter } from './OutletFilter';
-import { SoldOutControl } from './SoldOutControl';
+import { OutletChip, OutletSheet } from './OutletFilter';
+import { SoldOutChip, SoldOutSheet } from './SoldOut';
 import { useStayAwake } from './useStayAwake';
 import { VoidSheet } from './VoidSheet';
 
@@ -23,6 +23,9 @@ export function BoardScreen() {
   const menu = useMenu().data;
   const query = useTickets();
   const [voidingId, setVoidingId] = useState(null);
+  // Held here, because turning a tablet moves the chips, and must not close their sheets.
+  const [sheet, setSheet] = useState(null);
+  const closeSheet = () => setSheet(null);
   useStayAwake();
 
   const isOwn = (outletOrTicket) => outletOrTicket.department === department;
@@ -32,14 +35,17 @@ export function BoardScreen() {
     ({ outletId }) => chosen.length === 0 || chosen.some(({ id }) => id === outletId),
   );
   const ownOutlets = (chosen.length > 0 ? chosen : outlets).filter(isOwn);
+  const ownItems = menu?.items.filter(({ outletId }) =>
+    ownOutlets.some(({ id }) => id === outletId),
+  );
   const readOnly = department === 'front' && ownOutlets.length === 0;
   const voiding = tickets.find(({ id }) => id === voidingId);
 
   const tools = (
     <Inline wrap={!isWide} style={!isWide && styles.tools}>
-      {outlets.length > 1 && <OutletFilter outlets={outlets} chosen={chosen} />}
+      {outlets.length > 1 && <OutletChip chosen={chosen} onPress={() => setSheet('outlets')} />}
       {ownOutlets.length > 0 && (
-        <SoldOutControl outlets={ownOutlets} menu={menu} tickets={tickets} />
+        <SoldOutChip items={ownItems} onPress={() => setSheet('soldOut')} />
       )}
     </Inline>
   );
@@ -68,6 +74,17 @@ export function BoardScreen() {
       <QueryState query={query}>
         {() => <BoardColumns tickets={tickets} department={department} onVoid={setVoidingId} />}
       </QueryState>
+      {sheet === 'outlets' && (
+        <OutletSheet outlets={outlets} chosen={chosen} onClose={closeSheet} />
+      )}
+      {sheet === 'soldOut' && (
+        <SoldOutSheet
+          outlets={ownOutlets}
+          items={ownItems}
+          tickets={tickets}
+          onClose={closeSheet}
+        />
+      )}
       {voiding && <VoidSheet ticket={voiding} onClose={() => setVoidingId(null)} />}
     </StaffScreen>
   );

@@ -1,52 +1,52 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Chip, ChoiceRow, Sheet, Stack, Text } from '../../components';
+import { Button, ChoiceRow, Sheet, Stack, Text } from '../../components';
 import { chooseOutlets } from '../../stores/boardFilter';
+import { ToolChip } from './ToolChip';
 
-export function OutletFilter({ outlets, chosen }) {
+export function OutletChip({ chosen, onPress }) {
   const { t } = useTranslation();
-  const [open, setOpen] = useState(false);
-  const close = () => setOpen(false);
+  const labels = [t('kitchen.filter.all'), chosen[0]?.name];
+  return (
+    <ToolChip
+      icon={chosen.length > 0 ? 'filter' : 'chevron-down'}
+      label={labels[chosen.length] ?? t('kitchen.filter.several', { outlets: chosen.length })}
+      onPress={onPress}
+    />
+  );
+}
+
+export function OutletSheet({ outlets, chosen, onClose }) {
+  const { t } = useTranslation();
   const toggle = (outlet) =>
     chooseOutlets(
       chosen.includes(outlet) ? chosen.filter((each) => each !== outlet) : [...chosen, outlet],
     );
-  const labels = [t('kitchen.filter.all'), chosen[0]?.name];
 
   return (
-    <>
-      <Chip
-        icon={chosen.length > 0 ? 'filter' : 'chevron-down'}
-        label={labels[chosen.length] ?? t('kitchen.filter.several', { outlets: chosen.length })}
-        aria-pressed={undefined}
-        aria-haspopup="dialog"
-        onPress={() => setOpen(true)}
-      />
-      <Sheet
-        visible={open}
-        onClose={close}
-        title={t('kitchen.filter.title')}
-        footer={<Button variant="navy" label={t('kitchen.done')} onPress={close} />}
-      >
-        <Text variant="small">{t('kitchen.filter.hint')}</Text>
-        <Stack gap="none">
+    <Sheet
+      visible
+      onClose={onClose}
+      title={t('kitchen.filter.title')}
+      footer={<Button variant="navy" label={t('kitchen.done')} onPress={onClose} />}
+    >
+      <Text variant="small">{t('kitchen.filter.hint')}</Text>
+      <Stack gap="none">
+        <ChoiceRow
+          kind="checkbox"
+          label={t('kitchen.filter.all')}
+          checked={chosen.length === 0}
+          onPress={() => chooseOutlets([])}
+        />
+        {outlets.map((outlet) => (
           <ChoiceRow
+            key={outlet.id}
             kind="checkbox"
-            label={t('kitchen.filter.all')}
-            checked={chosen.length === 0}
-            onPress={() => chooseOutlets([])}
+            label={outlet.name}
+            checked={chosen.includes(outlet)}
+            onPress={() => toggle(outlet)}
           />
-          {outlets.map((outlet) => (
-            <ChoiceRow
-              key={outlet.id}
-              kind="checkbox"
-              label={outlet.name}
-              checked={chosen.includes(outlet)}
-              onPress={() => toggle(outlet)}
-            />
-          ))}
-        </Stack>
-      </Sheet>
-    </>
+        ))}
+      </Stack>
+    </Sheet>
   );
 }

@@ -59,7 +59,8 @@ export const MenuList = memo(function MenuList({ menu, party, onOpen }) {
   const { pictureSize, leastHeight } = dishRowSizes(useLayout().width);
   const rows = useFirstScreenful(useMenuRows({ menu, party, time, filters }), {
     filters,
-    dishesOnScreen: Math.ceil(height / leastHeight),
+    height,
+    leastDishHeight: leastHeight,
   });
 
   useLayoutEffect(() => {

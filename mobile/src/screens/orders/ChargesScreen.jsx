@@ -31,12 +31,9 @@ function ChargeRow({ charge }) {
       title={t(`menu.charges.kind.${kind}`, { number: orderNumber })}
       subtitle={`${format.time(charge.createdAt)} · ${about}`}
       lines={2}
+      style={!isOwn && styles.noChevron}
       trailing={
-        <Text
-          variant="smallStrong"
-          color={amountIdr < 0 ? 'green' : 'ink'}
-          style={[styles.amount, !isOwn && styles.noChevron]}
-        >
+        <Text variant="smallStrong" color={amountIdr < 0 ? 'green' : 'ink'} style={styles.amount}>
           {format.money(amountIdr)}
         </Text>
       }
@@ -99,5 +96,5 @@ export function ChargesScreen() {
 const styles = StyleSheet.create({
   total: { gap: spacing.xs, padding: spacing.xl },
   amount: { flexShrink: 0 },
-  noChevron: { marginRight: spacing.xxxl },
+  noChevron: { paddingRight: spacing.xxxl },
 });

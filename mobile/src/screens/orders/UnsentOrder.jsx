@@ -8,6 +8,7 @@ import { spotLabel } from '../menu/wording';
 import { OrderSummary } from './OrderSummary';
 import { unsentState } from './unsentState';
 import { useUnsentAdvice } from './useUnsentAdvice';
+import { useUnsentPayload } from './useUnsentPayload';
 
 const partsOf = (lines) =>
   [...new Set(lines.map(({ outletName }) => outletName))].map((outletName) => ({
@@ -19,8 +20,9 @@ export function UnsentOrder({ entry }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { name, icon, tone } = unsentState(entry);
-  const { message, actions } = useUnsentAdvice(entry);
-  const { lines, spot, totalIdr } = entry.payload;
+  const payload = useUnsentPayload(entry);
+  const { message, actions } = useUnsentAdvice(entry, payload);
+  const { lines, spot, totalIdr } = payload;
 
   return (
     <Screen title={t('menu.unsent.title')} subtitle={spot ? spotLabel(t, spot) : t('menu.myVilla')}>

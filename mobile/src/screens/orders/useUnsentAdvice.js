@@ -11,13 +11,13 @@ import { problemList } from '../menu/wording';
 import { unsentState } from './unsentState';
 
 /** What to tell the guest of an order in the outbox: `{ message, actions }`, the main action first. */
-export function useUnsentAdvice(entry) {
+export function useUnsentAdvice(entry, payload) {
   const { t } = useTranslation();
   const format = useFormat();
   const party = useParty();
   const items = useMenu().data?.items ?? [];
   const editAwaitsGuest = useDietaryEntries().some(({ state }) => state !== 'waiting');
-  const { id, payload, error } = entry;
+  const { id, error } = entry;
 
   const action = (key, onPress, more) => ({ label: t(`menu.unsent.${key}`), onPress, ...more });
   const resend = (changes) => outbox.resend(id, { ...payload, ...changes });
@@ -43,11 +43,11 @@ export function useUnsentAdvice(entry) {
 
     price_changed: () => ({
       message: t('menu.unsent.priceChanged', {
-        was: format.money(payload.totalIdr),
+        was: format.money(entry.payload.totalIdr),
         now: format.money(error.totalIdr),
       }),
       actions: [
-        action('acceptTotal', () => resend({ totalIdr: error.totalIdr }), {
+        action('acceptTotal', () => resend(), {
           detail: format.money(error.totalIdr),
         }),
         withdraw,

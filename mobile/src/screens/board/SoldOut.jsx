@@ -3,8 +3,9 @@ import { matcherFor, searchTextOf } from '@concierge/rules/menuSearch';
 import { optionsOf } from '@concierge/rules/pricing';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Chip, Input, Sheet, Text } from '../../components';
+import { Button, Input, Sheet, Text } from '../../components';
 import { SoldOutDish } from './SoldOutDish';
+import { ToolChip } from './ToolChip';
 
 const MOST_LISTED = 30;
 
@@ -13,7 +14,7 @@ const lacksSomething = (item) =>
 
 const searchTextWithOptions = (item) => [item, ...optionsOf(item)].map(searchTextOf).join(' ');
 
-function SoldOutSheet({ outlets, items, tickets, onClose }) {
+export function SoldOutSheet({ outlets, items, tickets, onClose }) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   // Fixed when the sheet opens, so that a row stays where it is after its switch is flipped.
@@ -62,29 +63,14 @@ function SoldOutSheet({ outlets, items, tickets, onClose }) {
   );
 }
 
-export function SoldOutControl({ outlets, menu, tickets }) {
+export function SoldOutChip({ items, onPress }) {
   const { t } = useTranslation();
-  const [open, setOpen] = useState(false);
-  const items = menu.items.filter(({ outletId }) => outlets.some(({ id }) => id === outletId));
   const lacking = items.filter(lacksSomething).length;
-
   return (
-    <>
-      <Chip
-        icon="food-off-outline"
-        label={[t('kitchen.soldOut.label'), lacking].filter(Boolean).join(' · ')}
-        aria-pressed={undefined}
-        aria-haspopup="dialog"
-        onPress={() => setOpen(true)}
-      />
-      {open && (
-        <SoldOutSheet
-          outlets={outlets}
-          items={items}
-          tickets={tickets}
-          onClose={() => setOpen(false)}
-        />
-      )}
-    </>
+    <ToolChip
+      icon="food-off-outline"
+      label={[t('kitchen.soldOut.label'), lacking].filter(Boolean).join(' · ')}
+      onPress={onPress}
+    />
   );
 }
