@@ -1,5 +1,6 @@
 import { i18n } from '../src/locales';
 import { createFormat } from '../src/utils/format';
+import { givenName } from '../src/utils/givenName';
 
 const formatIn = (language) =>
   createFormat({ utcOffset: '+08:00', language, t: i18n.getFixedT(language) });
@@ -19,4 +20,16 @@ test.each([
   ['duration', 150, '2 h 30 min', '2 jam 30 mnt'],
 ])('%s(%s) reads %s, and %s', (name, value, english, indonesian) => {
   expect([formatIn('en')[name](value), formatIn('id')[name](value)]).toEqual([english, indonesian]);
+});
+
+test('people are called by their given name', () => {
+  const names = [
+    'Anna Müller',
+    'Prof. Dr. Ingrid Berg',
+    'I Made Wirawan',
+    'Ni Luh Sari',
+    'Sukarno',
+    'Ni',
+  ];
+  expect(names.map(givenName)).toEqual(['Anna', 'Ingrid', 'Made', 'Luh', 'Sukarno', 'Ni']);
 });

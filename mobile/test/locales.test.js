@@ -16,13 +16,40 @@ test('English and Indonesian have the same keys, with the same blanks to fill', 
   expect(outline('id')).toEqual(outline('en'));
 });
 
-test('every key that the code spells out has a string', () => {
-  const source = path.join(__dirname, '../src');
-  const keys = readdirSync(source, { recursive: true })
-    .filter((file) => /\.jsx?$/.test(file))
-    .flatMap((file) => readFileSync(path.join(source, file), 'utf8').match(/(?<=\bt\(')[^']+/g))
-    .filter(Boolean);
+const code = ['../src', '../../rules']
+  .map((folder) => path.join(__dirname, folder))
+  .flatMap((folder) =>
+    readdirSync(folder, { recursive: true }).map((file) => path.join(folder, file)),
+  )
+  .filter((file) => /\.jsx?$/.test(file) && !/node_modules|\.test\./.test(file))
+  .map((file) => readFileSync(file, 'utf8'))
+  .join('\n');
 
-  expect(keys).toContain('common.retry');
-  expect(keys.filter((key) => !i18n.exists(key) && !i18n.exists(`${key}_other`))).toEqual([]);
+const keys = stringsOf('en').map(([key]) => key.replace(/_(zero|one|other)$/, ''));
+const area = `(?:${Object.keys(i18n.getResourceBundle('en', 'translation')).join('|')})\\.`;
+
+// A quoted name straight before a colon is an event's, such as 'menu.update'.
+const spelledOut = code.match(new RegExp(`(?<=['"])${area}[\\w.]+(?=['"][^:])`, 'g'));
+// A template stands for any key that fits around its blanks.
+const toPattern = (text) =>
+  text
+    .replace(/\${[^}]*}/g, '*')
+    .replaceAll('.', '\\.')
+    .replaceAll('*', '.+');
+const templates = code
+  .match(new RegExp(`(?<=\`)${area}[^\`]+`, 'g'))
+  .filter((text) => text.includes('${'))
+  .map((text) => new RegExp(`^${toPattern(text)}$`));
+
+test('every key that the code names has a string', () => {
+  expect(spelledOut).toContain('common.retry');
+  expect(spelledOut.filter((key) => !keys.includes(key))).toEqual([]);
+  expect(templates.filter((template) => !keys.some((key) => template.test(key)))).toEqual([]);
+});
+
+test('every string is used', () => {
+  const isUsed = (key) =>
+    spelledOut.includes(key) || templates.some((template) => template.test(key));
+  // An area's errors are read from the shared `errors`, by the code that the server sends.
+  expect(keys.filter((key) => !isUsed(key.replace(/^\w+\.errors\./, 'errors.')))).toEqual([]);
 });

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, StyleSheet } from 'react-native';
 import { answerQuestion, useQuestion } from '../stores/feedback';
@@ -10,12 +11,20 @@ import { Text } from './Text';
 export function ConfirmDialog() {
   const { t } = useTranslation();
   const question = useQuestion();
+  const declineButton = useRef(null);
   if (!question) return null;
 
   const { title, message, confirmLabel, cancelLabel, destructive } = question;
   const decline = () => answerQuestion(false);
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={decline}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      aria-label={title}
+      onRequestClose={decline}
+      // So that a second press of Enter agrees to nothing.
+      onShow={() => declineButton.current?.focus()}
+    >
       <ScrollView style={styles.scrim} contentContainerStyle={styles.centred}>
         <Card style={styles.dialog}>
           <Text variant="section" role="heading" aria-level={2}>
@@ -28,7 +37,12 @@ export function ConfirmDialog() {
             onPress={() => answerQuestion(true)}
             style={styles.first}
           />
-          <Button variant="secondary" label={cancelLabel ?? t('common.cancel')} onPress={decline} />
+          <Button
+            ref={declineButton}
+            variant="secondary"
+            label={cancelLabel ?? t('common.cancel')}
+            onPress={decline}
+          />
         </Card>
       </ScrollView>
     </Modal>

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useLayout } from '../hooks/useLayout';
 import { colors, radii, sizes, spacing } from '../theme';
-import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Inline } from './Layout';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 /** The web's sheet is a plain modal, which keeps the gesture libraries out of the download. */
 export function Sheet({ visible, title, label = title, footer, onClose, children }) {
@@ -16,19 +16,15 @@ export function Sheet({ visible, title, label = title, footer, onClose, children
     <Modal transparent aria-label={label} onRequestClose={onClose}>
       <View style={[styles.scrim, isWide && styles.centred]}>
         <View style={[styles.sheet, isWide && styles.floating]} dataSet={{ rise: true }}>
-          <Touchable
-            aria-label={t('common.close')}
-            onPress={onClose}
-            style={[styles.grip, isWide && styles.corner]}
-          >
-            {isWide ? <Icon name="close" /> : <View style={styles.handle} />}
-          </Touchable>
-          <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+          <Inline style={styles.top}>
             {title ? (
-              <Text variant="section" role="heading" aria-level={2}>
+              <Text variant="section" role="heading" aria-level={2} style={styles.title}>
                 {title}
               </Text>
             ) : null}
+            <IconButton variant="plain" icon="close" label={t('common.close')} onPress={onClose} />
+          </Inline>
+          <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
@@ -58,21 +54,13 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   floating: { borderRadius: radii.sheet },
-  grip: {
-    zIndex: 1,
-    height: sizes.touch,
-    marginBottom: -spacing.sm,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.sheet,
+  top: {
+    justifyContent: 'flex-end',
+    paddingLeft: spacing.xl,
+    paddingRight: spacing.sm,
+    paddingTop: spacing.xs,
   },
-  corner: {
-    width: sizes.touch,
-    alignSelf: 'flex-end',
-    marginTop: spacing.xs,
-    marginRight: spacing.sm,
-  },
-  handle: { width: 40, height: 5, borderRadius: radii.pill, backgroundColor: colors.line },
+  title: { flex: 1, paddingVertical: spacing.lg },
   content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
 });

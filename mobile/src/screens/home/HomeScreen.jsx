@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { describeError } from '../../api/describeError';
+import { useMe } from '../../api/me';
 import { refetch } from '../../api/queryClient';
-import { Screen, Tile, TileGrid } from '../../components';
+import { Notice, Screen, Tile, TileGrid } from '../../components';
 import { UpcomingStrip } from '../bookings/UpcomingStrip';
 import { DietaryPrompt } from '../dietary/DietaryPrompt';
 import { useUnreadCount } from '../messages/useUnreadCount';
@@ -17,12 +19,29 @@ const TILES = [
   { name: 'request', icon: 'bell-outline', path: '/special-request' },
 ];
 
+function StayNotLoaded() {
+  const { t } = useTranslation();
+  const { isLoadingError, error } = useMe();
+  if (!isLoadingError) return null;
+  return (
+    <Notice
+      role="alert"
+      tone="danger"
+      icon="cloud-alert-outline"
+      title={t('common.home.notLoaded')}
+      message={describeError(error)}
+      action={{ label: t('common.retry'), onPress: () => refetch([]) }}
+    />
+  );
+}
+
 export function HomeScreen() {
   const { t } = useTranslation();
   const counts = { messages: useUnreadCount() };
 
   return (
     <Screen hero={<Welcome />} onRefresh={() => refetch([])}>
+      <StayNotLoaded />
       <OpenOrders />
       <DietaryPrompt />
       <TileGrid>

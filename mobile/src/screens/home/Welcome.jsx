@@ -7,10 +7,13 @@ import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import { usePerson } from '../../stores/session';
 import { spacing, type } from '../../theme';
+import { givenName } from '../../utils/givenName';
 import { RoomStatusControl } from '../rooms/RoomStatusControl';
 
+// Indonesian greets the early and the late afternoon differently.
 function partOfDay(clockTime) {
   if (clockTime < '04:00' || clockTime >= '18:00') return 'evening';
+  if (clockTime >= '15:00') return 'lateAfternoon';
   return clockTime < '12:00' ? 'morning' : 'afternoon';
 }
 
@@ -28,7 +31,7 @@ export function Welcome() {
         {resort.name}
       </Text>
       <Text variant="title" color="onNavy" role="heading">
-        {t(greeting, { name: guest?.name.split(' ')[0] })}
+        {t(greeting, { name: guest && givenName(guest.name) })}
       </Text>
       <Text color="onNavyMuted" style={styles.stay}>
         {stay && t('common.home.stay', { villa: stay.villaNumber, day: format.day(stay.checkOut) })}

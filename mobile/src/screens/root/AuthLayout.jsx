@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
-import { stackOptions } from './stackOptions';
+import { useStackOptions } from './useStackOptions';
 
 export function AuthLayout() {
-  return <Stack screenOptions={stackOptions} />;
+  return <Stack screenOptions={useStackOptions()} />;
 }

@@ -9,7 +9,7 @@ import { prefetchSignedInCode } from '../../split/signedInCode';
 import { useDevice } from '../../stores/device';
 import { restoreSession, usePerson } from '../../stores/session';
 import { PlatformRoot } from './PlatformRoot';
-import { stackOptions } from './stackOptions';
+import { useStackOptions } from './useStackOptions';
 import { useDeviceWatch } from './useDeviceWatch';
 
 SplashScreen.preventAutoHideAsync();
@@ -24,7 +24,7 @@ function GuardedRoutes() {
   }, []);
 
   return (
-    <Stack screenOptions={{ ...stackOptions, animation: 'fade' }}>
+    <Stack screenOptions={useStackOptions('fade')}>
       <Stack.Screen name="index" />
       <Stack.Protected guard={!role}>
         <Stack.Screen name="(auth)" />

@@ -1,10 +1,11 @@
 import { Stack } from 'expo-router';
 import { usePerson } from '../../stores/session';
 import { Notifications } from '../notifications/Notifications';
-import { stackOptions } from './stackOptions';
+import { useStackOptions } from './useStackOptions';
 
 /** Screens below may count on a person: they are gone in the render that signs one out. */
 export function SignedInLayout() {
+  const stackOptions = useStackOptions();
   if (!usePerson()) return null;
   return (
     <>

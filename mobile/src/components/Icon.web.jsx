@@ -1,0 +1,40 @@
+import fontFile from '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialCommunityIcons.ttf';
+import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/MaterialCommunityIcons.json';
+import { StyleSheet, Text } from 'react-native';
+import { colors } from '../theme';
+
+const FAMILY = 'Icons';
+const RETRY_AFTER_MS = 3_000;
+
+// The library's own component throws when the font's download fails, and never asks for it again.
+function loadFont() {
+  const font = new FontFace(FAMILY, `url(${fontFile})`, { display: 'block' });
+  document.fonts.add(font);
+  font.loaded.catch(() =>
+    setTimeout(() => {
+      document.fonts.delete(font);
+      loadFont();
+    }, RETRY_AFTER_MS),
+  );
+}
+
+loadFont();
+
+export function Icon({ name, size = 22, color = 'navy', style }) {
+  return (
+    <Text
+      aria-hidden
+      style={[
+        styles.icon,
+        { width: size, height: size, fontSize: size, lineHeight: size, color: colors[color] },
+        style,
+      ]}
+    >
+      {glyphs[name] && String.fromCodePoint(glyphs[name])}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  icon: { fontFamily: FAMILY, userSelect: 'none' },
+});
