@@ -3,7 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { memo, useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button, EmptyState, listPadding, SectionHeading, Text } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { useLayout } from '../../hooks/useLayout';
@@ -96,7 +96,6 @@ export const MenuList = memo(function MenuList({ menu, party, onOpen }) {
       drawDistance={DRAW_BEYOND_SCREEN}
       maintainVisibleContentPosition={FREE_POSITION}
       CellRendererComponent={MenuCell}
-      renderScrollComponent={ScrollView}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
