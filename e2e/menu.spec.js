@@ -1,5 +1,5 @@
 import { at, ids, sampleResort } from '../server/test/support/sampleResort.js';
-import { button, buttonWith, expect, heading, look, shown, test } from './support/index.js';
+import { button, buttonWith, expect, heading, look, shown, tab, test } from './support/index.js';
 import { changeDish, fillCart } from './support/ordering.js';
 
 const dishRow = (page, name) => buttonWith(page, new RegExp(`^${name}`));
@@ -157,8 +157,16 @@ test('a chip starts its list from the top, and Tab follows the dishes in order',
   }
 });
 
-test('a resort with no menu yet points to the kitchen', async ({ startResort }) => {
-  const ren = await (await startResort(resortWithDishes(0))).open('ren', { path: '/order' });
+test('a menu that fails to load offers a retry, and an empty one points to the kitchen', async ({
+  startResort,
+}) => {
+  const ren = await (await startResort(resortWithDishes(0))).open('ren', { path: '/profile' });
+  await ren.route('**/menu', (route) => route.fulfill({ status: 503, json: {} }));
+  await tab(ren, 'Order');
+  await expect(button(ren, 'Try again')).toBeVisible();
+  await look(ren, 'menu-error');
+  await ren.unroute('**/menu');
+  await button(ren, 'Try again').click();
   await expect(shown(ren, 'The menu is on its way')).toBeVisible();
   await look(ren, 'menu-empty');
   await button(ren, 'Message the kitchen').click();

@@ -195,3 +195,14 @@ test('an order with long names reads in Indonesian, from the menu to the board',
   const inEnglish = await resort.open('anna', { path: `/orders/${order.id}` });
   await expect(shown(inEnglish, 'Not charged: Sold out')).toBeVisible();
 });
+
+test('the timeline pulses, unless the device asks for less motion', async ({ startResort }) => {
+  const resort = await startResort();
+  const path = `/orders/${(await placeOrder(await resort.as('anna'))).id}`;
+  for (const reducedMotion of ['no-preference', 'reduce']) {
+    const anna = await resort.open('anna', { path, reducedMotion });
+    await expect(heading(anna, 'Order placed')).toBeVisible();
+    const moves = await anna.evaluate(() => document.getAnimations().length > 0);
+    expect(moves).toBe(reducedMotion !== 'reduce');
+  }
+});

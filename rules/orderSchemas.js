@@ -6,7 +6,7 @@ import { ORDER_STATUSES } from './orderStatus.js';
 export const MOST_LINES = 50;
 export const MOST_QTY = 20;
 export const LONGEST_LINE_NOTE = 500;
-export const LONGEST_VOID_REASON = 200;
+const LONGEST_VOID_REASON = 200;
 // Twelve groups of thirty options is the most that a dish can have.
 const MOST_OPTIONS = 360;
 const MOST_ACCEPTED_CONFLICTS = 5000;

@@ -8,11 +8,10 @@ import { spacing } from '../../theme';
 import { DishPicture } from './DishPicture';
 import { countOf } from './wording';
 
-const NARROW_PHONE = 360;
 const PADDING = 10;
 
-export function dishRowSizes(screenWidth) {
-  const pictureSize = screenWidth < NARROW_PHONE ? 56 : 72;
+export function dishRowSizes({ isCramped }) {
+  const pictureSize = isCramped ? 56 : 72;
   return { pictureSize, leastHeight: pictureSize + 2 * PADDING + spacing.sm };
 }
 

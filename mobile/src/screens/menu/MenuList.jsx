@@ -56,7 +56,7 @@ export const MenuList = memo(function MenuList({ menu, party, onOpen }) {
   const stayEnded = useStayEnded();
   const filters = useFilters();
   const [height, setHeight] = useState(0);
-  const { pictureSize, leastHeight } = dishRowSizes(useLayout().width);
+  const { pictureSize, leastHeight } = dishRowSizes(useLayout());
   const rows = useFirstScreenful(useMenuRows({ menu, party, time, filters }), {
     filters,
     height,

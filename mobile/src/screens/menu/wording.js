@@ -1,5 +1,6 @@
 import { hoursAt } from '@concierge/rules/hours';
 import { USUAL_VOID_REASONS } from '@concierge/rules/orderWords';
+import { givenName } from '../../utils/givenName';
 
 /** "Open until 22:00", "Opens at 18:00", and the like. */
 export function hoursLabel(t, outlet, time) {
@@ -20,7 +21,7 @@ export function lineDetails(t, { modifiers, forGuestId, note }, party) {
   const diner = party.find(({ id }) => id === forGuestId);
   return [
     modifiers.map(({ name }) => name).join(', '),
-    diner && t('menu.forGuest', { name: diner.name.split(' ')[0] }),
+    diner && t('menu.forGuest', { name: givenName(diner.name) }),
     note && `“${note}”`,
   ].filter(Boolean);
 }
