@@ -23,9 +23,9 @@ export function BookingCard({ booking, mayCancel }) {
 
   const { resourceName: name, start, end, partySize, unitPriceIdr, staffName, note } = booking;
   const details = [
+    unitPriceIdr > 0 && booking.status !== 'cancelled' && format.money(unitPriceIdr * partySize),
     partySize > 1 && t('bookings.guests', { count: partySize }),
     staffName && t('bookings.with', { name: staffName }),
-    unitPriceIdr > 0 && booking.status !== 'cancelled' && format.money(unitPriceIdr * partySize),
   ].filter(Boolean);
 
   async function cancel() {
