@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { ALLERGIES, DISH_TAGS, NEEDS, refuseContradiction } from './dietary.js';
 import { id, instant, text } from './fields.js';
 
-export const LONGEST_NOTE = 2000;
+const LONGEST_NOTE = 2000;
 
 /** Two notes that were both kept can be longer than anyone may type. */
 export const LONGEST_MERGED_NOTE = 10_000;

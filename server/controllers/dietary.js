@@ -13,6 +13,7 @@ import {
   withReportsSettled,
 } from '@concierge/rules/dietarySync';
 import { resortDate, toInstant } from '@concierge/rules/resortTime';
+import { byText } from '@concierge/rules/sorting';
 
 import { listDietaryChanges, listStaysOnIsland } from '../models/dietary.js';
 import { findParties, findPerson } from '../models/parties.js';
@@ -147,6 +148,6 @@ export async function listNeedsByVilla(ctx) {
   return {
     stays: stays
       .map((stay) => ({ ...stay, party: parties.get(stay.id) }))
-      .sort((a, b) => a.villaNumber.localeCompare(b.villaNumber, 'en', { numeric: true })),
+      .sort(byText('villaNumber')),
   };
 }

@@ -16,7 +16,6 @@ const useDeskQuery = (queryKey, path, { params, ...options }) =>
     ...options,
   });
 
-// Those never checked out come first: each keeps the next guests out of its villa.
 const listOf = ({ overdue = [], reservations }) => [...overdue, ...reservations];
 
 export const useStays = (params = {}) =>

@@ -19,7 +19,7 @@ import {
 import { useFormat } from '../../hooks/useFormat';
 import { spacing } from '../../theme';
 import { StayRow } from './StayRow';
-import { VIEWS } from './stayViews';
+import { inDeskOrder, VIEWS } from './stayViews';
 import { UnlockSheet } from './UnlockSheet';
 
 export function DeskScreen() {
@@ -34,7 +34,8 @@ export function DeskScreen() {
   const query = useStays({ ...(past && { past }), ...(isFullSearch && { search }) });
   const mayBeOlder =
     past && !isFullSearch && search !== '' && query.data?.length === PAST_STAYS_LISTED;
-  const shown = searchStays(query.data ?? [], search).filter((stay) => VIEWS[view](stay, today));
+  const found = searchStays(query.data ?? [], search).filter((stay) => VIEWS[view](stay, today));
+  const shown = past ? found : inDeskOrder(found, today);
   const searchPast = { label: t('identity.desk.searchPast'), onPress: () => setView('past') };
 
   return (

@@ -11,7 +11,7 @@ const STYLE = `
     border: 0.3mm solid ${colors.navy}; border-radius: 6mm; overflow-wrap: anywhere }
   h1 { margin: 2mm 0 1mm; color: ${colors.navy}; font-size: 19pt; line-height: 1.2 }
   p { margin: 0; text-wrap: balance }
-  svg { display: block; width: 40mm; height: 40mm; margin: 7mm auto 5mm }
+  svg { display: block; width: 40mm; height: 40mm; margin: 5mm auto 4mm }
   .resort { color: ${colors.orangeText}; font-size: 8pt; font-weight: 700; letter-spacing: 0.16em; text-transform: uppercase }
   .code { margin: 5mm 0 2mm; padding-top: 4mm; border-top: 0.2mm solid ${colors.line}; color: ${colors.navy};
     font-size: 22pt; font-weight: 700; letter-spacing: 0.12em }
