@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing, tones } from '../theme';
+import { radii, spacing, tones } from '../theme';
+import { grounds } from '../theme/paint';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -8,7 +9,7 @@ export function Badge({ label, tone = 'info', icon, style }) {
   return (
     // The outer row keeps the pill as wide as its words inside a column, and centred in a row.
     <View style={[styles.holder, style]}>
-      <View style={[styles.badge, { backgroundColor: colors[ground] }]}>
+      <View style={[styles.badge, grounds[ground]]}>
         {icon ? <Icon name={icon} size={13} color={text} /> : null}
         <Text variant="caption" color={text}>
           {label}

@@ -1,6 +1,7 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useStayEnded } from '../stores/session';
 import { colors, radii, sizes, spacing } from '../theme';
+import { borders, grounds } from '../theme/paint';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -36,7 +37,8 @@ export function Button({
         styles.button,
         compact && styles.compact,
         detail && styles.spread,
-        { backgroundColor: colors[ground], borderColor: colors[border] },
+        grounds[ground],
+        borders[border],
         style,
       ]}
       {...props}

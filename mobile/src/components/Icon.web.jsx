@@ -1,7 +1,8 @@
 import fontFile from '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialCommunityIcons.ttf';
 import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/MaterialCommunityIcons.json';
+import { memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
-import { colors } from '../theme';
+import { inks } from '../theme/paint';
 
 const FAMILY = 'Icons';
 const RETRY_AFTER_MS = 3_000;
@@ -20,20 +21,21 @@ function loadFont() {
 
 loadFont();
 
-export function Icon({ name, size = 22, color = 'navy', style }) {
+export const Icon = memo(function Icon({ name, size = 22, color = 'navy', style }) {
   return (
     <Text
       aria-hidden
       style={[
         styles.icon,
-        { width: size, height: size, fontSize: size, lineHeight: size, color: colors[color] },
+        { width: size, height: size, fontSize: size, lineHeight: size },
+        inks[color],
         style,
       ]}
     >
       {glyphs[name] && String.fromCodePoint(glyphs[name])}
     </Text>
   );
-}
+});
 
 const styles = StyleSheet.create({
   icon: { fontFamily: FAMILY, userSelect: 'none' },

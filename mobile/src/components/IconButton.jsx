@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { colors, radii, sizes } from '../theme';
+import { radii, sizes } from '../theme';
+import { borders, grounds } from '../theme/paint';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -18,11 +19,7 @@ export function IconButton({ icon, text, label, variant = 'outline', style, ...p
   return (
     <Touchable
       aria-label={label}
-      style={[
-        styles.button,
-        { backgroundColor: colors[ground], borderColor: colors[border] },
-        style,
-      ]}
+      style={[styles.button, grounds[ground], borders[border], style]}
       {...props}
     >
       {text ? (

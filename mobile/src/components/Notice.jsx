@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing, tones } from '../theme';
+import { radii, spacing, tones } from '../theme';
+import { grounds } from '../theme/paint';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Stack } from './Layout';
@@ -8,7 +9,7 @@ import { Text } from './Text';
 export function Notice({ tone = 'info', icon, title, message, action, children, style, ...props }) {
   const { text, ground } = tones[tone];
   return (
-    <View style={[styles.notice, { backgroundColor: colors[ground] }, style]} {...props}>
+    <View style={[styles.notice, grounds[ground], style]} {...props}>
       <View style={styles.words}>
         {icon ? <Icon name={icon} size={18} color={text} style={styles.icon} /> : null}
         <Stack gap="xxs" grow>

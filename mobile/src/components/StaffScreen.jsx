@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
     minHeight: 70,
     alignSelf: 'center',
     paddingHorizontal: spacing.xl,
-    paddingVertical: spacing.sm,
+    paddingVertical: 10,
   },
   underTitle: { rowGap: spacing.xxs },
   besideBack: { marginLeft: spacing.xs },

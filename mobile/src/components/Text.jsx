@@ -1,14 +1,15 @@
 import { Text as NativeText, StyleSheet } from 'react-native';
-import { colors, type, typeScaleLimits } from '../theme';
+import { type, typeScaleLimits } from '../theme';
+import { inks } from '../theme/paint';
 
 const USUAL_COLORS = { small: 'muted', eyebrow: 'orangeText' };
 
 export function Text({ variant = 'body', color, center, style, ...props }) {
-  const ink = colors[color ?? USUAL_COLORS[variant] ?? 'ink'];
+  const ink = inks[color ?? USUAL_COLORS[variant] ?? 'ink'];
   return (
     <NativeText
       maxFontSizeMultiplier={typeScaleLimits[variant] ?? typeScaleLimits.usual}
-      style={[styles[variant], styles.base, { color: ink }, center && styles.center, style]}
+      style={[styles[variant], styles.base, ink, center && styles.center, style]}
       {...props}
     />
   );

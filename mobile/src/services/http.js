@@ -16,10 +16,9 @@ function toApiError({ response, code }) {
   });
 }
 
-// A Wi-Fi sign-in page answers anything with 200, which must not count as a write having arrived.
+// A Wi-Fi sign-in page answers anything with 200, which is neither a write's receipt nor data to keep.
 function refuseCaptivePortal(response) {
-  const isPage = response.headers['content-type']?.startsWith('text/html');
-  if (isPage && response.config.method !== 'get') throw toApiError({});
+  if (response.headers['content-type']?.startsWith('text/html')) throw toApiError({});
   return response;
 }
 
