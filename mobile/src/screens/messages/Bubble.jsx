@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Inline, Stack, Text } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { colors, radii, spacing } from '../../theme';
+import { givenName } from '../../utils/givenName';
 import { RequestStatus } from '../requests/RequestStatus';
 import { QueuedPhoto, SentPhoto } from './SentPhoto';
 import { UnsentActions, useUnsentStatus } from './Unsent';
@@ -49,7 +50,9 @@ export function SentBubble({ message, request, isOurs }) {
   const format = useFormat();
   const { body, photoId, requestId, staffName, sentAt, deliveredAt, readAt } = message;
   const tick = (readAt && 'read') || (deliveredAt && 'delivered') || 'sent';
-  const byline = [staffName?.split(' ')[0], format.time(sentAt)].filter(Boolean).join(' · ');
+  const byline = [staffName && givenName(staffName), format.time(sentAt)]
+    .filter(Boolean)
+    .join(' · ');
 
   return (
     <Bubble
