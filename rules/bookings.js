@@ -1,6 +1,3 @@
-import { z } from 'zod';
-
-import { id, optionalText } from './fields.js';
 import { HOUR, MINUTE, resortDate, resortMoment } from './resortTime.js';
 import { checkOutTime } from './stay.js';
 
@@ -11,13 +8,6 @@ export const DAYS_ON_OFFER = 14;
 export const BOOKING_DEPARTMENTS = { experience: 'activities', treatment: 'spa' };
 
 export const OPEN_STATUSES = ['requested', 'confirmed'];
-
-export const newBookingSchema = z.object({
-  clientId: id,
-  slotId: id,
-  partySize: z.int().min(1).max(1000),
-  note: optionalText(500),
-});
 
 export const isOpen = (booking) => OPEN_STATUSES.includes(booking.status);
 

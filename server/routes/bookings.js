@@ -1,4 +1,5 @@
-import { BOOKING_DEPARTMENTS, newBookingSchema } from '@concierge/rules/bookings';
+import { BOOKING_DEPARTMENTS } from '@concierge/rules/bookings';
+import { newBookingSchema } from '@concierge/rules/bookingSchemas';
 import { byId, date, id } from '@concierge/rules/fields';
 import { z } from 'zod';
 

@@ -1,5 +1,6 @@
 import { byId, id, instant } from '@concierge/rules/fields';
-import { REQUEST_STATUSES, requestSchema, ROOM_STATUSES } from '@concierge/rules/requests';
+import { REQUEST_STATUSES, ROOM_STATUSES } from '@concierge/rules/requests';
+import { requestSchema } from '@concierge/rules/requestSchemas';
 import { z } from 'zod';
 
 import {

@@ -1,4 +1,5 @@
-import { freeTimes, givesEnoughNotice, newBookingSchema } from '@concierge/rules/bookings';
+import { freeTimes, givesEnoughNotice } from '@concierge/rules/bookings';
+import { newBookingSchema } from '@concierge/rules/bookingSchemas';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useWatch } from 'react-hook-form';
