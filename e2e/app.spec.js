@@ -81,6 +81,22 @@ test('staff are offered their own tools', async ({ startResort }) => {
   await look(sari, 'staff-home');
 });
 
+test('a toast shows below the header, however tall', async ({ startResort }) => {
+  const file = sampleResort();
+  file.spots[0].label = 'The far sun bed';
+  const resort = await startResort(file);
+  const path = `/spot/${file.spots[0].tagCode}`;
+  const anna = await resort.open('anna', { path, viewport: { width: 280, height: 640 } });
+  // Watched from inside the page, since a toast is soon gone.
+  await anna.waitForFunction(() => {
+    const toast = [...document.querySelectorAll('[role=status]')].find(({ textContent }) =>
+      textContent.includes('The far sun bed'),
+    );
+    const search = document.querySelector('[aria-label=Search]');
+    return toast?.getBoundingClientRect().top > search?.getBoundingClientRect().bottom;
+  });
+});
+
 test('a crash is reported without the token, and can be retried', async ({
   startResort,
   faults,
