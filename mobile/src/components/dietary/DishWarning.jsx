@@ -1,10 +1,10 @@
 import { CLAIMS, isAllergy, isTrace } from '@concierge/rules/dietary';
 import { claimsOf, flagsFor, serving } from '@concierge/rules/verdict';
 import { useTranslation } from 'react-i18next';
-import { Inline, Stack } from '../Layout';
+import { Stack } from '../Layout';
 import { Notice } from '../Notice';
 import { Text } from '../Text';
-import { ClaimBadges, FlagBadges } from './Flags';
+import { Badges, claimBadges, flagBadges } from './Flags';
 import { allergenOf, foodName, hangsOnReview, namesOf, needList, shortName } from './words';
 
 const sentences = (list) => [...new Set(list)].join(' ');
@@ -57,7 +57,6 @@ export function DishWarning({ item, optionIds, forGuestId, party }) {
   const unknowns = flags.filter(({ status }) => status === 'unknown');
   const awaitingReview = unknowns.filter(({ need }) => hangsOnReview(need));
   const unmarked = unknowns.filter(({ need }) => !hangsOnReview(need));
-  const claims = claimsOf(dish);
   if (dish.reviewed && flags.length + dish.tags.length === 0) return null;
 
   return (
@@ -71,12 +70,7 @@ export function DishWarning({ item, optionIds, forGuestId, party }) {
           message={t('dietary.dish.unreviewed', { names: namesOf(awaitingReview, party) })}
         />
       )}
-      {unmarked.length + claims.length > 0 && (
-        <Inline wrap gap="xs">
-          <FlagBadges flags={unmarked} party={party} />
-          <ClaimBadges claims={claims} />
-        </Inline>
-      )}
+      <Badges badges={[...flagBadges(t, unmarked, party), ...claimBadges(t, claimsOf(dish))]} />
       <Contents dish={dish} />
     </Stack>
   );

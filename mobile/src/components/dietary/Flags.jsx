@@ -26,32 +26,34 @@ function describe(t, { status, need, tag }) {
 }
 
 /** One badge for each thing found, naming everyone whom it concerns: "Peanuts · Mia". */
-export function FlagBadges({ flags, party }) {
-  const { t } = useTranslation();
-  return groupBy(flags, (flag) => describe(t, flag)).map(([what, group]) => {
+export const flagBadges = (t, flags, party) =>
+  groupBy(flags, (flag) => describe(t, flag)).map(([what, group]) => {
     const [{ status, need }] = group;
     const concernsAnyone = status === 'unknown' && hangsOnReview(need);
-    const label = concernsAnyone ? what : joined(what, namesOf(group, party));
-    return <Badge key={what} label={label} {...LOOKS[status]} />;
+    return { label: concernsAnyone ? what : joined(what, namesOf(group, party)), ...LOOKS[status] };
   });
-}
 
 /** A choice that the guest still has to make can hide a conflict, such as a peanut sauce. */
-function ChoiceBadges({ flags, party }) {
-  const { t } = useTranslation();
-  return groupBy(flags, ({ tag }) => foodName(t, tag).toLowerCase()).map(([food, group]) => (
-    <Badge
-      key={food}
-      tone="warning"
-      icon="alert-outline"
-      label={joined(t('dietary.inOption', { food }), namesOf(group, party))}
-    />
-  ));
-}
+const choiceBadges = (t, flags, party) =>
+  groupBy(flags, ({ tag }) => foodName(t, tag).toLowerCase()).map(([food, group]) => ({
+    tone: 'warning',
+    icon: 'alert-outline',
+    label: joined(t('dietary.inOption', { food }), namesOf(group, party)),
+  }));
 
-export function ClaimBadges({ claims }) {
-  const { t } = useTranslation();
-  return claims.map((claim) => <Badge key={claim} tone="success" label={needName(t, claim)} />);
+export const claimBadges = (t, claims) =>
+  claims.map((claim) => ({ tone: 'success', label: needName(t, claim) }));
+
+/** Keyed by place, so that a recycled menu row reuses its badges. */
+export function Badges({ badges, style }) {
+  if (badges.length === 0) return null;
+  return (
+    <Inline wrap gap="xs" style={style}>
+      {badges.map((badge, place) => (
+        <Badge key={place} {...badge} />
+      ))}
+    </Inline>
+  );
 }
 
 const MOST_CLAIMS = 2;
@@ -65,19 +67,18 @@ function headlineClaims(claims, party) {
 
 /** For a menu row or a cart line. Green badges give way to a conflict, so that it is never diluted. */
 export function DishFlags({ item, optionIds, forGuestId, party, warningsOnly, style }) {
+  const { t } = useTranslation();
   const dish = serving(item, optionIds);
   const flags = flagsFor(party, dish, forGuestId);
   const ahead = conflictsAhead(party, item, optionIds, forGuestId);
   const showClaims = !warningsOnly && worstOf([...flags, ...ahead]) !== 'conflict';
   const claims = showClaims ? headlineClaims(claimsOf(dish), party) : [];
-  if (flags.length + ahead.length + claims.length === 0) return null;
-  return (
-    <Inline wrap gap="xs" style={style}>
-      <FlagBadges flags={flags} party={party} />
-      <ChoiceBadges flags={ahead} party={party} />
-      <ClaimBadges claims={claims} />
-    </Inline>
-  );
+  const badges = [
+    ...flagBadges(t, flags, party),
+    ...choiceBadges(t, ahead, party),
+    ...claimBadges(t, claims),
+  ];
+  return <Badges badges={badges} style={style} />;
 }
 
 /** What choosing this option would bring into conflict. */
@@ -106,16 +107,11 @@ function confirmation(t, flag) {
 /** A ticket line's flags, as the server worked them out. */
 export function LineFlags({ flags, party = [] }) {
   const { t } = useTranslation();
-  if (flags.length === 0) return null;
-  const labelOf = (group) =>
-    joined(describeForKitchen(t, group[0]), namesOf(group, party), confirmation(t, group[0]));
-  return (
-    <Inline wrap gap="xs">
-      {groupBy(flags, (flag) => describeForKitchen(t, flag) + confirmation(t, flag)).map(
-        ([key, group]) => (
-          <Badge key={key} label={labelOf(group)} {...LOOKS[group[0].status]} />
-        ),
-      )}
-    </Inline>
-  );
+  const groups = groupBy(flags, (flag) => describeForKitchen(t, flag) + confirmation(t, flag));
+  const badges = groups.map(([, group]) => {
+    const [flag] = group;
+    const label = joined(describeForKitchen(t, flag), namesOf(group, party), confirmation(t, flag));
+    return { label, ...LOOKS[flag.status] };
+  });
+  return <Badges badges={badges} />;
 }
