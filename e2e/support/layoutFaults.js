@@ -43,19 +43,22 @@ export function findLayoutFaults() {
 
 /** Draws text as a phone does at its largest setting: up to each text's own limit. */
 export function enlargeText() {
-  const limitOf = (element) => {
-    let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
-    // The web drops the prop, so it is read from the component that drew the element.
-    while (fiber && (fiber.stateNode === element || !(fiber.stateNode instanceof Element))) {
-      const limit = fiber.memoizedProps?.maxFontSizeMultiplier;
-      if (limit) return limit;
-      fiber = fiber.return;
+  // The web drops the limit, so it is read from the components that React now has on screen.
+  const limits = new Map();
+  function noteLimits(first, inherited) {
+    for (let fiber = first; fiber; fiber = fiber.sibling) {
+      const limit = fiber.memoizedProps?.maxFontSizeMultiplier ?? inherited;
+      limits.set(fiber.stateNode, limit);
+      noteLimits(fiber.child, limit);
     }
-    return 1;
-  };
+  }
+  const root = document.getElementById('root');
+  const rootKey = Object.keys(root).find((key) => key.startsWith('__reactContainer'));
+  noteLimits(root[rootKey].stateNode.current, 1);
+
   const rules = [...document.querySelectorAll('[dir=auto]')].map((element, index) => {
     const { fontSize, lineHeight } = getComputedStyle(element);
-    const larger = (size) => `${parseFloat(size) * limitOf(element)}px !important`;
+    const larger = (size) => `${parseFloat(size) * limits.get(element)}px !important`;
     element.dataset.enlarged = index;
     return `[data-enlarged="${index}"] { font-size: ${larger(fontSize)}; line-height: ${larger(lineHeight)} }`;
   });

@@ -2,17 +2,11 @@ import { promisify } from 'node:util';
 
 import express from 'express';
 
-import { Created } from '../controllers/transaction.js';
 import { admit } from './admit.js';
 import { readInput } from './readInput.js';
+import { sendJson } from './replies.js';
 
 const readJson = express.json({ limit: '1mb' });
-
-function sendJson(res, result) {
-  if (result === undefined) res.status(res.statusCode === 200 ? 204 : res.statusCode).end();
-  else if (result instanceof Created) res.status(201).json(result.record);
-  else res.json(result);
-}
 
 /** The Express handler for one entry of the route table. */
 export function serveRoute(base, route) {

@@ -22,7 +22,7 @@ import {
 import { listCharges } from '../controllers/orders/ledger.js';
 import { placeOrder } from '../controllers/orders/place.js';
 import { acknowledgeAlert, advanceTicket, voidTicket } from '../controllers/orders/tickets.js';
-import { sendEncoded, sendShared } from '../middleware/sendShared.js';
+import { sendEncoded, sendShared } from '../middleware/replies.js';
 import { guests, signedIn, staff } from './roles.js';
 
 export const routes = [
