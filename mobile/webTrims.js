@@ -2,13 +2,11 @@
 // tree shaking, so a library's index brings all of the library.
 const path = require('node:path');
 
-const inApp = (file) => path.join(__dirname, file);
-
 // scripts/buildWeb.js writes the files in dist/.
 const SWAPS = [
-  [/expo-router\/_ctx\.web\.js$/, inApp('src/split/webRoutes.js')],
-  [/glyphmaps\/MaterialCommunityIcons\.json$/, inApp('dist/icons/MaterialCommunityIcons.json')],
-  [/Fonts\/MaterialCommunityIcons\.ttf$/, inApp('dist/icons/MaterialCommunityIcons.ttf')],
+  [/expo-router\/entry-classic\.js$/, 'src/split/webEntry.jsx'],
+  [/glyphmaps\/MaterialCommunityIcons\.json$/, 'dist/icons/MaterialCommunityIcons.json'],
+  [/Fonts\/MaterialCommunityIcons\.ttf$/, 'dist/icons/MaterialCommunityIcons.ttf'],
 ];
 
 const NEVER_USED = [
@@ -16,29 +14,37 @@ const NEVER_USED = [
   /zod\/v4\/\w+\/(compile|(de)?serialize|[\w-]*json-schema[\w-]*)\./,
   /react-i18next\/.*\/(Icu)?Trans(WithoutContext|Utils\/\w+)?\.js$/,
   /axios\/lib\/adapters\/fetch\.js$/,
-  /expo-router\/build\/views\/Sitemap\.js$/,
+  /react-native-web\/.*\/Animated(Flat|Section)List\.js$/,
+  // The app draws its own links, headers, tab bar and error screen.
+  /expo-router\/build\/link\/(ExpoLink|elements|zoom\/link-apple-zoom[\w-]*)\.js$/,
+  /expo-router\/build\/(views\/(Sitemap|ErrorBoundary|Toast)|.*\/toolbar\/index)\.js$/,
+  /@react-navigation\/elements\/.*\/(Badge|Button|PlatformPressable)\.js$/,
+  /@react-navigation\/elements\/.*\/Header(Background|BackButton|Button|Title)?\.js$/,
+  /@react-navigation\/bottom-tabs\/.*\/BottomTabItem\.js$/,
 ];
 
-// The app's own imports name each component's file, so it can still use these.
-const NOT_THROUGH_THE_INDEX = new RegExp(
-  `react-native-web/dist/(exports/(${[
-    'Button|CheckBox|Picker|ProgressBar|Switch|ImageBackground|LayoutAnimation|PanResponder',
-    'FlatList|SectionList|VirtualizedList',
-    'Touchable|TouchableHighlight|TouchableNativeFeedback|TouchableWithoutFeedback',
-  ].join('|')})/index|.*/Animated(Flat|Section)List)\\.js$`,
-);
+// Left out of a library's index only. The app's imports name these files, so it can still use them.
+const NOT_THROUGH_THE_INDEX = [
+  [/expo-router\/build\/exports\.js$/, /layouts\/Tabs\.js$/],
+  [
+    /react-native-web\/dist\/index\.js$/,
+    /exports\/(Button|CheckBox|Picker|ProgressBar|Switch|ImageBackground|LayoutAnimation|PanResponder|\w+List|Touchable\w*)\//,
+  ],
+];
 
+const inApp = (file) => path.join(__dirname, file);
 const withSlashes = (file = '') => file.replaceAll(path.sep, '/');
 
 module.exports = function resolveTrimmed(context, moduleName, platform) {
   const resolved = context.resolveRequest(context, moduleName, platform);
   const file = withSlashes(resolved.filePath ?? resolved.filePaths?.[0]);
-  const fromAnIndex = /react-native-web\/dist\/(index|.*\/Animated)\.js$/.test(
-    withSlashes(context.originModulePath),
-  );
+  const importer = withSlashes(context.originModulePath);
 
-  if (NEVER_USED.some((pattern) => pattern.test(file))) return { type: 'empty' };
-  if (fromAnIndex && NOT_THROUGH_THE_INDEX.test(file)) return { type: 'empty' };
-  const swap = SWAPS.find(([pattern]) => pattern.test(file));
-  return swap ? context.resolveRequest(context, swap[1], platform) : resolved;
+  const isLeftOut =
+    NEVER_USED.some((unused) => unused.test(file)) ||
+    NOT_THROUGH_THE_INDEX.some(([index, part]) => index.test(importer) && part.test(file));
+  if (isLeftOut) return { type: 'empty' };
+
+  const swap = SWAPS.find(([original]) => original.test(file));
+  return swap ? context.resolveRequest(context, inApp(swap[1]), platform) : resolved;
 };

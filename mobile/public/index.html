@@ -10,8 +10,6 @@
     <link rel="icon" href="/app/icon-192.png" />
     <link rel="apple-touch-icon" href="/app/icon-192.png" />
     <link rel="manifest" href="/app/manifest.json" />
-    <link rel="preload" href="/app/fonts/bold.woff2" as="font" crossorigin />
-    <link rel="preload" href="/app/fonts/medium.woff2" as="font" crossorigin />
     <style>
       @font-face {
         font-family: PlusJakartaSans-Medium;

@@ -1,10 +1,10 @@
-import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { en, id } from './atStart';
+import { deviceLanguage } from './deviceLanguage';
 
 // Older Android phones report Indonesian by its former code.
-const deviceIsIndonesian = ['id', 'in'].includes(getLocales()[0]?.languageCode);
+const deviceIsIndonesian = ['id', 'in'].includes(deviceLanguage);
 
 export const i18n = createInstance();
 

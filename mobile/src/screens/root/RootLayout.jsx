@@ -1,14 +1,14 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { SplashScreen, Stack } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { queryClient } from '../../api/queryClient';
 import { useResortRefresh } from '../../api/resort';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Toast } from '../../components/Toast';
 import { prefetchSignedInCode } from '../../split/signedInCode';
-import { useDevice } from '../../stores/device';
-import { restoreSession, usePerson } from '../../stores/session';
+import { usePerson } from '../../stores/session';
 import { PlatformRoot } from './PlatformRoot';
+import { useRestored } from './restoreApp';
 import { useStackOptions } from './useStackOptions';
 import { useDeviceWatch } from './useDeviceWatch';
 
@@ -40,13 +40,8 @@ function GuardedRoutes() {
 }
 
 export function RootLayout() {
-  const [restored, setRestored] = useState(false);
+  const restored = useRestored();
   useDeviceWatch();
-  useEffect(() => {
-    // If what the device saved cannot be read, the app starts signed out.
-    const restoring = Promise.resolve(useDevice.persist.rehydrate()).then(restoreSession);
-    restoring.catch(() => {}).then(() => setRestored(true));
-  }, []);
 
   return (
     <QueryClientProvider client={queryClient}>

@@ -1,4 +1,4 @@
-import { Tabs } from 'expo-router';
+import { Tabs } from 'expo-router/tabs';
 import { InTabsContext } from '../../components/ScreenFrame';
 import { TAB_ICONS, TabBar } from './TabBar';
 
