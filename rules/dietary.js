@@ -64,7 +64,7 @@ const anyTraceOf = (allergen) => [
   `may_contain_${allergen}`,
 ];
 
-const MEAT = contains('pork', 'beef', 'meat');
+export const MEAT = contains('pork', 'beef', 'meat');
 const SEAFOOD = contains('fish', 'crustaceans', 'molluscs');
 
 /** The tags that each need rules out. A trace matters to health, not to a diet kept by choice. */

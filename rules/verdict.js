@@ -1,4 +1,4 @@
-import { CLAIMS, isAllergy, RULED_OUT } from './dietary.js';
+import { CLAIMS, isAllergy, MEAT, RULED_OUT } from './dietary.js';
 
 /** The claims by which the kitchen vouches for a diet. */
 const VOUCHED_BY = {
@@ -16,6 +16,21 @@ const NEVER_INFERRED = ['vegan', 'vegetarian', 'halal'];
 
 const ALLERGEN_CLAIMS = ['gluten_free', 'dairy_free'];
 
+/** What is left of a dish's claim beside an option with these tags. */
+function claimBeside(optionTags, claim) {
+  const has = (tag) => optionTags.includes(tag);
+  // Whether meat is halal depends on its source, and the dish's claim speaks only of its own.
+  if (claim === 'halal' && MEAT.some(has) && !has('halal')) return [];
+  // Honey has no tag, so this is how the kitchen says that an option is not vegan.
+  if (claim === 'vegan' && has('vegetarian') && !has('vegan')) return ['vegetarian'];
+  return [claim];
+}
+
+const withOption = (dishTags, { tags = [] }) => [
+  ...dishTags.flatMap((tag) => (CLAIMS.includes(tag) ? claimBeside(tags, tag) : [tag])),
+  ...tags.filter((tag) => !CLAIMS.includes(tag)),
+];
+
 /**
  * A menu item as it reaches the table: `{tags, reviewed, options}`. An option adds what it
  * contains, but its own claims say nothing of the rest of the plate.
@@ -24,15 +39,11 @@ export function serving(item, optionIds = []) {
   const options = (item.modifiers ?? [])
     .flatMap((group) => group.options)
     .filter((option) => optionIds.includes(option.id));
-  const added = options.flatMap((option) => option.tags ?? []);
   const reviewed = Boolean(item.allergensReviewed) && options.length === new Set(optionIds).size;
   // An option that nobody has reviewed may be bacon.
   const claimsHold = reviewed || optionIds.length === 0;
-  const tags = [
-    ...(item.tags ?? []).filter((tag) => claimsHold || !CLAIMS.includes(tag)),
-    ...added.filter((tag) => !CLAIMS.includes(tag)),
-  ];
-  return { tags: [...new Set(tags)], reviewed, options };
+  const own = (item.tags ?? []).filter((tag) => claimsHold || !CLAIMS.includes(tag));
+  return { tags: [...new Set(options.reduce(withOption, own))], reviewed, options };
 }
 
 function judge(need, { tags, reviewed, options = [] }) {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { ALLERGENS, DISH_TAGS, findContradiction, NEEDS } from '../dietary.js';
+import { ALLERGENS, CLAIMS, DISH_TAGS, findContradiction, NEEDS } from '../dietary.js';
 import {
   allergyConflicts,
   claimsOf,
@@ -75,6 +75,40 @@ test('a vegan dish with added egg is vegetarian, not vegan', () => {
   assert.equal(statusOf('vegetarian', dish, ['egg']), 'fine');
   assert.deepEqual(claimsOf(serving(dish)), ['vegan', 'gluten_free']);
   assert.deepEqual(claimsOf(serving(dish, ['egg'])), ['gluten_free']);
+});
+
+const withOptions = (tags, ...optionTags) => {
+  const options = optionTags.map((each, id) => ({ id, name: 'Extra', tags: each }));
+  return [{ ...item(tags), modifiers: [{ options }] }, options.map(({ id }) => id)];
+};
+
+test('a halal dish stays halal only if each meat added to it is marked halal', () => {
+  const halalWith = (...options) =>
+    statusOf('halal', ...withOptions(['halal', 'contains_meat'], ...options));
+  assert.equal(halalWith(['contains_meat']), 'unknown');
+  assert.equal(halalWith(['contains_beef']), 'unknown');
+  assert.equal(halalWith(['contains_meat', 'halal'], ['contains_beef']), 'unknown');
+  assert.equal(halalWith(['contains_meat', 'halal']), 'fine');
+  assert.equal(halalWith(['contains_eggs'], []), 'fine');
+  assert.equal(halalWith(['contains_pork']), 'conflict');
+  assert.deepEqual(claimsOf(serving(...withOptions(['halal'], ['contains_meat']))), []);
+});
+
+test('a vegan dish is only vegetarian with an option that is only vegetarian', () => {
+  const withHoney = withOptions(['vegan'], ['vegetarian']);
+  assert.equal(statusOf('vegan', ...withHoney), 'unknown');
+  assert.deepEqual(claimsOf(serving(...withHoney)), ['vegetarian']);
+  assert.equal(statusOf('vegan', ...withOptions(['vegan'], ['vegan', 'vegetarian'], [])), 'fine');
+});
+
+test('no claim outlasts an option that its diet rules out', () => {
+  for (const claim of CLAIMS) {
+    for (const tag of TABLE[claim][0]) {
+      const dish = withOptions([claim], [tag]);
+      assert.equal(statusOf(claim, ...dish), 'conflict', `${claim} with ${tag}`);
+      assert.deepEqual(claimsOf(serving(...dish)), [], `${claim} with ${tag}`);
+    }
+  }
 });
 
 test('a vegan option does not make its dish vegan', () => {

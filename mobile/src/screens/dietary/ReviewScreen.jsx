@@ -77,7 +77,12 @@ function Review({ dish, draft, onOvertaken }) {
         name="tags"
         label={t('dietary.review.dish')}
       />
-      {seen.modifiers.length > 0 && <SectionHeading title={t('dietary.review.options')} />}
+      {seen.modifiers.length > 0 && (
+        <>
+          <SectionHeading title={t('dietary.review.options')} />
+          <Text variant="small">{t('dietary.review.optionClaims')}</Text>
+        </>
+      )}
       {optionsOf(seen).map((option, index) => (
         <TagsField
           key={option.id}
