@@ -1,15 +1,12 @@
 import { DAY } from '@concierge/rules/resortTime';
 
 import { startMailServer } from '../server/test/support/mailServer.js';
-import { ids, PASSWORD, sampleResort } from '../server/test/support/sampleResort.js';
+import { day, ids, PASSWORD, sampleResort } from '../server/test/support/sampleResort.js';
 import { expect, field, look, press, test } from './support/index.js';
 import { composer, storedBodies, type } from './support/messaging.js';
-import { NO_STAY, signIn } from './support/signIn.js';
+import { NO_STAY, savedOn, signIn } from './support/signIn.js';
 
 const greeting = (page, name) => page.getByRole('heading', { name: new RegExp(`, ${name}$`) });
-
-const savedOn = async (page) =>
-  JSON.stringify(await page.context().storageState({ indexedDB: true }));
 
 function withTwoMullers() {
   const file = sampleResort();
@@ -105,6 +102,33 @@ test('an ended stay keeps its screens, read-only, and leads to the next sign-in'
   await press(page, 'Back');
   await press(page, 'Sign in to a new stay');
   await expect(field(page, 'Reservation code')).toBeVisible();
+});
+
+test('a returning guest’s new card signs in to the new stay, on a phone that holds the last', async ({
+  startResort,
+}) => {
+  const file = sampleResort();
+  Object.assign(file.reservations[1], { checkIn: day(30), checkOut: day(33), status: 'booked' });
+  const resort = await startResort(file);
+  const page = await resort.open('anna', { path: '/sign-in#K7MP4XQ2' });
+  const scanNewCard = () => page.goto(`${resort.url}/app/sign-in#R4TN9WC6`);
+  await expect(page.getByText('Villa 12')).toBeVisible();
+
+  await page.goto('about:blank');
+  resort.clock.advance(30 * DAY);
+  await scanNewCard();
+  await expect(page.getByText('Welcome back')).toBeVisible();
+  await look(page, 'welcome-back');
+  await press(page, 'Not now');
+  await expect(page.getByText('Your stay has ended')).toBeVisible();
+
+  await scanNewCard();
+  await press(page, 'Use my new card');
+  await expect(field(page, 'Reservation code')).toHaveValue('R4TN 9WC6');
+  await field(page, 'Last name').fill('Tanaka');
+  await press(page, 'Sign in');
+  await expect(page.getByText('Villa 7')).toBeVisible();
+  await expect(page.getByText('Your stay has ended')).toHaveCount(0);
 });
 
 test('the next person on a phone finds nothing of the last', async ({ startResort }) => {

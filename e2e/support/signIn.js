@@ -7,3 +7,7 @@ export async function signIn(page, code, lastName) {
   await field(page, 'Last name').fill(lastName);
   await press(page, 'Sign in');
 }
+
+/** All that the page's device has saved, as text. */
+export const savedOn = async (page) =>
+  JSON.stringify(await page.context().storageState({ indexedDB: true }));

@@ -1,6 +1,6 @@
 import { spaceCode } from '@concierge/rules/codes';
 import { signInForms } from '@concierge/rules/signIn';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet } from 'react-native';
@@ -13,11 +13,10 @@ import { PartyChooser } from './PartyChooser';
 import { SignInFrame } from './SignInFrame';
 import { useSignIn } from './useSignIn';
 
-export function SignInScreen() {
+/** `scanned` is the code from a welcome card's link. */
+export function SignInScreen({ scanned }) {
   const { t } = useTranslation();
   const { emailSignIn, frontDeskPhone } = useResort();
-  // The welcome card's QR code ends in "#CODE".
-  const { '#': scanned } = useLocalSearchParams();
   const form = useZodForm(signInForms.code, { code: '', lastName: '' });
   const { submit, isSubmitting, undecided, startOver } = useSignIn(form);
   const { control, setValue, setFocus } = form;

@@ -1,1 +1,0 @@
-export { SignInScreen as default } from '../../src/screens/identity/SignInScreen';

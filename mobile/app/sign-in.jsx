@@ -1,0 +1,1 @@
+export { CardLinkScreen as default } from '../src/screens/identity/CardLinkScreen';
