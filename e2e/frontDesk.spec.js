@@ -1,5 +1,6 @@
 import { day, ids, PASSWORD, sampleResort } from '../server/test/support/sampleResort.js';
 import { buttonWith, expect, field, look, shown, test } from './support/index.js';
+import { reachAndPress, reachAndType } from './support/keyboard.js';
 import { LONG_NAME, withLongNames } from './support/longNames.js';
 
 const MULLERS = { path: `/staff/desk/${ids.mullerStay}` };
@@ -140,7 +141,9 @@ test('an arrival is led to the stay that has not checked out', async ({ startRes
   await expect(shown(page, /has not checked out/)).toHaveCount(0);
 });
 
-test('checking in or out early moves that date to today', async ({ startResort }) => {
+test('an early check-in moves that date to today, and an early check-out can be undone', async ({
+  startResort,
+}) => {
   const file = sampleResort();
   Object.assign(file.reservations[0], { checkIn: day(1), status: 'booked' });
   const page = await (await startResort(file)).open('front', MULLERS);
@@ -152,8 +155,34 @@ test('checking in or out early moves that date to today', async ({ startResort }
   await buttonWith(page, 'Check out').click();
   await look(page, 'desk-early');
   await confirm('Check out');
-  await expect(shown(page, 'Wed 10 Mar – Wed 10 Mar')).toBeVisible();
-  await expect(buttonWith(page, 'Undo check-out')).toBeVisible();
+  await expect(shown(page, 'Left early, on Wed 10 Mar')).toBeVisible();
+  await look(page, 'desk-left-early');
+
+  await buttonWith(page, 'Undo check-out').click();
+  await expect(page.getByRole('dialog')).toContainText('runs until Sat 13 Mar again');
+  await confirm('Undo check-out');
+  await expect(shown(page, /^In house$/)).toBeVisible();
+  await expect(shown(page, 'Wed 10 Mar – Sat 13 Mar')).toBeVisible();
+  await expect(shown(page, 'Left early')).toHaveCount(0);
+});
+
+test('a stay is created, checked in and checked out by keyboard alone', async ({ startResort }) => {
+  const resort = await startResort();
+  const page = await resort.open('front', { path: '/staff/desk', size: 'tablet' });
+  await reachAndPress(buttonWith(page, 'New stay'));
+  await reachAndType(field(page, 'Full name'), 'Chidi Okafor');
+  await reachAndType(field(page, 'Last name'), 'Okafor');
+  await reachAndPress(buttonWith(page, /^Villa: /));
+  await reachAndPress(page.getByRole('radio', { name: /Villa 9/ }), 'Space');
+  await reachAndPress(buttonWith(page, 'Save'));
+  await reachAndPress(buttonWith(page, 'Check in'));
+  await reachAndPress(buttonWith(page, 'Back'));
+
+  await reachAndType(field(page, 'Name, villa or code'), 'okafor');
+  await reachAndPress(buttonWith(page, /Villa 9.*In house.*Chidi Okafor/));
+  await reachAndPress(buttonWith(page, 'Check out'));
+  await reachAndPress(buttonWith(page.getByRole('dialog'), 'Check out'));
+  await expect(shown(page, /^Checked out$/)).toBeVisible();
 });
 
 test('the desk unlocks a colleague', async ({ startResort }) => {

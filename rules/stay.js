@@ -10,7 +10,7 @@ export const isLive = (stay) => LIVE_STATUSES.includes(stay.status);
 export const checkOutTime = (stay, utcOffset) => resortMoment(stay.checkOut, '12:00', utcOffset);
 
 /** The day of check-out: the one on the reservation, unless the stay was checked out sooner. */
-function lastDay({ checkOut, checkedOutAt }, utcOffset) {
+export function lastDay({ checkOut, checkedOutAt }, utcOffset) {
   const left = checkedOutAt && resortDate(Date.parse(checkedOutAt), utcOffset);
   return left && left < checkOut ? left : checkOut;
 }

@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 
 import { randomCode } from '@concierge/rules/codes';
+import { resortMoment, toInstant } from '@concierge/rules/resortTime';
 import { byText } from '@concierge/rules/sorting';
 import { earliestOpenCheckOut, villaOccupant } from '@concierge/rules/stay';
 import { PAST_STAYS_LISTED, searchStays } from '@concierge/rules/staySearch';
@@ -58,11 +59,12 @@ async function withGuests(db, stays) {
  * With `past`, the latest that have ended, or those that `search` finds.
  */
 export async function listStays({ db, now, resort }, { past, search = '' }) {
-  const from = earliestOpenCheckOut(now(), resort.utcOffset);
+  const date = earliestOpenCheckOut(now(), resort.utcOffset);
+  const from = { date, start: toInstant(resortMoment(date, '00:00', resort.utcOffset)) };
   if (!past) {
     return {
       reservations: await withGuests(db, await findStaysFrom(db, from)),
-      overdue: await withGuests(db, await findOverdueStays(db, from)),
+      overdue: await withGuests(db, await findOverdueStays(db, date)),
     };
   }
 

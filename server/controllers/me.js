@@ -1,3 +1,5 @@
+import { lastDay } from '@concierge/rules/stay';
+
 import { findGuests } from '../models/guests.js';
 import { findRow, updateRow } from '../models/rows.js';
 import { findDevices } from '../models/sessions.js';
@@ -19,7 +21,7 @@ export async function describeMe(ctx) {
   const { db, actor } = ctx;
   const { id } = actor.stay;
   const villaHeld = await holdsVilla(ctx);
-  const { villaNumber, checkIn, checkOut, status, roomStatus } = await findStay(db, { id });
+  const { villaNumber, checkIn, status, roomStatus } = await findStay(db, { id });
   const party = (await findGuests(db, { reservationId: id })).map((row) =>
     presentGuest(row, actor),
   );
@@ -30,7 +32,7 @@ export async function describeMe(ctx) {
       id,
       villaNumber,
       checkIn,
-      checkOut,
+      checkOut: lastDay(actor.stay, ctx.resort.utcOffset),
       status,
       villaHeld,
       roomStatus: villaHeld ? roomStatus : null,

@@ -18,18 +18,19 @@ export const findStay = preparedOne((db, { id }) =>
 export const findStaysBy = (db, column, values) =>
   executeAmong(db.selectFrom('reservations').selectAll(), column, values);
 
-/** Stays that check out on or after `from`, the first to arrive first. */
-export const findStaysFrom = (db, from) =>
+/** Stays that last until a day, given as its `date` and the instant of its `start`. By arrival. */
+export const findStaysFrom = (db, { date, start }) =>
   withVilla(db)
-    .where('checkOut', '>=', from)
+    .where('checkOut', '>=', date)
+    .where((eb) => eb.or([eb('checkedOutAt', 'is', null), eb('checkedOutAt', '>=', start)]))
     .orderBy('checkIn')
     .orderBy('reservations.id')
     .execute();
 
-/** Stays that checked out before `date`, or should have, the latest first. */
-export const findStaysBefore = (db, date, limit) =>
+/** Stays that checked out before such a day, or should have, the latest first. */
+export const findStaysBefore = (db, { date, start }, limit) =>
   withVilla(db)
-    .where('checkOut', '<', date)
+    .where((eb) => eb.or([eb('checkOut', '<', date), eb('checkedOutAt', '<', start)]))
     .orderBy('checkOut', 'desc')
     .orderBy('reservations.id')
     .limit(limit)

@@ -142,13 +142,22 @@ test('a stay checked out early ends at noon the next day, unless that is undone'
   const [anna, front] = [await resort.as('anna'), await resort.as('front')];
   const setStatus = (status) =>
     front.patch(`/staff/reservations/${ids.mullerStay}`, { status }).expect(200);
+  const checkOutShown = async () => (await anna.get('/me').expect(200)).body.stay.checkOut;
+  async function isListed(past) {
+    const { body } = await front.get(`/staff/reservations${past ? '?past=true' : ''}`).expect(200);
+    return body.reservations.some(({ id }) => id === ids.mullerStay);
+  }
+
   await setStatus('checked_out');
   resort.clock.set(at(1, '11:59'));
-  await anna.get('/charges').expect(200);
+  assert.equal(await checkOutShown(), day(0));
+  assert.deepEqual([await isListed(), await isListed('past')], [true, false]);
   resort.clock.set(at(1, '12:00'));
   await anna.get('/charges').expect(403);
+  assert.deepEqual([await isListed(), await isListed('past')], [false, true]);
   await setStatus('in_house');
-  await anna.get('/charges').expect(200);
+  assert.equal(await checkOutShown(), day(3));
+  assert.deepEqual([await isListed(), await isListed('past')], [true, false]);
 });
 
 test('a token is 256 bits, and neither it nor a code is stored or logged', async (t) => {

@@ -1,7 +1,8 @@
 import { DAY } from '@concierge/rules/resortTime';
-import { isLive } from '@concierge/rules/stay';
+import { isLive, lastDay } from '@concierge/rules/stay';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { useResort } from '../../api/resort';
 import { updateStay } from '../../api/stays';
 import { Card, Inline, Notice, Stack, Text } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
@@ -38,13 +39,17 @@ function NextStep({ stay }) {
         message: t('identity.stay.leavesEarly.message', { day: format.day(stay.checkOut) }),
         confirmLabel: t('identity.stay.checkOut'),
       },
-      action: async () =>
-        (await confirmCheckOut(stay)) &&
-        setStatus('checked_out', leavesEarly && { checkOut: today }),
+      // The dates stay as they are, so that undoing a slip gives the whole stay back.
+      action: async () => (await confirmCheckOut(stay)) && setStatus('checked_out'),
     },
     checked_out: {
       label: t('identity.stay.reopen'),
       variant: 'secondary',
+      question: today < stay.checkOut && {
+        title: t('identity.stay.undoEarly.title'),
+        message: t('identity.stay.undoEarly.message', { day: format.day(stay.checkOut) }),
+        confirmLabel: t('identity.stay.reopen'),
+      },
       action: () => setStatus('in_house'),
     },
     cancelled: {
@@ -79,6 +84,7 @@ export function StaySummary({ stay }) {
   const format = useFormat();
   const today = format.today();
   const count = (Date.parse(stay.checkOut) - Date.parse(stay.checkIn)) / DAY;
+  const leftOn = lastDay(stay, useResort().utcOffset);
   const isDue = isLive(stay) && stay.checkIn <= today && today < stay.checkOut;
 
   return (
@@ -92,6 +98,11 @@ export function StaySummary({ stay }) {
           <Text color="muted">
             {datesOf(stay, format)} · {t('identity.desk.nights', { count })}
           </Text>
+          {leftOn < stay.checkOut && (
+            <Text variant="strong">
+              {t('identity.stay.leftEarly', { day: format.day(leftOn) })}
+            </Text>
+          )}
         </Stack>
         {isDue && stay.stillInVilla && <StillOccupied occupant={stay.stillInVilla} />}
         <NextStep stay={stay} />
