@@ -1,4 +1,5 @@
-import { button, expect, look, test } from './support/index.js';
+import { button, buttonWith, expect, look, press, tab, test } from './support/index.js';
+import { reach } from './support/keyboard.js';
 import {
   attach,
   bubbles,
@@ -10,6 +11,7 @@ import {
   type,
   write,
 } from './support/messaging.js';
+import { savedOn, signIn } from './support/signIn.js';
 
 test('A, B and C are queued and A’s reply is lost: staff see each once, in order', async ({
   startResort,
@@ -170,4 +172,59 @@ test('at a keyboard Enter sends, and Shift+Enter starts a new line', async ({ st
   await expect.poll(() => storedBodies(resort)).toEqual(['When is the boat?', '9\n5']);
   await expect(composer(desk)).toBeFocused();
   await expect(composer(desk)).toHaveValue('');
+});
+
+test('a draft waits in its own thread through a restart, until it is sent or signed out of', async ({
+  startResort,
+}) => {
+  const resort = await startResort();
+  const anna = await resort.open('anna', { path: '/messages' });
+  async function open(thread) {
+    await buttonWith(anna, thread).click();
+    return composer(anna);
+  }
+
+  await (await open('Front of house')).fill('When is the boat?');
+  await press(anna, 'Back');
+  await expect(await open('Kitchen')).toHaveValue('');
+  await composer(anna).fill('A surprise cake');
+  await expect.poll(() => savedOn(anna)).toContain('A surprise cake');
+
+  await anna.goto(`${resort.url}/app/messages`);
+  await expect(await open('Front of house')).toHaveValue('When is the boat?');
+  await press(anna, 'Send');
+  await expect.poll(() => storedBodies(resort)).toEqual(['When is the boat?']);
+  await anna.goto(`${resort.url}/app/messages`);
+  await expect(await open('Front of house')).toHaveValue('');
+
+  await press(anna, 'Back');
+  await tab(anna, 'Profile');
+  await press(anna, 'Sign out');
+  await signIn(anna, 'K7MP4XQ2', 'Weber');
+  await tab(anna, 'Messages');
+  await expect(await open('Kitchen')).toHaveValue('');
+  expect(await savedOn(anna)).not.toContain('A surprise cake');
+});
+
+test('keys scroll a thread the way they point', async ({ startResort }) => {
+  const resort = await startResort();
+  const first = await write(resort, 'anna', 'The very first');
+  await Promise.all(Array.from({ length: 30 }, () => reply(resort, first, 'Later')));
+  await reply(resort, first, 'The very last');
+  const anna = await resort.open('anna', { path: '/thread/front' });
+  const last = bubbles(anna).getByText('The very last');
+  await reach(bubbles(anna));
+
+  for (const [up, down, presses] of [
+    ['ArrowUp', 'ArrowDown', 6],
+    ['PageUp', 'PageDown', 1],
+    ['Shift+Space', 'Space', 1],
+    ['Home', 'End', 1],
+  ]) {
+    for (let count = 0; count < presses; count += 1) await anna.keyboard.press(up);
+    await expect(last, up).not.toBeInViewport();
+    if (up === 'Home') await expect(bubbles(anna).getByText('The very first')).toBeInViewport();
+    for (let count = 0; count < presses; count += 1) await anna.keyboard.press(down);
+    await expect(last, down).toBeInViewport();
+  }
 });

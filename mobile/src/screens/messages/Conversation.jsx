@@ -8,6 +8,7 @@ import { useOutboxEntries } from '../../stores/outbox';
 import { usePerson } from '../../stores/session';
 import { spacing } from '../../theme';
 import { SentBubble, UnsentBubble } from './Bubble';
+import { invertedScrolling } from './invertedScrolling';
 import { useReadReceipts } from './useReceipts';
 
 const isFor = ({ department, threadId }, { kind, payload }) =>
@@ -78,6 +79,7 @@ export function Conversation({ address, threadId, placeholder }) {
   return (
     <FlatList
       inverted
+      {...invertedScrolling}
       role="log"
       aria-label={t('messaging.list.title')}
       tabIndex={0}

@@ -5,18 +5,24 @@ import { queue } from '../../api/outbox/messaging';
 import { toastError } from '../../components';
 import { useLeaveGuard } from '../../components/form';
 import { haptics } from '../../services/haptics';
+import { draftText, setDraftText, useDraftText } from '../../stores/drafts';
 
-/** The text and photo of a `message` or `request` being written, until they are safely queued. */
+/**
+ * The text and photo of a `message` or `request` being written, until they are safely queued.
+ * The text is saved on the device as it is typed. A photo lasts only as long as its screen.
+ */
 export function useDraft(kind, fields) {
   const { t } = useTranslation();
-  const [text, setText] = useState('');
+  const place = [kind, ...Object.values(fields)].join('.');
+  const text = useDraftText(place);
+  const setText = (typed) => setDraftText(place, typed);
   const [photo, setPhoto] = useState(null);
   const isQueueing = useRef(false);
 
   const body = text.trim();
   const isEmpty = !body && !photo;
   const excess = bodyLength(body) - LONGEST_BODY;
-  useLeaveGuard(!isEmpty);
+  useLeaveGuard(Boolean(photo));
 
   async function send() {
     if (isQueueing.current) return;
@@ -28,7 +34,7 @@ export function useDraft(kind, fields) {
       await queue(kind, { ...fields, body, photo });
       haptics.tap();
     } catch (error) {
-      setText((typedSince) => text + typedSince);
+      setText(text + draftText(place));
       setPhoto(photo);
       toastError(error);
     } finally {
