@@ -3,7 +3,8 @@ import { MINUTE } from '@concierge/rules/resortTime';
 import { at, ids } from '../server/test/support/sampleResort.js';
 import { book, placesTaken, spaResort } from '../server/test/support/spaResort.js';
 import { chooseTime, confirmButton } from './support/bookings.js';
-import { buttonWith, expect, look, press, test } from './support/index.js';
+import { buttonWith, expect, field, look, press, test } from './support/index.js';
+import { reachAndPress, reachAndType } from './support/keyboard.js';
 
 async function loseOneReply(resort, page) {
   let hasLostReply = false;
@@ -202,4 +203,31 @@ test('the activities desk confirms a request from any day’s page, then complet
   await desk.reload();
   await buttonWith(desk, 'Complete').click();
   await expect(anna.getByText('Completed')).toBeVisible();
+});
+
+test('a treatment is booked by keyboard alone', async ({ startResort }) => {
+  const anna = await (await startResort(spaResort())).open('anna');
+  await reachAndPress(buttonWith(anna, /^Spa$/));
+  await reachAndPress(buttonWith(anna, 'Facial'));
+  await reachAndPress(buttonWith(anna, /^Female$/), 'Space');
+  await reachAndPress(buttonWith(anna, '15:30'));
+  await reachAndType(field(anna, 'Anything we should know? (optional)'), 'Sensitive skin');
+  await reachAndPress(confirmButton(anna));
+  await expect(anna.getByText('Tomorrow · 15:30–16:30')).toBeVisible();
+  await expect(anna.getByText('“Sensitive skin”')).toBeVisible();
+});
+
+test('two therapists of one name each have their own lane', async ({ startResort }) => {
+  const file = spaResort();
+  file.staff.find(({ id }) => id === ids.therapist).name = 'Ayu Kartika';
+  const resort = await startResort(file);
+  await book(await resort.as('anna'), 'facial1600').expect(201);
+  await book(await resort.as('ren'), 'facial1500Gede').expect(201);
+  const spa = await resort.open('spa', { path: '/staff/calendar', size: 'tablet' });
+  await buttonWith(spa, 'Next day').click();
+
+  await expect(spa.getByRole('group', { name: 'Ayu Kartika', exact: true })).toHaveText([
+    /^(?!.*Anna).*Ren Tanaka(?!.*Still available)/,
+    /^(?!.*Ren).*Anna Müller.*Still available: 14:00, 15:00$/,
+  ]);
 });

@@ -30,7 +30,7 @@ test('a reply raises a notification that opens its thread, unless they are off',
   await expect(anna.getByText('The captain is waiting')).toHaveCount(0);
 });
 
-test('an order on its way raises one notification, which opens the order', async ({
+test('an order on its way raises a notification that opens it, even over another order', async ({
   startResort,
 }) => {
   const resort = await startResort();
@@ -43,11 +43,19 @@ test('an order on its way raises one notification, which opens the order', async
   await expect(anna.getByText('Delivered')).toBeVisible();
 
   const kitchen = await resort.as('kitchen');
-  for (const status of ['accepted', 'preparing', 'on_the_way'])
-    await kitchen.patch(`/staff/tickets/${order.tickets[0].id}`, { status }).expect(200);
+  async function sendOut({ tickets }) {
+    for (const status of ['accepted', 'preparing', 'on_the_way'])
+      await kitchen.patch(`/staff/tickets/${tickets[0].id}`, { status }).expect(200);
+  }
 
+  await sendOut(order);
   await anna.getByRole('button', { name: /We’re bringing it to you now/ }).click();
   await expect(anna).toHaveURL(new RegExp(`/orders/${order.id}$`));
+
+  const other = await post(resort, 'anna', '/orders', { destinationType: 'villa', lines });
+  await sendOut(other);
+  await anna.getByRole('button', { name: /Order 2.*We’re bringing it to you now/ }).click();
+  await expect(anna).toHaveURL(new RegExp(`/orders/${other.id}$`));
 });
 
 test('a moved booking and a started request each raise a notification that opens it', async ({

@@ -44,10 +44,16 @@ function Lane({ name, bookings, freeSlots = [], ...cardProps }) {
   const { t } = useTranslation();
   const { width } = useLayout();
   const perRow = Math.max(1, Math.floor((width - spacing.xl) / NARROWEST_LANE));
+  const title = name ?? t('bookings.calendar.unassigned');
 
   return (
-    <Stack gap="sm" style={[styles.lane, { width: `${100 / perRow}%` }]}>
-      <SectionHeading title={name ?? t('bookings.calendar.unassigned')} />
+    <Stack
+      gap="sm"
+      role="group"
+      aria-label={title}
+      style={[styles.lane, { width: `${100 / perRow}%` }]}
+    >
+      <SectionHeading title={title} />
       {bookings.map((booking) => (
         <CalendarCard key={booking.id} booking={booking} {...cardProps} />
       ))}
