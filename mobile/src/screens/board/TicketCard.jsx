@@ -31,7 +31,7 @@ function Age({ minutesOld, overdue }) {
 function Destination({ ticket: { destination, guest, movedAt, movedFrom } }) {
   const { t } = useTranslation();
   const { time } = useFormat();
-  const villa = t('menu.villa', { number: guest.villaNumber });
+  const villa = t('common.villa', { number: guest.villaNumber });
   const formerPlace = movedFrom === villaLabel(guest.villaNumber) ? villa : movedFrom;
 
   return (

@@ -37,7 +37,7 @@ export function CalendarCard({ booking, showDay, onMove }) {
       </Inline>
       <Stack gap="none">
         <Text variant="strong">
-          {guestName} · {t('messaging.villa', { number: villaNumber })}
+          {guestName} · {t('common.villa', { number: villaNumber })}
         </Text>
         <Text variant="small">
           {[resourceName, t('bookings.guests', { count: partySize }), staffName]

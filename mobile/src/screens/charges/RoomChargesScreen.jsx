@@ -31,7 +31,7 @@ function StayRow({ stay }) {
     >
       <Stack gap="xxs">
         <Inline spread>
-          <Text variant="strong">{`${t('admin.villa', { number: stay.villaNumber })} · ${stay.lastName}`}</Text>
+          <Text variant="strong">{`${t('common.villa', { number: stay.villaNumber })} · ${stay.lastName}`}</Text>
           <Amount value={stay.unpostedIdr} />
         </Inline>
         <Text variant="small">{`${t('admin.charges.count', { count: stay.unpostedCount })} · ${t('admin.charges.checkOut', { day: format.relativeDay(stay.checkOut) })}`}</Text>

@@ -57,7 +57,7 @@ export function StatementScreen() {
   return (
     <StaffScreen
       title={t('admin.charges.statement')}
-      subtitle={stay && `${t('admin.villa', { number: stay.villaNumber })} · ${stay.lastName}`}
+      subtitle={stay && `${t('common.villa', { number: stay.villaNumber })} · ${stay.lastName}`}
       onRefresh={query.refetch}
       footer={
         stay && <ExportButton reservationId={id} count={unpostedCount} amountIdr={unpostedIdr} />

@@ -91,7 +91,7 @@ export function GuestScreen() {
   return (
     <StaffScreen
       title={guest?.name ?? t(guestId ? 'identity.stay.guests' : 'identity.stay.addGuest')}
-      subtitle={query.data && t('identity.desk.villa', { number: query.data.villaNumber })}
+      subtitle={query.data && t('common.villa', { number: query.data.villaNumber })}
     >
       <QueryState query={query}>
         {(stay) =>

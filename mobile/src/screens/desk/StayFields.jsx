@@ -38,7 +38,7 @@ function VillaField({ control, stayId }) {
           hint={villas.length === 0 ? t('identity.form.noVillas') : takenBy(villaId)}
           options={villas.map(({ id, number }) => ({
             value: id,
-            label: t('identity.desk.villa', { number }),
+            label: t('common.villa', { number }),
             hint: takenBy(id),
           }))}
         />

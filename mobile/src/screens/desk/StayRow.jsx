@@ -10,7 +10,7 @@ import { datesOf } from './stayViews';
 export function StayRow({ stay }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const villa = t('identity.desk.villa', { number: stay.villaNumber });
+  const villa = t('common.villa', { number: stay.villaNumber });
 
   return (
     <Card onPress={() => router.push(`/staff/desk/${stay.id}`)} style={styles.card}>

@@ -92,7 +92,7 @@ export function StaySummary({ stay }) {
       <Stack gap="md">
         <Stack gap="xxs">
           <Inline spread wrap>
-            <Text variant="title">{t('identity.desk.villa', { number: stay.villaNumber })}</Text>
+            <Text variant="title">{t('common.villa', { number: stay.villaNumber })}</Text>
             <StandingBadge stay={stay} />
           </Inline>
           <Text color="muted">

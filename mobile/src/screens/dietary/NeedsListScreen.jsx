@@ -17,7 +17,7 @@ function Villa({ stay }) {
   return (
     <Stack gap="sm" style={styles.villa}>
       <SectionHeading
-        title={t('dietary.staff.villa', { villa: stay.villaNumber })}
+        title={t('common.villa', { number: stay.villaNumber })}
         detail={t('dietary.staff.until', { day: format.day(stay.checkOut) })}
       />
       <RowGroup>
@@ -41,7 +41,7 @@ export function NeedsListScreen() {
 
   const rowsFor = (view, matches) =>
     (query.data ?? []).flatMap((stay) => {
-      const villa = t('dietary.staff.villa', { villa: stay.villaNumber });
+      const villa = t('common.villa', { number: stay.villaNumber });
       const party = stay.party
         .filter((person) => view === 'everyone' || hasNeeds(person))
         .filter(({ name }) => matches(searchTextOf({ name: `${name} ${villa}` })));

@@ -10,7 +10,7 @@ export function StaffThreadScreen() {
   const { t } = useTranslation();
   const { id: threadId } = useLocalSearchParams();
   const listed = useThreads().data?.find(({ id }) => id === threadId);
-  const villa = listed && t('messaging.villa', { number: listed.villaNumber });
+  const villa = listed && t('common.villa', { number: listed.villaNumber });
   const typing = useOtherIsTyping(threadId);
   const thread = { address: { threadId }, threadId };
 

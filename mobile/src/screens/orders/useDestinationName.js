@@ -12,6 +12,6 @@ export function useDestinationName() {
     const { type, label } = order.destination;
     if (type !== 'villa') return label;
     // An open order follows a stay that the desk moves to another villa.
-    return t('menu.villa', { number: (isOpen(order) && ownVilla) || villaNumberIn(label) });
+    return t('common.villa', { number: (isOpen(order) && ownVilla) || villaNumberIn(label) });
   };
 }

@@ -16,7 +16,7 @@ export function RestockScreen() {
   const open = requests.find(isUnfinished);
   const frame = {
     title: t('messaging.requests.kinds.minibar'),
-    subtitle: stay && t('messaging.villa', { number: stay.villaNumber }),
+    subtitle: stay && t('common.villa', { number: stay.villaNumber }),
     onRefresh: query.refetch,
   };
 

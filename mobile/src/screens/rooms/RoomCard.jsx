@@ -21,7 +21,7 @@ export function RoomCard({ villa, style }) {
   const format = useFormat();
   const markDone = useMarkRoomDone();
   const { number, roomStatus, roomStatusAt } = villa;
-  const name = t('messaging.villa', { number });
+  const name = t('common.villa', { number });
   const isSet = roomStatus !== 'none';
 
   async function finish() {

@@ -9,7 +9,7 @@ export const villas = {
   list: 'villas',
   schema: villaSchema,
   sort: byText('number'),
-  describe: (villa, { t }) => ({ title: t('admin.villa', { number: villa.number }) }),
+  describe: (villa, { t }) => ({ title: t('common.villa', { number: villa.number }) }),
   blank: () => ({ number: '' }),
   fields: [{ name: 'number', Field: TextField }],
 };
