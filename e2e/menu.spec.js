@@ -59,7 +59,9 @@ test('prices and sold-out dishes reach an untouched menu', async ({ startResort 
   await expect(buttonWith(anna, 'Add Young coconut')).toBeHidden();
 });
 
-test('a menu of 2,000 dishes draws only what is near the screen', async ({ startResort }) => {
+test('a menu of 2,000 dishes draws only what is near the screen, covered or not', async ({
+  startResort,
+}) => {
   const ren = await (await startResort(resortWithDishes(2000))).open('ren', { path: '/order' });
   await dishRow(ren, 'Dish 1 ').hover();
 
@@ -68,6 +70,12 @@ test('a menu of 2,000 dishes draws only what is near the screen', async ({ start
     await expect(dishRow(ren, 'Dish 2000')).toBeInViewport({ timeout: 1000 });
   }).toPass();
   expect(await buttonWith(ren, 'Add Dish').count()).toBeLessThan(60);
+
+  await fillCart(ren, 'Dish 2000');
+  await look(ren, 'cart-over-long-menu');
+  expect(await ren.getByLabel('Add Dish').count()).toBeLessThan(60);
+  await button(ren, 'Back').click();
+  await expect(dishRow(ren, 'Dish 2000')).toBeInViewport();
 });
 
 test('the sheet asks for a required choice, and keeps a note when closed', async ({

@@ -1,14 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { createContext, useContext, useEffect, useState } from 'react';
-import {
-  KeyboardAvoidingView,
-  Platform,
-  RefreshControl,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { showToastsBelow } from '../stores/feedback';
 import { colors, spacing } from '../theme';
@@ -51,7 +44,7 @@ export function ScreenFrame({
   const banners = <Banners style={[column, styles.banners]} />;
 
   return (
-    <View role="main" style={[styles.screen, { paddingBottom }, !focused && styles.behind]}>
+    <View role="main" style={[styles.screen, { paddingBottom }]}>
       {focused && <StatusBar style={statusBar} />}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
@@ -80,8 +73,6 @@ export function ScreenFrame({
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.ground },
-  // On the web, a tab that was left stays under the new one, where the keyboard could reach it.
-  behind: Platform.select({ web: { visibility: 'hidden' }, default: {} }),
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
   column: { width: '100%', alignSelf: 'center' },

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { usePerson } from '../../stores/session';
 import { Notifications } from '../notifications/Notifications';
+import { layerLayout, layerPresentation } from './layers';
 import { useStackOptions } from './useStackOptions';
 
 /** Screens below may count on a person: they are gone in the render that signs one out. */
@@ -9,7 +10,10 @@ export function SignedInLayout() {
   if (!usePerson()) return null;
   return (
     <>
-      <Stack screenOptions={stackOptions} />
+      <Stack
+        screenOptions={{ ...stackOptions, presentation: layerPresentation }}
+        screenLayout={layerLayout}
+      />
       <Notifications />
     </>
   );
