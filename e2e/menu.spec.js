@@ -1,5 +1,15 @@
 import { at, ids, sampleResort } from '../server/test/support/sampleResort.js';
-import { button, buttonWith, expect, heading, look, shown, tab, test } from './support/index.js';
+import {
+  button,
+  buttonWith,
+  checkAccess,
+  expect,
+  heading,
+  look,
+  shown,
+  tab,
+  test,
+} from './support/index.js';
 import { changeDish, fillCart } from './support/ordering.js';
 
 const dishRow = (page, name) => buttonWith(page, new RegExp(`^${name}`));
@@ -72,7 +82,7 @@ test('a menu of 2,000 dishes draws only what is near the screen, covered or not'
   expect(await buttonWith(ren, 'Add Dish').count()).toBeLessThan(60);
 
   await fillCart(ren, 'Dish 2000');
-  await look(ren, 'cart-over-long-menu');
+  await checkAccess(ren);
   expect(await ren.getByLabel('Add Dish').count()).toBeLessThan(60);
   await button(ren, 'Back').click();
   await expect(dishRow(ren, 'Dish 2000')).toBeInViewport();

@@ -3,7 +3,8 @@
 /** Words that are cut off, split across lines, or never meant for a reader. */
 export function findLayoutFaults() {
   const LONGEST_PLAIN_WORD = 14;
-  const DEVELOPERS_WORDS = /\b(undefined|NaN|null)\b|\[object|\{\{|^[a-z]+(\.[a-z]\w+)+$/;
+  const DEVELOPERS_WORDS =
+    /\b(undefined|NaN|null)\b|\[object|\{\{|^[a-z]+(\.(?!csv$|xlsx$)[a-z]\w+)+$/;
   const topLayer = [...document.querySelectorAll('[aria-modal]')].at(-1) ?? document.body;
 
   function isCutOff(box, element) {
@@ -53,6 +54,7 @@ export function enlargeText() {
     }
   }
   const root = document.getElementById('root');
+  if (!root) return; // A page to print.
   const rootKey = Object.keys(root).find((key) => key.startsWith('__reactContainer'));
   noteLimits(root[rootKey].stateNode.current, 1);
 
