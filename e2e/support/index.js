@@ -31,12 +31,12 @@ export const test = base.extend({
       };
     });
 
-    for (const [index, page] of pages.entries()) {
-      if (testInfo.status !== 'passed' && !page.isClosed()) {
+    const contexts = pages.map((page) => page.context());
+    if (testInfo.status !== 'passed') {
+      for (const [index, page] of contexts.flatMap((context) => context.pages()).entries())
         await page.screenshot({ path: testInfo.outputPath(`page-${index + 1}.png`) });
-      }
-      await page.context().close();
     }
+    for (const context of contexts) await context.close();
     await Promise.all(resorts.map((resort) => resort.stop()));
   },
 });
