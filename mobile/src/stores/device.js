@@ -10,6 +10,9 @@ export const useDevice = create(
     name: 'device',
     skipHydration: true,
     storage: createJSONStorage(() => storage),
+    // Another tab may save before it has heard from the server, so only its language is followed.
+    merge: (saved, own) =>
+      own.resort ? { ...own, language: saved?.language ?? own.language } : { ...own, ...saved },
   }),
 );
 
