@@ -68,7 +68,7 @@ export function ReviewListScreen() {
       query={menu}
       views={Object.entries(lists).map(([value, { length }]) => ({
         value,
-        label: t(`dietary.review.${value}`, { dishes: length }),
+        label: t(`dietary.review.${value}`, { dishes: menu.data ? length : '…' }),
       }))}
       searchLabel={t('dietary.review.search')}
       rowsFor={(view, matches) => lists[view].filter(({ searchText }) => matches(searchText))}

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { Button, Input, Screen, SectionHeading } from '../../components';
+import { Button, Input, QueryState, Screen, SectionHeading } from '../../components';
 import { AttachedPhoto, PhotoPicker } from '../messages/PhotoPicker';
 import { useDraft } from '../messages/useDraft';
 import { GuestRequestCard, UnsentRequestCard, useRequestsOfKind } from './GuestRequestCard';
@@ -61,13 +61,17 @@ export function SpecialRequestScreen() {
       {unsent.map((entry) => (
         <UnsentRequestCard key={entry.id} entry={entry} />
       ))}
-      {requests.map((request) => (
-        <GuestRequestCard
-          key={request.id}
-          request={request}
-          onPress={() => router.push('/thread/front')}
-        />
-      ))}
+      <QueryState query={query}>
+        {() =>
+          requests.map((request) => (
+            <GuestRequestCard
+              key={request.id}
+              request={request}
+              onPress={() => router.push('/thread/front')}
+            />
+          ))
+        }
+      </QueryState>
     </Screen>
   );
 }
