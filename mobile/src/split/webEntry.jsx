@@ -4,6 +4,7 @@ import 'expo/src/Expo.fx'; // Lets import() fetch the signed-in part.
 import { ExpoRoot } from 'expo-router';
 import { AlreadyRestored, restoreApp } from '../screens/root/restoreApp';
 import { startPathFor } from '../screens/root/StartScreen';
+import { useConnection } from '../stores/connection';
 import { currentPerson } from '../stores/session';
 import './signedInCode';
 import { routes } from './webRoutes';
@@ -19,6 +20,8 @@ function App() {
 }
 
 async function start() {
+  // Restoring opens the outbox before the first network check, and it must not try to send offline.
+  useConnection.setState({ online: navigator.onLine });
   await restoreApp();
   // Preloading the fonts would hold up the code. Asked for now, they arrive while it runs.
   document.fonts.forEach((font) => font.load().catch(() => {}));
