@@ -6,6 +6,7 @@ import { withUnsent } from '../services/dietaryOutbox';
 import { outbox, useOutboxEntries } from '../stores/outbox';
 import { api } from './client';
 import { useMe } from './me';
+import { useMenu } from './menu';
 import { refetch, updateCached } from './queryClient';
 
 export const useDietaryEntries = () => useOutboxEntries('dietary', 'dietarySettlement');
@@ -18,6 +19,13 @@ export function useParty() {
     () => (party ?? []).map((person) => withUnsent(person, entries)),
     [party, entries],
   );
+}
+
+/** The menu's query, held back until the party is known, so that no dish looks safe by default. */
+export function useMenuForParty() {
+  const menu = useMenu();
+  const me = useMe();
+  return menu.data && !me.data ? me : menu;
 }
 
 export function cacheNeeds(record) {

@@ -16,7 +16,7 @@ export const resortQuery = {
   },
 };
 
-/** Keeps the device's copy current. The root layout calls it, once for all screens. */
+/** Keeps the device's copy current. The root layout calls it for all screens. */
 export const useResortRefresh = () => useQuery(resortQuery);
 
 export const currentResort = () => useDevice.getState().resort ?? NOT_KNOWN_YET;

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { describeError } from '../api/describeError';
+import { refetch } from '../api/queryClient';
 import { colors, spacing } from '../theme';
 import { EmptyState } from './EmptyState';
 
@@ -36,7 +37,8 @@ export function QueryState({ query, isEmpty, empty, children }) {
         icon="cloud-alert-outline"
         title={t('common.couldNotLoad')}
         message={describeError(query.error)}
-        action={{ label: t('common.retry'), onPress: () => query.refetch() }}
+        // Whatever else the screen needs, such as the party's allergies, probably failed too.
+        action={{ label: t('common.retry'), onPress: () => refetch([]) }}
       />
     );
   }

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { useMenuForParty } from '../../api/dietary';
 import { useMe } from '../../api/me';
-import { useMenu } from '../../api/menu';
 import { Button, EmptyState, QueryState, Screen, Stack, Text } from '../../components';
 import { KitchenWillSee } from '../../components/dietary';
 import { useFormat } from '../../hooks/useFormat';
@@ -14,7 +14,7 @@ import { useCheckout } from './useCheckout';
 export function CartScreen() {
   const { t } = useTranslation();
   const format = useFormat();
-  const menu = useMenu();
+  const menu = useMenuForParty();
   const villa = useMe().data?.stay.villaNumber;
   const { lines, totalIdr, needsSpot, canPlace, isPlacing, place } = useCheckout(menu.data);
   const { sheet, openDish } = useDishSheet(menu.data);

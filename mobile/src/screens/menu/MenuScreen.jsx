@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useParty } from '../../api/dietary';
-import { useMenu } from '../../api/menu';
+import { useMenuForParty, useParty } from '../../api/dietary';
 import { EmptyState, IconButton, Inline, QueryState, Screen } from '../../components';
 import { CartBar } from './CartBar';
 import { clearFilters, setFilters } from './filters';
@@ -12,7 +11,7 @@ import { useDishSheet } from './useDishSheet';
 
 export function MenuScreen() {
   const { t } = useTranslation();
-  const query = useMenu();
+  const query = useMenuForParty();
   const party = useParty();
   const [searching, setSearching] = useState(false);
   const { sheet, openDish } = useDishSheet(query.data);

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import { usePerson } from '../../stores/session';
 import { Notifications } from '../notifications/Notifications';
 import { layerLayout, layerPresentation } from './layers';
+import { OnceResortIsKnown } from './OnceResortIsKnown';
 import { useStackOptions } from './useStackOptions';
 
 /** Screens below may count on a person: they are gone in the render that signs one out. */
@@ -9,12 +10,12 @@ export function SignedInLayout() {
   const stackOptions = useStackOptions();
   if (!usePerson()) return null;
   return (
-    <>
+    <OnceResortIsKnown>
       <Stack
         screenOptions={{ ...stackOptions, presentation: layerPresentation }}
         screenLayout={layerLayout}
       />
       <Notifications />
-    </>
+    </OnceResortIsKnown>
   );
 }

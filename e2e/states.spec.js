@@ -1,0 +1,186 @@
+import { placeOrder } from '../server/test/support/orders.js';
+import { ids } from '../server/test/support/sampleResort.js';
+import { book, spaResort } from '../server/test/support/spaResort.js';
+import { button, checkAccess, expect, look, shown, test } from './support/index.js';
+import { post, write } from './support/messaging.js';
+
+const STAY = `/staff/desk/${ids.mullerStay}`;
+// With no answer from /health the app is offline, and with none from /resort it draws no route.
+const EVERY_SCREENS_DATA = /^\/(?!app|health|resort)/;
+const SERVER_ERROR = {
+  status: 500,
+  json: { error: 'server_error', message: 'Something went wrong on our side. Please try again' },
+};
+
+/** For each person's device: the routes that wait for data, and what each shows once it has come. */
+const routesOf = ({ order, threadId }) => ({
+  anna: {
+    '/order': 'Option with peanuts',
+    '/cart': 'Your cart is empty',
+    '/orders': 'Your order is placed',
+    [`/orders/${order.id}`]: 'Young coconut',
+    '/charges': '210,000',
+    '/profile': 'Jonas Weber',
+    '/contact': 'Phone',
+    '/dietary': 'Mia Müller',
+    [`/dietary/${ids.mia}`]: 'Vegan',
+  },
+  ren: {
+    '/messages': 'When is the boat?',
+    '/thread/front': 'When is the boat?',
+    '/special-request': 'Two more pillows',
+    '/bookings': 'Facial',
+    '/experiences': 'Reef snorkelling',
+    '/spa': 'Balinese massage',
+    [`/book/${ids.snorkelling}`]: '09:00',
+  },
+  front: {
+    '/staff/inbox': 'Two more pillows',
+    [`/staff/thread/${threadId}`]: 'When is the boat?',
+    '/staff/desk': 'Ren Tanaka',
+    '/staff/desk/new': 'Choose',
+    [STAY]: 'K7MP 4XQ2',
+    [`${STAY}/edit`]: 'Villa 12',
+    [`${STAY}/guest?guestId=${ids.jonas}`]: 'Remove from this stay',
+    '/staff/charges': 'Müller',
+    [`/staff/charges/${ids.mullerStay}`]: '210,000',
+  },
+  kitchen: {
+    '/staff/needs': 'Mia Müller',
+    [`/staff/needs/${ids.mia}`]: 'Vegan',
+    '/staff/allergens': 'Green papaya salad',
+    [`/staff/allergens/${ids.satay}`]: 'Peanut sauce',
+  },
+  admin: {
+    '/staff/calendar': 'Nothing',
+    '/staff/admin/menuItems': 'Chicken satay',
+    [`/staff/admin/menuItems/${ids.satay}`]: 'Sauce',
+    '/staff/admin/slots': 'No ',
+  },
+  housekeeping: { '/staff/rooms': 'Villa 12' },
+});
+
+/** Routes whose job needs no data, and what each offers meanwhile. */
+const ALWAYS_USABLE = {
+  anna: { '/home': 'Mini bar restock', '/scan': 'Or enter the code on the tag' },
+  admin: { '/staff': 'Front desk', '/staff/admin': 'Villas' },
+};
+
+/** A device that has saved nothing, whose `slow` calls wait for `answer(reply)`, or `answer()` for the real one. */
+async function openWithSlowApi(resort, who, slow = EVERY_SCREENS_DATA) {
+  const page = await resort.open(who, { path: '/manifest.json' });
+  await page.addInitScript(() => indexedDB.deleteDatabase('keyval-store'));
+  let held, release, reply;
+  await page.route(
+    (url) => slow.test(url.pathname),
+    async (route) => {
+      await held;
+      await (reply ? route.fulfill(reply) : route.fallback());
+    },
+  );
+
+  return {
+    page,
+    async visit(path) {
+      held = new Promise((resolve) => (release = resolve));
+      await page.goto(`${resort.url}/app${path}`);
+    },
+    answer(replacement) {
+      reply = replacement;
+      release();
+    },
+  };
+}
+
+async function checkWaitingRoutes({ page, visit, answer }, routes) {
+  for (const [index, [path, loaded]] of Object.entries(routes).entries()) {
+    const name = `state${path.replaceAll(/[\da-f-]{36}/g, 'one').replaceAll(/\W/g, '-')}`;
+    // The states are drawn by one part, so their layout is checked once for each device.
+    const check = index === 0 || process.env.PICTURES ? look : checkAccess;
+    const retry = button(page, 'Try again').first();
+
+    await visit(path);
+    await expect(page.getByRole('progressbar', { name: 'Loading' }).first(), path).toBeVisible();
+    await checkAccess(page);
+
+    answer(SERVER_ERROR);
+    await expect(retry, path).toBeVisible();
+    await expect(page.getByRole('progressbar'), path).toHaveCount(0);
+    await expect(shown(page, /· 0$/), `${path} gives no false count`).toHaveCount(0);
+    await check(page, name);
+
+    answer();
+    await retry.click();
+    await expect(shown(page, loaded).first(), path).toBeVisible();
+    await expect(retry, path).toBeHidden();
+  }
+}
+
+async function checkUsableRoutes({ page, visit, answer }, routes = {}) {
+  for (const [path, offered] of Object.entries(routes)) {
+    await visit(path);
+    await expect(shown(page, offered).first(), path).toBeVisible();
+    await checkAccess(page);
+    answer(SERVER_ERROR);
+  }
+}
+
+test('every route says that it is loading, says when that fails, and recovers in one tap', async ({
+  startResort,
+}) => {
+  test.slow();
+  const resort = await startResort(spaResort());
+  const order = await placeOrder(await resort.as('anna'));
+  await book(await resort.as('ren'), 'facial1600').expect(201);
+  await post(resort, 'ren', '/requests', { kind: 'special', body: 'Two more pillows' });
+  const { threadId } = await write(resort, 'ren', 'When is the boat?');
+
+  // Side by side, because each route waits a second for the app's own retry.
+  await Promise.all(
+    Object.entries(routesOf({ order, threadId })).map(async ([who, routes]) => {
+      const device = await openWithSlowApi(resort, who);
+      await checkWaitingRoutes(device, routes);
+      await checkUsableRoutes(device, ALWAYS_USABLE[who]);
+    }),
+  );
+});
+
+test('no dish shows without its flags, and no time without the resort’s offset', async ({
+  startResort,
+}) => {
+  const resort = await startResort();
+  await checkWaitingRoutes(await openWithSlowApi(resort, 'anna', /^\/me$/), {
+    '/order': 'Option with peanuts',
+    '/cart': 'Your cart is empty',
+  });
+  await checkWaitingRoutes(await openWithSlowApi(resort, 'ren', /^\/resort$/), {
+    [`/book/${ids.snorkelling}`]: '09:00',
+  });
+});
+
+test('a restock can be asked for though earlier ones cannot be loaded', async ({ startResort }) => {
+  const { page, visit, answer } = await openWithSlowApi(await startResort(), 'anna');
+  await visit('/restock');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  answer(SERVER_ERROR);
+  await expect(button(page, 'Restock my mini bar')).toBeEnabled();
+  await look(page, 'state-restock-failed');
+
+  answer();
+  await button(page, 'Restock my mini bar').click();
+  await expect(shown(page, 'Housekeeping has your request')).toBeVisible();
+});
+
+test('an order board that could not load recovers untouched', async ({ startResort }) => {
+  const resort = await startResort();
+  await placeOrder(await resort.as('anna'));
+  const { page, visit, answer } = await openWithSlowApi(resort, 'kitchen');
+  await visit('/staff/board');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  answer(SERVER_ERROR);
+  await expect(button(page, 'Try again')).toBeVisible();
+  await look(page, 'state-staff-board-failed');
+
+  answer();
+  await expect(shown(page, 'Nasi goreng')).toBeVisible();
+});
