@@ -1,5 +1,10 @@
-// Titles, and the "I" and "Ni" that begin a Balinese name.
-const BEFORE_THE_NAME = /^((mr|mrs|ms|miss|dr|prof|sir|bapak|pak|ibu|i|ni)\.?\s+)+/i;
+import { isTitle } from '@concierge/rules/titles';
+
+// These may be part of a name, as "I" and "Ni" begin a Balinese one, but nobody is called by them.
+const NOT_CALLED_BY = /^(i|ni|pak)\.?$/i;
 
 /** What to call someone, from their full name. */
-export const givenName = (name) => name.trim().replace(BEFORE_THE_NAME, '').split(/\s/)[0];
+export function givenName(name) {
+  const words = name.trim().split(/\s+/);
+  return words.find((word) => !isTitle(word) && !NOT_CALLED_BY.test(word)) ?? words.at(-1);
+}

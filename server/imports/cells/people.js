@@ -1,6 +1,7 @@
+import { isTitle } from '@concierge/rules/titles';
+
 import { nameKey } from './text.js';
 
-const TITLE = /^(mr|mrs|ms|miss|mx|mstr|dr|prof|sir|bapak|bpk|ibu)\.?$/i;
 const PARTICLE = /(?<= )(Van|Von|Der|Den|De|Del|Della|Di|Da|Dos|La|Le|Bin|Binti)(?= )/g;
 
 /** Hotel systems shout. A name in mixed case was typed with care, and is left alone. */
@@ -16,7 +17,7 @@ function recase(name) {
 
 function withoutTitle(name = '') {
   const parts = name.trim().split(' ');
-  while (parts.length > 0 && (TITLE.test(parts[0]) || (parts[0] === '&' && TITLE.test(parts[1]))))
+  while (parts.length > 0 && (isTitle(parts[0]) || (parts[0] === '&' && isTitle(parts[1]))))
     parts.shift();
   return recase(parts.join(' '));
 }
