@@ -14,6 +14,7 @@ const KINDS = { menu, reservations, spots };
 export const IMPORT_KINDS = Object.keys(KINDS);
 
 const MOST_STEPS_LISTED = 500;
+const PAST_LIMIT = { priceIdr: 'high_price', guests: 'large_party' };
 const UNDO = Symbol('undo');
 
 const isChange = (step) => step.changes?.length !== 0;
@@ -32,11 +33,12 @@ async function saveSteps(tx, { steps, save, columnsOf = {} }, findings) {
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     const { problems = [{ ...error.details, message: error.message }] } = error.details;
-    for (const { index, field = '', message, inTheWay } of problems) {
+    for (const { index, field = '', message, most, inTheWay } of problems) {
       const name = field.split('.').findLast((part) => Number.isNaN(Number(part)));
       const place = { row: changing[index]?.row, field: columnsOf[name] ?? name };
       const reason = message.replace(`${field}: `, '');
-      findings.problem('refused', { ...place, reason, inTheWay });
+      if (most) findings.problem(PAST_LIMIT[name] ?? 'too_long', { ...place, most });
+      else findings.problem('refused', { ...place, reason, inTheWay });
     }
     throw UNDO;
   }

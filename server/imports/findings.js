@@ -21,9 +21,13 @@ export class Findings {
     this.columns = columns;
   }
 
+  columnOf(field) {
+    return this.columns.find((column) => column.field === field);
+  }
+
   problem(code, { field, value = '', ...details } = {}) {
     if (++this.problemCount > MOST_PROBLEMS_LISTED) return;
-    const column = field && this.columns.find((each) => each.field === field);
+    const column = field && this.columnOf(field);
     const problem = {
       code,
       field,

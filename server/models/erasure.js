@@ -1,5 +1,7 @@
 const ERASED_NAME = 'Erased guest';
 
+export const isErased = (stay) => stay.lastName === ERASED_NAME;
+
 export const guestsEverOn = (db, reservationId) =>
   db.selectFrom('guests').select('id').where('reservationId', '=', reservationId).execute();
 

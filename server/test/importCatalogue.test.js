@@ -116,12 +116,23 @@ test('what a form would refuse, an import refuses by its row', async (t) => {
   const good = 'Pool Bar;Tea;20K;none';
 
   assert.deepEqual(await problems([HEADINGS, good, 'Kitchen;Tart;50K;vegan, milk']), [
-    [3, 'Allergens', 'refused'],
+    [3, 'Allergens', 'contradiction'],
   ]);
   assert.deepEqual(await problems([HEADINGS, good, `Kitchen;${'x'.repeat(121)};50K;`]), [
-    [3, 'Name', 'refused'],
+    [3, 'Name', 'too_long'],
+  ]);
+  assert.deepEqual(await problems([HEADINGS, good, 'Kitchen;Tart;2.000.000.000;']), [
+    [3, 'Price', 'high_price'],
   ]);
   assert.deepEqual(await menu(), before);
+});
+
+test('a tag code that could not be printed or typed is named', async (t) => {
+  const { problems } = await importer(await resortFor(t), 'spots');
+  assert.deepEqual(await problems(['Label;Area;Code', 'Bed 1;Pool;A/1', 'Bed 2;Pool;A 2']), [
+    [2, 'Code', 'bad_tag_code'],
+    [3, 'Code', 'bad_tag_code'],
+  ]);
 });
 
 test('spots keep their printed codes, and new ones get random codes', async (t) => {

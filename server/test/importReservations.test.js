@@ -193,6 +193,24 @@ test('two stays may swap villas, but not share one', async (t) => {
   assert.equal((await stay('A2')).villaId, ids.villa3);
 });
 
+test('a value past its limit is worded with the limit', async (t) => {
+  const { preview } = await stayImporter(t);
+  const problemWith = async (...names) => {
+    const rows = names.map((name) => `A1;${name};9;2027-04-05;2027-04-08`);
+    const [{ column, message }] = (await preview([HEADINGS, ...rows])).problems;
+    return [column, message];
+  };
+
+  assert.deepEqual(await problemWith('x'.repeat(121)), [
+    'Name',
+    'this can have at most 120 characters',
+  ]);
+  assert.deepEqual(await problemWith(...Array.from({ length: 31 }, (_, n) => `Guest ${n}`)), [
+    undefined,
+    'a stay can have at most 30 guests',
+  ]);
+});
+
 test('every row at fault is named', async (t) => {
   const { problems } = await stayImporter(t);
   const file = [

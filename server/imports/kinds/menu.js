@@ -12,6 +12,7 @@ import { nameKey, readParagraphs, readText, readYesOrNo, words } from '../cells/
 import { asEdit, differences, groupRecords } from '../records.js';
 
 const NEW_OUTLET_HOURS = { open: '07:00', close: '22:00' };
+const TAG_FIELDS = ['allergens', 'mayContain', 'tags'];
 
 const fields = {
   outlet: {
@@ -97,6 +98,7 @@ function stepFor(record, outlet, dish) {
     title: `${dish?.name ?? name} · ${outlet.name}`,
     isNew: !dish,
     changes,
+    contradiction: findContradiction(tags),
     removedTags: dish?.tags.filter(isLost),
     isReviewed: isReviewed || dish?.allergensReviewed,
     edit: { ...(dish ? { id: dish.id } : { outletId: outlet.id, name }), ...asEdit(changes) },
@@ -150,17 +152,19 @@ export const menu = {
       dishKey(dish.outletId, dish.name),
     );
 
-    const mustAgree = ['priceIdr', 'allergens', 'mayContain', 'tags', 'available'];
+    const mustAgree = ['priceIdr', ...TAG_FIELDS, 'available'];
     const groups = groupRecords(records, keyOf, mustAgree, findings);
     const steps = await mapInBatches(groups, ([record]) =>
       stepFor(record, outletOf(record), dishes.get(keyOf(record))),
     );
 
+    const field = TAG_FIELDS.find((each) => findings.columnOf(each));
+    for (const { row, contradiction } of steps)
+      if (contradiction) findings.problem('contradiction', { row, field, ...contradiction });
     findings.noteCount('unreviewed', steps.filter((step) => !step.isReviewed).length);
     return {
-      steps,
+      steps: steps.filter((step) => !step.contradiction),
       save: saveMenuItems,
-      columnsOf: { tags: 'allergens' },
       first: { steps: outletSteps, save: saveOutlets, columnsOf: { name: 'outlet' } },
     };
   },

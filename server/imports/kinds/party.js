@@ -42,8 +42,8 @@ function changesToGuest(guest, person) {
   return { id: guest.id, details, needs };
 }
 
-const describeArrival = ({ name, email, dietary, dietaryNote }) =>
-  differences({ dietary: [] }, { guest: name, email, dietary, dietaryNote });
+const describeArrival = ({ name, email, phone, dietary, dietaryNote }) =>
+  differences({ dietary: [] }, { guest: name, email, phone, dietary, dietaryNote });
 
 /**
  * The party once the file's people have joined it; nobody is removed. A lead guest whose name is

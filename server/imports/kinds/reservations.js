@@ -4,25 +4,20 @@ import { newStaySchema, stayChangesSchema } from '@concierge/rules/stayForms';
 
 import { setNeeds } from '../../controllers/dietary.js';
 import { groupBy } from '../../controllers/groupBy.js';
-import { matchesLastName } from '../../controllers/lastNames.js';
 import { saveStays } from '../../controllers/stays.js';
 import { mapInBatches } from '../../models/batches.js';
 import { allRows } from '../../models/catalogue.js';
+import { isErased } from '../../models/erasure.js';
 import { findGuestsOfStays } from '../../models/guests.js';
 import { parse, Refusal } from '../../refusal.js';
-import { personKey, toPerson } from '../cells/people.js';
+import { toPerson } from '../cells/people.js';
 import { villaKey } from '../cells/stayWords.js';
 import { asEdit, differences, groupRecords } from '../records.js';
+import { stayFinder, stayKey } from './knownStays.js';
 import { planParty } from './party.js';
 import { reservationFields } from './reservationFields.js';
 
 const MOST_NAMES_NOTED = 20;
-
-// A spreadsheet drops leading zeros when it saves.
-const referenceKey = ({ reference }) => reference?.toUpperCase().replace(/^0+(?=.)/, '');
-const arrivalKey = ({ villaId, checkIn }) => `${villaId} ${checkIn}`;
-const stayKey = (record) =>
-  referenceKey(record) ?? `${arrivalKey(record)} ${personKey(record.person.name)}`;
 
 function villaFinder(villas) {
   const inUse = villas.filter((villa) => !villa.archived);
@@ -62,32 +57,6 @@ async function withPersonAndVilla(records, villas, findings) {
   return completed.filter(Boolean);
 }
 
-/** Finds a row's stay by its reference or, where either side has none, by its arrival and name. */
-function stayFinder(stays) {
-  const byReference = new Map(stays.filter(referenceKey).map((stay) => [referenceKey(stay), stay]));
-  const byArrival = groupBy(
-    stays.map((stay) => ({ key: arrivalKey(stay), stay })),
-    'key',
-  );
-  const claimed = new Set();
-
-  return (record) => {
-    if (byReference.has(referenceKey(record))) return byReference.get(referenceKey(record));
-    const names = (stay) => [stay.lastName, record.person.lastName];
-    const [stay] = (byArrival.get(arrivalKey(record)) ?? [])
-      .map((each) => each.stay)
-      .filter(
-        (each) => !claimed.has(each) && (!record.reference || (!each.reference && isLive(each))),
-      )
-      .filter(
-        (each) => matchesLastName(...names(each)) || matchesLastName(...names(each).reverse()),
-      )
-      .sort((a, b) => isLive(b) - isLive(a));
-    claimed.add(stay);
-    return stay;
-  };
-}
-
 const isBehind = (status, stay) =>
   status !== stay.status &&
   (!isLive(stay) || STAY_STATUSES.indexOf(status) < STAY_STATUSES.indexOf(stay.status));
@@ -106,8 +75,13 @@ function stepFor(rows, stay, party) {
     checkOut,
     status: keepsStatus ? undefined : status,
   });
-  // The guests of a stay that is over may have been erased, and must not come back.
-  const { changes = [], needs = [], unnamedLead, ...people } = isOver ? {} : planParty(party, rows);
+  const keepsParty = isOver || (stay && isErased(stay));
+  const {
+    changes = [],
+    needs = [],
+    unnamedLead,
+    ...people
+  } = keepsParty ? {} : planParty(party, rows);
   return {
     ...step,
     unnamedLead,
@@ -171,7 +145,7 @@ export const reservations = {
       ...stay,
       villa: numbers.get(stay.villaId),
     }));
-    const findStay = stayFinder(stays);
+    const findStay = stayFinder(stays, now(), resort.utcOffset);
 
     const mustAgree = ['villa', 'checkIn', 'checkOut', 'status'];
     const matched = groupRecords(
@@ -193,11 +167,18 @@ export const reservations = {
     );
 
     findings.noteCount('cancelled_skipped', matched.length - usable.length);
+    findings.noteCount('erased', usable.filter(({ stay }) => stay && isErased(stay)).length);
     findings.noteCount('status_kept', steps.filter((step) => step.keepsStatus).length);
     const today = resortDate(now(), resort.utcOffset);
     findings.noteCount('overdue', steps.filter((step) => step.inHouseUntil < today).length);
     const leads = steps.flatMap((step) => step.unnamedLead ?? []).slice(0, MOST_NAMES_NOTED);
     if (leads.length > 0) findings.note('unnamed_leads', { names: leads.join(', ') });
-    return { steps, save, columnsOf: { villaId: 'villa' } };
+    const nameColumn = (...fields) => fields.find((field) => findings.columnOf(field));
+    const columnsOf = {
+      villaId: 'villa',
+      name: nameColumn('fullName', 'firstName', 'lastName'),
+      lastName: nameColumn('lastName', 'fullName'),
+    };
+    return { steps, save, columnsOf };
   },
 };

@@ -1,10 +1,19 @@
+import { spotSchema } from '@concierge/rules/records';
+
 import { saveSpots } from '../../controllers/catalogue/spots.js';
 import { allRows } from '../../models/catalogue.js';
 import { nameKey, readCode, readText, readYesOrNo, words } from '../cells/text.js';
+import { BadCell } from '../findings.js';
 import { asEdit, differences, groupRecords } from '../records.js';
 
 const placeKey = ({ area, label }) => `${nameKey(area)} ${nameKey(label)}`;
 const codeKey = ({ tagCode }) => tagCode?.toUpperCase();
+
+function readTagCode(cell) {
+  const { success, data } = spotSchema.shape.tagCode.safeParse(readCode(cell));
+  if (!success) throw new BadCell('bad_tag_code');
+  return data;
+}
 
 export const spots = {
   fields: {
@@ -22,7 +31,7 @@ export const spots = {
     },
     tagCode: {
       headings: words('tag code, tag, qr code, spot code, code, kode tag, kode qr, kode'),
-      read: readCode,
+      read: readTagCode,
     },
     active: { headings: words('active, in use, aktif, status'), read: readYesOrNo },
   },

@@ -23,19 +23,26 @@ export function useImportWords() {
     return formats[field]?.(value) ?? value;
   }
 
-  const stated = ({ field, to }) => `${fieldName(field)}: ${show(field, to)}`;
+  // A dish's tags come from its columns of allergens as well as diets.
+  const changeName = (field) => (field === 'tags' ? t('imports.dishTags') : fieldName(field));
+  const stated = ({ field, to }) => `${changeName(field)}: ${show(field, to)}`;
   const changed = ({ field, from, to }) =>
     from == null
       ? stated({ field, to })
-      : `${fieldName(field)}: ${show(field, from)} → ${show(field, to)}`;
+      : `${changeName(field)}: ${show(field, from)} → ${show(field, to)}`;
 
-  const cause = ({ code, field, inTheWay: stay, ...details }) =>
+  const cause = ({ code, field, claim, tag, inTheWay: stay, ...details }) =>
     stay
       ? t('imports.problems.villa_taken', {
           replace: { ...stay, from: format.date(stay.checkIn), until: format.date(stay.checkOut) },
         })
       : t(`imports.problems.${code}`, {
-          replace: { ...details, field: field && fieldName(field) },
+          replace: {
+            ...details,
+            field: field && fieldName(field),
+            ...(claim && { claim: tagName(t, claim), tag: tagName(t, tag) }),
+            ...(code === 'high_price' && { price: format.money(details.most) }),
+          },
         });
 
   return {
