@@ -5,6 +5,7 @@ import { createHash } from 'node:crypto';
 import { copyFileSync, existsSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
+import { nameBundles } from './web/bundleNames.js';
 import { filesUnder, mobile, resolveFromApp, root } from './web/paths.js';
 
 const INPUT_FOLDERS = [
@@ -82,6 +83,7 @@ async function build(stamp) {
   writeRouteList();
   exportBundles(draft);
   addCompileHint(draft);
+  nameBundles(draft);
   await writeTextFonts(path.join(draft, 'fonts'));
   // The scanner would otherwise fetch its QR decoder from a CDN.
   const decoder = 'zxing_reader.wasm';
