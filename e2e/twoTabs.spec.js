@@ -1,6 +1,6 @@
 // A tag or a welcome card scanned with the phone's own camera opens a second tab.
 import { buttonWith, expect, field, heading, press, shown, test } from './support/index.js';
-import { bubbles, storedBodies, type } from './support/messaging.js';
+import { bubbles, composer, storedBodies, type } from './support/messaging.js';
 import { fillCart, ordersOf, placeCart } from './support/ordering.js';
 import { signIn } from './support/signIn.js';
 
@@ -76,6 +76,14 @@ test('a tab sends what another left behind when it closed', async ({ startResort
   await expect(bubbles(first).getByText('Two more towels')).toBeVisible();
   await second.close();
   await expect.poll(() => storedBodies(resort)).toEqual(['Two more towels']);
+});
+
+test('a draft sent from one tab is gone from the other', async ({ startResort, faults }) => {
+  const [first, second] = await openTabs(await startResort(), faults, THREADS);
+  await composer(first).fill('Two more towels');
+  await expect(composer(second)).toHaveValue('Two more towels');
+  await press(first, 'Send');
+  await expect(composer(second)).toHaveValue('');
 });
 
 test('the tabs fill one cart, and order it once', async ({ startResort, faults }) => {

@@ -63,6 +63,8 @@ const personalStorage = createJSONStorage(() => ({
 
 /** A zustand store that is saved for whoever is signed in, and is empty for the next person. */
 export function createPersonalStore(name, initializer) {
-  stores.set(name, create(persist(initializer, { name, storage: personalStorage })));
+  // Not merged with this tab's state, which would bring back what another tab has removed.
+  const merge = (saved) => ({ ...initializer(), ...saved });
+  stores.set(name, create(persist(initializer, { name, storage: personalStorage, merge })));
   return stores.get(name);
 }
