@@ -134,11 +134,19 @@ test('a new release is offered, and takes over when asked', async ({ startResort
   const update = page.getByRole('button', { name: 'Update to the new version' });
   await expect(update).toHaveCount(0);
 
+  const otherTab = await page.context().newPage();
+  await otherTab.goto(page.url());
+  const updateOtherTab = otherTab.getByRole('button', { name: 'Update to the new version' });
+
   release = 2;
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect(updateOtherTab).toBeVisible();
   await Promise.all([page.waitForEvent('load'), update.click()]);
   await expect(page.getByLabel('Reservation code')).toBeVisible();
   const isWaiting = async () => Boolean((await navigator.serviceWorker.ready).waiting);
   expect(await page.evaluate(isWaiting)).toBe(false);
+
+  await updateOtherTab.click();
+  await expect(updateOtherTab).toHaveCount(0);
   proxy.close().closeAllConnections();
 });

@@ -3,6 +3,8 @@ const SAVE_AFTER_MS = 2_000;
 const CHECK_EVERY_MS = 15 * 60_000;
 
 function switchTo(worker) {
+  // Another tab has already let it take over, or a later release has replaced it.
+  if (['activated', 'redundant'].includes(worker.state)) return location.reload();
   worker.postMessage({ type: 'SKIP_WAITING' });
   worker.addEventListener('statechange', () => worker.state === 'activated' && location.reload());
 }
