@@ -16,7 +16,8 @@ async function openTabs(resort, faults, [firstPath, secondPath], { deaf } = {}) 
   second.on('pageerror', (error) => faults.push(String(error)));
   await first.goto(`${resort.url}/app${firstPath}`);
   await second.goto(`${resort.url}/app${secondPath}`);
-  for (const page of [first, second]) await page.getByRole('heading').first().waitFor();
+  for (const page of [first, second])
+    await page.getByRole('heading').filter({ hasNotText: 'Welcome' }).first().waitFor();
   return [first, second];
 }
 
