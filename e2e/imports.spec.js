@@ -1,10 +1,13 @@
+import { day } from '../server/test/support/sampleResort.js';
 import { buttonWith, expect, look, test } from './support/index.js';
+import { reach, reachAndPress } from './support/keyboard.js';
+import { LONG_NAME, withLongNames } from './support/longNames.js';
 
 const importButton = (page) => page.getByRole('button', { name: 'Import', exact: true });
 
 async function chooseFile(page, lines) {
   const chooser = page.waitForEvent('filechooser');
-  await buttonWith(page, /Choose (a|another) file/).click();
+  await buttonWith(page, /Choose (a|another) file|Pilih berkas/).click();
   const file = { name: 'export.csv', mimeType: 'text/csv', buffer: Buffer.from(lines.join('\n')) };
   await (await chooser).setFiles(file);
 }
@@ -27,15 +30,25 @@ test('an admin corrects a column, sees what would be removed, and imports a menu
   await expect(admin.getByText('No column is read as “Price”')).toBeVisible();
   await expect(importButton(admin)).toBeDisabled();
   await look(admin, 'import-problems');
-  await buttonWith(admin, 'Tarif').click();
-  await admin.getByRole('radio', { name: 'Price' }).click();
+  await reachAndPress(buttonWith(admin, 'Tarif'));
+  await look(admin, 'import-column');
+  const price = admin.getByRole('radio', { name: 'Price' });
+  await reach(admin.getByRole('radio', { name: 'Name' }));
+  await admin.keyboard.press('ArrowDown');
+  await expect(price).toBeFocused();
+  await admin.keyboard.press('Space');
 
   await expect(admin.getByText('Mango lassi · Juice Bar: Contains milk')).toBeVisible();
   await expect(admin.getByText('Pool Bar is a new outlet')).toBeVisible();
   await look(admin, 'import-preview');
+  await admin.route('**/staff/imports/menu', (route) => route.abort(), { times: 1 });
   await importButton(admin).click();
+  await expect(admin.getByRole('alert')).toBeInViewport();
+  await look(admin, 'import-failed');
+  await reachAndPress(importButton(admin));
 
   await expect(admin.getByText('1 added, 1 changed, 0 unchanged.')).toBeVisible();
+  await look(admin, 'import-done');
   const { items } = (await (await resort.as('anna')).get('/menu')).body;
   expect(items.find(({ name }) => name === 'Pisang goreng')).toMatchObject({
     priceIdr: 45_000,
@@ -57,4 +70,32 @@ test('an admin is asked whether the day or the month comes first', async ({ star
   await expect(admin.getByText('Check-in: 4 May 2027')).toBeVisible();
   await importButton(admin).click();
   await expect(admin.getByText('Imported', { exact: true })).toBeVisible();
+});
+
+test('refusals and problems are worded in Indonesian', async ({ startResort }) => {
+  const resort = await startResort(withLongNames());
+  const admin = await resort.open('admin', { path: '/staff/import', language: 'id' });
+  await chooseFile(admin, ['\0']);
+  await expect(admin.getByText('Berkas ini tidak dapat dibaca')).toBeVisible();
+  await look(admin, 'import-id-unreadable');
+
+  await chooseFile(admin, [
+    'Outlet;Nama;Harga;Alergen',
+    'Kitchen;Tart;50K;vegan, susu',
+    'Kitchen;Lobster;2.000.000.000;',
+  ]);
+  await expect(admin.getByText('ditandai “Vegan” sekaligus “Mengandung susu”')).toBeVisible();
+  await expect(admin.getByText('Harga paling tinggi Rp1.000.000.000')).toBeVisible();
+  await look(admin, 'import-id-problems');
+
+  await buttonWith(admin, /^Reservasi$/).click();
+  const arrival = (villa) => [
+    'Nama tamu;Vila;Check-in;Check-out;Alergi',
+    `${LONG_NAME};${villa};${day(1)};${day(2)};kacang tanah`,
+  ];
+  await chooseFile(admin, arrival(7));
+  await expect(admin.getByText('Vila 7 sudah dipakai Tanaka')).toBeVisible();
+  await chooseFile(admin, arrival(9));
+  await expect(admin.getByText('1 baru')).toBeVisible();
+  await look(admin, 'import-id-preview');
 });

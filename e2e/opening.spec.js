@@ -155,7 +155,7 @@ test('a manager opens a new resort through the screens alone', async ({ openNewR
 
   await test.step('the desk exports the charge', async () => {
     await buttonWith(admin, 'Room charges').click();
-    await buttonWith(admin, 'Export · 1').click();
+    await buttonWith(admin, 'Export 1 charge').click();
     const saving = admin.waitForEvent('download');
     await press(admin, 'Export and mark as posted');
     expect(await readFile(await (await saving).path(), 'utf8')).toMatch(

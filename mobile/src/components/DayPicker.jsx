@@ -19,7 +19,7 @@ export function DayPicker({ date, onChange }) {
     <Inline>
       <IconButton
         icon="chevron-left"
-        label={t('admin.dayBefore')}
+        label={t('common.form.previousDay')}
         onPress={() => onChange(shiftDate(date, -1))}
       />
       <Button
@@ -32,10 +32,10 @@ export function DayPicker({ date, onChange }) {
       />
       <IconButton
         icon="chevron-right"
-        label={t('admin.dayAfter')}
+        label={t('common.form.nextDay')}
         onPress={() => onChange(shiftDate(date, 1))}
       />
-      <Sheet visible={picking} title={t('admin.fields.date')} onClose={() => setPicking(false)}>
+      <Sheet visible={picking} title={t('common.form.chooseDay')} onClose={() => setPicking(false)}>
         <Calendar
           value={date}
           onChange={(picked) => {

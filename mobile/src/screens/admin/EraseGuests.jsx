@@ -3,9 +3,10 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { eraseGuests } from '../../api/catalogue';
 import { useResort } from '../../api/resort';
-import { Button, confirm, Notice, toast } from '../../components';
+import { Notice, toast } from '../../components';
 import { useNow } from '../../hooks/useNow';
 import { usePerson } from '../../stores/session';
+import { DangerButton } from './DangerButton';
 import { describeRefusal } from './faults';
 
 /** For an admin, on a stay whose guests have left. */
@@ -20,26 +21,19 @@ export function EraseGuests({ stay }) {
   });
   if (!isAdmin || !hasDeparted(stay, now, utcOffset)) return null;
 
-  async function askThenErase() {
-    const question = {
-      title: t('admin.erase.question', { name: stay.lastName }),
-      message: t('admin.erase.effect'),
-      confirmLabel: t('admin.erase.confirm'),
-      destructive: true,
-    };
-    if (await confirm(question)) erase.mutate();
-  }
-
   return (
     <>
       {erase.error && <Notice role="alert" tone="danger" message={describeRefusal(erase.error)} />}
-      <Button
-        compact
-        variant="danger"
+      <DangerButton
         icon="account-remove-outline"
         label={t('admin.erase.label')}
         loading={erase.isPending}
-        onPress={askThenErase}
+        question={{
+          title: t('admin.erase.question', { name: stay.lastName }),
+          message: t('admin.erase.effect'),
+          confirmLabel: t('admin.erase.confirm'),
+        }}
+        onConfirm={() => erase.mutate()}
       />
     </>
   );

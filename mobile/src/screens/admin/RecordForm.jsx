@@ -1,8 +1,9 @@
 import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useContext } from 'react';
 import { editRecord } from '../../api/catalogue';
-import { Button, confirm, Divider, Notice, StaffScreen, toast } from '../../components';
+import { Button, Divider, Notice, StaffScreen, toast } from '../../components';
 import { FormError } from '../../components/form';
+import { DangerButton } from './DangerButton';
 import { Fields, RecordContext } from './fields/Fields';
 import { UPLOAD_KEY } from './fields/PhotoField';
 import { isArchived } from './kinds/shared';
@@ -25,16 +26,6 @@ export function RecordForm({ kind, title, words, home }) {
     },
     onError: showRefusal,
   });
-
-  async function archive() {
-    const question = {
-      title: t('admin.archiveQuestion', { name }),
-      message: words('archiveEffect'),
-      confirmLabel: t('admin.archive'),
-      destructive: true,
-    };
-    if (await confirm(question)) archiving.mutate(true);
-  }
 
   return (
     <StaffScreen
@@ -78,13 +69,16 @@ export function RecordForm({ kind, title, words, home }) {
         <>
           <Divider />
           {kind.RecordTool && <kind.RecordTool record={record} />}
-          <Button
-            compact
-            variant="danger"
+          <DangerButton
             icon="archive-outline"
             label={t('admin.archive')}
             loading={archiving.isPending}
-            onPress={archive}
+            question={{
+              title: t('admin.archiveQuestion', { name }),
+              message: words('archiveEffect'),
+              confirmLabel: t('admin.archive'),
+            }}
+            onConfirm={() => archiving.mutate(true)}
           />
         </>
       )}

@@ -3,14 +3,16 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Chip, ChipRow, EmptyState, Input, listPadding, Stack } from '../../components';
+import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../theme';
 import { isArchived } from './kinds/shared';
-import { RecordRow } from './RecordRow';
+import { RecordRow, ROW_MARGIN } from './RecordRow';
 
 const FEWEST_WORTH_SEARCHING = 9;
 
 export function RecordList({ kind, records, context, group, onGroup, onOpen }) {
   const { t } = context;
+  const { isWide } = useLayout();
   const [search, setSearch] = useState('');
   const [wantsArchived, setWantsArchived] = useState(false);
 
@@ -71,10 +73,11 @@ export function RecordList({ kind, records, context, group, onGroup, onOpen }) {
   return (
     <FlashList
       data={shown}
+      numColumns={isWide ? 2 : 1}
       keyExtractor={(row) => row.id}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={listPadding}
+      contentContainerStyle={styles.list}
       ListHeaderComponent={filters}
       ListEmptyComponent={<EmptyState icon="magnify" title={t('admin.noMatch')} />}
       renderItem={({ item }) => <RecordRow {...item} onPress={() => onOpen(item.id)} />}
@@ -83,5 +86,6 @@ export function RecordList({ kind, records, context, group, onGroup, onOpen }) {
 }
 
 const styles = StyleSheet.create({
-  filters: { paddingBottom: spacing.md },
+  list: { ...listPadding, paddingHorizontal: listPadding.paddingHorizontal - ROW_MARGIN },
+  filters: { paddingHorizontal: ROW_MARGIN, paddingBottom: spacing.md },
 });

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, EmptyState, Inline, QueryState, Stack, StaffScreen } from '../../components';
 import { DayPicker } from '../../components/DayPicker';
+import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../theme';
 import { NotFoundScreen } from '../root/NotFoundScreen';
 import { KINDS } from './kinds';
@@ -13,6 +14,7 @@ import { useKind } from './useKind';
 export function RecordListScreen() {
   const { kind, name, query, words, context } = useKind();
   const [group, setGroup] = useState();
+  const toolStyle = !useLayout().isWide && styles.fillingTool;
   if (!kind?.list) return <NotFoundScreen />;
 
   const { t, date } = context;
@@ -42,11 +44,7 @@ export function RecordListScreen() {
         {query.data && (kind.importKind || kind.ListTool) && (
           <Inline wrap>
             {kind.ListTool && !mustWait && (
-              <kind.ListTool
-                group={group}
-                isEmpty={records.every(isArchived)}
-                style={styles.tool}
-              />
+              <kind.ListTool group={group} isEmpty={records.every(isArchived)} style={toolStyle} />
             )}
             {kind.importKind && (
               <Button
@@ -54,7 +52,7 @@ export function RecordListScreen() {
                 variant="secondary"
                 icon="file-upload-outline"
                 label={t('admin.import')}
-                style={styles.tool}
+                style={toolStyle}
                 onPress={() => router.push(`/staff/import?kind=${kind.importKind}`)}
               />
             )}
@@ -89,5 +87,5 @@ export function RecordListScreen() {
 
 const styles = StyleSheet.create({
   tools: { paddingHorizontal: spacing.xl, paddingBottom: spacing.sm },
-  tool: { flexGrow: 1 },
+  fillingTool: { flexGrow: 1 },
 });

@@ -2,6 +2,8 @@ import { StyleSheet } from 'react-native';
 import { Badge, Card, Icon, Inline, Picture, Stack, Text } from '../../components';
 import { spacing } from '../../theme';
 
+export const ROW_MARGIN = spacing.xs;
+
 export function RecordRow({ title, subtitle, picture, badges = [], onPress }) {
   const shown = badges.filter(Boolean);
   return (
@@ -25,10 +27,12 @@ export function RecordRow({ title, subtitle, picture, badges = [], onPress }) {
 
 const styles = StyleSheet.create({
   row: {
+    flexGrow: 1,
     minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
+    marginHorizontal: ROW_MARGIN,
     marginBottom: spacing.sm,
     paddingVertical: spacing.md,
   },

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useCatalogue } from '../../api/catalogue';
-import { useResort } from '../../api/resort';
+import { useResort, useResortRefresh } from '../../api/resort';
 import { useFormat } from '../../hooks/useFormat';
 import { KINDS } from './kinds';
 
@@ -13,14 +13,17 @@ export function useKind() {
   const resort = useResort();
   const kind = Object.keys(KINDS).includes(name) ? KINDS[name] : undefined;
   const date = kind?.byDay ? (chosenDate ?? format.today()) : undefined;
-  const query = useCatalogue([kind?.list, ...(kind?.needs ?? [])].filter(Boolean), date);
+  const lists = [kind?.list, ...(kind?.needs ?? [])].filter(Boolean);
+  const catalogue = useCatalogue(lists, date);
+  // The resort's own form has no list. It must not start from a device's old or missing copy.
+  const fetchedResort = useResortRefresh();
 
   return {
     kind,
     name,
     id,
-    query,
+    query: lists.length > 0 ? catalogue : fetchedResort,
     words: (key, values) => t(`admin.kinds.${name}.${key}`, values),
-    context: { t, format, resort, group, date, ...query.data },
+    context: { t, format, resort, group, date, ...catalogue.data },
   };
 }

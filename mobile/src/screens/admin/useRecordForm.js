@@ -51,8 +51,9 @@ export function useRecordForm(kind, context, home) {
 
   function startAnother(values) {
     setClientId(newId());
-    const kept = (kind.keepForNext ?? []).map((name) => [name, values[name]]);
-    form.reset({ ...initial, ...Object.fromEntries(kept) });
+    const kept = Object.fromEntries((kind.keepForNext ?? []).map((name) => [name, values[name]]));
+    form.reset({ ...initial, ...kept }, { keepFieldsRef: true });
+    form.setFocus(kind.fields.find(({ name }) => !(name in kept)).name);
   }
 
   const saveThen = (next) =>

@@ -48,7 +48,7 @@ export function ExportButton({ reservationId, count, amountIdr }) {
   if (count === 0) return null;
   return (
     <Button
-      label={t('admin.charges.export', { number: count })}
+      label={t('admin.charges.export', { count })}
       detail={format.money(amountIdr)}
       loading={exporting.isPending}
       onPress={askThenExport}

@@ -4,7 +4,6 @@ import { useUnpostedStays } from '../../api/roomCharges';
 import {
   Card,
   EmptyState,
-  Inline,
   QueryState,
   SectionHeading,
   Stack,
@@ -12,7 +11,7 @@ import {
   Text,
 } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
-import { AfterCheckOutBadge, Amount } from './chargeParts';
+import { AfterCheckOutBadge, AmountLine, stayTitle } from './chargeParts';
 import { EarlierExports } from './EarlierExports';
 import { ExportButton } from './ExportButton';
 
@@ -30,10 +29,7 @@ function StayRow({ stay }) {
       tone={stay.afterCheckOut ? 'danger' : undefined}
     >
       <Stack gap="xxs">
-        <Inline spread>
-          <Text variant="strong">{`${t('common.villa', { number: stay.villaNumber })} · ${stay.lastName}`}</Text>
-          <Amount value={stay.unpostedIdr} />
-        </Inline>
+        <AmountLine label={stayTitle(t, stay)} value={stay.unpostedIdr} />
         <Text variant="small">{`${t('admin.charges.count', { count: stay.unpostedCount })} · ${t('admin.charges.checkOut', { day: format.relativeDay(stay.checkOut) })}`}</Text>
       </Stack>
       {stay.afterCheckOut && <AfterCheckOutBadge />}
@@ -71,7 +67,6 @@ export function RoomChargesScreen() {
         {() => (
           <>
             <SectionHeading title={t('admin.charges.notPosted')} />
-
             {[...stays].sort(soonestLeaving).map((stay) => (
               <StayRow key={stay.id} stay={stay} />
             ))}

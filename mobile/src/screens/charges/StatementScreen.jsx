@@ -7,7 +7,6 @@ import {
   Inline,
   Notice,
   QueryState,
-  Row,
   RowGroup,
   SectionHeading,
   Stack,
@@ -15,7 +14,7 @@ import {
   Text,
 } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
-import { AfterCheckOutBadge, Amount } from './chargeParts';
+import { AfterCheckOutBadge, AmountLine, stayTitle } from './chargeParts';
 import { describeOpenOrders } from './confirmCheckOut';
 import { ExportButton } from './ExportButton';
 
@@ -24,12 +23,10 @@ function ChargeRow({ charge }) {
   const format = useFormat();
   return (
     <Stack gap="xs">
-      <Inline spread>
-        <Text variant="strong">
-          {t(`admin.charges.kinds.${charge.kind}`, { number: charge.orderNumber })}
-        </Text>
-        <Amount value={charge.amountIdr} />
-      </Inline>
+      <AmountLine
+        label={t(`admin.charges.kinds.${charge.kind}`, { number: charge.orderNumber })}
+        value={charge.amountIdr}
+      />
       <Text variant="small">{`${format.dateTime(charge.createdAt)} · ${charge.description}`}</Text>
       <Inline wrap gap="xs">
         {charge.postingNumber ? (
@@ -57,7 +54,7 @@ export function StatementScreen() {
   return (
     <StaffScreen
       title={t('admin.charges.statement')}
-      subtitle={stay && `${t('common.villa', { number: stay.villaNumber })} · ${stay.lastName}`}
+      subtitle={stay && stayTitle(t, stay)}
       onRefresh={query.refetch}
       footer={
         stay && <ExportButton reservationId={id} count={unpostedCount} amountIdr={unpostedIdr} />
@@ -79,10 +76,7 @@ export function StatementScreen() {
             )}
             <SectionHeading title={`${format.day(stay.checkIn)} – ${format.day(stay.checkOut)}`} />
             <RowGroup>
-              <Row
-                title={t('admin.charges.total')}
-                trailing={<Amount variant="heading" value={totalIdr} />}
-              />
+              <AmountLine variant="heading" label={t('admin.charges.total')} value={totalIdr} />
               {charges.map((charge) => (
                 <ChargeRow key={charge.id} charge={charge} />
               ))}

@@ -1,13 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Badge, Text } from '../../components';
+import { Badge, Inline, Text } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 
-export function Amount({ value, variant = 'strong' }) {
+export const stayTitle = (t, { villaNumber, lastName }) =>
+  `${t('common.villa', { number: villaNumber })} · ${lastName}`;
+
+export function AmountLine({ label, value, variant = 'strong' }) {
+  const format = useFormat();
   return (
-    <Text variant={variant} style={styles.amount}>
-      {useFormat().money(value)}
-    </Text>
+    <Inline wrap spread gap="xs">
+      <Text variant={variant}>{label}</Text>
+      <Text variant={variant}>{format.money(value)}</Text>
+    </Inline>
   );
 }
 
@@ -15,7 +19,3 @@ export function AfterCheckOutBadge() {
   const { t } = useTranslation();
   return <Badge tone="danger" icon="alert-outline" label={t('admin.charges.afterCheckOut')} />;
 }
-
-const styles = StyleSheet.create({
-  amount: { flexShrink: 0 },
-});

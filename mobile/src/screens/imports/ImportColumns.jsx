@@ -44,7 +44,7 @@ export function ImportColumns({ report: { columns, fields, headerRow }, disabled
           title={t('imports.readAs', { column: titleOf(chosen) })}
           onClose={() => setChosen(null)}
         >
-          <View role="radiogroup" aria-label={titleOf(chosen)}>
+          <View role="radiogroup" aria-label={titleOf(chosen)} dataSet={{ closesOnChoice: true }}>
             {[...fields, null].map((field) => (
               <ChoiceRow
                 key={field}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   Badge,
   Button,
@@ -9,6 +10,7 @@ import {
   Row,
   RowGroup,
   SectionHeading,
+  Stack,
   Text,
 } from '../../components';
 import { ImportColumns } from './ImportColumns';
@@ -126,27 +128,36 @@ export function ImportPreview({ report, isBusy, onCorrect }) {
       {(doubt || report.dates) && (
         <DateOrder value={report.dates} doubt={doubt} onChange={(dates) => onCorrect({ dates })} />
       )}
-      <ImportColumns
-        report={report}
-        disabled={isBusy}
-        onChange={(columns) => onCorrect({ columns })}
-      />
-      {isSound && (
-        <>
-          <ReportList
-            title={t('imports.toChange')}
-            entries={report.changed}
-            total={counts.changed}
-            describe={words.change}
+      <Inline wrap gap="md" style={styles.panes}>
+        <Stack style={styles.pane}>
+          <ImportColumns
+            report={report}
+            disabled={isBusy}
+            onChange={(columns) => onCorrect({ columns })}
           />
-          <ReportList
-            title={t('imports.toAdd')}
-            entries={report.added}
-            total={counts.added}
-            describe={words.addition}
-          />
-        </>
-      )}
+        </Stack>
+        {isSound && counts.added + counts.changed > 0 && (
+          <Stack style={styles.pane}>
+            <ReportList
+              title={t('imports.toChange')}
+              entries={report.changed}
+              total={counts.changed}
+              describe={words.change}
+            />
+            <ReportList
+              title={t('imports.toAdd')}
+              entries={report.added}
+              total={counts.added}
+              describe={words.addition}
+            />
+          </Stack>
+        )}
+      </Inline>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  panes: { alignItems: 'flex-start' },
+  pane: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
+});

@@ -24,6 +24,21 @@ async function saveTemplate(kind) {
   await saveFile({ name: `${kind}.csv`, mimeType: 'text/csv', text: await fetchTemplate(kind) });
 }
 
+function Failure({ error }) {
+  const { t } = useTranslation();
+  if (!error) return null;
+  const refusal = error.reason && `imports.refusals.${error.reason}`;
+  const words = error.report ? 'imports.blocked' : refusal;
+  return (
+    <Notice
+      role="alert"
+      tone="danger"
+      icon="alert-circle-outline"
+      message={words ? t(words) : describeError(error)}
+    />
+  );
+}
+
 function ImportOfKind({ kind, kindChooser }) {
   const { t } = useTranslation();
   const preview = usePreviewImport();
@@ -53,14 +68,16 @@ function ImportOfKind({ kind, kindChooser }) {
       onError: (failure) => failure.report && setReport(failure.report),
     });
 
-  const failure = preview.error ?? saving.error;
   const footer = report && (
-    <Button
-      label={t('imports.import')}
-      disabled={report.problemCount > 0 || preview.isPending}
-      loading={saving.isPending}
-      onPress={save}
-    />
+    <>
+      <Failure error={saving.error} />
+      <Button
+        label={t('imports.import')}
+        disabled={report.problemCount > 0 || preview.isPending}
+        loading={saving.isPending}
+        onPress={save}
+      />
+    </>
   );
 
   return (
@@ -78,16 +95,7 @@ function ImportOfKind({ kind, kindChooser }) {
           <ImportNotes notes={saving.data.notes} />
         </>
       )}
-      {failure && (
-        <Notice
-          role="alert"
-          tone="danger"
-          icon="alert-circle-outline"
-          message={
-            failure.reason ? t(`imports.refusals.${failure.reason}`) : describeError(failure)
-          }
-        />
-      )}
+      <Failure error={preview.error} />
       {report ? (
         <>
           <RowGroup>

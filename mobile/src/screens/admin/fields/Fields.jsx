@@ -1,7 +1,13 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components';
+import { NumberField, SelectField, TextField, TimeField } from '../../../components/form';
+import { DateField } from '../../../components/form/DateField';
+import { useLayout } from '../../../hooks/useLayout';
 import { spacing } from '../../../theme';
+import { PriceField } from './PriceField';
+
+const ONE_LINERS = [TextField, NumberField, PriceField, SelectField, DateField, TimeField];
 
 /** What a description's functions are given: `t`, `format`, `resort`, `record` and its lists. */
 export const RecordContext = createContext(null);
@@ -9,8 +15,11 @@ export const RecordContext = createContext(null);
 function DescribedField({ control, prefix, name, label = name, Field, options, half, ...props }) {
   const context = useContext(RecordContext);
   const words = `admin.fields.${typeof label === 'function' ? label(context) : label}`;
+  // A wide screen holds two of a phone's lines side by side.
+  const isNarrowed = useLayout().isWide && ONE_LINERS.includes(Field) && !props.multiline;
+  const [part, line] = isNarrowed ? [styles.quarter, styles.half] : [styles.half, styles.whole];
   return (
-    <View style={half ? styles.half : styles.whole}>
+    <View style={half ? part : line}>
       <Field
         control={control}
         name={prefix + name}
@@ -45,5 +54,6 @@ const styles = StyleSheet.create({
   fields: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.lg },
   whole: { width: '100%' },
   half: { flexBasis: '40%', flexGrow: 1 },
+  quarter: { flexBasis: '20%', flexGrow: 1 },
   note: { marginTop: -spacing.sm },
 });

@@ -38,11 +38,11 @@ const resourcesOf = (type, icon, usualCapacity) => ({
   }),
   fields: [
     nameField,
-    descriptionField,
-    { name: 'photoId', Field: PhotoField },
     { name: 'priceIdr', label: 'pricePerGuest', Field: PriceField },
     { name: 'durationMin', Field: NumberField },
     { name: 'capacity', Field: NumberField },
+    descriptionField,
+    { name: 'photoId', Field: PhotoField },
     { name: 'cancelCutoffHours', Field: NumberField },
     { name: 'needsApproval', Field: ToggleField },
   ],
