@@ -42,16 +42,20 @@ function createShelf(key) {
   };
 }
 
+const emptyStores = () => stores.forEach((store) => store.setState(store.getInitialState(), true));
+
 // Read as the session opens, so that a store whose code loads later is whole from its first use.
 onSessionChange({
   open(person) {
+    // A step that outlasted the last session may have written since it closed.
+    emptyStores();
     shelf = createShelf(personalKey(person, 'stores'));
     return shelf.load();
   },
   close() {
     const closing = shelf;
     shelf = null;
-    stores.forEach((store) => store.setState(store.getInitialState(), true));
+    emptyStores();
     return closing.close();
   },
 });
