@@ -1,7 +1,17 @@
 import { placeOrder } from '../server/test/support/orders.js';
 import { ids } from '../server/test/support/sampleResort.js';
 import { book, spaResort } from '../server/test/support/spaResort.js';
-import { button, checkAccess, expect, look, shown, test } from './support/index.js';
+import {
+  button,
+  buttonWith,
+  checkAccess,
+  expect,
+  field,
+  look,
+  press,
+  shown,
+  test,
+} from './support/index.js';
 import { post, write } from './support/messaging.js';
 
 const STAY = `/staff/desk/${ids.mullerStay}`;
@@ -183,4 +193,19 @@ test('an order board that could not load recovers untouched', async ({ startReso
 
   answer();
   await expect(shown(page, 'Nasi goreng')).toBeVisible();
+});
+
+test('a slow save withdraws the question about discarding it', async ({ startResort }) => {
+  const slowSave = /^\/guest\/contact$/;
+  const { page, visit, answer } = await openWithSlowApi(await startResort(), 'anna', slowSave);
+  await visit('/profile');
+  await buttonWith(page, 'Contact details').click();
+  await field(page, 'Email').fill('anna@holiday.example');
+  await press(page, 'Save');
+  await press(page, 'Back');
+  await expect(page.getByRole('dialog')).toContainText('Discard your changes?');
+
+  answer();
+  await expect(shown(page, 'anna@holiday.example')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
 });
