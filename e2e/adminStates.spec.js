@@ -1,7 +1,7 @@
 import { line, placeOrder } from '../server/test/support/orders.js';
-import { day, ids } from '../server/test/support/sampleResort.js';
+import { day, ids, sampleResort } from '../server/test/support/sampleResort.js';
 import { button, buttonWith, expect, field, look, press, test } from './support/index.js';
-import { reachAndPress, reachAndType } from './support/keyboard.js';
+import { reach, reachAndPress, reachAndType } from './support/keyboard.js';
 import { LONG_NAME, withLongNames } from './support/longNames.js';
 
 const LONG_DISH = 'Bebek betutu Gilimanuk dengan sambal matah dan plecing kangkung';
@@ -82,6 +82,46 @@ test('villas are added one after another, and archived, by keyboard', async ({ s
   await reachAndPress(button(page.getByRole('dialog'), 'Archive'));
   await reachAndPress(button(page, 'Archived'));
   await expect(buttonWith(page, /^Villa \d/)).toHaveText([/Villa 14/]);
+});
+
+test('the Tab key reaches every row of a long list, in order', async ({ startResort }) => {
+  const file = sampleResort();
+  const numbers = Array.from({ length: 80 }, (_, index) => String(101 + index));
+  file.villas.push(...numbers.map((number) => ({ number })));
+  const resort = await startResort(file);
+  const page = await resort.open('admin', { path: '/staff/admin/villas', size: 'tablet' });
+  await reach(buttonWith(page, /Villa 12\b/));
+
+  for (const number of numbers) {
+    const row = buttonWith(page, `Villa ${number}`);
+    await expect(row).toBeAttached();
+    await page.keyboard.press('Tab');
+    await expect(row).toBeFocused();
+  }
+});
+
+test('offline, a form keeps what was typed and a list says what it lacks', async ({
+  startResort,
+}) => {
+  const resort = await startResort();
+  const page = await resort.open('admin', { path: '/staff/admin' });
+  await press(page, 'Spot tags');
+  await press(page, 'Add a spot');
+  await field(page, 'Spot name').fill('Cabana 2');
+  await field(page, 'Area').fill('Pool');
+  await page.context().setOffline(true);
+  await press(page, 'Save');
+  await expect(page.getByText('We can’t reach the resort')).toBeVisible();
+  await look(page, 'admin-offline-form');
+
+  await page.context().setOffline(false);
+  await press(page, 'Save');
+  await expect(buttonWith(page, 'Cabana 2')).toBeVisible();
+  await press(page, 'Back');
+  await page.context().setOffline(true);
+  await press(page, 'Outlets');
+  await expect(page.getByText('This will appear as soon as you’re connected again.')).toBeVisible();
+  await look(page, 'admin-offline-list');
 });
 
 test('the resort’s details wait for the server, and never offer a guessed clock', async ({

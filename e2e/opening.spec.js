@@ -81,6 +81,8 @@ test('a manager opens a new resort through the screens alone', async ({ openNewR
 
   await test.step('villas', async () => {
     await buttonWith(admin, 'Add your villas').click();
+    await expect(admin.getByText('No villas yet')).toBeVisible();
+    await look(admin, 'admin-no-villas');
     await press(admin, 'Add a villa');
     await field(admin, 'Villa number').fill('7');
     await press(admin, 'Save and add another');

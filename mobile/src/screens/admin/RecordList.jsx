@@ -1,18 +1,17 @@
 import { matcherFor, searchTextOf } from '@concierge/rules/menuSearch';
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { Chip, ChipRow, EmptyState, Input, listPadding, Stack } from '../../components';
 import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../theme';
 import { isArchived } from './kinds/shared';
-import { RecordRow, ROW_MARGIN } from './RecordRow';
+import { RecordRow } from './RecordRow';
 
 const FEWEST_WORTH_SEARCHING = 9;
 
 export function RecordList({ kind, records, context, group, onGroup, onOpen }) {
   const { t } = context;
-  const { isWide } = useLayout();
+  const columns = useLayout().isWide ? 2 : 1;
   const [search, setSearch] = useState('');
   const [wantsArchived, setWantsArchived] = useState(false);
 
@@ -70,22 +69,30 @@ export function RecordList({ kind, records, context, group, onGroup, onOpen }) {
     </Stack>
   );
 
+  // FlashList reuses its rows out of order, so the Tab key would miss some.
   return (
-    <FlashList
+    <FlatList
+      key={columns}
       data={shown}
-      numColumns={isWide ? 2 : 1}
+      numColumns={columns}
       keyExtractor={(row) => row.id}
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.list}
       ListHeaderComponent={filters}
       ListEmptyComponent={<EmptyState icon="magnify" title={t('admin.noMatch')} />}
-      renderItem={({ item }) => <RecordRow {...item} onPress={() => onOpen(item.id)} />}
+      renderItem={({ item }) => (
+        <View style={[styles.cell, { width: `${100 / columns}%` }]}>
+          <RecordRow {...item} onPress={() => onOpen(item.id)} />
+        </View>
+      )}
     />
   );
 }
 
+const GUTTER = spacing.xs;
+
 const styles = StyleSheet.create({
-  list: { ...listPadding, paddingHorizontal: listPadding.paddingHorizontal - ROW_MARGIN },
-  filters: { paddingHorizontal: ROW_MARGIN, paddingBottom: spacing.md },
+  list: { ...listPadding, paddingHorizontal: listPadding.paddingHorizontal - GUTTER },
+  cell: { paddingHorizontal: GUTTER, paddingBottom: 2 * GUTTER },
+  filters: { paddingHorizontal: GUTTER, paddingBottom: spacing.md },
 });

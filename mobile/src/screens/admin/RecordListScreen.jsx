@@ -14,7 +14,7 @@ import { useKind } from './useKind';
 export function RecordListScreen() {
   const { kind, name, query, words, context } = useKind();
   const [group, setGroup] = useState();
-  const toolStyle = !useLayout().isWide && styles.fillingTool;
+  const toolStyle = useLayout().isWide ? styles.tool : styles.fillingTool;
   if (!kind?.list) return <NotFoundScreen />;
 
   const { t, date } = context;
@@ -87,5 +87,6 @@ export function RecordListScreen() {
 
 const styles = StyleSheet.create({
   tools: { paddingHorizontal: spacing.xl, paddingBottom: spacing.sm },
+  tool: { paddingHorizontal: spacing.xxl },
   fillingTool: { flexGrow: 1 },
 });

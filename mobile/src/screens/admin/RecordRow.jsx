@@ -2,8 +2,6 @@ import { StyleSheet } from 'react-native';
 import { Badge, Card, Icon, Inline, Picture, Stack, Text } from '../../components';
 import { spacing } from '../../theme';
 
-export const ROW_MARGIN = spacing.xs;
-
 export function RecordRow({ title, subtitle, picture, badges = [], onPress }) {
   const shown = badges.filter(Boolean);
   return (
@@ -32,8 +30,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    marginHorizontal: ROW_MARGIN,
-    marginBottom: spacing.sm,
     paddingVertical: spacing.md,
   },
 });

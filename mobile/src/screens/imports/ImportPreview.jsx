@@ -128,7 +128,7 @@ export function ImportPreview({ report, isBusy, onCorrect }) {
       {(doubt || report.dates) && (
         <DateOrder value={report.dates} doubt={doubt} onChange={(dates) => onCorrect({ dates })} />
       )}
-      <Inline wrap gap="md" style={styles.panes}>
+      <Inline wrap gap="xl" style={styles.panes}>
         <Stack style={styles.pane}>
           <ImportColumns
             report={report}

@@ -46,7 +46,7 @@ export function useImportWords() {
         });
 
   return {
-    addition: ({ title, changes }) => ({ title, subtitle: changes.map(stated).join(' · ') }),
+    addition: ({ title, changes }) => ({ title, subtitle: changes.map(stated).join('\n') }),
     change: ({ title, changes }) => ({ title, subtitle: changes.map(changed).join('\n') }),
     removal: ({ title, tags }) => `${title}: ${tagList(tags)}`,
     problem: (problem) => ({
