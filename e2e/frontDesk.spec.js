@@ -1,3 +1,4 @@
+import { generateResort } from '../server/test/support/generatedResort.js';
 import { day, ids, PASSWORD, sampleResort } from '../server/test/support/sampleResort.js';
 import { buttonWith, expect, field, look, shown, test } from './support/index.js';
 import { reachAndPress, reachAndType } from './support/keyboard.js';
@@ -221,4 +222,19 @@ test('the desk’s screens hold long names in Indonesian, and say when they are 
   await expect(page.getByRole('alert')).toBeVisible();
   await expect(field(page, 'Telepon')).toHaveValue('+62 811 000 111');
   await look(page, 'desk-guest-offline-id');
+});
+
+test('Tab follows a long list of stays in order', async ({ startResort }) => {
+  const resort = await startResort(generateResort({ villas: 40, dishes: 0 }), {
+    start: Date.now(),
+  });
+  const page = await resort.open('front', { path: '/staff/desk' });
+  const stayIn = (villa) => buttonWith(page, new RegExp(`^Villa ${villa} `));
+
+  await stayIn(1).focus();
+  for (let villa = 2; villa <= 40; villa++) {
+    await expect(stayIn(villa)).toBeAttached();
+    await page.keyboard.press('Tab');
+    await expect(stayIn(villa)).toBeFocused();
+  }
 });

@@ -1,5 +1,4 @@
 import { PAST_STAYS_LISTED, searchStays } from '@concierge/rules/staySearch';
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,11 +10,11 @@ import {
   EmptyState,
   IconButton,
   Input,
-  listPadding,
   QueryState,
   Stack,
   StaffScreen,
 } from '../../components';
+import { LongList } from '../../components/LongList';
 import { useFormat } from '../../hooks/useFormat';
 import { spacing } from '../../theme';
 import { StayRow } from './StayRow';
@@ -99,13 +98,10 @@ export function DeskScreen() {
         }
       >
         {() => (
-          <FlashList
+          <LongList
             data={shown}
             keyExtractor={(stay) => stay.id}
             renderItem={({ item }) => <StayRow stay={item} />}
-            keyboardShouldPersistTaps="handled"
-            maintainVisibleContentPosition={{ disabled: true }}
-            contentContainerStyle={listPadding}
           />
         )}
       </QueryState>

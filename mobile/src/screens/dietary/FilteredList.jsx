@@ -1,8 +1,8 @@
 import { matcherFor } from '@concierge/rules/menuSearch';
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Input, listPadding, QueryState, Segmented, Stack, StaffScreen } from '../../components';
+import { Input, QueryState, Segmented, Stack, StaffScreen } from '../../components';
+import { LongList } from '../../components/LongList';
 import { spacing } from '../../theme';
 
 /** A staff list with a choice of `views` and a search. `rowsFor(view, matches)` picks its rows. */
@@ -27,14 +27,11 @@ export function FilteredList({ title, query, views, searchLabel, rowsFor, render
       </Stack>
       <QueryState query={query} isEmpty={() => rows.length === 0} empty={emptyFor(view)}>
         {() => (
-          <FlashList
+          <LongList
             key={view}
             data={rows}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => renderRow(item)}
-            keyboardShouldPersistTaps="handled"
-            maintainVisibleContentPosition={{ disabled: true }}
-            contentContainerStyle={listPadding}
           />
         )}
       </QueryState>

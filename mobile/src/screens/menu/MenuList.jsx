@@ -1,24 +1,21 @@
 import { isOpenAt } from '@concierge/rules/hours';
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { memo, useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, EmptyState, listPadding, SectionHeading, Text } from '../../components';
+import { LongList } from '../../components/LongList';
 import { useFormat } from '../../hooks/useFormat';
 import { useLayout } from '../../hooks/useLayout';
 import { useStayEnded } from '../../stores/session';
 import { sizes, spacing } from '../../theme';
 import { DishRow, dishRowSizes } from './DishRow';
 import { clearFilters, useFilters } from './filters';
-import { MenuCell } from './MenuCell';
 import { useFirstScreenful } from './useFirstScreenful';
 import { useMenuRows } from './useMenuRows';
 import { useResortTime } from './useResortTime';
 import { hoursLabel } from './wording';
 
-// Filters replace the list's contents, so there is no position worth holding on to.
-const FREE_POSITION = { disabled: true };
 const DRAW_BEYOND_SCREEN = 150;
 
 const keyOf = (row) => row.key;
@@ -87,17 +84,14 @@ export const MenuList = memo(function MenuList({ menu, party, onOpen }) {
   );
 
   return (
-    <FlashList
+    <LongList
       ref={list}
       data={rows}
       renderItem={renderRow}
       keyExtractor={keyOf}
       getItemType={typeOf}
       drawDistance={DRAW_BEYOND_SCREEN}
-      maintainVisibleContentPosition={FREE_POSITION}
-      CellRendererComponent={MenuCell}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       ListEmptyComponent={NoMatch}
       ListFooterComponent={rows.length > 0 ? PastOrdersLink : null}

@@ -15,7 +15,7 @@ function sortAmongSiblings({ parentElement }) {
 }
 
 /** The list reuses its cells in any order, but Tab and screen readers follow the document's. */
-export function MenuCell({ index, ref, ...props }) {
+export function ListCell({ index, ref, ...props }) {
   const cell = useRef(null);
   useImperativeHandle(ref, () => cell.current, []);
   useEffect(() => {

@@ -1,1 +1,0 @@
-export { View as MenuCell } from 'react-native';
