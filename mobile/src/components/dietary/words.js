@@ -1,13 +1,14 @@
 import { CLAIMS, foodOf, isAllergy, isTrace, sortNeeds } from '@concierge/rules/dietary';
+import { isTitle } from '@concierge/rules/titles';
 
 const firstWord = (name) => name.trim().split(/\s+/)[0];
 
 /** A first name, unless it is a title ("Mr.", "Ni") or someone else in the party has it too. */
 export function shortName(name, party) {
   const first = firstWord(name);
-  const isTitle = first.length <= 2 || first.endsWith('.') || /^(mrs|miss)$/i.test(first);
+  const saysTooLittle = first.length <= 2 || first.endsWith('.') || isTitle(first);
   const sharing = party.filter((person) => firstWord(person.name) === first);
-  return isTitle || sharing.length !== 1 ? name : first;
+  return saysTooLittle || sharing.length !== 1 ? name : first;
 }
 
 export const namesOf = (people, party) =>
