@@ -13,14 +13,9 @@ import {
   test,
 } from './support/index.js';
 import { post, write } from './support/messaging.js';
+import { checkWaitingRoutes, openWithSlowApi, SERVER_ERROR } from './support/slowApi.js';
 
 const STAY = `/staff/desk/${ids.mullerStay}`;
-// With no answer from /health the app is offline, and with none from /resort it draws no route.
-const EVERY_SCREENS_DATA = /^\/(?!app|health|resort)/;
-const SERVER_ERROR = {
-  status: 500,
-  json: { error: 'server_error', message: 'Something went wrong on our side. Please try again' },
-};
 
 /** For each person's device: the routes that wait for data, and what each shows once it has come. */
 const routesOf = ({ order, threadId }) => ({
@@ -75,56 +70,6 @@ const ALWAYS_USABLE = {
   anna: { '/home': 'Mini bar restock', '/scan': 'Or enter the code on the tag' },
   admin: { '/staff': 'Front desk', '/staff/admin': 'Villas' },
 };
-
-/** A device that has saved nothing, whose `slow` calls wait for `answer(reply)`, or `answer()` for the real one. */
-async function openWithSlowApi(resort, who, slow = EVERY_SCREENS_DATA) {
-  const page = await resort.open(who, { path: '/manifest.json' });
-  await page.addInitScript(() => indexedDB.deleteDatabase('keyval-store'));
-  let held, release, reply;
-  await page.route(
-    (url) => slow.test(url.pathname),
-    async (route) => {
-      await held;
-      await (reply ? route.fulfill(reply) : route.fallback());
-    },
-  );
-
-  return {
-    page,
-    async visit(path) {
-      held = new Promise((resolve) => (release = resolve));
-      await page.goto(`${resort.url}/app${path}`);
-    },
-    answer(replacement) {
-      reply = replacement;
-      release();
-    },
-  };
-}
-
-async function checkWaitingRoutes({ page, visit, answer }, routes) {
-  for (const [index, [path, loaded]] of Object.entries(routes).entries()) {
-    const name = `state${path.replaceAll(/[\da-f-]{36}/g, 'one').replaceAll(/\W/g, '-')}`;
-    // The states are drawn by one part, so their layout is checked once for each device.
-    const check = index === 0 || process.env.PICTURES ? look : checkAccess;
-    const retry = button(page, 'Try again').first();
-
-    await visit(path);
-    await expect(page.getByRole('progressbar', { name: 'Loading' }).first(), path).toBeVisible();
-    await checkAccess(page);
-
-    answer(SERVER_ERROR);
-    await expect(retry, path).toBeVisible();
-    await expect(page.getByRole('progressbar'), path).toHaveCount(0);
-    await expect(shown(page, /· 0$/), `${path} gives no false count`).toHaveCount(0);
-    await check(page, name);
-
-    answer();
-    await retry.click();
-    await expect(shown(page, loaded).first(), path).toBeVisible();
-    await expect(retry, path).toBeHidden();
-  }
-}
 
 async function checkUsableRoutes({ page, visit, answer }, routes = {}) {
   for (const [path, offered] of Object.entries(routes)) {
