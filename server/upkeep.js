@@ -1,9 +1,9 @@
 import { HOUR, MINUTE } from '@concierge/rules/resortTime';
 
-import { backUpDaily } from './controllers/backups.js';
-import { prune } from './controllers/prune.js';
-import { withResort } from './controllers/resort.js';
-import { handOverVillas } from './controllers/villaHold.js';
+import { backUpDaily } from './controllers/resort/backups.js';
+import { prune } from './controllers/resort/prune.js';
+import { withResort } from './controllers/resort/resort.js';
+import { handOverVillas } from './controllers/villas/handOver.js';
 
 const CHORES = [
   { name: 'hand over villas', run: handOverVillas, everyMs: MINUTE },

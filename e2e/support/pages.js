@@ -1,4 +1,4 @@
-import { authenticate } from '../../server/controllers/sessions.js';
+import { authenticate } from '../../server/controllers/signIn/sessions.js';
 
 export const SIZES = {
   small: { width: 320, height: 640 },

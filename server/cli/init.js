@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { resortSchema, staffSchema } from '@concierge/rules/records';
 import { resortFileSchema } from '@concierge/rules/resortFile';
 
-import { createResort } from '../controllers/createResort.js';
+import { createResort } from '../controllers/resort/createResort.js';
 import { parse } from '../refusal.js';
 import { withQuestions } from './questions.js';
 import { openPlace, resortCommand } from './resortCommand.js';

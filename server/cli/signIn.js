@@ -1,7 +1,7 @@
 import { newPassword } from '@concierge/rules/signIn';
 
-import { resetPassword } from '../controllers/staffSignIn.js';
-import { unlockSignIn } from '../controllers/throttles.js';
+import { resetPassword } from '../controllers/signIn/staffSignIn.js';
+import { unlockSignIn } from '../controllers/signIn/throttles.js';
 import { withQuestions } from './questions.js';
 import { onResort, resortCommand } from './resortCommand.js';
 

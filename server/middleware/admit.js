@@ -1,5 +1,5 @@
-import { withResort } from '../controllers/resort.js';
-import { authenticate } from '../controllers/sessions.js';
+import { withResort } from '../controllers/resort/resort.js';
+import { authenticate } from '../controllers/signIn/sessions.js';
 import { forbidden, Refusal } from '../refusal.js';
 import { anyone, anyoneOrSignedIn } from '../routes/roles.js';
 

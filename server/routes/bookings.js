@@ -8,7 +8,7 @@ import {
   moveBooking,
   setBookingStatus,
   showCalendarDay,
-} from '../controllers/bookingCalendar.js';
+} from '../controllers/bookings/calendar.js';
 import {
   bookSlot,
   cancelOwnBooking,
@@ -16,7 +16,7 @@ import {
   listExperiences,
   listOwnBookings,
   listTreatments,
-} from '../controllers/bookings.js';
+} from '../controllers/bookings/guestBookings.js';
 import { admins, departments, either, guests } from './roles.js';
 
 const calendarKeepers = either(departments(...Object.values(BOOKING_DEPARTMENTS)), admins);

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { recordCrash } from '../controllers/diagnostics.js';
+import { recordCrash } from '../controllers/resort/diagnostics.js';
 import { anyone } from './roles.js';
 
 const crashSchema = z.object({

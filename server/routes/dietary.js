@@ -6,14 +6,14 @@ import {
 } from '@concierge/rules/dietarySchemas';
 import { byId, id } from '@concierge/rules/fields';
 
-import { addCompanion } from '../controllers/companions.js';
 import {
   editNeeds,
   editOwnNeeds,
   listNeedsByVilla,
   readNeeds,
   settleReports,
-} from '../controllers/dietary.js';
+} from '../controllers/dietary/needs.js';
+import { addCompanion } from '../controllers/stays/companions.js';
 import { departments, guests } from './roles.js';
 
 const keepers = departments(...NEEDS_KEEPERS);

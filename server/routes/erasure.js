@@ -1,6 +1,6 @@
 import { byId } from '@concierge/rules/fields';
 
-import { eraseGuests } from '../controllers/erasure.js';
+import { eraseGuests } from '../controllers/stays/erasure.js';
 import { admins } from './roles.js';
 
 export const routes = [

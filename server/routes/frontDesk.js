@@ -8,8 +8,8 @@ import {
 } from '@concierge/rules/stayForms';
 import { z } from 'zod';
 
-import * as desk from '../controllers/frontDesk.js';
-import { unlockSignIn } from '../controllers/throttles.js';
+import { unlockSignIn } from '../controllers/signIn/throttles.js';
+import * as desk from '../controllers/stays/frontDesk.js';
 import { admins, departments, either } from './roles.js';
 
 const STAYS = '/staff/reservations';

@@ -10,7 +10,6 @@ import {
   voidSchema,
 } from '@concierge/rules/orderSchemas';
 
-import { showMenu } from '../controllers/menu.js';
 import { listTickets, showOrderToStaff } from '../controllers/orders/board.js';
 import { lookUpSpot } from '../controllers/orders/destination.js';
 import {
@@ -20,6 +19,7 @@ import {
   showOrder,
 } from '../controllers/orders/guestOrders.js';
 import { listCharges } from '../controllers/orders/ledger.js';
+import { showMenu } from '../controllers/orders/menu.js';
 import { placeOrder } from '../controllers/orders/place.js';
 import { acknowledgeAlert, advanceTicket, voidTicket } from '../controllers/orders/tickets.js';
 import { sendEncoded, sendShared } from '../middleware/replies.js';

@@ -2,8 +2,7 @@ import { byId, id, text } from '@concierge/rules/fields';
 import { messageSchema, receiptSchema } from '@concierge/rules/messages';
 import { z } from 'zod';
 
-import { sendMessage } from '../controllers/messages.js';
-import { savePushToken } from '../controllers/pushToken.js';
+import { sendMessage } from '../controllers/messages/send.js';
 import {
   listDepartmentThreads,
   listGuestThreads,
@@ -11,7 +10,8 @@ import {
   markDelivered,
   markRead,
   showTyping,
-} from '../controllers/threads.js';
+} from '../controllers/messages/threads.js';
+import { savePushToken } from '../controllers/stays/pushToken.js';
 import { guests, signedIn, staff } from './roles.js';
 
 // The app sends these by itself, so they must not use up a busy desk's writes.

@@ -1,7 +1,7 @@
 import { byId } from '@concierge/rules/fields';
 import { z } from 'zod';
 
-import { getPhoto, uploadCataloguePicture, uploadPhoto } from '../controllers/photos.js';
+import { getPhoto, uploadCataloguePicture, uploadPhoto } from '../controllers/photos/photos.js';
 import { upload } from '../middleware/upload.js';
 import { admins, anyoneOrSignedIn, signedIn } from './roles.js';
 

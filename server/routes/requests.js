@@ -8,8 +8,8 @@ import {
   createRequest,
   listDepartmentRequests,
   listGuestRequests,
-} from '../controllers/requests.js';
-import { listRooms, markRoomDone, setRoomStatus } from '../controllers/rooms.js';
+} from '../controllers/messages/requests.js';
+import { listRooms, markRoomDone, setRoomStatus } from '../controllers/villas/rooms.js';
 import { departments, guests, staff } from './roles.js';
 
 const housekeeping = departments('housekeeping');

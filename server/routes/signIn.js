@@ -7,17 +7,17 @@ import {
   signInSchema,
 } from '@concierge/rules/signIn';
 
-import { requestEmailCode } from '../controllers/emailCodes.js';
-import { chooseGuest, signInGuest } from '../controllers/guestSignIn.js';
+import { requestEmailCode } from '../controllers/signIn/emailCodes.js';
+import { chooseGuest, signInGuest } from '../controllers/signIn/guestSignIn.js';
+import { signOut } from '../controllers/signIn/sessions.js';
+import { changeOwnPassword, signInStaff } from '../controllers/signIn/staffSignIn.js';
 import {
   describeMe,
   describeSession,
   listOwnDevices,
   signOutOwnDevice,
   updateContact,
-} from '../controllers/me.js';
-import { signOut } from '../controllers/sessions.js';
-import { changeOwnPassword, signInStaff } from '../controllers/staffSignIn.js';
+} from '../controllers/stays/me.js';
 import { anyone, guests, signedIn, staff } from './roles.js';
 
 const signIn = (ctx, input) => ('username' in input ? signInStaff : signInGuest)(ctx, input);

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { saveMenuItems } from '../controllers/catalogue/menuItems.js';
-import { createResort } from '../controllers/createResort.js';
+import { createResort } from '../controllers/resort/createResort.js';
 import { findResort } from '../models/resort.js';
 import { findRow } from '../models/rows.js';
 import { ids, sampleResort } from './support/sampleResort.js';

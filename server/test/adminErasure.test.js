@@ -8,7 +8,7 @@ import sharp from 'sharp';
 
 import { toInstant } from '@concierge/rules/resortTime';
 
-import { backUp } from '../controllers/backups.js';
+import { backUp } from '../controllers/resort/backups.js';
 import { line, placeOrder } from './support/orders.js';
 import { ids } from './support/sampleResort.js';
 import { resortFor } from './support/startResort.js';

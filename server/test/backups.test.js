@@ -9,8 +9,8 @@ import { DAY } from '@concierge/rules/resortTime';
 import Database from 'better-sqlite3';
 import { FileMigrationProvider, Kysely, Migrator, SqliteDialect } from 'kysely';
 
-import { backUpDaily } from '../controllers/backups.js';
-import { withResort } from '../controllers/resort.js';
+import { backUpDaily } from '../controllers/resort/backups.js';
+import { withResort } from '../controllers/resort/resort.js';
 import { createClient } from './support/clients.js';
 import { concierge, initFrom, spawnServer } from './support/commands.js';
 import { day, sampleResort } from './support/sampleResort.js';

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
-import { withResort } from '../controllers/resort.js';
-import { saveStays } from '../controllers/stays.js';
+import { withResort } from '../controllers/resort/resort.js';
+import { saveStays } from '../controllers/stays/saveStays.js';
 import { findRow } from '../models/rows.js';
 import { day, ids, sampleResort } from './support/sampleResort.js';
 import { resortFor } from './support/startResort.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { matchesLastName } from '../controllers/lastNames.js';
+import { matchesLastName } from '../controllers/signIn/lastNames.js';
 
 /** [what is typed, the name on the reservation] */
 const MATCHES = [

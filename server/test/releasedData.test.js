@@ -8,7 +8,7 @@ import { test } from 'node:test';
 import { gunzipSync } from 'node:zlib';
 
 import { openContext } from '../context.js';
-import { upgradeDatabase } from '../controllers/upgrade.js';
+import { upgradeDatabase } from '../controllers/resort/upgrade.js';
 import { sqliteFile } from '../models/database/sqlite.js';
 import { startServer } from '../server.js';
 import { readSettings } from '../settings.js';

@@ -3,8 +3,8 @@ import { test } from 'node:test';
 
 import { DAY, MINUTE } from '@concierge/rules/resortTime';
 
-import { prune } from '../controllers/prune.js';
-import { withResort } from '../controllers/resort.js';
+import { prune } from '../controllers/resort/prune.js';
+import { withResort } from '../controllers/resort/resort.js';
 import { concierge } from './support/commands.js';
 import { at, day, ids, PASSWORD, sampleResort } from './support/sampleResort.js';
 import { resortFor } from './support/startResort.js';

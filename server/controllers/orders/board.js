@@ -4,9 +4,9 @@ import { findOrder } from '../../models/orders.js';
 import { findParties } from '../../models/parties.js';
 import { openTickets } from '../../models/tickets.js';
 import { forbidden, found } from '../../refusal.js';
-import { dietaryAlert, lineFlags } from '../dietaryCard.js';
-import { currentMenu } from '../menu.js';
+import { dietaryAlert, lineFlags } from '../dietary/dietaryCard.js';
 import { villaDestination } from './destination.js';
+import { currentMenu } from './menu.js';
 import { withDishes } from './priceLines.js';
 import { departmentsFollowing } from './revise.js';
 

@@ -3,7 +3,7 @@ import { villaLabel } from '@concierge/rules/orderWords';
 
 import { findActiveSpot, findActiveSpotByTag, findVillaOfStay } from '../../models/destinations.js';
 import { Refusal } from '../../refusal.js';
-import { requireVillaHeld } from '../villaHold.js';
+import { requireVillaHeld } from '../villas/handOver.js';
 
 const tagNotRecognised = (status) =>
   new Refusal(status, 'tag_not_recognised', 'Tag not recognised – enter code or deliver to villa');

@@ -8,11 +8,11 @@ import { findLastSequence, findOrder, insertOrder } from '../../models/orders.js
 import { findParty } from '../../models/parties.js';
 import { insertTicket } from '../../models/tickets.js';
 import { Refusal } from '../../refusal.js';
-import { requireConflictsAccepted, seenAtPlacement } from '../dietaryCard.js';
-import { currentMenu } from '../menu.js';
+import { requireConflictsAccepted, seenAtPlacement } from '../dietary/dietaryCard.js';
 import { Created, once } from '../transaction.js';
 import { resolveDestination } from './destination.js';
 import { enterInLedger } from './ledger.js';
+import { currentMenu } from './menu.js';
 import { priceLines, withDishes } from './priceLines.js';
 import { announceOrder } from './revise.js';
 

@@ -5,8 +5,8 @@ import { updateOrder } from '../../models/orders.js';
 import { closeTicket } from '../../models/tickets.js';
 import { Refusal } from '../../refusal.js';
 import { to } from '../audiences.js';
-import { currentMenu } from '../menu.js';
 import { enterInLedger } from './ledger.js';
+import { currentMenu } from './menu.js';
 
 export const wrongStatus = (message) => new Refusal(409, 'wrong_status', message);
 

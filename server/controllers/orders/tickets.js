@@ -4,10 +4,10 @@ import { findParty } from '../../models/parties.js';
 import { updateRow } from '../../models/rows.js';
 import { findTicket } from '../../models/tickets.js';
 import { forbidden, found } from '../../refusal.js';
-import { requireNoAlert, seenAtAcknowledgement } from '../dietaryCard.js';
-import { currentMenu } from '../menu.js';
+import { requireNoAlert, seenAtAcknowledgement } from '../dietary/dietaryCard.js';
 import { transaction } from '../transaction.js';
 import { describeTicket, toCard } from './board.js';
+import { currentMenu } from './menu.js';
 import { reviseOrder, wrongStatus } from './revise.js';
 
 async function loadOwnTicket(tx, id) {

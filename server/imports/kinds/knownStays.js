@@ -2,7 +2,7 @@ import { hasDeparted } from '@concierge/rules/erasure';
 import { isLive } from '@concierge/rules/stay';
 
 import { groupBy } from '../../controllers/groupBy.js';
-import { matchesLastName } from '../../controllers/lastNames.js';
+import { matchesLastName } from '../../controllers/signIn/lastNames.js';
 import { isErased } from '../../models/erasure.js';
 import { personKey } from '../cells/people.js';
 

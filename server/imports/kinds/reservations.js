@@ -2,9 +2,9 @@ import { resortDate } from '@concierge/rules/resortTime';
 import { isLive, STAY_STATUSES } from '@concierge/rules/stay';
 import { newStaySchema, stayChangesSchema } from '@concierge/rules/stayForms';
 
-import { setNeeds } from '../../controllers/dietary.js';
+import { setNeeds } from '../../controllers/dietary/needs.js';
 import { groupBy } from '../../controllers/groupBy.js';
-import { saveStays } from '../../controllers/stays.js';
+import { saveStays } from '../../controllers/stays/saveStays.js';
 import { mapInBatches } from '../../models/batches.js';
 import { allRows } from '../../models/catalogue.js';
 import { isErased } from '../../models/erasure.js';

@@ -1,6 +1,6 @@
 import { openContext } from '../../context.js';
-import { createResort } from '../../controllers/createResort.js';
-import { openSession } from '../../controllers/sessions.js';
+import { createResort } from '../../controllers/resort/createResort.js';
+import { openSession } from '../../controllers/signIn/sessions.js';
 import { createLog } from '../../log.js';
 import { startServer } from '../../server.js';
 import { readSettings } from '../../settings.js';

@@ -1,0 +1,68 @@
+// The steps that guests' and staff's changes to a booking share.
+
+import { BOOKING_DEPARTMENTS, isOpen, stayCovers } from '@concierge/rules/bookings';
+import { toInstant } from '@concierge/rules/resortTime';
+
+import { bookingsToComeOfStay, findBooking, findStayOfGuest } from '../../models/bookings.js';
+import { findRow, updateRow } from '../../models/rows.js';
+import { findSlotOnOffer, givePlacesBack, takePlaces } from '../../models/slots.js';
+import { found, Refusal } from '../../refusal.js';
+import { to } from '../audiences.js';
+
+export const notBookable = (reason, message) =>
+  new Refusal(422, 'slot_not_bookable', message, { reason });
+
+export function requireOpen({ status }) {
+  if (!isOpen({ status })) throw new Refusal(409, 'wrong_status', `This booking is ${status}`);
+}
+
+/** The slot, if it is still offered and falls within the guest's stay. */
+export async function requireSlotFor(tx, { guestId, slotId }) {
+  const slot = await findSlotOnOffer(tx.db, { id: slotId });
+  if (!slot) {
+    found(await findRow(tx.db, 'slots', slotId));
+    throw notBookable('withdrawn', 'That time is no longer offered');
+  }
+  if (!stayCovers(await findStayOfGuest(tx.db, { guestId }), slot, tx.now(), tx.resort.utcOffset)) {
+    throw notBookable('outside_stay', 'Bookings must end by noon on the day of check-out');
+  }
+  return slot;
+}
+
+export async function holdPlaces(tx, { id, slotId, partySize }) {
+  if (!(await takePlaces(tx.db, { slotId, partySize, bookingId: id }))) {
+    throw new Refusal(409, 'slot_taken', 'That time was just taken');
+  }
+}
+
+export async function announceBooking(tx, id) {
+  const booking = await findBooking(tx.db, { id });
+  tx.announce('booking.update', booking, [
+    to.guest(booking.guestId),
+    to.department(BOOKING_DEPARTMENTS[booking.type]),
+    to.admins,
+  ]);
+  return booking;
+}
+
+export async function changeBooking(tx, { id }, changes) {
+  await updateRow(tx.db, 'bookings', id, changes);
+  return announceBooking(tx, id);
+}
+
+export async function releaseBooking(tx, booking) {
+  await givePlacesBack(tx.db, booking);
+  return changeBooking(tx, booking, { status: 'cancelled' });
+}
+
+/** Cancels what is still to come that the stay no longer covers, or that removed guests booked. */
+export async function releaseUncoveredBookings(tx, stay, removedGuestIds = []) {
+  const now = tx.now();
+  for (const booking of await bookingsToComeOfStay(tx.db, {
+    stayId: stay.id,
+    now: toInstant(now),
+  })) {
+    const isCovered = stayCovers(stay, booking, now, tx.resort.utcOffset);
+    if (!isCovered || removedGuestIds.includes(booking.guestId)) await releaseBooking(tx, booking);
+  }
+}

@@ -1,0 +1,91 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  DAYS_ON_OFFER,
+  givesEnoughNotice,
+  isPastCutoff,
+  NOTICE_NEEDED,
+  stayCovers,
+} from '@concierge/rules/bookings';
+import { DAY, toInstant } from '@concierge/rules/resortTime';
+import { isLive } from '@concierge/rules/stay';
+
+import {
+  bookingsOfGuest,
+  findBooking,
+  findStayOfGuest,
+  insertBooking,
+} from '../../models/bookings.js';
+import { freeSlotsOfResource, resourcesOfType } from '../../models/slots.js';
+import { notFound, Refusal } from '../../refusal.js';
+import { Created, once, transaction } from '../transaction.js';
+import {
+  announceBooking,
+  holdPlaces,
+  notBookable,
+  releaseBooking,
+  requireOpen,
+  requireSlotFor,
+} from './bookingChanges.js';
+
+export const listExperiences = async ({ db }) => ({
+  experiences: await resourcesOfType(db, { type: 'experience' }),
+});
+
+export const listTreatments = async ({ db }) => ({
+  treatments: await resourcesOfType(db, { type: 'treatment' }),
+});
+
+export async function listBookableSlots(ctx, { resourceId }) {
+  if (!isLive(ctx.actor.stay)) return { slots: [] };
+
+  const now = ctx.now();
+  const slots = await freeSlotsOfResource(ctx.db, {
+    resourceId,
+    from: toInstant(now + NOTICE_NEEDED),
+    until: toInstant(now + DAYS_ON_OFFER * DAY),
+  });
+  return {
+    slots: slots.filter((slot) => stayCovers(ctx.actor.stay, slot, now, ctx.resort.utcOffset)),
+  };
+}
+
+export const listOwnBookings = async ({ db, actor }) => ({
+  bookings: await bookingsOfGuest(db, { guestId: actor.id }),
+});
+
+export const bookSlot = once('booking.create', {
+  async work(tx, { slotId, partySize, note }) {
+    if (!isLive(await findStayOfGuest(tx.db, { guestId: tx.actor.id }))) {
+      throw notBookable('checked_out', 'You have checked out. Please message the desk to book');
+    }
+
+    const booking = { id: randomUUID(), guestId: tx.actor.id, slotId, partySize, note };
+    const slot = await requireSlotFor(tx, booking);
+    if (!givesEnoughNotice(slot, tx.now())) {
+      throw notBookable('too_soon', 'Please book at least an hour ahead');
+    }
+
+    await holdPlaces(tx, booking);
+    await insertBooking(tx.db, {
+      ...booking,
+      unitPriceIdr: slot.priceIdr,
+      status: slot.needsApproval ? 'requested' : 'confirmed',
+      createdAt: toInstant(tx.now()),
+    });
+    return new Created(await announceBooking(tx, booking.id));
+  },
+  reload: (tx, id) => findBooking(tx.db, { id }),
+});
+
+export const cancelOwnBooking = transaction(async (tx, { id }) => {
+  const booking = await findBooking(tx.db, { id });
+  if (booking?.guestId !== tx.actor.id) throw notFound();
+  if (booking.status === 'cancelled') return booking;
+
+  requireOpen(booking);
+  if (isPastCutoff(booking, tx.now())) {
+    throw new Refusal(409, 'cutoff_passed', 'Please message the desk');
+  }
+  return releaseBooking(tx, booking);
+});

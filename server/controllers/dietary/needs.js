@@ -1,0 +1,153 @@
+import { randomUUID } from 'node:crypto';
+
+import { NEEDS_KEEPERS } from '@concierge/rules/dietary';
+import { LONGEST_MERGED_NOTE, MOST_REPORTED_NOTES } from '@concierge/rules/dietarySchemas';
+import {
+  changesIn,
+  changesNothing,
+  dietaryFieldsOf,
+  missingFrom,
+  receiveEdit,
+  stampAfter,
+  withEdit,
+  withReportsSettled,
+} from '@concierge/rules/dietarySync';
+import { resortDate, toInstant } from '@concierge/rules/resortTime';
+import { byText } from '@concierge/rules/sorting';
+
+import { listDietaryChanges, listStaysOnIsland } from '../../models/dietary.js';
+import { findParties, findPerson } from '../../models/parties.js';
+import { findRow, insertRows, updateRow } from '../../models/rows.js';
+import { departmentsServing } from '../../models/tickets.js';
+import { found, invalid, notFound } from '../../refusal.js';
+import { to } from '../audiences.js';
+import { presentGuest } from '../stays/guestRecord.js';
+import { once, transaction } from '../transaction.js';
+
+const HISTORY_PAGE = 50;
+
+/** The person whose needs the actor may keep: anyone for staff, their own party for a guest. */
+async function requirePerson({ db, actor }, id) {
+  const person = found(await findPerson(db, { id }));
+  if (actor.type === 'guest' && person.reservationId !== actor.stay.id) throw notFound();
+  return person;
+}
+
+async function save(tx, record) {
+  const fields = dietaryFieldsOf(record);
+  if (
+    fields.dietaryNote?.length > LONGEST_MERGED_NOTE ||
+    fields.unconfirmed.notes.length > MOST_REPORTED_NOTES
+  ) {
+    throw invalid('dietaryNote', 'There are too many notes to add another. Please shorten them');
+  }
+  await updateRow(tx.db, 'guests', record.id, fields);
+
+  const serving = await departmentsServing(tx.db, record.reservationId);
+  const departments = new Set([...NEEDS_KEEPERS, ...serving]);
+  tx.announce('guest.dietary', { id: record.id, ...fields }, [
+    to.stay(record.reservationId),
+    ...[...departments].map(to.department),
+  ]);
+}
+
+async function addToHistory(tx, before, outcome, { added, removed, note }) {
+  const change = {
+    id: randomUUID(),
+    guestId: before.id,
+    outcome,
+    added,
+    removed,
+    noteBefore: note === undefined ? null : before.dietaryNote,
+    noteAfter: note ?? null,
+    byType: tx.actor?.type ?? 'import',
+    byId: tx.actor?.id ?? null,
+    createdAt: toInstant(tx.now()),
+  };
+  await insertRows(tx.db, 'dietaryChanges', [change]);
+  return change;
+}
+
+const decideEdit = once('guest.dietary', {
+  async work(tx, edit) {
+    const before = await requirePerson(tx, edit.id);
+    const { record, applied } = receiveEdit(before, edit, tx.now());
+    await save(tx, record);
+    return applied
+      ? addToHistory(tx, before, 'applied', changesIn(record, before))
+      : addToHistory(tx, before, 'not_kept', missingFrom(before, edit));
+  },
+  reload: (tx, id) => findRow(tx.db, 'dietaryChanges', id),
+});
+
+/** Answers with the winning record, and whether this edit is part of it. */
+export const editNeeds = transaction(async (tx, edit) => {
+  const { guestId, outcome } = found(await decideEdit(tx, edit));
+  // The kitchen has no use for contact details.
+  const record =
+    tx.actor.type === 'guest'
+      ? presentGuest(await findRow(tx.db, 'guests', guestId), tx.actor)
+      : await requirePerson(tx, guestId);
+  return { ...record, applied: outcome === 'applied' };
+});
+
+export const editOwnNeeds = (ctx, edit) => editNeeds(ctx, { ...edit, id: ctx.actor.id });
+
+/** For stays that the desk or an import saves: sets the fields given, as a change made now. */
+export async function setNeeds(tx, guestId, values) {
+  const before = found(await findPerson(tx.db, { id: guestId }));
+  const record = withEdit(before, { ...values, dietary: values.dietary ?? before.dietary });
+  const changes = changesIn(record, before);
+  if (changesNothing(changes)) return;
+  await save(tx, { ...record, dietaryUpdatedAt: stampAfter(before, tx.now()) });
+  await addToHistory(tx, before, 'applied', changes);
+}
+
+/** Takes nothing away, since whoever sends a whole stay may not have seen the latest needs. */
+export const addNeeds = (tx, { id, dietary = [], dietaryNote }) =>
+  setNeeds(tx, id, { dietary, dietaryNote, seen: { dietary: [], dietaryNote: null } });
+
+/** Confirms or dismisses the reports named, so that one made meanwhile stays open. */
+export const settleReports = once('guest.dietary.settle', {
+  async work(tx, { id, keep, ...named }) {
+    const before = await requirePerson(tx, id);
+    const allergies = before.unconfirmed.allergies.filter((each) => named.allergies.includes(each));
+    const notes = before.unconfirmed.notes.filter((each) => named.notes.includes(each));
+    if (allergies.length + notes.length === 0) return before;
+
+    const record = withReportsSettled(before, { allergies, notes, keep });
+    if (keep) record.dietaryUpdatedAt = stampAfter(before, tx.now());
+    await save(tx, record);
+    const report = { added: allergies, removed: [], note: notes.join('\n') || undefined };
+    await addToHistory(tx, before, keep ? 'confirmed' : 'dismissed', report);
+    return record;
+  },
+  reload: requirePerson,
+});
+
+export async function readNeeds(ctx, { id, before }) {
+  const guest = await requirePerson(ctx, id);
+  const changes = await listDietaryChanges(ctx.db, {
+    guestId: id,
+    before,
+    limit: HISTORY_PAGE + 1,
+  });
+  return {
+    guest,
+    changes: changes.slice(0, HISTORY_PAGE),
+    hasOlder: changes.length > HISTORY_PAGE,
+  };
+}
+
+export async function listNeedsByVilla(ctx) {
+  const stays = await listStaysOnIsland(ctx.db, resortDate(ctx.now(), ctx.resort.utcOffset));
+  const parties = await findParties(
+    ctx.db,
+    stays.map(({ id }) => id),
+  );
+  return {
+    stays: stays
+      .map((stay) => ({ ...stay, party: parties.get(stay.id) }))
+      .sort(byText('villaNumber')),
+  };
+}

@@ -1,0 +1,52 @@
+import { randomUUID } from 'node:crypto';
+
+import { PHOTO_CAPTION } from '@concierge/rules/messages';
+import { toInstant } from '@concierge/rules/resortTime';
+
+import { findMessage, insertMessage } from '../../models/messages.js';
+import { countGuestMessage, countStaffReply } from '../../models/threads.js';
+import { invalid } from '../../refusal.js';
+import { requireOwnPhoto, withPhotoUrl } from '../photos/photos.js';
+import { Created, once } from '../transaction.js';
+import { audienceOf } from './concerned.js';
+import { requireThread } from './threads.js';
+
+async function takePlaceInThread(tx, { department, threadId }, sentAt) {
+  if (tx.actor.type === 'guest') {
+    if (!department) throw invalid('department', 'Say which department this is for');
+    return countGuestMessage(tx.db, { id: randomUUID(), guestId: tx.actor.id, department, sentAt });
+  }
+  if (!threadId) throw invalid('threadId', 'Say which thread this answers');
+  await requireThread(tx, threadId);
+  return countStaffReply(tx.db, { id: threadId, sentAt });
+}
+
+/** Adds the actor's message to its thread and announces it. */
+export async function appendMessage(tx, input, requestId = null) {
+  const { actor } = tx;
+  const sentAt = toInstant(tx.now());
+  await requireOwnPhoto(tx, input.photoId);
+
+  const message = withPhotoUrl({
+    id: randomUUID(),
+    ...(await takePlaceInThread(tx, input, sentAt)),
+    senderType: actor.type,
+    senderId: actor.id,
+    staffName: actor.type === 'staff' ? actor.name : null,
+    clientId: input.clientId,
+    body: input.body?.trim() ? input.body : PHOTO_CAPTION,
+    photoId: input.photoId ?? null,
+    requestId,
+    sentAt,
+    deliveredAt: null,
+    readAt: null,
+  });
+  await insertMessage(tx.db, message);
+  tx.announce('message.new', message, audienceOf(message));
+  return message;
+}
+
+export const sendMessage = once('message', {
+  work: async (tx, input) => new Created(await appendMessage(tx, input)),
+  reload: async (tx, id) => withPhotoUrl(await findMessage(tx.db, id)),
+});

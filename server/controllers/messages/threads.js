@@ -1,0 +1,75 @@
+import { DAY, toInstant } from '@concierge/rules/resortTime';
+
+import { findMessage, messagesOfThread, stampMessages } from '../../models/messages.js';
+import {
+  countAsRead,
+  findThread,
+  threadsOfDepartment,
+  threadsOfGuest,
+} from '../../models/threads.js';
+import { invalid } from '../../refusal.js';
+import { to, whisper } from '../audiences.js';
+import { withPhotoUrl } from '../photos/photos.js';
+import { transaction } from '../transaction.js';
+import { audienceOf, requireConcerned } from './concerned.js';
+
+const MESSAGES_PER_PAGE = 50;
+const ANSWERED_THREADS_LISTED_MS = 14 * DAY;
+
+export const requireThread = async ({ db, actor }, id) =>
+  requireConcerned(actor, await findThread(db, { id }));
+
+const withLastMessage = ({ body, senderType, deliveredAt, requestId, ...thread }) => ({
+  ...thread,
+  lastMessage: { body, senderType, deliveredAt, requestId },
+});
+
+export async function listGuestThreads({ db, actor }) {
+  return { threads: (await threadsOfGuest(db, actor.id)).map(withLastMessage) };
+}
+
+export async function listDepartmentThreads({ db, actor, now }) {
+  const activeSince = toInstant(now() - ANSWERED_THREADS_LISTED_MS);
+  const threads = await threadsOfDepartment(db, actor.department, activeSince);
+  return { threads: threads.map(withLastMessage) };
+}
+
+async function positionOf(db, threadId, messageId) {
+  const message = await findMessage(db, messageId);
+  if (message?.threadId !== threadId) throw invalid('before', 'Name a message in this thread');
+  return message.position;
+}
+
+export async function listMessages(ctx, { id, before }) {
+  await requireThread(ctx, id);
+  const messages = await messagesOfThread(ctx.db, {
+    threadId: id,
+    before: before && (await positionOf(ctx.db, id, before)),
+    limit: MESSAGES_PER_PAGE,
+  });
+  return { messages: messages.map(withPhotoUrl) };
+}
+
+/** The actor has received, or read, what the other side sent. */
+const markAs = (status) =>
+  transaction(async (tx, { threadId, upTo }) => {
+    const thread = await requireThread(tx, threadId);
+    const senderType = tx.actor.type === 'guest' ? 'staff' : 'guest';
+    const at = toInstant(tx.now());
+    const messageIds = await stampMessages(tx.db, { threadId, senderType, upTo, status, at });
+    if (messageIds.length === 0) return;
+
+    if (status === 'read') await countAsRead(tx.db, threadId, tx.actor.type, messageIds.length);
+    tx.announce('message.status', { threadId, status, at, messageIds }, audienceOf(thread));
+  });
+
+export const markDelivered = markAs('delivered');
+
+export const markRead = markAs('read');
+
+export async function showTyping(ctx, { threadId }) {
+  const { guestId, department } = await requireThread(ctx, threadId);
+  const senderType = ctx.actor.type;
+  const otherSide = senderType === 'guest' ? to.department(department) : to.guest(guestId);
+  await whisper(ctx, 'typing', { threadId, senderType }, [otherSide]);
+}

@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+
+import { toInstant } from '@concierge/rules/resortTime';
+
+import { findPhotoOwner, photoHolders } from '../../models/photos.js';
+import { findRow, insertRows } from '../../models/rows.js';
+import { found, notFound } from '../../refusal.js';
+import { concerns, notTheirs } from '../messages/concerned.js';
+import { Created, transaction } from '../transaction.js';
+import { reencode } from './reencode.js';
+
+const insertPhoto = transaction((tx, photo) => insertRows(tx.db, 'photos', [photo]));
+
+const uploadAs =
+  ({ isPublic, ...encoding }) =>
+  async (ctx, { file }) => {
+    const id = randomUUID();
+    await insertPhoto(ctx, {
+      id,
+      uploadedBy: ctx.actor.id,
+      isPublic,
+      contentType: `image/${encoding.format}`,
+      createdAt: toInstant(ctx.now()),
+      bytes: await reencode(file.buffer, encoding),
+    });
+    return new Created({ id });
+  };
+
+export const uploadPhoto = uploadAs({ isPublic: false, format: 'jpeg', longestSide: 2048 });
+
+// WebP keeps a cut-out's transparency, and a menu full of them light.
+export const uploadCataloguePicture = uploadAs({
+  isPublic: true,
+  format: 'webp',
+  longestSide: 1024,
+});
+
+async function maySee({ db, actor }, id, { uploadedBy }) {
+  if (uploadedBy === actor.id) return true;
+  return (await photoHolders(db, id)).some((holder) => concerns(actor, holder));
+}
+
+export async function getPhoto(ctx, { id }) {
+  const owner = found(await findPhotoOwner(ctx.db, id));
+  if (!owner.isPublic) {
+    if (!ctx.actor) throw ctx.signInRefusal;
+    if (!(await maySee(ctx, id, owner))) throw notTheirs(ctx.actor);
+  }
+  return found(await findRow(ctx.db, 'photos', id));
+}
+
+/** Attaching a photo shows it to others, so only whoever uploaded it may. */
+export async function requireOwnPhoto({ db, actor }, photoId) {
+  if (photoId && (await findPhotoOwner(db, photoId))?.uploadedBy !== actor.id) throw notFound();
+}
+
+export const withPhotoUrl = (record) => ({
+  ...record,
+  photoUrl: record.photoId && `/photos/${record.photoId}`,
+});

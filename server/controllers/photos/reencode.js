@@ -1,0 +1,43 @@
+import { invalid, tooLarge } from '../../refusal.js';
+
+const MOST_MEGAPIXELS = 50;
+// sharp also draws SVG, which is a program more than a picture.
+const FORMATS = ['jpeg', 'png', 'webp', 'gif', 'heif'];
+
+const notAPhoto = () => invalid('photo', 'That file isn’t a photo we can read. Try a JPEG or PNG');
+
+// Loaded on first use and kept frugal: photos are rare, and the server's memory is not theirs.
+async function loadSharp() {
+  const { default: sharp } = await import('sharp');
+  sharp.cache(false);
+  sharp.concurrency(1);
+  return sharp;
+}
+
+let lastJob = Promise.resolve();
+
+function oneAtATime(job) {
+  const done = lastJob.then(job);
+  lastJob = done.catch(() => {});
+  return done;
+}
+
+/** The picture upright, within `longestSide` pixels, as `format`, and with no metadata at all. */
+export async function reencode(bytes, { longestSide, format }) {
+  if (bytes.length === 0) throw notAPhoto();
+  const sharp = await loadSharp();
+  const image = sharp(bytes, { limitInputPixels: false, failOn: 'error' });
+
+  const header = await image.metadata().catch(() => null);
+  if (!FORMATS.includes(header?.format)) throw notAPhoto();
+  if (header.width * header.height > MOST_MEGAPIXELS * 1e6)
+    throw tooLarge(`A photo can be at most ${MOST_MEGAPIXELS} megapixels`);
+
+  image.autoOrient().resize(longestSide, longestSide, { fit: 'inside', withoutEnlargement: true });
+  // Optimised coding holds the whole picture in memory, where plain coding streams it.
+  if (format === 'jpeg') image.flatten({ background: 'white' }).jpeg({ optimiseCoding: false });
+  else image.toFormat(format);
+  return oneAtATime(() => image.toBuffer()).catch(() => {
+    throw notAPhoto();
+  });
+}

@@ -1,0 +1,79 @@
+import { randomInt } from 'node:crypto';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
+import { MINUTE, toInstant } from '@concierge/rules/resortTime';
+import { EMAIL_CODE } from '@concierge/rules/signIn';
+import { canSignIn, isOpenForSignIn } from '@concierge/rules/stay';
+
+import { findEmailCode, saveEmailCode } from '../../models/emailCodes.js';
+import { findGuestsByEmail } from '../../models/guests.js';
+import { transaction } from '../transaction.js';
+import { digest } from './digest.js';
+import { countAttempt, per, timeToWait } from './throttles.js';
+
+const hashCode = (email, code) => digest(`${email} ${code}`);
+
+/** Who may sign in with this address. One that several current stays share is nobody's. */
+export async function adultsWithEmail(ctx, email) {
+  const current = (await findGuestsByEmail(ctx.db, email)).filter((guest) =>
+    isOpenForSignIn(guest, ctx.now(), ctx.resort.utcOffset),
+  );
+  const stays = new Set(current.map((guest) => guest.reservationId));
+  return stays.size === 1 ? current.filter(canSignIn) : [];
+}
+
+// A code is made for an unknown address too, so that the reply takes just as long.
+const issueCode = transaction(async (tx, email) => {
+  const counters = [per.mailTo(email), per.mailNetwork(tx.client.address)];
+  if (await timeToWait(tx, counters)) return undefined;
+  await countAttempt(tx, counters);
+
+  const code = String(randomInt(10 ** EMAIL_CODE.digits)).padStart(EMAIL_CODE.digits, '0');
+  await saveEmailCode(tx.db, {
+    addressHash: digest(email),
+    codeHash: hashCode(email, code),
+    triesLeft: EMAIL_CODE.tries,
+    expiresAt: toInstant(tx.now() + EMAIL_CODE.validMinutes * MINUTE),
+  });
+  return (await adultsWithEmail(tx, email)).length > 0 ? code : undefined;
+});
+
+const codeMail = (resortName, code) => ({
+  fromName: resortName,
+  subject: `Your sign-in code for ${resortName}`,
+  text: [
+    `Your sign-in code is ${code}`,
+    `It works once, for ${EMAIL_CODE.validMinutes} minutes. If you did not ask for it, you can ignore this email.`,
+    `Kode masuk Anda tertera di atas dan berlaku satu kali selama ${EMAIL_CODE.validMinutes} menit. Abaikan email ini jika Anda tidak memintanya.`,
+  ].join('\n\n'),
+});
+
+async function mailAfterReply(ctx, email, code) {
+  await nextTurn();
+  try {
+    await ctx.sendMail({ to: email, ...codeMail(ctx.resort.name, code) });
+  } catch (error) {
+    // The error's own words can quote the guest's address.
+    ctx.log.error(
+      { cause: error.code, during: error.command, smtpStatus: error.responseCode },
+      'a sign-in code was not sent: check that the mail server in SMTP_URL is up and accepts MAIL_FROM',
+    );
+  }
+}
+
+/** Answers the same whatever the address, and never waits for the mail server. */
+export async function requestEmailCode(ctx, { email }) {
+  const code = ctx.sendMail && (await issueCode(ctx, email));
+  if (code) mailAfterReply(ctx, email, code);
+  return {};
+}
+
+/** Whether this is the address's code. A wrong one costs a try, and the right one all that are left. */
+export async function spendEmailCode(tx, email, typed) {
+  const issued = await findEmailCode(tx.db, digest(email));
+  if (!issued?.triesLeft || issued.expiresAt <= toInstant(tx.now())) return false;
+
+  const isRight = issued.codeHash === hashCode(email, typed);
+  await saveEmailCode(tx.db, { ...issued, triesLeft: isRight ? 0 : issued.triesLeft - 1 });
+  return isRight;
+}

@@ -1,0 +1,100 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+
+import { DAY, MINUTE, resortDate, toInstant } from '@concierge/rules/resortTime';
+import { hasAccessEnded } from '@concierge/rules/stay';
+
+import { deleteExpiredAttempts } from '../../models/attempts.js';
+import { deleteExpiredEmailCodes } from '../../models/emailCodes.js';
+import { insertRows, updateRow } from '../../models/rows.js';
+import {
+  deleteOldSessions,
+  deleteSessions,
+  findGuestSession,
+  findStaffSession,
+} from '../../models/sessions.js';
+import { Refusal } from '../../refusal.js';
+import { recheckSockets, to } from '../audiences.js';
+import { transaction } from '../transaction.js';
+import { describeDevice } from './deviceNames.js';
+import { digest } from './digest.js';
+
+const STAFF_IDLE_LIMIT = 14 * DAY;
+const NOTE_USE_EVERY = 5 * MINUTE;
+// For this long a departed guest's phone is told that the stay has ended, and keeps its screens.
+const KEEP_AFTER_STAY = 90 * DAY;
+
+/** Starts a session for `{guestId}` or `{staffId}`, and returns its token. */
+export const openSession = transaction(async (tx, owner) => {
+  const token = randomBytes(32).toString('base64url');
+  const createdAt = toInstant(tx.now());
+  await insertRows(tx.db, 'sessions', [
+    {
+      id: randomUUID(),
+      tokenHash: digest(token),
+      ...owner,
+      device: describeDevice(tx.client?.userAgent),
+      createdAt,
+      lastUsedAt: createdAt,
+    },
+  ]);
+  return token;
+});
+
+/**
+ * Ends sessions and closes their sockets: one by `{id}`, or all of `{guestId}` or `{staffId}` but
+ * for the one whose id is `except`. Returns how many there were. A guest's push token goes too,
+ * since it may be that device's; any other sends its own again when it next starts.
+ */
+export const endSessions = transaction(async (tx, which) => {
+  const ended = await deleteSessions(tx.db, which);
+  if (ended.length > 0) {
+    const [{ guestId, staffId }] = ended;
+    if (guestId) await updateRow(tx.db, 'guests', guestId, { pushToken: null });
+    recheckSockets(tx, [guestId ? to.guest(guestId) : to.staffMember(staffId)]);
+  }
+  return ended.length;
+});
+
+export async function signOut(ctx) {
+  await endSessions(ctx, { id: ctx.actor.sessionId });
+}
+
+const noteUse = transaction((tx, sessionId) =>
+  updateRow(tx.db, 'sessions', sessionId, { lastUsedAt: toInstant(tx.now()) }),
+);
+
+/** Who holds this token. Read afresh on every call, so that a revocation holds at once. */
+export async function authenticate(ctx, token, { evenAfterStay = false } = {}) {
+  const tokenHash = digest(token ?? '');
+
+  const guest = await findGuestSession(ctx.db, { tokenHash });
+  if (guest) {
+    const { sessionId, id, name, reservationId, ...stay } = guest;
+    if (!evenAfterStay && hasAccessEnded(stay, ctx.now(), ctx.resort.utcOffset)) {
+      throw new Refusal(403, 'stay_ended', 'Your stay has ended');
+    }
+    return { type: 'guest', sessionId, id, name, stay: { id: reservationId, ...stay } };
+  }
+
+  const { lastUsedAt, ...staff } = (await findStaffSession(ctx.db, { tokenHash })) ?? {};
+  const idle = lastUsedAt ? ctx.now() - Date.parse(lastUsedAt) : Infinity;
+  if (idle >= STAFF_IDLE_LIMIT) throw new Refusal(401, 'signed_out', 'Please sign in again');
+
+  if (idle >= NOTE_USE_EVERY) {
+    // A full disk must not stop staff from reading their boards.
+    await noteUse(ctx, staff.sessionId).catch((err) =>
+      ctx.log.warn({ err }, 'could not note that a session is in use'),
+    );
+  }
+  return { type: 'staff', ...staff };
+}
+
+/** Deletes the sessions, emailed codes and counted attempts that no longer have any effect. */
+export const pruneSignIns = transaction(async ({ db, now, resort }) => {
+  await deleteOldSessions(db, {
+    staffUnusedSince: toInstant(now() - STAFF_IDLE_LIMIT),
+    checkedOutBefore: resortDate(now() - KEEP_AFTER_STAY, resort.utcOffset),
+  });
+  await deleteExpiredEmailCodes(db, toInstant(now()));
+  await deleteExpiredAttempts(db, toInstant(now()));
+});

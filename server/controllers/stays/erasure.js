@@ -1,0 +1,42 @@
+import { DEPARTMENTS } from '@concierge/rules/departments';
+import { hasDeparted } from '@concierge/rules/erasure';
+
+import {
+  blankParty,
+  deleteEventsAbout,
+  deleteWordsAndPhotos,
+  guestsEverOn,
+} from '../../models/erasure.js';
+import { openOrdersOfStay } from '../../models/orders.js';
+import { findRow } from '../../models/rows.js';
+import { found } from '../../refusal.js';
+import { to } from '../audiences.js';
+import { inTheWay } from '../catalogue/saveRecords.js';
+import { eraseOrderDetails } from '../orders/erase.js';
+import { endSessions } from '../signIn/sessions.js';
+import { transaction } from '../transaction.js';
+
+/**
+ * Erases the personal data of everyone on a stay, and keeps its orders and charges. It takes the
+ * whole party, because each one's orders and messages speak of the others.
+ */
+export const eraseGuests = transaction(async (tx, { id }) => {
+  const stay = found(await findRow(tx.db, 'reservations', id));
+  if (!hasDeparted(stay, tx.now(), tx.resort.utcOffset))
+    throw inTheWay('notDeparted', 'These guests haven’t left. Check them out first');
+  const { length: count } = await openOrdersOfStay(tx.db, id);
+  if (count > 0)
+    throw inTheWay('stayHasOrders', `Deliver or void this stay’s open orders first (${count})`, {
+      count,
+    });
+
+  const guestIds = (await guestsEverOn(tx.db, id)).map((guest) => guest.id);
+  for (const guestId of guestIds) await endSessions(tx, { guestId });
+  await eraseOrderDetails(tx, { guestIds });
+  await deleteWordsAndPhotos(tx.db, guestIds);
+  await blankParty(tx.db, id);
+  await deleteEventsAbout(tx.db, [id, ...guestIds]);
+
+  // Staff phones hold copies of threads and stays, which this makes them fetch afresh.
+  tx.announce('stay.erased', {}, DEPARTMENTS.map(to.department));
+});

@@ -1,0 +1,163 @@
+import { randomInt } from 'node:crypto';
+
+import { randomCode } from '@concierge/rules/codes';
+import { resortMoment, toInstant } from '@concierge/rules/resortTime';
+import { byText } from '@concierge/rules/sorting';
+import { earliestOpenCheckOut, villaOccupant } from '@concierge/rules/stay';
+import { PAST_STAYS_LISTED, searchStays } from '@concierge/rules/staySearch';
+
+import { findGuestsOfStays, findGuests } from '../../models/guests.js';
+import { findDevices } from '../../models/sessions.js';
+import {
+  findOverdueStays,
+  findStay,
+  findStaysBefore,
+  findStaysFrom,
+  findVillas,
+} from '../../models/stays.js';
+import { found } from '../../refusal.js';
+import { groupBy } from '../groupBy.js';
+import { endSessions } from '../signIn/sessions.js';
+import { clearCounters, per, timeToWait, unlockSignIn } from '../signIn/throttles.js';
+import { Created, once, transaction } from '../transaction.js';
+import { claimsOn } from '../villas/holder.js';
+import { presentGuest } from './guestRecord.js';
+import { createStay, updateStay } from './saveStays.js';
+
+const PAST_STAYS_SEARCHED = 50_000;
+
+// To the desk `email` is the address that it recorded, so saving a record back changes nothing.
+const presentToDesk = (guest) => ({
+  ...presentGuest(guest),
+  email: guest.signInEmail,
+  contactEmail: guest.email,
+});
+
+const countersOf = (stay, party) => [
+  per.code(stay.code),
+  ...party
+    .filter(({ signInEmail }) => signInEmail)
+    .flatMap(({ signInEmail }) => [per.email(signInEmail), per.mailTo(signInEmail)]),
+];
+
+async function loadStay(db, id) {
+  const { roomStatus, ...stay } = found(await findStay(db, { id }));
+  return { stay, party: await findGuests(db, { reservationId: id }) };
+}
+
+async function withGuests(db, stays) {
+  const guests = await findGuestsOfStays(
+    db,
+    stays.map(({ id }) => id),
+  );
+  const parties = groupBy(guests.map(presentToDesk), 'reservationId');
+  return stays.map((stay) => ({ ...stay, guests: parties.get(stay.id) ?? [] }));
+}
+
+/**
+ * Every stay that has not ended, and as `overdue` those that have but were never checked out.
+ * With `past`, the latest that have ended, or those that `search` finds.
+ */
+export async function listStays({ db, now, resort }, { past, search = '' }) {
+  const date = earliestOpenCheckOut(now(), resort.utcOffset);
+  const from = { date, start: toInstant(resortMoment(date, '00:00', resort.utcOffset)) };
+  if (!past) {
+    return {
+      reservations: await withGuests(db, await findStaysFrom(db, from)),
+      overdue: await withGuests(db, await findOverdueStays(db, date)),
+    };
+  }
+
+  const stays = await findStaysBefore(db, from, search ? PAST_STAYS_SEARCHED : PAST_STAYS_LISTED);
+  const matching = searchStays(await withGuests(db, stays), search);
+  return { reservations: matching.slice(0, PAST_STAYS_LISTED) };
+}
+
+/** The other stay that the desk has yet to check out of this one's villa, if any. */
+async function stillInVilla(ctx, stay) {
+  const occupant = villaOccupant(
+    await claimsOn(ctx, stay.villaId),
+    ctx.now(),
+    ctx.resort.utcOffset,
+  );
+  if (occupant?.status !== 'in_house' || occupant.id === stay.id) return null;
+  const { id, lastName, checkOut } = await findStay(ctx.db, occupant);
+  return { id, lastName, checkOut };
+}
+
+export async function describeStay(ctx, { id }) {
+  const { stay, party } = await loadStay(ctx.db, id);
+  return {
+    ...stay,
+    guests: party.map(presentToDesk),
+    devices: await findDevices(
+      ctx.db,
+      party.map((guest) => guest.id),
+    ),
+    isLocked: (await timeToWait(ctx, countersOf(stay, party))) > 0,
+    stillInVilla: await stillInVilla(ctx, stay),
+  };
+}
+
+export async function listVillaChoices({ db }) {
+  const villas = (await findVillas(db)).filter(({ archived }) => !archived);
+  return { villas: villas.sort(byText('number')).map(({ id, number }) => ({ id, number })) };
+}
+
+const reload = (tx, id) => describeStay(tx, { id });
+
+export const addStay = once('stay.create', {
+  work: async (tx, input) => new Created(await describeStay(tx, await createStay(tx, input))),
+  reload,
+});
+
+export const editStay = transaction(async (tx, input) =>
+  describeStay(tx, await updateStay(tx, input)),
+);
+
+/** Signs the whole party out; the old card stops working. */
+export const reissueCode = (ctx, { id }) => editStay(ctx, { id, code: randomCode(randomInt) });
+
+/** Changes the party as it is now, so that a companion whom a guest has just added is not lost. */
+async function editParty(tx, id, change) {
+  const { party } = await loadStay(tx.db, id);
+  return editStay(tx, { id, guests: change(party.map((guest) => ({ id: guest.id }))) });
+}
+
+const placeOf = (party, guestId) => party.indexOf(found(party.find(({ id }) => id === guestId)));
+
+export const addGuest = once('stay.addGuest', {
+  work: async (tx, { id, ...guest }) =>
+    new Created(await editParty(tx, id, (party) => [...party, guest])),
+  reload,
+});
+
+export const editGuest = transaction((tx, { id, guestId, ...changes }) =>
+  editParty(tx, id, (party) => party.with(placeOf(party, guestId), { id: guestId, ...changes })),
+);
+
+export const removeGuest = transaction((tx, { id, guestId }) =>
+  editParty(tx, id, (party) => party.toSpliced(placeOf(party, guestId), 1)),
+);
+
+export const revokeDevice = transaction(async (tx, { id, deviceId }) => {
+  const { devices } = await describeStay(tx, { id });
+  await endSessions(tx, { id: found(devices.find((device) => device.id === deviceId)).id });
+  return describeStay(tx, { id });
+});
+
+export const unlockStay = transaction(async (tx, { id }) => {
+  const { stay, party } = await loadStay(tx.db, id);
+  await clearCounters(tx, countersOf(stay, party));
+  await unlockSignIn(tx, {});
+  return describeStay(tx, { id });
+});
+
+/** The code rides in the link's fragment, which no browser sends to a server or a proxy's log. */
+export async function makeWelcomeCard({ db, origin }, { id }) {
+  const { code } = found(await findStay(db, { id }));
+  const address = `${origin}/app`;
+  const link = `${address}/sign-in#${code}`;
+  const { toString: drawQr } = await import('qrcode');
+  return { code, address, link, qrSvg: await drawQr(link, { type: 'svg', margin: 0 }) };
+}

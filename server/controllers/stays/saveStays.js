@@ -1,0 +1,128 @@
+import { DEPARTMENTS } from '@concierge/rules/departments';
+import { toInstant } from '@concierge/rules/resortTime';
+import { canSignIn, isLive } from '@concierge/rules/stay';
+
+import { mapInBatches } from '../../models/batches.js';
+import { findGuestsOfStays } from '../../models/guests.js';
+import { insertRows } from '../../models/rows.js';
+import { findStaysBy, findStaysWith } from '../../models/stays.js';
+import { updateMany } from '../../models/updateMany.js';
+import { found } from '../../refusal.js';
+import { recheckSockets, to } from '../audiences.js';
+import { releaseUncoveredBookings } from '../bookings/bookingChanges.js';
+import { addNeeds } from '../dietary/needs.js';
+import { groupBy } from '../groupBy.js';
+import { endSessions } from '../signIn/sessions.js';
+import { transaction } from '../transaction.js';
+import { handOverVillas } from '../villas/handOver.js';
+import { checkPlans } from './stayChecks.js';
+import { hasAny, planStay } from './stayPlans.js';
+
+const ALL_STAFF = DEPARTMENTS.map(to.department);
+
+/** Tells these stays' phones to fetch again. Staff, whose boards show stays, aren't told which. */
+export function announceStays(tx, ids) {
+  for (const id of ids) tx.announce('stay.update', { id }, [to.stay(id)]);
+  tx.announce('stay.update', {}, ALL_STAFF);
+}
+
+const idsOf = (plans) => plans.map(({ after }) => after.id);
+
+/** The plans for stays with rows in `table`. Of the thousands in an import, few have any. */
+async function having(tx, table, plans) {
+  const ids = await findStaysWith(tx.db, table, idsOf(plans));
+  return plans.filter(({ after }) => ids.has(after.id));
+}
+
+async function endLostSessions(tx, { changes, edited }, party = []) {
+  const shutOut =
+    changes.code || changes.status === 'cancelled'
+      ? party
+      : edited
+          .map((edit) => ({ ...edit.guest, ...edit.changes }))
+          .filter((guest) => !canSignIn(guest));
+  for (const { id } of shutOut) await endSessions(tx, { guestId: id });
+}
+
+async function writeRows(tx, created, changed) {
+  const now = toInstant(tx.now());
+  const checkedOutAt = (status) => status && (status === 'checked_out' ? now : null);
+  const stays = changed
+    .filter(({ changes }) => hasAny(changes))
+    .map(({ after, changes }) => [
+      after.id,
+      { ...changes, checkedOutAt: checkedOutAt(changes.status) },
+    ]);
+  const guests = changed.flatMap(({ edited }) =>
+    edited.map((edit) => [edit.guest.id, edit.changes]),
+  );
+  const added = [...created, ...changed].flatMap((plan) => plan.added);
+
+  await insertRows(
+    tx.db,
+    'reservations',
+    created.map(({ after }) => after),
+  );
+  await insertRows(tx.db, 'guests', added);
+  await updateMany(tx.db, 'reservations', stays);
+  await updateMany(tx.db, 'guests', guests);
+}
+
+async function releaseBookings(tx, { before, after, changes, edited }) {
+  const coversLess =
+    after.checkOut < before.checkOut ||
+    after.checkIn > before.checkIn ||
+    (changes.status && !isLive(after));
+  const removedIds = edited.filter((edit) => edit.changes.removed).map((edit) => edit.guest.id);
+  if (coversLess || removedIds.length > 0) await releaseUncoveredBookings(tx, after, removedIds);
+}
+
+async function carryOut(tx, { created, changed, parties }) {
+  const signedIn = await having(tx, 'sessions', changed);
+  // First, so that a revoked socket hears nothing of this write.
+  for (const plan of signedIn) await endLostSessions(tx, plan, parties.get(plan.after.id));
+  // Before as well as after, so that a hold which nothing has recorded yet is seen to end.
+  await handOverVillas(tx);
+  await writeRows(tx, created, changed);
+
+  for (const { before, after } of signedIn)
+    if (after.checkOut < before.checkOut) recheckSockets(tx, [to.stay(after.id)]);
+  for (const plan of await having(tx, 'bookings', changed)) await releaseBookings(tx, plan);
+  await handOverVillas(tx);
+  announceStays(tx, idsOf(signedIn));
+}
+
+async function save(tx, inputs, stored) {
+  const storedById = new Map(stored.map((stay) => [stay.id, stay]));
+  const parties = groupBy(await findGuestsOfStays(tx.db, [...storedById.keys()]), 'reservationId');
+  const plans = await mapInBatches(inputs, (input) =>
+    planStay(input, storedById.get(input.id), parties.get(input.id)),
+  );
+  await checkPlans(tx, plans);
+
+  const created = plans.filter(({ before }) => !before);
+  const changed = plans.filter(
+    ({ before, changes, added, edited }) => before && [changes, added, edited].some(hasAny),
+  );
+  if (created.length + changed.length > 0) await carryOut(tx, { created, changed, parties });
+  for (const needs of plans.flatMap((plan) => plan.needs)) await addNeeds(tx, needs);
+  return plans.map(({ after }) => after);
+}
+
+/**
+ * Saves many stays at once, judged as they will be when all are saved, and returns their ids.
+ * An input with a stored stay's `id` gives only what changes. Its `guests`, if given, are the whole
+ * party: one with a known `id` is kept, any other is added, and whoever is left out is removed.
+ */
+export const saveStays = transaction(async (tx, inputs) => {
+  const ids = inputs.map(({ id }) => id).filter(Boolean);
+  const saved = await save(tx, inputs, await findStaysBy(tx.db, 'id', ids));
+  return saved.map(({ id }) => id);
+});
+
+export const createStay = transaction(async (tx, input) => (await save(tx, [input], []))[0]);
+
+export const updateStay = transaction(async (tx, input) => {
+  const [stored] = await findStaysBy(tx.db, 'id', [input.id]);
+  return (await save(tx, [input], [found(stored)]))[0];
+});

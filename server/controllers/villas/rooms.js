@@ -1,0 +1,42 @@
+import { unfinishedRequests } from '../../models/requests.js';
+import { allRooms, findRoom } from '../../models/rooms.js';
+import { found, Refusal } from '../../refusal.js';
+import { withPhotoUrl } from '../photos/photos.js';
+import { once, transaction } from '../transaction.js';
+import { handOverVillas, requireVillaHeld } from './handOver.js';
+import { changeRoomStatus } from './roomChanges.js';
+
+const byNumber = new Intl.Collator('en', { numeric: true });
+
+async function ownRoom(tx) {
+  await requireVillaHeld(tx);
+  return findRoom(tx.db, tx.actor.stay.villaId);
+}
+
+export const setRoomStatus = once('room.status', {
+  work: async (tx, { roomStatus }) => changeRoomStatus(tx, await ownRoom(tx), roomStatus),
+  reload: ownRoom,
+});
+
+/** `roomStatusAt` is the one that the board showed, so that no later wish is wiped unseen. */
+export const markRoomDone = transaction(async (tx, { id, roomStatusAt }) => {
+  const room = found(await findRoom(tx.db, id));
+  // A Do Not Disturb is cleared only by someone who shows that they saw it.
+  const mustMatch = room.roomStatus === 'dnd' || (room.roomStatus !== 'none' && roomStatusAt);
+  if (mustMatch && room.roomStatusAt !== roomStatusAt) {
+    const wish = room.roomStatus === 'dnd' ? 'set Do Not Disturb' : 'asked to be cleaned';
+    throw new Refusal(409, 'wrong_status', `Villa ${room.number} has just ${wish}`);
+  }
+  return changeRoomStatus(tx, room, 'none');
+});
+
+export async function listRooms(ctx) {
+  const { db } = ctx;
+  // A stay can end by the clock alone, and its Do Not Disturb must not outlast it.
+  await handOverVillas(ctx);
+  const villas = await allRooms(db);
+  return {
+    villas: villas.sort((a, b) => byNumber.compare(a.number, b.number)),
+    requests: (await unfinishedRequests(db, 'housekeeping')).map(withPhotoUrl),
+  };
+}
