@@ -10,6 +10,8 @@ import { readSheet } from '../imports/sheet.js';
 import { Refusal } from '../refusal.js';
 import { transaction } from './transaction.js';
 
+// A kind has `fields`, a `template`, and `plan`, which gives the `{steps, save}` to write, in order.
+// The last are the file's own rows; any before them are what those need, such as new outlets.
 const KINDS = { menu, reservations, spots };
 export const IMPORT_KINDS = Object.keys(KINDS);
 
@@ -18,46 +20,6 @@ const PAST_LIMIT = { priceIdr: 'high_price', guests: 'large_party' };
 const UNDO = Symbol('undo');
 
 const isChange = (step) => step.changes?.length !== 0;
-
-/**
- * Saves through the controllers that forms use, and pins a refusal of theirs to its row and column.
- * `columnsOf` names the file's field where the record calls it something else.
- */
-async function saveSteps(tx, { steps, save, columnsOf = {} }, findings) {
-  const changing = steps.filter(isChange);
-  try {
-    await save(
-      tx,
-      changing.map(({ edit }) => edit),
-    );
-  } catch (error) {
-    if (!(error instanceof Refusal)) throw error;
-    const { problems = [{ ...error.details, message: error.message }] } = error.details;
-    for (const { index, field = '', message, most, inTheWay } of problems) {
-      const name = field.split('.').findLast((part) => Number.isNaN(Number(part)));
-      const place = { row: changing[index]?.row, field: columnsOf[name] ?? name };
-      const reason = message.replace(`${field}: `, '');
-      if (most) findings.problem(PAST_LIMIT[name] ?? 'too_long', { ...place, most });
-      else findings.problem('refused', { ...place, reason, inTheWay });
-    }
-    throw UNDO;
-  }
-}
-
-/** A preview makes the same writes as an import and then undoes them, so the two can't disagree. */
-async function planAndSave(ctx, { kind, records, findings, dryRun }) {
-  let plan;
-  const attempt = transaction(async (tx) => {
-    plan = await kind.plan(tx, records, findings);
-    if (plan.first) await saveSteps(tx, plan.first, findings);
-    await saveSteps(tx, plan, findings);
-    if (dryRun || findings.problemCount > 0) throw UNDO;
-  });
-  await attempt(ctx).catch((error) => {
-    if (error !== UNDO) throw error;
-  });
-  return plan.steps;
-}
 
 function summarise(steps) {
   const changing = steps.filter(isChange);
@@ -77,6 +39,53 @@ function summarise(steps) {
       .filter((step) => step.removedTags?.length > 0)
       .map(({ row, title, removedTags }) => ({ row, title, tags: removedTags })),
   };
+}
+
+function toWrite({ steps, save, columnsOf = {} }) {
+  const changing = steps.filter(isChange);
+  const [rows, edits] = [changing.map(({ row }) => row), changing.map(({ edit }) => edit)];
+  return { rows, edits, save, columnsOf };
+}
+
+/** Keeps only what the report and the writes need, so that the rest is freed before they start. */
+async function plan(tx, { kind, records, findings }) {
+  const parts = await kind.plan(tx, records, findings);
+  return { summary: summarise(parts.at(-1).steps), writes: parts.map(toWrite) };
+}
+
+/**
+ * Saves through the controllers that forms use, and pins a refusal of theirs to its row and column.
+ * `columnsOf` names the file's field where the record calls it something else.
+ */
+async function write(tx, { rows, edits, save, columnsOf }, findings) {
+  try {
+    await save(tx, edits);
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    const { problems = [{ ...error.details, message: error.message }] } = error.details;
+    for (const { index, field = '', message, most, inTheWay } of problems) {
+      const name = field.split('.').findLast((part) => Number.isNaN(Number(part)));
+      const place = { row: rows[index], field: columnsOf[name] ?? name };
+      const reason = message.replace(`${field}: `, '');
+      if (most) findings.problem(PAST_LIMIT[name] ?? 'too_long', { ...place, most });
+      else findings.problem('refused', { ...place, reason, inTheWay });
+    }
+    throw UNDO;
+  }
+}
+
+/** A preview makes the same writes as an import and then undoes them, so the two can't disagree. */
+async function planAndSave(ctx, { kind, records, findings, dryRun }) {
+  let planned;
+  const attempt = transaction(async (tx) => {
+    planned = await plan(tx, { kind, records, findings });
+    for (const each of planned.writes) await write(tx, each, findings);
+    if (dryRun || findings.problemCount > 0) throw UNDO;
+  });
+  await attempt(ctx).catch((error) => {
+    if (error !== UNDO) throw error;
+  });
+  return planned.summary;
 }
 
 async function readFile(
@@ -108,12 +117,14 @@ async function readFile(
 export async function importFile(ctx, { kind: kindName, dryRun, ...file }) {
   const kind = KINDS[kindName];
   const { records, findings, ...reading } = await readFile(ctx, kind, file);
-  const steps = records ? await planAndSave(ctx, { kind, records, findings, dryRun }) : [];
+  const summary = records
+    ? await planAndSave(ctx, { kind, records, findings, dryRun })
+    : summarise([]);
   return {
     imported: !dryRun && findings.problemCount === 0,
     fields: Object.keys(kind.fields),
     ...reading,
-    ...summarise(steps),
+    ...summary,
     notes: findings.notes,
     problems: findings.problems.sort((a, b) => a.row - b.row),
     problemCount: findings.problemCount,

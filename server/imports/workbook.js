@@ -5,12 +5,14 @@ import { likeliest } from './columns.js';
 import { refuseFile } from './limits.js';
 
 const READER = new URL('workbookReader.js', import.meta.url);
+// Nearly all that the reader makes is kept, so a large nursery only wastes memory.
+const READER_FLAGS = ['--max-semi-space-size=1'];
 
 export const isWorkbook = (bytes) => bytes.toString('latin1', 0, 4) === 'PK\x03\x04';
 
-/** Unpacking can take seconds and hundreds of megabytes, so it has a process of its own. */
+/** Unpacking can take seconds and a hundred megabytes, so it has a process of its own. */
 async function readSheets(bytes) {
-  const reader = fork(READER, { serialization: 'advanced', execArgv: [] });
+  const reader = fork(READER, { serialization: 'advanced', execArgv: READER_FLAGS });
   reader.send(bytes);
   const [reply] = await Promise.race([once(reader, 'message'), once(reader, 'close')]);
   reader.kill();

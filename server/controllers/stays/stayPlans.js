@@ -64,7 +64,8 @@ function planParty(stay, party, wanted) {
   if (wanted.length === 0 || wanted.length > MOST_GUESTS) {
     plan.problems.push({ field: 'guests', message: `A stay has 1 to ${MOST_GUESTS} guests` });
   }
-  return { ...plan, edited: plan.edited.filter(({ changes }) => hasAny(changes)) };
+  plan.edited = plan.edited.filter(({ changes }) => hasAny(changes));
+  return plan;
 }
 
 /** `before` is the stay as stored, with its `party`; there is none for a new stay. */
@@ -76,6 +77,8 @@ export function planStay(input, before, party = []) {
     reference: null,
   };
   const changes = differences(STAY_FIELDS, start, input);
-  const stay = { before, after: { ...start, ...changes }, changes };
-  return { ...stay, ...planParty(stay, party, input.guests ?? party.map(({ id }) => ({ id }))) };
+  // An object that opens with a spread gets a hidden class of its own: 30 MB in the largest import.
+  const after = { id: start.id, ...start, ...changes };
+  const wanted = input.guests ?? party.map(({ id }) => ({ id }));
+  return { before, after, changes, ...planParty({ before, after }, party, wanted) };
 }

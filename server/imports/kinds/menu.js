@@ -162,10 +162,9 @@ export const menu = {
     for (const { row, contradiction } of steps)
       if (contradiction) findings.problem('contradiction', { row, field, ...contradiction });
     findings.noteCount('unreviewed', steps.filter((step) => !step.isReviewed).length);
-    return {
-      steps: steps.filter((step) => !step.contradiction),
-      save: saveMenuItems,
-      first: { steps: outletSteps, save: saveOutlets, columnsOf: { name: 'outlet' } },
-    };
+    return [
+      { steps: outletSteps, save: saveOutlets, columnsOf: { name: 'outlet' } },
+      { steps: steps.filter((step) => !step.contradiction), save: saveMenuItems },
+    ];
   },
 };

@@ -8,12 +8,13 @@ import { asEdit, differences } from '../records.js';
 function peopleIn(rows) {
   const people = new Map();
   for (const { person, email, phone, dietary = [], dietaryNote } of rows) {
-    const known = people.get(personKey(person.name)) ?? { ...person, dietary: [] };
+    const known = people.get(personKey(person.name)) ?? person;
     people.set(personKey(person.name), {
-      ...known,
+      name: known.name,
+      lastName: known.lastName,
       email: known.email ?? email,
       phone: known.phone ?? phone,
-      dietary: sortNeeds([...known.dietary, ...dietary]),
+      dietary: sortNeeds([...(known.dietary ?? []), ...dietary]),
       dietaryNote: keepBoth(known.dietaryNote, dietaryNote),
     });
   }

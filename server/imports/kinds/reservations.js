@@ -5,7 +5,7 @@ import { newStaySchema, stayChangesSchema } from '@concierge/rules/stayForms';
 import { setNeeds } from '../../controllers/dietary/needs.js';
 import { groupBy } from '../../controllers/groupBy.js';
 import { saveStays } from '../../controllers/stays/saveStays.js';
-import { mapInBatches } from '../../models/batches.js';
+import { batchesOf, mapInBatches } from '../../models/batches.js';
 import { allRows } from '../../models/catalogue.js';
 import { isErased } from '../../models/erasure.js';
 import { findGuestsOfStays } from '../../models/guests.js';
@@ -42,14 +42,13 @@ function problemWith({ person, villa, villaId, status, checkIn, checkOut, ...cel
 
 async function withPersonAndVilla(records, villas, findings) {
   const findVilla = villaFinder(villas);
-  const completed = await mapInBatches(records, (cells) => {
-    const villa = cells.villa && findVilla(cells.villa);
-    const record = {
-      ...cells,
-      person: toPerson(cells),
+  const completed = await mapInBatches(records, (record) => {
+    const villa = record.villa && findVilla(record.villa);
+    Object.assign(record, {
+      person: toPerson(record),
       villaId: villa?.id,
-      villa: villa?.number ?? cells.villa,
-    };
+      villa: villa?.number ?? record.villa,
+    });
     const [code, details] = problemWith(record) ?? [];
     if (code) findings.problem(code, { row: record.row, ...details });
     return code ? undefined : record;
@@ -63,10 +62,10 @@ const isBehind = (status, stay) =>
 
 function stepFor(rows, stay, party) {
   const [{ row, reference, person, villa, villaId, checkIn, checkOut, status = 'booked' }] = rows;
-  const step = { row, title: [person.name, reference].filter(Boolean).join(' · '), isNew: !stay };
+  const title = [person.name, reference].filter(Boolean).join(' · ');
   const keepsStatus = stay && isBehind(status, stay);
   const isOver = stay && !isLive(stay);
-  if (isOver && keepsStatus) return { ...step, changes: [], keepsStatus };
+  if (isOver && keepsStatus) return { row, title, changes: [], keepsStatus };
 
   const own = differences(stay, {
     reference: stay?.reference ? undefined : reference,
@@ -83,13 +82,27 @@ function stepFor(rows, stay, party) {
     ...people
   } = keepsParty ? {} : planParty(party, rows);
   return {
-    ...step,
+    row,
+    title,
+    isNew: !stay,
     unnamedLead,
     inHouseUntil: (keepsStatus ? stay.status : status) === 'in_house' ? checkOut : undefined,
     keepsStatus: keepsStatus && rows[0].status,
     changes: [...own.filter(({ field }) => stay || field !== 'reference'), ...changes],
     edit: { stay: { id: stay?.id, ...asEdit(own), villaId, ...people }, needs },
   };
+}
+
+/** Reads the stored guests a batch at a time, since all of them at once would fill the memory. */
+async function stepsFor(db, matches) {
+  const steps = [];
+  for await (const batch of batchesOf(matches)) {
+    const stayIds = batch.flatMap(({ stay }) => stay?.id ?? []);
+    const parties = groupBy(await findGuestsOfStays(db, stayIds), 'reservationId');
+    for (const { rows, stay } of batch)
+      steps.push(stepFor(rows, stay, parties.get(stay?.id) ?? []));
+  }
+  return steps;
 }
 
 function checked({ stay }, index) {
@@ -141,10 +154,8 @@ export const reservations = {
   async plan({ db, now, resort }, records, findings) {
     const villas = await allRows(db, 'villas');
     const numbers = new Map(villas.map(({ id, number }) => [id, number]));
-    const stays = (await allRows(db, 'reservations')).map((stay) => ({
-      ...stay,
-      villa: numbers.get(stay.villaId),
-    }));
+    const stays = await allRows(db, 'reservations');
+    for (const stay of stays) stay.villa = numbers.get(stay.villaId);
     const findStay = stayFinder(stays, now(), resort.utcOffset);
 
     const mustAgree = ['villa', 'checkIn', 'checkOut', 'status'];
@@ -155,16 +166,7 @@ export const reservations = {
       findings,
     ).map((rows) => ({ rows, stay: findStay(rows[0]) }));
     const usable = matched.filter(({ rows, stay }) => stay || rows[0].villaId);
-    const parties = groupBy(
-      await findGuestsOfStays(
-        db,
-        usable.flatMap(({ stay }) => stay?.id ?? []),
-      ),
-      'reservationId',
-    );
-    const steps = await mapInBatches(usable, ({ rows, stay }) =>
-      stepFor(rows, stay, parties.get(stay?.id) ?? []),
-    );
+    const steps = await stepsFor(db, usable);
 
     findings.noteCount('cancelled_skipped', matched.length - usable.length);
     findings.noteCount('erased', usable.filter(({ stay }) => stay && isErased(stay)).length);
@@ -179,6 +181,6 @@ export const reservations = {
       name: nameColumn('fullName', 'firstName', 'lastName'),
       lastName: nameColumn('lastName', 'fullName'),
     };
-    return { steps, save, columnsOf };
+    return [{ steps, save, columnsOf }];
   },
 };
