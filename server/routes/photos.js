@@ -7,10 +7,9 @@ import { admins, anyoneOrSignedIn, signedIn } from './roles.js';
 
 const onePhoto = { readBody: upload('photo'), input: z.object({ file: z.any() }) };
 
-// A photo never changes. A private one is kept per token, for the next person on that phone.
+// A photo never changes, but a guest's own must not outlive their session on a browser's disk.
 function sendPhoto(res, { isPublic, contentType, bytes }) {
-  if (!isPublic) res.vary('Authorization');
-  res.set('Cache-Control', `${isPublic ? 'public' : 'private'}, max-age=31536000, immutable`);
+  res.set('Cache-Control', isPublic ? 'public, max-age=31536000, immutable' : 'private, no-store');
   res.type(contentType).send(bytes);
 }
 

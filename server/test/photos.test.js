@@ -26,8 +26,7 @@ test('a photo comes back upright, smaller and without its location', async (t) =
 
   const { width, height, exif, orientation } = await sharp(reply.body).metadata();
   assert.deepEqual([width, height, exif, orientation], [1536, 2048, undefined, undefined]);
-  assert.match(reply.headers['cache-control'], /^private/);
-  assert.match(reply.headers.vary, /Authorization/);
+  assert.equal(reply.headers['cache-control'], 'private, no-store');
 });
 
 test('what is not a photo, or is too large, is refused with the reason', async (t) => {
