@@ -160,6 +160,18 @@ test('the old code signs nobody in afterwards', async (t) => {
     await resort.nobody.post('/auth/session', { code: 'K7MP4XQ2', lastName }).expect(401);
 });
 
+test('a reply that is retried after its thread was erased is not found', async (t) => {
+  const resort = await resortFor(t);
+  const [anna, admin] = [await resort.as('anna'), await resort.as('admin')];
+  const { threadId } = await create(anna, '/messages', { department: 'front', body: 'Goodbye' });
+  const reply = { clientId: randomUUID(), threadId, body: 'Safe travels' };
+  await create(admin, '/messages', reply);
+  await admin.patch(STAY, { status: 'checked_out' }).expect(200);
+  await admin.post(`${STAY}/erase`).expect(204);
+
+  await admin.post('/messages', reply).expect(404);
+});
+
 test('guests who are still here, or still waiting for an order, are not erased', async (t) => {
   const resort = await resortFor(t);
   const admin = await resort.as('admin');

@@ -5,7 +5,7 @@ import { toInstant } from '@concierge/rules/resortTime';
 
 import { findMessage, insertMessage } from '../../models/messages.js';
 import { countGuestMessage, countStaffReply } from '../../models/threads.js';
-import { invalid } from '../../refusal.js';
+import { found, invalid } from '../../refusal.js';
 import { requireOwnPhoto, withPhotoUrl } from '../photos/photos.js';
 import { Created, once } from '../transaction.js';
 import { audienceOf } from './concerned.js';
@@ -48,5 +48,5 @@ export async function appendMessage(tx, input, requestId = null) {
 
 export const sendMessage = once('message', {
   work: async (tx, input) => new Created(await appendMessage(tx, input)),
-  reload: async (tx, id) => withPhotoUrl(await findMessage(tx.db, id)),
+  reload: async (tx, id) => withPhotoUrl(found(await findMessage(tx.db, id))),
 });
