@@ -17,6 +17,10 @@ export const hasStarted = (slot, now) => Date.parse(slot.start) <= now;
 
 export const placesLeft = (slot) => slot.capacity - slot.booked;
 
+/** A therapist sees one guest at a time, where a guide takes a group. */
+export const hasTherapist = (slot, resource) =>
+  resource.type === 'treatment' && Boolean(slot.staffId);
+
 export const givesEnoughNotice = (slot, now) => Date.parse(slot.start) >= now + NOTICE_NEEDED;
 
 /** The last moment at which a guest may cancel by themselves. */

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { hasTherapist } from './bookings.js';
 import { date, id, timeOfDay } from './fields.js';
 import { fault } from './records.js';
 import { DAY, MINUTE, resortMoment, shiftDate, toInstant } from './resortTime.js';
@@ -42,14 +43,14 @@ export const weeklyPatternSchema = z
     if (found) context.addIssue({ code: 'custom', ...found });
   });
 
-/** A slot of `resource` that starts at `timeOfDay` on `date`. A therapist sees one guest at a time. */
+/** A slot of `resource` that starts at `timeOfDay` on `date`. */
 export function slotAt(resource, { date, timeOfDay, staffId = null }, utcOffset) {
   const start = resortMoment(date, timeOfDay, utcOffset);
   return {
     resourceId: resource.id,
     start: toInstant(start),
     end: toInstant(start + resource.durationMin * MINUTE),
-    capacity: resource.type === 'treatment' && staffId ? 1 : resource.capacity,
+    capacity: hasTherapist({ staffId }, resource) ? 1 : resource.capacity,
     staffId,
   };
 }
