@@ -32,11 +32,14 @@ export function found(record) {
   return record;
 }
 
-/** What `schema` makes of `input`, or a 400 that names the first field at fault. */
-export function parse(schema, input) {
+export const namingField = ({ path, message }) =>
+  path.length ? `${path.join('.')}: ${message}` : message;
+
+/** What `schema` makes of `input`, or a 400 for the first field at fault. */
+export function parse(schema, input, describe = namingField) {
   const result = schema.safeParse(input);
   if (result.success) return result.data;
-  const [{ path, message, maximum }] = result.error.issues;
-  const field = path.join('.') || 'body';
-  throw invalid(field, path.length ? `${field}: ${message}` : message, { most: maximum });
+
+  const [issue] = result.error.issues;
+  throw invalid(issue.path.join('.') || 'body', describe(issue), { most: issue.maximum });
 }

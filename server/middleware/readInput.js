@@ -1,4 +1,4 @@
-import { invalid, parse } from '../refusal.js';
+import { invalid, namingField, parse } from '../refusal.js';
 
 const DEEPEST_NESTING = 12;
 
@@ -11,6 +11,9 @@ function checkStorable(value, field, depth) {
   for (const key in value) checkStorable(value[key], field ?? key, depth + 1);
 }
 
+// Our own wording is fit to show as it is; zod's says nothing without the field's name.
+const describe = (issue) => (issue.code === 'custom' ? issue.message : namingField(issue));
+
 /** A route's input: what was sent, overlaid with the path's parameters, through its schema. */
 export function readInput(route, sent = {}, params = {}) {
   if (!route.input) return undefined;
@@ -18,5 +21,5 @@ export function readInput(route, sent = {}, params = {}) {
     throw invalid('body', 'Send a JSON object');
   const input = { ...sent, ...params };
   checkStorable(input, undefined, 1);
-  return parse(route.input, input);
+  return parse(route.input, input, describe);
 }

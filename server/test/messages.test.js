@@ -184,6 +184,7 @@ test('a blank or overlong message, or one to nobody, is refused', async (t) => {
   for (const [client, fields, field] of cases)
     assert.equal((await post(client, fields).expect(400)).body.field, field);
   assert.deepEqual(await threadsOf(anna), []);
+  assert.equal((await post(anna, { department: 'spa' })).body.message, 'Write a message first');
 });
 
 test('history comes fifty at a time, newest first', async (t) => {
