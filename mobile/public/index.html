@@ -43,6 +43,11 @@
       #root {
         display: flex;
       }
+      :is(button, [role='checkbox'], [role='radio'], [role='switch'], [role='tab']):active:not(
+          [aria-disabled='true']
+        ) {
+        opacity: 0.7;
+      }
       /* Two rings, so that focus shows on navy as well as on white. */
       :is(button, [tabindex]):not(input, textarea):focus-visible {
         outline: 2px solid #173b6c;

@@ -1,12 +1,11 @@
 import { Pressable, StyleSheet } from 'react-native';
-import { keysFor } from './choiceKeys';
+import { opacities } from '../theme';
 
 export function Touchable({ role = 'button', style, disabled, ...props }) {
   return (
     <Pressable
       role={role}
       disabled={disabled}
-      onKeyDown={keysFor[role]}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...props}
     />
@@ -14,6 +13,6 @@ export function Touchable({ role = 'button', style, disabled, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  pressed: { opacity: 0.7 },
-  disabled: { opacity: 0.45 },
+  pressed: { opacity: opacities.pressed },
+  disabled: { opacity: opacities.disabled },
 });

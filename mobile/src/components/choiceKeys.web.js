@@ -1,8 +1,8 @@
-// Pressable answers only Enter, and the space bar on a button.
+// A browser gives keys to a real button, but none to an element that only has a role.
 const STEPS = { ArrowLeft: -1, ArrowUp: -1, ArrowRight: 1, ArrowDown: 1 };
 
-function pressOnSpace(event) {
-  if (event.key !== ' ') return;
+function pressOnSpaceOrEnter(event) {
+  if (![' ', 'Enter'].includes(event.key)) return;
   event.preventDefault();
   if (!event.repeat) event.currentTarget.click();
 }
@@ -10,7 +10,7 @@ function pressOnSpace(event) {
 function moveOnArrows(event) {
   const { key, currentTarget: current } = event;
   const group = current.closest('[role=radiogroup], [role=tablist]');
-  if (!STEPS[key] || !group || event.altKey || event.metaKey) return pressOnSpace(event);
+  if (!STEPS[key] || !group || event.altKey || event.metaKey) return pressOnSpaceOrEnter(event);
 
   event.preventDefault();
   const choices = [...group.querySelectorAll('[role=radio], [role=tab]')].filter(
@@ -23,8 +23,8 @@ function moveOnArrows(event) {
 
 /** Arrows choose the next radio, unless its group has `dataSet={{ closesOnChoice: true }}`. */
 export const keysFor = {
-  checkbox: pressOnSpace,
-  switch: pressOnSpace,
+  checkbox: pressOnSpaceOrEnter,
+  switch: pressOnSpaceOrEnter,
   radio: moveOnArrows,
   tab: moveOnArrows,
 };

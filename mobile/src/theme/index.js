@@ -77,6 +77,8 @@ export const type = {
 /** How far a phone's text size may enlarge each variant. Type that is already large grows less. */
 export const typeScaleLimits = { title: 1.3, section: 1.5, heading: 1.7, usual: 1.8 };
 
+export const opacities = { pressed: 0.7, disabled: 0.45 };
+
 export const shadows = {
   card: { boxShadow: '0 4px 14px rgba(23, 59, 108, 0.06)' },
   floating: { boxShadow: '0 8px 20px rgba(15, 42, 79, 0.22)' },

@@ -1,2 +1,0 @@
-/** A phone's system moves among choices by itself. */
-export const keysFor = {};
