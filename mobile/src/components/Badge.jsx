@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing, tones } from '../theme';
 import { grounds } from '../theme/paint';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-export function Badge({ label, tone = 'info', icon, style }) {
+export const Badge = memo(function Badge({ label, tone = 'info', icon, style }) {
   const { text, ground } = tones[tone];
   return (
     // The outer row keeps the pill as wide as its words inside a column, and centred in a row.
@@ -17,7 +18,7 @@ export function Badge({ label, tone = 'info', icon, style }) {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   holder: { flexDirection: 'row', maxWidth: '100%' },

@@ -66,19 +66,17 @@ function headlineClaims(claims, party) {
 }
 
 /** For a menu row or a cart line. Green badges give way to a conflict, so that it is never diluted. */
-export function DishFlags({ item, optionIds, forGuestId, party, warningsOnly, style }) {
-  const { t } = useTranslation();
+export function dishBadges(t, { item, optionIds, forGuestId, party, warningsOnly }) {
   const dish = serving(item, optionIds);
   const flags = flagsFor(party, dish, forGuestId);
   const ahead = conflictsAhead(party, item, optionIds, forGuestId);
   const showClaims = !warningsOnly && worstOf([...flags, ...ahead]) !== 'conflict';
   const claims = showClaims ? headlineClaims(claimsOf(dish), party) : [];
-  const badges = [
+  return [
     ...flagBadges(t, flags, party),
     ...choiceBadges(t, ahead, party),
     ...claimBadges(t, claims),
   ];
-  return <Badges badges={badges} style={style} />;
 }
 
 /** What choosing this option would bring into conflict. */

@@ -1,7 +1,7 @@
 export { confirmConflicts } from './confirmConflicts';
 export { DietaryAlert } from './DietaryAlert';
 export { DishWarning } from './DishWarning';
-export { DishFlags, LineFlags, OptionFlag } from './Flags';
+export { Badges, dishBadges, LineFlags, OptionFlag } from './Flags';
 export { ForWhom } from './ForWhom';
 export { KitchenWillSee } from './KitchenWillSee';
 export { NeedsField } from './NeedsField';

@@ -15,7 +15,7 @@ import {
   Text,
   Touchable,
 } from '../../components';
-import { DishFlags } from '../../components/dietary';
+import { Badges, dishBadges } from '../../components/dietary';
 import { useFormat } from '../../hooks/useFormat';
 import { cart } from '../../stores/cart';
 import { sizes, spacing } from '../../theme';
@@ -60,12 +60,8 @@ function CartLine({ line, onEdit }) {
       {problem ? (
         <Badge tone="danger" icon="cancel" label={problemLabel(t, problem)} />
       ) : (
-        <DishFlags
-          warningsOnly
-          item={item}
-          optionIds={optionIds}
-          forGuestId={forGuestId}
-          party={party}
+        <Badges
+          badges={dishBadges(t, { item, optionIds, forGuestId, party, warningsOnly: true })}
         />
       )}
     </Stack>

@@ -1,8 +1,8 @@
 import { isSoldOut } from '@concierge/rules/availability';
 import { defaultOptionIds, groupsOutOfLimits, unitPriceOf } from '@concierge/rules/pricing';
 import { StyleSheet, View } from 'react-native';
-import { Badge, Card, IconButton, Text, Touchable } from '../../components';
-import { DishFlags } from '../../components/dietary';
+import { Card, IconButton, Text, Touchable } from '../../components';
+import { Badges, dishBadges } from '../../components/dietary';
 import { cart, useCart } from '../../stores/cart';
 import { spacing } from '../../theme';
 import { DishPicture } from './DishPicture';
@@ -41,6 +41,9 @@ function AddButton({ item, optionIds, onOpen, t }) {
 export function DishRow({ item, party, canOrder, pictureSize, onOpen, t, format }) {
   const optionIds = defaultOptionIds(item);
   const soldOut = isSoldOut(item);
+  const badges = soldOut
+    ? [{ tone: 'neutral', label: t('menu.problem.sold_out') }]
+    : dishBadges(t, { item, optionIds, party });
 
   return (
     <Card style={styles.card}>
@@ -49,11 +52,7 @@ export function DishRow({ item, party, canOrder, pictureSize, onOpen, t, format 
         <View style={styles.words}>
           <Text variant="strong">{item.name}</Text>
           <Text variant="small">{format.money(unitPriceOf(item, optionIds))}</Text>
-          {soldOut ? (
-            <Badge tone="neutral" label={t('menu.problem.sold_out')} style={styles.flags} />
-          ) : (
-            <DishFlags item={item} optionIds={optionIds} party={party} style={styles.flags} />
-          )}
+          <Badges badges={badges} style={styles.flags} />
         </View>
       </Touchable>
       {canOrder && !soldOut && <AddButton {...{ item, optionIds, onOpen, t }} />}
