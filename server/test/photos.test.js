@@ -79,14 +79,16 @@ test('nobody can attach another’s photo', async (t) => {
   assert.deepEqual((await ren.get('/threads')).body.threads, []);
 });
 
-test('a catalogue picture keeps its transparency, and anyone may fetch and cache it', async (t) => {
+test('a catalogue picture is made small and stays transparent, and anyone may cache it', async (t) => {
   const resort = await resortFor(t);
-  const cutOut = await picture(64, 64, { r: 0, g: 0, b: 0, alpha: 0 }).png().toBuffer();
+  const cutOut = await picture(1200, 800, { r: 0, g: 0, b: 0, alpha: 0 }).png().toBuffer();
   await postPhoto(await resort.as('kitchen'), cutOut, '/staff/photos').expect(403);
 
   const { body } = await postPhoto(await resort.as('admin'), cutOut, '/staff/photos').expect(201);
   const reply = await resort.nobody.get(`/photos/${body.id}`).expect(200);
 
+  const { width, height } = await sharp(reply.body).metadata();
+  assert.deepEqual([width, height], [480, 320]);
   assert.equal((await sharp(reply.body).stats()).isOpaque, false);
   assert.equal(reply.headers['cache-control'], 'public, max-age=31536000, immutable');
 });

@@ -1,3 +1,4 @@
+import { CATALOGUE_PICTURE_PIXELS } from '@concierge/rules/pictures';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
   launchCameraAsync,
@@ -7,7 +8,7 @@ import {
 
 // A few hundred kilobytes: clear on any screen, and light enough for one bar of signal.
 const PHOTO = { longestSide: 1600, format: SaveFormat.JPEG, compress: 0.7 };
-const CUT_OUT = { longestSide: 1024, format: SaveFormat.PNG };
+const CUT_OUT = { longestSide: CATALOGUE_PICTURE_PIXELS, format: SaveFormat.PNG };
 
 const failure = (error) => Object.assign(new Error(error), { error });
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { CATALOGUE_PICTURE_PIXELS } from '@concierge/rules/pictures';
 import { toInstant } from '@concierge/rules/resortTime';
 
 import { findPhotoOwner, photoHolders } from '../../models/photos.js';
@@ -32,7 +33,7 @@ export const uploadPhoto = uploadAs({ isPublic: false, format: 'jpeg', longestSi
 export const uploadCataloguePicture = uploadAs({
   isPublic: true,
   format: 'webp',
-  longestSide: 1024,
+  longestSide: CATALOGUE_PICTURE_PIXELS,
 });
 
 async function maySee({ db, actor }, id, { uploadedBy }) {

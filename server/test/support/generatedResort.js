@@ -1,4 +1,4 @@
-import { ALLERGENS, NEEDS } from '@concierge/rules/dietary';
+import { ALLERGENS, CLAIMS, NEEDS } from '@concierge/rules/dietary';
 import { HOUR, resortDate, shiftDate, toInstant } from '@concierge/rules/resortTime';
 
 import { createClient } from './clients.js';
@@ -44,7 +44,7 @@ function generateDish(random, outlets, index) {
     section: `${random.pick(STYLES)} dishes`,
     description: times(4, phrase).join(', '),
     priceIdr: 5000 * (4 + random.below(60)),
-    tags: random.below(2) ? [`contains_${random.pick(ALLERGENS)}`] : [],
+    tags: random.below(2) ? [`contains_${random.pick(ALLERGENS)}`] : [random.pick(CLAIMS)],
     allergensReviewed: random.below(10) > 0,
     modifiers: random.below(3)
       ? []
