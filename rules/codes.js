@@ -1,6 +1,6 @@
 // No 0, O, 1, I or L, and no letter that passes for 2, 5 or 8 on a sun-bleached card.
 const CODE_ALPHABET = '23456789ACDEFGHJKMNPQRTUVWXY';
-export const CODE_LENGTH = 8;
+const CODE_LENGTH = 8;
 
 /** A sign-in or tag code. `randomBelow(n)` gives a secure random integer under n. */
 export const randomCode = (randomBelow) =>

@@ -5,7 +5,7 @@ import { id } from './fields.js';
 import { MINUTE } from './resortTime.js';
 
 export const LONGEST_BODY = 2000;
-export const REPLY_TARGET_MINUTES = 5;
+const REPLY_TARGET_MINUTES = 5;
 export const PHOTO_CAPTION = 'Photo';
 
 /** In characters as people count them, so that an emoji is not two. */

@@ -7,7 +7,7 @@ export const SIZES = {
 };
 
 /** The browser storage of a device on which `who` has signed in. */
-export async function signedInState(resort, who) {
+async function signedInState(resort, who) {
   const { token } = await resort.as(who);
   const actor = await authenticate(resort.ctx, token, { evenAfterStay: true });
   const { type: role, id, name, department, isAdmin } = actor;

@@ -4,7 +4,7 @@ import { api } from './client';
 
 const NOT_KNOWN_YET = { name: '', utcOffset: '+00:00', frontDeskPhone: null, emailSignIn: false };
 
-export const resortQuery = {
+const resortQuery = {
   queryKey: ['resort'],
   staleTime: Infinity,
   meta: { persist: false },

@@ -3,7 +3,7 @@ import { toastError } from '../stores/feedback';
 import { api } from './client';
 import { refetch, updateCached } from './queryClient';
 
-export const ROOMS = ['rooms'];
+const ROOMS = ['rooms'];
 
 export const useRooms = () =>
   useQuery({ queryKey: ROOMS, queryFn: async () => (await api.get('/staff/rooms')).data.villas });

@@ -1,5 +1,5 @@
 /** Everyone whom the access tests call as, each with their key in `ids`. */
-export const CALLERS = {
+const CALLERS = {
   nobody: null,
   owner: 'anna',
   companion: 'jonas',

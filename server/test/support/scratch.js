@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import pg from 'pg';
 
 /** Set to run the suite on PostgreSQL: each resort then gets a database of its own there. */
-export const postgresUrl = process.env.TEST_DATABASE_URL;
+const postgresUrl = process.env.TEST_DATABASE_URL;
 
 async function administer(statement) {
   const client = new pg.Client(postgresUrl);
