@@ -1,14 +1,15 @@
 import { z } from 'zod';
 
 import { id } from './fields.js';
+import { MOST_GROUPS, MOST_IN_GROUP, MOST_OPTIONS, optionsOf } from './pricing.js';
 import { changeOf, menuItemSchema, modifierSchema, optionSchema } from './records.js';
 
 const optionChange = changeOf(optionSchema);
 const modifierChange = changeOf(modifierSchema).extend({
-  options: z.array(optionChange).max(30).optional(),
+  options: z.array(optionChange).max(MOST_IN_GROUP).optional(),
 });
 const dishChange = changeOf(menuItemSchema).extend({
-  modifiers: z.array(modifierChange).max(12).optional(),
+  modifiers: z.array(modifierChange).max(MOST_GROUPS).optional(),
 });
 
 /** `options` marks single options, and `seen` is the dish as the editor's screen had it. */
@@ -16,12 +17,10 @@ export const dishEditSchema = dishChange.extend({
   id: z.string(),
   options: z
     .array(optionChange.pick({ available: true, tags: true }).extend({ id }))
-    .max(360)
+    .max(MOST_OPTIONS)
     .optional(),
   seen: dishChange.optional(),
 });
-
-export const optionsOf = (dish) => (dish.modifiers ?? []).flatMap((group) => group.options ?? []);
 
 /** Whether `dish` has an option that `earlier` lacked or named otherwise. */
 export function hasNewOption(dish, earlier) {

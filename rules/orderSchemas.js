@@ -2,13 +2,12 @@ import { z } from 'zod';
 
 import { byId, id, optionalText, text } from './fields.js';
 import { ORDER_STATUSES } from './orderStatus.js';
+import { MOST_OPTIONS } from './pricing.js';
 
 export const MOST_LINES = 50;
 export const MOST_QTY = 20;
 export const LONGEST_LINE_NOTE = 500;
 const LONGEST_VOID_REASON = 200;
-// Twelve groups of thirty options is the most that a dish can have.
-const MOST_OPTIONS = 360;
 const MOST_ACCEPTED_CONFLICTS = 5000;
 
 const hasNoRepeats = (list) => new Set(list).size === list.length;

@@ -1,6 +1,11 @@
+export const MOST_GROUPS = 12;
+export const MOST_IN_GROUP = 30;
+export const MOST_OPTIONS = MOST_GROUPS * MOST_IN_GROUP;
+
 const sum = (amounts) => amounts.reduce((total, amount) => total + amount, 0);
 
-export const optionsOf = (item) => item.modifiers.flatMap((group) => group.options);
+/** Of a dish, or of an edit that may name only some of its fields. */
+export const optionsOf = (item) => (item.modifiers ?? []).flatMap((group) => group.options ?? []);
 
 /** The dish's options that `optionIds` names, in the menu's order. */
 export const chosenOptions = (item, optionIds) =>

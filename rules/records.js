@@ -4,8 +4,11 @@ import { tidyCode } from './codes.js';
 import { DEPARTMENTS } from './departments.js';
 import { DISH_TAGS, NEEDS, refuseContradiction } from './dietary.js';
 import { date, email, id, instant, optionalText, rupiah, text, timeOfDay } from './fields.js';
+import { MOST_GROUPS, MOST_IN_GROUP } from './pricing.js';
 import { newPassword } from './signIn.js';
 import { STAY_STATUSES } from './stay.js';
+
+export const MOST_GUESTS = 30;
 
 const name = text(120);
 const tags = z
@@ -76,9 +79,9 @@ export const modifierSchema = z
   .object({
     id: id.optional(),
     name,
-    min: z.int().min(0).max(30),
-    max: z.int().min(1).max(30),
-    options: z.array(optionSchema).min(1).max(30),
+    min: z.int().min(0).max(MOST_IN_GROUP),
+    max: z.int().min(1).max(MOST_IN_GROUP),
+    options: z.array(optionSchema).min(1).max(MOST_IN_GROUP),
   })
   .refine(
     ({ min, max }) => min <= max,
@@ -110,7 +113,7 @@ export const menuItemSchema = z.object({
   available: z.boolean().default(true),
   modifiers: z
     .array(modifierSchema)
-    .max(12)
+    .max(MOST_GROUPS)
     .refine(hasDistinctIds, 'An id is used twice')
     .default([]),
   photoId: id.nullish(),
@@ -141,7 +144,7 @@ export const reservationSchema = z.object({
   checkOut: date,
   status: z.enum(STAY_STATUSES),
   reference: optionalText(60),
-  guests: z.array(guestSchema).min(1).max(30),
+  guests: z.array(guestSchema).min(1).max(MOST_GUESTS),
 });
 
 export const resourceSchema = z.object({

@@ -1,10 +1,8 @@
 import { z } from 'zod';
 
 import { id, optionalText } from './fields.js';
-import { guestSchema, reservationSchema } from './records.js';
+import { guestSchema, MOST_GUESTS, reservationSchema } from './records.js';
 import { contactSchema } from './signIn.js';
-
-export const MOST_GUESTS = 30;
 
 /** What the desk may change about a guest. Needs have their own rules of sync, and are not here. */
 export const guestChangesSchema = guestSchema

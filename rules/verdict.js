@@ -1,4 +1,5 @@
 import { CLAIMS, isAllergy, MEAT, RULED_OUT } from './dietary.js';
+import { chosenOptions } from './pricing.js';
 
 /** The claims by which the kitchen vouches for a diet. */
 const VOUCHED_BY = {
@@ -36,9 +37,7 @@ const withOption = (dishTags, { tags = [] }) => [
  * contains, but its own claims say nothing of the rest of the plate.
  */
 export function serving(item, optionIds = []) {
-  const options = (item.modifiers ?? [])
-    .flatMap((group) => group.options)
-    .filter((option) => optionIds.includes(option.id));
+  const options = chosenOptions(item, optionIds);
   const reviewed = Boolean(item.allergensReviewed) && options.length === new Set(optionIds).size;
   // An option that nobody has reviewed may be bacon.
   const claimsHold = reviewed || optionIds.length === 0;

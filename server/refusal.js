@@ -19,6 +19,8 @@ export const forbidden = () => new Refusal(403, 'forbidden', 'You don’t have a
 
 export const notFound = () => new Refusal(404, 'not_found', 'We couldn’t find that');
 
+export const wrongStatus = (message) => new Refusal(409, 'wrong_status', message);
+
 export const tooLarge = (message) => new Refusal(413, 'too_large', message);
 
 export const tooManyAttempts = (waitMs) =>

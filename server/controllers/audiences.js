@@ -1,3 +1,5 @@
+import { DEPARTMENTS } from '@concierge/rules/departments';
+
 /** Who an event is for. An event has a list of these, and a socket hears it if it holds any. */
 export const to = {
   guest: (id) => `guest:${id}`,
@@ -7,6 +9,8 @@ export const to = {
   admins: 'admins',
   everyone: 'everyone',
 };
+
+export const ALL_STAFF = DEPARTMENTS.map(to.department);
 
 export function audiencesOf(actor) {
   if (actor.type === 'guest') return [to.everyone, to.guest(actor.id), to.stay(actor.stay.id)];

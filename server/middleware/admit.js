@@ -16,6 +16,6 @@ export async function admit(base, route, token) {
     throw error;
   }
   if (!route.allow(ctx.actor)) throw forbidden();
-  if (route.method !== 'GET' && !route.passing) await base.countWrite(ctx.actor.sessionId);
+  if (route.method !== 'GET' && !route.noWriteLimit) await base.countWrite(ctx.actor.sessionId);
   return ctx;
 }

@@ -1,15 +1,14 @@
 import { sql } from 'kysely';
 
-import { batchesOf } from './batches.js';
+import { LIVE_STATUSES } from '@concierge/rules/stay';
+
+import { batchesOf, executeAmong } from './batches.js';
+import { selectOpenTickets } from './tickets.js';
 
 export const allRows = (db, table) => db.selectFrom(table).selectAll().execute();
 
-export async function rowsWithIds(db, table, ids) {
-  const rows = [];
-  for await (const batch of batchesOf(ids))
-    rows.push(...(await db.selectFrom(table).selectAll().where('id', 'in', batch).execute()));
-  return rows;
-}
+export const rowsWithIds = (db, table, ids) =>
+  executeAmong(db.selectFrom(table).selectAll(), 'id', ids);
 
 /** Inserts each row, or overwrites the one with its id. Returns the rows as stored, in any order. */
 export async function putRows(db, table, rows) {
@@ -55,7 +54,7 @@ export const staysToComeIn = (db, villaId, today) =>
     .selectFrom('reservations')
     .select(['lastName', 'checkIn', 'checkOut'])
     .where('villaId', '=', villaId)
-    .where('status', 'in', ['booked', 'in_house'])
+    .where('status', 'in', LIVE_STATUSES)
     .where('checkOut', '>=', today)
     .orderBy('checkIn')
     .execute();
@@ -66,9 +65,7 @@ async function count(query) {
 }
 
 export const countOpenTickets = (db, outletId) =>
-  count(
-    db.selectFrom('tickets').where('isOpen', '=', sql.lit(true)).where('outletId', '=', outletId),
-  );
+  count(selectOpenTickets(db).where('outletId', '=', outletId));
 
 export const slotsStartingIn = (db, from, before) =>
   db

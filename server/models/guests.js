@@ -1,5 +1,5 @@
+import { executeAmong } from './batches.js';
 import { prepared } from './database/prepared.js';
-import { executeAmong } from './executeAmong.js';
 
 export const inPartyOrder = (db) =>
   db.selectFrom('guests').where('removed', '=', false).orderBy('position');

@@ -1,8 +1,8 @@
 // People as the kitchen may see them: their needs, and no contact details.
 
+import { executeAmong } from './batches.js';
 import { prepared, preparedOne } from './database/prepared.js';
 import { inPartyOrder } from './guests.js';
-import { executeAmong } from './executeAmong.js';
 
 const selectPeople = (db) =>
   inPartyOrder(db).select([

@@ -1,3 +1,4 @@
+// A receipt says that a `clientId` has been used, and for which record.
 import { preparedInsert, preparedOne } from './database/prepared.js';
 
 export const findReceipt = preparedOne((db, { actorId, clientId, kind }) =>

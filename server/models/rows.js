@@ -1,4 +1,4 @@
-import { batchesOf } from './batches.js';
+import { batchesOf, executeAmong } from './batches.js';
 
 export const findRow = (db, table, id) =>
   db.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirst();
@@ -12,3 +12,15 @@ export const updateRow = (db, table, id, changes) =>
   Object.values(changes).every((value) => value === undefined)
     ? findRow(db, table, id)
     : db.updateTable(table).set(changes).where('id', '=', id).returningAll().executeTakeFirst();
+
+/** Applies `[id, changes]` pairs, with one statement for all the rows that change alike. */
+export async function updateMany(db, table, updates) {
+  const alike = new Map();
+  for (const [id, changes] of updates) {
+    const key = JSON.stringify(changes);
+    if (!alike.has(key)) alike.set(key, { changes, ids: [] });
+    alike.get(key).ids.push(id);
+  }
+  for (const { changes, ids } of alike.values())
+    await executeAmong(db.updateTable(table).set(changes), 'id', ids);
+}

@@ -10,7 +10,7 @@ import { z } from 'zod';
 
 import { unlockSignIn } from '../controllers/signIn/throttles.js';
 import * as desk from '../controllers/stays/frontDesk.js';
-import { admins, departments, either } from './roles.js';
+import { frontDesk } from './roles.js';
 
 const STAYS = '/staff/reservations';
 
@@ -44,7 +44,7 @@ export const routes = [
   ['POST /staff/desk/unlock', unlockSignIn, unlockSchema],
 ].map(([route, run, input]) => ({
   route,
-  allow: either(departments('front'), admins),
+  allow: frontDesk,
   input,
   run,
 }));

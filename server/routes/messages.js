@@ -15,7 +15,7 @@ import { savePushToken } from '../controllers/stays/pushToken.js';
 import { guests, signedIn, staff } from './roles.js';
 
 // The app sends these by itself, so they must not use up a busy desk's writes.
-const aboutAThread = { allow: signedIn, input: receiptSchema, passing: true };
+const aboutAThread = { allow: signedIn, input: receiptSchema, noWriteLimit: true };
 
 export const routes = [
   { route: 'GET /threads', allow: guests, run: listGuestThreads },

@@ -9,33 +9,31 @@ import {
   postCharges,
   writePostingCsv,
 } from '../controllers/postings.js';
-import { admins, departments, either } from './roles.js';
-
-const desk = either(departments('front'), admins);
+import { frontDesk } from './roles.js';
 
 export const routes = [
-  { route: 'GET /staff/charges', allow: desk, run: listUnpostedStays },
+  { route: 'GET /staff/charges', allow: frontDesk, run: listUnpostedStays },
   {
     route: 'GET /staff/reservations/:id/charges',
-    allow: desk,
+    allow: frontDesk,
     input: byId,
     run: describeStatement,
   },
   {
     route: 'POST /staff/postings',
-    allow: desk,
+    allow: frontDesk,
     input: z.object({ clientId: id, reservationId: id.optional() }),
     run: postCharges,
   },
   {
     route: 'GET /staff/postings',
-    allow: desk,
+    allow: frontDesk,
     input: z.object({ before: z.coerce.number().pipe(z.int32().min(1)).optional() }),
     run: listPostings,
   },
   {
     route: 'GET /staff/postings/:id/csv',
-    allow: desk,
+    allow: frontDesk,
     input: byId,
     run: writePostingCsv,
     send: (res, csv) => res.type('csv').send(csv),

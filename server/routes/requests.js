@@ -1,5 +1,5 @@
-import { byId, id, instant } from '@concierge/rules/fields';
-import { REQUEST_STATUSES, ROOM_STATUSES } from '@concierge/rules/requests';
+import { byId } from '@concierge/rules/fields';
+import { REQUEST_STATUSES } from '@concierge/rules/requests';
 import { requestSchema } from '@concierge/rules/requestSchemas';
 import { z } from 'zod';
 
@@ -9,10 +9,7 @@ import {
   listDepartmentRequests,
   listGuestRequests,
 } from '../controllers/messages/requests.js';
-import { listRooms, markRoomDone, setRoomStatus } from '../controllers/villas/rooms.js';
-import { departments, guests, staff } from './roles.js';
-
-const housekeeping = departments('housekeeping');
+import { guests, staff } from './roles.js';
 
 export const routes = [
   { route: 'GET /requests', allow: guests, run: listGuestRequests },
@@ -23,19 +20,5 @@ export const routes = [
     allow: staff,
     input: byId.extend({ status: z.enum(REQUEST_STATUSES) }),
     run: advanceRequest,
-  },
-
-  {
-    route: 'PATCH /villa/status',
-    allow: guests,
-    input: z.object({ clientId: id.optional(), roomStatus: z.enum(ROOM_STATUSES) }),
-    run: setRoomStatus,
-  },
-  { route: 'GET /staff/rooms', allow: housekeeping, run: listRooms },
-  {
-    route: 'POST /staff/rooms/:id/done',
-    allow: housekeeping,
-    input: byId.extend({ roomStatusAt: instant.nullish() }),
-    run: markRoomDone,
   },
 ];

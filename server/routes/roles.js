@@ -23,3 +23,5 @@ export const either =
   (...roles) =>
   (actor) =>
     roles.some((role) => role(actor));
+
+export const frontDesk = either(departments('front'), admins);

@@ -38,7 +38,7 @@ export const routes = [
     allow: signedIn,
     run: signOut,
     evenAfterStay: true,
-    passing: true,
+    noWriteLimit: true,
   },
 
   { route: 'GET /me', allow: guests, run: describeMe },

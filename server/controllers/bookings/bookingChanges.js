@@ -6,14 +6,14 @@ import { toInstant } from '@concierge/rules/resortTime';
 import { bookingsToComeOfStay, findBooking, findStayOfGuest } from '../../models/bookings.js';
 import { findRow, updateRow } from '../../models/rows.js';
 import { findSlotOnOffer, givePlacesBack, takePlaces } from '../../models/slots.js';
-import { found, Refusal } from '../../refusal.js';
+import { found, Refusal, wrongStatus } from '../../refusal.js';
 import { to } from '../audiences.js';
 
 export const notBookable = (reason, message) =>
   new Refusal(422, 'slot_not_bookable', message, { reason });
 
 export function requireOpen({ status }) {
-  if (!isOpen({ status })) throw new Refusal(409, 'wrong_status', `This booking is ${status}`);
+  if (!isOpen({ status })) throw wrongStatus(`This booking is ${status}`);
 }
 
 /** The slot, if it is still offered and falls within the guest's stay. */

@@ -14,7 +14,7 @@ import {
   findStayOfGuest,
 } from '../../models/bookings.js';
 import { freeSlotsForStaff, givePlacesBack } from '../../models/slots.js';
-import { forbidden, found, invalid, Refusal } from '../../refusal.js';
+import { forbidden, found, invalid, wrongStatus } from '../../refusal.js';
 import { transaction } from '../transaction.js';
 import {
   changeBooking,
@@ -75,7 +75,7 @@ export const setBookingStatus = transaction(async (tx, { id, status }) => {
   requireOpen(booking);
   if (status === 'cancelled') return releaseBooking(tx, booking);
   if (status === 'completed' && !hasStarted(booking, tx.now())) {
-    throw new Refusal(409, 'wrong_status', 'This booking has not started yet');
+    throw wrongStatus('This booking has not started yet');
   }
   return changeBooking(tx, booking, { status });
 });

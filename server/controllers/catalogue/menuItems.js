@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 
-import { applyDishEdit, hasNewOption, optionsOf } from '@concierge/rules/dishEdits';
+import { applyDishEdit, hasNewOption } from '@concierge/rules/dishEdits';
+import { optionsOf } from '@concierge/rules/pricing';
 import { menuItemSchema } from '@concierge/rules/records';
 
 import { allRows } from '../../models/catalogue.js';

@@ -10,7 +10,7 @@ import {
   unfinishedRequests,
 } from '../../models/requests.js';
 import { insertRows, updateRow } from '../../models/rows.js';
-import { Refusal } from '../../refusal.js';
+import { wrongStatus } from '../../refusal.js';
 import { requireOwnPhoto, withPhotoUrl } from '../photos/photos.js';
 import { Created, once, transaction } from '../transaction.js';
 import { holdsVilla, requireVillaHeld } from '../villas/handOver.js';
@@ -66,7 +66,7 @@ export const advanceRequest = transaction(async (tx, { id, status }) => {
   const request = requireConcerned(tx.actor, await findRequest(tx.db, id));
   if (status === request.status) return withPhotoUrl(request);
   if (status !== nextRequestStatus(request.status))
-    throw new Refusal(409, 'wrong_status', 'This request has changed in the meantime');
+    throw wrongStatus('This request has changed in the meantime');
   return moveRequest(tx, id, status);
 });
 

@@ -8,11 +8,11 @@ import {
   ORDERS_PER_PAGE,
 } from '../../models/orders.js';
 import { findReceipt } from '../../models/receipts.js';
-import { notFound } from '../../refusal.js';
+import { notFound, wrongStatus } from '../../refusal.js';
 import { once } from '../transaction.js';
 import { resolveDestination } from './destination.js';
 import { PLACING } from './place.js';
-import { reviseOrder, wrongStatus } from './revise.js';
+import { reviseOrder } from './revise.js';
 
 export async function showOrder({ db, actor }, { id }) {
   const order = await findOrder(db, id);

@@ -90,11 +90,11 @@ export async function authenticate(ctx, token, { evenAfterStay = false } = {}) {
 }
 
 /** Deletes the sessions, emailed codes and counted attempts that no longer have any effect. */
-export const pruneSignIns = transaction(async ({ db, now, resort }) => {
+export async function pruneSignIns({ db, now, resort }) {
   await deleteOldSessions(db, {
     staffUnusedSince: toInstant(now() - STAFF_IDLE_LIMIT),
     checkedOutBefore: resortDate(now() - KEEP_AFTER_STAY, resort.utcOffset),
   });
   await deleteExpiredEmailCodes(db, toInstant(now()));
   await deleteExpiredAttempts(db, toInstant(now()));
-});
+}

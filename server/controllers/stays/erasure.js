@@ -1,4 +1,3 @@
-import { DEPARTMENTS } from '@concierge/rules/departments';
 import { hasDeparted } from '@concierge/rules/erasure';
 
 import {
@@ -10,7 +9,7 @@ import {
 import { openOrdersOfStay } from '../../models/orders.js';
 import { findRow } from '../../models/rows.js';
 import { found } from '../../refusal.js';
-import { to } from '../audiences.js';
+import { ALL_STAFF } from '../audiences.js';
 import { inTheWay } from '../catalogue/saveRecords.js';
 import { eraseOrderDetails } from '../orders/erase.js';
 import { endSessions } from '../signIn/sessions.js';
@@ -38,5 +37,5 @@ export const eraseGuests = transaction(async (tx, { id }) => {
   await deleteEventsAbout(tx.db, [id, ...guestIds]);
 
   // Staff phones hold copies of threads and stays, which this makes them fetch afresh.
-  tx.announce('stay.erased', {}, DEPARTMENTS.map(to.department));
+  tx.announce('stay.erased', {}, ALL_STAFF);
 });

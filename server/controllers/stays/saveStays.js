@@ -1,14 +1,12 @@
-import { DEPARTMENTS } from '@concierge/rules/departments';
 import { toInstant } from '@concierge/rules/resortTime';
 import { canSignIn, isLive } from '@concierge/rules/stay';
 
 import { mapInBatches } from '../../models/batches.js';
 import { findGuestsOfStays } from '../../models/guests.js';
-import { insertRows } from '../../models/rows.js';
+import { insertRows, updateMany } from '../../models/rows.js';
 import { findStaysBy, findStaysWith } from '../../models/stays.js';
-import { updateMany } from '../../models/updateMany.js';
 import { found } from '../../refusal.js';
-import { recheckSockets, to } from '../audiences.js';
+import { ALL_STAFF, recheckSockets, to } from '../audiences.js';
 import { releaseUncoveredBookings } from '../bookings/bookingChanges.js';
 import { addNeeds } from '../dietary/needs.js';
 import { groupBy } from '../groupBy.js';
@@ -17,8 +15,6 @@ import { transaction } from '../transaction.js';
 import { handOverVillas } from '../villas/handOver.js';
 import { checkPlans } from './stayChecks.js';
 import { hasAny, planStay } from './stayPlans.js';
-
-const ALL_STAFF = DEPARTMENTS.map(to.department);
 
 /** Tells these stays' phones to fetch again. Staff, whose boards show stays, aren't told which. */
 export function announceStays(tx, ids) {

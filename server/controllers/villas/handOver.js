@@ -1,4 +1,4 @@
-import { findClaims, findHolds, recordHold } from '../../models/stays.js';
+import { findClaims, findHolds, recordHold } from '../../models/villaHolds.js';
 import { Refusal } from '../../refusal.js';
 import { to } from '../audiences.js';
 import { groupBy } from '../groupBy.js';

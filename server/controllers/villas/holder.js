@@ -1,7 +1,7 @@
 import { resortDate } from '@concierge/rules/resortTime';
 import { earliestOpenCheckOut, villaHolder } from '@concierge/rules/stay';
 
-import { findClaimsOnVilla } from '../../models/stays.js';
+import { findClaimsOnVilla } from '../../models/villaHolds.js';
 
 export const claimDates = ({ now, resort }) => ({
   from: earliestOpenCheckOut(now(), resort.utcOffset),

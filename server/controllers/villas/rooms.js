@@ -1,12 +1,12 @@
+import { byText } from '@concierge/rules/sorting';
+
 import { unfinishedRequests } from '../../models/requests.js';
 import { allRooms, findRoom } from '../../models/rooms.js';
-import { found, Refusal } from '../../refusal.js';
+import { found, wrongStatus } from '../../refusal.js';
 import { withPhotoUrl } from '../photos/photos.js';
 import { once, transaction } from '../transaction.js';
 import { handOverVillas, requireVillaHeld } from './handOver.js';
 import { changeRoomStatus } from './roomChanges.js';
-
-const byNumber = new Intl.Collator('en', { numeric: true });
 
 async function ownRoom(tx) {
   await requireVillaHeld(tx);
@@ -25,7 +25,7 @@ export const markRoomDone = transaction(async (tx, { id, roomStatusAt }) => {
   const mustMatch = room.roomStatus === 'dnd' || (room.roomStatus !== 'none' && roomStatusAt);
   if (mustMatch && room.roomStatusAt !== roomStatusAt) {
     const wish = room.roomStatus === 'dnd' ? 'set Do Not Disturb' : 'asked to be cleaned';
-    throw new Refusal(409, 'wrong_status', `Villa ${room.number} has just ${wish}`);
+    throw wrongStatus(`Villa ${room.number} has just ${wish}`);
   }
   return changeRoomStatus(tx, room, 'none');
 });
@@ -36,7 +36,7 @@ export async function listRooms(ctx) {
   await handOverVillas(ctx);
   const villas = await allRooms(db);
   return {
-    villas: villas.sort((a, b) => byNumber.compare(a.number, b.number)),
+    villas: villas.sort(byText('number')),
     requests: (await unfinishedRequests(db, 'housekeeping')).map(withPhotoUrl),
   };
 }

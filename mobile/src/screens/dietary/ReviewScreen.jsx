@@ -1,5 +1,6 @@
 import { allergenReviewSchema } from '@concierge/rules/dietarySchemas';
-import { applyDishEdit, optionsOf } from '@concierge/rules/dishEdits';
+import { applyDishEdit } from '@concierge/rules/dishEdits';
+import { optionsOf } from '@concierge/rules/pricing';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
