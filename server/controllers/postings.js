@@ -92,7 +92,10 @@ export const postCharges = once('charges.post', {
 
 export async function listPostings({ db }, { before }) {
   const postings = await postingsBefore(db, before);
-  return { postings, hasMore: postings.length === POSTINGS_PER_PAGE };
+  return {
+    postings: postings.slice(0, POSTINGS_PER_PAGE),
+    hasMore: postings.length > POSTINGS_PER_PAGE,
+  };
 }
 
 /** A posting's file. Reading it changes nothing, so a lost one can be fetched again. */

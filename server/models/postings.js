@@ -74,9 +74,10 @@ const selectPostings = (db) =>
 export const findPosting = (db, id) =>
   selectPostings(db).where('postings.id', '=', id).executeTakeFirst();
 
+/** Newest first. The row past the page shows that there is another. */
 export const postingsBefore = (db, number) =>
   selectPostings(db)
     .$if(Boolean(number), (query) => query.where('number', '<', number))
     .orderBy('number', 'desc')
-    .limit(POSTINGS_PER_PAGE)
+    .limit(POSTINGS_PER_PAGE + 1)
     .execute();
