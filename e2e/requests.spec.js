@@ -50,6 +50,22 @@ test('the inbox puts the longest wait first, and highlights it after five minute
   await expect(threads.first()).toHaveText(/Ren Tanaka.*Waiting 6 min/);
 });
 
+test('a guest’s thanks is cleared from every desk’s inbox without a reply', async ({
+  startResort,
+}) => {
+  const resort = await startResort();
+  const { threadId } = await write(resort, 'anna', 'Thank you!');
+  const colleague = await resort.open('admin', { path: '/staff/inbox' });
+  const desk = await resort.open('front', { path: `/staff/thread/${threadId}` });
+  await expect(colleague.getByText('Waiting · 1')).toBeVisible();
+  await expect(colleague.getByText('1 unread')).toBeHidden();
+
+  await button(desk, 'No reply needed').click();
+
+  await expect(button(desk, 'No reply needed')).toBeHidden();
+  await expect(colleague.getByText('Nobody is waiting')).toBeVisible();
+});
+
 test('the room board shows restocks, and asks before clearing a Do Not Disturb', async ({
   startResort,
 }) => {

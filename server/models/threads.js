@@ -46,6 +46,16 @@ export const countStaffReply = preparedOne((db, { id, sentAt }) =>
     .returning(AS_COUNTED),
 );
 
+/** Resolves with the thread's id, unless it has had more messages than `messageCount`. */
+export const stopWaiting = (db, { id, messageCount }) =>
+  db
+    .updateTable('threads')
+    .set({ waitingSince: null })
+    .where('id', '=', id)
+    .where('messageCount', '=', messageCount)
+    .returning('id')
+    .executeTakeFirst();
+
 export function countAsRead(db, id, readerType, count) {
   const column = readerType === 'guest' ? 'unreadGuest' : 'unreadStaff';
   return db

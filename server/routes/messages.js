@@ -9,6 +9,7 @@ import {
   listMessages,
   markDelivered,
   markRead,
+  settleThread,
   showTyping,
 } from '../controllers/messages/threads.js';
 import { savePushToken } from '../controllers/stays/pushToken.js';
@@ -25,6 +26,12 @@ export const routes = [
     allow: signedIn,
     input: byId.extend({ before: id.optional() }),
     run: listMessages,
+  },
+  {
+    route: 'POST /staff/threads/:id/settle',
+    allow: staff,
+    input: byId.extend({ messageCount: z.int32() }),
+    run: settleThread,
   },
   { route: 'POST /messages', allow: signedIn, input: messageSchema, run: sendMessage },
   { route: 'WS message.send', allow: signedIn, input: messageSchema, run: sendMessage },

@@ -105,6 +105,19 @@ test('ticks go from sent to delivered to read, only as far as the reader got', a
   assert.equal((await inboxOf(front))[0].unreadStaff, 1);
 });
 
+test('a thread that needs no reply stops waiting, unless the guest has written again', async (t) => {
+  const { anna, front } = await annaAndTheDesk(t);
+  const { threadId, sentAt } = await write(anna, 'Thank you!');
+  await write(anna, 'And two towels?');
+  const settle = (messageCount) =>
+    front.post(`/staff/threads/${threadId}/settle`, { messageCount });
+
+  assert.equal((await settle(1).expect(409)).body.error, 'wrong_status');
+  assert.equal((await inboxOf(front))[0].waitingSince, sentAt);
+  await settle(2).expect(204);
+  assert.equal((await inboxOf(front))[0].waitingSince, null);
+});
+
 test('waiting runs from the first unanswered message, and reading is not answering', async (t) => {
   const { resort, anna, front } = await annaAndTheDesk(t);
   const waiting = async () =>

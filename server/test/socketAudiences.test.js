@@ -18,6 +18,7 @@ const SOURCES = {
   'order.status': ({ id }) => [[`/orders/${id}`], [`/staff/orders/${id}`]],
   'message.new': thread,
   'message.status': thread,
+  'thread.settled': thread,
   typing: thread,
   'request.update': ({ id }) => [
     ['/requests', id],

@@ -1,4 +1,10 @@
-import { infiniteQueryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import {
+  infiniteQueryOptions,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+} from '@tanstack/react-query';
+import { toastError } from '../stores/feedback';
 import { usePerson } from '../stores/session';
 import { api } from './client';
 import { queryClient, refetch, updateCached, upsert } from './queryClient';
@@ -31,6 +37,14 @@ export function useThreads() {
   const isStaff = usePerson()?.role === 'staff';
   return useQuery({ queryKey: THREADS, queryFn: isStaff ? fetchStaffThreads : fetchGuestThreads });
 }
+
+/** Takes the thread as it was listed, so that a message that has come since keeps it waiting. */
+export const useSettleThread = () =>
+  useMutation({
+    mutationFn: ({ id, messageCount }) => api.post(`/staff/threads/${id}/settle`, { messageCount }),
+    onError: toastError,
+    onSettled: () => void refetch(THREADS),
+  });
 
 const joinPages = ({ pages }) => pages.flat();
 

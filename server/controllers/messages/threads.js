@@ -4,10 +4,11 @@ import { findMessage, messagesOfThread, stampMessages } from '../../models/messa
 import {
   countAsRead,
   findThread,
+  stopWaiting,
   threadsOfDepartment,
   threadsOfGuest,
 } from '../../models/threads.js';
-import { invalid } from '../../refusal.js';
+import { invalid, Refusal } from '../../refusal.js';
 import { to, whisper } from '../audiences.js';
 import { withPhotoUrl } from '../photos/photos.js';
 import { transaction } from '../transaction.js';
@@ -66,6 +67,14 @@ const markAs = (status) =>
 export const markDelivered = markAs('delivered');
 
 export const markRead = markAs('read');
+
+/** Ends the wait with no reply, as after a guest's thanks, but never for a message not yet seen. */
+export const settleThread = transaction(async (tx, input) => {
+  const { id, department } = await requireThread(tx, input.id);
+  if (!(await stopWaiting(tx.db, input)))
+    throw new Refusal(409, 'wrong_status', 'There is a new message. Please read it first');
+  tx.announce('thread.settled', { threadId: id }, [to.department(department)]);
+});
 
 export async function showTyping(ctx, { threadId }) {
   const { guestId, department } = await requireThread(ctx, threadId);

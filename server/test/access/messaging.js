@@ -46,6 +46,11 @@ export const rows = [
     ...annaAndTheSpa,
     input: async (resort) => ({ id: (await annasMessage(resort)).threadId }),
   },
+  {
+    route: 'POST /staff/threads/:id/settle',
+    allowed: ['spa'],
+    input: async (resort) => ({ id: (await annasMessage(resort)).threadId, messageCount: 1 }),
+  },
   sending('POST /messages'),
   sending('WS message.send'),
   { route: 'WS message.delivered', ...annaAndTheSpa, input: annasThread },

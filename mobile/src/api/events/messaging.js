@@ -6,6 +6,7 @@ import { receiveMessage, receiveTicks, THREADS } from '../threads';
 export const messagingEvents = {
   'message.new': receiveMessage,
   'message.status': receiveTicks,
+  'thread.settled': () => refetch(THREADS),
   'request.update': receiveRequest,
   'room.status': receiveRoom,
   // A move or a check-out changes whose restocks a guest sees, and the villa beside a name.

@@ -1,10 +1,24 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useThreads } from '../../api/threads';
-import { StaffScreen } from '../../components';
+import { useSettleThread, useThreads } from '../../api/threads';
+import { Button, StaffScreen } from '../../components';
 import { Composer } from './Composer';
 import { Conversation } from './Conversation';
 import { useOtherIsTyping } from './useTyping';
+
+function NoReplyNeeded({ thread }) {
+  const { t } = useTranslation();
+  const settle = useSettleThread();
+  return (
+    <Button
+      variant="link"
+      icon="check"
+      label={t('messaging.thread.settle')}
+      loading={settle.isPending}
+      onPress={() => settle.mutate(thread)}
+    />
+  );
+}
 
 export function StaffThreadScreen() {
   const { t } = useTranslation();
@@ -20,7 +34,12 @@ export function StaffThreadScreen() {
       scroll={false}
       title={listed?.guestName ?? t('messaging.list.title')}
       subtitle={typing ? t('messaging.thread.typing') : villa}
-      footer={<Composer {...thread} />}
+      footer={
+        <>
+          {listed?.waitingSince && <NoReplyNeeded thread={listed} />}
+          <Composer {...thread} />
+        </>
+      }
     >
       <Conversation {...thread} />
     </StaffScreen>
