@@ -1,4 +1,4 @@
-const ERASED_NAME = 'Erased guest';
+import { ERASED_NAME } from '@concierge/rules/erasure';
 
 export const isErased = (stay) => stay.lastName === ERASED_NAME;
 

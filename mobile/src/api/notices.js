@@ -1,5 +1,6 @@
 import { i18n } from '../locales';
 import { createFormat } from '../utils/format';
+import { messageText } from '../utils/storedWords';
 import { currentResort } from './resort';
 
 const threadPath = (department) => `/thread/${department}`;
@@ -16,7 +17,7 @@ export const noticeFor = {
     senderType === 'staff' && {
       id: threadId,
       title: i18n.t(`common.departments.${department}`),
-      body,
+      body: messageText(i18n.t, body),
       path: threadPath(department),
       alsoShownOn: /^\/messages$/,
     },

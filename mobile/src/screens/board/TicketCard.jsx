@@ -1,5 +1,4 @@
 import { nextStatus } from '@concierge/rules/orderStatus';
-import { villaLabel } from '@concierge/rules/orderWords';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
@@ -9,6 +8,7 @@ import { CardBox, DietaryAlert, PartyNeeds } from '../../components/dietary';
 import { useFormat } from '../../hooks/useFormat';
 import { haptics } from '../../services/haptics';
 import { radii, spacing } from '../../theme';
+import { placeLabel } from '../../utils/storedWords';
 import { TicketLine } from './TicketLine';
 
 export const titleOf = (ticket) => `${ticket.orderNumber} · ${ticket.outletName}`;
@@ -31,13 +31,11 @@ function Age({ minutesOld, overdue }) {
 function Destination({ ticket: { destination, guest, movedAt, movedFrom } }) {
   const { t } = useTranslation();
   const { time } = useFormat();
-  const villa = t('common.villa', { number: guest.villaNumber });
-  const formerPlace = movedFrom === villaLabel(guest.villaNumber) ? villa : movedFrom;
 
   return (
     <>
       <Stack gap="none">
-        <Text variant="section">{destination.type === 'villa' ? villa : destination.label}</Text>
+        <Text variant="section">{placeLabel(t, destination.label)}</Text>
         <Text variant="small">{[guest.name, destination.area].filter(Boolean).join(' · ')}</Text>
       </Stack>
       {movedAt ? (
@@ -46,7 +44,7 @@ function Destination({ ticket: { destination, guest, movedAt, movedFrom } }) {
             {t('kitchen.moved', { time: time(movedAt) })}
           </Text>
           <Text variant="small" color="amber">
-            {t('kitchen.movedFrom', { place: formerPlace })}
+            {t('kitchen.movedFrom', { place: placeLabel(t, movedFrom) })}
           </Text>
         </CardBox>
       ) : null}

@@ -1,6 +1,6 @@
 import { voidReasonSchema } from '@concierge/rules/orderSchemas';
 import { unvoided } from '@concierge/rules/orderStatus';
-import { USUAL_VOID_REASONS } from '@concierge/rules/orderWords';
+import { OFFERED_VOID_REASONS } from '@concierge/rules/orderWords';
 import { totalOf } from '@concierge/rules/pricing';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,12 +29,12 @@ export function VoidSheet({ ticket, onClose }) {
   const choices = lines.length > 1 ? [...singleLines, wholeTicket] : singleLines;
   const [chosenKey, setChosenKey] = useState(choices.length === 1 ? choices[0].key : null);
   const chosen = choices.find(({ key }) => key === chosenKey);
-  const usualReasons = new Map(
-    Object.values(USUAL_VOID_REASONS).map((reason) => [voidReasonLabel(t, reason), reason]),
+  const offeredReasons = new Map(
+    Object.values(OFFERED_VOID_REASONS).map((reason) => [voidReasonLabel(t, reason), reason]),
   );
 
   const submit = form.handleSubmit(async ({ reason: typed }) => {
-    const reason = usualReasons.get(typed) ?? typed;
+    const reason = offeredReasons.get(typed) ?? typed;
     try {
       await voidTicket.mutateAsync({ reason, lineId: chosen.lineId });
       toast(t('kitchen.void.done', { amount: money(chosen.amountIdr) }));
@@ -83,7 +83,7 @@ export function VoidSheet({ ticket, onClose }) {
         hint={t('kitchen.void.reasonHint')}
       />
       <ChipRow wrap>
-        {[...usualReasons.keys()].map((reason) => (
+        {[...offeredReasons.keys()].map((reason) => (
           <Chip
             key={reason}
             label={reason}

@@ -5,6 +5,7 @@ import { useSetBookingStatus } from '../../api/bookings';
 import { Button, Card, Inline, Stack, Text, toastError } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
+import { guestLabel } from '../../utils/storedWords';
 import { BookingStatus } from './BookingStatus';
 import { confirmCancellation } from './confirmCancellation';
 
@@ -18,7 +19,8 @@ export function CalendarCard({ booking, showDay, onMove }) {
   const format = useFormat();
   const change = useSetBookingStatus(booking.id);
   const next = nextStep(booking, useNow());
-  const { start, end, guestName, villaNumber, partySize, resourceName, staffName, note } = booking;
+  const { start, end, villaNumber, partySize, resourceName, staffName, note } = booking;
+  const guestName = guestLabel(t, booking.guestName);
 
   const setStatus = (status) => change.mutate(status, { onError: toastError });
   async function cancel() {

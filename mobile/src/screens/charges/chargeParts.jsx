@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Badge, Inline, Text } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
+import { guestLabel } from '../../utils/storedWords';
 
 export const stayTitle = (t, { villaNumber, lastName }) =>
-  `${t('common.villa', { number: villaNumber })} · ${lastName}`;
+  `${t('common.villa', { number: villaNumber })} · ${guestLabel(t, lastName)}`;
 
 export function AmountLine({ label, value, variant = 'strong' }) {
   const format = useFormat();

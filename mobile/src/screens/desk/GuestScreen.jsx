@@ -7,6 +7,7 @@ import { addGuest, removeGuest, updateGuest, useStay } from '../../api/stays';
 import { Button, goBack, Notice, QueryState, StaffScreen } from '../../components';
 import { FormError, ToggleField, useZodForm } from '../../components/form';
 import { newId } from '../../services/ids';
+import { guestLabel } from '../../utils/storedWords';
 import { ContactFields } from '../identity/ContactFields';
 import { useSaveAndLeave } from '../identity/useSaveAndLeave';
 import { ActionButton } from './ActionButton';
@@ -90,7 +91,9 @@ export function GuestScreen() {
 
   return (
     <StaffScreen
-      title={guest?.name ?? t(guestId ? 'identity.stay.guests' : 'identity.stay.addGuest')}
+      title={
+        guestLabel(t, guest?.name) ?? t(guestId ? 'identity.stay.guests' : 'identity.stay.addGuest')
+      }
       subtitle={query.data && t('common.villa', { number: query.data.villaNumber })}
     >
       <QueryState query={query}>

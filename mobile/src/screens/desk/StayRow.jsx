@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Card, Inline, Stack, Text } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { spacing } from '../../theme';
+import { guestLabel } from '../../utils/storedWords';
 import { StandingBadge } from './StandingBadge';
 import { datesOf } from './stayViews';
 
@@ -19,7 +20,7 @@ export function StayRow({ stay }) {
           <Text variant="eyebrow">{villa}</Text>
           <StandingBadge stay={stay} />
         </Inline>
-        <Text variant="heading">{stay.guests[0]?.name ?? stay.lastName}</Text>
+        <Text variant="heading">{guestLabel(t, stay.guests[0]?.name ?? stay.lastName)}</Text>
         <Text variant="small">
           {datesOf(stay, format)} · {t('identity.guestCount', { count: stay.guests.length })}
         </Text>

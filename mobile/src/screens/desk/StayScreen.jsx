@@ -3,6 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { updateStay, useStay } from '../../api/stays';
 import { QueryState, Row, RowGroup, StaffScreen } from '../../components';
+import { guestLabel } from '../../utils/storedWords';
 import { EraseGuests } from '../admin/EraseGuests';
 import { ActionButton } from './ActionButton';
 import { StayDevices } from './StayDevices';
@@ -35,7 +36,7 @@ export function StayScreen() {
 
   return (
     <StaffScreen
-      title={query.data?.lastName ?? t('identity.stay.title')}
+      title={guestLabel(t, query.data?.lastName) ?? t('identity.stay.title')}
       subtitle={query.data?.reference}
       onRefresh={query.refetch}
     >

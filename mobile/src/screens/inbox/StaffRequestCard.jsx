@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAdvanceRequest } from '../../api/requests';
 import { Button, Card, Inline, Stack, Text } from '../../components';
+import { messageText } from '../../utils/storedWords';
 import { SentPhoto } from '../messages/SentPhoto';
 import { RequestStatus } from '../requests/RequestStatus';
 import { WaitingBadge, waitingTone } from './WaitingBadge';
@@ -21,7 +22,7 @@ export function StaffRequestCard({ request, now, style, children }) {
       </Inline>
       <Stack gap="xxs" style={styles.details}>
         <Text variant="strong">{t('messaging.inbox.who', { villaNumber, guestName })}</Text>
-        {body && <Text selectable>{body}</Text>}
+        {body && <Text selectable>{messageText(t, body)}</Text>}
       </Stack>
       {photoId && <SentPhoto photoId={photoId} />}
       {children}

@@ -4,6 +4,7 @@ import { Icon, Inline, Stack, Text } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { colors, radii, spacing } from '../../theme';
 import { givenName } from '../../utils/givenName';
+import { messageText } from '../../utils/storedWords';
 import { RequestStatus } from '../requests/RequestStatus';
 import { QueuedPhoto, SentPhoto } from './SentPhoto';
 import { UnsentActions, useUnsentStatus } from './Unsent';
@@ -26,7 +27,7 @@ function Bubble({ isOurs, isRequest, photo, body, children }) {
         )}
         {photo}
         <Text selectable color={isOurs ? 'onNavy' : 'ink'}>
-          {body}
+          {messageText(t, body)}
         </Text>
       </View>
       {children}

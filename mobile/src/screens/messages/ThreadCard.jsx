@@ -4,6 +4,7 @@ import { Badge, Card, IconPlate, Inline, Stack, Text } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { usePerson } from '../../stores/session';
 import { spacing } from '../../theme';
+import { messageText } from '../../utils/storedWords';
 
 function LastMessageTime({ at }) {
   const format = useFormat();
@@ -19,7 +20,8 @@ function LastMessageTime({ at }) {
 export function ThreadCard({ icon, title, at, lastMessage, hint, unread, children, ...props }) {
   const { t } = useTranslation();
   const isOurs = lastMessage?.senderType === usePerson().role;
-  const preview = isOurs ? t('messaging.list.you', lastMessage) : (lastMessage?.body ?? hint);
+  const body = messageText(t, lastMessage?.body);
+  const preview = isOurs ? t('messaging.list.you', { body }) : (body ?? hint);
 
   return (
     <Card {...props}>
