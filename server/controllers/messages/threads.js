@@ -8,7 +8,7 @@ import {
   threadsOfDepartment,
   threadsOfGuest,
 } from '../../models/threads.js';
-import { invalid, Refusal } from '../../refusal.js';
+import { invalid, wrongStatus } from '../../refusal.js';
 import { to, whisper } from '../audiences.js';
 import { withPhotoUrl } from '../photos/photos.js';
 import { transaction } from '../transaction.js';
@@ -72,7 +72,7 @@ export const markRead = markAs('read');
 export const settleThread = transaction(async (tx, input) => {
   const { id, department } = await requireThread(tx, input.id);
   if (!(await stopWaiting(tx.db, input)))
-    throw new Refusal(409, 'wrong_status', 'There is a new message. Please read it first');
+    throw wrongStatus('There is a new message. Please read it first');
   tx.announce('thread.settled', { threadId: id }, [to.department(department)]);
 });
 
