@@ -1,7 +1,18 @@
 import { once } from 'node:events';
 import { createServer, request } from 'node:http';
+import { MOST_QTY } from '@concierge/rules/orderSchemas';
 import { sampleResort } from '../server/test/support/sampleResort.js';
-import { button, expect, heading, look, press, shown, tab, test } from './support/index.js';
+import {
+  button,
+  buttonWith,
+  expect,
+  heading,
+  look,
+  press,
+  shown,
+  tab,
+  test,
+} from './support/index.js';
 import { signIn } from './support/signIn.js';
 
 test('Home and Profile hold up, connected or not', async ({ startResort }) => {
@@ -81,20 +92,30 @@ test('staff are offered their own tools', async ({ startResort }) => {
   await look(sari, 'staff-home');
 });
 
-test('a toast shows below the header, however tall', async ({ startResort }) => {
+/** Watched from inside the page, since a toast is soon gone. */
+const toastEndsAbove = (page, selector, mostGap = Infinity) =>
+  page.waitForFunction(
+    ([selector, mostGap]) => {
+      const toast = document.querySelector('body > [role=status] > *')?.getBoundingClientRect();
+      const gap = document.querySelector(selector)?.getBoundingClientRect().top - toast?.bottom;
+      return gap > 0 && gap < mostGap;
+    },
+    [selector, mostGap],
+  );
+
+test('a toast shows just above the tab bar, and keeps off an open sheet', async ({
+  startResort,
+}) => {
   const file = sampleResort();
-  file.spots[0].label = 'The far sun bed';
   const resort = await startResort(file);
-  const path = `/spot/${file.spots[0].tagCode}`;
-  const anna = await resort.open('anna', { path, viewport: { width: 280, height: 640 } });
-  // Watched from inside the page, since a toast is soon gone.
-  await anna.waitForFunction(() => {
-    const toast = [...document.querySelectorAll('[role=status]')].find(({ textContent }) =>
-      textContent.includes('The far sun bed'),
-    );
-    const search = document.querySelector('[aria-label=Search]');
-    return toast?.getBoundingClientRect().top > search?.getBoundingClientRect().bottom;
-  });
+  const anna = await resort.open('anna', { path: `/spot/${file.spots[0].tagCode}` });
+  await toastEndsAbove(anna, '[role=tablist]', 40);
+
+  await press(anna, 'Add Young coconut');
+  await shown(anna, 'Young coconut').click();
+  await button(anna, 'More: Young coconut').click({ clickCount: MOST_QTY });
+  await buttonWith(anna, 'Add ·').click();
+  await toastEndsAbove(anna, '[data-rise]');
 });
 
 test('a crash is reported without the token, and can be retried', async ({

@@ -3,9 +3,10 @@ import { StatusBar } from 'expo-status-bar';
 import { createContext, useContext, useEffect, useState } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { showToastsBelow } from '../stores/feedback';
+import { showToastsAbove } from '../stores/feedback';
 import { colors, spacing } from '../theme';
 import { Banners } from './Banners';
+import { Divider } from './Layout';
 
 /** True above the tab bar, which already keeps clear of the home bar. */
 export const InTabsContext = createContext(false);
@@ -35,10 +36,11 @@ export function ScreenFrame({
 }) {
   const insets = useSafeAreaInsets();
   const focused = useIsFocused();
-  const [headerHeight, setHeaderHeight] = useState(0);
+  const [contentBottom, setContentBottom] = useState(0);
   useEffect(() => {
-    if (focused) showToastsBelow(headerHeight);
-  }, [focused, headerHeight]);
+    if (focused && contentBottom > 0) showToastsAbove(contentBottom);
+  }, [focused, contentBottom]);
+  const noteBottom = ({ nativeEvent: { layout } }) => setContentBottom(layout.y + layout.height);
   const paddingBottom = useContext(InTabsContext) ? 0 : insets.bottom;
   const column = [styles.column, { maxWidth }];
   const banners = <Banners style={[column, styles.banners]} />;
@@ -47,25 +49,30 @@ export function ScreenFrame({
     <View role="main" style={[styles.screen, { paddingBottom }]}>
       {focused && <StatusBar style={statusBar} />}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
-          {header}
-        </View>
+        {header}
         {!hero && banners}
-        {scroll ? (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.grow}
-            refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
-          >
-            {hero}
-            {hero && banners}
-            <View style={[column, styles.grow, styles.content]}>{children}</View>
-          </ScrollView>
-        ) : (
-          <View style={[column, styles.fill]}>{children}</View>
-        )}
-        {footer ? <View style={[column, styles.footer]}>{footer}</View> : null}
+        <View style={styles.fill} onLayout={noteBottom}>
+          {scroll ? (
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.grow}
+              refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
+            >
+              {hero}
+              {hero && banners}
+              <View style={[column, styles.grow, styles.content]}>{children}</View>
+            </ScrollView>
+          ) : (
+            <View style={[column, styles.fill]}>{children}</View>
+          )}
+        </View>
+        {footer ? (
+          <View>
+            <Divider />
+            <View style={[column, styles.footer]}>{footer}</View>
+          </View>
+        ) : null}
       </KeyboardAvoidingView>
     </View>
   );
@@ -81,7 +88,6 @@ const styles = StyleSheet.create({
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.xl,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.md,
+    paddingVertical: spacing.md,
   },
 });

@@ -7,6 +7,7 @@ import {
 import { useEffect, useRef } from 'react';
 import { BackHandler, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useToastsClearOfSheet } from '../stores/feedback';
 import { colors, radii, spacing } from '../theme';
 import { TextInputContext } from './Input';
 import { Text } from './Text';
@@ -29,6 +30,7 @@ function OpenSheet({ title, label = title, footer, onClose, children }) {
   const sheet = useRef(null);
   const isShown = useRef(false);
   const insets = useSafeAreaInsets();
+  useToastsClearOfSheet();
 
   useEffect(() => {
     isShown.current = true;

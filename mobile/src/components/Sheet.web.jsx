@@ -1,16 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useLayout } from '../hooks/useLayout';
+import { useToastsClearOfSheet } from '../stores/feedback';
 import { colors, radii, sizes, spacing } from '../theme';
 import { IconButton } from './IconButton';
 import { Inline } from './Layout';
 import { Text } from './Text';
 
 /** The web's sheet is a plain modal, which keeps the gesture libraries out of the download. */
-export function Sheet({ visible, title, label = title, footer, onClose, children }) {
+export function Sheet({ visible, ...props }) {
+  return visible ? <OpenSheet {...props} /> : null;
+}
+
+function OpenSheet({ title, label = title, footer, onClose, children }) {
   const { t } = useTranslation();
   const { isWide } = useLayout();
-  if (!visible) return null;
+  useToastsClearOfSheet();
 
   return (
     <Modal transparent aria-label={label} onRequestClose={onClose}>
@@ -62,5 +67,11 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1, paddingVertical: spacing.lg },
   content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
 });

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { dismissToast, useToast, useToastTop } from '../stores/feedback';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { dismissToast, useToast, useToastFloor } from '../stores/feedback';
 import { radii, shadows, sizes, spacing } from '../theme';
 import { AboveSheets } from './AboveSheets';
 import { Notice } from './Notice';
@@ -13,7 +14,8 @@ const LOOKS = {
 
 export function Toast() {
   const toast = useToast();
-  const top = useToastTop() + spacing.xs;
+  const minHeight = useToastFloor();
+  const paddingTop = useSafeAreaInsets().top + spacing.sm;
   const { shownMs, ...look } = LOOKS[toast?.tone] ?? LOOKS.info;
 
   useEffect(() => {
@@ -25,7 +27,7 @@ export function Toast() {
 
   return (
     <AboveSheets>
-      <View role="status" style={[styles.place, { top }]}>
+      <View role="status" style={[styles.place, { minHeight, paddingTop }]}>
         {toast ? <Notice {...look} title={toast.message} style={styles.toast} /> : null}
       </View>
     </AboveSheets>
@@ -36,9 +38,12 @@ const styles = StyleSheet.create({
   place: {
     position: 'absolute',
     zIndex: 10_000, // A modal on the web has 9,999.
+    top: 0,
     left: spacing.lg,
     right: spacing.lg,
     alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingBottom: spacing.md,
     pointerEvents: 'none',
   },
   toast: {

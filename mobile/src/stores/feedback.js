@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { create } from 'zustand';
 import { describeError } from '../api/describeError';
 import { onSessionChange } from './session';
@@ -5,14 +6,27 @@ import { onSessionChange } from './session';
 const useFeedback = create(() => ({
   question: null,
   toast: null,
-  toastTop: 0,
+  contentBottom: 0,
+  openSheets: 0,
   installRelease: null,
 }));
 
 export const useQuestion = () => useFeedback((feedback) => feedback.question);
 export const useToast = () => useFeedback((feedback) => feedback.toast);
-export const useToastTop = () => useFeedback((feedback) => feedback.toastTop);
 export const useInstallRelease = () => useFeedback((feedback) => feedback.installRelease);
+
+/** How far down the window a toast may reach: 0 under a sheet, whose buttons it would hide. */
+export const useToastFloor = () =>
+  useFeedback(({ contentBottom, openSheets }) => (openSheets > 0 ? 0 : contentBottom));
+
+export function useToastsClearOfSheet() {
+  useEffect(() => {
+    const count = (more) =>
+      useFeedback.setState(({ openSheets }) => ({ openSheets: openSheets + more }));
+    count(1);
+    return () => count(-1);
+  }, []);
+}
 
 export const offerRelease = (installRelease) => useFeedback.setState({ installRelease });
 
@@ -29,7 +43,7 @@ export function confirm(question) {
 export const toast = (message, tone = 'success') =>
   useFeedback.setState({ toast: { message, tone } });
 export const toastError = (error) => toast(describeError(error), 'danger');
-export const showToastsBelow = (toastTop) => useFeedback.setState({ toastTop });
+export const showToastsAbove = (contentBottom) => useFeedback.setState({ contentBottom });
 export const dismissToast = () => useFeedback.setState({ toast: null });
 
 onSessionChange({
