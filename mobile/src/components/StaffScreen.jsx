@@ -23,7 +23,8 @@ function LiveBadge() {
   );
 }
 
-export function StaffScreen({ title, subtitle, action, back = true, wide, ...props }) {
+/** `watched`: staff wait here for new work, so it says whether that can arrive. */
+export function StaffScreen({ title, subtitle, action, back = true, wide, watched, ...props }) {
   const { top } = useSafeAreaInsets();
   const { isWide } = useLayout();
   const maxWidth = wide ? undefined : sizes.staffColumn;
@@ -47,7 +48,7 @@ export function StaffScreen({ title, subtitle, action, back = true, wide, ...pro
                 {title}
               </Text>
               <Inline wrap style={styles.underTitle}>
-                {!isWide && <LiveBadge />}
+                {watched && !isWide && <LiveBadge />}
                 {subtitle ? (
                   <Text variant="small" color="onNavyMuted" numberOfLines={2}>
                     {subtitle}
@@ -56,7 +57,7 @@ export function StaffScreen({ title, subtitle, action, back = true, wide, ...pro
               </Inline>
             </Stack>
             {action}
-            {isWide && <LiveBadge />}
+            {watched && isWide && <LiveBadge />}
           </Inline>
         </View>
       }

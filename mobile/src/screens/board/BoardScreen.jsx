@@ -52,6 +52,7 @@ export function BoardScreen() {
 
   return (
     <StaffScreen
+      watched
       wide
       scroll={false}
       title={t('kitchen.title')}

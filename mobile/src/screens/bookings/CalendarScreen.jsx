@@ -32,6 +32,7 @@ export function CalendarScreen() {
 
   return (
     <StaffScreen
+      watched
       wide
       action={<InboxButton />}
       title={t('common.staff.tools.calendar')}

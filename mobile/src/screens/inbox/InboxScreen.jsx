@@ -67,6 +67,7 @@ export function InboxScreen() {
   const { department } = usePerson();
   return (
     <StaffScreen
+      watched
       scroll={false}
       title={t('common.staff.tools.inbox')}
       subtitle={t(`common.departments.${department}`)}

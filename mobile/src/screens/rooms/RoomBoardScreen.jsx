@@ -91,7 +91,7 @@ export function RoomBoardScreen() {
   const requests = useRequests();
 
   return (
-    <StaffScreen wide title={t('common.staff.tools.rooms')} onRefresh={() => refetch([])}>
+    <StaffScreen watched wide title={t('common.staff.tools.rooms')} onRefresh={() => refetch([])}>
       <QueryState
         query={rooms}
         isEmpty={(villas) => villas.length === 0}
