@@ -54,6 +54,23 @@ test('tabs, radios, switches and checkboxes answer to the usual keys', async ({ 
   await expect(anna.getByRole('checkbox', { name: 'Vegan' })).toBeChecked();
 });
 
+test('a button dims while it is pressed, unless it is off', async ({ startResort }) => {
+  const anna = await (await startResort()).open('anna', { path: '/order' });
+  await buttonWith(anna, 'Nasi goreng').first().click();
+
+  for (const [name, opacity] of [
+    ['Fewer: Nasi goreng', '0.45'],
+    ['More: Nasi goreng', '0.7'],
+  ]) {
+    await button(anna, name).hover();
+    await anna.mouse.down();
+    await expect(button(anna, name)).toHaveCSS('opacity', opacity);
+    await anna.mouse.up();
+  }
+  await expect(button(anna, 'More: Nasi goreng')).toHaveCSS('opacity', '1');
+  await expect(buttonWith(anna, '170,000')).toBeVisible();
+});
+
 test('focus never lands on a screen that was left', async ({ startResort }) => {
   const anna = await (await startResort()).open('anna');
   await tab(anna, 'Profile');

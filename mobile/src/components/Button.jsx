@@ -65,6 +65,7 @@ export function Button({
 const styles = StyleSheet.create({
   button: {
     minHeight: sizes.button,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -69,5 +69,5 @@ const styles = StyleSheet.create({
   selected: { borderColor: colors.navy, backgroundColor: colors.navy },
   label: { fontSize: 14 },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.xl },
-  row: { gap: spacing.sm, paddingHorizontal: spacing.xl },
+  row: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.xl },
 });

@@ -46,8 +46,8 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minHeight: 110,
     alignItems: 'center',
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 6,
     paddingTop: 14,
-    paddingBottom: spacing.sm,
+    paddingBottom: spacing.md,
   },
 });

@@ -18,7 +18,7 @@ export function createFormat({ utcOffset, language, t }) {
   const calendar = (pattern) => (value) =>
     format(new Date(`${dateOf(value)}T12:00:00`), pattern, { locale: LOCALES[language] });
 
-  const day = calendar('EEE d MMM');
+  const day = calendar('EEE d\u00A0MMM');
   const time = (instant) => resortTimeOfDay(timeOf(instant), utcOffset);
 
   return {
@@ -26,7 +26,7 @@ export function createFormat({ utcOffset, language, t }) {
     today: () => dateOf(now()),
     time,
     day,
-    date: calendar('d MMM yyyy'),
+    date: calendar('d\u00A0MMM yyyy'),
     month: calendar('MMMM yyyy'),
     weekday: calendar('EEE'),
     dateTime: (instant) => `${day(instant)}, ${time(instant)}`,

@@ -18,7 +18,7 @@ import { spacing } from '../../theme';
 import { DishPicture } from './DishPicture';
 import { limitsLabel, OptionGroup } from './OptionGroup';
 import { useResortTime } from './useResortTime';
-import { hoursLabel, problemLabel, unbroken } from './wording';
+import { hoursLabel, problemLabel } from './wording';
 
 function NotOnOffer({ problem, outlet, time }) {
   const { t } = useTranslation();
@@ -72,7 +72,7 @@ export function DishSheet({ item, outlet, line, visible, onClose, onDone }) {
         <Stepper label={item.name} value={qty} max={MOST_QTY} onChange={change('qty')} />
         <Button
           label={t(line ? 'menu.sheet.update' : 'menu.sheet.add', {
-            price: unbroken(format.money(qty * unitPriceOf(item, optionIds))),
+            price: format.money(qty * unitPriceOf(item, optionIds)),
           })}
           onPress={save}
           style={styles.save}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Chip, ChipRow, Input, Stack } from '../../components';
+import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../theme';
 import { ALL_OUTLETS, setFilters, useFilters } from './filters';
 
@@ -42,10 +43,11 @@ export function HideConflictsChip() {
 
 export function MenuFilters({ outlets, searching }) {
   const { t } = useTranslation();
+  const { isWide } = useLayout();
   return (
     <Stack style={styles.filters}>
       {searching && <SearchField />}
-      <ChipRow>
+      <ChipRow wrap={isWide}>
         <OutletChip id={ALL_OUTLETS} name={t('menu.allOutlets')} />
         {outlets.map(({ id, name }) => (
           <OutletChip key={id} id={id} name={name} />

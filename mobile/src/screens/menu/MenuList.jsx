@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { memo, useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, EmptyState, listPadding, SectionHeading, Text } from '../../components';
+import { Badge, Button, EmptyState, listPadding, SectionHeading, Text } from '../../components';
 import { LongList } from '../../components/LongList';
 import { useFormat } from '../../hooks/useFormat';
 import { useLayout } from '../../hooks/useLayout';
@@ -68,7 +68,9 @@ export const MenuList = memo(function MenuList({ menu, party, onOpen }) {
     ({ item: { type, outlet, title, item } }) => {
       if (type === 'outlet') {
         const hours = hoursLabel(t, outlet, time);
-        return <SectionHeading title={outlet.name} detail={hours} style={styles.outlet} />;
+        const isOpen = isOpenAt(outlet, time);
+        const detail = isOpen ? hours : <Badge tone="warning" icon="clock-outline" label={hours} />;
+        return <SectionHeading title={outlet.name} detail={detail} style={styles.outlet} />;
       }
       if (type === 'section') {
         return (

@@ -26,10 +26,7 @@ export function lineDetails(t, { modifiers, forGuestId, note }, party) {
   ].filter(Boolean);
 }
 
-/** Keeps words on one line, such as an amount and its currency. */
-export const unbroken = (text) => text.replace(/ /g, '\u00A0');
-
-export const withQuantitiesUnbroken = (text) => text.replace(/ × /g, unbroken);
+export const withQuantitiesUnbroken = (text) => text.replaceAll(' × ', '\u00A0×\u00A0');
 
 /** "2 × Nasi goreng, 1 × Young coconut" */
 export const dishList = (lines) =>
