@@ -210,9 +210,9 @@ test('Acceptance 10: Dietary update', async ({ startResort }) => {
   await expect(button(phone, /^Green papaya salad/)).toContainText('Ask about allergens');
   await expect(button(phone, /^Young coconut/)).toContainText('Gluten free');
   await look(phone, 'dietary-menu');
-  await button(phone, 'Hide unsuitable').click();
+  await button(phone, 'Filter by diet').click();
   await expect(button(phone, /^Nasi goreng/)).toBeHidden();
-  await button(phone, 'Hide unsuitable').click();
+  await button(phone, 'Filter by diet').click();
 
   await button(phone, 'Add Nasi goreng').click();
   await button(phone, /^View cart/).click();

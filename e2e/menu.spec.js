@@ -52,7 +52,7 @@ test('one chip hides the dishes that conflict, and keeps the unknown', async ({ 
   const anna = await (await startResort(file)).open('anna', { path: '/order' });
   await expect(dishRow(anna, 'Nasi goreng')).toContainText('Gluten · Anna');
 
-  await buttonWith(anna, 'Hide unsuitable').click();
+  await buttonWith(anna, 'Filter by diet').click();
   await expect(dishRow(anna, 'Nasi goreng')).toBeHidden();
   await expect(dishRow(anna, 'Green papaya salad')).toContainText('Ask about allergens');
 });

@@ -58,7 +58,7 @@ export function enlargeText() {
   const rootKey = Object.keys(root).find((key) => key.startsWith('__reactContainer'));
   noteLimits(root[rootKey].stateNode.current, 1);
 
-  const rules = [...document.querySelectorAll('[dir=auto]')].map((element, index) => {
+  const rules = [...document.querySelectorAll('[dir=auto], [dir=auto] span')].map((element, index) => {
     const { fontSize, lineHeight } = getComputedStyle(element);
     const larger = (size) => `${parseFloat(size) * limits.get(element)}px !important`;
     element.dataset.enlarged = index;

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { spacing } from '../theme';
+import { radii, spacing } from '../theme';
 import { WithDetail } from './Detail';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -28,6 +28,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    paddingVertical: spacing.xs,
+    // Room for the focus ring, which would otherwise cross the mark.
+    marginHorizontal: -spacing.xs,
+    padding: spacing.xs,
+    borderRadius: radii.md,
   },
 });
