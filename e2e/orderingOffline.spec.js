@@ -72,6 +72,25 @@ test('an order that never left can be withdrawn to the cart', async ({ startReso
   await expectOneOrder(resort, anna, 40_000);
 });
 
+test('reopened on Wi-Fi with no server behind it, an order can still be withdrawn', async ({
+  startResort,
+}) => {
+  const resort = await startResort();
+  const anna = await orderOffline(resort);
+  await anna.routeWebSocket(/\/ws/, (socket) => socket.close());
+  await anna.route(
+    (url) => !url.pathname.startsWith('/app'),
+    (route) => route.abort(),
+  );
+  await reconnect(anna);
+  await anna.reload();
+
+  await expect(shown(anna, 'You’re offline')).toBeVisible();
+  await expect(heading(anna, 'Not sent yet')).toBeVisible();
+  await buttonWith(anna, 'Withdraw order').click();
+  await expect(heading(anna, 'Your cart')).toBeVisible();
+});
+
 test('a tag entered offline is checked when the order is sent', async ({ startResort }) => {
   const resort = await startResort();
   const anna = await openCart(resort);

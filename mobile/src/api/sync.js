@@ -1,6 +1,6 @@
 // Joins the saved queries, the socket and the outbox to the session, and to the device's state.
 import { AppState } from 'react-native';
-import { useConnection } from '../stores/connection';
+import { isKnownOnline, useConnection } from '../stores/connection';
 import { closeOutbox, openOutbox, outbox } from '../stores/outbox';
 import '../stores/personalStore';
 import { onSessionChange } from '../stores/session';
@@ -19,5 +19,5 @@ function catchUp() {
   outbox.wake();
 }
 
-useConnection.subscribe(({ online }, before) => online && !before.online && catchUp());
+useConnection.subscribe((now, before) => isKnownOnline(now) && !isKnownOnline(before) && catchUp());
 AppState.addEventListener('change', (state) => state === 'active' && catchUp());

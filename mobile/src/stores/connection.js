@@ -1,7 +1,13 @@
 import { create } from 'zustand';
 
-/** `online`: the resort's server can be reached. `live`: its events are arriving. */
-export const useConnection = create(() => ({ online: true, live: false }));
+/**
+ * `online`: the resort's server can be reached, which is assumed until it has been `checked`.
+ * `live`: its events are arriving.
+ */
+export const useConnection = create(() => ({ online: true, checked: false, live: false }));
+
+export const isKnownOnline = ({ online, checked, live } = useConnection.getState()) =>
+  online && (checked || live);
 
 export const isOnline = () => useConnection.getState().online;
 export const useOnline = () => useConnection((connection) => connection.online);

@@ -4,7 +4,7 @@ import { now } from '../services/clock';
 import { newId } from '../services/ids';
 import { createOutbox } from '../services/outbox';
 import { storage } from '../services/storage';
-import { isOnline } from './connection';
+import { isKnownOnline } from './connection';
 import { hasStayEnded, personalKey } from './session';
 
 const EMPTY = { entries: [], saveFailed: false };
@@ -15,7 +15,8 @@ let current = null;
 
 export function openOutbox(person, kinds) {
   const key = personalKey(person, 'outbox');
-  const sender = createOutbox({ kinds, storage, key, now, newId, isOnline });
+  // What has been tried can no longer be withdrawn, so nothing is tried on a guess.
+  const sender = createOutbox({ kinds, storage, key, now, newId, isOnline: isKnownOnline });
   const unsubscribe = sender.store.subscribe((state) => useOutbox.setState(state));
   current = { sender, kinds, unsubscribe };
   return sender.open();

@@ -9,7 +9,7 @@ import { useConnection } from '../../stores/connection';
 import { offerRelease } from '../../stores/feedback';
 
 function setOnline(online) {
-  useConnection.setState({ online });
+  useConnection.setState({ online, checked: true });
   onlineManager.setOnline(online);
 }
 
