@@ -26,6 +26,9 @@ test('the next order starts at the villa, with the last spot a tap away', async 
   const anna = await openScanner(await startResort(), []);
   await enterCode(anna, 'TAG14XQ7');
   await placeCart(anna);
+  await buttonWith(anna, 'I’ve moved').click();
+  await expect(buttonWith(anna, /Sun bed 14|my villa/)).toHaveText([/Deliver to my villa/]);
+  await buttonWith(anna, 'Back').click();
   await buttonWith(anna, 'Back').click();
 
   await fillCart(anna, 'Mango lassi');
@@ -47,6 +50,7 @@ test('“I’ve moved” sends an order after the guest, reading the tag again i
   await anna.route('**/destination', (route) => route.abort());
   await buttonWith(anna, 'I’ve moved').click();
   await expect(shown(anna, 'We can’t reach the resort')).toBeVisible();
+  await expect(buttonWith(anna, 'Deliver to my villa')).toBeHidden();
   await look(anna, 'scan-move');
   await anna.unroute('**/destination');
   await expect(shown(anna, /^Sun bed 3 · Pool/)).toBeVisible();

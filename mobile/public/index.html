@@ -48,6 +48,10 @@
         ) {
         opacity: 0.7;
       }
+      /* So that what takes the focus is scrolled clear of an edge or a floating bar. */
+      :is(button, input, textarea, [tabindex]) {
+        scroll-margin-block: 16px 80px;
+      }
       /* Two rings, so that focus shows on navy as well as on white. */
       :is(button, [tabindex]):not(input, textarea):focus-visible {
         outline: 2px solid #173b6c;

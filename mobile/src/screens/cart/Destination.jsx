@@ -74,5 +74,5 @@ export function Destination({ needsSpot }) {
 }
 
 const styles = StyleSheet.create({
-  change: { marginRight: -spacing.md },
+  change: { marginHorizontal: -spacing.md },
 });

@@ -1,54 +1,55 @@
-import { useMutation } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeError } from '../../api/describeError';
-import { useMoveOrder } from '../../api/orders';
-import { readTag } from '../../api/spots';
-import { Button, goBack, Input, Row, RowGroup, Screen, toast } from '../../components';
-import { haptics } from '../../services/haptics';
-import { cart, useCart } from '../../stores/cart';
-import { useDestinationName } from '../orders/useDestinationName';
+import { useOrders } from '../../api/orders';
+import { Button, Input, Row, RowGroup, Screen } from '../../components';
+import { useCart } from '../../stores/cart';
 import { TagCamera } from './TagCamera';
+import { useDestinationChoice } from './useDestinationChoice';
+
+/** The places that need no tag, less the one that the order is already going to. */
+function KnownPlaces({ orderId, onChoose }) {
+  const { t } = useTranslation();
+  const lastSpot = useCart((state) => state.lastSpot);
+  const order = useOrders().data?.orders.find(({ id }) => id === orderId);
+  const offersSpot = Boolean(lastSpot) && lastSpot.id !== order?.spotId;
+  const offersVilla = order?.destination.type !== 'villa';
+  if (!offersSpot && !offersVilla) return null;
+
+  return (
+    <RowGroup>
+      {offersSpot && (
+        <Row
+          icon="umbrella-beach-outline"
+          title={lastSpot.label}
+          subtitle={t('menu.scan.lastSpot', { area: lastSpot.area })}
+          onPress={() => onChoose(lastSpot.tagCode)}
+        />
+      )}
+      {offersVilla && (
+        <Row
+          icon="home-variant-outline"
+          title={t('menu.scan.villa')}
+          onPress={() => onChoose(null)}
+        />
+      )}
+    </RowGroup>
+  );
+}
 
 /** Chooses where the cart is delivered or, with `?order=`, moves an order that is under way. */
 export function ScanScreen() {
   const { t } = useTranslation();
   const { order: orderId } = useLocalSearchParams();
-  const lastSpot = useCart((state) => state.lastSpot);
-  const move = useMoveOrder(orderId);
-  const nameOf = useDestinationName();
+  const { choose, isChoosing, error, clearError, isKnownBad } = useDestinationChoice(orderId);
   const [typed, setTyped] = useState('');
-  // Kept through the next try, so that the message doesn't flicker as the camera reads again.
-  const [failure, setFailure] = useState(null);
-  const leave = () => goBack(orderId ? `/orders/${orderId}` : '/cart');
-
-  const choice = useMutation({
-    /** `tag` is what was scanned or typed, or null for the villa. */
-    async mutationFn(tag) {
-      const spot = tag === null ? null : await readTag(tag);
-      if (!orderId) return cart.deliverTo(spot);
-      const order = await move.mutateAsync(spot);
-      return toast(t('menu.scan.moved', { place: nameOf(order) }));
-    },
-  });
-
-  function choose(tag) {
-    if (choice.isPending || choice.isSuccess) return;
-    choice.mutate(tag, {
-      onSuccess() {
-        haptics.tap();
-        leave();
-      },
-      onError(error) {
-        if (error.error !== 'wrong_status') return setFailure({ tag, error });
-        toast(t('menu.scan.tooLate'), 'info');
-        return leave();
-      },
-    });
-  }
-  const isKnownBad = (tag) => failure?.tag === tag && failure.error.error === 'tag_not_recognised';
   const submit = () => typed.trim() && choose(typed);
+
+  function edit(text) {
+    setTyped(text);
+    clearError();
+  }
 
   return (
     <Screen
@@ -57,10 +58,11 @@ export function ScanScreen() {
         <>
           <Input
             label={t('menu.scan.code')}
-            error={failure && describeError(failure.error)}
+            error={error && describeError(error)}
             value={typed}
-            onChangeText={setTyped}
+            onChangeText={edit}
             onSubmitEditing={submit}
+            blurOnSubmit={false}
             autoCapitalize="characters"
             autoComplete="off"
             autoCorrect={false}
@@ -70,28 +72,14 @@ export function ScanScreen() {
           <Button
             label={t('menu.scan.use')}
             disabled={!typed.trim()}
-            loading={choice.isPending}
+            loading={isChoosing}
             onPress={submit}
           />
         </>
       }
     >
       <TagCamera onScan={(tag) => isKnownBad(tag) || choose(tag)} />
-      <RowGroup>
-        {lastSpot && (
-          <Row
-            icon="umbrella-beach-outline"
-            title={lastSpot.label}
-            subtitle={t('menu.scan.lastSpot', { area: lastSpot.area })}
-            onPress={() => choose(lastSpot.tagCode)}
-          />
-        )}
-        <Row
-          icon="home-variant-outline"
-          title={t('menu.scan.villa')}
-          onPress={() => choose(null)}
-        />
-      </RowGroup>
+      <KnownPlaces orderId={orderId} onChoose={choose} />
     </Screen>
   );
 }

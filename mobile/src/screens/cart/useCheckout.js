@@ -35,17 +35,23 @@ export function useCheckout(menu) {
   const needsSpot = useMe().data?.stay.villaHeld === false && !spot;
 
   const placing = useMutation({
-    // The order is fixed before the allergy question, so that what is sent is what the guest saw.
-    async mutationFn({ order, acceptedConflicts }) {
-      if (!(await confirmConflicts(acceptedConflicts, { party, items: menu.items }))) return;
-
-      await outbox.add('order', { ...order, acceptedConflicts }, clientId);
+    async mutationFn({ order, id }) {
+      await outbox.add('order', order, id);
       haptics.success();
-      router.replace(`/orders/${clientId}`);
+      router.replace(`/orders/${id}`);
       cart.startAfresh();
     },
     onError: toastError,
   });
+
+  // The order is fixed before the allergy question, so that what is sent is what the guest saw.
+  async function place() {
+    const acceptedConflicts = allergyConflicts(party, lines);
+    const queued = lines.map((line) => queuedLine(line, party));
+    const order = { lines: queued, spot, totalIdr, acceptedConflicts };
+    if (await confirmConflicts(acceptedConflicts, { party, items: menu.items }))
+      placing.mutate({ order, id: clientId });
+  }
 
   return {
     lines,
@@ -53,10 +59,6 @@ export function useCheckout(menu) {
     needsSpot,
     canPlace: lines.length > 0 && !needsSpot && !lines.some((line) => line.problem),
     isPlacing: placing.isPending,
-    place: () =>
-      placing.mutate({
-        order: { lines: lines.map((line) => queuedLine(line, party)), spot, totalIdr },
-        acceptedConflicts: allergyConflicts(party, lines),
-      }),
+    place,
   };
 }

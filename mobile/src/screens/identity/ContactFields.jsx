@@ -17,17 +17,18 @@ export function EmailField({ own, ...props }) {
   );
 }
 
-export function ContactFields({ control, emailHint, own }) {
+export function ContactFields({ control, emailHint, own, onSubmit }) {
   const { t } = useTranslation();
   return (
     <>
-      <EmailField control={control} hint={emailHint} own={own} />
+      <EmailField control={control} hint={emailHint} own={own} onSubmitEditing={onSubmit} />
       <TextField
         control={control}
         name="phone"
         label={t('identity.fields.phone')}
         inputMode="tel"
         autoComplete={own ? 'tel' : 'off'}
+        onSubmitEditing={onSubmit}
       />
     </>
   );

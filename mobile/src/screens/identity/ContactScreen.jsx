@@ -13,7 +13,12 @@ function ContactForm({ guest }) {
 
   return (
     <>
-      <ContactFields own control={form.control} emailHint={t('identity.profile.emailHint')} />
+      <ContactFields
+        own
+        control={form.control}
+        emailHint={t('identity.profile.emailHint')}
+        onSubmit={saveButton.onPress}
+      />
       <FormError form={form} />
       <Button {...saveButton} />
     </>
