@@ -100,6 +100,18 @@ test('an allergy conflict is ordered only once the guest confirms it', async ({ 
   await expect(card).toContainText('Contains peanuts · Mia · guest confirmed');
 });
 
+test('a dish’s own allergen is put down to the dish, whatever its name', async ({
+  startResort,
+}) => {
+  const resort = await startResort();
+  await deskAdds(resort, ['allergy_soy']);
+  const phone = await resort.open('anna', { path: '/order' });
+  await button(phone, /^Nasi goreng/).click();
+  await expect(phone.getByRole('dialog').getByRole('alert')).toContainText(
+    /Anna is allergic to soy.*This dish contains soy/,
+  );
+});
+
 test('an offline edit that loses holds the order until it is sent again', async ({
   startResort,
 }) => {
@@ -107,6 +119,7 @@ test('an offline edit that loses holds the order until it is sent again', async 
   const phone = await openAndGoOffline(resort);
   await addNeed(phone, 'Anna Müller', 'Sesame');
   await expect(shown(phone, 'Not with the kitchen yet')).toBeVisible();
+  await expect(shown(phone, 'The kitchen gets it as soon as you’re connected')).toBeVisible();
   await look(phone, 'dietary-unsent');
   await button(phone, 'Back').click();
   await button(phone, /^Place order/).click();
@@ -209,6 +222,7 @@ test('Home asks once, and a guest adds a child with an allergy', async ({ startR
   await button(phone, 'Add to my stay').click();
   await tick(phone, 'Eggs');
   await button(phone, 'Save').click();
+  await expect(shown(phone, /^Saved$/)).toBeVisible();
   await expect(button(phone, /^Hana Tanaka/)).toContainText('Egg allergy');
 
   const cook = await resort.open('kitchen', { path: '/staff/needs' });

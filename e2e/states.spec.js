@@ -68,7 +68,7 @@ const routesOf = ({ order, threadId }) => ({
 /** Routes whose job needs no data, and what each offers meanwhile. */
 const ALWAYS_USABLE = {
   anna: { '/home': 'Mini bar restock', '/scan': 'Or enter the code on the tag' },
-  admin: { '/staff': 'Front desk', '/staff/admin': 'Villas' },
+  admin: { '/staff': 'Front desk', '/staff/admin': 'Villas', '/staff/account': 'New password' },
 };
 
 async function checkUsableRoutes({ page, visit, answer }, routes = {}) {
@@ -123,6 +123,18 @@ test('a restock can be asked for though earlier ones cannot be loaded', async ({
 
   answer();
   await button(page, 'Restock my mini bar').click();
+  await expect(shown(page, 'Housekeeping has your request')).toBeVisible();
+});
+
+test('a restock says that it is being sent until housekeeping has it', async ({ startResort }) => {
+  const page = await (await startResort()).open('anna', { path: '/restock' });
+  await expect(button(page, 'Restock my mini bar')).toBeVisible();
+  const sending = new Promise((resolve) => page.route('**/requests', resolve, { times: 1 }));
+  await press(page, 'Restock my mini bar');
+  await expect(shown(page, 'Sending your request')).toBeVisible();
+  await look(page, 'state-restock-sending');
+
+  await (await sending).fallback();
   await expect(shown(page, 'Housekeeping has your request')).toBeVisible();
 });
 

@@ -16,6 +16,7 @@ test.each([
   ['relativeDay', '2027-03-10', 'Today', 'Hari ini'],
   ['relativeDay', '2027-03-10T16:00:00Z', 'Tomorrow', 'Besok'],
   ['relativeDay', '2027-03-12', 'Fri 12 Mar', 'Jum 12 Mar'],
+  ['relativeTime', '2027-03-10T16:00:00Z', 'Tomorrow 00:00', 'Besok 00:00'],
   ['duration', 90, '90 min', '90 mnt'],
   ['duration', 150, '2 h 30 min', '2 jam 30 mnt'],
 ])('%s(%s) reads %s, and %s', (name, value, english, indonesian) => {

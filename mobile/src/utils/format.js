@@ -21,6 +21,11 @@ export function createFormat({ utcOffset, language, t }) {
   const day = calendar('EEE d\u00A0MMM');
   const time = (instant) => resortTimeOfDay(timeOf(instant), utcOffset);
 
+  function relativeDay(value) {
+    const near = NEAR_DAYS[(Date.parse(dateOf(value)) - Date.parse(dateOf(now()))) / DAY];
+    return near ? t(near) : day(value);
+  }
+
   return {
     money: (amount) => formatIdr(amount, language),
     today: () => dateOf(now()),
@@ -30,10 +35,8 @@ export function createFormat({ utcOffset, language, t }) {
     month: calendar('MMMM yyyy'),
     weekday: calendar('EEE'),
     dateTime: (instant) => `${day(instant)}, ${time(instant)}`,
-    relativeDay(value) {
-      const near = NEAR_DAYS[(Date.parse(dateOf(value)) - Date.parse(dateOf(now()))) / DAY];
-      return near ? t(near) : day(value);
-    },
+    relativeDay,
+    relativeTime: (instant) => `${relativeDay(instant)} ${time(instant)}`,
     duration(totalMinutes) {
       if (totalMinutes < 120) return t('common.minutes', { minutes: totalMinutes });
       const hours = t('common.hours', { hours: Math.floor(totalMinutes / 60) });

@@ -9,7 +9,7 @@ import { allergenOf, foodName, hangsOnReview, namesOf, needList, shortName } fro
 
 const sentences = (list) => [...new Set(list)].join(' ');
 
-function Conflicts({ flags, item, party }) {
+function Conflicts({ flags, party }) {
   const { t } = useTranslation();
   const who = ({ name, need }) =>
     isAllergy(need)
@@ -17,7 +17,7 @@ function Conflicts({ flags, item, party }) {
       : t('dietary.dish.unsuitable', { name: shortName(name, party), need: needList(t, [need]) });
   const why = ({ tag, optionName }) =>
     t(isTrace(tag) ? 'dietary.dish.mayContain' : 'dietary.dish.contains', {
-      source: optionName ?? item.name,
+      source: optionName ?? t('dietary.dish.itself'),
       food: foodName(t, tag).toLowerCase(),
     });
   return (
@@ -61,7 +61,7 @@ export function DishWarning({ item, optionIds, forGuestId, party }) {
 
   return (
     <Stack gap="sm">
-      {conflicts.length > 0 && <Conflicts flags={conflicts} item={item} party={party} />}
+      {conflicts.length > 0 && <Conflicts flags={conflicts} party={party} />}
       {awaitingReview.length > 0 && (
         <Notice
           tone="warning"

@@ -25,7 +25,6 @@ export function BookingCard({ booking, mayCancel }) {
   const details = [
     unitPriceIdr > 0 && booking.status !== 'cancelled' && format.money(unitPriceIdr * partySize),
     partySize > 1 && t('bookings.guests', { count: partySize }),
-    staffName && t('bookings.with', { name: staffName }),
   ].filter(Boolean);
 
   async function cancel() {
@@ -51,6 +50,9 @@ export function BookingCard({ booking, mayCancel }) {
             {format.relativeDay(start)} · {format.time(start)}–{format.time(end)}
           </Text>
           {details.length > 0 && <Text variant="small">{details.join(' · ')}</Text>}
+          {staffName ? (
+            <Text variant="small">{t('bookings.with', { name: staffName })}</Text>
+          ) : null}
         </Stack>
       </Inline>
       {note ? <Text variant="small">“{note}”</Text> : null}
@@ -62,6 +64,7 @@ export function BookingCard({ booking, mayCancel }) {
             label={t('bookings.cancel.label')}
             loading={cancellation.isPending}
             onPress={cancel}
+            style={styles.cancel}
           />
         )}
       </Inline>
@@ -78,4 +81,7 @@ export function BookingCard({ booking, mayCancel }) {
   );
 }
 
-const styles = StyleSheet.create({ card: { padding: spacing.md } });
+const styles = StyleSheet.create({
+  card: { padding: spacing.md },
+  cancel: { marginHorizontal: -spacing.sm, marginVertical: -spacing.xs },
+});

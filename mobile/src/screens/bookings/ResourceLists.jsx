@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useResources } from '../../api/bookings';
-import { Card, EmptyState, QueryState, Screen, Text } from '../../components';
+import { Card, EmptyState, QueryState, Screen } from '../../components';
 import { spacing } from '../../theme';
 import { TYPE_ICONS } from './ResourcePicture';
 import { ResourceSummary } from './ResourceSummary';
@@ -34,9 +34,7 @@ function ResourceList({ type }) {
               onPress={() => router.push(`/book/${resource.id}?type=${type}`)}
               style={styles.card}
             >
-              <ResourceSummary resource={resource}>
-                <Text variant="strong">{resource.name}</Text>
-              </ResourceSummary>
+              <ResourceSummary showName resource={resource} />
             </Card>
           ))
         }

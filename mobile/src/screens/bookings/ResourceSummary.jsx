@@ -3,8 +3,8 @@ import { Badge, Inline, Stack, Text } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { ResourcePicture } from './ResourcePicture';
 
-/** `children` are the lines of text beside the picture, above the price. */
-export function ResourceSummary({ resource, children }) {
+/** Without its name, which a screen's title may already give, the price leads. */
+export function ResourceSummary({ resource, showName }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { capacity, durationMin, priceIdr } = resource;
@@ -15,8 +15,8 @@ export function ResourceSummary({ resource, children }) {
     <Inline gap="md">
       <ResourcePicture of={resource} size={84} />
       <Stack gap="xs" grow>
-        {children}
-        <Text variant="smallStrong" color="navy">
+        {showName && <Text variant="strong">{resource.name}</Text>}
+        <Text variant={showName ? 'smallStrong' : 'heading'} color="navy">
           {priceIdr === 0 ? t('bookings.complimentary') : priceLine}
         </Text>
         <Inline wrap gap="xs">

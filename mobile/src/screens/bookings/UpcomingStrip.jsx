@@ -26,7 +26,7 @@ export function UpcomingStrip() {
           {resourceName}
         </Text>
         <Text variant="small">
-          {format.relativeDay(start)} {format.time(start)}
+          {format.relativeTime(start)}
           {partySize > 1 && ` · ${t('bookings.guests', { count: partySize })}`}
         </Text>
         {status === 'requested' && <BookingStatus status={status} />}

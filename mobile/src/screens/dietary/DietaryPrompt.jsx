@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useParty } from '../../api/dietary';
 import { Card, Row } from '../../components';
 import { OpenQuestions } from '../../components/dietary';
@@ -7,6 +8,7 @@ import { needsPath } from '../../components/dietary/KitchenWillSee';
 import { Answers } from '../../components/dietary/Question';
 import { createPersonalStore } from '../../stores/personalStore';
 import { usePerson, useStayEnded } from '../../stores/session';
+import { spacing } from '../../theme';
 
 const usePrompt = createPersonalStore('dietaryPrompt', () => ({ answered: false }));
 
@@ -27,7 +29,7 @@ function FirstQuestion() {
     router.push(needsPath(party));
   };
   return (
-    <Card>
+    <Card style={styles.card}>
       <Row
         icon="chef-hat"
         title={t('dietary.prompt.title')}
@@ -49,3 +51,5 @@ export function DietaryPrompt() {
     </>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: spacing.md } });

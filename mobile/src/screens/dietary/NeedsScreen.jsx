@@ -3,10 +3,19 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { queueEdit, useParty } from '../../api/dietary';
 import { useMe } from '../../api/me';
-import { Button, EmptyState, goBack, QueryState, Screen, toastError } from '../../components';
+import {
+  Button,
+  EmptyState,
+  goBack,
+  QueryState,
+  Screen,
+  toast,
+  toastError,
+} from '../../components';
 import { OpenQuestions } from '../../components/dietary';
 import { NotSentBadge } from '../../components/dietary/NeedsSummary';
 import { haptics } from '../../services/haptics';
+import { isOnline } from '../../stores/connection';
 import { NeedsFields, useNeedsForm } from './NeedsForm';
 
 function Editor({ person }) {
@@ -15,7 +24,11 @@ function Editor({ person }) {
 
   const save = onEdit(async (edit) => {
     try {
-      if (!changesNothing(changesIn(edit))) await queueEdit(person, edit);
+      if (!changesNothing(changesIn(edit))) {
+        await queueEdit(person, edit);
+        if (isOnline()) toast(t('common.saved'));
+        else toast(t('dietary.savedOffline'), 'info');
+      }
       haptics.success();
       markSaved();
       goBack('/profile');

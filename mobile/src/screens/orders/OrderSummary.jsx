@@ -15,8 +15,8 @@ function SummaryLine({ line }) {
 
   return (
     <Stack gap="none">
-      <Inline spread style={styles.top}>
-        <Text variant="small" color="ink" style={struck}>
+      <Inline wrap style={styles.line}>
+        <Text variant="small" color="ink" style={[styles.name, struck]}>
           {line.qty} × {line.name}
         </Text>
         <Text variant="small" style={[styles.amount, struck]}>
@@ -61,7 +61,8 @@ export function OrderSummary({ parts, total }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  top: { alignItems: 'flex-start' },
-  amount: { flexShrink: 0 },
+  line: { alignItems: 'flex-start', rowGap: 0 },
+  name: { flexGrow: 1, flexBasis: '50%' },
+  amount: { marginLeft: 'auto' },
   voided: { textDecorationLine: 'line-through' },
 });

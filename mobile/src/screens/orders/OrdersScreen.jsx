@@ -38,7 +38,7 @@ function PastOrder({ order }) {
     <Card style={styles.past}>
       <Row
         title={t('menu.order.title', { number })}
-        subtitle={`${format.relativeDay(createdAt)} ${format.time(createdAt)}`}
+        subtitle={format.relativeTime(createdAt)}
         trailing={<StatusBadge status={status} />}
         onPress={() => router.navigate(`/orders/${id}`)}
       />
@@ -103,5 +103,5 @@ export function OrdersScreen() {
 const styles = StyleSheet.create({
   past: { paddingTop: spacing.md, paddingBottom: spacing.xs },
   foot: { minHeight: sizes.touch, marginTop: -spacing.xs },
-  again: { marginRight: -spacing.md },
+  again: { marginHorizontal: -spacing.md },
 });

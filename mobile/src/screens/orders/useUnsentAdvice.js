@@ -33,7 +33,7 @@ export function useUnsentAdvice(entry, payload) {
 
     checking: () => ({
       message: t('menu.unsent.checking.message'),
-      actions: [{ label: t('common.retry'), variant: 'secondary', onPress: outbox.wake }],
+      actions: [action('checkNow', outbox.wake, { variant: 'secondary' })],
     }),
 
     stale: () => ({

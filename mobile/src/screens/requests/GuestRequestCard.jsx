@@ -25,7 +25,7 @@ export function GuestRequestCard({ request, onPress }) {
     <Card onPress={onPress}>
       <Inline spread wrap>
         <RequestStatus status={status} />
-        <Text variant="small">{`${format.relativeDay(createdAt)} ${format.time(createdAt)}`}</Text>
+        <Text variant="small">{format.relativeTime(createdAt)}</Text>
       </Inline>
       <Text numberOfLines={onPress && 3}>{body ?? t(`messaging.requests.kinds.${kind}`)}</Text>
     </Card>

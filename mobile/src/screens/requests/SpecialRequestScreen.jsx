@@ -55,7 +55,7 @@ export function SpecialRequestScreen() {
         }
       </PhotoPicker>
 
-      {unsent.length + requests.length > 0 && (
+      {(query.isLoadingError || unsent.length + requests.length > 0) && (
         <SectionHeading title={t('messaging.special.yours')} />
       )}
       {unsent.map((entry) => (
