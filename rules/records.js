@@ -41,6 +41,19 @@ export const staffSchema = z.object({
 
 export const villaSchema = z.object({ id: id.optional(), number: text(20), archived });
 
+const doorNumber = z.int().min(1).max(9999);
+
+export const villaRangeSchema = z
+  .object({ first: doorNumber, last: doorNumber })
+  .refine(
+    ({ first, last }) => first <= last,
+    fault('last', 'lastBeforeFirst', 'The last number can’t be below the first'),
+  )
+  .refine(
+    ({ first, last }) => last - first < 200,
+    fault('last', 'tooManyVillas', 'Add at most 200 villas at a time'),
+  );
+
 export const spotSchema = z.object({
   id: id.optional(),
   tagCode: text(40)

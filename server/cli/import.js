@@ -3,6 +3,7 @@ import { readFile, stat } from 'node:fs/promises';
 import { Argument, Option } from 'commander';
 
 import { IMPORT_KINDS, importFile } from '../controllers/imports.js';
+import { inWords } from '../imports/wording.js';
 import { LARGEST_FILE_BYTES } from '../middleware/upload.js';
 import { onResort, resortCommand } from './resortCommand.js';
 
@@ -16,10 +17,13 @@ async function readWithinLimit(path) {
 const describeColumns = ({ columns }) =>
   columns
     .filter(({ heading }) => heading)
-    .map(({ heading, field }) => `${heading} → ${field ?? '(not read)'}`)
+    .map(({ heading, field }) => `${heading} → ${field ? inWords(field) : '(not read)'}`)
     .join(', ');
 
-const show = (value) => [value].flat().join(' ') || 'none';
+function show(value) {
+  if (typeof value === 'boolean') return value ? 'yes' : 'no';
+  return String((Array.isArray(value) ? value.map(inWords).join(', ') : value) ?? '') || 'none';
+}
 
 const describeStep = (verb, describeChange) => (step) =>
   `${verb} ${step.title}: ${step.changes.map(describeChange).join('; ')}`;
@@ -46,12 +50,15 @@ function describeSuccess(report) {
     `Columns: ${describeColumns(report)}`,
     report.dates && `Dates are read ${report.dates === 'dmy' ? 'day' : 'month'} first.`,
     ...(report.imported ? [] : report.added).map(
-      describeStep('Add', ({ field, to }) => `${field} ${show(to)}`),
+      describeStep('Add', ({ field, to }) => `${inWords(field)} ${show(to)}`),
     ),
     ...report.changed.map(
-      describeStep('Change', ({ field, from, to }) => `${field} ${show(from)} → ${show(to)}`),
+      describeStep(
+        'Change',
+        ({ field, from, to }) => `${inWords(field)} ${show(from)} → ${show(to)}`,
+      ),
     ),
-    ...report.removals.map(({ title, tags }) => `Removed from ${title}: ${tags.join(', ')}`),
+    ...report.removals.map(({ title, tags }) => `Removed from ${title}: ${show(tags)}`),
     ...report.notes.map(({ message }) => message),
     report.imported ? `Imported: ${counts}` : `Dry run, so nothing was saved: ${counts}`,
   ];

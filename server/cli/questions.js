@@ -1,6 +1,12 @@
 import { createInterface } from 'node:readline';
 import { Writable } from 'node:stream';
 
+function describeLength({ code, minimum, maximum }) {
+  if (code === 'too_big') return `Use at most ${maximum} characters`;
+  if (code !== 'too_small') return undefined;
+  return minimum > 1 ? `Use at least ${minimum} characters` : 'This can’t be empty';
+}
+
 /** Runs `interview(ask)`. `ask(question, schema, {secret})` repeats until the schema takes the answer. */
 export async function withQuestions(interview) {
   let muted = false;
@@ -22,7 +28,7 @@ export async function withQuestions(interview) {
     if (secret) console.log();
     if (done) throw new Error(`No answer was given for “${question}”, so nothing was changed.`);
 
-    const answer = schema.safeParse(value);
+    const answer = schema.safeParse(value, { error: describeLength });
     if (answer.success) return value;
     console.log(answer.error.issues[0].message);
     return ask(question, schema, { secret });

@@ -97,8 +97,6 @@ async function readFile(
   const { headerRow, columns, rows } = sheet;
   const findings = new Findings(columns);
   const read = { headerRow, columns, findings };
-  if (sheet.unreadSheets?.length > 0)
-    findings.note('unread_sheets', { name: sheet.name, others: sheet.unreadSheets.join(', ') });
 
   checkLayout(sheet, fields, findings);
   if (findings.problemCount > 0) return read;

@@ -1,6 +1,7 @@
 import { NOTES, PROBLEMS } from './wording.js';
 
 const MOST_PROBLEMS_LISTED = 100;
+const MOST_NAMES_NOTED = 20;
 const LONGEST_QUOTE = 80;
 
 /** Thrown by whatever reads a cell. `code` is a key of `PROBLEMS`. */
@@ -40,6 +41,14 @@ export class Findings {
 
   note(code, details) {
     this.notes.push({ code, ...details, message: NOTES[code](details) });
+  }
+
+  /** One note for all of `list`, which names the first few. */
+  noteList(code, list, details) {
+    if (list.length === 0) return;
+    const more = list.length > MOST_NAMES_NOTED ? '…' : '';
+    const names = list.slice(0, MOST_NAMES_NOTED).join(', ') + more;
+    this.note(code, { count: list.length, names, ...details });
   }
 
   noteCount(code, count) {

@@ -8,6 +8,8 @@ const SPREADSHEET_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|#+)$/;
 
 export function checkLayout(sheet, fields, findings) {
   const { columns, headerRow: row } = sheet;
+  findings.noteList('unread_sheets', sheet.unreadSheets ?? [], { name: sheet.name });
+  findings.noteList('totals', sheet.totalsRows);
   if (sheet.badQuoteRow) return findings.problem('bad_quote', { row: sheet.badQuoteRow });
   if (sheet.filledRows === 0) return findings.problem('no_rows');
 

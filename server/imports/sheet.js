@@ -7,6 +7,15 @@ import { isWorkbook, openWorkbook } from './workbook.js';
 const LONGEST_SAMPLE = 80;
 const SAYS_NOTHING = /^([-–—?]+|n\/a)$/i;
 
+const TOTAL = /^((grand |sub[ -]?)?totals?|jumlah)( \p{L}+)?[ :]*[\d.,]*$/iu;
+const AMOUNT = /^(rp\.?|idr)? ?[\d.,]+(,-|k| idr)?$/i;
+
+/** A report's last line: a word such as "Total", and nothing else but numbers. */
+function isTotals(cells) {
+  const [label, ...others] = cells.filter((cell) => cell && !AMOUNT.test(cell));
+  return others.length === 0 && TOTAL.test(label);
+}
+
 function checkedAndTidied(cells) {
   if (cells.length > MOST_COLUMNS) throw refuseFile('too_many_columns');
   if (cells.some((cell) => cell?.length > LONGEST_CELL)) throw refuseFile('long_cell');
@@ -33,7 +42,14 @@ export async function readSheet(bytes, fields, chosenFields) {
   const { header, eachRow, ...about } = await open(bytes, fields);
   if (header.cells.length > MOST_COLUMNS) throw refuseFile('too_many_columns');
   const columns = assignColumns(header.cells, fields, chosenFields);
-  const sheet = { ...about, headerRow: header.number, columns, rows: [], filledRows: 0 };
+  const sheet = {
+    ...about,
+    headerRow: header.number,
+    columns,
+    rows: [],
+    totalsRows: [],
+    filledRows: 0,
+  };
   // Printed reports repeat their headings on each page.
   const isHeader = (cells) => header.cells.every((heading, index) => cells[index] === heading);
 
@@ -43,6 +59,11 @@ export async function readSheet(bytes, fields, chosenFields) {
     const cells = checkedAndTidied(written);
     if (!cells.some(Boolean) || isHeader(cells)) return;
     if (++sheet.filledRows > MOST_ROWS) throw refuseFile('too_many_rows');
+
+    if (isTotals(cells)) {
+      sheet.totalsRows.push(row);
+      return;
+    }
 
     columns.forEach((column, index) => {
       column.sample ||= readText(cells[index] ?? '').slice(0, LONGEST_SAMPLE);

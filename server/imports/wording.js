@@ -1,7 +1,7 @@
 // The command line's words. The app words the same codes in its own languages.
 
 /** `priceIdr` is "price", `fullName` "full name" and `contains_milk` "contains milk". */
-const inWords = (key) =>
+export const inWords = (key) =>
   key
     .replace(/Idr$/, '')
     .replace(/_|(?=[A-Z])/g, ' ')
@@ -45,7 +45,7 @@ export const PROBLEMS = {
 };
 
 export const NOTES = {
-  new_outlet: ({ name, open, close }) => `${name} is a new outlet. It opens ${open} to ${close}.`,
+  new_outlet: ({ names, open, close }) => `New outlets, open ${open} to ${close}: ${names}.`,
   outlet_restored: ({ name }) => `${name} was archived, and is back on the menu.`,
   unreviewed: ({ count }) => `Dishes whose allergens the kitchen has yet to review: ${count}.`,
   status_kept: ({ count }) =>
@@ -58,7 +58,8 @@ export const NOTES = {
     `Someone new joins the stay of ${names}. If the booking changed hands, remove the earlier guest at the Front desk.`,
   unread_allergens: ({ heading }) =>
     `The column “${heading}” seems to be about allergens or diets, and was not read.`,
-  unread_sheets: ({ name, others }) => `Only the sheet “${name}” was read, not ${others}.`,
+  unread_sheets: ({ name, names }) => `Only the sheet “${name}” was read, not ${names}.`,
+  totals: ({ names }) => `Rows of totals, left out: ${names}.`,
   dates_maybe_swapped: () =>
     'Some dates are text and some are Excel’s own. Excel may have swapped days and months: check them.',
 };

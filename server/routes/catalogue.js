@@ -17,7 +17,7 @@ import {
   editStaffMember,
   listStaff,
 } from '../controllers/catalogue/staffMembers.js';
-import { saveVillas } from '../controllers/catalogue/villas.js';
+import { addVillaRange, saveVillas } from '../controllers/catalogue/villas.js';
 import { admins, staff } from './roles.js';
 
 /** List, create and edit, for admins. `own` holds what differs for this kind of record. */
@@ -62,6 +62,12 @@ export const routes = [
     create: { run: createStaffMember },
     edit: { run: editStaffMember },
   }),
+  {
+    route: 'POST /staff/villas/range',
+    allow: admins,
+    input: records.villaRangeSchema,
+    run: addVillaRange,
+  },
   {
     route: 'POST /staff/slots/weekly',
     allow: admins,

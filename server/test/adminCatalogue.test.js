@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
+import { createClient } from './support/clients.js';
 import { placeOrder } from './support/orders.js';
 import { ids, PASSWORD } from './support/sampleResort.js';
 import { resortFor } from './support/startResort.js';
@@ -178,6 +179,37 @@ for (const change of [
       .expect(200);
   });
 }
+
+test('a new password lets in someone who was locked out', async (t) => {
+  const { resort, admin } = await asAdmin(t);
+  const signIn = (password) =>
+    createClient(resort.url).post('/auth/session', { username: 'kitchen', password });
+  for (let tries = 0; tries < 10; tries += 1) await signIn('forgotten').expect(401);
+  await signIn(PASSWORD).expect(429);
+
+  await admin.patch(`/staff/members/${ids.kitchen}`, { password: 'a fresh password' }).expect(200);
+  await signIn('a fresh password').expect(200);
+});
+
+test('a range of villas adds only the numbers that are missing', async (t) => {
+  const { admin } = await asAdmin(t);
+  const add = (first, last) => admin.post('/staff/villas/range', { first, last });
+  await admin.post('/staff/villas', { number: '08' }).expect(201);
+
+  await add(6, 10).expect(200, { changed: 2, skipped: 3 });
+  await add(6, 10).expect(200, { changed: 0, skipped: 5 });
+  for (const last of [5, 206]) assert.equal((await add(6, last).expect(400)).body.field, 'last');
+  const { villas } = (await admin.get('/staff/villas')).body;
+  assert.deepEqual(villas.map(({ number }) => number).sort(), [
+    '08',
+    '10',
+    '12',
+    '3',
+    '6',
+    '7',
+    '9',
+  ]);
+});
 
 test('spot tags have random codes, and print as links that end in them', async (t) => {
   const { resort, admin } = await asAdmin(t);

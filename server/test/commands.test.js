@@ -15,6 +15,7 @@ test('init asks until the answers are good, and the first admin can then sign in
   const { code, output } = await concierge(place, ['init'], { input: answers.join('\n') });
   assert.equal(code, 0, output);
   assert.match(output, /Write the offset like \+08:00/);
+  assert.match(output, /Use at least 10 characters/);
 
   const server = await spawnServer(place);
   const nobody = createClient(server.url);

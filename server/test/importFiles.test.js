@@ -62,6 +62,13 @@ test('a file gives the same dishes however it was saved', async (t) => {
       HEADINGS,
       DISHES[1],
     ]),
+    'rows of totals': text([
+      HEADINGS,
+      DISHES[0],
+      ['Subtotal Kitchen', '', 'Rp 85.000'],
+      DISHES[1],
+      ['', 'JUMLAH:', 125_000],
+    ]),
     'a remark in a column of its own': text([
       [...HEADINGS, 'Notes'],
       ...DISHES,
@@ -72,6 +79,20 @@ test('a file gives the same dishes however it was saved', async (t) => {
     'a workbook with a cover sheet': await workbook(['Cover', [['Spring menu']]], ['Menu', table]),
   };
   for (const [how, file] of Object.entries(savings)) assert.deepEqual(await read(file), clean, how);
+});
+
+test('a row of totals is left out and named, but a dish called Total is not', async (t) => {
+  const { preview } = await menuImporter(t);
+  const file = text([HEADINGS, ['Kitchen', 'Total', 50_000, 'none'], ['Total', 1, 50_000]]);
+  const { added, notes } = await preview([file]);
+  assert.deepEqual(
+    added.map(({ title }) => title),
+    ['Total · Kitchen'],
+  );
+  assert.deepEqual(
+    notes.map(({ message }) => message),
+    ['Rows of totals, left out: 3.'],
+  );
 });
 
 test('a lone accent is read rightly, however much plain text is around it', async (t) => {
@@ -197,7 +218,7 @@ test('the command imports while the server runs, after a dry run that saves noth
   await writeFile(path, text(table));
   assert.match(
     (await concierge(resort, ['import', 'menu', path, '--dry-run'])).output,
-    /Add Papaya juice/,
+    /Add Papaya juice · Juice Bar: price 40000; allergens reviewed yes/,
   );
   assert.equal(await hasPapaya(), false);
 

@@ -7,6 +7,7 @@ import { findRow, insertRows, updateRow } from '../../models/rows.js';
 import { found } from '../../refusal.js';
 import { hashPassword } from '../signIn/passwords.js';
 import { endSessions } from '../signIn/sessions.js';
+import { clearCounters, per } from '../signIn/throttles.js';
 import { Created, once, transaction } from '../transaction.js';
 import { announceCalendarChange } from './calendarChange.js';
 import { inTheWay, uniqueField } from './saveRecords.js';
@@ -74,6 +75,7 @@ export const editStaffMember = hashingFirst(
     // The app keeps a person's role, and what it let them see, until they sign in again.
     if (!member.active || changesRole || changes.passwordHash)
       await endSessions(tx, { staffId: id });
+    if (changes.passwordHash) await clearCounters(tx, [per.username(member.username)]);
     if (SHOWN_IN_CALENDAR.some((field) => member[field] !== before[field]))
       announceCalendarChange(tx);
     return withoutPassword(member);

@@ -1,7 +1,8 @@
 import { villaSchema } from '@concierge/rules/records';
 import { resortDate } from '@concierge/rules/resortTime';
 
-import { staysToComeIn } from '../../models/catalogue.js';
+import { allRows, staysToComeIn } from '../../models/catalogue.js';
+import { transaction } from '../transaction.js';
 import { inTheWay, isBeingArchived, recordSaver, uniqueField } from './saveRecords.js';
 
 async function requireNoStays({ db, now, resort }, villa) {
@@ -25,4 +26,14 @@ export const saveVillas = recordSaver({
       return villa;
     };
   },
+});
+
+/** Adds a villa for each number that none has yet, so a repeat changes nothing. */
+export const addVillaRange = transaction(async (tx, { first, last }) => {
+  const taken = new Set((await allRows(tx.db, 'villas')).map(({ number }) => Number(number)));
+  const wanted = Array.from({ length: last - first + 1 }, (_, index) => first + index);
+  const edits = wanted.filter((each) => !taken.has(each)).map((each) => ({ number: String(each) }));
+
+  await saveVillas(tx, edits);
+  return { changed: edits.length, skipped: wanted.length - edits.length };
 });

@@ -115,13 +115,12 @@ async function outletsFor(db, records, findings) {
     const edit = stored
       ? { id: stored.id, archived: false }
       : { id: randomUUID(), name, ...NEW_OUTLET_HOURS };
-    findings.note(stored ? 'outlet_restored' : 'new_outlet', {
-      name,
-      ...(!stored && NEW_OUTLET_HOURS),
-    });
+    if (stored) findings.note('outlet_restored', { name });
     outlets.set(nameKey(name), { ...stored, ...edit });
     outletSteps.push({ row, edit });
   }
+  const created = outletSteps.flatMap(({ edit }) => edit.name ?? []);
+  findings.noteList('new_outlet', created, NEW_OUTLET_HOURS);
   return { outlets, outletSteps };
 }
 

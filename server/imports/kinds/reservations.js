@@ -17,8 +17,6 @@ import { stayFinder, stayKey } from './knownStays.js';
 import { planParty } from './party.js';
 import { reservationFields } from './reservationFields.js';
 
-const MOST_NAMES_NOTED = 20;
-
 function villaFinder(villas) {
   const inUse = villas.filter((villa) => !villa.archived);
   const exactly = new Map(inUse.map((villa) => [villa.number, villa]));
@@ -173,8 +171,10 @@ export const reservations = {
     findings.noteCount('status_kept', steps.filter((step) => step.keepsStatus).length);
     const today = resortDate(now(), resort.utcOffset);
     findings.noteCount('overdue', steps.filter((step) => step.inHouseUntil < today).length);
-    const leads = steps.flatMap((step) => step.unnamedLead ?? []).slice(0, MOST_NAMES_NOTED);
-    if (leads.length > 0) findings.note('unnamed_leads', { names: leads.join(', ') });
+    findings.noteList(
+      'unnamed_leads',
+      steps.flatMap((step) => step.unnamedLead ?? []),
+    );
     const nameColumn = (...fields) => fields.find((field) => findings.columnOf(field));
     const columnsOf = {
       villaId: 'villa',

@@ -60,6 +60,7 @@ export const rows = [
     fresh: { name: 'Nyoman Rai', username: 'nyoman', password: PASSWORD, department: 'spa' },
     change: { id: ids.therapist, isAdmin: true },
   }),
+  forAdmins('POST /staff/villas/range', { first: 20, last: 22 }),
   forAdmins('POST /staff/slots/weekly', {
     resourceId: ids.snorkelling,
     from: day(1),
