@@ -143,11 +143,16 @@ test('a weekly pattern fills the calendar, and a booked slot says what is in the
   await choose(page, 'Experience or treatment', 'Balinese massage');
   await field(page, 'Last day').fill(day(6));
   await press(page, 'Sun');
-  await field(page, 'Starts at').fill('1600');
+  await field(page, 'Time 1').fill('16');
+  await press(page, 'Add a time');
+  await page.keyboard.type('1800');
+  await press(page, 'Save');
+  await expect(page.getByText('Write it like 09:30')).toBeVisible();
+  await field(page, 'Time 1').fill('1600');
   await press(page, 'Gede Surya');
   await look(page, 'admin-weekly');
   await press(page, 'Save');
-  await expect(page.getByText('6 slots added')).toBeVisible();
+  await expect(page.getByText('12 slots added')).toBeVisible();
   await expect(page.getByRole('button', { name: '16:00–17:30' })).toContainText('Gede Surya');
 
   await press(page, 'Next day');
@@ -195,6 +200,7 @@ test('an export lost on the way is fetched again, and nothing is posted twice', 
   await orderCoconuts(resort, 'ren', 3);
   const page = await resort.open('front', { path: '/staff/charges' });
   await expect(page.getByText('Charged after check-out')).toBeVisible();
+  await expect(page.getByText('2 charges · Checked out')).toBeVisible();
   await look(page, 'admin-charges');
 
   await page.getByRole('button', { name: 'Villa 7 · Tanaka' }).click();

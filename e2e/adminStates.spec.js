@@ -1,8 +1,9 @@
 import { line, placeOrder } from '../server/test/support/orders.js';
-import { day, ids, sampleResort } from '../server/test/support/sampleResort.js';
+import { day, ids } from '../server/test/support/sampleResort.js';
 import { button, buttonWith, expect, field, look, press, test } from './support/index.js';
 import { reach, reachAndPress, reachAndType } from './support/keyboard.js';
 import { LONG_NAME, withLongNames } from './support/longNames.js';
+import { checkWaitingRoutes, openWithSlowApi } from './support/slowApi.js';
 
 const LONG_DISH = 'Bebek betutu Gilimanuk dengan sambal matah dan plecing kangkung';
 
@@ -63,6 +64,9 @@ test('room charges hold long names in Indonesian, and export by keyboard', async
   await reachAndPress(button(page, 'Kembali'));
   await expect(page.getByText('Semua sudah dibukukan')).toBeVisible();
   await look(page, 'admin-id-all-posted');
+  const saving = page.waitForEvent('download');
+  await reachAndPress(buttonWith(page, 'Unduh'));
+  expect((await saving).suggestedFilename()).toBe('room-charges-1.csv');
 });
 
 test('villas are added one after another, and archived, by keyboard', async ({ startResort }) => {
@@ -73,10 +77,10 @@ test('villas are added one after another, and archived, by keyboard', async ({ s
   await reachAndType(field(page, 'Villa number'), '14');
   await reachAndPress(button(page, 'Save and add another'));
   await expect(field(page, 'Villa number')).toBeFocused();
-  await page.keyboard.type('15');
-  await reachAndPress(button(page, 'Save'));
+  await expect(page.getByText('Villa 14 was added')).toBeVisible();
+  await page.keyboard.type('Villa 15\n');
 
-  await expect(buttonWith(page, 'Villa 15')).toBeVisible();
+  await expect(buttonWith(page, /^Villa 15/)).toBeVisible();
   await reachAndPress(buttonWith(page, 'Villa 14'));
   await reachAndPress(button(page, 'Archive'));
   await reachAndPress(button(page.getByRole('dialog'), 'Archive'));
@@ -84,15 +88,20 @@ test('villas are added one after another, and archived, by keyboard', async ({ s
   await expect(buttonWith(page, /^Villa \d/)).toHaveText([/Villa 14/]);
 });
 
-test('the Tab key reaches every row of a long list, in order', async ({ startResort }) => {
-  const file = sampleResort();
-  const numbers = Array.from({ length: 80 }, (_, index) => String(101 + index));
-  file.villas.push(...numbers.map((number) => ({ number })));
-  const resort = await startResort(file);
+test('many villas are added at once, and the Tab key reaches each in order', async ({
+  startResort,
+}) => {
+  const resort = await startResort();
   const page = await resort.open('admin', { path: '/staff/admin/villas', size: 'tablet' });
+  await press(page, 'Add many villas');
+  await field(page, 'First number').fill('12');
+  await field(page, 'Last number').fill('92');
+  await look(page, 'admin-many-villas');
+  await press(page, 'Save');
+  await expect(page.getByText('80 villas added · 1 was already there')).toBeVisible();
   await reach(buttonWith(page, /Villa 12\b/));
 
-  for (const number of numbers) {
+  for (let number = 13; number <= 92; number += 1) {
     const row = buttonWith(page, `Villa ${number}`);
     await expect(row).toBeAttached();
     await page.keyboard.press('Tab');
@@ -140,4 +149,30 @@ test('the resort’s details wait for the server, and never offer a guessed cloc
   await page.unrouteAll();
   await press(page, 'Try again');
   await expect(buttonWith(page, 'Time at the resort')).toContainText('UTC+08:00');
+});
+
+test('every list and form of the catalogue waits, says when it fails, and recovers', async ({
+  startResort,
+}) => {
+  const resort = await startResort();
+  const lists = {
+    '/staff/admin/outlets': 'Juice Bar',
+    '/staff/admin/spots': 'Sun bed 14',
+    '/staff/admin/experiences': 'Reef snorkelling',
+    '/staff/admin/treatments': 'Balinese massage',
+    '/staff/admin/villas': 'Villa 12',
+    '/staff/admin/staff': 'Ayu Kartika',
+  };
+  const forms = {
+    [`/staff/admin/staff/${ids.admin}`]: 'New password',
+    '/staff/admin/slots/new': 'Therapist or guide',
+    '/staff/admin/weeklySlots/new': 'Gede Surya',
+  };
+  const resortDetails = { '/staff/admin/resort/details': 'UTC+08:00' };
+
+  await Promise.all(
+    [[lists], [forms], [resortDetails, /^\/resort$/]].map(async ([routes, slow]) =>
+      checkWaitingRoutes(await openWithSlowApi(resort, 'admin', slow), routes),
+    ),
+  );
 });

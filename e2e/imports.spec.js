@@ -1,13 +1,14 @@
 import { day } from '../server/test/support/sampleResort.js';
-import { buttonWith, expect, look, test } from './support/index.js';
+import { button, buttonWith, expect, look, test } from './support/index.js';
 import { reach, reachAndPress } from './support/keyboard.js';
 import { LONG_NAME, withLongNames } from './support/longNames.js';
+import { openWithSlowApi, SERVER_ERROR } from './support/slowApi.js';
 
-const importButton = (page) => page.getByRole('button', { name: 'Import', exact: true });
+const importButton = (page) => button(page, 'Import');
 
-async function chooseFile(page, lines) {
+async function chooseFile(page, lines, activate = (target) => target.click()) {
   const chooser = page.waitForEvent('filechooser');
-  await buttonWith(page, /Choose (a|another) file|Pilih berkas/).click();
+  await activate(buttonWith(page, /Choose (a|another) file|Pilih berkas/));
   const file = { name: 'export.csv', mimeType: 'text/csv', buffer: Buffer.from(lines.join('\n')) };
   await (await chooser).setFiles(file);
 }
@@ -40,6 +41,7 @@ test('an admin corrects a column, sees what would be removed, and imports a menu
 
   await expect(admin.getByText('Mango lassi · Juice Bar: Contains milk')).toBeVisible();
   await expect(admin.getByText('Pool Bar is a new outlet')).toBeVisible();
+  await expect(admin.getByText('Removed: Contains milk')).toBeVisible();
   await look(admin, 'import-preview');
   await admin.route('**/staff/imports/menu', (route) => route.abort(), { times: 1 });
   await importButton(admin).click();
@@ -47,7 +49,7 @@ test('an admin corrects a column, sees what would be removed, and imports a menu
   await look(admin, 'import-failed');
   await reachAndPress(importButton(admin));
 
-  await expect(admin.getByText('1 added, 1 changed, 0 unchanged.')).toBeVisible();
+  await expect(admin.getByText('1 added, 1 changed', { exact: true })).toBeVisible();
   await look(admin, 'import-done');
   const { items } = (await (await resort.as('anna')).get('/menu')).body;
   expect(items.find(({ name }) => name === 'Pisang goreng')).toMatchObject({
@@ -56,20 +58,46 @@ test('an admin corrects a column, sees what would be removed, and imports a menu
   });
 });
 
-test('an admin is asked whether the day or the month comes first', async ({ startResort }) => {
+test('arrivals are imported by keyboard, once it is settled that days come first', async ({
+  startResort,
+}) => {
   const resort = await startResort();
-  const admin = await resort.open('admin', { path: '/staff/import?kind=reservations' });
-  await chooseFile(admin, [
-    'Reference,Name,Villa,Arrival,Departure',
-    'A1,Eva Lind,9,04/05/2027,06/05/2027',
-  ]);
+  const admin = await resort.open('admin', { path: '/staff' });
+  await reachAndPress(importButton(admin));
+  await reachAndPress(button(admin, 'Reservations'));
+  await chooseFile(
+    admin,
+    ['Reference,Name,Villa,Arrival,Departure', 'A1,Eva Lind,9,04/05/2027,06/05/2027', 'Total,1'],
+    reachAndPress,
+  );
 
   await expect(admin.getByText('Does the day or the month come first?')).toBeVisible();
   await look(admin, 'import-dates');
-  await buttonWith(admin, 'Day first').click();
+  await reachAndPress(buttonWith(admin, 'Day first'));
   await expect(admin.getByText('Check-in: 4 May 2027')).toBeVisible();
-  await importButton(admin).click();
-  await expect(admin.getByText('Imported', { exact: true })).toBeVisible();
+  await expect(admin.getByText('Row 3 holds totals, and is left out.')).toBeVisible();
+  await reachAndPress(importButton(admin));
+  await expect(admin.getByText('1 added', { exact: true })).toBeVisible();
+  await reachAndPress(button(admin, 'Done'));
+  await expect(button(admin, 'Catalogue')).toBeVisible();
+});
+
+test('a slow preview shows that it is working, and a failed one can be tried again', async ({
+  startResort,
+}) => {
+  const { page, visit, answer } = await openWithSlowApi(await startResort(), 'admin');
+  const spots = ['Label,Area', 'Cabana 2,Pool'];
+  await visit('/staff/import?kind=spots');
+  await chooseFile(page, spots);
+  await expect(button(page, 'Choose a file')).toHaveAttribute('aria-busy', 'true');
+
+  answer(SERVER_ERROR);
+  await expect(page.getByRole('alert')).toContainText('Something went wrong');
+  await look(page, 'state-staff-import');
+  answer();
+  await chooseFile(page, spots);
+  await expect(page.getByText('1 to add')).toBeVisible();
+  await expect(page.getByRole('alert')).toBeHidden();
 });
 
 test('refusals and problems are worded in Indonesian', async ({ startResort }) => {

@@ -43,6 +43,8 @@ export const createRecord = (list, fields) => change(api.post(PATHS[list], field
 
 export const editRecord = (list, id, changes) => change(api.patch(`${PATHS[list]}/${id}`, changes));
 
+export const addVillaRange = (range) => change(api.post('/staff/villas/range', range));
+
 export const applyWeeklyPattern = (pattern) => change(api.post('/staff/slots/weekly', pattern));
 
 export const editResort = (changes) => change(api.patch('/staff/resort', changes), ['resort']);

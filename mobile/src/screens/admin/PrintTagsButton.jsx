@@ -7,7 +7,7 @@ import { printHtml } from '../../services/print';
 import { tagSheetHtml } from './tagSheet';
 
 /** Prints one spot's tag, or a sheet of those in the chosen area, or of all. */
-export function PrintTagsButton({ record, group, isEmpty, style }) {
+export function PrintTagsButton({ record, group, style }) {
   const { t } = useTranslation();
   const resort = useResort();
   const print = useMutation({
@@ -19,7 +19,6 @@ export function PrintTagsButton({ record, group, isEmpty, style }) {
     },
     onError: toastError,
   });
-  if (isEmpty) return null;
 
   return (
     <Button

@@ -55,7 +55,11 @@ export function RecordForm({ kind, title, words, home }) {
           }}
         />
       )}
-      <Fields control={form.control} fields={kind.fields} />
+      <Fields
+        control={form.control}
+        fields={kind.fields}
+        onSubmit={isSubmitting ? undefined : save}
+      />
       {kind.list && !record && (
         <Button
           variant="link"

@@ -1,7 +1,8 @@
 import { matcherFor, searchTextOf } from '@concierge/rules/menuSearch';
 import { useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Chip, ChipRow, EmptyState, Input, listPadding, Stack } from '../../components';
+import { LongList } from '../../components/LongList';
 import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../theme';
 import { isArchived } from './kinds/shared';
@@ -22,7 +23,7 @@ export function RecordList({ kind, records, context, group, onGroup, onOpen }) {
     .map((record) => ({
       id: record.id,
       group: kind.groupOf?.(record, context),
-      ...kind.describe(record, context),
+      ...kind.describe(record, { ...context, group }),
     }));
   const groups = [...new Set([...rows.map((row) => row.group), group].filter(Boolean))];
   const hasGroups = groups.length > 1 || Boolean(group);
@@ -32,10 +33,11 @@ export function RecordList({ kind, records, context, group, onGroup, onOpen }) {
       (!group || row.group === group) &&
       (!search || matches(searchTextOf({ name: row.title, description: row.subtitle }))),
   );
+  const canSearch = records.length >= FEWEST_WORTH_SEARCHING || search !== '';
 
-  const filters = (
+  const filters = (canSearch || hasGroups || hasArchived) && (
     <Stack gap="sm" style={styles.filters}>
-      {(records.length >= FEWEST_WORTH_SEARCHING || search !== '') && (
+      {canSearch && (
         <Input
           hideLabel
           label={t('common.search')}
@@ -69,19 +71,17 @@ export function RecordList({ kind, records, context, group, onGroup, onOpen }) {
     </Stack>
   );
 
-  // FlashList reuses its rows out of order, so the Tab key would miss some.
   return (
-    <FlatList
+    <LongList
       key={columns}
       data={shown}
       numColumns={columns}
       keyExtractor={(row) => row.id}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.list}
-      ListHeaderComponent={filters}
+      ListHeaderComponent={filters || null}
       ListEmptyComponent={<EmptyState icon="magnify" title={t('admin.noMatch')} />}
       renderItem={({ item }) => (
-        <View style={[styles.cell, { width: `${100 / columns}%` }]}>
+        <View style={styles.cell}>
           <RecordRow {...item} onPress={() => onOpen(item.id)} />
         </View>
       )}
@@ -93,6 +93,6 @@ const GUTTER = spacing.xs;
 
 const styles = StyleSheet.create({
   list: { ...listPadding, paddingHorizontal: listPadding.paddingHorizontal - GUTTER },
-  cell: { paddingHorizontal: GUTTER, paddingBottom: 2 * GUTTER },
+  cell: { flexGrow: 1, paddingHorizontal: GUTTER, paddingBottom: 2 * GUTTER },
   filters: { paddingHorizontal: GUTTER, paddingBottom: spacing.md },
 });

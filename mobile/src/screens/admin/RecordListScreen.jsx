@@ -1,26 +1,25 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, EmptyState, Inline, QueryState, Stack, StaffScreen } from '../../components';
+import { Button, EmptyState, QueryState, Stack, StaffScreen } from '../../components';
 import { DayPicker } from '../../components/DayPicker';
-import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../theme';
 import { NotFoundScreen } from '../root/NotFoundScreen';
 import { KINDS } from './kinds';
 import { isArchived } from './kinds/shared';
+import { ListTools } from './ListTools';
 import { RecordList } from './RecordList';
 import { useKind } from './useKind';
 
 export function RecordListScreen() {
   const { kind, name, query, words, context } = useKind();
   const [group, setGroup] = useState();
-  const toolStyle = useLayout().isWide ? styles.tool : styles.fillingTool;
   if (!kind?.list) return <NotFoundScreen />;
 
   const { t, date } = context;
-  const open = (id) =>
+  const open = (id, kindName = name) =>
     router.push({
-      pathname: `/staff/admin/${name}/${id}`,
+      pathname: `/staff/admin/${kindName}/${id}`,
       params: { ...(group && { group }), ...(date && { date }) },
     });
   const records = query.data?.[kind.list].filter(kind.only ?? Boolean).sort(kind.sort);
@@ -41,22 +40,8 @@ export function RecordListScreen() {
         {kind.byDay && (
           <DayPicker date={date} onChange={(picked) => router.setParams({ date: picked })} />
         )}
-        {query.data && (kind.importKind || kind.ListTool) && (
-          <Inline wrap>
-            {kind.ListTool && !mustWait && (
-              <kind.ListTool group={group} isEmpty={records.every(isArchived)} style={toolStyle} />
-            )}
-            {kind.importKind && (
-              <Button
-                compact
-                variant="secondary"
-                icon="file-upload-outline"
-                label={t('admin.import')}
-                style={toolStyle}
-                onPress={() => router.push(`/staff/import?kind=${kind.importKind}`)}
-              />
-            )}
-          </Inline>
+        {query.data && (kind.importKind || !mustWait) && (
+          <ListTools kind={kind} group={group} isEmpty={records.every(isArchived)} onOpen={open} />
         )}
       </Stack>
       <QueryState
@@ -87,6 +72,4 @@ export function RecordListScreen() {
 
 const styles = StyleSheet.create({
   tools: { paddingHorizontal: spacing.xl, paddingBottom: spacing.sm },
-  tool: { paddingHorizontal: spacing.xxl },
-  fillingTool: { flexGrow: 1 },
 });

@@ -14,7 +14,7 @@ export const inOwnWords = (schema) =>
   z.any().transform((values, context) => {
     const { data, error } = schema.safeParse(values, { reportInput: true });
     for (const { message, ...issue } of error?.issues ?? []) {
-      const reason = issue.params?.reason;
+      const reason = issue.format === 'time' && issue.input ? 'time' : issue.params?.reason;
       if (reason) issue.message = i18n.t(`admin.faults.${reason}`);
       else if (issue.code === 'custom') issue.message = message;
       context.addIssue({ input: undefined, ...issue });

@@ -28,12 +28,12 @@ export function useRecordForm(kind, context, home) {
   async function store(values) {
     if (kind.submit) return kind.submit(values, context);
     const fields = toRecord(values, context);
-    if (seen) {
-      const changes = differences(fields, toRecord(initial, context));
-      await editRecord(kind.list, seen.id, { ...changes, seen });
-    } else {
-      await createRecord(kind.list, { ...fields, clientId });
+    if (!seen) {
+      const record = await createRecord(kind.list, { ...fields, clientId });
+      return t('admin.added', { name: kind.describe(record, context).title });
     }
+    const changes = differences(fields, toRecord(initial, context));
+    await editRecord(kind.list, seen.id, { ...changes, seen });
     return t('common.saved');
   }
 

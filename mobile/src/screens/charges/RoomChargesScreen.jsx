@@ -4,6 +4,8 @@ import { useUnpostedStays } from '../../api/roomCharges';
 import {
   Card,
   EmptyState,
+  Icon,
+  Inline,
   QueryState,
   SectionHeading,
   Stack,
@@ -23,16 +25,23 @@ const soonestLeaving = (a, b) =>
 function StayRow({ stay }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const leaving =
+    stay.status === 'checked_out'
+      ? t('admin.charges.checkedOut')
+      : t('admin.charges.checkOut', { day: format.day(stay.checkOut) });
   return (
     <Card
       onPress={() => router.push(`/staff/charges/${stay.id}`)}
       tone={stay.afterCheckOut ? 'danger' : undefined}
     >
-      <Stack gap="xxs">
-        <AmountLine label={stayTitle(t, stay)} value={stay.unpostedIdr} />
-        <Text variant="small">{`${t('admin.charges.count', { count: stay.unpostedCount })} · ${t('admin.charges.checkOut', { day: format.relativeDay(stay.checkOut) })}`}</Text>
-      </Stack>
-      {stay.afterCheckOut && <AfterCheckOutBadge />}
+      <Inline gap="md">
+        <Stack gap="xs" grow>
+          <AmountLine label={stayTitle(t, stay)} value={stay.unpostedIdr} />
+          <Text variant="small">{`${t('admin.charges.count', { count: stay.unpostedCount })} · ${leaving}`}</Text>
+          {stay.afterCheckOut && <AfterCheckOutBadge />}
+        </Stack>
+        <Icon name="chevron-right" size={20} color="muted" />
+      </Inline>
     </Card>
   );
 }

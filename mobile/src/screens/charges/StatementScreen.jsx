@@ -27,7 +27,7 @@ function ChargeRow({ charge }) {
         label={t(`admin.charges.kinds.${charge.kind}`, { number: charge.orderNumber })}
         value={charge.amountIdr}
       />
-      <Text variant="small">{`${format.dateTime(charge.createdAt)} · ${charge.description}`}</Text>
+      <Text variant="small">{`${charge.description}\n${format.dateTime(charge.createdAt)}`}</Text>
       <Inline wrap gap="xs">
         {charge.postingNumber ? (
           <Badge

@@ -14,19 +14,15 @@ import {
   Text,
 } from '../../components';
 import { ImportColumns } from './ImportColumns';
-import { useImportWords } from './useImportWords';
+import { namesCounted, useImportWords } from './useImportWords';
 
 const SHOWN_AT_FIRST = 8;
-const COUNT_TONES = { added: 'success', changed: 'info', unchanged: 'neutral' };
+const COUNT_TONES = { added: 'success', changed: 'warning', unchanged: 'info' };
 
 export function ImportNotes({ notes }) {
-  const { t } = useTranslation();
+  const words = useImportWords();
   return notes.map((note) => (
-    <Notice
-      key={note.message}
-      icon="information-outline"
-      message={t(`imports.notes.${note.code}`, { replace: note })}
-    />
+    <Notice key={note.message} icon="information-outline" message={words.note(note)} />
   ));
 }
 
@@ -39,7 +35,7 @@ function ReportList({ title, entries, total, describe }) {
 
   return (
     <>
-      <SectionHeading title={`${title} · ${total}`} />
+      <SectionHeading title={title} detail={String(total)} />
       <RowGroup>
         {shown.map((entry, index) => (
           <Row key={index} {...describe(entry)} />
@@ -83,7 +79,7 @@ function DateOrder({ value, doubt, onChange }) {
   );
 }
 
-export function ImportPreview({ report, isBusy, onCorrect }) {
+export function ImportPreview({ report, chosenDates, isBusy, onCorrect }) {
   const { t } = useTranslation();
   const words = useImportWords();
   const { counts, problems, problemCount, removals } = report;
@@ -94,8 +90,12 @@ export function ImportPreview({ report, isBusy, onCorrect }) {
     <>
       {isSound && (
         <Inline wrap role="status">
-          {Object.entries(COUNT_TONES).map(([name, tone]) => (
-            <Badge key={name} tone={tone} label={t(`imports.counts.${name}`, counts)} />
+          {namesCounted(counts).map((name) => (
+            <Badge
+              key={name}
+              tone={COUNT_TONES[name]}
+              label={t(`imports.counts.${name}`, counts)}
+            />
           ))}
         </Inline>
       )}
@@ -125,8 +125,8 @@ export function ImportPreview({ report, isBusy, onCorrect }) {
         />
       )}
       {isSound && <ImportNotes notes={report.notes} />}
-      {(doubt || report.dates) && (
-        <DateOrder value={report.dates} doubt={doubt} onChange={(dates) => onCorrect({ dates })} />
+      {(doubt || chosenDates) && (
+        <DateOrder value={chosenDates} doubt={doubt} onChange={(dates) => onCorrect({ dates })} />
       )}
       <Inline wrap gap="xl" style={styles.panes}>
         <Stack style={styles.pane}>

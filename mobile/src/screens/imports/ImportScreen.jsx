@@ -1,12 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { describeError } from '../../api/describeError';
 import { fetchTemplate, useImport, usePreviewImport } from '../../api/imports';
 import {
   Button,
-  Card,
   ChipRow,
+  EmptyState,
+  goBack,
   Notice,
   Row,
   RowGroup,
@@ -17,6 +19,7 @@ import {
 import { saveFile } from '../../services/download';
 import { pickSpreadsheet } from '../../services/spreadsheets';
 import { ImportNotes, ImportPreview } from './ImportPreview';
+import { useImportWords } from './useImportWords';
 
 const KINDS = ['menu', 'reservations', 'spots'];
 
@@ -36,6 +39,45 @@ function Failure({ error }) {
       icon="alert-circle-outline"
       message={words ? t(words) : describeError(error)}
     />
+  );
+}
+
+function Introduction({ kind }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <EmptyState
+        icon="file-table-outline"
+        title={t(`imports.titles.${kind}`)}
+        message={t(`imports.about.${kind}`)}
+        action={{
+          icon: 'download-outline',
+          label: t('imports.template'),
+          onPress: () => saveTemplate(kind).catch(toastError),
+        }}
+      />
+      <Text variant="small" center>
+        {t('imports.formats')}
+      </Text>
+    </>
+  );
+}
+
+function Outcome({ report, onChooseFile }) {
+  const { t } = useTranslation();
+  const words = useImportWords();
+  return (
+    <>
+      <View role="status">
+        <EmptyState
+          icon="check-all"
+          title={t('imports.imported')}
+          message={words.result(report.counts)}
+          action={{ label: t('imports.chooseAnother'), onPress: onChooseFile }}
+        />
+      </View>
+      <ImportNotes notes={report.notes} />
+    </>
   );
 }
 
@@ -64,39 +106,30 @@ function ImportOfKind({ kind, kindChooser }) {
 
   const save = () =>
     saving.mutate(request, {
-      onSuccess: () => setReport(null),
       onError: (failure) => failure.report && setReport(failure.report),
     });
 
-  const footer = report && (
-    <>
-      <Failure error={saving.error} />
-      <Button
-        label={t('imports.import')}
-        disabled={report.problemCount > 0 || preview.isPending}
-        loading={saving.isPending}
-        onPress={save}
-      />
-    </>
-  );
+  function nextStep() {
+    if (saving.data) return { label: t('imports.done'), onPress: () => goBack('/staff') };
+    if (!report)
+      return { label: t('imports.choose'), loading: preview.isPending, onPress: chooseFile };
+    const disabled = report.problemCount > 0 || preview.isPending;
+    return { label: t('imports.import'), disabled, loading: saving.isPending, onPress: save };
+  }
 
   return (
-    <StaffScreen title={t('common.staff.tools.import')} footer={footer}>
-      {kindChooser}
-      {saving.data && (
+    <StaffScreen
+      title={t('common.staff.tools.import')}
+      footer={
         <>
-          <Notice
-            role="status"
-            tone="success"
-            icon="check-circle-outline"
-            title={t('imports.imported')}
-            message={t('imports.result', saving.data.counts)}
-          />
-          <ImportNotes notes={saving.data.notes} />
+          <Failure error={saving.error ?? preview.error} />
+          <Button {...nextStep()} />
         </>
-      )}
-      <Failure error={preview.error} />
-      {report ? (
+      }
+    >
+      {kindChooser}
+      {!report && !saving.data && <Introduction kind={kind} />}
+      {report && !saving.data && (
         <>
           <RowGroup>
             <Row
@@ -106,26 +139,15 @@ function ImportOfKind({ kind, kindChooser }) {
               onPress={chooseFile}
             />
           </RowGroup>
-          <ImportPreview report={report} isBusy={preview.isPending} onCorrect={showPreview} />
+          <ImportPreview
+            report={report}
+            chosenDates={request.dates}
+            isBusy={preview.isPending}
+            onCorrect={showPreview}
+          />
         </>
-      ) : (
-        <Card>
-          <Text>{t(`imports.about.${kind}`)}</Text>
-          <Text variant="small">{t('imports.formats')}</Text>
-          <Button
-            icon="file-upload-outline"
-            label={t('imports.choose')}
-            loading={preview.isPending}
-            onPress={chooseFile}
-          />
-          <Button
-            variant="link"
-            icon="download-outline"
-            label={t('imports.template')}
-            onPress={() => saveTemplate(kind).catch(toastError)}
-          />
-        </Card>
       )}
+      {saving.data && <Outcome report={saving.data} onChooseFile={chooseFile} />}
     </StaffScreen>
   );
 }

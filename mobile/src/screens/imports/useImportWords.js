@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { needList, tagName } from '../../components/dietary/words';
 import { useFormat } from '../../hooks/useFormat';
 
+export const namesCounted = (counts) => Object.keys(counts).filter((name) => counts[name] > 0);
+
 /** Puts the entries of an import's report into words, as a `Row`'s title and subtitle. */
 export function useImportWords() {
   const { t } = useTranslation();
@@ -26,10 +28,20 @@ export function useImportWords() {
   // A dish's tags come from its columns of allergens as well as diets.
   const changeName = (field) => (field === 'tags' ? t('imports.dishTags') : fieldName(field));
   const stated = ({ field, to }) => `${changeName(field)}: ${show(field, to)}`;
-  const changed = ({ field, from, to }) =>
-    from == null
-      ? stated({ field, to })
-      : `${changeName(field)}: ${show(field, from)} → ${show(field, to)}`;
+
+  function gainsAndLosses({ field, from, to }) {
+    const gained = to.filter((each) => !from.includes(each));
+    const lost = from.filter((each) => !to.includes(each));
+    return Object.entries({ gained, lost })
+      .filter(([, list]) => list.length > 0)
+      .map(([name, list]) => t(`imports.${name}`, { list: show(field, list) }));
+  }
+
+  function changed({ field, from, to }) {
+    if (from == null) return stated({ field, to });
+    if (Array.isArray(from)) return gainsAndLosses({ field, from, to });
+    return `${changeName(field)}: ${show(field, from)} → ${show(field, to)}`;
+  }
 
   const cause = ({ code, field, claim, tag, inTheWay: stay, ...details }) =>
     stay
@@ -46,8 +58,17 @@ export function useImportWords() {
         });
 
   return {
-    addition: ({ title, changes }) => ({ title, subtitle: changes.map(stated).join('\n') }),
-    change: ({ title, changes }) => ({ title, subtitle: changes.map(changed).join('\n') }),
+    result: (counts) =>
+      namesCounted(counts)
+        .map((name) => t(`imports.results.${name}`, counts))
+        .join(', '),
+    note: (note) => t(`imports.notes.${note.code}`, { count: note.count, replace: note }),
+    addition({ title, changes }) {
+      const [named] = title.split(' · ');
+      const others = changes.filter(({ to }) => to !== named);
+      return { title, subtitle: others.map(stated).join('\n') };
+    },
+    change: ({ title, changes }) => ({ title, subtitle: changes.flatMap(changed).join('\n') }),
     removal: ({ title, tags }) => `${title}: ${tagList(tags)}`,
     problem: (problem) => ({
       title: [

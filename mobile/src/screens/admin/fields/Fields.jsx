@@ -32,9 +32,11 @@ function DescribedField({ control, prefix, name, label = name, Field, options, h
   );
 }
 
-/** Draws a description's fields. `prefix` places them inside an entry of a list. */
-export function Fields({ control, fields, prefix = '' }) {
+/** A description's fields, inside a list's entry if given a `prefix`. Enter in the last submits. */
+export function Fields({ control, fields, prefix = '', onSubmit }) {
   const { t } = useContext(RecordContext);
+  const last = fields.findLast((field) => !field.note);
+  const onEnter = [TextField, NumberField].includes(last.Field) && { onSubmitEditing: onSubmit };
   return (
     <View style={styles.fields}>
       {fields.map((field) =>
@@ -43,7 +45,13 @@ export function Fields({ control, fields, prefix = '' }) {
             {t(`admin.notes.${field.note}`)}
           </Text>
         ) : (
-          <DescribedField key={field.name} control={control} prefix={prefix} {...field} />
+          <DescribedField
+            key={field.name}
+            control={control}
+            prefix={prefix}
+            {...field}
+            {...(field === last && onEnter)}
+          />
         ),
       )}
     </View>

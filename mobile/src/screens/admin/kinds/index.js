@@ -1,5 +1,5 @@
 import { menuItems, outlets } from './menu';
-import { spots, villas } from './places';
+import { spots, villaRange, villas } from './places';
 import { resort, staff } from './resort';
 import { experiences, slots, treatments, weeklySlots } from './services';
 
@@ -16,6 +16,7 @@ export const KINDS = {
   slots,
   weeklySlots,
   villas,
+  villaRange,
   staff,
   resort,
 };

@@ -14,6 +14,7 @@ import {
   choicesFrom,
   departmentField,
   descriptionField,
+  idOf,
   inOrder,
   joined,
   nameField,
@@ -70,9 +71,12 @@ export const menuItems = {
   schema: menuItemSchema,
   sort: inOrder,
   groupOf: (dish, { outlets }) => nameOf(outlets, dish.outletId),
-  describe: (dish, { t, format, outlets }) => ({
+  describe: (dish, { t, format, outlets, group }) => ({
     title: dish.name,
-    subtitle: joined(format.money(dish.priceIdr), nameOf(outlets, dish.outletId), dish.section),
+    subtitle: joined(
+      format.money(dish.priceIdr),
+      group ? dish.section : nameOf(outlets, dish.outletId),
+    ),
     picture: { photoId: dish.photoId, icon: 'silverware-fork-knife' },
     badges: [
       !dish.available && { tone: 'danger', label: t('admin.badges.soldOut') },
@@ -80,7 +84,7 @@ export const menuItems = {
     ],
   }),
   blank: ({ outlets, group }) => ({
-    outletId: outlets.find((outlet) => outlet.name === group)?.id ?? null,
+    outletId: idOf(outlets, group),
     name: '',
     priceIdr: null,
     section: '',
@@ -124,6 +128,7 @@ export const outlets = {
   blank: () => ({ name: '', open: '07:00', close: '22:00', breaks: [], department: 'kitchen' }),
   fields: [
     nameField,
+    { ...departmentField, label: 'preparedBy' },
     { name: 'open', Field: TimeField, half: true },
     { name: 'close', Field: TimeField, half: true },
     { note: 'hours' },
@@ -136,6 +141,5 @@ export const outlets = {
         { name: 'to', label: 'breakTo', Field: TimeField, half: true },
       ],
     },
-    { ...departmentField, label: 'preparedBy' },
   ],
 };

@@ -1,17 +1,36 @@
-import { spotSchema, villaSchema } from '@concierge/rules/records';
+import { spotSchema, villaRangeSchema, villaSchema } from '@concierge/rules/records';
 import { bySpotName, byText } from '@concierge/rules/sorting';
-import { TextField } from '../../../components/form';
+import { z } from 'zod';
+import { addVillaRange } from '../../../api/catalogue';
+import { NumberField, TextField } from '../../../components/form';
 import { PrintTagsButton } from '../PrintTagsButton';
-import { joined } from './shared';
+import { describeOutcome, joined } from './shared';
+
+// Every screen puts “Villa” before the number.
+const withoutVilla = (typed) => typed.replace(/^\s*vill?a\s+/i, '');
 
 export const villas = {
   icon: 'home-outline',
   list: 'villas',
-  schema: villaSchema,
+  bulkKind: 'villaRange',
+  schema: villaSchema.extend({ number: z.preprocess(withoutVilla, villaSchema.shape.number) }),
   sort: byText('number'),
   describe: (villa, { t }) => ({ title: t('common.villa', { number: villa.number }) }),
   blank: () => ({ number: '' }),
   fields: [{ name: 'number', Field: TextField }],
+};
+
+export const villaRange = {
+  icon: 'home-group-plus',
+  schema: villaRangeSchema,
+  blank: () => ({ first: null, last: null }),
+  submit: async (range, { t }) =>
+    describeOutcome(t, 'admin.villaRange', await addVillaRange(range)),
+  fields: [
+    { name: 'first', Field: NumberField, half: true },
+    { name: 'last', Field: NumberField, half: true },
+    { note: 'villaRange' },
+  ],
 };
 
 export const spots = {

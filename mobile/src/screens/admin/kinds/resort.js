@@ -20,7 +20,10 @@ export const staff = {
   groupOf: (member, { t }) => t(`common.departments.${member.department}`),
   describe: (member, { t }) => ({
     title: member.name,
-    subtitle: joined(member.username, t(`common.departments.${member.department}`)),
+    subtitle: joined(
+      t(`common.departments.${member.department}`),
+      t('admin.signsInAs', { username: member.username }),
+    ),
     badges: [member.isAdmin && { label: t('common.staff.admin') }],
   }),
   blank: () => ({

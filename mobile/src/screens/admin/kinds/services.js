@@ -8,11 +8,19 @@ import { applyWeeklyPattern } from '../../../api/catalogue';
 import { NumberField, SelectField, TimeField, ToggleField } from '../../../components/form';
 import { DateField } from '../../../components/form/DateField';
 import { ChipsField } from '../fields/ChipsField';
-import { ListField } from '../fields/ListField';
 import { PhotoField } from '../fields/PhotoField';
 import { PriceField } from '../fields/PriceField';
-import { WeeklyPatternButton } from '../WeeklyPatternButton';
-import { choicesFrom, descriptionField, inOrder, joined, nameField, nameOf } from './shared';
+import { TimesField } from '../fields/TimesField';
+import {
+  choicesFrom,
+  describeOutcome,
+  descriptionField,
+  idOf,
+  inOrder,
+  joined,
+  nameField,
+  nameOf,
+} from './shared';
 
 const resourcesOf = (type, icon, usualCapacity) => ({
   icon,
@@ -39,10 +47,10 @@ const resourcesOf = (type, icon, usualCapacity) => ({
   fields: [
     nameField,
     { name: 'priceIdr', label: 'pricePerGuest', Field: PriceField },
-    { name: 'durationMin', Field: NumberField },
-    { name: 'capacity', Field: NumberField },
     descriptionField,
     { name: 'photoId', Field: PhotoField },
+    { name: 'durationMin', Field: NumberField },
+    { name: 'capacity', Field: NumberField },
     { name: 'cancelCutoffHours', Field: NumberField },
     { name: 'needsApproval', Field: ToggleField },
   ],
@@ -70,6 +78,7 @@ export const slots = {
   list: 'slots',
   needs: ['resources', 'staff'],
   requires: 'experiences',
+  bulkKind: 'weeklySlots',
   byDay: true,
   keepForNext: ['resourceId', 'date', 'staffId'],
   schema: z.object({
@@ -89,7 +98,7 @@ export const slots = {
     subtitle: joined(t('admin.booked', slot), nameOf(staff, slot.staffId)),
   }),
   blank: ({ resources, group, date }) => ({
-    resourceId: resources.find((resource) => resource.name === group)?.id ?? null,
+    resourceId: idOf(resources, group),
     date,
     timeOfDay: '',
     staffId: null,
@@ -119,41 +128,35 @@ export const slots = {
     },
     { name: 'capacity', label: 'slotCapacity', Field: NumberField },
   ],
-  ListTool: WeeklyPatternButton,
 };
 
 const FROM_MONDAY = [...WEEKDAYS.slice(1), WEEKDAYS[0]];
 
 export const weeklySlots = {
+  icon: 'calendar-sync-outline',
   needs: ['resources', 'staff'],
   // A form's list holds objects, where the pattern's holds plain times.
   schema: z.preprocess(
     (values) => ({ ...values, times: values.times.map((time) => time.at) }),
     weeklyPatternSchema,
   ),
-  blank: ({ format }) => ({
+  blank: ({ format, resources, group }) => ({
     action: 'add',
-    resourceId: null,
+    resourceId: idOf(resources, group),
     from: format.today(),
     until: shiftDate(format.today(), 27),
     weekdays: FROM_MONDAY,
     times: [{ at: '' }],
     staffIds: [],
   }),
-  async submit(pattern, { t }) {
-    const { changed, skipped } = await applyWeeklyPattern(pattern);
-    const words = `admin.weekly.${pattern.action}`;
-    return joined(
-      t(`${words}Done`, { count: changed }),
-      skipped > 0 && t(`${words}Skipped`, { count: skipped }),
-    );
-  },
+  submit: async (pattern, { t }) =>
+    describeOutcome(t, `admin.weekly.${pattern.action}`, await applyWeeklyPattern(pattern)),
   fields: [
     {
       name: 'action',
       Field: SelectField,
       options: ({ t }) =>
-        ['add', 'archive'].map((value) => ({ value, label: t(`admin.weekly.${value}`) })),
+        ['add', 'archive'].map((value) => ({ value, label: t(`admin.weekly.${value}.label`) })),
     },
     resourceField,
     { name: 'from', Field: DateField },
@@ -164,13 +167,7 @@ export const weeklySlots = {
       options: ({ t }) =>
         FROM_MONDAY.map((value) => ({ value, label: t(`admin.weekdays.${value}`) })),
     },
-    {
-      name: 'times',
-      Field: ListField,
-      least: 1,
-      blank: { at: '' },
-      fields: [{ name: 'at', label: 'timeOfDay', Field: TimeField }],
-    },
+    { name: 'times', Field: TimesField },
     { name: 'staffIds', Field: ChipsField, options: hostsOf },
   ],
 };

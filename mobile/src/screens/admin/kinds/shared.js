@@ -7,7 +7,16 @@ export const inOrder = (a, b) => a.position - b.position;
 
 export const nameOf = (records, id) => records.find((record) => record.id === id)?.name;
 
+export const idOf = (records, name) => records.find((record) => record.name === name)?.id ?? null;
+
 export const joined = (...parts) => parts.filter(Boolean).join(' · ');
+
+/** What a form for many records did, in the `done` and `skipped` strings under `words`. */
+export const describeOutcome = (t, words, { changed, skipped }) =>
+  joined(
+    t(`${words}.done`, { count: changed }),
+    skipped > 0 && t(`${words}.skipped`, { count: skipped }),
+  );
 
 /** The records in use as a field's options, and the one now chosen even if it is archived. */
 export const choicesFrom = (records, chosenId) =>
