@@ -187,7 +187,7 @@ test('an order with long names reads in Indonesian, from the menu to the board',
   const board = await resort.open('kitchen', { path: '/staff/board', language: 'id' });
   await expect(shown(board, 'Sebelumnya Vila 12')).toHaveCount(2);
   await look(board, 'board-id');
-  await button(board, 'Batalkan dari 1 · Juice Bar').click();
+  await button(board, 'Batalkan dari pesanan 1 · Juice Bar').click();
   await button(board.getByRole('dialog'), 'Habis').click();
   await buttonWith(board.getByRole('dialog'), /^Batalkan/).click();
   await expect(shown(anna, 'Tidak ditagih: Habis')).toBeVisible();

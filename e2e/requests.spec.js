@@ -77,7 +77,7 @@ test('the room board shows restocks, and asks before clearing a Do Not Disturb',
   const board = await resort.open('housekeeping', { path: '/staff/rooms', size: 'tablet' });
   await expect(board.getByText('Extra sparkling water')).toBeVisible();
   await look(board, 'room-board');
-  await expect(board.getByRole('main')).toContainText(/To cleanVilla 7.*disturbedVilla 12/);
+  await expect(board.getByRole('main')).toContainText(/To clean · 1Villa 7.*disturbed · 1Villa 12/);
 
   await button(board, 'Start').click();
   await expect(jonas.getByText('Your restock is on its way')).toBeVisible();
@@ -88,7 +88,25 @@ test('the room board shows restocks, and asks before clearing a Do Not Disturb',
   await button(villa, 'Mark done').click();
   await look(board, 'room-board-question');
   await button(board, 'Clear it').click();
-  await expect(villa).toContainText('No request');
+  await expect(board.getByRole('main')).toContainText(/No request · 3.*Villa 12Today 12:00/);
+});
+
+test('rooms to clean come first, longest waiting at the top, and a double tap finishes only one', async ({
+  startResort,
+}) => {
+  const resort = await startResort();
+  for (const guest of ['anna', 'ren']) {
+    await (await resort.as(guest)).patch('/villa/status', { roomStatus: 'clean_requested' });
+    resort.clock.advance(MINUTE);
+  }
+  const board = await resort.open('housekeeping', { path: '/staff/rooms' });
+  const villas = board.getByRole('group');
+  await expect(villas).toHaveText([/^Villa 12/, /^Villa 7/, 'Villa 3', 'Villa 9']);
+
+  await button(villas.first(), 'Mark done').dblclick({ delay: 60 });
+
+  await expect(villas).toHaveText([/^Villa 7.*Clean my room/, 'Villa 3', 'Villa 9', /^Villa 12/]);
+  await button(board, 'Mark done').click({ trial: true });
 });
 
 test('offline, a room status fails visibly and a restock waits, then joins the villa’s', async ({

@@ -1,9 +1,10 @@
 import { isOverdue, OPEN_STATUSES } from '@concierge/rules/orderStatus';
-import { MINUTE } from '@concierge/rules/resortTime';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { EmptyState, Text } from '../../components';
+import { minutesSince } from '../../components/staff/AgeBadge';
+import { useTapPause } from '../../components/staff/useTapPause';
 import { useLayout } from '../../hooks/useLayout';
 import { useNow } from '../../hooks/useNow';
 import { colors, radii, spacing } from '../../theme';
@@ -11,17 +12,7 @@ import { StatusTabs } from './StatusTabs';
 import { TicketCard } from './TicketCard';
 
 const CLOCK_TICK_MS = 5000;
-const DOUBLE_TAP_MS = 400;
-
-/** A card that moves on leaves the next under the finger, which must not take the second of two taps. */
-function useTapPause() {
-  const [paused, setPaused] = useState(false);
-  const pause = useCallback(() => {
-    setPaused(true);
-    setTimeout(setPaused, DOUBLE_TAP_MS, false);
-  }, []);
-  return [paused, pause];
-}
+const GUTTER = 6;
 
 function Column({ status, tickets, renderCard, isWide }) {
   const { t } = useTranslation();
@@ -56,7 +47,7 @@ export function BoardColumns({ tickets, department, onVoid }) {
   const { isWide } = useLayout();
   const now = useNow(CLOCK_TICK_MS);
   const [tab, setTab] = useState(OPEN_STATUSES[0]);
-  const [paused, pause] = useTapPause();
+  const [whilePaused, pause] = useTapPause();
 
   const columns = OPEN_STATUSES.map((status) => {
     const own = tickets.filter((ticket) => ticket.status === status);
@@ -68,7 +59,7 @@ export function BoardColumns({ tickets, department, onVoid }) {
     <TicketCard
       key={ticket.id}
       ticket={ticket}
-      minutesOld={Math.floor((now - Date.parse(ticket.createdAt)) / MINUTE)}
+      minutesOld={minutesSince(ticket.createdAt, now)}
       overdue={isOverdue(ticket, now)}
       readOnly={ticket.department !== department}
       onAct={pause}
@@ -79,7 +70,7 @@ export function BoardColumns({ tickets, department, onVoid }) {
   return (
     <>
       {!isWide && <StatusTabs columns={columns} value={tab} onChange={setTab} />}
-      <View style={[styles.columns, paused && styles.paused]}>
+      <View style={[styles.columns, whilePaused]}>
         {columns
           .filter(({ status }) => isWide || status === tab)
           .map((column) => (
@@ -92,10 +83,9 @@ export function BoardColumns({ tickets, department, onVoid }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  columns: { flex: 1, flexDirection: 'row', paddingHorizontal: 10 },
-  paused: { pointerEvents: 'none' },
-  heading: { flexShrink: 0, margin: 6, marginBottom: spacing.md },
-  cards: { gap: 10, paddingHorizontal: 6, paddingBottom: spacing.lg },
+  columns: { flex: 1, flexDirection: 'row', paddingHorizontal: spacing.xl - GUTTER },
+  heading: { flexShrink: 0, margin: GUTTER, marginBottom: spacing.md },
+  cards: { gap: 10, paddingHorizontal: GUTTER, paddingBottom: spacing.lg },
   vacant: {
     padding: spacing.xxl,
     borderRadius: radii.card,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useMenu } from '../../api/menu';
 import { useTickets } from '../../api/tickets';
-import { Inline, QueryState, StaffScreen } from '../../components';
+import { Inline, QueryState, Stack, StaffScreen } from '../../components';
 import { useLayout } from '../../hooks/useLayout';
 import { useChosenOutlets } from '../../stores/boardFilter';
 import { usePerson } from '../../stores/session';
@@ -63,18 +63,18 @@ export function BoardScreen() {
           {isWide && tools}
         </>
       }
-      // Below the cards, so that a warning that comes or goes never moves one under a finger.
-      footer={
-        <BoardWarnings
-          fetchFailed={query.isRefetchError}
-          chimeFor={readOnly ? null : tickets.filter(isOwn)}
-        />
-      }
     >
       {!isWide && tools}
-      <QueryState query={query}>
-        {() => <BoardColumns tickets={tickets} department={department} onVoid={setVoidingId} />}
-      </QueryState>
+      <Stack gap="none" grow>
+        <QueryState query={query}>
+          {() => <BoardColumns tickets={tickets} department={department} onVoid={setVoidingId} />}
+        </QueryState>
+      </Stack>
+      {/* Below the cards, so that a warning that comes or goes never moves one under a finger. */}
+      <BoardWarnings
+        fetchFailed={query.isRefetchError}
+        chimeFor={readOnly ? null : tickets.filter(isOwn)}
+      />
       {sheet === 'outlets' && (
         <OutletSheet outlets={outlets} chosen={chosen} onClose={closeSheet} />
       )}
@@ -92,5 +92,5 @@ export function BoardScreen() {
 }
 
 const styles = StyleSheet.create({
-  tools: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  tools: { paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
 });

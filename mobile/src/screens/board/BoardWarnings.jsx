@@ -1,7 +1,9 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice, Stack, Touchable } from '../../components';
+import { StyleSheet, View } from 'react-native';
+import { Notice, Touchable } from '../../components';
 import { useLive } from '../../stores/connection';
+import { spacing } from '../../theme';
 import { useChime } from './useChime';
 
 // Long enough for the socket to open when the board does.
@@ -22,6 +24,7 @@ function NotLive() {
       icon="wifi-off"
       title={t('kitchen.notLive.title')}
       message={t('kitchen.notLive.message')}
+      style={styles.warning}
     />
   );
 }
@@ -33,7 +36,7 @@ function Chime({ tickets }) {
 
   // Any touch of the page unblocks the sound, so the button needs no handler of its own.
   return (
-    <Touchable>
+    <Touchable style={styles.warning}>
       <Notice
         tone="alert"
         icon="volume-off"
@@ -48,9 +51,13 @@ function Chime({ tickets }) {
 export function BoardWarnings({ chimeFor, fetchFailed }) {
   const live = useLive() && !fetchFailed;
   return (
-    <Stack gap="sm" role="alert">
+    <View role="alert">
       {!live && <NotLive />}
       {chimeFor && <Chime tickets={chimeFor} />}
-    </Stack>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  warning: { marginHorizontal: spacing.xl, marginVertical: spacing.sm },
+});

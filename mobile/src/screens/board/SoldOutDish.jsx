@@ -15,7 +15,7 @@ export function SoldOutDish({ item, outlet }) {
   const [expanded, setExpanded] = useState(options.some(({ available }) => !available));
   const { mutate, isPending, error } = useSetAvailable(item.id);
   const optionsLabel = `${t('kitchen.soldOut.options')} · ${options.length}`;
-  const stateOf = (soldOut) => t(soldOut ? 'kitchen.soldOut.label' : 'kitchen.soldOut.onSale');
+  const stateOf = (soldOut) => t(soldOut ? 'kitchen.soldOut.label' : 'kitchen.soldOut.available');
 
   return (
     <Stack gap="sm">

@@ -51,8 +51,7 @@ export function StatusTabs({ columns, value, onChange }) {
 const styles = StyleSheet.create({
   tabs: {
     flexDirection: 'row',
-    gap: spacing.xxs,
-    marginHorizontal: spacing.lg,
+    marginHorizontal: spacing.xl,
     marginBottom: spacing.md,
     padding: spacing.xs,
     borderRadius: radii.lg,

@@ -3,8 +3,9 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 import { useAcknowledgeAlert, useAdvanceTicket } from '../../api/tickets';
-import { Badge, Button, Card, IconButton, Inline, Stack, Text, toastError } from '../../components';
+import { Button, Card, IconButton, Inline, Stack, Text, toastError } from '../../components';
 import { CardBox, DietaryAlert, PartyNeeds } from '../../components/dietary';
+import { AgeBadge } from '../../components/staff/AgeBadge';
 import { useFormat } from '../../hooks/useFormat';
 import { haptics } from '../../services/haptics';
 import { radii, spacing } from '../../theme';
@@ -12,21 +13,6 @@ import { placeLabel } from '../../utils/storedWords';
 import { TicketLine } from './TicketLine';
 
 export const titleOf = (ticket) => `${ticket.orderNumber} · ${ticket.outletName}`;
-
-function Age({ minutesOld, overdue }) {
-  const { t } = useTranslation();
-  const { duration } = useFormat();
-  if (overdue) {
-    return (
-      <Badge
-        tone="alert"
-        icon="clock-alert-outline"
-        label={t('kitchen.waiting', { age: duration(minutesOld) })}
-      />
-    );
-  }
-  return <Badge label={minutesOld < 1 ? t('kitchen.justNow') : duration(minutesOld)} />;
-}
 
 function Destination({ ticket: { destination, guest, movedAt, movedFrom } }) {
   const { t } = useTranslation();
@@ -92,7 +78,7 @@ export const TicketCard = memo(function TicketCard({
             <Text variant="strong" role="heading" aria-level={3}>
               {title}
             </Text>
-            <Age minutesOld={minutesOld} overdue={overdue} />
+            <AgeBadge minutes={minutesOld} overdue={overdue} />
           </Inline>
           <Destination ticket={ticket} />
           {dietaryAlert && <DietaryAlert alert={dietaryAlert} party={party} />}

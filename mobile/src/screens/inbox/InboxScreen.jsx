@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet } from 'react-native';
 import { EmptyState, listPadding, QueryState, SectionHeading, StaffScreen } from '../../components';
+import { useTapPause } from '../../components/staff/useTapPause';
 import { useNow } from '../../hooks/useNow';
 import { usePerson } from '../../stores/session';
 import { spacing } from '../../theme';
@@ -32,10 +33,13 @@ function InboxThread({ thread, now }) {
 function InboxList({ inbox }) {
   const { t } = useTranslation();
   const now = useNow(CLOCK_TICK_MS);
+  const [whilePaused, pause] = useTapPause();
   const sections = Object.entries(inbox).map(([key, data]) => ({ key, data }));
 
   return (
     <SectionList
+      tabIndex={0}
+      style={whilePaused}
       sections={sections.filter(({ data }) => data.length > 0)}
       stickySectionHeadersEnabled={false}
       contentContainerStyle={[listPadding, styles.list]}
@@ -55,7 +59,7 @@ function InboxList({ inbox }) {
         thread ? (
           <InboxThread thread={thread} now={now} />
         ) : (
-          <StaffRequestCard request={request} now={now} />
+          <StaffRequestCard request={request} now={now} onAct={pause} />
         )
       }
     />

@@ -8,19 +8,19 @@ import { SentPhoto } from '../messages/SentPhoto';
 import { RequestStatus } from '../requests/RequestStatus';
 import { WaitingBadge, waitingTone } from './WaitingBadge';
 
-export function StaffRequestCard({ request, now, style, children }) {
+export function StaffRequestCard({ request, now, onAct, children }) {
   const { t } = useTranslation();
   const advance = useAdvanceRequest(request);
   const { kind, status, createdAt, villaNumber, guestName, body, photoId, threadId } = request;
   const isOpen = status === 'open';
 
   return (
-    <Card tone={waitingTone(isOpen && createdAt, now)} style={style}>
+    <Card tone={waitingTone(isOpen && createdAt, now)}>
       <Inline spread wrap>
         <Text variant="eyebrow">{t(`messaging.requests.kinds.${kind}`)}</Text>
         {isOpen ? <WaitingBadge since={createdAt} now={now} /> : <RequestStatus status={status} />}
       </Inline>
-      <Stack gap="xxs" style={styles.details}>
+      <Stack gap="xxs">
         <Text variant="strong">{t('messaging.inbox.who', { villaNumber, guestName })}</Text>
         {body && <Text selectable>{messageText(t, body)}</Text>}
       </Stack>
@@ -42,7 +42,10 @@ export function StaffRequestCard({ request, now, style, children }) {
           variant={isOpen ? 'primary' : 'navy'}
           label={t(`messaging.requests.advance.${status}`)}
           loading={advance.isPending}
-          onPress={() => advance.mutate()}
+          onPress={() => {
+            onAct();
+            advance.mutate();
+          }}
           style={styles.action}
         />
       </Inline>
@@ -51,6 +54,5 @@ export function StaffRequestCard({ request, now, style, children }) {
 }
 
 const styles = StyleSheet.create({
-  details: { flexGrow: 1 },
   action: { flexGrow: 1, minWidth: '45%' },
 });

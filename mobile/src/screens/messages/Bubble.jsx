@@ -62,7 +62,7 @@ export function SentBubble({ message, request, isOurs }) {
       body={body}
       photo={photoId && <SentPhoto photoId={photoId} />}
     >
-      <Inline wrap style={styles.footnote}>
+      <Inline wrap style={[styles.footnote, isOurs && styles.ourFootnote]}>
         {request && <RequestStatus status={request.status} />}
         <Text variant="small">{byline}</Text>
         {isOurs && <Mark {...TICKS[tick]} label={t(`messaging.ticks.${tick}`)} />}
@@ -80,7 +80,7 @@ export function UnsentBubble({ entry }) {
       body={entry.payload.body}
       photo={entry.payload.hasPhoto && <QueuedPhoto entryId={entry.id} />}
     >
-      <Inline wrap style={styles.footnote}>
+      <Inline wrap style={[styles.footnote, styles.ourFootnote]}>
         <Mark icon={icon} label={label} color={entry.state === 'refused' ? 'red' : 'amber'} />
         {entry.state !== 'refused' && <UnsentActions entry={entry} />}
       </Inline>
@@ -103,5 +103,6 @@ const styles = StyleSheet.create({
   },
   ours: { borderBottomRightRadius: 6, borderColor: colors.navy, backgroundColor: colors.navy },
   theirs: { borderBottomLeftRadius: 6, borderColor: colors.line, backgroundColor: colors.surface },
-  footnote: { paddingHorizontal: spacing.xs },
+  footnote: { paddingHorizontal: spacing.xs, rowGap: spacing.xxs },
+  ourFootnote: { justifyContent: 'flex-end' },
 });

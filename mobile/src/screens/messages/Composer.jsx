@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { IconButton, Inline, Input } from '../../components';
+import { IconButton, Inline, Input, Text } from '../../components';
 import { useStayEnded } from '../../stores/session';
 import { colors, sizes, type } from '../../theme';
 import { AttachedPhoto, PhotoPicker } from './PhotoPicker';
@@ -20,6 +20,11 @@ export function Composer({ address, threadId }) {
   return (
     <>
       {draft.photo && <AttachedPhoto photo={draft.photo} onRemove={() => draft.setPhoto(null)} />}
+      {draft.error && (
+        <Text variant="smallStrong" color="red" role="alert" center>
+          {draft.error}
+        </Text>
+      )}
       <Inline style={styles.bar}>
         <View style={styles.beside}>
           <PhotoPicker onPick={draft.setPhoto}>
@@ -38,7 +43,7 @@ export function Composer({ address, threadId }) {
           label={t('messaging.thread.message')}
           placeholder={t('messaging.thread.message')}
           value={draft.text}
-          error={draft.error}
+          aria-invalid={Boolean(draft.error)}
           onChangeText={(text) => {
             draft.setText(text);
             tellTyping();

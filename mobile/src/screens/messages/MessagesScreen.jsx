@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useThreads } from '../../api/threads';
 import { Badge, QueryState, Screen, SectionHeading } from '../../components';
 import { useOutboxEntries } from '../../stores/outbox';
-import { DEPARTMENT_ICONS } from './departments';
+import { DEPARTMENT_ICONS } from './departmentIcons';
 import { ThreadCard } from './ThreadCard';
 import { useUnsentStatus } from './Unsent';
 

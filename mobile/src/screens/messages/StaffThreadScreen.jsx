@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useSettleThread, useThreads } from '../../api/threads';
 import { Button, StaffScreen } from '../../components';
 import { Composer } from './Composer';
@@ -11,8 +12,9 @@ function NoReplyNeeded({ thread }) {
   const settle = useSettleThread();
   return (
     <Button
-      variant="link"
-      icon="check"
+      compact
+      variant="secondary"
+      style={styles.centred}
       label={t('messaging.thread.settle')}
       loading={settle.isPending}
       onPress={() => settle.mutate(thread)}
@@ -45,3 +47,7 @@ export function StaffThreadScreen() {
     </StaffScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  centred: { alignSelf: 'center' },
+});

@@ -5,7 +5,7 @@ import { useThreads } from '../../api/threads';
 import { EmptyState, QueryState, Screen } from '../../components';
 import { Composer } from './Composer';
 import { Conversation } from './Conversation';
-import { DEPARTMENT_ICONS } from './departments';
+import { DEPARTMENT_ICONS } from './departmentIcons';
 import { useOtherIsTyping } from './useTyping';
 
 function Thread({ department }) {

@@ -11,7 +11,7 @@ export function useMessageField(text, send) {
     const field = ref.current;
     if (!field) return;
     field.style.height = 'auto';
-    field.style.height = `${field.scrollHeight}px`;
+    if (text) field.style.height = `${field.scrollHeight}px`;
   }, [text, width]);
 
   function onKeyPress(event) {

@@ -1,87 +1,71 @@
+import { byText } from '@concierge/rules/sorting';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { refetch } from '../../api/queryClient';
 import { isUnfinished, useRequests } from '../../api/requests';
 import { useRooms } from '../../api/rooms';
-import { EmptyState, Notice, QueryState, SectionHeading, StaffScreen } from '../../components';
-import { useLayout } from '../../hooks/useLayout';
+import { EmptyState, QueryState, SectionHeading, Stack, StaffScreen } from '../../components';
+import { Grid } from '../../components/staff/Grid';
+import { useTapPause } from '../../components/staff/useTapPause';
 import { useNow } from '../../hooks/useNow';
 import { spacing } from '../../theme';
 import { StaffRequestCard } from '../inbox/StaffRequestCard';
 import { RoomBadge, RoomCard } from './RoomCard';
-import { ROOM_LOOKS } from './roomStatuses';
 
-const GAP = spacing.sm;
-
-/** The style that fills the board's width with as many cards as fit. */
-function useColumn(narrowest, fewest) {
-  const room = useLayout().width - 2 * spacing.xl + GAP;
-  const columns = Math.max(fewest, Math.floor(room / (narrowest + GAP)));
-  return { width: `${100 / columns}%`, padding: GAP / 2 };
+function Section({ name, children, ...grid }) {
+  const { t } = useTranslation();
+  return (
+    <Stack gap="sm">
+      <SectionHeading title={`${t(`messaging.board.sections.${name}`)} · ${children.length}`} />
+      <Grid {...grid}>{children}</Grid>
+    </Stack>
+  );
 }
 
-function Grid({ items, narrowest, fewest = 1, children }) {
-  const column = useColumn(narrowest, fewest);
+function Villas({ villas, onAct, ...section }) {
   return (
-    <View style={styles.grid}>
-      {items.map((item) => (
-        <View key={item.id} style={column}>
-          {children(item)}
-        </View>
+    <Section fewest={2} {...section}>
+      {villas.map((villa) => (
+        <RoomCard key={villa.id} villa={villa} onAct={onAct} />
       ))}
-    </View>
+    </Section>
   );
 }
 
-function Restocks({ requests, villas }) {
-  const { t } = useTranslation();
+function Restocks({ restocks, undisturbed, onAct }) {
   const now = useNow();
-  const restocks = requests
-    .filter(isUnfinished)
-    .sort((a, b) => a.createdAt.localeCompare(b.createdAt));
-  const isUndisturbed = ({ villaId }) =>
-    villas.some(({ id, roomStatus }) => id === villaId && roomStatus === 'dnd');
-  if (restocks.length === 0) return null;
-
   return (
-    <>
-      <SectionHeading title={`${t('messaging.board.restocks')} · ${restocks.length}`} />
-      <Grid items={restocks} narrowest={300}>
-        {(request) => (
-          <StaffRequestCard request={request} now={now} style={styles.card}>
-            {isUndisturbed(request) && <RoomBadge roomStatus="dnd" />}
-          </StaffRequestCard>
-        )}
-      </Grid>
-    </>
+    <Section name="restocks">
+      {restocks.map((request) => (
+        <StaffRequestCard key={request.id} request={request} now={now} onAct={onAct}>
+          {undisturbed.some(({ id }) => id === request.villaId) && <RoomBadge roomStatus="dnd" />}
+        </StaffRequestCard>
+      ))}
+    </Section>
   );
 }
 
-/** The grid keeps each villa in its place, so this says at a glance which ones to look for. */
-function Summary({ villas }) {
-  const { t } = useTranslation();
-  const groups = ['clean_requested', 'dnd']
-    .map((id) => ({
-      id,
-      numbers: villas.filter(({ roomStatus }) => roomStatus === id).map(({ number }) => number),
-    }))
-    .filter(({ numbers }) => numbers.length > 0);
-  if (groups.length === 0) return null;
+/** The work comes first, longest waiting at the top, so that a phone need not scroll to it. */
+function RoomBoard({ villas, requests }) {
+  const [whilePaused, pause] = useTapPause();
+  const withStatus = (status) => villas.filter(({ roomStatus }) => roomStatus === status);
+  const toClean = withStatus('clean_requested').sort(byText('roomStatusAt'));
+  const undisturbed = withStatus('dnd');
+  const others = withStatus('none');
+  const restocks = requests.data?.filter(isUnfinished).sort(byText('createdAt'));
 
   return (
-    <Grid items={groups} narrowest={300}>
-      {({ id, numbers }) => (
-        <Notice
-          {...ROOM_LOOKS[id]}
-          title={t(`messaging.board.summary.${id}`)}
-          message={t('messaging.board.villaList', {
-            count: numbers.length,
-            numbers: numbers.join(', '),
-          })}
-          style={styles.card}
-        />
-      )}
-    </Grid>
+    <Stack style={whilePaused}>
+      <Grid narrowest={300} gap={spacing.lg}>
+        {toClean.length > 0 && <Villas name="toClean" villas={toClean} onAct={pause} />}
+        {restocks?.length !== 0 && (
+          <QueryState query={requests}>
+            {() => <Restocks restocks={restocks} undisturbed={undisturbed} onAct={pause} />}
+          </QueryState>
+        )}
+        {undisturbed.length > 0 && <Villas name="undisturbed" villas={undisturbed} onAct={pause} />}
+      </Grid>
+      {others.length > 0 && <Villas name="others" villas={others} narrowest={160} />}
+    </Stack>
   );
 }
 
@@ -103,24 +87,8 @@ export function RoomBoardScreen() {
           />
         }
       >
-        {(villas) => (
-          <>
-            <Summary villas={villas} />
-            <QueryState query={requests}>
-              {(all) => <Restocks requests={all} villas={villas} />}
-            </QueryState>
-            <SectionHeading title={t('messaging.board.villas')} />
-            <Grid items={villas} narrowest={160} fewest={2}>
-              {(villa) => <RoomCard villa={villa} style={styles.card} />}
-            </Grid>
-          </>
-        )}
+        {(villas) => <RoomBoard villas={villas} requests={requests} />}
       </QueryState>
     </StaffScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -GAP / 2 },
-  card: { flexGrow: 1 },
-});

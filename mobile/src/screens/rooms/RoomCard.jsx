@@ -5,7 +5,7 @@ import { Badge, Button, Card, confirm, Stack, Text } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { useLayout } from '../../hooks/useLayout';
 import { colors, spacing } from '../../theme';
-import { ROOM_LOOKS } from './roomStatuses';
+import { ROOM_LOOKS } from './roomLooks';
 
 const NARROWEST_WITH_ICON = 360;
 
@@ -16,7 +16,7 @@ export function RoomBadge({ roomStatus }) {
   return <Badge tone={tone} icon={iconFits && icon} label={t(`messaging.room.${roomStatus}`)} />;
 }
 
-export function RoomCard({ villa, style }) {
+export function RoomCard({ villa, onAct }) {
   const { t } = useTranslation();
   const format = useFormat();
   const markDone = useMarkRoomDone();
@@ -25,14 +25,15 @@ export function RoomCard({ villa, style }) {
   const isSet = roomStatus !== 'none';
 
   async function finish() {
-    // The status can turn to Do Not Disturb just as a finger comes down.
     const question = {
       title: t('messaging.board.clearTitle', { number }),
       message: t('messaging.board.clearMessage'),
       confirmLabel: t('messaging.board.clear'),
       destructive: true,
     };
-    if (roomStatus !== 'dnd' || (await confirm(question))) markDone.mutate(villa);
+    if (roomStatus === 'dnd' && !(await confirm(question))) return;
+    onAct();
+    markDone.mutate(villa);
   }
 
   return (
@@ -40,15 +41,11 @@ export function RoomCard({ villa, style }) {
       role="group"
       aria-label={name}
       tone={isSet && ROOM_LOOKS[roomStatus].tone}
-      style={[styles.card, !isSet && styles.quiet, style]}
+      style={[styles.card, !isSet && styles.quiet]}
     >
       <Stack gap="xs" style={styles.details}>
         <Text variant="heading">{name}</Text>
-        {isSet ? (
-          <RoomBadge roomStatus={roomStatus} />
-        ) : (
-          <Text variant="small">{t('messaging.board.nothing')}</Text>
-        )}
+        {isSet && <RoomBadge roomStatus={roomStatus} />}
         {roomStatusAt && (
           <Text variant="small">{`${format.relativeDay(roomStatusAt)} ${format.time(roomStatusAt)}`}</Text>
         )}
@@ -67,7 +64,7 @@ export function RoomCard({ villa, style }) {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.md },
+  card: { flexGrow: 1, padding: spacing.md },
   quiet: { backgroundColor: colors.clear, boxShadow: 'none' },
   details: { flexGrow: 1 },
 });

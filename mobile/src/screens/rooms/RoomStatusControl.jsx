@@ -6,7 +6,7 @@ import { useSetRoomStatus } from '../../api/rooms';
 import { Segmented, toast } from '../../components';
 import { haptics } from '../../services/haptics';
 import { useStayEnded } from '../../stores/session';
-import { ROOM_LOOKS } from './roomStatuses';
+import { ROOM_LOOKS } from './roomLooks';
 
 export function RoomStatusControl() {
   const { t } = useTranslation();

@@ -1,0 +1,19 @@
+import { MINUTE } from '@concierge/rules/resortTime';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/useFormat';
+import { Badge } from '../Badge';
+
+export const minutesSince = (instant, now) => Math.floor((now - Date.parse(instant)) / MINUTE);
+
+/** How long a ticket, thread or request has been with staff. */
+export function AgeBadge({ minutes, overdue }) {
+  const { t } = useTranslation();
+  const { duration } = useFormat();
+  const age = minutes < 1 ? t('kitchen.justNow') : duration(minutes);
+
+  return overdue ? (
+    <Badge tone="alert" icon="clock-alert-outline" label={t('kitchen.waiting', { age })} />
+  ) : (
+    <Badge label={age} />
+  );
+}

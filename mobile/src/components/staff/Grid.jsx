@@ -1,0 +1,24 @@
+import { Children } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
+import { spacing } from '../../theme';
+
+/** Equal columns: as many of the `narrowest` as fit the screen, and never under `fewest`. */
+export function Grid({ narrowest = Infinity, fewest = 1, gap = spacing.sm, children }) {
+  const room = useLayout().width - 2 * spacing.xl + gap;
+  const columns = Math.max(fewest, Math.floor(room / (narrowest + gap)));
+
+  return (
+    <View style={[styles.grid, { margin: -gap / 2 }]}>
+      {Children.toArray(children).map((child) => (
+        <View key={child.key} style={{ width: `${100 / columns}%`, padding: gap / 2 }}>
+          {child}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+});
