@@ -3,6 +3,7 @@ import { day, ids, PASSWORD, sampleResort } from '../server/test/support/sampleR
 import { buttonWith, expect, field, look, shown, test } from './support/index.js';
 import { reachAndPress, reachAndType } from './support/keyboard.js';
 import { LONG_NAME, withLongNames } from './support/longNames.js';
+import { write } from './support/messaging.js';
 
 const MULLERS = { path: `/staff/desk/${ids.mullerStay}` };
 
@@ -184,6 +185,14 @@ test('a stay is created, checked in and checked out by keyboard alone', async ({
   await reachAndPress(buttonWith(page, 'Check out'));
   await reachAndPress(buttonWith(page.getByRole('dialog'), 'Check out'));
   await expect(shown(page, /^Checked out$/)).toBeVisible();
+});
+
+test('the list of stays tells the desk that a guest is waiting', async ({ startResort }) => {
+  const resort = await startResort();
+  const page = await resort.open('front', { path: '/staff/desk' });
+  await write(resort, 'anna', 'When is the boat?');
+  await expect(buttonWith(page, 'Inbox, 1 waiting')).toBeVisible();
+  await look(page, 'desk-inbox');
 });
 
 test('the desk unlocks a colleague', async ({ startResort }) => {

@@ -14,13 +14,19 @@ function nextStep(booking, now) {
   return hasStarted(booking, now) ? 'completed' : undefined;
 }
 
-export function CalendarCard({ booking, showDay, onMove }) {
+/** `by` says what its lane is named after, which the card need not repeat. */
+export function CalendarCard({ booking, by, showDay, onMove }) {
   const { t } = useTranslation();
   const format = useFormat();
   const change = useSetBookingStatus(booking.id);
   const next = nextStep(booking, useNow());
   const { start, end, villaNumber, partySize, resourceName, staffName, note } = booking;
   const guestName = guestLabel(t, booking.guestName);
+  const details = [
+    by !== 'resource' && resourceName,
+    t('identity.guestCount', { count: partySize }),
+    by !== 'staff' && staffName,
+  ];
 
   const setStatus = (status) => change.mutate(status, { onError: toastError });
   async function cancel() {
@@ -29,10 +35,10 @@ export function CalendarCard({ booking, showDay, onMove }) {
   }
 
   return (
-    <Card role="group" aria-label={`${format.time(start)} ${guestName}`}>
+    <Card tabIndex={-1} role="group" aria-label={`${format.time(start)} ${guestName}`}>
+      {showDay && <Text variant="smallStrong">{format.relativeDay(start)}</Text>}
       <Inline spread wrap>
         <Text variant="heading" color={isOpen(booking) ? 'navy' : 'muted'}>
-          {showDay && `${format.relativeDay(start)} · `}
           {format.time(start)}–{format.time(end)}
         </Text>
         <BookingStatus status={booking.status} />
@@ -41,11 +47,7 @@ export function CalendarCard({ booking, showDay, onMove }) {
         <Text variant="strong">
           {guestName} · {t('common.villa', { number: villaNumber })}
         </Text>
-        <Text variant="small">
-          {[resourceName, t('bookings.guests', { count: partySize }), staffName]
-            .filter(Boolean)
-            .join(' · ')}
-        </Text>
+        <Text variant="small">{details.filter(Boolean).join(' · ')}</Text>
       </Stack>
       {note ? <Text>“{note}”</Text> : null}
       {isOpen(booking) && (
@@ -56,7 +58,7 @@ export function CalendarCard({ booking, showDay, onMove }) {
               label={t(`bookings.calendar.mark.${next}`)}
               loading={change.isPending}
               onPress={() => setStatus(next)}
-              style={styles.action}
+              style={styles.main}
             />
           )}
           <Button
@@ -79,4 +81,7 @@ export function CalendarCard({ booking, showDay, onMove }) {
   );
 }
 
-const styles = StyleSheet.create({ action: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  main: { width: '100%' },
+  action: { flexGrow: 1, minWidth: '45%' },
+});

@@ -2,13 +2,11 @@ import { hasStarted, placesLeft } from '@concierge/rules/bookings';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState, SectionHeading, Stack, Text } from '../../components';
+import { Grid } from '../../components/staff/Grid';
 import { useFormat } from '../../hooks/useFormat';
-import { useLayout } from '../../hooks/useLayout';
 import { useNow } from '../../hooks/useNow';
 import { colors, radii, spacing } from '../../theme';
 import { CalendarCard } from './CalendarCard';
-
-const NARROWEST_LANE = 300;
 
 /** A lane for each `resource` or member of `staff`, the busy ones first. */
 function lanesOf({ bookings, freeSlots }, by, now) {
@@ -42,17 +40,10 @@ function FreeTimes({ slots }) {
 
 function Lane({ name, bookings, freeSlots = [], ...cardProps }) {
   const { t } = useTranslation();
-  const { width } = useLayout();
-  const perRow = Math.max(1, Math.floor((width - spacing.xl) / NARROWEST_LANE));
   const title = name ?? t('bookings.calendar.unassigned');
 
   return (
-    <Stack
-      gap="sm"
-      role="group"
-      aria-label={title}
-      style={[styles.lane, { width: `${100 / perRow}%` }]}
-    >
+    <Stack gap="sm" role="group" aria-label={title}>
       <SectionHeading title={title} />
       {bookings.map((booking) => (
         <CalendarCard key={booking.id} booking={booking} {...cardProps} />
@@ -71,7 +62,7 @@ export function CalendarLanes({ day, by, onMove }) {
 
   return (
     <>
-      <View style={styles.lanes}>
+      <Grid narrowest={280} gap={spacing.lg}>
         {otherDaysRequests.length > 0 && (
           <Lane
             name={t('bookings.calendar.toConfirm')}
@@ -81,24 +72,21 @@ export function CalendarLanes({ day, by, onMove }) {
           />
         )}
         {lanes.map(({ id, ...lane }) => (
-          <Lane key={id} onMove={onMove} {...lane} />
+          <Lane key={id} by={by} onMove={onMove} {...lane} />
         ))}
-      </View>
+      </Grid>
       {lanes.length === 0 && (
-        <EmptyState icon="calendar-blank-outline" title={t('bookings.calendar.empty')} />
+        <EmptyState
+          icon="calendar-blank-outline"
+          title={t('bookings.calendar.empty')}
+          message={t('bookings.calendar.emptyHint')}
+        />
       )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  lanes: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    rowGap: spacing.md,
-    marginHorizontal: -spacing.sm,
-  },
-  lane: { paddingHorizontal: spacing.sm },
   free: {
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,

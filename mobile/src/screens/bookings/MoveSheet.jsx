@@ -2,7 +2,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMoveBooking, useSlotsToMoveTo } from '../../api/bookings';
 import { describeError } from '../../api/describeError';
-import { Button, EmptyState, Notice, QueryState, Sheet, Text, toast } from '../../components';
+import {
+  Button,
+  EmptyState,
+  Notice,
+  QueryState,
+  Sheet,
+  Stack,
+  Text,
+  toast,
+} from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { TimePicker } from './TimePicker';
 
@@ -41,15 +50,13 @@ export function MoveSheet({ booking, onClose }) {
   );
 
   return (
-    <Sheet
-      visible
-      title={t('bookings.calendar.moveTitle', { name: booking.resourceName })}
-      onClose={onClose}
-      footer={footer}
-    >
-      <Text color="muted">
-        {booking.guestName} · {format.dateTime(booking.start)}
-      </Text>
+    <Sheet visible title={t('bookings.calendar.moveTitle')} onClose={onClose} footer={footer}>
+      <Stack gap="none">
+        <Text variant="strong">{booking.guestName}</Text>
+        <Text color="muted">
+          {booking.resourceName} · {format.dateTime(booking.start)}
+        </Text>
+      </Stack>
       <QueryState
         query={query}
         isEmpty={(slots) => slots.length === 0}

@@ -1,9 +1,7 @@
-import { PAST_STAYS_LISTED, searchStays } from '@concierge/rules/staySearch';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useStays } from '../../api/stays';
 import {
   Button,
   ChipRow,
@@ -15,26 +13,19 @@ import {
   StaffScreen,
 } from '../../components';
 import { LongList } from '../../components/LongList';
-import { useFormat } from '../../hooks/useFormat';
 import { spacing } from '../../theme';
+import { InboxButton } from '../inbox/InboxButton';
 import { StayRow } from './StayRow';
-import { inDeskOrder, VIEWS } from './stayViews';
+import { VIEWS } from './stayViews';
 import { UnlockSheet } from './UnlockSheet';
+import { useStayList } from './useStayList';
 
 export function DeskScreen() {
   const { t } = useTranslation();
-  const today = useFormat().today();
   const [search, setSearch] = useState('');
   const [view, setView] = useState('all');
   const [unlocking, setUnlocking] = useState(false);
-  const [searchedInFull, setSearchedInFull] = useState(null);
-  const past = view === 'past';
-  const isFullSearch = past && search === searchedInFull;
-  const query = useStays({ ...(past && { past }), ...(isFullSearch && { search }) });
-  const mayBeOlder =
-    past && !isFullSearch && search !== '' && query.data?.length === PAST_STAYS_LISTED;
-  const found = searchStays(query.data ?? [], search).filter((stay) => VIEWS[view](stay, today));
-  const shown = past ? found : inDeskOrder(found, today);
+  const { query, stays, searchOlder } = useStayList(view, search);
   const searchPast = { label: t('identity.desk.searchPast'), onPress: () => setView('past') };
 
   return (
@@ -42,12 +33,15 @@ export function DeskScreen() {
       title={t('common.staff.tools.desk')}
       scroll={false}
       action={
-        <IconButton
-          variant="onNavy"
-          icon="lock-open-variant-outline"
-          label={t('identity.desk.unlock.title')}
-          onPress={() => setUnlocking(true)}
-        />
+        <>
+          <InboxButton />
+          <IconButton
+            variant="onNavy"
+            icon="lock-open-variant-outline"
+            label={t('identity.desk.unlock.title')}
+            onPress={() => setUnlocking(true)}
+          />
+        </>
       }
       footer={
         <Button
@@ -76,30 +70,30 @@ export function DeskScreen() {
           value={view}
           onChange={setView}
         />
-        {mayBeOlder && (
+        {searchOlder && (
           <Button
             compact
             variant="secondary"
             label={t('identity.desk.searchOlder')}
-            onPress={() => setSearchedInFull(search)}
+            onPress={searchOlder}
           />
         )}
       </Stack>
       <QueryState
         query={query}
-        isEmpty={() => shown.length === 0}
+        isEmpty={() => stays.length === 0}
         empty={
           <EmptyState
             icon="key-outline"
             title={t('identity.desk.none')}
             message={t('identity.desk.noneHint')}
-            action={search && !past ? searchPast : undefined}
+            action={search && view !== 'past' ? searchPast : undefined}
           />
         }
       >
         {() => (
           <LongList
-            data={shown}
+            data={stays}
             keyExtractor={(stay) => stay.id}
             renderItem={({ item }) => <StayRow stay={item} />}
           />

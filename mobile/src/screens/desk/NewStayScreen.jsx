@@ -12,6 +12,7 @@ import { ContactFields } from '../identity/ContactFields';
 import { useSaveAndLeave } from '../identity/useSaveAndLeave';
 import { showStayError } from './showStayError';
 import { LastNameField, NameField, ReferenceField, WhenAndWhereFields } from './StayFields';
+import { TwoColumns } from './TwoColumns';
 
 const BLANK = { name: '', lastName: '', email: '', phone: '', villaId: '', reference: '' };
 
@@ -32,13 +33,23 @@ export function NewStayScreen() {
 
   return (
     <StaffScreen title={t('identity.desk.new')}>
-      <SectionHeading title={t('identity.stay.lead')} />
-      <NameField control={control} name="name" label={t('identity.form.name')} />
-      <LastNameField control={control} />
-      <ContactFields control={control} emailHint={t('identity.form.emailHint')} />
-      <SectionHeading title={t('identity.stay.title')} />
-      <ReferenceField control={control} />
-      <WhenAndWhereFields control={control} />
+      <TwoColumns
+        left={
+          <>
+            <SectionHeading title={t('identity.stay.lead')} />
+            <NameField control={control} name="name" label={t('identity.form.name')} />
+            <LastNameField control={control} />
+            <ContactFields control={control} emailHint={t('identity.form.emailHint')} />
+          </>
+        }
+        right={
+          <>
+            <SectionHeading title={t('identity.stay.title')} />
+            <WhenAndWhereFields control={control} />
+            <ReferenceField control={control} />
+          </>
+        }
+      />
       <FormError form={form} />
       <Button {...saveButton} />
     </StaffScreen>

@@ -9,7 +9,27 @@ import { ActionButton } from './ActionButton';
 import { StayDevices } from './StayDevices';
 import { StayGuests } from './StayGuests';
 import { StaySummary } from './StaySummary';
+import { TwoColumns } from './TwoColumns';
 import { WelcomeCardSection } from './WelcomeCardSection';
+
+function StayLinks({ id }) {
+  const { t } = useTranslation();
+  return (
+    <RowGroup>
+      <Row
+        icon="calendar-edit-outline"
+        title={t('identity.stay.edit')}
+        subtitle={t('identity.stay.editHint')}
+        onPress={() => router.push(`/staff/desk/${id}/edit`)}
+      />
+      <Row
+        icon="receipt-text-outline"
+        title={t('identity.stay.charges')}
+        onPress={() => router.push(`/staff/charges/${id}`)}
+      />
+    </RowGroup>
+  );
+}
 
 function CancelStay({ stay }) {
   const { t } = useTranslation();
@@ -42,27 +62,23 @@ export function StayScreen() {
     >
       <QueryState query={query}>
         {(stay) => (
-          <>
-            <StaySummary stay={stay} />
-            <RowGroup>
-              <Row
-                icon="calendar-edit-outline"
-                title={t('identity.stay.edit')}
-                subtitle={t('identity.stay.editHint')}
-                onPress={() => router.push(`/staff/desk/${id}/edit`)}
-              />
-              <Row
-                icon="receipt-text-outline"
-                title={t('identity.stay.charges')}
-                onPress={() => router.push(`/staff/charges/${id}`)}
-              />
-            </RowGroup>
-            {isLive(stay) && <WelcomeCardSection stay={stay} />}
-            <StayGuests stay={stay} />
-            <StayDevices stay={stay} />
-            {isLive(stay) && <CancelStay stay={stay} />}
-            <EraseGuests stay={stay} />
-          </>
+          <TwoColumns
+            left={
+              <>
+                <StaySummary stay={stay} />
+                <StayLinks id={id} />
+                {isLive(stay) && <WelcomeCardSection stay={stay} />}
+              </>
+            }
+            right={
+              <>
+                <StayGuests stay={stay} />
+                <StayDevices stay={stay} />
+                {isLive(stay) && <CancelStay stay={stay} />}
+                <EraseGuests stay={stay} />
+              </>
+            }
+          />
         )}
       </QueryState>
     </StaffScreen>

@@ -66,5 +66,5 @@ export function WelcomeCardSection({ stay }) {
 
 const styles = StyleSheet.create({
   code: { letterSpacing: 3 },
-  half: { flexGrow: 1, flexShrink: 1 },
+  half: { flexGrow: 1, flexShrink: 1, minWidth: '45%' },
 });
