@@ -8,7 +8,7 @@ import {
   placeOrder,
   toSpot,
 } from '../server/test/support/orders.js';
-import { ids } from '../server/test/support/sampleResort.js';
+import { ids, sampleResort } from '../server/test/support/sampleResort.js';
 import { button, expect, look, test } from './support/index.js';
 import { openBoard } from './support/ordering.js';
 
@@ -110,6 +110,17 @@ test('a phone has a tab for each status, and a double tap takes only one ticket'
   await look(board, 'board-phone-preparing');
 });
 
+test('any department that runs an outlet is offered its board and allergen review', async ({
+  startResort,
+}) => {
+  const file = sampleResort();
+  file.outlets.find(({ name }) => name === 'Juice Bar').department = 'spa';
+  const spa = await (await startResort(file)).open('spa', { path: '/staff' });
+  await expect(button(spa, 'Order board')).toBeVisible();
+  await button(spa, 'Allergen review').click();
+  await expect(spa.getByText('All dishes · 2')).toBeVisible();
+});
+
 test('the outlet filter is remembered', async ({ startResort }) => {
   const resort = await startResort();
   await fillBoard(resort);
@@ -133,7 +144,7 @@ test('staff void a line with a reason, and mark a dish and an option sold out', 
   const board = await openBoard(resort, 'kitchen', { size: 'phone' });
   const sheet = board.getByRole('dialog');
 
-  await button(board, 'Void from 1 · Kitchen').click();
+  await button(board, 'Void from order 1 · Kitchen').click();
   await sheet.getByRole('radio', { name: 'Green papaya salad' }).click();
   await sheet.getByRole('button', { name: 'Void' }).click();
   await expect(sheet.getByText('Please fill this in')).toBeVisible();

@@ -1,1 +1,1 @@
-export { SignedInLayout as default } from '../../src/screens/root/SignedInLayout';
+export { StaffLayout as default } from '../../src/screens/staffHome/StaffLayout';

@@ -1,9 +1,10 @@
-const EVERYONE = ['front', 'kitchen', 'spa', 'activities', 'housekeeping'];
+import { DEPARTMENTS } from '@concierge/rules/departments';
+import { NEEDS_KEEPERS } from '@concierge/rules/dietary';
 
 /** The server decides what each account may do. This only decides which tiles are offered. */
 const TOOLS = [
   { name: 'board', icon: 'view-column-outline', departments: ['kitchen', 'front'], outlets: true },
-  { name: 'inbox', icon: 'inbox-outline', departments: EVERYONE },
+  { name: 'inbox', icon: 'inbox-outline', departments: DEPARTMENTS },
   { name: 'rooms', icon: 'bed-outline', departments: ['housekeeping'] },
   {
     name: 'calendar',
@@ -12,12 +13,18 @@ const TOOLS = [
     admins: true,
   },
   { name: 'desk', icon: 'key-outline', departments: ['front'], admins: true },
-  { name: 'needs', icon: 'account-alert-outline', departments: ['kitchen', 'front'] },
-  { name: 'allergens', icon: 'peanut-outline', departments: ['kitchen'], admins: true },
+  { name: 'needs', icon: 'account-alert-outline', departments: NEEDS_KEEPERS },
+  {
+    name: 'allergens',
+    icon: 'peanut-outline',
+    departments: ['kitchen'],
+    admins: true,
+    outlets: true,
+  },
   { name: 'charges', icon: 'receipt-text-outline', departments: ['front'], admins: true },
   { name: 'admin', icon: 'book-open-outline', departments: [], admins: true },
   { name: 'import', icon: 'file-upload-outline', departments: [], admins: true },
-  { name: 'account', icon: 'account-circle-outline', departments: EVERYONE },
+  { name: 'account', icon: 'account-circle-outline', departments: DEPARTMENTS },
 ];
 
 const LANDINGS = {
