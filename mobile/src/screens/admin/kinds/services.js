@@ -136,10 +136,9 @@ export const weeklySlots = {
   icon: 'calendar-sync-outline',
   needs: ['resources', 'staff'],
   // A form's list holds objects, where the pattern's holds plain times.
-  schema: z.preprocess(
-    (values) => ({ ...values, times: values.times.map((time) => time.at) }),
-    weeklyPatternSchema,
-  ),
+  schema: weeklyPatternSchema.safeExtend({
+    times: z.array(z.object({ at: timeOfDay }).transform(({ at }) => at)),
+  }),
   blank: ({ format, resources, group }) => ({
     action: 'add',
     resourceId: idOf(resources, group),
