@@ -3,12 +3,9 @@ import { toInstant } from '@concierge/rules/resortTime';
 
 import { updateOrder } from '../../models/orders.js';
 import { closeTicket } from '../../models/tickets.js';
-import { Refusal } from '../../refusal.js';
 import { to } from '../audiences.js';
 import { enterInLedger } from './ledger.js';
 import { currentMenu } from './menu.js';
-
-export const wrongStatus = (message) => new Refusal(409, 'wrong_status', message);
 
 /** Front of house watches every order. */
 export const departmentsFollowing = (menu, order) => [

@@ -3,12 +3,12 @@ import { isOpen, nextStatus, unvoided } from '@concierge/rules/orderStatus';
 import { findParty } from '../../models/parties.js';
 import { updateRow } from '../../models/rows.js';
 import { findTicket } from '../../models/tickets.js';
-import { forbidden, found } from '../../refusal.js';
+import { forbidden, found, wrongStatus } from '../../refusal.js';
 import { requireNoAlert, seenAtAcknowledgement } from '../dietary/dietaryCard.js';
 import { transaction } from '../transaction.js';
 import { describeTicket, toCard } from './board.js';
 import { currentMenu } from './menu.js';
-import { reviseOrder, wrongStatus } from './revise.js';
+import { reviseOrder } from './revise.js';
 
 async function loadOwnTicket(tx, id) {
   const row = found(await findTicket(tx.db, id));

@@ -84,8 +84,8 @@ export function BoardColumns({ tickets, department, onVoid }) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   columns: { flex: 1, flexDirection: 'row', paddingHorizontal: spacing.xl - GUTTER },
-  heading: { flexShrink: 0, margin: GUTTER, marginBottom: spacing.md },
-  cards: { gap: 10, paddingHorizontal: GUTTER, paddingBottom: spacing.lg },
+  heading: { flexShrink: 0, margin: GUTTER },
+  cards: { gap: 10, padding: GUTTER, paddingBottom: spacing.lg },
   vacant: {
     padding: spacing.xxl,
     borderRadius: radii.card,
