@@ -1,1 +1,1 @@
-export { ContactScreen as default } from '../../src/screens/identity/ContactScreen';
+export { ContactScreen as default } from '../../src/screens/profile/ContactScreen';

@@ -5,7 +5,7 @@ import { now } from '../services/clock';
 import { withUnsent } from '../services/dietaryOutbox';
 import { outbox, useOutboxEntries } from '../stores/outbox';
 import { api } from './client';
-import { useMe } from './me';
+import { meKey, useMe } from './me';
 import { useMenu } from './menu';
 import { refetch, updateCached } from './queryClient';
 
@@ -30,7 +30,7 @@ export function useMenuForParty() {
 
 export function cacheNeeds(record) {
   const update = (person) => (person.id === record.id ? withNewer(person, record) : person);
-  updateCached(['me'], (me) => ({ ...me, guest: update(me.guest), party: me.party.map(update) }));
+  updateCached(meKey, (me) => ({ ...me, guest: update(me.guest), party: me.party.map(update) }));
 }
 
 export const queueEdit = ({ id, name }, edit) => outbox.add('dietary', { guestId: id, name, edit });
@@ -62,5 +62,5 @@ export async function leaveOut({ id, state, payload }, person) {
 export const useAddCompanion = () =>
   useMutation({
     mutationFn: async (companion) => (await api.post('/party', companion)).data,
-    onSuccess: () => refetch(['me']),
+    onSuccess: () => refetch(meKey),
   });

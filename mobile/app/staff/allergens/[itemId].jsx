@@ -1,1 +1,1 @@
-export { ReviewScreen as default } from '../../../src/screens/dietary/ReviewScreen';
+export { ReviewScreen as default } from '../../../src/screens/dietaryStaff/ReviewScreen';

@@ -1,1 +1,1 @@
-export { ReviewListScreen as default } from '../../../src/screens/dietary/ReviewListScreen';
+export { ReviewListScreen as default } from '../../../src/screens/dietaryStaff/ReviewListScreen';

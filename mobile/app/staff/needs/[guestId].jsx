@@ -1,1 +1,1 @@
-export { GuestNeedsScreen as default } from '../../../src/screens/dietary/GuestNeedsScreen';
+export { GuestNeedsScreen as default } from '../../../src/screens/dietaryStaff/GuestNeedsScreen';

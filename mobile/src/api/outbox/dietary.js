@@ -1,6 +1,7 @@
 import { createDietaryKinds } from '../../services/dietaryOutbox';
 import { api } from '../client';
 import { cacheNeeds } from '../dietary';
+import { meKey } from '../me';
 import { refetch } from '../queryClient';
 
 export const dietaryKinds = createDietaryKinds({
@@ -8,6 +9,6 @@ export const dietaryKinds = createDietaryKinds({
   onRecord(record) {
     cacheNeeds(record);
     // Reports change without moving the stamp, so a slow reply can't be told from a fresh one.
-    refetch(['me']);
+    refetch(meKey);
   },
 });

@@ -2,6 +2,7 @@ import { toCartLine } from '@concierge/rules/cart';
 import { cart, useCart } from '../../stores/cart';
 import { outbox } from '../../stores/outbox';
 import { api } from '../client';
+import { meKey } from '../me';
 import { MENU } from '../menu';
 import { fetchOrders, keepOrder } from '../orders';
 import { refetch } from '../queryClient';
@@ -29,7 +30,7 @@ async function send({ id, payload }, { remember }) {
     return reply.data;
   } catch (error) {
     // A refusal means that the order was made from a menu or a party that has since changed.
-    if ([400, 409, 422].includes(error.status)) [MENU, ['me']].forEach((key) => refetch(key));
+    if ([400, 409, 422].includes(error.status)) [MENU, meKey].forEach((key) => refetch(key));
     throw error;
   }
 }

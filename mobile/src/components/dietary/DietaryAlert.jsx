@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { Text } from '../Text';
 import { CardBox } from './PartyNeeds';
-import { needList, reportList, shortName, tagName } from './words';
+import { markedReports, needList, shortName, tagName } from './words';
 
 const line = (subject, parts) => `${subject}: ${parts.filter(Boolean).join('; ')}`;
 
@@ -10,15 +10,12 @@ const noLonger = (t, what) => what && t('dietary.card.noLonger', { what });
 
 function describePerson(t, change, party) {
   const person = party.find(({ id }) => id === change.guestId);
-  const reports = person && reportList(t, person.unconfirmed);
-  const report = reports
-    ? `${reports} (${t('dietary.reported').toLowerCase()})`
-    : t('dietary.card.reportChanged');
+  const reports = person && markedReports(t, person.unconfirmed);
   return line(shortName(change.name, party), [
     needList(t, change.added),
     noLonger(t, needList(t, change.removed)),
     change.noteChanged && t('dietary.card.noteChanged'),
-    change.reportChanged && report,
+    change.reportChanged && (reports || t('dietary.card.reportChanged')),
   ]);
 }
 

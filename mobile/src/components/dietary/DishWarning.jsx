@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Stack } from '../Layout';
 import { Notice } from '../Notice';
 import { Text } from '../Text';
-import { Badges, claimBadges, flagBadges } from './Flags';
+import { claimBadges, flagBadges } from './badges';
+import { Badges } from './Flags';
 import { allergenOf, foodName, hangsOnReview, namesOf, needList, shortName } from './words';
 
 const sentences = (list) => [...new Set(list)].join(' ');

@@ -6,7 +6,7 @@ import { colors, radii, spacing, tones } from '../../theme';
 import { Icon } from '../Icon';
 import { Inline, Stack } from '../Layout';
 import { Text } from '../Text';
-import { namesOf, needList, quoted, reportList, shortName } from './words';
+import { markedReports, namesOf, needList, quoted, shortName } from './words';
 
 /** The box on a kitchen card. */
 export function CardBox({ tone, style, ...props }) {
@@ -44,15 +44,14 @@ export function PartyNeeds({ party }) {
         </Line>
       ) : null;
     });
-  const reportsOf = ({ unconfirmed }) => {
-    const reports = reportList(t, unconfirmed);
-    return reports && `${reports} (${t('dietary.reported').toLowerCase()})`;
-  };
 
   return (
     <CardBox tone={tone}>
       {lines((person) => needList(t, allergiesOf(person)), { icon: 'alert-outline', strong: true })}
-      {lines(reportsOf, { icon: 'help-circle-outline', strong: true })}
+      {lines(({ unconfirmed }) => markedReports(t, unconfirmed), {
+        icon: 'help-circle-outline',
+        strong: true,
+      })}
       {lines(({ dietaryNote }) => dietaryNote && quoted(dietaryNote), { strong: true })}
       {lines(({ dietary }) =>
         needList(

@@ -38,6 +38,12 @@ export const quoted = (text) => `“${text}”`;
 export const reportList = (t, { allergies, notes }) =>
   [needList(t, allergies), ...notes.map(quoted)].filter(Boolean).join(', ');
 
+/** For a kitchen card: "soy allergy (reported, unconfirmed)", or nothing. */
+export function markedReports(t, unconfirmed) {
+  const reports = reportList(t, unconfirmed);
+  return reports && `${reports} (${t('dietary.reported').toLowerCase()})`;
+}
+
 /** Whether the kitchen's allergen review is what would settle an unknown need. */
 export const hangsOnReview = (need) =>
   isAllergy(need) || ['gluten_free', 'dairy_free'].includes(need);

@@ -1,8 +1,7 @@
-import { isPastCutoff, cancelDeadline, placesLeft } from '@concierge/rules/bookings';
+import { placesLeft } from '@concierge/rules/bookings';
 import { useTranslation } from 'react-i18next';
 import { ChipRow, Inline, Notice, SectionHeading, Stepper, Text } from '../../components';
 import { TextField, useField } from '../../components/form';
-import { useFormat } from '../../hooks/useFormat';
 import { TimePicker } from './TimePicker';
 
 const GENDERS = ['', 'female', 'male'];
@@ -59,21 +58,5 @@ export function BookingChoices({ form: { control }, resource, slots, times }) {
       )}
       <TextField control={control} name="note" label={t('bookings.note')} multiline />
     </>
-  );
-}
-
-export function CancellationTerms({ resource, start, now }) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const booking = { ...resource, start };
-
-  return isPastCutoff(booking, now) ? (
-    <Text variant="smallStrong" color="amber" center>
-      {t('bookings.insideCutoff')}
-    </Text>
-  ) : (
-    <Text variant="small" center>
-      {t('bookings.cancelUntil', { when: format.dateTime(cancelDeadline(booking)) })}
-    </Text>
   );
 }

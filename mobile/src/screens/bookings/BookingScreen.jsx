@@ -20,7 +20,8 @@ import { useLeaveGuard, useZodForm } from '../../components/form';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import { haptics } from '../../services/haptics';
-import { BookingChoices, CancellationTerms } from './BookingChoices';
+import { BookingChoices } from './BookingChoices';
+import { CancellationTerms } from './CancellationTerms';
 import { ResourceSummary } from './ResourceSummary';
 import { useDeskAction } from './useDeskAction';
 

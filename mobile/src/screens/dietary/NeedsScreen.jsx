@@ -12,8 +12,7 @@ import {
   toast,
   toastError,
 } from '../../components';
-import { OpenQuestions } from '../../components/dietary';
-import { NotSentBadge } from '../../components/dietary/NeedsSummary';
+import { NotSentBadge, OpenQuestions } from '../../components/dietary';
 import { haptics } from '../../services/haptics';
 import { isOnline } from '../../stores/connection';
 import { NeedsFields, useNeedsForm } from './NeedsForm';

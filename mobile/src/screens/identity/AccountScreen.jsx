@@ -26,6 +26,7 @@ export function AccountScreen() {
 
   return (
     <StaffScreen title={t('common.staff.tools.account')} subtitle={person?.name}>
+      <SectionHeading title={t('identity.profile.language')} />
       <LanguageChoice />
       <SectionHeading title={t('identity.staff.password')} />
       <PasswordField

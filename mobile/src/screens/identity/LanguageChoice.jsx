@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, SectionHeading, Segmented } from '../../components';
+import { Button, Segmented } from '../../components';
 import { setLanguage, useLanguage } from '../../stores/device';
 
 // Each in its own language, so that it can be found by someone who can't read the other.
@@ -12,10 +12,7 @@ export function LanguageChoice() {
   const { t } = useTranslation();
   const label = t('identity.profile.language');
   return (
-    <>
-      <SectionHeading title={t('identity.profile.preferences')} />
-      <Segmented label={label} options={LANGUAGES} value={useLanguage()} onChange={setLanguage} />
-    </>
+    <Segmented label={label} options={LANGUAGES} value={useLanguage()} onChange={setLanguage} />
   );
 }
 

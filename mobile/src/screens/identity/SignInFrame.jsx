@@ -43,7 +43,7 @@ export function SignInFrame({
         {children}
       </Stack>
       <View style={styles.links}>
-        {links ?? <Button variant="link" label={backLabel} onPress={onBack} style={styles.back} />}
+        {links ?? <Button variant="link" label={backLabel} onPress={onBack} />}
       </View>
     </Screen>
   );
@@ -53,6 +53,5 @@ const styles = StyleSheet.create({
   mark: { width: 84, height: 88, marginTop: spacing.xxl, marginBottom: spacing.lg },
   resort: { minHeight: spacing.lg },
   form: { marginTop: spacing.xs },
-  back: { flexShrink: 1 },
   links: { marginTop: 'auto', flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
 });

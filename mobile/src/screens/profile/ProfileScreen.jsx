@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { signOut } from '../../api/signOut';
 import { Button, Row, RowGroup, Screen, SectionHeading } from '../../components';
 import { usePerson } from '../../stores/session';
-import { DietarySection } from '../dietary/DietarySection';
-import { ProfileSections } from '../identity/ProfileSections';
+import { NeedsOfParty } from '../dietary/NeedsOfParty';
+import { LanguageChoice } from '../identity/LanguageChoice';
 import { NotificationToggle } from '../notifications/NotificationToggle';
+import { AboutYou } from './AboutYou';
 
 export function ProfileScreen() {
   const { t } = useTranslation();
@@ -13,7 +14,8 @@ export function ProfileScreen() {
 
   return (
     <Screen title={t('common.profile.title')} subtitle={person?.name}>
-      <DietarySection />
+      <SectionHeading title={t('dietary.title')} />
+      <NeedsOfParty />
       <SectionHeading title={t('common.profile.yourStay')} />
       <RowGroup>
         <Row
@@ -27,7 +29,9 @@ export function ProfileScreen() {
           onPress={() => router.push('/charges')}
         />
       </RowGroup>
-      <ProfileSections />
+      <AboutYou />
+      <SectionHeading title={t('identity.profile.preferences')} />
+      <LanguageChoice />
       <NotificationToggle />
       <Button
         variant="secondary"

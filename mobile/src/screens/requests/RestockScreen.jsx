@@ -5,7 +5,8 @@ import { isUnfinished } from '../../api/requests';
 import { Button, EmptyState, Input, Loading, Screen, SectionHeading } from '../../components';
 import { useOnline } from '../../stores/connection';
 import { useDraft } from '../messages/useDraft';
-import { GuestRequestCard, UnsentRequestCard, useRequestsOfKind } from './GuestRequestCard';
+import { GuestRequestCard, UnsentRequestCard } from './GuestRequestCard';
+import { useRequestsOfKind } from './useRequestsOfKind';
 
 export function RestockScreen() {
   const { t } = useTranslation();

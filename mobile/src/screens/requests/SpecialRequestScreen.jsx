@@ -4,7 +4,8 @@ import { Keyboard } from 'react-native';
 import { Button, Input, QueryState, Screen, SectionHeading } from '../../components';
 import { AttachedPhoto, PhotoPicker } from '../messages/PhotoPicker';
 import { useDraft } from '../messages/useDraft';
-import { GuestRequestCard, UnsentRequestCard, useRequestsOfKind } from './GuestRequestCard';
+import { GuestRequestCard, UnsentRequestCard } from './GuestRequestCard';
+import { useRequestsOfKind } from './useRequestsOfKind';
 
 export function SpecialRequestScreen() {
   const { t } = useTranslation();

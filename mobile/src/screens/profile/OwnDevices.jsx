@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useDevices, useSignOutDevice } from '../../api/me';
 import { signOut } from '../../api/signOut';
 import { QueryState, toastError } from '../../components';
-import { DeviceRow } from './DeviceRow';
+import { DeviceRow } from '../identity/DeviceRow';
 
 export function OwnDevices({ onLeave }) {
   const { t } = useTranslation();

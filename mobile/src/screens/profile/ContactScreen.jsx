@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { saveContact, useMe } from '../../api/me';
 import { Button, QueryState, Screen } from '../../components';
 import { FormError, useZodForm } from '../../components/form';
-import { ContactFields } from './ContactFields';
-import { useSaveAndLeave } from './useSaveAndLeave';
+import { ContactFields } from '../identity/ContactFields';
+import { useSaveAndLeave } from '../identity/useSaveAndLeave';
 
 function ContactForm({ guest }) {
   const { t } = useTranslation();

@@ -12,10 +12,10 @@ import {
   toast,
   toastError,
 } from '../../components';
-import { ReportQuestion } from '../../components/dietary/Question';
+import { ReportQuestion } from '../../components/dietary';
 import { FormError, showServerError } from '../../components/form';
 import { History } from './History';
-import { NeedsFields, useNeedsForm } from './NeedsForm';
+import { NeedsFields, useNeedsForm } from '../dietary/NeedsForm';
 
 function Record({ query }) {
   const { t } = useTranslation();

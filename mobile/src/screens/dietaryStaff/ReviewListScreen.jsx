@@ -8,7 +8,7 @@ import { Badge, Card, EmptyState, Inline, Text } from '../../components';
 import { TagBadges } from '../../components/dietary';
 import { usePerson } from '../../stores/session';
 import { spacing } from '../../theme';
-import { BadgedRow } from './BadgedRow';
+import { BadgedRow } from '../dietary/BadgedRow';
 import { FilteredList } from './FilteredList';
 
 /** The dishes that this person may review, each with its outlet's name. */
@@ -68,7 +68,7 @@ export function ReviewListScreen() {
       query={menu}
       views={Object.entries(lists).map(([value, { length }]) => ({
         value,
-        label: t(`dietary.review.${value}`, { dishes: menu.data ? length : '…' }),
+        label: t(`dietary.review.${value}`) + (menu.data ? ` · ${length}` : ''),
       }))}
       searchLabel={t('dietary.review.search')}
       rowsFor={(view, matches) => lists[view].filter(({ searchText }) => matches(searchText))}

@@ -3,11 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../api/me';
 import { Row, RowGroup, SectionHeading, Sheet } from '../../components';
-import { LanguageChoice } from './LanguageChoice';
 import { OwnDevices } from './OwnDevices';
 import { PartyMembers } from './PartyMembers';
 
-export function ProfileSections() {
+export function AboutYou() {
   const { t } = useTranslation();
   const { guest, party } = useMe().data ?? {};
   const [sheet, setSheet] = useState(null);
@@ -40,7 +39,6 @@ export function ProfileSections() {
           onPress={() => setSheet('devices')}
         />
       </RowGroup>
-      <LanguageChoice />
 
       <Sheet {...sheetProps('party')}>
         <PartyMembers />

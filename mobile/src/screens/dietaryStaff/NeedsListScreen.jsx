@@ -8,7 +8,7 @@ import { EmptyState, RowGroup, SectionHeading, Stack } from '../../components';
 import { NeedsSummary } from '../../components/dietary';
 import { useFormat } from '../../hooks/useFormat';
 import { spacing } from '../../theme';
-import { BadgedRow } from './BadgedRow';
+import { BadgedRow } from '../dietary/BadgedRow';
 import { FilteredList } from './FilteredList';
 
 function Villa({ stay }) {
