@@ -148,7 +148,9 @@ test('a weekly pattern fills the calendar, and a booked slot says what is in the
   await page.keyboard.type('1800');
   await press(page, 'Save');
   await expect(page.getByText('Write it like 09:30')).toBeVisible();
+  await expect(page.getByText('Not saved yet')).toBeVisible();
   await field(page, 'Time 1').fill('1600');
+  await expect(page.getByText('Not saved yet')).toBeHidden();
   await press(page, 'Gede Surya');
   await look(page, 'admin-weekly');
   await press(page, 'Save');

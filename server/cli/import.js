@@ -36,10 +36,10 @@ function describeProblem({ row, column, message }) {
 function describeFailure(report) {
   const unlisted = report.problemCount - report.problems.length;
   return [
+    report.columns.some(({ heading }) => heading) && `Columns: ${describeColumns(report)}`,
     'Nothing was imported.',
     ...report.problems.map(describeProblem),
     unlisted > 0 && `And ${unlisted} more.`,
-    report.columns.some(({ heading }) => heading) && `Columns: ${describeColumns(report)}`,
   ];
 }
 

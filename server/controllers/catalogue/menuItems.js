@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 
 import { applyDishEdit, hasNewOption } from '@concierge/rules/dishEdits';
@@ -10,9 +9,7 @@ import { findRow } from '../../models/rows.js';
 import { forbidden, found, invalid, Refusal } from '../../refusal.js';
 import { transaction } from '../transaction.js';
 import { announceMenuChange } from './menuChange.js';
-import { checkPhoto, recordSaver, uniqueField } from './saveRecords.js';
-
-const withId = (record) => ({ ...record, id: record.id ?? randomUUID() });
+import { checkPhoto, recordSaver, uniqueField, withId } from './saveRecords.js';
 
 export const withModifierIds = (dish) => ({
   ...dish,

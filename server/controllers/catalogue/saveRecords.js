@@ -15,6 +15,8 @@ import { transaction } from '../transaction.js';
 const withoutUndefined = (record) =>
   Object.fromEntries(Object.entries(record).filter(([, value]) => value !== undefined));
 
+export const withId = (record) => ({ ...record, id: record.id ?? randomUUID() });
+
 const byId = (rows) => new Map(rows.map((row) => [row.id, row]));
 
 /**

@@ -1,3 +1,4 @@
+import { hasTherapist } from '@concierge/rules/bookings';
 import { slotSchema } from '@concierge/rules/records';
 import { DAY, resortMoment, toInstant } from '@concierge/rules/resortTime';
 import { weeklySlots } from '@concierge/rules/weeklySlots';
@@ -49,7 +50,7 @@ export const saveSlots = recordSaver({
       const isActive = (member) => member.id === slot.staffId && member.active;
       if (slot.staffId && slot.staffId !== before?.staffId && !staff.some(isActive))
         throw invalid('staffId', 'There is no such member of staff');
-      if (resource.type === 'treatment' && slot.staffId && slot.capacity !== 1 && !slot.archived)
+      if (hasTherapist(slot, resource) && slot.capacity !== 1 && !slot.archived)
         throw inTheWay('oneGuestPerTherapist', 'A therapist’s time has one place', {
           field: 'capacity',
         });

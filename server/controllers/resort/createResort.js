@@ -1,4 +1,4 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 
 import { randomCode } from '@concierge/rules/codes';
 import { resortFileSchema } from '@concierge/rules/resortFile';
@@ -7,11 +7,10 @@ import { appliedMigrations, migrate } from '../../models/database/migrate.js';
 import { insertRows } from '../../models/rows.js';
 import { parse } from '../../refusal.js';
 import { withModifierIds } from '../catalogue/menuItems.js';
+import { withId } from '../catalogue/saveRecords.js';
 import { withTagCode } from '../catalogue/spots.js';
 import { hashPassword } from '../signIn/passwords.js';
 import { transaction } from '../transaction.js';
-
-const withId = (record) => ({ ...record, id: record.id ?? randomUUID() });
 
 const inOrder = (records) => records.map((record, position) => ({ ...withId(record), position }));
 

@@ -14,7 +14,8 @@ export function RecordForm({ kind, title, words, home }) {
   const { t, record } = context;
   const { form, leave, showRefusal, save, saveAndAdd } = useRecordForm(kind, context, home);
   const isUploading = useIsMutating({ mutationKey: UPLOAD_KEY }) > 0;
-  const { isSubmitting, isDirty } = form.formState;
+  const { isSubmitting, isDirty, errors } = form.formState;
+  const hasOnlyFieldErrors = !errors.root && Object.keys(errors).length > 0;
   const name = record && kind.describe(record, context).title;
 
   const archiving = useMutation({
@@ -34,6 +35,14 @@ export function RecordForm({ kind, title, words, home }) {
       footer={
         <>
           <FormError form={form} />
+          {hasOnlyFieldErrors && (
+            <Notice
+              role="alert"
+              tone="danger"
+              icon="alert-circle-outline"
+              message={t('admin.checkFields')}
+            />
+          )}
           <Button
             label={t('common.save')}
             loading={isSubmitting}

@@ -57,13 +57,11 @@ export function useRecordForm(kind, context, home) {
   }
 
   const saveThen = (next) =>
-    form.handleSubmit(
-      (values) =>
-        store(values).then((message) => {
-          toast(message);
-          next(values);
-        }, showRefusal),
-      () => form.setError('root.server', { message: t('admin.checkFields') }),
+    form.handleSubmit((values) =>
+      store(values).then((message) => {
+        toast(message);
+        next(values);
+      }, showRefusal),
     );
 
   return { form, leave, showRefusal, save: saveThen(leave), saveAndAdd: saveThen(startAnother) };

@@ -75,7 +75,8 @@ export const menuItems = {
     title: dish.name,
     subtitle: joined(
       format.money(dish.priceIdr),
-      group ? dish.section : nameOf(outlets, dish.outletId),
+      !group && nameOf(outlets, dish.outletId),
+      dish.section,
     ),
     picture: { photoId: dish.photoId, icon: 'silverware-fork-knife' },
     badges: [
