@@ -8,14 +8,14 @@ const formatIn = (language) =>
 beforeAll(() => jest.useFakeTimers({ now: Date.parse('2027-03-09T23:30:00Z') }));
 
 test.each([
-  ['money', 210_000, '210,000 IDR', 'Rp210.000'],
-  ['money', -1_500_000, '−1,500,000 IDR', '−Rp1.500.000'],
-  ['money', 0, '0 IDR', 'Rp0'],
-  ['dateTime', '2027-03-09T23:30:00Z', 'Wed 10 Mar, 07:30', 'Rab 10 Mar, 07:30'],
-  ['date', '2027-05-01', '1 May 2027', '1 Mei 2027'],
+  ['money', 210_000, '210,000\u00A0IDR', 'Rp210.000'],
+  ['money', -1_500_000, '−1,500,000\u00A0IDR', '−Rp1.500.000'],
+  ['money', 0, '0\u00A0IDR', 'Rp0'],
+  ['dateTime', '2027-03-09T23:30:00Z', 'Wed 10\u00A0Mar, 07:30', 'Rab 10\u00A0Mar, 07:30'],
+  ['date', '2027-05-01', '1\u00A0May 2027', '1\u00A0Mei 2027'],
   ['relativeDay', '2027-03-10', 'Today', 'Hari ini'],
   ['relativeDay', '2027-03-10T16:00:00Z', 'Tomorrow', 'Besok'],
-  ['relativeDay', '2027-03-12', 'Fri 12 Mar', 'Jum 12 Mar'],
+  ['relativeDay', '2027-03-12', 'Fri 12\u00A0Mar', 'Jum 12\u00A0Mar'],
   ['relativeTime', '2027-03-10T16:00:00Z', 'Tomorrow 00:00', 'Besok 00:00'],
   ['duration', 90, '90 min', '90 mnt'],
   ['duration', 150, '2 h 30 min', '2 jam 30 mnt'],
