@@ -18,7 +18,7 @@ import {
 import { Badges, dishBadges } from '../../components/dietary';
 import { useFormat } from '../../hooks/useFormat';
 import { cart } from '../../stores/cart';
-import { sizes, spacing } from '../../theme';
+import { radii, sizes, spacing } from '../../theme';
 import { lineDetails, problemLabel } from '../menu/wording';
 
 function CartLine({ line, onEdit }) {
@@ -90,5 +90,15 @@ export function CartLines({ lines, onEdit }) {
 const styles = StyleSheet.create({
   card: { gap: spacing.lg },
   outlet: { marginBottom: -spacing.sm },
-  words: { flex: 1, minHeight: sizes.touch, justifyContent: 'center' },
+  words: {
+    flex: 1,
+    minHeight: sizes.touch + 2 * spacing.xs,
+    justifyContent: 'center',
+    // Room for the focus ring, which would otherwise cross the words.
+    marginLeft: -spacing.sm,
+    marginVertical: -spacing.xs,
+    paddingLeft: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.md,
+  },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Icon, Stack, Text, Touchable } from '../../components';
-import { sizes, spacing } from '../../theme';
+import { radii, sizes, spacing } from '../../theme';
 
 /** A row that opens something, with badges under its title. */
 export function BadgedRow({ title, children, onPress }) {
@@ -16,5 +16,14 @@ export function BadgedRow({ title, children, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: sizes.touch, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: {
+    minHeight: sizes.touch + 2 * spacing.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    // Room for the focus ring, which would otherwise cross the words.
+    margin: -spacing.sm,
+    padding: spacing.sm,
+    borderRadius: radii.md,
+  },
 });
