@@ -48,7 +48,7 @@ export async function checkWaitingRoutes({ page, visit, answer }, routes) {
     answer(SERVER_ERROR);
     await expect(retry, path).toBeVisible();
     await expect(page.getByRole('progressbar'), path).toHaveCount(0);
-    await expect(shown(page, /· 0$/), `${path} gives no false count`).toHaveCount(0);
+    await expect(shown(page, /· (0|…)$/), `${path} gives no false count`).toHaveCount(0);
     await check(page, name);
 
     answer();

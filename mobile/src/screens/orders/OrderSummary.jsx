@@ -62,7 +62,7 @@ export function OrderSummary({ parts, total }) {
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
   line: { alignItems: 'flex-start', rowGap: 0 },
-  name: { flexGrow: 1, flexBasis: '50%' },
+  name: { flexGrow: 1, flexBasis: '55%' },
   amount: { marginLeft: 'auto' },
   voided: { textDecorationLine: 'line-through' },
 });
