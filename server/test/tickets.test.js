@@ -94,6 +94,16 @@ test('only the outlet’s department acts on a ticket, and front of house sees a
   await maid.get(`/staff/orders/${order.id}`).expect(403);
 });
 
+test('an order that leaves a villa names the one that its card last showed', async (t) => {
+  const { resort, cook } = await setUp(t, [line('coconut')]);
+  const [anna, front] = [await resort.as('anna'), await resort.as('front')];
+  const [{ orderId }] = await fetchBoard(cook);
+  await front.patch(`/staff/reservations/${ids.mullerStay}`, { villaId: ids.villa9 }).expect(200);
+
+  await anna.patch(`/orders/${orderId}/destination`, toSpot('sunBed14')).expect(200);
+  assert.equal((await fetchBoard(cook))[0].movedFrom, 'Villa 9');
+});
+
 test('the board is oldest first, and follows a stay to its new villa', async (t) => {
   const { resort, cook } = await setUp(t, [line('coconut')]);
   await placeOrder(await resort.as('ren'), [line('lassi')], toSpot('sunBed14'));

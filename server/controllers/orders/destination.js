@@ -23,12 +23,17 @@ export const villaDestination = (number) => ({
   area: null,
 });
 
+/** The desk can move a stay, so its villa is looked up afresh. */
+export async function ownVilla({ db, actor }) {
+  const { number } = await findVillaOfStay(db, { reservationId: actor.stay.id });
+  return villaDestination(number);
+}
+
 /** The fields of an order that say where it goes, for a place that this guest may order to. */
 export async function resolveDestination(tx, { destinationType, spotId }) {
   if (destinationType === 'villa') {
     await requireVillaHeld(tx);
-    const villa = await findVillaOfStay(tx.db, { reservationId: tx.actor.stay.id });
-    return { destinationType, spotId: null, destination: villaDestination(villa.number) };
+    return { destinationType, spotId: null, destination: await ownVilla(tx) };
   }
 
   const spot = await findActiveSpot(tx.db, { id: spotId });

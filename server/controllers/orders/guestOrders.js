@@ -10,7 +10,7 @@ import {
 import { findReceipt } from '../../models/receipts.js';
 import { notFound, wrongStatus } from '../../refusal.js';
 import { once } from '../transaction.js';
-import { resolveDestination } from './destination.js';
+import { ownVilla, resolveDestination } from './destination.js';
 import { PLACING } from './place.js';
 import { reviseOrder } from './revise.js';
 
@@ -59,5 +59,6 @@ export const moveOrder = changeOwnOrder('order.move', async (tx, order, input) =
   if (!isOpen(order)) throw wrongStatus(`This order has already been ${order.status}`);
   const place = await resolveDestination(tx, input);
   if (place.spotId === order.spotId) return null;
-  return { ...place, movedAt: toInstant(tx.now()), movedFrom: order.destination.label };
+  const former = order.spotId ? order.destination : await ownVilla(tx);
+  return { ...place, movedAt: toInstant(tx.now()), movedFrom: former.label };
 });
