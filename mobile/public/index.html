@@ -58,6 +58,12 @@
         outline-offset: -2px;
         box-shadow: inset 0 0 0 4px #ffc27d;
       }
+      /* A row with no padding of its own wears the ring outside, clear of its words. */
+      [data-unframed][tabindex]:focus-visible {
+        outline-offset: 3px;
+        border-radius: 8px;
+        box-shadow: 0 0 0 3px #ffc27d;
+      }
       @media (prefers-reduced-motion: no-preference) {
         [data-rise] {
           animation: rise 200ms ease-out;

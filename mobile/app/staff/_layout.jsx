@@ -1,1 +1,1 @@
-export { StaffLayout as default } from '../../src/screens/staffHome/StaffLayout';
+export { SignedInLayout as default } from '../../src/screens/root/SignedInLayout';

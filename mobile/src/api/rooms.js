@@ -1,6 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { toastError } from '../stores/feedback';
 import { api } from './client';
+import { meKey } from './me';
 import { refetch, updateCached } from './queryClient';
 
 const ROOMS = ['rooms'];
@@ -11,7 +12,7 @@ export const useRooms = () =>
 export function receiveRoom(room) {
   const isNewer = (villa) => villa.id === room.id && !(villa.roomStatusAt > room.roomStatusAt);
   updateCached(ROOMS, (villas) => villas.map((villa) => (isNewer(villa) ? room : villa)));
-  updateCached(['me'], (me) =>
+  updateCached(meKey, (me) =>
     me.stay.villaNumber === room.number
       ? { ...me, stay: { ...me.stay, roomStatus: room.roomStatus } }
       : me,

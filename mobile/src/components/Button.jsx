@@ -20,6 +20,7 @@ export function Button({
   icon,
   variant = 'primary',
   compact = variant === 'link',
+  flush,
   loading,
   disabled,
   style,
@@ -37,6 +38,7 @@ export function Button({
         styles.button,
         compact && styles.compact,
         detail && styles.spread,
+        flush && styles.flush,
         grounds[ground],
         borders[border],
         style,
@@ -75,6 +77,8 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   compact: { minHeight: sizes.touch, borderRadius: radii.md },
+  // A link's words line up with what is above them, and its padding hangs outside.
+  flush: { marginHorizontal: -spacing.md },
   spread: {
     flexWrap: 'wrap',
     alignContent: 'center',

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { radii, spacing } from '../theme';
+import { spacing } from '../theme';
 import { WithDetail } from './Detail';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -12,7 +12,13 @@ const MARKS = {
 
 export function ChoiceRow({ kind = 'checkbox', label, hint, checked, trailing, style, ...props }) {
   return (
-    <Touchable role={kind} aria-checked={Boolean(checked)} style={[styles.row, style]} {...props}>
+    <Touchable
+      dataSet={{ unframed: true }}
+      role={kind}
+      aria-checked={Boolean(checked)}
+      style={[styles.row, style]}
+      {...props}
+    >
       <Icon name={MARKS[kind][checked ? 'on' : 'off']} size={24} />
       <WithDetail detail={trailing}>
         <Text>{label}</Text>
@@ -28,9 +34,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    // Room for the focus ring, which would otherwise cross the mark.
-    marginHorizontal: -spacing.xs,
-    padding: spacing.xs,
-    borderRadius: radii.md,
+    paddingVertical: spacing.xs,
   },
 });

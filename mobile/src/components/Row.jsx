@@ -12,7 +12,7 @@ import { Touchable } from './Touchable';
 export function Row({ title, subtitle, icon, leading, trailing, lines, style, ...props }) {
   const Frame = props.onPress ? Touchable : View;
   return (
-    <Frame style={[styles.row, style]} {...props}>
+    <Frame dataSet={{ unframed: true }} style={[styles.row, style]} {...props}>
       {icon ? <IconPlate icon={icon} /> : leading}
       <WithDetail detail={trailing}>
         <Text variant="strong">{title}</Text>

@@ -1,9 +1,9 @@
-import { Children } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useLayout } from '../hooks/useLayout';
 import { spacing } from '../theme';
 import { Card } from './Card';
 import { Count } from './Count';
+import { Grid } from './Grid';
 import { IconPlate } from './IconPlate';
 import { Text } from './Text';
 
@@ -20,28 +20,16 @@ export function Tile({ icon, label, count, onPress }) {
   );
 }
 
-export function TileGrid({ columns: wanted = 3, children }) {
-  const columns = useLayout().isCramped ? 2 : wanted;
+export function TileGrid({ columns = 3, children }) {
   return (
-    <View style={styles.grid}>
-      {Children.toArray(children).map((tile) => (
-        <View
-          key={tile.key}
-          style={[styles.cell, { width: `${Math.floor(1e4 / columns) / 100}%` }]}
-        >
-          {tile}
-        </View>
-      ))}
-    </View>
+    <Grid fewest={useLayout().isCramped ? 2 : columns} gap={10}>
+      {children}
+    </Grid>
   );
 }
 
-const GUTTER = 5;
-
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -GUTTER },
   count: { top: 10, marginLeft: spacing.md },
-  cell: { padding: GUTTER },
   tile: {
     flexGrow: 1,
     minHeight: 110,

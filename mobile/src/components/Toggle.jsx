@@ -12,6 +12,7 @@ export function Toggle({ label, hint, value, onChange, disabled }) {
       aria-checked={Boolean(value)}
       disabled={disabled}
       onPress={() => onChange(!value)}
+      dataSet={{ unframed: true }}
       style={styles.row}
     >
       <Stack gap="none" grow>

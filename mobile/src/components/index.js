@@ -6,6 +6,7 @@ export { Card } from './Card';
 export { Chip, ChipRow } from './Chip';
 export { ChoiceRow } from './ChoiceRow';
 export { EmptyState } from './EmptyState';
+export { Grid } from './Grid';
 export { Icon } from './Icon';
 export { IconButton } from './IconButton';
 export { IconPlate } from './IconPlate';

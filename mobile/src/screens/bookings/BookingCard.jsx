@@ -64,6 +64,7 @@ export function BookingCard({ booking, mayCancel }) {
             label={t('bookings.cancel.label')}
             loading={cancellation.isPending}
             onPress={cancel}
+            flush
             style={styles.cancel}
           />
         )}
@@ -83,5 +84,5 @@ export function BookingCard({ booking, mayCancel }) {
 
 const styles = StyleSheet.create({
   card: { padding: spacing.md },
-  cancel: { marginHorizontal: -spacing.sm, marginVertical: -spacing.xs },
+  cancel: { marginVertical: -spacing.xs },
 });

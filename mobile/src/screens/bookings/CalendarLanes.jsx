@@ -1,8 +1,7 @@
 import { hasStarted, placesLeft } from '@concierge/rules/bookings';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState, SectionHeading, Stack, Text } from '../../components';
-import { Grid } from '../../components/staff/Grid';
+import { EmptyState, Grid, SectionHeading, Stack, Text } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import { colors, radii, spacing } from '../../theme';

@@ -18,7 +18,7 @@ import {
 import { Badges, dishBadges } from '../../components/dietary';
 import { useFormat } from '../../hooks/useFormat';
 import { cart } from '../../stores/cart';
-import { radii, sizes, spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { lineDetails, problemLabel } from '../menu/wording';
 
 function CartLine({ line, onEdit }) {
@@ -37,6 +37,7 @@ function CartLine({ line, onEdit }) {
           disabled={!item}
           accessibilityHint={t('menu.cart.edit')}
           onPress={() => onEdit(item.id, line)}
+          dataSet={{ unframed: true }}
           style={styles.words}
         >
           <Text variant="strong">
@@ -90,15 +91,5 @@ export function CartLines({ lines, onEdit }) {
 const styles = StyleSheet.create({
   card: { gap: spacing.lg },
   outlet: { marginBottom: -spacing.sm },
-  words: {
-    flex: 1,
-    minHeight: sizes.touch + 2 * spacing.xs,
-    justifyContent: 'center',
-    // Room for the focus ring, which would otherwise cross the words.
-    marginLeft: -spacing.sm,
-    marginVertical: -spacing.xs,
-    paddingLeft: spacing.sm,
-    paddingVertical: spacing.xs,
-    borderRadius: radii.md,
-  },
+  words: { flex: 1, minHeight: sizes.touch, justifyContent: 'center' },
 });

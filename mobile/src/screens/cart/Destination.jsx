@@ -1,11 +1,9 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useSpotLookup } from '../../api/spots';
 import { Button, Notice, Row, RowGroup, SectionHeading, Segmented } from '../../components';
 import { cart, useCart } from '../../stores/cart';
-import { spacing } from '../../theme';
 import { spotLabel } from '../menu/wording';
 
 const scan = () => router.navigate('/scan');
@@ -36,14 +34,7 @@ function ChosenSpot({ spot }) {
         icon="umbrella-beach-outline"
         title={spotLabel(t, spot)}
         subtitle={isUnchecked ? t('menu.scan.unchecked') : spot.area}
-        trailing={
-          <Button
-            variant="link"
-            label={t('menu.cart.change')}
-            onPress={scan}
-            style={styles.change}
-          />
-        }
+        trailing={<Button variant="link" label={t('menu.cart.change')} onPress={scan} flush />}
       />
     </RowGroup>
   );
@@ -72,7 +63,3 @@ export function Destination({ needsSpot }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  change: { marginHorizontal: -spacing.md },
-});

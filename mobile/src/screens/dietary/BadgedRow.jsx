@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 import { Icon, Stack, Text, Touchable } from '../../components';
-import { radii, sizes, spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 
 /** A row that opens something, with badges under its title. */
 export function BadgedRow({ title, children, onPress }) {
   return (
-    <Touchable onPress={onPress} style={styles.row}>
+    <Touchable dataSet={{ unframed: true }} onPress={onPress} style={styles.row}>
       <Stack gap="xs" grow>
         <Text variant="strong">{title}</Text>
         {children}
@@ -17,13 +17,9 @@ export function BadgedRow({ title, children, onPress }) {
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: sizes.touch + 2 * spacing.sm,
+    minHeight: sizes.touch,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    // Room for the focus ring, which would otherwise cross the words.
-    margin: -spacing.sm,
-    padding: spacing.sm,
-    borderRadius: radii.md,
   },
 });

@@ -47,7 +47,7 @@ export function DishRow({ item, party, canOrder, pictureSize, onOpen, t, format 
 
   return (
     <Card style={styles.card}>
-      <Touchable onPress={() => onOpen(item.id)} style={styles.dish}>
+      <Touchable onPress={() => onOpen(item.id)} dataSet={{ unframed: true }} style={styles.dish}>
         <DishPicture photoId={item.photoId} size={pictureSize} style={soldOut && styles.faded} />
         <View style={styles.words}>
           <Text variant="strong">{item.name}</Text>

@@ -48,7 +48,7 @@ function PastOrder({ order }) {
         <Text variant="strong">
           {status === 'cancelled' ? t('menu.notCharged') : format.money(order.totalIdr)}
         </Text>
-        <OrderAgain order={order} variant="link" style={styles.again} />
+        <OrderAgain order={order} variant="link" flush />
       </Inline>
     </Card>
   );
@@ -103,5 +103,4 @@ export function OrdersScreen() {
 const styles = StyleSheet.create({
   past: { paddingTop: spacing.md, paddingBottom: spacing.xs },
   foot: { minHeight: sizes.touch, marginTop: -spacing.xs },
-  again: { marginHorizontal: -spacing.md },
 });

@@ -3,11 +3,13 @@ import { usePerson } from '../../stores/session';
 import { Notifications } from '../notifications/Notifications';
 import { layerLayout, layerPresentation } from './layers';
 import { OnceResortIsKnown } from './OnceResortIsKnown';
+import { useKeptFocus } from './useKeptFocus';
 import { useStackOptions } from './useStackOptions';
 
 /** Screens below may count on a person: they are gone in the render that signs one out. */
 export function SignedInLayout() {
   const stackOptions = useStackOptions();
+  useKeptFocus();
   if (!usePerson()) return null;
   return (
     <OnceResortIsKnown>
