@@ -33,9 +33,9 @@ function toWrite({ steps, save, columnsOf = {} }) {
   return { rows, edits, save, columnsOf };
 }
 
-/** Keeps only what the report and the writes need, so that the rest is freed before they start. */
+/** Empties `records`, and keeps only what the report and the writes need, to free the rest first. */
 async function plan(tx, { kind, records, findings }) {
-  const parts = await kind.plan(tx, records, findings);
+  const parts = await kind.plan(tx, records.splice(0), findings);
   return { summary: summarise(parts.at(-1).steps), writes: parts.map(toWrite) };
 }
 
