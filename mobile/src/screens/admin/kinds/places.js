@@ -24,8 +24,7 @@ export const villaRange = {
   icon: 'home-group-plus',
   schema: villaRangeSchema,
   blank: () => ({ first: null, last: null }),
-  submit: async (range, { t }) =>
-    describeOutcome(t, 'admin.villaRange', await addVillaRange(range)),
+  submit: async (range, { t }) => describeOutcome(t, 'addVillas', await addVillaRange(range)),
   fields: [
     { name: 'first', Field: NumberField, half: true },
     { name: 'last', Field: NumberField, half: true },

@@ -149,13 +149,13 @@ export const weeklySlots = {
     staffIds: [],
   }),
   submit: async (pattern, { t }) =>
-    describeOutcome(t, `admin.weekly.${pattern.action}`, await applyWeeklyPattern(pattern)),
+    describeOutcome(t, `${pattern.action}Slots`, await applyWeeklyPattern(pattern)),
   fields: [
     {
       name: 'action',
       Field: SelectField,
       options: ({ t }) =>
-        ['add', 'archive'].map((value) => ({ value, label: t(`admin.weekly.${value}.label`) })),
+        ['add', 'archive'].map((value) => ({ value, label: t(`admin.weekly.${value}`) })),
     },
     resourceField,
     { name: 'from', Field: DateField },

@@ -11,11 +11,11 @@ export const idOf = (records, name) => records.find((record) => record.name === 
 
 export const joined = (...parts) => parts.filter(Boolean).join(' · ');
 
-/** What a form for many records did, in the `done` and `skipped` strings under `words`. */
-export const describeOutcome = (t, words, { changed, skipped }) =>
+/** What a form for many records did. */
+export const describeOutcome = (t, action, { changed, skipped }) =>
   joined(
-    t(`${words}.done`, { count: changed }),
-    skipped > 0 && t(`${words}.skipped`, { count: skipped }),
+    t(`admin.outcomes.${action}.done`, { count: changed }),
+    skipped > 0 && t(`admin.outcomes.${action}.skipped`, { count: skipped }),
   );
 
 /** The records in use as a field's options, and the one now chosen even if it is archived. */
