@@ -90,6 +90,22 @@ test('the room board is worked by keyboard', async ({ startResort }) => {
   await expect(shown(board, 'No request · 4')).toBeVisible();
 });
 
+test('the focus never goes back to a button that it has left', async ({ startResort }) => {
+  const resort = await startResort();
+  const anna = await resort.as('anna');
+  await anna.patch('/villa/status', { roomStatus: 'dnd' });
+  await post(resort, 'ren', '/requests', { kind: 'minibar' });
+  const board = await resort.open('housekeeping', { path: '/staff/rooms' });
+  await reachAndPress(button(board, 'Start'));
+  await expect(button(board, 'Finish')).toBeFocused();
+  await reach(button(board, 'Mark done'));
+
+  await anna.patch('/villa/status', { roomStatus: 'none' });
+
+  await expect(shown(board, 'No request · 4')).toBeVisible();
+  await expect(button(board, 'Finish')).not.toBeFocused();
+});
+
 test('a booking is confirmed, moved and cancelled by keyboard', async ({ startResort }) => {
   const resort = await startResort(spaResort());
   await book(await resort.as('ren'), 'diveInTwoDays').expect(201);

@@ -31,12 +31,18 @@ export function useKeptFocus() {
     }
     const forget = () => changes.disconnect();
 
+    function forgetOnceLeft({ target }) {
+      if (!places.includes(target) && !document.querySelector(DIALOG)) forget();
+    }
+
     document.addEventListener('keydown', remember, true);
     document.addEventListener('pointerdown', forget, true);
+    document.addEventListener('focusin', forgetOnceLeft, true);
     return () => {
       forget();
       document.removeEventListener('keydown', remember, true);
       document.removeEventListener('pointerdown', forget, true);
+      document.removeEventListener('focusin', forgetOnceLeft, true);
     };
   }, []);
 }
