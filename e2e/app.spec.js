@@ -118,6 +118,13 @@ test('a toast shows just above the tab bar, and keeps off an open sheet', async 
   await toastEndsAbove(anna, '[data-rise]');
 });
 
+test('a footer with nothing to offer takes no room', async ({ startResort }) => {
+  const desk = await (await startResort()).open('front', { path: '/staff/charges' });
+  const content = desk.locator('[tabindex="0"]', { hasText: 'Everything is posted' });
+  const gapBelow = (element) => innerHeight - element.getBoundingClientRect().bottom;
+  await expect.poll(() => content.evaluate(gapBelow)).toBe(0);
+});
+
 test('a crash is reported without the token, and can be retried', async ({
   startResort,
   faults,

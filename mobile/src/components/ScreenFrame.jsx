@@ -6,13 +6,26 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { showToastsAbove } from '../stores/feedback';
 import { colors, spacing } from '../theme';
 import { Banners } from './Banners';
-import { Divider } from './Layout';
 
 /** True above the tab bar, which already keeps clear of the home bar. */
 export const InTabsContext = createContext(false);
 
 /** The content style for a list that does its own scrolling. */
 export const listPadding = { paddingHorizontal: spacing.xl, paddingBottom: spacing.xl };
+
+/** Its contents may draw nothing, as with no charge left to export, and then neither does it. */
+function Footer({ column, children }) {
+  const [isEmpty, setEmpty] = useState(false);
+  const measure = ({ nativeEvent: { layout } }) =>
+    setEmpty(layout.width > 0 && layout.height === 0);
+  return (
+    <View style={!isEmpty && styles.footer}>
+      <View style={[column, styles.actions]} onLayout={measure}>
+        {children}
+      </View>
+    </View>
+  );
+}
 
 function PullToRefresh({ onRefresh, ...props }) {
   const [refreshing, setRefreshing] = useState(false);
@@ -67,12 +80,7 @@ export function ScreenFrame({
             <View style={[column, styles.fill]}>{children}</View>
           )}
         </View>
-        {footer ? (
-          <View>
-            <Divider />
-            <View style={[column, styles.footer]}>{footer}</View>
-          </View>
-        ) : null}
+        {footer ? <Footer column={column}>{footer}</Footer> : null}
       </KeyboardAvoidingView>
     </View>
   );
@@ -85,9 +93,6 @@ const styles = StyleSheet.create({
   column: { width: '100%', alignSelf: 'center' },
   banners: { paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
   content: { gap: spacing.md, ...listPadding },
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.xl,
-    paddingVertical: spacing.md,
-  },
+  footer: { paddingVertical: spacing.md, borderTopWidth: 1, borderColor: colors.line },
+  actions: { gap: spacing.sm, paddingHorizontal: spacing.xl },
 });
