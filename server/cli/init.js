@@ -3,10 +3,10 @@ import { readFile } from 'node:fs/promises';
 import { resortSchema, staffSchema } from '@concierge/rules/records';
 import { resortFileSchema } from '@concierge/rules/resortFile';
 
-import { createResort } from '../controllers/resort/createResort.js';
+import { createResort, requireNoResort } from '../controllers/resort/createResort.js';
 import { parse } from '../refusal.js';
 import { withQuestions } from './questions.js';
-import { openPlace, resortCommand } from './resortCommand.js';
+import { hasDatabase, openPlace, resortCommand } from './resortCommand.js';
 
 const askForResort = () =>
   withQuestions(async (ask) => ({
@@ -43,8 +43,10 @@ export function addCommands(program) {
       'a resort file; without one, you are asked for the name, offset and first admin',
     )
     .action(async ({ data, from }) => {
+      const existing = hasDatabase(data) ? await openPlace(data) : undefined;
+      if (existing) await requireNoResort(existing);
       const file = from ? await readResortFile(from) : await askForResort();
-      const ctx = await openPlace(data);
+      const ctx = existing ?? (await openPlace(data));
       await createResort(ctx, file);
       await ctx.database.close();
       console.log(`Created ${file.resort.name}. Start it with “concierge serve --data ${data}”.`);

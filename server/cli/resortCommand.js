@@ -21,14 +21,17 @@ export async function openPlace(dataDir, settings = readSettings(process.env)) {
   return openContext({ dataDir, settings });
 }
 
+/** Whether there is a database to look in, since opening an embedded one would create it. */
+export const hasDatabase = (dataDir, settings = readSettings(process.env)) =>
+  Boolean(settings.databaseUrl) || existsSync(sqliteFile(dataDir));
+
 /** Opens an existing resort, upgraded to this release. */
 export async function openResort(dataDir, settings = readSettings(process.env)) {
   const missing = (place) =>
     new Error(
       `There is no resort in ${place}. Check the name, or create one with “concierge init --data ${dataDir}”.`,
     );
-  if (!settings.databaseUrl && !existsSync(sqliteFile(dataDir)))
-    throw missing(`the data folder ${dataDir}`);
+  if (!hasDatabase(dataDir, settings)) throw missing(`the data folder ${dataDir}`);
 
   const ctx = await openContext({ dataDir, settings });
   if ((await appliedMigrations(ctx.db)).length === 0)

@@ -26,12 +26,18 @@ test('init asks until the answers are good, and the first admin can then sign in
   await server.stop();
 });
 
-test('init refuses to overwrite a resort', async (t) => {
+test('init refuses to overwrite a resort, before it asks anything', async (t) => {
   const place = await scratchFor(t);
   await initFrom(place, sampleResort());
   await assert.rejects(
     initFrom(place, { resort: { name: 'Other', utcOffset: '+07:00' } }),
     /already a resort/,
+  );
+
+  const { code, output } = await concierge(place, ['init']);
+  assert.deepEqual(
+    [code, output],
+    [1, 'There is already a resort here. It has been left as it is.\n'],
   );
 });
 

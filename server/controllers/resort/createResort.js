@@ -22,10 +22,13 @@ const guestsOf = (stay) =>
     signInEmail: guest.email,
   }));
 
-const fillEmptyDatabase = transaction(async ({ db }, rowsByTable) => {
-  if ((await appliedMigrations(db)).length > 0) {
+export async function requireNoResort({ db }) {
+  if ((await appliedMigrations(db)).length > 0)
     throw new Error('There is already a resort here. It has been left as it is.');
-  }
+}
+
+const fillEmptyDatabase = transaction(async ({ db }, rowsByTable) => {
+  await requireNoResort({ db });
   await migrate(db);
   for (const [table, rows] of Object.entries(rowsByTable)) await insertRows(db, table, rows);
 });
