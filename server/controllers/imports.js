@@ -20,7 +20,7 @@ async function readTable(
   { fields, dateFields = [] },
   { bytes, columns: chosen, dates: asked },
 ) {
-  const sheet = await readSheet(bytes, fields, chosen);
+  const sheet = await readSheet(bytes, { fields, dateFields }, chosen);
   const { headerRow, columns, rows } = sheet;
   const findings = new Findings(columns);
   const read = { headerRow, columns, findings };

@@ -38,7 +38,7 @@ function byField(cells, columns) {
  * A file's `columns`, each with a sample, and the `rows` that say something in a column which is
  * read, as `{row, hasExtraCells, cells: {field: cell}}`, numbered as a spreadsheet shows them.
  */
-export async function readSheet(bytes, fields, chosenFields) {
+export async function readSheet(bytes, { fields, dateFields }, chosenFields) {
   makeRoomFor(bytes);
   const open = isWorkbook(bytes) ? openWorkbook : openDelimited;
   const { header, eachRow, ...about } = await open(bytes, fields);
@@ -54,6 +54,9 @@ export async function readSheet(bytes, fields, chosenFields) {
   };
   // Printed reports repeat their headings on each page.
   const isHeader = (cells) => header.cells.every((heading, index) => cells[index] === heading);
+  // A date such as 20.04.2027 passes for an amount, but no total has one.
+  const isDated = (cells) =>
+    columns.some(({ field }, index) => dateFields.includes(field) && cells[index]);
 
   eachRow((written, row, hasBadQuote) => {
     if (hasBadQuote) sheet.badQuoteRow ??= row;
@@ -62,7 +65,7 @@ export async function readSheet(bytes, fields, chosenFields) {
     if (!cells.some(Boolean) || isHeader(cells)) return;
     if (++sheet.filledRows > MOST_ROWS) throw refuseFile('too_many_rows');
 
-    if (isTotals(cells)) {
+    if (isTotals(cells) && !isDated(cells)) {
       sheet.totalsRows.push(row);
       return;
     }

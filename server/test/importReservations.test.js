@@ -230,3 +230,17 @@ test('every row at fault is named', async (t) => {
     [5, 'Allergies', 'unknown_food'],
   ]);
 });
+
+test('a guest whose name reads like a total is imported, though the other cells are numbers', async (t) => {
+  const { preview } = await stayImporter(t);
+  const { added, notes } = await preview([
+    'Reference;Name;Villa;Arrival;Departure',
+    '1001;Jumlah Siregar;9;20.04.2027;22.04.2027',
+    '1002;Total Energies;3;20270420;20270422',
+    'Total;2;;;',
+  ]);
+  assert.deepEqual(
+    [added.map(({ title }) => title), notes.map(({ message }) => message)],
+    [['Jumlah Siregar · 1001', 'Total Energies · 1002'], ['Rows of totals, left out: 4.']],
+  );
+});
