@@ -64,7 +64,12 @@ function describeSuccess(report) {
   ];
 }
 
-const asText = (lines) => lines.filter(Boolean).join('\n');
+// A line may quote what a guest typed, which must not be able to act on the terminal.
+const asText = (lines) =>
+  lines
+    .filter(Boolean)
+    .map((line) => line.replace(/\p{Cc}+/gu, ' '))
+    .join('\n');
 
 export function addCommands(program) {
   resortCommand(program, 'import', 'import a CSV, TSV or xlsx file: all of it or nothing')

@@ -9,6 +9,7 @@ import writeXlsxFile from 'write-excel-file/node';
 
 import { concierge } from './support/commands.js';
 import { importer } from './support/importFiles.js';
+import { ids } from './support/sampleResort.js';
 import { resortFor } from './support/startResort.js';
 
 const HEADINGS = ['Outlet', 'Name', 'Price', 'Allergens'];
@@ -61,6 +62,10 @@ test('a file gives the same dishes however it was saved', async (t) => {
       ['', ' ', ''],
       HEADINGS,
       DISHES[1],
+    ]),
+    'a terminal’s colours': text([
+      HEADINGS,
+      ...DISHES.map((cells) => cells.map((cell) => `\x1b[31m${cell}\x1b[0m`)),
     ]),
     'rows of totals': text([
       HEADINGS,
@@ -225,4 +230,17 @@ test('the command imports while the server runs, after a dry run that saves noth
   assert.match((await concierge(resort, ['import', 'menu', path])).output, /Imported: 2 added/);
   assert.equal(await hasPapaya(), true);
   await socket.next('menu.update');
+});
+
+test('nothing that the command prints from the resort’s records can act on a terminal', async (t) => {
+  const resort = await resortFor(t);
+  const admin = await resort.as('admin');
+  const description = '\x1b]0;Gotcha\x07Chilled\x9b2J\r\nImported';
+  await admin.patch(`/staff/menu-items/${ids.coconut}`, { description }).expect(200);
+  const path = join(resort.dataDir, 'menu.csv');
+  await writeFile(path, 'Outlet,Name,Price,Description\nJuice Bar,Young coconut,40000,Fresh');
+
+  const { output } = await concierge(resort, ['import', 'menu', path, '--dry-run']);
+  assert.match(output, /^Change Young coconut.*Chilled.*Imported → Fresh$/m);
+  assert.doesNotMatch(output, /(?!\n)\p{Cc}/u);
 });

@@ -1,3 +1,5 @@
+import { stripVTControlCharacters } from 'node:util';
+
 import { email } from '@concierge/rules/fields';
 
 import { BadCell } from '../findings.js';
@@ -9,7 +11,7 @@ export function tidyCell(cell) {
   if (cell instanceof Date) return cell;
   const text = String(cell ?? '');
   if (!NEEDS_MORE_THAN_TRIMMING.test(text)) return text.trim();
-  return text
+  return stripVTControlCharacters(text)
     .normalize('NFC')
     .replace(/[^\S\n]{2,}|[^\S\n ]/g, ' ')
     .replace(/(?!\n)[\p{Cc}\u200b\u200e\u200f\u202a-\u202e]/gu, '')
