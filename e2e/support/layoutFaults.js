@@ -58,12 +58,14 @@ export function enlargeText() {
   const rootKey = Object.keys(root).find((key) => key.startsWith('__reactContainer'));
   noteLimits(root[rootKey].stateNode.current, 1);
 
-  const rules = [...document.querySelectorAll('[dir=auto], [dir=auto] span')].map((element, index) => {
-    const { fontSize, lineHeight } = getComputedStyle(element);
-    const larger = (size) => `${parseFloat(size) * limits.get(element)}px !important`;
-    element.dataset.enlarged = index;
-    return `[data-enlarged="${index}"] { font-size: ${larger(fontSize)}; line-height: ${larger(lineHeight)} }`;
-  });
+  const rules = [...document.querySelectorAll('[dir=auto], [dir=auto] span')].map(
+    (element, index) => {
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      const larger = (size) => `${parseFloat(size) * limits.get(element)}px !important`;
+      element.dataset.enlarged = index;
+      return `[data-enlarged="${index}"] { font-size: ${larger(fontSize)}; line-height: ${larger(lineHeight)} }`;
+    },
+  );
   const sheet = new CSSStyleSheet();
   sheet.replaceSync(rules.join('\n'));
   document.adoptedStyleSheets = [sheet];

@@ -23,7 +23,7 @@ export function useKind() {
     name,
     id,
     query: lists.length > 0 ? catalogue : fetchedResort,
-    words: (key, values) => t(`admin.kinds.${name}.${key}`, values),
+    words: (key) => t(`admin.kinds.${name}.${key}`),
     context: { t, format, resort, group, date, ...catalogue.data },
   };
 }

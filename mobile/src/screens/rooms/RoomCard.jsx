@@ -46,9 +46,7 @@ export function RoomCard({ villa, onAct }) {
       <Stack gap="xs" style={styles.details}>
         <Text variant="heading">{name}</Text>
         {isSet && <RoomBadge roomStatus={roomStatus} />}
-        {roomStatusAt && (
-          <Text variant="small">{`${format.relativeDay(roomStatusAt)} ${format.time(roomStatusAt)}`}</Text>
-        )}
+        {roomStatusAt && <Text variant="small">{format.relativeTime(roomStatusAt)}</Text>}
       </Stack>
       {isSet && (
         <Button
