@@ -1,3 +1,4 @@
+import { MOST_TIMES } from '@concierge/rules/weeklySlots';
 import { line, placeOrder } from '../server/test/support/orders.js';
 import { day, ids } from '../server/test/support/sampleResort.js';
 import { button, buttonWith, expect, field, look, press, test } from './support/index.js';
@@ -175,4 +176,11 @@ test('every list and form of the catalogue waits, says when it fails, and recove
       checkWaitingRoutes(await openWithSlowApi(resort, 'admin', slow), routes),
     ),
   );
+});
+
+test('a weekly pattern offers no more times than can be saved', async ({ startResort }) => {
+  const page = await (await startResort()).open('admin', { path: '/staff/admin/weeklySlots/new' });
+  for (let times = 1; times < MOST_TIMES; times += 1) await press(page, 'Add a time');
+  await expect(field(page, `Time ${MOST_TIMES}`)).toBeVisible();
+  await expect(button(page, 'Add a time')).toBeDisabled();
 });

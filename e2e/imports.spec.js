@@ -100,6 +100,19 @@ test('a slow preview shows that it is working, and a failed one can be tried aga
   await expect(page.getByRole('alert')).toBeHidden();
 });
 
+test('nothing can replace a file while it is being imported', async ({ startResort }) => {
+  const admin = await (await startResort()).open('admin', { path: '/staff/import?kind=spots' });
+  await chooseFile(admin, ['Label,Area', 'Cabana 2,Pool']);
+  await expect(admin.getByText('1 to add')).toBeVisible();
+
+  const held = new Promise((resolve) => admin.route('**/staff/imports/**', resolve));
+  await importButton(admin).click();
+  const upload = await held;
+  await expect(buttonWith(admin, /Choose another file|Reservations/)).toHaveCount(0);
+  await upload.fallback();
+  await expect(admin.getByText('1 added', { exact: true })).toBeVisible();
+});
+
 test('refusals and problems are worded in Indonesian', async ({ startResort }) => {
   const resort = await startResort(withLongNames());
   const admin = await resort.open('admin', { path: '/staff/import', language: 'id' });

@@ -5,6 +5,7 @@ import { date, id, timeOfDay } from './fields.js';
 import { fault } from './records.js';
 import { DAY, MINUTE, resortMoment, shiftDate, toInstant } from './resortTime.js';
 
+export const MOST_TIMES = 48;
 const MOST_DAYS = 366;
 const MOST_SLOTS = 10_000;
 
@@ -35,7 +36,7 @@ export const weeklyPatternSchema = z
     from: date,
     until: date,
     weekdays: z.array(z.enum(WEEKDAYS)).min(1).max(7),
-    times: z.array(timeOfDay).min(1).max(48),
+    times: z.array(timeOfDay).min(1).max(MOST_TIMES),
     staffIds: z.array(id).max(30).default([]),
   })
   .superRefine((pattern, context) => {

@@ -9,6 +9,7 @@ import {
   ChipRow,
   EmptyState,
   goBack,
+  Loading,
   Notice,
   Row,
   RowGroup,
@@ -127,9 +128,10 @@ function ImportOfKind({ kind, kindChooser }) {
         </>
       }
     >
-      {kindChooser}
+      {!saving.isPending && kindChooser}
       {!report && !saving.data && <Introduction kind={kind} />}
-      {report && !saving.data && (
+      {saving.isPending && <Loading />}
+      {report && !saving.data && !saving.isPending && (
         <>
           <RowGroup>
             <Row

@@ -1,3 +1,4 @@
+import { MOST_TIMES } from '@concierge/rules/weeklySlots';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -40,6 +41,7 @@ export function TimesField({ control, name, label }) {
           variant="link"
           icon="plus"
           label={t('admin.lists.times.add')}
+          disabled={times.length >= MOST_TIMES}
           style={styles.add}
           onPress={() => append({ at: '' })}
         />
