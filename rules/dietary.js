@@ -35,10 +35,36 @@ export const NEEDS = [...ALLERGIES, ...DIETS];
 /** The departments that keep guests' needs. */
 export const NEEDS_KEEPERS = ['front', 'kitchen'];
 
-export const isAllergy = (need) => need.startsWith('allergy_');
+const OTHER = 'other:';
+
+/** An entry of `otherAllergies` as a need: "mango" gives "other:mango". */
+export const otherNeed = (entry) => `${OTHER}${entry}`;
+
+export const isOtherAllergy = (need) => need.startsWith(OTHER);
+
+/** "other:mango" gives "mango". */
+export const otherEntryOf = (need) => need.slice(OTHER.length);
+
+export const isAllergy = (need) => need.startsWith('allergy_') || isOtherAllergy(need);
 
 /** Each need once, allergies first. */
-export const sortNeeds = (needs) => NEEDS.filter((need) => needs.includes(need));
+export const sortNeeds = (needs) => [
+  ...ALLERGIES.filter((need) => needs.includes(need)),
+  ...[...new Set(needs.filter(isOtherAllergy))].sort(),
+  ...DIETS.filter((need) => needs.includes(need)),
+];
+
+/** A person's ticked needs and other allergies as one list. */
+export const needsOf = ({ dietary, otherAllergies = [] }) => [
+  ...dietary,
+  ...otherAllergies.map(otherNeed),
+];
+
+/** The reverse of `needsOf`. */
+export const splitNeeds = (needs) => ({
+  dietary: needs.filter((need) => !isOtherAllergy(need)),
+  otherAllergies: needs.filter(isOtherAllergy).map(otherEntryOf),
+});
 
 export const CLAIMS = ['vegan', 'vegetarian', 'halal', 'gluten_free', 'dairy_free'];
 

@@ -12,6 +12,12 @@ export const MOST_REPORTED_NOTES = 20;
 
 const needs = z.array(z.enum(NEEDS)).max(100);
 
+export const LONGEST_OTHER_ALLERGY = 80;
+
+export const MOST_OTHER_ALLERGIES = 50;
+
+export const otherAllergies = z.array(text(LONGEST_OTHER_ALLERGY)).max(MOST_OTHER_ALLERGIES);
+
 // Not trimmed: the kitchen gets it word for word.
 const note = z
   .string()
@@ -26,9 +32,16 @@ export const dietaryEditSchema = z
     id: z.string().optional(),
     clientId: id.optional(),
     dietary: needs,
+    otherAllergies: otherAllergies.optional(),
     dietaryNote: note.optional(),
     dietaryUpdatedAt: instant,
-    seen: z.object({ dietary: needs, dietaryNote: note.default(null) }).optional(),
+    seen: z
+      .object({
+        dietary: needs,
+        otherAllergies: otherAllergies.optional(),
+        dietaryNote: note.default(null),
+      })
+      .optional(),
   })
   .refine((edit) => fitsNote(edit.dietaryNote, edit.seen?.dietaryNote), {
     path: ['dietaryNote'],

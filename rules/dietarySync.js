@@ -1,6 +1,6 @@
 // How edits from several phones and the desk become one record. A record is
 // `{dietary, dietaryNote, dietaryUpdatedAt, unconfirmed: {allergies, notes}}`.
-import { isAllergy, sortNeeds } from './dietary.js';
+import { isAllergy, needsOf, sortNeeds, splitNeeds } from './dietary.js';
 import { toInstant } from './resortTime.js';
 
 export const without = (list, others) => list.filter((each) => !others.includes(each));
@@ -11,9 +11,11 @@ const union = (list, others) => [...new Set([...list, ...others])];
 export function changesIn(edit, seen = edit.seen) {
   const noteChanged =
     edit.dietaryNote !== undefined && edit.dietaryNote !== (seen.dietaryNote ?? null);
+  const { dietary, otherAllergies = seen.otherAllergies } = edit;
+  const wanted = needsOf({ dietary, otherAllergies });
   return {
-    added: sortNeeds(without(edit.dietary, seen.dietary)),
-    removed: sortNeeds(without(seen.dietary, edit.dietary)),
+    added: sortNeeds(without(wanted, needsOf(seen))),
+    removed: sortNeeds(without(needsOf(seen), wanted)),
     ...(noteChanged && { note: edit.dietaryNote }),
   };
 }
@@ -45,8 +47,11 @@ export function missingFrom(record, edit) {
 /** A record with an edit's differences from `seen` applied, and nothing else touched. */
 export function withEdit(record, edit) {
   const seen = edit.seen ?? record;
-  const { removed, note } = changesIn(edit, seen);
-  const dietary = union(without(record.dietary, removed), without(edit.dietary, seen.dietary));
+  const { added, removed, note } = changesIn(edit, seen);
+  const needs = union(
+    without(needsOf(record), removed),
+    needsOf(edit).filter((need) => added.includes(need)),
+  );
 
   const sawThisNote = (seen.dietaryNote ?? null) === record.dietaryNote;
   const rewritten = sawThisNote ? note : keepBoth(record.dietaryNote, note);
@@ -56,10 +61,10 @@ export function withEdit(record, edit) {
   const isOpen = (text) =>
     !says(dietaryNote, text) && !(note !== undefined && text === seen.dietaryNote);
   const unconfirmed = {
-    allergies: without(record.unconfirmed.allergies, [...dietary, ...removed]),
+    allergies: without(record.unconfirmed.allergies, [...needs, ...removed]),
     notes: record.unconfirmed.notes.filter(isOpen),
   };
-  return { ...record, dietary, dietaryNote, unconfirmed };
+  return { ...record, ...splitNeeds(needs), dietaryNote, unconfirmed };
 }
 
 function withReport(record, edit) {
@@ -109,7 +114,7 @@ export const hasReports = ({ unconfirmed }) =>
   unconfirmed.allergies.length + unconfirmed.notes.length > 0;
 
 export const hasNeeds = (person) =>
-  person.dietary.length > 0 || Boolean(person.dietaryNote) || hasReports(person);
+  needsOf(person).length > 0 || Boolean(person.dietaryNote) || hasReports(person);
 
 /** Of two copies of a record, the newer one's fields laid over the first. */
 export const withNewer = (record, other) =>
@@ -117,8 +122,15 @@ export const withNewer = (record, other) =>
     ? record
     : { ...record, ...dietaryFieldsOf(other) };
 
-export const dietaryFieldsOf = ({ dietary, dietaryNote, dietaryUpdatedAt, unconfirmed }) => ({
+export const dietaryFieldsOf = ({
   dietary,
+  otherAllergies = [],
+  dietaryNote,
+  dietaryUpdatedAt,
+  unconfirmed,
+}) => ({
+  dietary,
+  otherAllergies,
   dietaryNote,
   dietaryUpdatedAt,
   unconfirmed,

@@ -23,6 +23,7 @@ export async function blankParty(db, reservationId) {
       isChild: false,
       maySignIn: false,
       dietary: '[]',
+      otherAllergies: '[]',
       dietaryNote: null,
       dietaryUpdatedAt: null,
       unconfirmed: JSON.stringify({ allergies: [], notes: [] }),

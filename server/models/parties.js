@@ -11,6 +11,7 @@ const selectPeople = (db) =>
     'name',
     'isChild',
     'dietary',
+    'otherAllergies',
     'dietaryNote',
     'dietaryUpdatedAt',
     'unconfirmed',

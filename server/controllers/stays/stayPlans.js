@@ -1,6 +1,6 @@
 // A plan is one stay's change, worked out before anything is written:
 // {before, after, changes, added: [guest], edited: [{guest, changes}],
-//  needs: [{id, dietary, dietaryNote}], problems: [{field, message}]}
+//  needs: [{id, dietary, otherAllergies, dietaryNote}], problems: [{field, message}]}
 
 import { randomInt, randomUUID } from 'node:crypto';
 
@@ -31,6 +31,7 @@ const newGuest = (stay, guest, position) => ({
   isChild: guest.isChild ?? false,
   maySignIn: guest.maySignIn ?? true,
   dietary: guest.dietary ?? [],
+  otherAllergies: guest.otherAllergies ?? [],
   dietaryNote: guest.dietaryNote ?? null,
 });
 
@@ -47,6 +48,9 @@ function guestChanges(guest, { email, ...wanted }, position, { before, after }) 
   });
 }
 
+const bringsNeeds = ({ dietary, otherAllergies, dietaryNote }) =>
+  dietary?.length || otherAllergies?.length || dietaryNote;
+
 function planParty(stay, party, wanted) {
   const plan = { added: [], edited: [], needs: [], problems: [] };
   const leftOut = new Map(party.map((guest) => [guest.id, guest]));
@@ -54,7 +58,7 @@ function planParty(stay, party, wanted) {
   wanted.forEach((member, position) => {
     const guest = leftOut.get(member.id);
     leftOut.delete(member.id);
-    if (guest && (member.dietary?.length || member.dietaryNote)) plan.needs.push(member);
+    if (guest && bringsNeeds(member)) plan.needs.push(member);
     if (guest) plan.edited.push({ guest, changes: guestChanges(guest, member, position, stay) });
     else if (member.name) plan.added.push(newGuest(stay.after, member, position));
     else plan.problems.push({ field: `guests.${position}.name`, message: 'A guest needs a name' });

@@ -10,3 +10,4 @@ export { OpenQuestions } from './OpenQuestions';
 export { CardBox, PartyNeeds } from './PartyNeeds';
 export { Answers, ReportQuestion } from './Question';
 export { TagBadges, TagsField } from './TagsField';
+export { UnsentNeeds } from './UnsentNeeds';

@@ -1,4 +1,12 @@
-import { CLAIMS, foodOf, isAllergy, isTrace, sortNeeds } from '@concierge/rules/dietary';
+import {
+  CLAIMS,
+  foodOf,
+  isAllergy,
+  isOtherAllergy,
+  isTrace,
+  otherEntryOf,
+  sortNeeds,
+} from '@concierge/rules/dietary';
 import { isTitle } from '@concierge/rules/titles';
 
 const firstWord = (name) => name.trim().split(/\s+/)[0];
@@ -16,10 +24,23 @@ export const namesOf = (people, party) =>
 
 export const foodName = (t, tag) => t(`dietary.foods.${foodOf(tag)}`);
 
-/** For the middle of a sentence: "peanuts". */
-export const allergenOf = (t, need) => foodName(t, need.replace('allergy_', '')).toLowerCase();
+/** An entry of `otherAllergies`: a key in the reader's language, anything else as it was typed. */
+export function otherFoodName(t, entry) {
+  const names = t('dietary.otherFoods', { returnObjects: true });
+  return Object.keys(names).includes(entry) ? names[entry] : entry;
+}
 
-export const needName = (t, need) => t(`dietary.needs.${need}`);
+/** For the middle of a sentence: "peanuts". */
+export const allergenOf = (t, need) =>
+  (isOtherAllergy(need)
+    ? otherFoodName(t, otherEntryOf(need))
+    : foodName(t, need.replace('allergy_', ''))
+  ).toLowerCase();
+
+export const needName = (t, need) =>
+  isOtherAllergy(need)
+    ? t('dietary.other.need', { food: otherFoodName(t, otherEntryOf(need)) })
+    : t(`dietary.needs.${need}`);
 
 /** For the middle of a sentence, allergies first: "peanut allergy, vegan". */
 export const needList = (t, needs) =>
