@@ -1,7 +1,8 @@
 // Letters that Unicode does not take apart into a base and an accent.
 const PLAIN_LETTERS = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', đ: 'd', ł: 'l', ı: 'i' };
 
-const fold = (text) =>
+/** Without case, accents or apostrophes. */
+export const fold = (text) =>
   text
     .toLowerCase()
     .normalize('NFKD')
