@@ -122,6 +122,7 @@ export const menuItemSchema = z.object({
   section: optionalText(120),
   description: optionalText(1000),
   tags,
+  otherIngredients: z.array(text(60)).max(50).default([]),
   allergensReviewed: z.boolean().default(false),
   available: z.boolean().default(true),
   modifiers: z

@@ -112,6 +112,84 @@ test('a review does not cover an option that the reviewer never saw', async (t) 
   assert.equal((await storedSatay(resort)).allergensReviewed, false);
 });
 
+test('a review is refused if the dish has come to look safer than its reviewer saw it', async (t) => {
+  const resort = await resortFor(t);
+  const [admin, kitchen] = [await resort.as('admin'), await resort.as('kitchen')];
+  const start = {
+    name: 'Satay',
+    description: null,
+    tags: ['contains_peanuts'],
+    otherIngredients: ['garlic'],
+    options: [{ id: ids.sambal, tags: ['contains_fish'] }],
+  };
+  async function reviewDespite(change, allergensReviewed) {
+    const { body } = await admin.patch(SATAY, { ...start, allergensReviewed }).expect(200);
+    await admin.patch(SATAY, change).expect(200);
+    const seen = { ...body, allergensReviewed: undefined };
+    return kitchen.patch(SATAY, { tags: start.tags, allergensReviewed: true, seen });
+  }
+
+  for (const change of [
+    { tags: [] },
+    { tags: ['may_contain_peanuts'] },
+    { tags: ['contains_peanuts', 'gluten_free'] },
+    { otherIngredients: [] },
+    { options: [{ id: ids.sambal, tags: [] }] },
+    { name: 'Prawn satay' },
+    { description: 'Now with sesame' },
+  ]) {
+    for (const wasReviewed of [false, true]) {
+      const { body } = await reviewDespite(change, wasReviewed);
+      assert.equal(body.error, 'record_changed', JSON.stringify(change));
+    }
+  }
+
+  const tags = ['contains_peanuts', 'contains_soy'];
+  const { body } = await reviewDespite({ tags }, false);
+  assert.deepEqual([body.tags, body.allergensReviewed], [tags, true]);
+});
+
+test('a new name or description undoes the review, unless the recipe is the same', async (t) => {
+  const admin = await (await resortFor(t)).as('admin');
+  async function staysReviewed(edit) {
+    await admin.patch(SATAY, { allergensReviewed: true }).expect(200);
+    return (await admin.patch(SATAY, edit).expect(200)).body.allergensReviewed;
+  }
+
+  assert.equal(await staysReviewed({ name: 'Fruit plate', sameRecipe: true }), true);
+  assert.equal(await staysReviewed({ name: 'Fruit Plate.', section: 'Desserts' }), true);
+  assert.equal(await staysReviewed({ name: 'Rujak with peanut sauce' }), false);
+  assert.equal(await staysReviewed({ description: 'With shrimp paste' }), false);
+  assert.equal(await staysReviewed({ name: 'Rujak', allergensReviewed: true }), false);
+
+  const renamed = await admin.patch(SATAY, { name: 'Lotis', sameRecipe: true }).expect(200);
+  assert.equal(renamed.body.allergensReviewed, false);
+  const checked = await admin.patch(SATAY, { name: 'Asinan', allergensReviewed: true }).expect(200);
+  assert.equal(checked.body.allergensReviewed, true);
+});
+
+test('the kitchen names a dish’s other ingredients, and the menu carries them', async (t) => {
+  const kitchen = await (await resortFor(t)).as('kitchen');
+  await kitchen.patch(SATAY, { otherIngredients: ['garlic'] }).expect(200);
+  await kitchen
+    .patch(SATAY, { otherIngredients: ['onion'], seen: { otherIngredients: [] } })
+    .expect(200);
+
+  const { items } = (await kitchen.get('/menu')).body;
+  assert.deepEqual(items.find(({ id }) => id === ids.satay).otherIngredients, ['garlic', 'onion']);
+});
+
+test('a name is used once in each section of an outlet', async (t) => {
+  const admin = await (await resortFor(t)).as('admin');
+  const add = (section, name) =>
+    admin.post('/staff/menu-items', { outletId: ids.juiceBar, section, name, priceIdr: 40_000 });
+
+  await add('Hot', 'Latte').expect(201);
+  const { body: iced } = await add('Iced', 'Latte').expect(201);
+  assert.equal((await add('HOT', 'latte').expect(400)).body.reason, 'taken');
+  await admin.patch(`/staff/menu-items/${iced.id}`, { section: 'Hot' }).expect(400);
+});
+
 test('contradictory tags are refused on a dish, on an option and in a resort file', async (t) => {
   const resort = await resortFor(t);
   const kitchen = await resort.as('kitchen');

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { applyDishEdit, hasNewOption } from '@concierge/rules/dishEdits';
+import { applyDishEdit, isReviewOvertaken, outdatesReview } from '@concierge/rules/dishEdits';
 import { optionsOf } from '@concierge/rules/pricing';
 import { menuItemSchema } from '@concierge/rules/records';
 
@@ -27,21 +27,29 @@ export const saveMenuItems = recordSaver({
     const outletIds = new Set((await allRows(db, 'outlets')).map((outlet) => outlet.id));
     const claimName = uniqueField(db, 'menuItems', {
       field: 'name',
-      within: 'outletId',
-      message: 'This outlet already has a dish with this name',
+      within: ['outletId', 'section'],
+      message: 'This section of the outlet already has a dish with this name',
     });
-    return async (row, before) => {
+    return async (row, before, { sameRecipe }) => {
       if (!outletIds.has(row.outletId)) throw invalid('outletId', 'There is no such outlet');
       await claimName(row, before);
       await checkPhoto(db, row, before);
       const dish = withModifierIds(row);
-      return before && hasNewOption(dish, before) ? { ...dish, allergensReviewed: false } : dish;
+      const needsReview = before && outdatesReview(dish, before, { sameRecipe });
+      return needsReview ? { ...dish, allergensReviewed: false } : dish;
     };
   },
   afterwards: announceMenuChange,
 });
 
-function withoutKitchenMarks({ available, tags, allergensReviewed, modifiers, ...rest }) {
+function withoutKitchenMarks({
+  available,
+  tags,
+  otherIngredients,
+  allergensReviewed,
+  modifiers,
+  ...rest
+}) {
   const unmarked = ({ available, tags, ...option }) => option;
   return {
     ...rest,
@@ -50,7 +58,7 @@ function withoutKitchenMarks({ available, tags, allergensReviewed, modifiers, ..
 }
 
 /** The outlet's department may change what is sold out and what is in it; an admin, anything. */
-export const editMenuItem = transaction(async (tx, edit) => {
+export const editMenuItem = transaction(async (tx, { sameRecipe, ...edit }) => {
   const dish = found(await findRow(tx.db, 'menuItems', edit.id));
   const edited = applyDishEdit(dish, edit);
 
@@ -63,18 +71,9 @@ export const editMenuItem = transaction(async (tx, edit) => {
 
   const optionIds = new Set(optionsOf(edited).map((option) => option.id));
   const marksLostOption = edit.options?.some((option) => !optionIds.has(option.id));
-  const reviewsUnseenOption =
-    edited.allergensReviewed &&
-    !dish.allergensReviewed &&
-    edit.seen?.modifiers &&
-    hasNewOption(dish, edit.seen);
-  if (marksLostOption || reviewsUnseenOption)
-    throw new Refusal(
-      409,
-      'record_changed',
-      'This dish’s options have just changed. Please look again',
-    );
+  if (marksLostOption || isReviewOvertaken(dish, edit))
+    throw new Refusal(409, 'record_changed', 'This dish has just changed. Please look again');
 
-  const [saved] = await saveMenuItems(tx, [edited]);
+  const [saved] = await saveMenuItems(tx, [{ ...edited, sameRecipe }]);
   return saved;
 });

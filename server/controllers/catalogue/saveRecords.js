@@ -23,7 +23,7 @@ const byId = (rows) => new Map(rows.map((row) => [row.id, row]));
  * Makes `(ctx, edits) => rows`, which saves all of `edits` or none. An edit with a stored id changes
  * the fields that it names, and any other makes a record. A refusal carries the edit's `index`.
  *
- * `prepare(tx)` gives `settle(row, before)`, which returns the row to store, or refuses it.
+ * `prepare(tx)` gives `settle(row, before, edit)`, which returns the row to store, or refuses it.
  * `afterwards(tx, rows)` runs once, with the rows that changed, if any did.
  */
 export const recordSaver = ({ table, schema, isOrdered, prepare, afterwards }) =>
@@ -45,7 +45,7 @@ export const recordSaver = ({ table, schema, isOrdered, prepare, afterwards }) =
       try {
         const fields = parse(schema, { ...before, ...withoutUndefined(edit), id });
         const base = before ?? (isOrdered ? { position: position++ } : {});
-        const row = await settle({ ...base, ...withoutUndefined(fields) }, before);
+        const row = await settle({ ...base, ...withoutUndefined(fields) }, before, edit);
         if (!isDeepStrictEqual(row, before)) changed.set(id, row);
       } catch (error) {
         if (error instanceof Refusal) error.details.index = index;
@@ -61,10 +61,11 @@ export const recordSaver = ({ table, schema, isOrdered, prepare, afterwards }) =
 
 /**
  * Gives `claim(row, before)`, which refuses a row whose `field` another has, in any letter case.
- * With `within`, only rows that agree in that field count.
+ * With `within`, only rows that agree in those fields count.
  */
-export function uniqueField(db, table, { field, within, message }) {
-  const keyOf = (row) => row && `${row[within]} ${row[field].toUpperCase()}`;
+export function uniqueField(db, table, { field, within = [], message }) {
+  const keyOf = (row) =>
+    row && JSON.stringify([...within, field].map((each) => row[each]?.toUpperCase()));
   let taken;
   return async (row, before) => {
     if (keyOf(row) === keyOf(before)) return;
