@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { tidyCode } from './codes.js';
 import { DEPARTMENTS } from './departments.js';
 import { DISH_TAGS, NEEDS, refuseContradiction } from './dietary.js';
+import { otherAllergies } from './dietarySchemas.js';
 import { date, email, id, instant, optionalText, rupiah, text, timeOfDay } from './fields.js';
 import { MOST_GROUPS, MOST_IN_GROUP } from './pricing.js';
 import { newPassword } from './signIn.js';
@@ -122,7 +123,7 @@ export const menuItemSchema = z.object({
   section: optionalText(120),
   description: optionalText(1000),
   tags,
-  otherIngredients: z.array(text(60)).max(50).default([]),
+  otherIngredients: otherAllergies.default([]),
   allergensReviewed: z.boolean().default(false),
   available: z.boolean().default(true),
   modifiers: z
@@ -142,6 +143,7 @@ export const guestSchema = z.object({
   phone: optionalText(40),
   isChild: z.boolean().default(false),
   dietary: z.array(z.enum(NEEDS)).max(NEEDS.length).default([]),
+  otherAllergies: otherAllergies.default([]),
   dietaryNote: optionalText(2000),
 });
 

@@ -16,7 +16,6 @@ export const allMenuItems = (db) =>
     'section',
     'description',
     'tags',
-    'otherIngredients',
     'allergensReviewed',
     'available',
     'modifiers',
