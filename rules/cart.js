@@ -2,6 +2,7 @@
 // always priced from the menu as it is now.
 
 import { whyUnavailable } from './availability.js';
+import { distinctName } from './dishNames.js';
 import { MOST_LINES, MOST_QTY } from './orderSchemas.js';
 import { chosenOptions, groupsOutOfLimits, unitPriceOf } from './pricing.js';
 
@@ -42,7 +43,7 @@ export const priceLines = (lines, menu, time) =>
       key: lineKey(line),
       item,
       outlet,
-      name: item?.name ?? line.name,
+      name: item ? distinctName(item, menu.items) : line.name,
       modifiers: item ? chosenOptions(item, optionIds) : [],
       unitPriceIdr: item ? unitPriceOf(item, optionIds) : 0,
       problem: whyUnavailable({ item, outlet, optionIds }, time) ?? choicesFault(item, optionIds),

@@ -8,6 +8,7 @@ export const MOST_LINES = 50;
 export const MOST_QTY = 20;
 export const LONGEST_LINE_NOTE = 500;
 const LONGEST_VOID_REASON = 200;
+const LONGEST_NEED = 100;
 const MOST_ACCEPTED_CONFLICTS = 5000;
 
 const hasNoRepeats = (list) => new Set(list).size === list.length;
@@ -25,6 +26,17 @@ const lineSchema = z.object({
   forGuestId: id.nullish(),
 });
 
+const acceptedConflicts = z
+  .array(
+    z.object({
+      itemId: id,
+      guestId: id,
+      need: text(LONGEST_NEED),
+      traceOnly: z.boolean().nullish(),
+    }),
+  )
+  .max(MOST_ACCEPTED_CONFLICTS);
+
 const destination = { destinationType: z.enum(['villa', 'spot']), spotId: id.nullish() };
 const namesItsSpot = [
   ({ destinationType, spotId }) => destinationType === 'villa' || Boolean(spotId),
@@ -37,10 +49,7 @@ export const orderSchema = z
     ...destination,
     lines: z.array(lineSchema).min(1).max(MOST_LINES),
     expectedTotalIdr: z.int().min(0).nullish(),
-    acceptedConflicts: z
-      .array(z.object({ itemId: id, guestId: id, need: text(60) }))
-      .max(MOST_ACCEPTED_CONFLICTS)
-      .nullish(),
+    acceptedConflicts: acceptedConflicts.nullish(),
   })
   .refine(...namesItsSpot);
 
@@ -49,6 +58,8 @@ export const ordersQuerySchema = z.object({ before: id.optional(), clientId: id.
 export const cancelSchema = byId.extend({ clientId: id.optional() });
 
 export const moveSchema = cancelSchema.extend(destination).refine(...namesItsSpot);
+
+export const acceptConflictsSchema = byId.extend({ acceptedConflicts });
 
 export const advanceSchema = byId.extend({ status: z.enum(ORDER_STATUSES) });
 

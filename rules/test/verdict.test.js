@@ -157,12 +157,66 @@ test('flags say what and for whom, allergies first', () => {
   assert.equal(flagsFor(party, dish, 'someone who left').length, 2);
 });
 
-test('only allergies on the record need confirming, each once', () => {
+test('allergies need confirming, reported ones too, each once', () => {
   const line = { item: item([]), optionIds: ['sauce', 'egg'] };
+  const annaEggs = { itemId: 'dish', guestId: 'anna', need: 'allergy_eggs' };
   assert.deepEqual(allergyConflicts(party, [line, line]), [
+    annaEggs,
     { itemId: 'dish', guestId: 'mia', need: 'allergy_peanuts' },
   ]);
-  assert.deepEqual(allergyConflicts(party, [{ ...line, forGuestId: 'anna' }]), []);
+  assert.deepEqual(allergyConflicts(party, [{ ...line, forGuestId: 'anna' }]), [annaEggs]);
+});
+
+test('a dish ordered in two ways is asked about as the graver', () => {
+  const plain = { item: item(['may_contain_peanuts']), optionIds: [] };
+  const sauced = { ...plain, optionIds: ['sauce'] };
+  const traces = (lines) => allergyConflicts(party, lines).map(({ traceOnly }) => traceOnly);
+  assert.deepEqual(traces([plain]), [true]);
+  assert.deepEqual(traces([plain, sauced]), [undefined]);
+  assert.deepEqual(traces([sauced, plain]), [undefined]);
+});
+
+const findingFor = (entry, dish, optionIds) =>
+  verdict({ dietary: [], otherAllergies: [entry] }, serving(dish, optionIds)).findings[0];
+
+test('another allergy conflicts with a dish that names it, and no dish is fine for it', () => {
+  for (const words of [
+    { name: 'Mango lassi' },
+    { description: 'Dengan mangga' },
+    { otherIngredients: ['mango'] },
+  ]) {
+    assert.equal(findingFor('mango', { ...item([]), ...words }).status, 'conflict');
+  }
+  assert.deepEqual(findingFor('mango', item(['vegan'])), {
+    need: 'other:mango',
+    status: 'unknown',
+    beyondReview: true,
+  });
+});
+
+test('an option that names another allergy conflicts once chosen, and is flagged before', () => {
+  const dish = { ...item([]), modifiers: [{ min: 1, options: [{ id: 'kiwi', name: 'Kiwis' }] }] };
+  const diners = [{ id: 'leo', dietary: [], otherAllergies: ['kiwi'] }];
+  assert.equal(findingFor('kiwi', dish).status, 'unknown');
+  assert.equal(findingFor('kiwi', dish, ['kiwi']).optionName, 'Kiwis');
+  assert.equal(conflictsAhead(diners, dish).length, 1);
+  assert.equal(conflictsAhead(diners, { ...dish, name: 'Kiwi bowl' }).length, 0);
+});
+
+test('one of the fourteen that was typed is checked against the tags too', () => {
+  for (const [entry, tag] of [
+    ['Peanuts', 'contains_peanuts'],
+    ['severe peanut allergy', 'may_contain_peanuts'],
+    ['kacang', 'contains_tree_nuts'],
+    ['cashews', 'contains_nuts'],
+    ['shellfish', 'contains_molluscs'],
+  ]) {
+    assert.equal(findingFor(entry, item([tag])).tag, tag);
+  }
+  const both = item(['may_contain_crustaceans', 'contains_molluscs']);
+  assert.equal(findingFor('shellfish', both).tag, 'contains_molluscs');
+  const unreviewed = { ...item([]), allergensReviewed: false };
+  assert.equal(findingFor('peanuts', unreviewed).beyondReview, false);
 });
 
 test('a required choice is flagged for what it may bring, until it is made', () => {

@@ -16,6 +16,7 @@ export const allMenuItems = (db) =>
     'section',
     'description',
     'tags',
+    'otherIngredients',
     'allergensReviewed',
     'available',
     'modifiers',

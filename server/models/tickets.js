@@ -57,6 +57,15 @@ export const openTickets = async (db) =>
     .sort((a, b) => a.sequence - b.sequence || a.outletPosition - b.outletPosition)
     .map(withOrder);
 
+const selectOfOrder = prepared((db, { orderId }) =>
+  withOrderAndStay(selectOpenTickets(db))
+    .where('tickets.orderId', '=', orderId)
+    .orderBy('outlets.position'),
+);
+
+export const openTicketsOfOrder = async (db, orderId) =>
+  (await selectOfOrder(db, { orderId })).map(withOrder);
+
 /** The departments that have an open ticket for this stay. */
 export async function departmentsServing(db, reservationId) {
   const rows = await selectOpenTickets(db)

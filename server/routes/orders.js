@@ -1,5 +1,6 @@
 import { byId } from '@concierge/rules/fields';
 import {
+  acceptConflictsSchema,
   acknowledgeSchema,
   advanceSchema,
   cancelSchema,
@@ -11,6 +12,7 @@ import {
 } from '@concierge/rules/orderSchemas';
 
 import { listTickets, showOrderToStaff } from '../controllers/orders/board.js';
+import { acceptConflicts, listConflicts } from '../controllers/orders/conflicts.js';
 import { lookUpSpot } from '../controllers/orders/destination.js';
 import {
   cancelOrder,
@@ -40,6 +42,13 @@ export const routes = [
   { route: 'GET /orders/:id', allow: guests, input: byId, run: showOrder },
   { route: 'POST /orders/:id/cancel', allow: guests, input: cancelSchema, run: cancelOrder },
   { route: 'PATCH /orders/:id/destination', allow: guests, input: moveSchema, run: moveOrder },
+  { route: 'GET /orders/:id/conflicts', allow: guests, input: byId, run: listConflicts },
+  {
+    route: 'POST /orders/:id/conflicts/accept',
+    allow: guests,
+    input: acceptConflictsSchema,
+    run: acceptConflicts,
+  },
   { route: 'GET /charges', allow: guests, run: listCharges },
 
   { route: 'GET /staff/tickets', allow: staff, run: listTickets },

@@ -28,6 +28,14 @@ async function setUp(t, file) {
     card: async () => (await fetchBoard(cook))[0],
     acknowledge: (card) =>
       cook.post(`/staff/tickets/${card.id}/acknowledge`, { version: card.dietaryAlert.version }),
+    editDish: async (dish, changes) =>
+      (await resort.as('admin')).patch(`/staff/menu-items/${ids[dish]}`, changes).expect(200),
+    questions: async (order) =>
+      (await anna.get(`/orders/${order.id}/conflicts`).expect(200)).body.conflicts,
+    accept: (order, acceptedConflicts) =>
+      anna.post(`/orders/${order.id}/conflicts/accept`, { acceptedConflicts }),
+    refusal: async (lines, more) =>
+      (await anna.post('/orders', orderBody(lines, more)).expect(409)).body.conflicts,
     setNeeds(who, dietary, more) {
       resort.clock.advance(1000);
       const edit = { dietary, dietaryUpdatedAt: toInstant(resort.clock.now()), ...more };
@@ -172,4 +180,114 @@ test('another department hears of a change while it has the party’s ticket', a
   await placeOrder(anna, [line('coconut')]);
   await setNeeds('anna', ['halal']);
   assert.deepEqual((await spa.next('guest.dietary')).data.dietary, ['halal']);
+});
+
+const MIA_MANGO = { itemId: ids.lassi, guestId: ids.mia, need: 'other:mango' };
+const IN_COCONUT = { ...MIA_PEANUTS, itemId: ids.coconut };
+const TRACE_IN_COCONUT = { ...IN_COCONUT, traceOnly: true };
+
+test('an allergy outside the fourteen alerts the board and needs the same confirmation', async (t) => {
+  const { anna, card, setNeeds, refusal, questions, accept } = await setUp(t);
+  const order = await placeOrder(anna, [line('lassi'), line('coconut')]);
+  await setNeeds('mia', ['allergy_peanuts'], { otherAllergies: ['mango'] });
+  const { people, dishes } = (await card()).dietaryAlert;
+  assert.deepEqual([people[0].added, dishes], [['other:mango'], []]);
+  assert.deepEqual(await questions(order), [MIA_MANGO]);
+
+  await accept(order, [MIA_MANGO]).expect(200);
+  assert.deepEqual(marksOf(await card()), [
+    [['other:mango', 'conflict', true]],
+    [['other:mango', 'unknown', false]],
+  ]);
+  assert.deepEqual(await refusal([line('lassi')]), [MIA_MANGO]);
+  await placeOrder(anna, [line('lassi')], { acceptedConflicts: [MIA_MANGO] });
+});
+
+test('new words on an ordered dish alert when they name an allergy, and old ones still count', async (t) => {
+  const { anna, card, setNeeds, editDish } = await setUp(t);
+  await setNeeds('mia', [], { otherAllergies: ['mango'] });
+  await placeOrder(anna, [line('lassi'), line('coconut')], { acceptedConflicts: [MIA_MANGO] });
+  await editDish('lassi', { name: 'House lassi', description: 'Chilled' });
+  await editDish('coconut', { description: 'With diced mango' });
+
+  const changed = await card();
+  assert.deepEqual(
+    changed.dietaryAlert.dishes.flatMap(({ mentioned }) => mentioned),
+    ['other:mango'],
+  );
+  assert.deepEqual(marksOf(changed), [
+    [['other:mango', 'conflict', true]],
+    [['other:mango', 'conflict', false]],
+  ]);
+});
+
+test('an allergy that is only reported needs the usual confirmation', async (t) => {
+  const { anna, card, setNeeds, refusal } = await setUp(t);
+  await setNeeds('anna', []);
+  await setNeeds('anna', ['allergy_milk'], { dietaryUpdatedAt: at(0, '09:00') });
+  const acceptedConflicts = await refusal([line('lassi')]);
+  assert.deepEqual(acceptedConflicts, [
+    { itemId: ids.lassi, guestId: ids.anna, need: 'allergy_milk' },
+  ]);
+
+  await placeOrder(anna, [line('lassi')], { acceptedConflicts });
+  const [flag] = (await card()).lines[0].flags;
+  assert.deepEqual([flag.unconfirmed, flag.confirmed], [true, true]);
+});
+
+test('accepting a trace does not place an order once the dish contains the allergen', async (t) => {
+  const { anna, editDish, refusal } = await setUp(t);
+  const lines = [line('coconut')];
+  await editDish('coconut', { tags: ['may_contain_peanuts'] });
+  const acceptedConflicts = await refusal(lines);
+  assert.deepEqual(acceptedConflicts, [TRACE_IN_COCONUT]);
+  await placeOrder(anna, lines, { acceptedConflicts });
+
+  await editDish('coconut', { tags: ['contains_peanuts'] });
+  assert.deepEqual(await refusal(lines, { acceptedConflicts }), [
+    { ...IN_COCONUT, wasTrace: true },
+  ]);
+});
+
+test('a trace that becomes an ingredient is unconfirmed until the guest accepts that', async (t) => {
+  const { anna, card, acknowledge, editDish, questions, accept } = await setUp(t);
+  await editDish('coconut', { tags: ['may_contain_peanuts'] });
+  const order = await placeOrder(anna, [line('coconut')], { acceptedConflicts: [IN_COCONUT] });
+  assert.deepEqual(await questions(order), []);
+
+  await editDish('coconut', { tags: ['contains_peanuts'] });
+  await acknowledge(await card()).expect(200);
+  await accept(order, [TRACE_IN_COCONUT]).expect(409);
+  assert.deepEqual(marksOf(await card()), [[['allergy_peanuts', 'conflict', false]]]);
+  assert.deepEqual(await questions(order), [{ ...IN_COCONUT, wasTrace: true }]);
+
+  const { version } = (await accept(order, [IN_COCONUT]).expect(200)).body;
+  assert.equal((await accept(order, [IN_COCONUT]).expect(200)).body.version, version);
+  assert.deepEqual(marksOf(await card()), [[['allergy_peanuts', 'conflict', true]]]);
+
+  await editDish('coconut', { tags: ['may_contain_peanuts'] });
+  assert.deepEqual(await questions(order), []);
+});
+
+test('someone taken off the stay is shown as gone, with their allergy', async (t) => {
+  const { resort, anna, card } = await setUp(t);
+  await placeOrder(anna, [line('coconut')]);
+  const { party } = await card();
+  const guests = party.filter(({ id }) => id !== ids.mia).map(({ id, name }) => ({ id, name }));
+  const desk = await resort.as('front');
+  await desk.patch(`/staff/reservations/${party[0].reservationId}`, { guests }).expect(200);
+
+  const [{ guestId, removed, leftWith }] = (await card()).dietaryAlert.people;
+  assert.deepEqual([guestId, removed, leftWith.needs], [ids.mia, [], ['allergy_peanuts']]);
+});
+
+test('a dish’s change stops a ticket only while its party has needs, a note included', async (t) => {
+  const { anna, cook, card, setNeeds, editDish } = await setUp(t);
+  await setNeeds('mia', [], { dietaryNote: null });
+  await placeOrder(anna, [line('coconut')]);
+  await editDish('coconut', { tags: ['contains_peanuts'] });
+  await setStatus(cook, await card(), 'accepted').expect(200);
+
+  await setNeeds('mia', [], { dietaryNote: 'No nuts, please' });
+  assert.deepEqual((await card()).dietaryAlert.dishes[0].added, ['contains_peanuts']);
 });

@@ -1,14 +1,18 @@
+import { isAllergy } from '@concierge/rules/dietary';
 import { withOrder } from '@concierge/rules/orderList';
-import { newerOrder } from '@concierge/rules/orderStatus';
+import { isOpen, newerOrder } from '@concierge/rules/orderStatus';
+import { possibleNeedsOf } from '@concierge/rules/verdict';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { toastError } from '../stores/feedback';
 import { useOutboxEntries } from '../stores/outbox';
 import { CHARGES } from './charges';
 import { api } from './client';
+import { useParty } from './dietary';
 import { refetch, updateCached } from './queryClient';
 import { checkedSpot, destinationFields } from './spots';
 
 const ORDERS = ['orders'];
+export const ORDER_CONFLICTS = ['orderConflicts'];
 const orderKey = (id) => ['order', id];
 
 export const fetchOrders = async (params) => (await api.get('/orders', { params })).data;
@@ -18,6 +22,7 @@ export function keepOrder(order) {
   updateCached(ORDERS, (held) => withOrder(held, order));
   updateCached(orderKey(order.id), (held) => newerOrder(held, order));
   refetch(CHARGES);
+  refetch([...ORDER_CONFLICTS, order.id]);
 }
 
 /** `{ orders, hasMore }`, newest first. */
@@ -56,15 +61,35 @@ export function useOrder(id) {
   return isElsewhere ? alone : { ...list, data: listed ?? alone.data };
 }
 
+/** The allergy conflicts that have arisen since an order was placed, until the guest accepts them. */
+export function useUnansweredConflicts(order) {
+  const hasAllergies = useParty().flatMap(possibleNeedsOf).some(isAllergy);
+  const enabled = hasAllergies && isOpen(order);
+  const { data } = useQuery({
+    queryKey: [...ORDER_CONFLICTS, order.id],
+    queryFn: async () => (await api.get(`/orders/${order.id}/conflicts`)).data,
+    enabled,
+  });
+  return enabled && data ? data.conflicts : [];
+}
+
 function useOrderChange(send) {
   return useMutation({
     mutationFn: async (change) => (await send(change)).data,
     onSuccess: keepOrder,
-    onError: ({ error }) => error === 'wrong_status' && refetch(ORDERS),
+    onError({ error }) {
+      if (error === 'wrong_status') refetch(ORDERS);
+      if (error === 'dietary_conflict') refetch(ORDER_CONFLICTS);
+    },
   });
 }
 
 export const useCancelOrder = (id) => useOrderChange(() => api.post(`/orders/${id}/cancel`, {}));
+
+export const useAcceptConflicts = (id) =>
+  useOrderChange((acceptedConflicts) =>
+    api.post(`/orders/${id}/conflicts/accept`, { acceptedConflicts }),
+  );
 
 /** Takes a spot, or null for the villa. */
 export const useMoveOrder = (id) =>

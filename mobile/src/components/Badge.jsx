@@ -12,7 +12,7 @@ export const Badge = memo(function Badge({ label, tone = 'info', icon, style }) 
     <View style={[styles.holder, style]}>
       <View style={[styles.badge, grounds[ground]]}>
         {icon ? <Icon name={icon} size={13} color={text} /> : null}
-        <Text variant="caption" color={text}>
+        <Text variant="caption" color={text} style={styles.label}>
           {label}
         </Text>
       </View>
@@ -22,6 +22,7 @@ export const Badge = memo(function Badge({ label, tone = 'info', icon, style }) 
 
 const styles = StyleSheet.create({
   holder: { flexDirection: 'row', maxWidth: '100%' },
+  label: { minWidth: 0 },
   badge: {
     flexShrink: 1,
     flexDirection: 'row',

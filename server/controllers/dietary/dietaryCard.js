@@ -1,68 +1,48 @@
-// The dietary side of orders and tickets. A `line` here is `{id, name, item, optionIds, forGuestId}`,
+// What has changed on a kitchen card. A `line` here is `{id, name, item, optionIds, forGuestId}`,
 // where `item` is the menu item as it is now. A ticket keeps `seen`: what its card last showed.
 import { createHash } from 'node:crypto';
 
-import { sortNeeds } from '@concierge/rules/dietary';
-import { without } from '@concierge/rules/dietarySync';
-import {
-  allergyConflicts,
-  flagsFor,
-  isSameConflict,
-  needsConfirming,
-  serving,
-} from '@concierge/rules/verdict';
+import { needsOf, sortNeeds } from '@concierge/rules/dietary';
+import { hasNeeds, without } from '@concierge/rules/dietarySync';
+import { isMentioned, otherAllergiesIn, serving } from '@concierge/rules/verdict';
 
-import { invalid, Refusal } from '../../refusal.js';
+import { Refusal } from '../../refusal.js';
 
-/** Refuses an order until the guest has accepted each of its allergy conflicts. */
-export function requireConflictsAccepted(party, lines, acceptedConflicts = []) {
-  const stranger = lines.findIndex(
-    ({ forGuestId }) => forGuestId && !party.some(({ id }) => id === forGuestId),
-  );
-  if (stranger >= 0) throw invalid(`lines.${stranger}.forGuestId`, 'That guest isn’t on your stay');
-
-  const conflicts = allergyConflicts(party, lines);
-  const isAccepted = (conflict) => acceptedConflicts.some((each) => isSameConflict(each, conflict));
-  if (conflicts.every(isAccepted)) return;
-  throw new Refusal(409, 'dietary_conflict', 'This order conflicts with an allergy in your party', {
-    conflicts,
-  });
-}
-
-function servingOf(line, seen) {
+/** What is on a line's plate. A word or an option that has since left the menu is still on it. */
+export function servingOf(line, seen) {
   const dish = serving(line.item, line.optionIds);
+  const earlier = seen?.dishes[line.id];
+  if (!earlier) return dish;
   const lostAnOption = dish.options.length < new Set(line.optionIds).size;
-  if (!lostAnOption) return dish;
-  // The option has left the menu, but it is still on this plate.
-  const wasOnPlate = seen?.dishes[line.id]?.tags.filter((tag) => tag.includes('contain')) ?? [];
-  return { ...dish, tags: [...new Set([...dish.tags, ...wasOnPlate])] };
-}
-
-const needsOf = ({ name, dietary, dietaryNote, unconfirmed }) => ({
-  name,
-  needs: sortNeeds(dietary),
-  note: dietaryNote,
-  reported: [...unconfirmed.allergies, ...unconfirmed.notes],
-});
-
-const NO_NEEDS = { needs: [], note: null, reported: [] };
-
-function snapshot(party, lines, seen) {
-  const tagsOf = ({ tags, reviewed }) => ({ tags: tags.toSorted(), reviewed });
+  const keptTags = lostAnOption ? earlier.tags.filter((tag) => tag.includes('contain')) : [];
   return {
-    people: Object.fromEntries(party.map((person) => [person.id, needsOf(person)])),
-    dishes: Object.fromEntries(lines.map((line) => [line.id, tagsOf(servingOf(line, seen))])),
+    ...dish,
+    tags: [...new Set([...dish.tags, ...keptTags])],
+    words: [...new Set([...earlier.words, ...dish.words])],
   };
 }
 
-/** A new ticket's `seen`. Call it after `requireConflictsAccepted`. */
-export const seenAtPlacement = (party, lines) => ({
-  ...snapshot(party, lines),
-  confirmed: lines.flatMap((line) =>
-    flagsFor(party, servingOf(line), line.forGuestId)
-      .filter(needsConfirming)
-      .map(({ guestId, need }) => `${line.id} ${guestId} ${need}`),
-  ),
+const personSeen = (person) => ({
+  name: person.name,
+  needs: sortNeeds(needsOf(person)),
+  note: person.dietaryNote,
+  reported: [...person.unconfirmed.allergies, ...person.unconfirmed.notes],
+});
+
+const dishSeen = ({ tags, reviewed, words }) => ({ tags: tags.toSorted(), reviewed, words });
+
+const NO_NEEDS = { needs: [], note: null, reported: [] };
+const NO_CHANGE = {
+  added: [],
+  removed: [],
+  noteChanged: false,
+  reportChanged: false,
+  changedAt: null,
+};
+
+export const snapshot = (party, lines, seen) => ({
+  people: Object.fromEntries(party.map((person) => [person.id, personSeen(person)])),
+  dishes: Object.fromEntries(lines.map((line) => [line.id, dishSeen(servingOf(line, seen))])),
 });
 
 function changedPeople(seen, now, party) {
@@ -78,19 +58,28 @@ function changedPeople(seen, now, party) {
     };
     const edited = change.added.length + change.removed.length > 0 || change.noteChanged;
     if (!edited && !change.reportChanged) return [];
-    const changedAt = (edited && person?.dietaryUpdatedAt) || null;
-    return { guestId, name: after.name ?? before.name, ...change, changedAt };
+    // Someone who leaves the stay is as allergic as before.
+    if (!person) {
+      const { name, ...leftWith } = before;
+      return { guestId, name, ...NO_CHANGE, leftWith };
+    }
+    const changedAt = (edited && person.dietaryUpdatedAt) || null;
+    return { guestId, name: person.name, ...change, changedAt };
   });
 }
 
-function changedDishes(seen, now, lines) {
+function changedDishes(seen, now, party, lines) {
+  if (!party.some(hasNeeds)) return [];
   return lines.flatMap(({ id, name }) => {
     const [before, after] = [seen.dishes[id], now.dishes[id]];
     const added = without(after.tags, before.tags);
     const removed = without(before.tags, after.tags);
     const reviewChanged = before.reviewed !== after.reviewed;
-    if (added.length + removed.length === 0 && !reviewChanged) return [];
-    return { lineId: id, name, added, removed, reviewChanged, reviewed: after.reviewed };
+    const mentioned = otherAllergiesIn(party).filter(
+      (need) => isMentioned(need, after.words) && !isMentioned(need, before.words),
+    );
+    if (added.length + removed.length + mentioned.length === 0 && !reviewChanged) return [];
+    return { lineId: id, name, added, removed, mentioned, reviewChanged, reviewed: after.reviewed };
   });
 }
 
@@ -98,18 +87,11 @@ function changedDishes(seen, now, lines) {
 export function dietaryAlert(party, lines, seen) {
   const now = snapshot(party, lines, seen);
   const people = changedPeople(seen, now, party);
-  const dishes = changedDishes(seen, now, lines);
+  const dishes = changedDishes(seen, now, party, lines);
   if (people.length + dishes.length === 0) return null;
   const version = createHash('sha256').update(JSON.stringify(now)).digest('base64url').slice(0, 16);
   return { version, people, dishes };
 }
-
-/** A line's flags on the card, each saying whether the guest `confirmed` it when ordering. */
-export const lineFlags = (party, line, seen) =>
-  flagsFor(party, servingOf(line, seen), line.forGuestId).map((flag) => ({
-    ...flag,
-    confirmed: seen.confirmed.includes(`${line.id} ${flag.guestId} ${flag.need}`),
-  }));
 
 /** Refuses with 409 while the card has an alert. */
 export function requireNoAlert(party, lines, seen) {

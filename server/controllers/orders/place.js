@@ -8,7 +8,7 @@ import { findLastSequence, findOrder, insertOrder } from '../../models/orders.js
 import { findParty } from '../../models/parties.js';
 import { insertTicket } from '../../models/tickets.js';
 import { Refusal } from '../../refusal.js';
-import { requireConflictsAccepted, seenAtPlacement } from '../dietary/dietaryCard.js';
+import { requireConflictsAccepted, seenAtPlacement } from '../dietary/acceptance.js';
 import { Created, once } from '../transaction.js';
 import { resolveDestination } from './destination.js';
 import { enterInLedger } from './ledger.js';

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { whyUnavailable } from '@concierge/rules/availability';
+import { distinctName } from '@concierge/rules/dishNames';
 import { chosenOptions, groupsOutOfLimits, unitPriceOf } from '@concierge/rules/pricing';
 
 import { invalid, Refusal } from '../../refusal.js';
@@ -19,8 +20,9 @@ function requireAvailable(menu, lines, timeOfDay) {
     const item = menu.items.get(itemId);
     const outlet = menu.outlets.get(item?.outletId);
     const fault = whyUnavailable({ item, outlet, optionIds: modifiers }, timeOfDay);
-    if (fault)
-      faults.set(`${itemId} ${fault.optionId}`, { itemId, name: item?.name ?? null, ...fault });
+    if (!fault) continue;
+    const name = item ? distinctName(item, menu.published.items) : null;
+    faults.set(`${itemId} ${fault.optionId}`, { itemId, name, ...fault });
   }
   if (faults.size === 0) return;
 
@@ -48,7 +50,7 @@ export function priceLines(menu, { orderId, lines, timeOfDay }) {
       orderId,
       itemId,
       outletId: item.outletId,
-      name: item.name,
+      name: distinctName(item, menu.published.items),
       qty,
       unitPriceIdr: unitPriceOf(item, modifiers),
       modifiers: chosenOptions(item, modifiers).map(({ id, name, priceIdr }) => ({

@@ -27,6 +27,8 @@ export const rows = [
   ownerOnly('GET /orders/:id'),
   ownerOnly('POST /orders/:id/cancel'),
   ownerOnly('PATCH /orders/:id/destination', toSpot('sunBed14')),
+  ownerOnly('GET /orders/:id/conflicts'),
+  ownerOnly('POST /orders/:id/conflicts/accept', { acceptedConflicts: [] }),
   { route: 'GET /charges', allowed: GUESTS },
 
   { route: 'GET /staff/tickets', allowed: STAFF },

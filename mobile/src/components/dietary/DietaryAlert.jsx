@@ -1,14 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { Text } from '../Text';
+import { allergenList } from './badges';
 import { CardBox } from './PartyNeeds';
-import { markedReports, needList, shortName, tagName } from './words';
+import { markedReports, needList, quoted, shortName, tagName } from './words';
 
 const line = (subject, parts) => `${subject}: ${parts.filter(Boolean).join('; ')}`;
 
 const noLonger = (t, what) => what && t('dietary.card.noLonger', { what });
 
+function describeLeaver(t, { name, leftWith: { needs, note, reported } }) {
+  const noted = [needList(t, [...needs, ...reported]), note && quoted(note)].filter(Boolean);
+  const subject = noted.length > 0 ? `${name} (${noted.join(', ')})` : name;
+  return line(subject, [t('kitchen.leftStay')]);
+}
+
 function describePerson(t, change, party) {
+  if (change.leftWith) return describeLeaver(t, change);
   const person = party.find(({ id }) => id === change.guestId);
   const reports = person && markedReports(t, person.unconfirmed);
   return line(shortName(change.name, party), [
@@ -19,10 +27,16 @@ function describePerson(t, change, party) {
   ]);
 }
 
-function describeDish(t, { name, added, removed, reviewChanged, reviewed }) {
+function describeDish(t, { name, added, removed, mentioned = [], reviewChanged, reviewed }) {
   const tagList = (tags) => tags.map((tag) => tagName(t, tag).toLowerCase()).join(', ');
   const review = t(reviewed ? 'dietary.card.nowReviewed' : 'dietary.unreviewed').toLowerCase();
-  return line(name, [tagList(added), noLonger(t, tagList(removed)), reviewChanged && review]);
+  return line(name, [
+    tagList(added),
+    mentioned.length > 0 &&
+      t('kitchen.mentions', { food: allergenList(t, mentioned) }).toLowerCase(),
+    noLonger(t, tagList(removed)),
+    reviewChanged && review,
+  ]);
 }
 
 /** What has changed since staff last saw a ticket. */

@@ -4,11 +4,25 @@ import { useTranslation } from 'react-i18next';
 import { Stack } from '../Layout';
 import { Notice } from '../Notice';
 import { Text } from '../Text';
-import { claimBadges, flagBadges } from './badges';
+import { claimBadges, conflictFood, flagBadges } from './badges';
 import { Badges } from './Flags';
-import { allergenOf, foodName, hangsOnReview, namesOf, needList, shortName } from './words';
+import { OtherAllergyNotice } from './OtherAllergyNotice';
+import {
+  allergenOf,
+  foodName,
+  hangsOnReview,
+  namesOf,
+  needList,
+  otherFoodName,
+  shortName,
+} from './words';
 
 const sentences = (list) => [...new Set(list)].join(' ');
+
+function reasonKey({ tag }) {
+  if (!tag) return 'menu.allergy.mentions';
+  return isTrace(tag) ? 'dietary.dish.mayContain' : 'dietary.dish.contains';
+}
 
 function Conflicts({ flags, party }) {
   const { t } = useTranslation();
@@ -16,10 +30,10 @@ function Conflicts({ flags, party }) {
     isAllergy(need)
       ? t('dietary.dish.allergic', { name: shortName(name, party), food: allergenOf(t, need) })
       : t('dietary.dish.unsuitable', { name: shortName(name, party), need: needList(t, [need]) });
-  const why = ({ tag, optionName }) =>
-    t(isTrace(tag) ? 'dietary.dish.mayContain' : 'dietary.dish.contains', {
-      source: optionName ?? t('dietary.dish.itself'),
-      food: foodName(t, tag).toLowerCase(),
+  const why = (flag) =>
+    t(reasonKey(flag), {
+      source: flag.optionName ?? t('dietary.dish.itself'),
+      food: conflictFood(t, flag).toLowerCase(),
     });
   return (
     <Notice
@@ -32,18 +46,17 @@ function Conflicts({ flags, party }) {
   );
 }
 
-function Contents({ dish }) {
+function Contents({ dish, otherIngredients }) {
   const { t } = useTranslation();
   const foods = dish.tags.filter((tag) => !CLAIMS.includes(tag));
-  const list = (key, tags) =>
-    tags.length > 0 &&
-    t(key, { food: tags.map((tag) => foodName(t, tag).toLowerCase()).join(', ') });
+  const named = (tags) => tags.map((tag) => foodName(t, tag));
+  const list = (key, names) => names.length > 0 && t(key, { food: names.join(', ').toLowerCase() });
   const parts = [
-    list(
-      'dietary.contains',
-      foods.filter((tag) => !isTrace(tag)),
-    ),
-    list('dietary.mayContain', foods.filter(isTrace)),
+    list('dietary.contains', [
+      ...named(foods.filter((tag) => !isTrace(tag))),
+      ...otherIngredients.map((entry) => otherFoodName(t, entry)),
+    ]),
+    list('dietary.mayContain', named(foods.filter(isTrace))),
     !dish.reviewed && t('dietary.unreviewed'),
   ].filter(Boolean);
   return parts.length > 0 ? <Text variant="small">{parts.join(' · ')}</Text> : null;
@@ -55,10 +68,14 @@ export function DishWarning({ item, optionIds, forGuestId, party }) {
   const dish = serving(item, optionIds);
   const flags = flagsFor(party, dish, forGuestId);
   const conflicts = flags.filter(({ status }) => status === 'conflict');
-  const unknowns = flags.filter(({ status }) => status === 'unknown');
+  const neverReviewed = flags.filter(({ beyondReview }) => beyondReview);
+  const unknowns = flags.filter(
+    ({ status, beyondReview }) => status === 'unknown' && !beyondReview,
+  );
   const awaitingReview = unknowns.filter(({ need }) => hangsOnReview(need));
   const unmarked = unknowns.filter(({ need }) => !hangsOnReview(need));
-  if (dish.reviewed && flags.length + dish.tags.length === 0) return null;
+  const { otherIngredients = [] } = item;
+  if (dish.reviewed && flags.length + dish.tags.length + otherIngredients.length === 0) return null;
 
   return (
     <Stack gap="sm">
@@ -71,8 +88,9 @@ export function DishWarning({ item, optionIds, forGuestId, party }) {
           message={t('dietary.dish.unreviewed', { names: namesOf(awaitingReview, party) })}
         />
       )}
+      <OtherAllergyNotice needs={neverReviewed.map(({ need }) => need)} />
       <Badges badges={[...flagBadges(t, unmarked, party), ...claimBadges(t, claimsOf(dish))]} />
-      <Contents dish={dish} />
+      <Contents dish={dish} otherIngredients={otherIngredients} />
     </Stack>
   );
 }

@@ -3,8 +3,14 @@ import { claimsOf, conflictsAhead, flagsFor, serving, worstOf } from '@concierge
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../Badge';
 import { Inline } from '../Layout';
-import { choiceBadges, claimBadges, FLAG_LOOKS, flagBadges, kitchenBadges } from './badges';
-import { foodName } from './words';
+import {
+  choiceBadges,
+  claimBadges,
+  conflictFood,
+  FLAG_LOOKS,
+  flagBadges,
+  kitchenBadges,
+} from './badges';
 
 /** Keyed by place, so that a recycled menu row reuses its badges. */
 export function Badges({ badges, style }) {
@@ -44,11 +50,12 @@ export function dishBadges(t, { item, optionIds, forGuestId, party, warningsOnly
 /** What choosing this option would bring into conflict. */
 export function OptionFlag({ option, forGuestId, party }) {
   const { t } = useTranslation();
-  const conflicts = flagsFor(party, { tags: option.tags ?? [] }, forGuestId).filter(
+  const alone = { tags: option.tags ?? [], words: [option.name] };
+  const conflicts = flagsFor(party, alone, forGuestId).filter(
     ({ status }) => status === 'conflict',
   );
   if (conflicts.length === 0) return null;
-  const foods = new Set(conflicts.map(({ tag }) => foodName(t, tag)));
+  const foods = new Set(conflicts.map((flag) => conflictFood(t, flag)));
   return <Badge label={[...foods].join(', ')} {...FLAG_LOOKS.conflict} />;
 }
 

@@ -2,21 +2,32 @@ import { i18n } from '../../locales';
 import { confirm } from '../../stores/feedback';
 import { allergenOf, shortName } from './words';
 
+/** A line of text for each conflict. `lines` are the order's, which name its dishes. */
+export const describeConflicts = (t, conflicts, { party, lines }) =>
+  conflicts
+    .map(({ itemId, guestId, need, traceOnly, wasTrace }) => {
+      const person = party.find(({ id }) => id === guestId);
+      const food = allergenOf(t, need);
+      const sentences = [
+        t('dietary.confirm.line', {
+          dish: lines.find((line) => line.itemId === itemId)?.name ?? t('dietary.confirm.aDish'),
+          name: person ? shortName(person.name, party) : t('dietary.confirm.someone'),
+          food,
+        }),
+        traceOnly && t('menu.allergy.traceOnly', { food }),
+        wasTrace && t('menu.allergy.wasTrace', { food }),
+      ];
+      return sentences.filter(Boolean).join(' ');
+    })
+    .join('\n');
+
 /** Resolves true if there are no conflicts, or once the guest has read and accepted them all. */
-export async function confirmConflicts(conflicts, { party, items }) {
+export async function confirmConflicts(conflicts, about) {
   if (conflicts.length === 0) return true;
   const { t } = i18n;
-  const lines = conflicts.map(({ itemId, guestId, need }) => {
-    const person = party.find(({ id }) => id === guestId);
-    return t('dietary.confirm.line', {
-      dish: items.find(({ id }) => id === itemId)?.name ?? t('dietary.confirm.aDish'),
-      name: person ? shortName(person.name, party) : t('dietary.confirm.someone'),
-      food: allergenOf(t, need),
-    });
-  });
   return confirm({
     title: t('dietary.confirm.title'),
-    message: `${lines.join('\n')}\n\n${t('dietary.confirm.message')}`,
+    message: `${describeConflicts(t, conflicts, about)}\n\n${t('dietary.confirm.message')}`,
     confirmLabel: t('dietary.confirm.yes'),
     cancelLabel: t('dietary.confirm.no'),
     destructive: true,

@@ -1,4 +1,5 @@
 import { isSoldOut } from '@concierge/rules/availability';
+import { distinctName } from '@concierge/rules/dishNames';
 import { matcherFor, searchTextOf } from '@concierge/rules/menuSearch';
 import { optionsOf } from '@concierge/rules/pricing';
 import { useState } from 'react';
@@ -50,6 +51,7 @@ export function SoldOutSheet({ outlets, items, tickets, onClose }) {
         <SoldOutDish
           key={item.id}
           item={item}
+          name={distinctName(item, items)}
           outlet={outlets.find(({ id }) => id === item.outletId)}
         />
       ))}

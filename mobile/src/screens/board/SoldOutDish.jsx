@@ -9,7 +9,7 @@ import { Divider, Icon, Stack, Text, Toggle, Touchable } from '../../components'
 import { sizes, spacing } from '../../theme';
 
 /** A dish's switch, and behind it one for each of its options. */
-export function SoldOutDish({ item, outlet }) {
+export function SoldOutDish({ item, name, outlet }) {
   const { t } = useTranslation();
   const options = optionsOf(item);
   const [expanded, setExpanded] = useState(options.some(({ available }) => !available));
@@ -21,7 +21,7 @@ export function SoldOutDish({ item, outlet }) {
     <Stack gap="sm">
       <Divider />
       <Toggle
-        label={item.name}
+        label={name}
         hint={`${outlet.name} · ${stateOf(isSoldOut(item))}`}
         value={item.available}
         disabled={isPending}
@@ -30,7 +30,7 @@ export function SoldOutDish({ item, outlet }) {
       {options.length > 0 && (
         <Touchable
           aria-expanded={expanded}
-          aria-label={`${optionsLabel}, ${item.name}`}
+          aria-label={`${optionsLabel}, ${name}`}
           onPress={() => setExpanded(!expanded)}
           style={styles.disclosure}
         >

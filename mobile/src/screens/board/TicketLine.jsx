@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Stack, Text } from '../../components';
-import { LineFlags } from '../../components/dietary';
+import { CardBox, LineFlags } from '../../components/dietary';
+import { spacing } from '../../theme';
 import { voidReasonLabel } from '../menu/wording';
 
 export const choicesOf = (line) => line.modifiers.map(({ name }) => name).join(', ');
@@ -29,16 +30,24 @@ export function TicketLine({ line, party }) {
       </Text>
       {line.modifiers.length > 0 && <Text variant="small">{choicesOf(line)}</Text>}
       {line.note ? (
-        <Text variant="smallStrong" color="navy">
-          “{line.note}”
-        </Text>
+        <CardBox tone="warning" style={styles.note}>
+          <Text variant="smallStrong" color="amber">
+            “{line.note}”
+          </Text>
+        </CardBox>
       ) : null}
       {diner && <Text variant="small">{t('kitchen.forGuest', { name: diner.name })}</Text>}
+      {line.forGuestId && !diner && (
+        <Text variant="smallStrong" color="red">
+          {t('kitchen.forLeaver')}
+        </Text>
+      )}
       <LineFlags flags={line.flags} party={party} />
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
+  note: { paddingVertical: spacing.xs },
   voided: { textDecorationLine: 'line-through' },
 });

@@ -1,9 +1,11 @@
+import { otherAllergiesIn } from '@concierge/rules/verdict';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useMenuForParty } from '../../api/dietary';
+import { useMenuForParty, useParty } from '../../api/dietary';
 import { useMe } from '../../api/me';
 import { Button, EmptyState, QueryState, Screen, Stack, Text } from '../../components';
 import { KitchenWillSee } from '../../components/dietary';
+import { OtherAllergyNotice } from '../../components/dietary/OtherAllergyNotice';
 import { useFormat } from '../../hooks/useFormat';
 import { useDishSheet } from '../menu/useDishSheet';
 import { CartLines } from './CartLines';
@@ -15,6 +17,7 @@ export function CartScreen() {
   const { t } = useTranslation();
   const format = useFormat();
   const menu = useMenuForParty();
+  const party = useParty();
   const villa = useMe().data?.stay.villaNumber;
   const { lines, totalIdr, needsSpot, canPlace, isPlacing, place } = useCheckout(menu.data);
   const { sheet, openDish } = useDishSheet(menu.data);
@@ -56,6 +59,7 @@ export function CartScreen() {
             ) : (
               <>
                 <CartLines lines={lines} onEdit={openDish} />
+                <OtherAllergyNotice needs={otherAllergiesIn(party)} />
                 <Destination needsSpot={needsSpot} />
                 <KitchenWillSee />
               </>

@@ -49,7 +49,7 @@ export function useCheckout(menu) {
     const acceptedConflicts = allergyConflicts(party, lines);
     const queued = lines.map((line) => queuedLine(line, party));
     const order = { lines: queued, spot, totalIdr, acceptedConflicts };
-    if (await confirmConflicts(acceptedConflicts, { party, items: menu.items }))
+    if (await confirmConflicts(acceptedConflicts, { party, lines }))
       placing.mutate({ order, id: clientId });
   }
 

@@ -1,6 +1,8 @@
+import { otherAllergiesIn } from '@concierge/rules/verdict';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Chip, ChipRow, Input, Stack } from '../../components';
+import { OtherAllergyNotice } from '../../components/dietary/OtherAllergyNotice';
 import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../theme';
 import { ALL_OUTLETS, setFilters, useFilters } from './filters';
@@ -41,7 +43,13 @@ export function HideConflictsChip() {
   );
 }
 
-export function MenuFilters({ outlets, searching }) {
+/** What the diet filter leaves must not pass for safe. */
+function FilterCaution({ party }) {
+  const isFiltered = useFilters(({ hideConflicts }) => hideConflicts);
+  return isFiltered && <OtherAllergyNotice needs={otherAllergiesIn(party)} />;
+}
+
+export function MenuFilters({ outlets, party, searching }) {
   const { t } = useTranslation();
   const { isWide } = useLayout();
   return (
@@ -53,6 +61,7 @@ export function MenuFilters({ outlets, searching }) {
           <OutletChip key={id} id={id} name={name} />
         ))}
       </ChipRow>
+      <FilterCaution party={party} />
     </Stack>
   );
 }

@@ -1,3 +1,4 @@
+import { possibleNeedsOf } from '@concierge/rules/verdict';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,7 +25,7 @@ export function MenuScreen() {
 
   const actions = query.data?.items.length > 0 && (
     <Inline>
-      {party.some(({ dietary }) => dietary.length > 0) && <HideConflictsChip />}
+      {party.flatMap(possibleNeedsOf).length > 0 && <HideConflictsChip />}
       <IconButton
         icon={searching ? 'close' : 'magnify'}
         label={t(searching ? 'menu.closeSearch' : 'common.search')}
@@ -52,7 +53,7 @@ export function MenuScreen() {
       >
         {(menu) => (
           <>
-            <MenuFilters outlets={menu.outlets} searching={searching} />
+            <MenuFilters outlets={menu.outlets} party={party} searching={searching} />
             <MenuList menu={menu} party={party} onOpen={openDish} />
             <CartBar menu={menu} />
           </>

@@ -2,7 +2,10 @@ import { liveLines, ORDER_STEPS } from '@concierge/rules/orderStatus';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card, Icon, Inline, Text } from '../../components';
+import { useParty } from '../../api/dietary';
+import { useUnansweredConflicts } from '../../api/orders';
+import { Card, Icon, Inline, Notice, Text } from '../../components';
+import { describeConflicts } from '../../components/dietary/confirmConflicts';
 import { colors, radii, tones } from '../../theme';
 import { countOf, spotLabel } from '../menu/wording';
 import { unsentState } from './unsentState';
@@ -39,6 +42,8 @@ export function UnsentOrderCard({ entry }) {
 export function OpenOrderCard({ order, children }) {
   const { t } = useTranslation();
   const nameOf = useDestinationName();
+  const party = useParty();
+  const conflicts = useUnansweredConflicts(order);
   const reached = ORDER_STEPS.indexOf(order.status);
   const count = countOf(liveLines(order));
   const voided = order.lines.filter((line) => line.voidReason).map((line) => line.name);
@@ -54,6 +59,14 @@ export function OpenOrderCard({ order, children }) {
           </Inline>
           <Text variant="small">{t('menu.itemsTo', { count, place: nameOf(order) })}</Text>
         </>
+      )}
+      {conflicts.length > 0 && (
+        <Notice
+          tone="danger"
+          icon="alert-outline"
+          title={t('menu.allergy.checkOrder')}
+          message={describeConflicts(t, conflicts, { party, lines: order.lines })}
+        />
       )}
       {children}
       {voided.length > 0 && (

@@ -2,48 +2,21 @@ import { canCancel, isOpen, linesOf } from '@concierge/rules/orderStatus';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useCancelOrder } from '../../api/orders';
-import { Button, Card, confirm, Inline, Screen, Text, toast, toastError } from '../../components';
+import { Button, Card, Inline, Screen, Text } from '../../components';
+import { UnsentNeeds } from '../../components/dietary';
 import { useFormat } from '../../hooks/useFormat';
 import { useStayEnded } from '../../stores/session';
 import { spacing } from '../../theme';
+import { AllergyQuestion } from './AllergyQuestion';
 import { OrderAgain } from './OrderAgain';
 import { OrderSummary } from './OrderSummary';
 import { Timeline } from './Timeline';
+import { useAskToCancel } from './useAskToCancel';
 import { useDestinationName } from './useDestinationName';
-
-function CancelButton({ order }) {
-  const { t } = useTranslation();
-  const cancel = useCancelOrder(order.id);
-  if (!canCancel(order)) return null;
-
-  async function ask() {
-    const isSure = await confirm({
-      title: t('menu.order.cancelTitle'),
-      message: t('menu.order.cancelMessage'),
-      confirmLabel: t('menu.order.cancelYes'),
-      cancelLabel: t('menu.order.cancelNo'),
-      destructive: true,
-    });
-    if (!isSure) return;
-    cancel.mutate(undefined, {
-      onError: (error) =>
-        error.error === 'wrong_status' ? toast(t('menu.order.tooLate'), 'info') : toastError(error),
-    });
-  }
-
-  return (
-    <Button
-      variant="link"
-      label={t('menu.order.cancel')}
-      loading={cancel.isPending}
-      onPress={ask}
-    />
-  );
-}
 
 function Actions({ order }) {
   const { t } = useTranslation();
+  const cancel = useAskToCancel(order);
   return (
     <>
       <Inline wrap>
@@ -67,7 +40,7 @@ function Actions({ order }) {
           style={styles.action}
         />
       </Inline>
-      <CancelButton order={order} />
+      {canCancel(order) && <Button variant="link" label={t('menu.order.cancel')} {...cancel} />}
     </>
   );
 }
@@ -85,6 +58,8 @@ export function PlacedOrder({ order, onRefresh }) {
       subtitle={[nameOf(order), order.destination.area].filter(Boolean).join(' · ')}
       onRefresh={onRefresh}
     >
+      <AllergyQuestion order={order} />
+      {isOpen(order) && <UnsentNeeds />}
       <Card style={styles.progress}>
         <Inline spread wrap>
           <Text variant="title" role="heading" aria-level={2} aria-live="polite">

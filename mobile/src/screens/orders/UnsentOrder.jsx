@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Card, Icon, Inline, Screen, Text } from '../../components';
-import { OpenQuestions } from '../../components/dietary';
+import { UnsentNeeds } from '../../components/dietary';
 import { useFormat } from '../../hooks/useFormat';
 import { spacing, tones } from '../../theme';
 import { spotLabel } from '../menu/wording';
@@ -39,7 +39,7 @@ export function UnsentOrder({ entry }) {
           <Button key={action.label} {...action} />
         ))}
       </Card>
-      <OpenQuestions />
+      <UnsentNeeds />
       <OrderSummary parts={partsOf(lines)} total={format.money(totalIdr)} />
     </Screen>
   );

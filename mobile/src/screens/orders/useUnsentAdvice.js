@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { describeError } from '../../api/describeError';
 import { useDietaryEntries, useParty } from '../../api/dietary';
-import { useMenu } from '../../api/menu';
 import { withdrawToCart } from '../../api/outbox/menu';
 import { confirmConflicts } from '../../components/dietary';
+import { describeConflicts } from '../../components/dietary/confirmConflicts';
 import { useFormat } from '../../hooks/useFormat';
 import { outbox } from '../../stores/outbox';
 import { problemList } from '../menu/wording';
@@ -14,8 +14,7 @@ import { unsentState } from './unsentState';
 export function useUnsentAdvice(entry, payload) {
   const { t } = useTranslation();
   const format = useFormat();
-  const party = useParty();
-  const items = useMenu().data?.items ?? [];
+  const about = { party: useParty(), lines: payload.lines };
   const editAwaitsGuest = useDietaryEntries().some(({ state }) => state !== 'waiting');
   const { id, error } = entry;
 
@@ -55,10 +54,10 @@ export function useUnsentAdvice(entry, payload) {
     }),
 
     dietary_conflict: () => ({
-      message: t('errors.dietary_conflict'),
+      message: `${t('errors.dietary_conflict')}\n\n${describeConflicts(t, error.conflicts, about)}`,
       actions: [
         action('reviewAllergy', async () => {
-          const isAccepted = await confirmConflicts(error.conflicts, { party, items });
+          const isAccepted = await confirmConflicts(error.conflicts, about);
           if (isAccepted) resend({ acceptedConflicts: error.conflicts });
         }),
         withdraw,
