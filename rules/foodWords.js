@@ -5,16 +5,16 @@
 export const ALLERGEN_WORDS = {
   en: {
     gluten:
-      'gluten, wheat, barley, rye, oat, spelt, wheat flour, cereals containing gluten, soy sauce',
+      'gluten, wheat, barley, rye, oat, spelt, wheat flour, cereal, cereals containing gluten, cereals with gluten, kamut, semolina, malt, oat milk, soy sauce',
     crustaceans:
       'crustacean, crustacea, shrimp, prawn, crab, lobster, shrimp paste, shellfish, seafood',
-    eggs: 'egg',
+    eggs: 'egg, egg white, egg yolk, mayonnaise, mayo',
     fish: 'fish, fish sauce, anchovy, anchovies, tuna, salmon, seafood',
-    peanuts: 'peanut, groundnut, peanut butter',
+    peanuts: 'peanut, groundnut, peanut butter, peanut oil, peanut sauce',
     soy: 'soy, soya, soybean, soya bean, tofu, tempeh, soy sauce, soy milk',
-    milk: 'milk, cow’s milk, dairy, dairy product, lactose, cheese, butter, cream, yoghurt, yogurt',
+    milk: 'milk, cow’s milk, dairy, dairy product, lactose, cheese, butter, cream, yoghurt, yogurt, ghee, whey, milk product',
     tree_nuts:
-      'tree nut, almond, cashew, cashew nut, walnut, hazelnut, pistachio, pecan, macadamia, candlenut, brazil nut, pine nut',
+      'tree nut, almond, cashew, cashew nut, walnut, hazelnut, pistachio, pecan, macadamia, candlenut, brazil nut, pine nut, almond milk, macadamia nut, pecan nut, pistachio nut',
     nuts: 'nut',
     celery: 'celery, celeriac',
     mustard: 'mustard',
@@ -25,20 +25,20 @@ export const ALLERGEN_WORDS = {
       'mollusc, mollusk, squid, octopus, clam, mussel, oyster, oyster sauce, scallop, shellfish, seafood',
   },
   id: {
-    gluten: 'gandum, terigu, tepung terigu, kecap, kecap manis, kecap asin',
+    gluten: 'gandum, serealia, terigu, tepung terigu, kecap, kecap manis, kecap asin',
     crustaceans:
       'udang, kepiting, rajungan, terasi, ebi, krustasea, kerang-kerangan, makanan laut, hasil laut',
     eggs: 'telur, telor',
     fish: 'ikan, teri, ikan teri, kecap ikan, makanan laut, hasil laut',
     peanuts: 'kacang tanah',
-    soy: 'tempe, tahu, kedelai, kedele, kacang kedelai, kecap, kecap manis, kecap asin',
+    soy: 'tempe, tahu, kedelai, kedele, kacang kedelai, susu kedelai, kecap, kecap manis, kecap asin',
     milk: 'susu, susu sapi, produk susu, keju, mentega, laktosa',
     tree_nuts: 'kacang pohon, kacang mete, kacang mede, kacang almond, mete, mede, kenari, kemiri',
-    nuts: 'kacang, kacang-kacangan',
+    nuts: 'kacang, kacang-kacangan, saus kacang, bumbu kacang',
     celery: 'seledri',
     mustard: 'moster, mostar, mustar',
     sesame: 'wijen, biji wijen, minyak wijen',
-    sulphites: 'sulfit',
+    sulphites: 'sulfit, sulfur dioksida, belerang dioksida',
     molluscs:
       'moluska, kerang, cumi, cumi-cumi, sotong, gurita, tiram, saus tiram, kerang-kerangan, makanan laut, hasil laut',
   },
@@ -99,7 +99,8 @@ export const OTHER_FOOD_PRODUCTS = {
     chilli: 'chile, jalapeño, habanero, chipotle, cayenne, sriracha, tabasco, harissa',
   },
   id: {
-    coconut: 'santan, serundeng, kopyor',
+    coconut: 'santan, serundeng, kopyor, degan, urap',
+    mango: 'pencit',
     garlic: 'bawang',
     onion: 'bawang, daun bawang',
     mushroom: 'jamur tiram',

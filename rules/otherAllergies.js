@@ -15,12 +15,13 @@ const FILLER_WORDS = {
 const UNSPACED_LETTER = /[\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3040-\u9fff\uac00-\ud7af]/g;
 const PUNCTUATION = /[,;:.!?/&+()\n、，；。・]/;
 
-/** The same for a singular and its plural: "berry" and "berries" both give "berri". */
+/** The same for "berry" and "berries", and for "mango" and a menu's "manggo". */
 const stem = (word) =>
   word
     .replace(/(..[^s])s$/, '$1')
     .replace(/(ch|sh|ss|[iox])e$/, '$1')
-    .replace(/y$/, 'i');
+    .replace(/y$/, 'i')
+    .replace(/([a-z])\1+/g, '$1');
 
 const stemsOf = (text) =>
   fold(text)

@@ -26,6 +26,7 @@ test('an allergy is found under any usual name', () => {
     ['mango', 'MANGO lassi'],
     ['mango', 'Sticky rice, with mangoes.'],
     ['mango', 'Jus mangga'],
+    ['mango', 'Manggo shake'],
     ['mango', 'Chilli-mango salsa'],
     ['mango', 'mango冰沙'],
     ['coconut', 'Kari santan'],
