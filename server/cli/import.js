@@ -2,6 +2,7 @@ import { readFile, stat } from 'node:fs/promises';
 
 import { Argument, Option } from 'commander';
 
+import { groupBy } from '../controllers/groupBy.js';
 import { IMPORT_KINDS, importFile } from '../controllers/imports.js';
 import { inWords } from '../imports/wording.js';
 import { LARGEST_FILE_BYTES } from '../middleware/upload.js';
@@ -33,6 +34,13 @@ function describeProblem({ row, column, message }) {
   return `${place || 'The file'}: ${message}.`;
 }
 
+/** Each reason once, and under it the dishes that it leaves unreviewed. */
+const describeUnreviewed = (dishes) =>
+  [...groupBy(dishes, 'message')].flatMap(([reason, group]) => [
+    `Unreviewed, because ${reason}:`,
+    ...group.map(({ row, title }) => `  ${title} (row ${row})`),
+  ]);
+
 function describeFailure(report) {
   const unlisted = report.problemCount - report.problems.length;
   return [
@@ -59,6 +67,7 @@ function describeSuccess(report) {
       ),
     ),
     ...report.removals.map(({ title, tags }) => `Removed from ${title}: ${show(tags)}`),
+    ...describeUnreviewed(report.unreviewed),
     ...report.notes.map(({ message }) => message),
     report.imported ? `Imported: ${counts}` : `Dry run, so nothing was saved: ${counts}`,
   ];

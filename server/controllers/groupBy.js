@@ -1,9 +1,10 @@
-/** A Map from each value of `field` to the rows that have it, in their order. */
-export function groupBy(rows, field) {
+/** A Map from each key to the rows that have it. `by` is a field, or gives a row's key. */
+export function groupBy(rows, by) {
   const groups = new Map();
   for (const row of rows) {
-    if (groups.has(row[field])) groups.get(row[field]).push(row);
-    else groups.set(row[field], [row]);
+    const key = typeof by === 'function' ? by(row) : row[by];
+    if (groups.has(key)) groups.get(key).push(row);
+    else groups.set(key, [row]);
   }
   return groups;
 }

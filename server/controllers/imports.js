@@ -15,12 +15,9 @@ import { Refusal } from '../refusal.js';
 const KINDS = { menu, reservations, spots };
 export const IMPORT_KINDS = Object.keys(KINDS);
 
-async function readTable(
-  ctx,
-  { fields, dateFields = [] },
-  { bytes, columns: chosen, dates: asked },
-) {
-  const sheet = await readSheet(bytes, { fields, dateFields }, chosen);
+async function readTable(ctx, kind, { bytes, columns: chosen, dates: asked }) {
+  const { fields, dateFields = [] } = kind;
+  const sheet = await readSheet(bytes, kind, chosen);
   const { headerRow, columns, rows } = sheet;
   const findings = new Findings(columns);
   const read = { headerRow, columns, findings };
@@ -51,7 +48,7 @@ export async function importFile(ctx, { kind: kindName, dryRun, ...file }) {
     ...reading,
     ...summary,
     notes: findings.notes,
-    problems: findings.problems.sort((a, b) => a.row - b.row),
+    problems: findings.problems.sort((a, b) => (a.row ?? 0) - (b.row ?? 0)),
     problemCount: findings.problemCount,
   };
 }

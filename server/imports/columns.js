@@ -13,12 +13,14 @@ const columnLetter = (index) =>
 
 /** The field that a heading names. The earlier in a field's list, the surer: that is its `rank`. */
 function recognise(heading, fields) {
-  const key = wordKey(String(heading).slice(0, 100).replace(ASIDE, ''));
-  for (const [field, { headings, isList }] of Object.entries(fields)) {
+  const text = String(heading).slice(0, 200);
+  const key = wordKey(text.replace(ASIDE, ''));
+  for (const [field, { headings = [], isList }] of Object.entries(fields)) {
     const rank = headings.indexOf(isList ? key.replace(/\d+$/, '') : key);
     if (rank >= 0) return { field, rank: isList ? 0 : rank };
   }
-  return undefined;
+  const field = Object.keys(fields).find((each) => fields[each].fitsHeading?.(text));
+  return field && { field, rank: 0 };
 }
 
 /** The row that names most fields or, failing that, the first of the fullest. */

@@ -4,6 +4,8 @@ const MOST_PROBLEMS_LISTED = 100;
 const MOST_NAMES_NOTED = 20;
 const LONGEST_QUOTE = 80;
 
+export const shortened = (value) => String(value).slice(0, LONGEST_QUOTE);
+
 /** Thrown by whatever reads a cell. `code` is a key of `PROBLEMS`. */
 export class BadCell {
   constructor(code, details) {
@@ -27,13 +29,13 @@ export class Findings {
   }
 
   problem(code, { field, value = '', ...details } = {}) {
-    if (++this.problemCount > MOST_PROBLEMS_LISTED) return;
+    if (++this.problemCount > MOST_PROBLEMS_LISTED && details.row) return;
     const column = field && this.columnOf(field);
     const problem = {
       code,
       field,
       column: column && (column.heading || column.letter),
-      value: String(value).slice(0, LONGEST_QUOTE),
+      value: shortened(value),
       ...details,
     };
     this.problems.push({ ...problem, message: PROBLEMS[code](problem) });

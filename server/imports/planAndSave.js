@@ -1,11 +1,26 @@
 import { transaction } from '../controllers/transaction.js';
 import { Refusal } from '../refusal.js';
+import { shortened } from './findings.js';
+import { WHY_UNREVIEWED } from './wording.js';
 
 const MOST_STEPS_LISTED = 500;
 const PAST_LIMIT = { priceIdr: 'high_price', guests: 'large_party' };
 const UNDO = Symbol('undo');
 
 const isChange = (step) => step.changes?.length !== 0;
+
+/** Every dish with a cell to mend, and then the first of those about which too little is said. */
+function listUnreviewed(steps) {
+  const unreviewed = steps.filter((step) => step.whyUnreviewed);
+  const quotesCell = (step) => step.whyUnreviewed.column !== undefined;
+  return [
+    ...unreviewed.filter(quotesCell),
+    ...unreviewed.filter((step) => !quotesCell(step)).slice(0, MOST_STEPS_LISTED),
+  ].map(({ row, title, whyUnreviewed }) => {
+    const why = { ...whyUnreviewed, value: shortened(whyUnreviewed.value ?? '') };
+    return { row, title, ...why, message: WHY_UNREVIEWED[why.code](why) };
+  });
+}
 
 export function summarise(steps) {
   const changing = steps.filter(isChange);
@@ -24,6 +39,7 @@ export function summarise(steps) {
     removals: steps
       .filter((step) => step.removedTags?.length > 0)
       .map(({ row, title, removedTags }) => ({ row, title, tags: removedTags })),
+    unreviewed: listUnreviewed(steps),
   };
 }
 

@@ -20,13 +20,15 @@ export function checkLayout(sheet, fields, findings) {
 
   const countOf = (field) => columns.filter((column) => column.field === field).length;
   for (const [field, { isRequired, unless, isList }] of Object.entries(fields)) {
-    if (isRequired && !countOf(field) && !countOf(unless))
+    if (isRequired && !countOf(field) && ![unless].flat().some(countOf))
       findings.problem('missing_column', { row, field });
     if (countOf(field) > 1 && !isList) findings.problem('repeated_column', { row, field });
   }
 }
 
-function readCell(cell, { read, isRequired, unless, mayBeEmpty, mustBeFilled }, options) {
+function readCell(cell, field, options) {
+  const { read, isRequired, unless, mayBeEmpty, mustBeFilled, keepsCells } = field;
+  if (keepsCells) return cell;
   if (cell === '' && (mustBeFilled || (isRequired && !unless && !mayBeEmpty)))
     throw new BadCell('empty');
   if (SPREADSHEET_ERROR.test(cell)) throw new BadCell('spreadsheet_error');

@@ -1,4 +1,4 @@
-import { readText, tidyCell } from './cells/text.js';
+import { readParagraphs, readText, tidyCell, withoutFiller } from './cells/text.js';
 import { assignColumns } from './columns.js';
 import { openDelimited } from './delimited.js';
 import { LONGEST_CELL, MOST_COLUMNS, MOST_ROWS, refuseFile } from './limits.js';
@@ -6,7 +6,6 @@ import { makeRoomFor } from './makeRoom.js';
 import { isWorkbook, openWorkbook } from './workbook.js';
 
 const LONGEST_SAMPLE = 80;
-const SAYS_NOTHING = /^([-–—?]+|n\/a)$/i;
 
 const TOTAL = /^((grand |sub[ -]?)?totals?|jumlah)( \p{L}+)?[ :]*[\d.,]*$/iu;
 const AMOUNT = /^(rp\.?|idr)? ?[\d.,]+(,-|k| idr)?$/i;
@@ -23,13 +22,14 @@ function checkedAndTidied(cells) {
   return cells.map(tidyCell);
 }
 
-/** A list may be spread over several columns. */
-function byField(cells, columns) {
+/** A list may be spread over several columns. A field that `keepsCells` gets each as it is. */
+function byField(cells, columns, fields) {
   const record = {};
   columns.forEach(({ field }, index) => {
     if (!field) return;
-    const cell = SAYS_NOTHING.test(cells[index]) ? '' : (cells[index] ?? '');
-    record[field] = record[field] ? `${record[field]}\n${cell}` : cell;
+    const cell = withoutFiller(cells[index]);
+    if (fields[field].keepsCells) (record[field] ??= []).push(readParagraphs(cells[index] ?? ''));
+    else record[field] = record[field] ? `${record[field]}\n${cell}` : cell;
   });
   return record;
 }
@@ -38,7 +38,7 @@ function byField(cells, columns) {
  * A file's `columns`, each with a sample, and the `rows` that say something in a column which is
  * read, as `{row, hasExtraCells, cells: {field: cell}}`, numbered as a spreadsheet shows them.
  */
-export async function readSheet(bytes, { fields, dateFields }, chosenFields) {
+export async function readSheet(bytes, { fields, dateFields = [], judgeColumns }, chosenFields) {
   makeRoomFor(bytes);
   const open = isWorkbook(bytes) ? openWorkbook : openDelimited;
   const { header, eachRow, ...about } = await open(bytes, fields);
@@ -58,6 +58,15 @@ export async function readSheet(bytes, { fields, dateFields }, chosenFields) {
   const isDated = (cells) =>
     columns.some(({ field }, index) => dateFields.includes(field) && cells[index]);
 
+  if (judgeColumns && !chosenFields) {
+    const judge = judgeColumns(columns);
+    eachRow((written, row) => {
+      const cells = row > header.number && checkedAndTidied(written);
+      if (cells && !isHeader(cells) && !isTotals(cells)) judge.see(cells);
+    });
+    judge.settle();
+  }
+
   eachRow((written, row, hasBadQuote) => {
     if (hasBadQuote) sheet.badQuoteRow ??= row;
     if (sheet.badQuoteRow || row <= header.number) return;
@@ -75,7 +84,7 @@ export async function readSheet(bytes, { fields, dateFields }, chosenFields) {
     });
     if (!columns.some(({ field }, index) => field && cells[index])) return;
     const hasExtraCells = cells.slice(columns.length).some(Boolean);
-    sheet.rows.push({ row, hasExtraCells, cells: byField(cells, columns) });
+    sheet.rows.push({ row, hasExtraCells, cells: byField(cells, columns, fields) });
   });
   return sheet;
 }

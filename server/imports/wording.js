@@ -35,13 +35,30 @@ export const PROBLEMS = {
     `“${value}” is not a tag code, which has up to 40 letters, digits and dashes`,
   not_yes_or_no: ({ value }) => `“${value}” is neither yes nor no`,
   unknown_food: ({ value }) => `“${value}” is not a known allergen or diet`,
-  none_and_some: ({ value }) => `“${value}” says none, and also names an allergen`,
+  unknown_dish: ({ value }) =>
+    `“${value}” is not on the menu; correct its name, or give its outlet and price to add it`,
+  ambiguous_dish: ({ value, places }) =>
+    `“${value}” is on the menu more than once (${places}); give its outlet and section`,
   contradiction: ({ claim, tag }) =>
     `a dish can’t be marked both “${inWords(claim)}” and “${inWords(tag)}”`,
   unknown_status: ({ value }) => `“${value}” is not booked, in house, checked out or cancelled`,
   unknown_villa: ({ value }) => `there is no villa “${value}”`,
   differs: ({ otherRow }) => `row ${otherRow} is about the same thing, and says otherwise`,
   refused: ({ reason }) => reason,
+};
+
+const listed = (foods) => foods.map(inWords).join(', ');
+
+export const WHY_UNREVIEWED = {
+  not_understood: ({ value, column }) => `“${value}” under “${column}” was not understood`,
+  unlisted: ({ value, column }) =>
+    `“${value}” under “${column}” points to an allergen that the dish is not marked with`,
+  disagrees: ({ foods, column }) =>
+    `by “${column}” it has no ${listed(foods)}, but another cell or the menu says that it has`,
+  not_covered: ({ foods }) => `the file says nothing of ${listed(foods)}`,
+  not_stated: () => 'the file neither lists allergens nor says “none”',
+  has_options: () => 'a file can’t vouch for a dish’s options',
+  reworded: () => 'the description changed, and the file does not give all the allergens',
 };
 
 export const NOTES = {

@@ -50,10 +50,8 @@ test('allergens spread over several columns are all read', async (t) => {
 
 test('a column of allergens that is not read is pointed out', async (t) => {
   const { preview } = await menuImporter(t);
-  const { notes } = await preview([
-    `${HEADINGS};Other allergens;Cost`,
-    'Kitchen;Soto;60K;egg;soy;9K',
-  ]);
+  const file = [`${HEADINGS};Other allergens;Cost`, 'Kitchen;Soto;60K;egg;soy;9K'];
+  const { notes } = await preview(file, { columns: 'outlet,name,priceIdr,allergens,,' });
   assert.deepEqual(
     notes.map(({ code, heading }) => [code, heading]),
     [['unread_allergens', 'Other allergens']],

@@ -3,8 +3,9 @@ import { test } from 'node:test';
 
 import fc from 'fast-check';
 
+import { readList } from '../imports/allergens/lists.js';
 import { readDate } from '../imports/cells/dates.js';
-import { readDishTags, readNeeds } from '../imports/cells/foods.js';
+import { readNeeds } from '../imports/cells/foods.js';
 import { toPerson } from '../imports/cells/people.js';
 import { readPrice } from '../imports/cells/prices.js';
 import { readStatus, villaKey } from '../imports/cells/stayWords.js';
@@ -87,8 +88,9 @@ reads('dates', readDate, [
 ]);
 
 const tagsOf = (cell) => {
-  const { tags, statesAllergens } = readDishTags(cell);
-  return `${tags.join(' ')}${statesAllergens ? '' : ' (unreviewed)'}`;
+  const { tags, otherIngredients, settles, isDoubtful } = readList(cell);
+  if (isDoubtful) return 'doubtful';
+  return `${[...tags, ...otherIngredients].join(' ')}${settles.length > 0 ? '' : ' (unreviewed)'}`;
 };
 
 reads('a dish’s allergens', tagsOf, [
@@ -111,16 +113,60 @@ reads('a dish’s allergens', tagsOf, [
   ['', 'None', 'tidak ada'],
   ['gluten_free vegan (unreviewed)', 'Vegan, gluten-free'],
   ['contains_pork (unreviewed)', 'babi'],
-  ['none_and_some', 'none, egg'],
+  ['contains_tree_nuts', 'Brazil nuts'],
+  ['contains_peanuts', 'peanut butter', 'peanuts, no egg', 'peanuts; free from egg, soy'],
+  ['contains_sulphites', 'sulphur'],
+  ['may_contain_tree_nuts', 'May contain other tree nuts'],
+  ['contains_soy garlic', 'soy, garlic', 'kedelai dan bawang putih'],
+  ['coconut (unreviewed)', 'coconut milk'],
   [
-    'unknown_food',
-    'kiwi',
+    'dairy_free (unreviewed)',
+    'egg and dairy free',
+    'egg- & dairy-free',
+    'no egg or milk',
+    'bebas susu dan telur',
+  ],
+  ['dairy_free gluten_free (unreviewed)', 'gluten/dairy free', 'bebas gluten dan susu', 'GF, DF'],
+  [
+    ' (unreviewed)',
     'egg free',
     'no nuts',
-    'coconut milk',
+    'tanpa kacang',
+    'does not contain nuts',
+    'lactose free',
+    'wheat free',
+    '-',
+  ],
+  ['contains_eggs gluten_free', 'contains egg, gluten free', 'gluten free, egg', 'egg, GF'],
+  [
+    'doubtful',
+    'none, egg',
+    'none?',
+    'GF?',
+    '?',
+    'none*',
+    'nuts ✗',
     'yes',
     'may contain',
-    'milk?, TBC',
+    'milk, TBC',
+  ],
+  [
+    'doubtful',
+    'soy, durian',
+    'not gluten free',
+    'GF on request',
+    'GF (on request)',
+    'ask chef',
+    '#N/A',
+  ],
+  [
+    'doubtful',
+    'egg, dairy free',
+    'soy, egg and dairy free',
+    'no nuts, soy',
+    'contains egg and dairy free',
+    'non vegan',
+    'no gluten free',
   ],
 ]);
 

@@ -1,51 +1,45 @@
-import { glossary } from './text.js';
+import { ALLERGEN_WORDS, OTHER_FOOD_NAMES, OTHER_FOOD_PRODUCTS } from '@concierge/rules/foodWords';
 
-/** Everyday English and Indonesian names. A word that covers several foods means all of them. */
-export const FOODS = glossary([
-  [
-    ['gluten'],
-    'gluten, wheat, barley, rye, oat, spelt, wheat flour, cereals containing gluten, gandum, terigu, tepung terigu',
-  ],
-  [
-    ['crustaceans'],
-    'crustacean, crustacea, shrimp, prawn, crab, lobster, shrimp paste, udang, kepiting, rajungan, terasi, ebi, krustasea',
-  ],
-  [['eggs'], 'egg, telur, telor'],
-  [
-    ['fish'],
-    'fish, fish sauce, anchovy, anchovies, tuna, salmon, ikan, teri, ikan teri, kecap ikan',
-  ],
-  [['peanuts'], 'peanut, groundnut, kacang tanah'],
-  [
-    ['soy'],
-    'soy, soya, soybean, soya bean, tofu, tempeh, tempe, tahu, kedelai, kedele, kacang kedelai',
-  ],
-  [['soy', 'gluten'], 'soy sauce, kecap, kecap manis, kecap asin'],
-  [
-    ['milk'],
-    'milk, cow’s milk, dairy, dairy product, lactose, cheese, butter, cream, yoghurt, yogurt, susu, susu sapi, produk susu, keju, mentega, laktosa',
-  ],
-  [
-    ['tree_nuts'],
-    'tree nut, almond, cashew, cashew nut, walnut, hazelnut, pistachio, pecan, macadamia, candlenut, kacang pohon, kacang mete, kacang mede, kacang almond, mete, mede, kenari, kemiri',
-  ],
-  [['nuts'], 'nut, kacang, kacang-kacangan'],
-  [['celery'], 'celery, celeriac, seledri'],
-  [['mustard'], 'mustard, moster, mostar, mustar'],
-  [['sesame'], 'sesame, sesame seed, sesame oil, tahini, wijen, biji wijen, minyak wijen'],
-  [['sulphites'], 'sulphite, sulfite, sulphur dioxide, sulfur dioxide, sulfit'],
-  [['lupin'], 'lupin, lupine'],
-  [
-    ['molluscs'],
-    'mollusc, mollusk, squid, octopus, clam, mussel, oyster, oyster sauce, scallop, moluska, kerang, cumi, cumi-cumi, sotong, gurita, tiram, saus tiram',
-  ],
-  [['crustaceans', 'molluscs'], 'shellfish, kerang-kerangan'],
-  [['fish', 'crustaceans', 'molluscs'], 'seafood, makanan laut, hasil laut'],
-  [['pork'], 'pork, bacon, ham, babi, daging babi'],
-  [['beef'], 'beef, sapi, daging sapi'],
-  [['meat'], 'meat, chicken, duck, lamb, daging, ayam, bebek, kambing'],
-  [['alcohol'], 'alcohol, alkohol'],
-]);
+import { glossary, wordKey, words } from './text.js';
+
+const INGREDIENT_WORDS = {
+  en: {
+    pork: 'pork, bacon, ham',
+    beef: 'beef',
+    meat: 'meat, chicken, duck, lamb',
+    alcohol: 'alcohol',
+  },
+  id: {
+    pork: 'babi, daging babi',
+    beef: 'sapi, daging sapi',
+    meat: 'daging, ayam, bebek, kambing',
+    alcohol: 'alkohol',
+  },
+};
+
+const FOODS = new Map();
+for (const byLanguage of [ALLERGEN_WORDS, INGREDIENT_WORDS, OTHER_FOOD_NAMES, OTHER_FOOD_PRODUCTS])
+  for (const [food, list] of Object.values(byLanguage).flatMap(Object.entries))
+    for (const word of words(list)) FOODS.set(word, [...(FOODS.get(word) ?? []), food]);
+
+const WHOLE_ALLERGENS = words(
+  'gluten, cereal, cereals containing gluten, cereals with gluten, serealia, crustacean, crustacea, krustasea, shellfish, kerang-kerangan, seafood, makanan laut, hasil laut, egg, telur, telor, fish, ikan, peanut, groundnut, kacang tanah, soy, soya, soybean, soya bean, kedelai, kedele, kacang kedelai, milk, dairy, dairy product, susu, produk susu, tree nut, kacang pohon, nut, kacang, kacang-kacangan, celery, seledri, mustard, moster, mostar, mustar, sesame, sesame seed, wijen, biji wijen, sulphite, sulfite, sulphur, sulfur, sulphur dioxide, sulfur dioxide, sulfit, sulfur dioksida, belerang dioksida, lupin, lupine, mollusc, mollusk, moluska',
+);
+
+function withSingulars(word) {
+  const key = wordKey(word);
+  return [key, key.replace(/s$/, ''), key.replace(/es$/, ''), key.replace(/ies$/, 'y')];
+}
+
+/** The foods that a word means, if it is known. One that covers several means all of them. */
+export const foodsCalled = (word) => FOODS.get(withSingulars(word).find((key) => FOODS.has(key)));
+
+/** True of "crustaceans" but not of "prawns": a dish without prawns may still have crab. */
+export const namesWholeAllergen = (word) =>
+  withSingulars(word).some((key) => WHOLE_ALLERGENS.includes(key));
+
+export const eachKindOfNut = (foods) =>
+  foods.flatMap((food) => (food === 'nuts' ? ['peanuts', 'tree_nuts'] : food));
 
 export const DIET_WORDS = glossary([
   ['vegan', 'vegan'],

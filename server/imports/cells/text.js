@@ -18,6 +18,10 @@ export function tidyCell(cell) {
     .trim();
 }
 
+const SAYS_NOTHING = /^([-–—?]+|n\/a)$/i;
+
+export const withoutFiller = (cell = '') => (SAYS_NOTHING.test(cell) ? '' : cell);
+
 const plainLetters = (text) =>
   text
     .normalize('NFKD')

@@ -19,13 +19,6 @@ import { namesCounted, useImportWords } from './useImportWords';
 const SHOWN_AT_FIRST = 8;
 const COUNT_TONES = { added: 'success', changed: 'warning', unchanged: 'info' };
 
-export function ImportNotes({ notes }) {
-  const words = useImportWords();
-  return notes.map((note) => (
-    <Notice key={note.message} icon="information-outline" message={words.note(note)} />
-  ));
-}
-
 /** `total` is how many there are, of which the server lists only the first. */
 function ReportList({ title, entries, total, describe }) {
   const { t } = useTranslation();
@@ -50,6 +43,24 @@ function ReportList({ title, entries, total, describe }) {
           </Text>
         )
       )}
+    </>
+  );
+}
+
+export function ImportNotes({ report: { notes, unreviewed } }) {
+  const { t } = useTranslation();
+  const words = useImportWords();
+  return (
+    <>
+      {notes.map((note) => (
+        <Notice key={note.message} icon="information-outline" message={words.note(note)} />
+      ))}
+      <ReportList
+        title={t('imports.leftUnreviewed')}
+        entries={unreviewed}
+        total={notes.find(({ code }) => code === 'unreviewed')?.count ?? 0}
+        describe={words.unreviewed}
+      />
     </>
   );
 }
@@ -124,7 +135,7 @@ export function ImportPreview({ report, chosenDates, isBusy, onCorrect }) {
           message={removals.map(words.removal).join('\n')}
         />
       )}
-      {isSound && <ImportNotes notes={report.notes} />}
+      {isSound && <ImportNotes report={report} />}
       {(doubt || chosenDates) && (
         <DateOrder value={chosenDates} doubt={doubt} onChange={(dates) => onCorrect({ dates })} />
       )}

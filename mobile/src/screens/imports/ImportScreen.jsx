@@ -77,7 +77,7 @@ function Outcome({ report, onChooseFile }) {
           action={{ label: t('imports.chooseAnother'), onPress: onChooseFile }}
         />
       </View>
-      <ImportNotes notes={report.notes} />
+      <ImportNotes report={report} />
     </>
   );
 }

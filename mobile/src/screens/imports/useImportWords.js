@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { needList, tagName } from '../../components/dietary/words';
+import { foodName, needList, otherFoodName, tagName } from '../../components/dietary/words';
 import { useFormat } from '../../hooks/useFormat';
 
 export const namesCounted = (counts) => Object.keys(counts).filter((name) => counts[name] > 0);
@@ -15,6 +15,7 @@ export function useImportWords() {
     checkIn: format.date,
     checkOut: format.date,
     tags: tagList,
+    otherIngredients: (entries) => entries.map((entry) => otherFoodName(t, entry)).join(', '),
     dietary: (needs) => needList(t, needs),
     status: (status) => t(`imports.statuses.${status}`),
   };
@@ -70,6 +71,16 @@ export function useImportWords() {
     },
     change: ({ title, changes }) => ({ title, subtitle: changes.flatMap(changed).join('\n') }),
     removal: ({ title, tags }) => `${title}: ${tagList(tags)}`,
+    unreviewed: ({ title, code, column, value, foods = [] }) => ({
+      title,
+      subtitle: t(`imports.whyUnreviewed.${code}`, {
+        replace: {
+          column,
+          value,
+          foods: foods.map((food) => foodName(t, food).toLowerCase()).join(', '),
+        },
+      }),
+    }),
     problem: (problem) => ({
       title: [
         problem.row ? t('imports.row', { row: problem.row }) : t('imports.wholeFile'),
