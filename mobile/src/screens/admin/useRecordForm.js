@@ -33,7 +33,8 @@ export function useRecordForm(kind, context, home) {
       return t('admin.added', { name: kind.describe(record, context).title });
     }
     const changes = differences(fields, toRecord(initial, context));
-    await editRecord(kind.list, seen.id, { ...changes, seen });
+    const answers = await kind.askBeforeEdit?.(fields, seen, context);
+    await editRecord(kind.list, seen.id, { ...changes, ...answers, seen });
     return t('common.saved');
   }
 

@@ -11,11 +11,13 @@ import { spacing } from '../../theme';
 import { BadgedRow } from '../dietary/BadgedRow';
 import { FilteredList } from './FilteredList';
 
+const ownOutlets = ({ outlets }, { department, isAdmin }) =>
+  outlets.filter((outlet) => isAdmin || outlet.department === department);
+
 /** The dishes that this person may review, each with its outlet's name. */
-function ownDishes({ outlets, items }, { department, isAdmin }) {
-  const own = outlets.filter((outlet) => isAdmin || outlet.department === department);
-  return own.flatMap(({ id, name }) =>
-    items
+function ownDishes(menu, person) {
+  return ownOutlets(menu, person).flatMap(({ id, name }) =>
+    menu.items
       .filter(({ outletId }) => outletId === id)
       .map((item) => ({ ...item, outletName: name, searchText: searchTextOf(item) })),
   );
@@ -51,16 +53,19 @@ export function ReviewListScreen() {
     return { todo: all.filter((dish) => !dish.allergensReviewed), all };
   }, [menu.data, person]);
 
-  const emptyFor = (view) =>
-    view === 'todo' && lists.todo.length === 0 ? (
-      <EmptyState
-        icon="check-circle-outline"
-        title={t('dietary.review.done')}
-        message={t('dietary.review.doneHint')}
-      />
-    ) : (
-      <EmptyState icon="magnify" title={t('dietary.review.noMatch')} />
+  function emptyFor(view) {
+    if (lists[view].length > 0)
+      return <EmptyState icon="magnify" title={t('dietary.review.noMatch')} />;
+    const say = (icon, words) => (
+      <EmptyState icon={icon} title={t(words)} message={t(`${words}Hint`)} />
     );
+    if (lists.all.length > 0) return say('check-circle-outline', 'dietary.review.done');
+    const hasOutlets = menu.data && ownOutlets(menu.data, person).length > 0;
+    return say(
+      'silverware-fork-knife',
+      hasOutlets ? 'admin.review.noDishes' : 'admin.review.noOutlets',
+    );
+  }
 
   return (
     <FilteredList

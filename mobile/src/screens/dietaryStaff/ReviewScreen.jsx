@@ -1,5 +1,5 @@
-import { allergenReviewSchema } from '@concierge/rules/dietarySchemas';
-import { applyDishEdit } from '@concierge/rules/dishEdits';
+import { without } from '@concierge/rules/dietarySync';
+import { applyDishEdit, dishReviewSchema } from '@concierge/rules/dishEdits';
 import { optionsOf } from '@concierge/rules/pricing';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
@@ -18,30 +18,65 @@ import {
   toast,
 } from '../../components';
 import { TagsField } from '../../components/dietary';
+import { otherFoodName, tagName } from '../../components/dietary/words';
 import { FormError, showServerError, useLeaveGuard, useZodForm } from '../../components/form';
+import { OtherIngredientsField } from '../admin/fields/OtherIngredientsField';
 
 const valuesOf = (dish) => ({
   tags: dish.tags,
+  otherIngredients: dish.otherIngredients,
   options: optionsOf(dish).map(({ id, tags }) => ({ id, tags })),
 });
 
-/** `draft` is a review that was overtaken by a change of options, to be carried over. */
+const marksInWords = (t, dish) => [
+  ...dish.tags.map((tag) => tagName(t, tag)),
+  ...dish.otherIngredients.map((entry) => otherFoodName(t, entry)),
+  ...optionsOf(dish).flatMap(({ name, tags }) => [
+    name,
+    ...tags.map((tag) => `${tagName(t, tag)} (${name})`),
+  ]),
+];
+
+function ChangedMeanwhile({ from, to }) {
+  const { t } = useTranslation();
+  const [before, after] = [from, to].map((dish) => marksInWords(t, dish));
+  const lines = [
+    ...['name', 'description']
+      .filter((field) => from[field] !== to[field])
+      .map((field) => `${t(`imports.fields.${field}`)}: ${to[field] ?? t('imports.none')}`),
+    ...Object.entries({ lost: without(before, after), gained: without(after, before) })
+      .filter(([, list]) => list.length > 0)
+      .map(([change, list]) => t(`imports.${change}`, { list: list.join(', ') })),
+  ];
+  return (
+    <Notice
+      role="alert"
+      tone="warning"
+      title={t('dietary.review.changed')}
+      message={lines.join('\n')}
+    />
+  );
+}
+
+/** `draft` is a review that was overtaken by a change to the dish, to be carried over. */
 function Review({ dish, draft, onOvertaken }) {
   const { t } = useTranslation();
-  const [seen] = useState(dish);
-  const form = useZodForm(
-    allergenReviewSchema,
-    valuesOf(draft ? applyDishEdit(seen, draft) : seen),
-  );
+  // A menu that an older release saved on this device has no other ingredients.
+  const [seen] = useState({ otherIngredients: [], ...dish });
+  const form = useZodForm(dishReviewSchema, valuesOf(draft ? applyDishEdit(seen, draft) : seen));
   const markSaved = useLeaveGuard(form.formState.isDirty || Boolean(draft));
   const review = useReviewDish(dish.id);
 
   const save = (allergensReviewed) =>
     form.handleSubmit(
       async (values) => {
-        // Only the tags are differences from `seen`: the review itself is always this person's word.
-        const { tags, modifiers } = seen;
-        const edit = { ...values, allergensReviewed, seen: { tags, modifiers } };
+        // `seen` leaves out whether it was reviewed: that is always this person's own word.
+        const { name, description, tags, otherIngredients, modifiers } = seen;
+        const edit = {
+          ...values,
+          allergensReviewed,
+          seen: { name, description, tags, otherIngredients, modifiers },
+        };
         try {
           await review.mutateAsync(edit);
           toast(t('common.saved'));
@@ -59,17 +94,17 @@ function Review({ dish, draft, onOvertaken }) {
   const footer = (
     <>
       <FormError form={form} />
-      {draft && <Notice role="alert" tone="warning" message={t('dietary.review.changed')} />}
+      {draft && <ChangedMeanwhile from={draft.seen} to={seen} />}
       <Button label={t('dietary.review.save')} loading={review.isPending} onPress={save(true)} />
     </>
   );
   return (
     <StaffScreen
-      title={dish.name}
+      title={seen.name}
       subtitle={t(dish.allergensReviewed ? 'dietary.review.reviewed' : 'dietary.review.unreviewed')}
       footer={footer}
     >
-      {dish.description ? <Text>{dish.description}</Text> : null}
+      {seen.description ? <Text>{seen.description}</Text> : null}
       <Notice icon="information-outline" message={t('dietary.review.promise')} />
       {/* With options, everything starts closed, so that none is out of sight when saving. */}
       <TagsField
@@ -78,6 +113,7 @@ function Review({ dish, draft, onOvertaken }) {
         name="tags"
         label={t('dietary.review.dish')}
       />
+      <OtherIngredientsField control={form.control} name="otherIngredients" />
       {seen.modifiers.length > 0 && (
         <>
           <SectionHeading title={t('dietary.review.options')} />

@@ -1,4 +1,6 @@
+import { isReworded } from '@concierge/rules/dishEdits';
 import { menuItemSchema, outletSchema } from '@concierge/rules/records';
+import { confirm } from '../../../components';
 import { TagsField } from '../../../components/dietary';
 import {
   NumberField,
@@ -8,6 +10,7 @@ import {
   ToggleField,
 } from '../../../components/form';
 import { ListField } from '../fields/ListField';
+import { OtherIngredientsField } from '../fields/OtherIngredientsField';
 import { PhotoField } from '../fields/PhotoField';
 import { PriceField } from '../fields/PriceField';
 import {
@@ -61,6 +64,17 @@ const modifiersField = {
   ],
 };
 
+async function askIfSameRecipe(dish, seen, { t }) {
+  if (!seen.allergensReviewed || !dish.allergensReviewed || !isReworded(dish, seen)) return {};
+  const sameRecipe = await confirm({
+    title: t('admin.recipe.question'),
+    message: t('admin.recipe.effect', { name: seen.name }),
+    confirmLabel: t('admin.recipe.same'),
+    cancelLabel: t('admin.recipe.changed'),
+  });
+  return { sameRecipe };
+}
+
 export const menuItems = {
   icon: 'silverware-fork-knife',
   list: 'menuItems',
@@ -69,6 +83,7 @@ export const menuItems = {
   importKind: 'menu',
   keepForNext: ['outletId', 'section'],
   schema: menuItemSchema,
+  askBeforeEdit: askIfSameRecipe,
   sort: inOrder,
   groupOf: (dish, { outlets }) => nameOf(outlets, dish.outletId),
   describe: (dish, { t, format, outlets, group }) => ({
@@ -92,6 +107,7 @@ export const menuItems = {
     description: '',
     photoId: null,
     tags: [],
+    otherIngredients: [],
     allergensReviewed: false,
     available: true,
     modifiers: [],
@@ -109,6 +125,7 @@ export const menuItems = {
     { name: 'photoId', Field: PhotoField },
     { name: 'available', Field: ToggleField },
     { name: 'tags', Field: TagsField },
+    { name: 'otherIngredients', Field: OtherIngredientsField },
     modifiersField,
     { name: 'allergensReviewed', Field: ToggleField },
   ],
