@@ -23,6 +23,7 @@ async function readTable(ctx, kind, { bytes, columns: chosen, dates: asked }) {
   const read = { headerRow, columns, findings };
 
   checkLayout(sheet, fields, findings);
+  kind.checkTitles?.(sheet.titles, findings);
   if (findings.problemCount > 0) return read;
 
   const dateCells = rows.flatMap(({ row, cells }) =>

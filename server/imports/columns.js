@@ -23,7 +23,7 @@ function recognise(heading, fields) {
   return field && { field, rank: 0 };
 }
 
-/** The row that names most fields or, failing that, the first of the fullest. */
+/** The row that names most fields or, failing that, the first of the fullest; and the `titles` above it. */
 function findHeader(rows, fields) {
   let best = { number: 1, cells: [], score: 0 };
   rows.slice(0, ROWS_SEARCHED).forEach((written, index) => {
@@ -33,7 +33,8 @@ function findHeader(rows, fields) {
     const score = (named.size > 1 ? named.size : 0) + filled.length / (filled.length + 1);
     if (score > best.score) best = { number: index + 1, cells, score };
   });
-  return best;
+  const titles = rows.slice(0, best.number - 1).map((cells) => tidyCell(cells.join(' ')));
+  return { ...best, titles };
 }
 
 /** Of several tables' `rows`, the `table` whose `header` fits the fields best. */

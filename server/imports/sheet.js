@@ -46,6 +46,7 @@ export async function readSheet(bytes, { fields, dateFields = [], judgeColumns }
   const columns = assignColumns(header.cells, fields, chosenFields);
   const sheet = {
     ...about,
+    titles: header.titles,
     headerRow: header.number,
     columns,
     rows: [],

@@ -35,6 +35,8 @@ export const PROBLEMS = {
     `“${value}” is not a tag code, which has up to 40 letters, digits and dashes`,
   not_yes_or_no: ({ value }) => `“${value}” is neither yes nor no`,
   unknown_food: ({ value }) => `“${value}” is not a known allergen or diet`,
+  about_every_dish: ({ value }) =>
+    `“${value}” may change what every row means; say it in the columns, and remove this line`,
   unknown_dish: ({ value }) =>
     `“${value}” is not on the menu; correct its name, or give its outlet and price to add it`,
   ambiguous_dish: ({ value, places }) =>

@@ -79,6 +79,9 @@ test('any other column that speaks of allergens counts', async (t) => {
   await expectEach([
     ['Allergens,Notes', 'fish,Fried in peanut oil', 'contains_fish unlisted'],
     ['Allergens,', 'fish,topped with peanuts', 'contains_fish unlisted'],
+    ['Allergens,Notes', 'may contain peanuts,topped with peanuts', 'may_contain_peanuts unlisted'],
+    ['Allergens,Notes', 'none,contains durian', 'not_understood'],
+    ['Allergens,Station', 'none,Fish', 'unlisted'],
     ['Allergens,Remarks', 'none,shared fryer', 'not_understood'],
     ['Allergens,Shared fryer', 'none,Y', 'not_understood'],
     ['Allergens,Allergy notes', 'none,ask Wayan', 'not_understood'],
@@ -124,6 +127,7 @@ test('a matrix of some allergens adds them, and vouches for no others', async (t
   await expectEach([
     ['Peanuts,Soy', 'X,', 'contains_peanuts not_covered'],
     [FOURTEEN.replace('Crustaceans', 'Prawns'), marks(['X']), 'contains_peanuts not_covered'],
+    ['Allergens,Nut free', 'peanuts,No', 'contains_peanuts reviewed'],
     ['Allergens,Nut free', 'none,No', 'unlisted'],
   ]);
   await expectEach(
@@ -151,6 +155,19 @@ test('a sheet without outlets or prices finds its dishes, and names those it can
     changed.map(({ title }) => title),
     ['Mango lassi · Kitchen'],
   );
+});
+
+test('a line above the headings that speaks for every dish is not passed over', async (t) => {
+  const { apply, problems } = await kitchenOf(t);
+  const under = (title) => [title, 'Dish,Peanuts,Milk', 'Mango lassi,,X'];
+  for (const title of [
+    'All dishes may contain traces of nuts',
+    'Free-from chart',
+    'X = does not contain',
+  ])
+    assert.deepEqual(await problems(under(title)), [[1, undefined, 'about_every_dish']], title);
+  for (const title of ['Seafood Grill', 'Allergen chart: X = contains; M = may contain'])
+    await apply(under(title));
 });
 
 test('a new description undoes a review, unless the row gives the allergens too', async (t) => {

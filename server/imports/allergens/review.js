@@ -39,7 +39,7 @@ function findDoubt(statements, tags, dish) {
   if (unread) return { code: 'not_understood', ...unread.source };
 
   const contained = allergensIn(tags.filter((tag) => !isTrace(tag)));
-  const marked = allergensIn([...tags, ...optionsOf(dish).flatMap((option) => option.tags)]);
+  const marked = [...contained, ...allergensIn(optionsOf(dish).flatMap((option) => option.tags))];
   const isMarked = (food) => eachKindOfNut([food]).some((each) => marked.includes(each));
   for (const { absent, hints, source } of statements) {
     const foods = absent.filter((food) => contained.includes(food));

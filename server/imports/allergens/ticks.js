@@ -85,7 +85,9 @@ function readReassurance(meaning, mark) {
   if (!mark || mark === 'trace') return DOUBT;
   if (mark === 'blank') return SILENCE;
   if (mark !== 'no') return meaning;
-  return meaning.settles.length > 0 ? SILENCE : statement({ hints: meaning.absent });
+  if (meaning.settles.length > 0) return SILENCE;
+  const isEitherNut = meaning.absent.join() === eachKindOfNut(['nuts']).join();
+  return statement({ hints: isEitherNut ? ['nuts'] : meaning.absent });
 }
 
 // With this many columns, a row of nothing but ticks and crosses is surely using both as answers.

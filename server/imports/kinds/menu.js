@@ -7,6 +7,7 @@ import { saveOutlets } from '../../controllers/catalogue/outlets.js';
 import { mapInBatches } from '../../models/batches.js';
 import { allRows } from '../../models/catalogue.js';
 import { judgeColumns } from '../allergens/columns.js';
+import { checkTitles } from '../allergens/remarks.js';
 import { allergenReader } from '../allergens/review.js';
 import { nameKey } from '../cells/text.js';
 import { asEdit, differences, groupRecords } from '../records.js';
@@ -80,6 +81,7 @@ function askForColumnsOfNewDishes(findings) {
 export const menu = {
   fields: menuFields,
   judgeColumns,
+  checkTitles,
 
   template: [
     ['Outlet', 'Section', 'Name', 'Price', 'Description', 'Allergens', 'May contain', 'Diet'],

@@ -56,7 +56,7 @@ export const menuFields = {
   mayContain: listField('mayContain', 'may contain, traces, mungkin mengandung'),
   freeFrom: listField(
     'freeFrom',
-    'free from, free of, does not contain, bebas, bebas dari, tidak mengandung',
+    'free from, free of, does not contain, without, tanpa, bebas, bebas dari, tidak mengandung',
   ),
   tags: {
     ...aboutAllergens,
