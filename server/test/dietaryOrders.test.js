@@ -3,6 +3,8 @@ import { test } from 'node:test';
 
 import { toInstant } from '@concierge/rules/resortTime';
 
+import { up as recordWhatWasAccepted } from '../migrations/14-accepted-conflicts.js';
+import { updateRow } from '../models/rows.js';
 import {
   advanceTo,
   fetchBoard,
@@ -290,4 +292,33 @@ test('a dish’s change stops a ticket only while its party has needs, a note in
 
   await setNeeds('mia', [], { dietaryNote: 'No nuts, please' });
   assert.deepEqual((await card()).dietaryAlert.dishes[0].added, ['contains_peanuts']);
+});
+
+test('a ticket that 1.1.0 stored keeps its confirmations, each for what the guest saw', async (t) => {
+  const { resort, anna, card, editDish, questions } = await setUp(t);
+  const inLassi = { ...MIA_PEANUTS, itemId: ids.lassi };
+  await editDish('coconut', { tags: ['may_contain_peanuts'] });
+  await editDish('lassi', { tags: ['contains_nuts'] });
+  const order = await placeOrder(anna, [line('coconut'), line('lassi')], {
+    acceptedConflicts: [IN_COCONUT, inLassi],
+  });
+  const [coconut, lassi] = order.lines.map(({ id }) => id);
+  const dietarySeen = {
+    people: {
+      [ids.mia]: { name: 'Mia Müller', needs: ['allergy_peanuts'], note: null, reported: [] },
+    },
+    dishes: {
+      [coconut]: { tags: ['may_contain_peanuts'], reviewed: true },
+      [lassi]: { tags: ['contains_nuts'], reviewed: true },
+    },
+    confirmed: [coconut, lassi].map((id) => `${id} ${ids.mia} allergy_peanuts`),
+  };
+  await resort.ctx.database.write(async (db) => {
+    await updateRow(db, 'tickets', order.tickets[0].id, { dietarySeen });
+    await recordWhatWasAccepted(db);
+  });
+  assert.deepEqual([(await card()).dietaryAlert, await questions(order)], [null, []]);
+
+  await editDish('coconut', { tags: ['contains_peanuts'] });
+  assert.deepEqual(await questions(order), [{ ...IN_COCONUT, wasTrace: true }]);
 });

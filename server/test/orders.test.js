@@ -15,7 +15,7 @@ import {
   toSpot,
   twoOutlets,
 } from './support/orders.js';
-import { ids } from './support/sampleResort.js';
+import { ids, sampleResort } from './support/sampleResort.js';
 import { resortFor } from './support/startResort.js';
 
 const idsOf = (records) => records.map(({ id }) => id);
@@ -169,4 +169,24 @@ test('“I’ve moved” changes the destination until delivery, and the card sa
 
   await cook.patch(`/staff/tickets/${card.id}`, { status: 'delivered' }).expect(200);
   assert.equal((await move(toSpot('sunBed3')).expect(409)).body.error, 'wrong_status');
+});
+
+test('a line names its section only where its outlet has two dishes of that name', async (t) => {
+  const file = sampleResort();
+  for (const [dish, section] of [
+    ['coconut', 'Hot'],
+    ['lassi', 'Iced'],
+    ['nasiGoreng', 'Coffee'],
+  ]) {
+    Object.assign(
+      file.menuItems.find(({ id }) => id === ids[dish]),
+      { name: 'Latte', section },
+    );
+  }
+  const anna = await (await resortFor(t, file)).as('anna');
+  const { lines } = await placeOrder(anna, [line('coconut'), line('lassi'), line('nasiGoreng')]);
+  assert.deepEqual(
+    lines.map(({ name }) => name),
+    ['Latte (Hot)', 'Latte (Iced)', 'Latte'],
+  );
 });
