@@ -2,22 +2,10 @@ import { readFile } from 'node:fs/promises';
 
 import { resortDate, shiftDate } from '@concierge/rules/resortTime';
 
-import { concierge, spawnServer } from '../server/test/support/commands.js';
-import { createScratch } from '../server/test/support/scratch.js';
-import {
-  buttonWith,
-  choose,
-  expect,
-  field,
-  look,
-  press,
-  shown,
-  test as base,
-} from './support/index.js';
+import { buttonWith, choose, expect, field, look, press, shown } from './support/index.js';
+import { PASSWORD, signInStaff, test } from './support/newResort.js';
 import { fillCart, placeCart } from './support/ordering.js';
-import { openPage } from './support/pages.js';
 
-const PASSWORD = 'frangipani at dusk';
 const today = resortDate(Date.now(), '+08:00');
 
 const MENU = [
@@ -29,33 +17,6 @@ const ARRIVALS = [
   'Confirmation No;Guest Name;Room;Arrival;Departure',
   `88120;OKAFOR,CHIDI,Mr.;0012;${today};${shiftDate(today, 3)}`,
 ];
-
-const test = base.extend({
-  /** Opens signed-out pages on a resort that `concierge init` has just made. */
-  async openNewResort({ browser, faults }, use) {
-    const place = await createScratch();
-    const input = ['Teluk Biru', '+08:00', 'Dewi Lestari', 'dewi', PASSWORD, ''].join('\n');
-    expect(await concierge(place, ['init'], { input })).toMatchObject({ code: 0 });
-    const resort = await spawnServer(place);
-    const pages = [];
-
-    await use(async (options) => {
-      pages.push(await openPage({ browser, resort, faults }, null, options));
-      return pages.at(-1);
-    });
-
-    for (const page of pages) await page.context().close();
-    await resort.stop();
-    await place.remove();
-  },
-});
-
-async function signInStaff(page, username) {
-  await press(page, 'Staff sign in');
-  await field(page, 'Username').fill(username);
-  await field(page, 'Password').fill(PASSWORD);
-  await press(page, 'Sign in');
-}
 
 async function importFile(page, lines) {
   const choosing = page.waitForEvent('filechooser');
@@ -72,9 +33,9 @@ async function saveAndGoHome(page, row) {
   await press(page, 'Back');
 }
 
-test('a manager opens a new resort through the screens alone', async ({ openNewResort }) => {
+test('a manager opens a new resort through the screens alone', async ({ newResort }) => {
   test.slow();
-  const admin = await openNewResort();
+  const admin = await newResort.open();
   await signInStaff(admin, 'dewi');
   await expect(admin.getByText('0 of 6')).toBeVisible();
   await look(admin, 'admin-first-day');
@@ -138,11 +99,11 @@ test('a manager opens a new resort through the screens alone', async ({ openNewR
   await press(admin, 'Front desk');
   await buttonWith(admin, /Okafor/i).click();
   const code = await shown(admin, /^[A-Z2-9]{4}\s?[A-Z2-9]{4}$/).textContent();
-  const cook = await openNewResort({ size: 'tablet' });
+  const cook = await newResort.open({ size: 'tablet' });
   await signInStaff(cook, 'made');
 
   await test.step('an imported guest orders to the spot', async () => {
-    const guest = await openNewResort();
+    const guest = await newResort.open();
     await field(guest, 'Reservation code').fill(code);
     await field(guest, 'Last name').fill('Okafor');
     await press(guest, 'Sign in');
