@@ -41,7 +41,7 @@ export async function deleteWordsAndPhotos(db, guestIds) {
     .returning('photoId')
     .execute();
 
-  for (const table of ['requests', 'threads', 'dietaryChanges'])
+  for (const table of ['requests', 'threads', 'dietaryChanges', 'notices'])
     await db.deleteFrom(table).where('guestId', 'in', guestIds).execute();
   await db.deleteFrom('receipts').where('actorId', 'in', guestIds).execute();
   await db.updateTable('bookings').set({ note: null }).where('guestId', 'in', guestIds).execute();

@@ -1,51 +1,16 @@
-import { i18n } from '../locales';
-import { createFormat } from '../utils/format';
-import { messageText } from '../utils/storedWords';
-import { currentResort } from './resort';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { api } from './client';
+import { updateCached } from './queryClient';
 
-const threadPath = (department) => `/thread/${department}`;
+export const noticesKey = ['notices'];
 
-const dateTime = (instant) =>
-  createFormat({ ...currentResort(), language: i18n.language, t: i18n.t }).dateTime(instant);
+/** What the guest has yet to see, newest first. */
+export const useNotices = () =>
+  useQuery({ queryKey: noticesKey, queryFn: async () => (await api.get('/notices')).data.notices });
 
-/**
- * What each event is worth telling a guest, if anything. `path` opens on a tap, and `alsoShownOn`
- * matches the other paths whose screens show the change by themselves.
- */
-export const noticeFor = {
-  'message.new': ({ senderType, threadId, department, body }) =>
-    senderType === 'staff' && {
-      id: threadId,
-      title: i18n.t(`common.departments.${department}`),
-      body: messageText(i18n.t, body),
-      path: threadPath(department),
-      alsoShownOn: /^\/messages$/,
-    },
-
-  'request.update': ({ id, kind, status, department }) =>
-    status !== 'open' && {
-      id,
-      title: i18n.t(`messaging.requests.kinds.${kind}`),
-      body: i18n.t(`messaging.notices.request.${status}`),
-      path: kind === 'minibar' ? '/restock' : threadPath(department),
-      alsoShownOn: kind === 'special' ? /^\/special-request$/ : null,
-    },
-
-  'order.status': ({ id, number, status }) =>
-    ['on_the_way', 'delivered', 'cancelled'].includes(status) && {
-      id,
-      title: i18n.t('messaging.notices.order.title', { number }),
-      body: i18n.t(`messaging.notices.order.${status}`),
-      path: `/orders/${id}`,
-      alsoShownOn: /^\/orders$/,
-    },
-
-  'booking.update': ({ id, resourceName, status, start }) =>
-    status !== 'completed' && {
-      id,
-      title: resourceName,
-      body: i18n.t(`messaging.notices.booking.${status}`, { when: dateTime(start) }),
-      path: '/bookings',
-      alsoShownOn: /^\/book\//,
-    },
-};
+export const useMarkNoticeSeen = (id) =>
+  useMutation({
+    mutationFn: () => api.post(`/notices/${id}/seen`),
+    onSuccess: () =>
+      updateCached(noticesKey, (notices) => notices.filter((each) => each.id !== id)),
+  });

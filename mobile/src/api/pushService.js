@@ -2,9 +2,9 @@ import { i18n } from '../locales';
 import { newId } from '../services/ids';
 import { systemNotifications } from '../services/systemNotifications';
 import { onSessionChange } from '../stores/session';
+import { bannerFor } from './banners';
 import { api } from './client';
 import { onEvent } from './live';
-import { noticeFor } from './notices';
 
 const receivers = new Set();
 const lastSaid = new Map();
@@ -41,7 +41,7 @@ export const PushService = {
     stops.forEach((stop) => stop());
     stops = [
       systemNotifications.onTap((path) => tellReceivers({ path, tapped: true })),
-      ...Object.entries(noticeFor).map(([type, describe]) =>
+      ...Object.entries(bannerFor).map(([type, describe]) =>
         onEvent(type, (event) => {
           const notice = describe(event);
           if (notice) raise(notice, event, isOnScreen);

@@ -5,6 +5,7 @@ import { identityEvents } from './identity';
 import { kitchenEvents } from './kitchen';
 import { menuEvents } from './menu';
 import { messagingEvents } from './messaging';
+import { noticesEvents } from './notices';
 
 /** Each table maps an event to the cached queries that it updates. */
 export const eventTables = [
@@ -15,4 +16,5 @@ export const eventTables = [
   kitchenEvents,
   menuEvents,
   messagingEvents,
+  noticesEvents,
 ];

@@ -7,5 +7,17 @@ import imports from './imports.json';
 import kitchen from './kitchen.json';
 import menu from './menu.json';
 import messaging from './messaging.json';
+import notices from './notices.json';
 
-export const id = { admin, bookings, common, dietary, identity, imports, kitchen, menu, messaging };
+export const id = {
+  admin,
+  bookings,
+  common,
+  dietary,
+  identity,
+  imports,
+  kitchen,
+  menu,
+  messaging,
+  notices,
+};

@@ -7,6 +7,7 @@ import { Notice, Screen, Tile, TileGrid } from '../../components';
 import { UpcomingStrip } from '../bookings/UpcomingStrip';
 import { DietaryPrompt } from '../dietary/DietaryPrompt';
 import { useUnreadCount } from '../messages/useUnreadCount';
+import { UnseenNotices } from '../notices/UnseenNotices';
 import { OpenOrders } from '../orders/OpenOrders';
 import { Welcome } from './Welcome';
 
@@ -42,6 +43,7 @@ export function HomeScreen() {
   return (
     <Screen hero={<Welcome />} onRefresh={() => refetch([])}>
       <StayNotLoaded />
+      <UnseenNotices />
       <OpenOrders />
       <DietaryPrompt />
       <TileGrid>

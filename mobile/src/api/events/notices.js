@@ -1,0 +1,4 @@
+import { noticesKey } from '../notices';
+import { refetch } from '../queryClient';
+
+export const noticesEvents = { 'notice.update': () => refetch(noticesKey) };

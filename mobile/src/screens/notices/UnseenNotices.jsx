@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useMarkNoticeSeen, useNotices } from '../../api/notices';
+import { Button, Inline, Notice, toastError } from '../../components';
+import { useFormat } from '../../hooks/useFormat';
+import { useStayEnded } from '../../stores/session';
+import { noticeKinds } from './noticeKinds';
+
+const Answer = (props) => <Button compact variant="secondary" style={styles.answer} {...props} />;
+
+function UnseenNotice({ notice: { id, kind, details, createdAt } }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const markSeen = useMarkNoticeSeen(id);
+  const { title, message, tone, path } = noticeKinds[kind](details, { t, format });
+  const { byName, byDepartment } = details;
+  const who = byDepartment ? t(`common.departments.${byDepartment}`) : byName;
+  const byline = [who, format.dateTime(createdAt)].filter(Boolean).join(' · ');
+
+  return (
+    <Notice
+      role="alert"
+      icon="bell-outline"
+      tone={tone}
+      title={title}
+      message={[message, byline].filter(Boolean).join('\n')}
+    >
+      <Inline wrap>
+        {path ? (
+          <Answer variant="navy" label={t('notices.open')} onPress={() => router.push(path)} />
+        ) : null}
+        <Answer
+          label={t('notices.seen')}
+          loading={markSeen.isPending}
+          onPress={() => markSeen.mutateAsync().catch(toastError)}
+        />
+      </Inline>
+    </Notice>
+  );
+}
+
+/** What others changed for the guest. A kind from a newer server stays unseen until the app knows it. */
+export function UnseenNotices() {
+  const { data: notices = [] } = useNotices();
+  if (useStayEnded()) return null;
+  return notices
+    .filter(({ kind }) => kind in noticeKinds)
+    .map((notice) => <UnseenNotice key={notice.id} notice={notice} />);
+}
+
+const styles = StyleSheet.create({ answer: { flexGrow: 1 } });
