@@ -1,7 +1,15 @@
 import { z } from 'zod';
 
-import { ALLERGIES, DISH_TAGS, NEEDS, refuseContradiction } from './dietary.js';
+import {
+  ALLERGIES,
+  DISH_TAGS,
+  isOtherAllergy,
+  NEEDS,
+  otherEntryOf,
+  refuseContradiction,
+} from './dietary.js';
 import { id, instant, text } from './fields.js';
+import { toOtherAllergy } from './otherAllergies.js';
 
 const LONGEST_NOTE = 2000;
 
@@ -16,7 +24,29 @@ export const LONGEST_OTHER_ALLERGY = 80;
 
 export const MOST_OTHER_ALLERGIES = 50;
 
-export const otherAllergies = z.array(text(LONGEST_OTHER_ALLERGY)).max(MOST_OTHER_ALLERGIES);
+const MOST_NEEDS = NEEDS.length + MOST_OTHER_ALLERGIES;
+
+const toEntries = (typed) => [...new Set(typed.map((each) => toOtherAllergy(each)))];
+
+export const otherAllergies = z
+  .array(text(LONGEST_OTHER_ALLERGY))
+  .max(MOST_OTHER_ALLERGIES)
+  .overwrite(toEntries);
+
+const isListable = (need) =>
+  isOtherAllergy(need) && otherEntryOf(need).length <= LONGEST_OTHER_ALLERGY;
+
+const tickedOrOther = (ticked) =>
+  z
+    .string()
+    .refine((need) => ticked.includes(need) || isListable(need), 'This is not a known need');
+
+export const allergyNeed = tickedOrOther(ALLERGIES);
+
+const typedAllergies = z
+  .string()
+  .transform((typed) => typed.split(/[,;，、；]/).filter((each) => each.trim()))
+  .refine((typed) => otherAllergies.safeParse(typed).success, 'dietary.other.tooLong');
 
 // Not trimmed: the kitchen gets it word for word.
 const note = z
@@ -42,6 +72,10 @@ export const dietaryEditSchema = z
         dietaryNote: note.default(null),
       })
       .optional(),
+    undoes: z
+      .array(z.object({ need: tickedOrOther(NEEDS), clientId: id }))
+      .max(MOST_NEEDS)
+      .optional(),
   })
   .refine((edit) => fitsNote(edit.dietaryNote, edit.seen?.dietaryNote), {
     path: ['dietaryNote'],
@@ -50,20 +84,32 @@ export const dietaryEditSchema = z
 
 /** The form for someone's needs, opened on a record with `seenNote`. */
 export const needsFormSchema = (seenNote) =>
-  z.object({
-    dietary: needs,
-    dietaryNote: note.refine((written) => fitsNote(written, seenNote), 'dietary.noteTooLong'),
-  });
+  z
+    .object({
+      dietary: needs,
+      otherAllergies,
+      typedAllergies,
+      dietaryNote: note.refine((written) => fitsNote(written, seenNote), 'dietary.noteTooLong'),
+    })
+    .transform(({ typedAllergies: typed, ...values }) => ({
+      ...values,
+      otherAllergies: toEntries([...values.otherAllergies, ...typed]),
+    }));
 
 export const settlementSchema = z.object({
   id: z.string(),
   clientId: id.optional(),
-  allergies: z.array(z.enum(ALLERGIES)).max(ALLERGIES.length).default([]),
+  allergies: z.array(allergyNeed).max(MOST_NEEDS).default([]),
   notes: z.array(z.string().max(LONGEST_MERGED_NOTE)).max(MOST_REPORTED_NOTES).default([]),
   keep: z.boolean(),
 });
 
 export const companionSchema = z.object({ name: text(120), isChild: z.boolean().default(false) });
+
+export const companionChangesSchema = companionSchema.extend({
+  id: z.string(),
+  isChild: z.boolean().optional(),
+});
 
 const tags = z.array(z.enum(DISH_TAGS)).superRefine(refuseContradiction);
 

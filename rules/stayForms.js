@@ -23,11 +23,13 @@ export const newStaySchema = reservationSchema.extend({
   guests: partyOf(newGuestSchema),
 });
 
-const { dietary, dietaryNote } = guestSchema.shape;
+const { dietary, otherAllergies, dietaryNote } = guestSchema.shape;
 
 export const stayChangesSchema = reservationSchema
   .extend({
-    guests: partyOf(guestChangesSchema.extend({ id: id.optional(), dietary, dietaryNote })),
+    guests: partyOf(
+      guestChangesSchema.extend({ id: id.optional(), dietary, otherAllergies, dietaryNote }),
+    ),
   })
   .partial()
   .extend({ id: z.string() });

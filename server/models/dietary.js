@@ -1,3 +1,5 @@
+import { selectOpenTickets } from './tickets.js';
+
 /** A guest's changes, newest first, each with the name of who made it. */
 export function listDietaryChanges(db, { guestId, before, limit }) {
   const positionOf = (id) =>
@@ -25,7 +27,21 @@ export function listDietaryChanges(db, { guestId, before, limit }) {
     .execute();
 }
 
-/** Stays that are checked in, or due and able to order already. */
+/** What each of a guest's changes added and removed, oldest first. */
+export const listNeedChanges = (db, guestId) =>
+  db
+    .selectFrom('dietaryChanges')
+    .select(['id', 'added', 'removed'])
+    .where('guestId', '=', guestId)
+    .orderBy('position')
+    .execute();
+
+const selectStaysWithOpenTickets = (db) =>
+  selectOpenTickets(db)
+    .innerJoin('orders', 'orders.id', 'tickets.orderId')
+    .select('orders.reservationId');
+
+/** Stays that are checked in, due and able to order already, or still waiting for an order. */
 export const listStaysOnIsland = (db, today) =>
   db
     .selectFrom('reservations')
@@ -34,6 +50,7 @@ export const listStaysOnIsland = (db, today) =>
     .where((eb) =>
       eb.or([
         eb('status', '=', 'in_house'),
+        eb('reservations.id', 'in', selectStaysWithOpenTickets(db)),
         eb.and([
           eb('status', '=', 'booked'),
           eb('checkIn', '<=', today),

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
+import { advanceTo, line, placeOrder } from './support/orders.js';
 import { at, ids } from './support/sampleResort.js';
 import { resortFor } from './support/startResort.js';
 
@@ -59,9 +60,30 @@ test('both texts are kept when both sides changed the note', async (t) => {
   const stale = { dietary: [], dietaryNote: 'Kiwi' };
   assert.equal(
     (await byPhone('12:06', { dietaryNote: '', seen: stale })).dietaryNote,
-    both.dietaryNote,
+    'Kiwi is fine cooked',
   );
   assert.equal((await byPhone('12:07', { dietaryNote: '', seen: both })).dietaryNote, null);
+});
+
+test('two edits of a note leave each line once, and none that was replaced', async (t) => {
+  const { byPhone, byDesk } = await setUp(t);
+  const seen = await byDesk('12:00', { dietaryNote: 'EpiPen\nMild\nNo ice' });
+  await byDesk('12:01', { dietaryNote: 'EpiPen\nSevere\nNo ice', seen });
+  const merged = await byPhone('12:02', { dietaryNote: 'EpiPen \nMild\nNo kiwi', seen });
+  assert.equal(merged.dietaryNote, 'EpiPen\nSevere\nNo kiwi');
+
+  const lost = await byPhone('11:00', { dietaryNote: `${seen.dietaryNote}\nNo figs`, seen });
+  assert.deepEqual(lost.unconfirmed.notes, ['No figs']);
+});
+
+test('once the server’s clock steps back, an earlier stamp can add but not remove', async (t) => {
+  const { resort, byPhone } = await setUp(t);
+  const seen = await byPhone('15:00', { dietary: ['allergy_soy'] });
+  resort.clock.set(at(0, '14:58'));
+  assert.equal((await byPhone('14:58', { dietary: [] })).applied, false);
+  const added = await byPhone('14:58', { dietary: ['allergy_soy', 'allergy_fish'], seen });
+  assert.deepEqual([added.applied, added.dietary], [true, ['allergy_soy', 'allergy_fish']]);
+  assert.ok(added.dietaryUpdatedAt > seen.dietaryUpdatedAt);
 });
 
 test('two long notes that were both kept do not block the next edit', async (t) => {
@@ -146,6 +168,7 @@ test('an adult keeps the needs of their own party, and everyone concerned hears'
     assert.deepEqual((await socket.next('guest.dietary')).data, {
       ...edit,
       id: ids.mia,
+      otherAllergies: [],
       dietaryNote: null,
       unconfirmed: NO_REPORTS,
     });
@@ -177,6 +200,22 @@ test('the kitchen lists the guests on the island by villa', async (t) => {
     stays[1].party.map(({ dietary }) => dietary),
     [[], [], ['allergy_peanuts']],
   );
+});
+
+test('a party that has checked out is listed until its last ticket closes', async (t) => {
+  const resort = await resortFor(t);
+  const [anna, desk, kitchen] = await Promise.all(
+    ['anna', 'front', 'kitchen'].map((who) => resort.as(who)),
+  );
+  const { stay } = (await anna.get('/me')).body;
+  const order = await placeOrder(anna, [line('nasiGoreng')]);
+  const isListed = async () =>
+    (await kitchen.get('/staff/dietary')).body.stays.some(({ id }) => id === stay.id);
+
+  await desk.patch(`/staff/reservations/${stay.id}`, { status: 'checked_out' }).expect(200);
+  assert.equal(await isListed(), true);
+  await advanceTo(kitchen, order.tickets[0], 'delivered');
+  assert.equal(await isListed(), false);
 });
 
 test('a companion whom a guest adds joins the party once, and cannot sign in', async (t) => {

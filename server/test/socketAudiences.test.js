@@ -40,6 +40,7 @@ const SOURCES = {
   'stay.update': (data) => (data.id ? [['/me', data.id]] : nothingPrivate(data)),
   'menu.update': () => [['/menu']],
   'calendar.update': nothingPrivate,
+  'notice.update': () => [['/notices']],
   'stay.erased': nothingPrivate,
   'resort.update': nothingPrivate,
 };

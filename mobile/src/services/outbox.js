@@ -17,6 +17,7 @@ const mayHaveArrived = (entry) => isWaiting(entry) && entry.attempted;
 const isStill = (entry) => (other) =>
   other?.id === entry.id && other.queuedAt === entry.queuedAt && isWaiting(other);
 
+const append = (entries, entry) => [...entries, entry];
 const changeWhere = (matches, changes) => (entries) =>
   entries.map((entry) => (matches(entry) ? { ...entry, ...changes } : entry));
 const removeWhere = (matches) => (entries) => entries.filter((entry) => !matches(entry));
@@ -153,8 +154,9 @@ export function createOutbox({ kinds, storage, key, now, newId, isOnline, retry 
       if (!kinds[kind]) throw new Error(`The outbox has no kind named ${kind}`);
       if (sentIds.has(id)) return id;
       const entry = { id, kind, payload, ...fresh() };
+      const { enqueue = append } = kinds[kind];
       await queue.change((entries) =>
-        entries.some((other) => other.id === id) ? entries : [...entries, entry],
+        entries.some((other) => other.id === id) ? entries : enqueue(entries, entry),
       );
       workers.forEach(work);
       return id;

@@ -1,7 +1,9 @@
-import { randomUUID } from 'node:crypto';
-
-import { NEEDS_KEEPERS } from '@concierge/rules/dietary';
-import { LONGEST_MERGED_NOTE, MOST_REPORTED_NOTES } from '@concierge/rules/dietarySchemas';
+import { isAllergy, isOtherAllergy, NEEDS_KEEPERS, needsOf } from '@concierge/rules/dietary';
+import {
+  LONGEST_MERGED_NOTE,
+  MOST_OTHER_ALLERGIES,
+  MOST_REPORTED_NOTES,
+} from '@concierge/rules/dietarySchemas';
 import {
   changesIn,
   changesNothing,
@@ -10,19 +12,23 @@ import {
   receiveEdit,
   stampAfter,
   withEdit,
+  without,
+  withoutNeeds,
   withReportsSettled,
 } from '@concierge/rules/dietarySync';
-import { resortDate, toInstant } from '@concierge/rules/resortTime';
+import { resortDate } from '@concierge/rules/resortTime';
 import { byText } from '@concierge/rules/sorting';
 
 import { listDietaryChanges, listStaysOnIsland } from '../../models/dietary.js';
 import { findParties, findPerson } from '../../models/parties.js';
-import { findRow, insertRows, updateRow } from '../../models/rows.js';
+import { findRow, updateRow } from '../../models/rows.js';
 import { departmentsServing } from '../../models/tickets.js';
 import { found, invalid, notFound } from '../../refusal.js';
 import { to } from '../audiences.js';
+import { notifyParty } from '../notices.js';
 import { presentGuest } from '../stays/guestRecord.js';
 import { once, transaction } from '../transaction.js';
+import { addToHistory, EDIT_RECEIPT, needsToUndo } from './history.js';
 
 const HISTORY_PAGE = 50;
 
@@ -33,15 +39,33 @@ async function requirePerson({ db, actor }, id) {
   return person;
 }
 
-async function save(tx, record) {
-  const fields = dietaryFieldsOf(record);
-  if (
-    fields.dietaryNote?.length > LONGEST_MERGED_NOTE ||
-    fields.unconfirmed.notes.length > MOST_REPORTED_NOTES
-  ) {
+function requireWithinLimits({ otherAllergies, dietaryNote, unconfirmed }) {
+  if (dietaryNote?.length > LONGEST_MERGED_NOTE || unconfirmed.notes.length > MOST_REPORTED_NOTES)
     throw invalid('dietaryNote', 'There are too many notes to add another. Please shorten them');
-  }
+  const reported = unconfirmed.allergies.filter(isOtherAllergy);
+  if (otherAllergies.length + reported.length > MOST_OTHER_ALLERGIES)
+    throw invalid('otherAllergies', 'There are too many allergies to list. Please use the note');
+}
+
+const allergiesOn = (record) => [
+  ...needsOf(record).filter(isAllergy),
+  ...record.unconfirmed.allergies,
+];
+
+async function tellOfRemovedAllergies(tx, before, record) {
+  const needs = without(allergiesOn(before), allergiesOn(record));
+  if (needs.length === 0) return;
+  await notifyParty(tx, record.reservationId, {
+    kind: 'allergy_removed',
+    details: { guestId: record.id, name: record.name, needs },
+  });
+}
+
+async function save(tx, before, record) {
+  const fields = dietaryFieldsOf(record);
+  requireWithinLimits(fields);
   await updateRow(tx.db, 'guests', record.id, fields);
+  await tellOfRemovedAllergies(tx, before, record);
 
   const serving = await departmentsServing(tx.db, record.reservationId);
   const departments = new Set([...NEEDS_KEEPERS, ...serving]);
@@ -51,31 +75,17 @@ async function save(tx, record) {
   ]);
 }
 
-async function addToHistory(tx, before, outcome, { added, removed, note }) {
-  const change = {
-    id: randomUUID(),
-    guestId: before.id,
-    outcome,
-    added,
-    removed,
-    noteBefore: note === undefined ? null : before.dietaryNote,
-    noteAfter: note ?? null,
-    byType: tx.actor?.type ?? 'import',
-    byId: tx.actor?.id ?? null,
-    createdAt: toInstant(tx.now()),
-  };
-  await insertRows(tx.db, 'dietaryChanges', [change]);
-  return change;
-}
-
-const decideEdit = once('guest.dietary', {
+const decideEdit = once(EDIT_RECEIPT, {
   async work(tx, edit) {
     const before = await requirePerson(tx, edit.id);
     const { record, applied } = receiveEdit(before, edit, tx.now());
-    await save(tx, record);
-    return applied
-      ? addToHistory(tx, before, 'applied', changesIn(record, before))
-      : addToHistory(tx, before, 'not_kept', missingFrom(before, edit));
+    const after = applied ? withoutNeeds(record, await needsToUndo(tx, edit)) : record;
+    await save(tx, before, after);
+    return addToHistory(tx, before, applied ? 'applied' : 'not_kept', {
+      ...(applied ? changesIn(after, before) : missingFrom(before, edit)),
+      // Also what the record had already, so that the first to add it can't undo it alone.
+      added: changesIn(edit, edit.seen ?? before).added,
+    });
   },
   reload: (tx, id) => findRow(tx.db, 'dietaryChanges', id),
 });
@@ -99,13 +109,13 @@ export async function setNeeds(tx, guestId, values) {
   const record = withEdit(before, { ...values, dietary: values.dietary ?? before.dietary });
   const changes = changesIn(record, before);
   if (changesNothing(changes)) return;
-  await save(tx, { ...record, dietaryUpdatedAt: stampAfter(before, tx.now()) });
+  await save(tx, before, { ...record, dietaryUpdatedAt: stampAfter(before, tx.now()) });
   await addToHistory(tx, before, 'applied', changes);
 }
 
 /** Takes nothing away, since whoever sends a whole stay may not have seen the latest needs. */
-export const addNeeds = (tx, { id, dietary = [], dietaryNote }) =>
-  setNeeds(tx, id, { dietary, dietaryNote, seen: { dietary: [], dietaryNote: null } });
+export const addNeeds = (tx, { id, dietary = [], otherAllergies, dietaryNote }) =>
+  setNeeds(tx, id, { dietary, otherAllergies, dietaryNote, seen: { dietary: [] } });
 
 /** Confirms or dismisses the reports named, so that one made meanwhile stays open. */
 export const settleReports = once('guest.dietary.settle', {
@@ -117,7 +127,7 @@ export const settleReports = once('guest.dietary.settle', {
 
     const record = withReportsSettled(before, { allergies, notes, keep });
     if (keep) record.dietaryUpdatedAt = stampAfter(before, tx.now());
-    await save(tx, record);
+    await save(tx, before, record);
     const report = { added: allergies, removed: [], note: notes.join('\n') || undefined };
     await addToHistory(tx, before, keep ? 'confirmed' : 'dismissed', report);
     return record;

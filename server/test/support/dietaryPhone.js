@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 
-import { editOf, stampAfter, withNewer } from '@concierge/rules/dietarySync';
+import { editAgain } from '@concierge/rules/dietaryEdits';
+import { withNewer } from '@concierge/rules/dietarySync';
 
 import { createDietaryKinds, withUnsent } from '../../../mobile/src/services/dietaryOutbox.js';
 import { createOutbox } from '../../../mobile/src/services/outbox.js';
@@ -15,14 +16,14 @@ export async function startPhone({ client, record, now, send }) {
   let socket;
   let lastId;
   let online = false;
-  let loseNextReply = false;
+  let nextLoss = null;
   const receive = (other) => (record = withNewer(record, other));
 
   const call = (method) => async (path, body) => {
-    const data = await send(method, path, body);
-    if (!loseNextReply) return { data };
-    [online, loseNextReply] = [false, false];
-    throw Object.assign(new Error('The reply was lost'), { status: 0 });
+    const data = nextLoss !== 'request' && (await send(method, path, body));
+    if (!nextLoss) return { data };
+    [online, nextLoss] = [false, null];
+    throw Object.assign(new Error('No reply came'), { status: 0 });
   };
   const outbox = createOutbox({
     kinds: createDietaryKinds({
@@ -66,23 +67,24 @@ export async function startPhone({ client, record, now, send }) {
   await reconnect();
   return {
     view,
+    heard: () => record,
     entries,
     listen,
     reconnect,
     close: outbox.close,
     disconnect: () => (online = false),
-    loseReply: () => (loseNextReply = true),
-    keepReplies: () => (loseNextReply = false),
-    async edit(values, id) {
-      await outbox.add('dietary', { guestId: record.id, edit: editOf(view(), values, now()) }, id);
+    loseRequest: () => (nextLoss = 'request'),
+    loseReply: () => (nextLoss = 'reply'),
+    loseNothing: () => (nextLoss = null),
+    async save(edit) {
+      await outbox.add('dietary', { guestId: record.id, edit });
       await drain();
     },
-    /** Sends the oldest lost edit again. `onResend` hears its old and new ids. */
-    async sendAgain(onResend) {
+    /** Sends the oldest lost edit again. */
+    async sendAgain() {
       const { id, payload } = entries().find(({ state }) => state === 'unsettled') ?? {};
       if (!id) return;
-      const edit = { ...payload.edit, dietaryUpdatedAt: stampAfter(record, now()) };
-      onResend(id, await outbox.resend(id, { ...payload, edit }));
+      await outbox.resend(id, { ...payload, edit: editAgain(record, payload.edit, now()) });
       await drain();
     },
   };

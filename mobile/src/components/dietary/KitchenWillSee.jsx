@@ -6,7 +6,7 @@ import { Card } from '../Card';
 import { Row } from '../Row';
 import { NotSentBadge } from './NeedsSummary';
 import { OpenQuestions } from './OpenQuestions';
-import { needList, quoted, reportList, shortName } from './words';
+import { recordLine, shortName } from './words';
 
 /** Someone staying alone goes straight to their checklist. */
 export const needsPath = (party) => (party.length > 1 ? '/dietary' : `/dietary/${party[0].id}`);
@@ -17,14 +17,9 @@ export function KitchenWillSee() {
   const party = useParty();
   if (party.length === 0) return null;
 
-  const lines = party.filter(hasNeeds).map(({ name, dietary, dietaryNote, unconfirmed }) => {
-    const parts = [
-      needList(t, dietary),
-      dietaryNote && quoted(dietaryNote),
-      reportList(t, unconfirmed),
-    ];
-    return `${shortName(name, party)}: ${parts.filter(Boolean).join(', ')}`;
-  });
+  const lines = party
+    .filter(hasNeeds)
+    .map((person) => `${shortName(person.name, party)}: ${recordLine(t, person)}`);
   return (
     <>
       <OpenQuestions />

@@ -23,8 +23,8 @@ const COMMON = [
 ];
 const ALLERGEN_ORDER = [...new Set([...COMMON, ...ALLERGENS])];
 
-/** The checklist of allergies and diets, for a form's list of dietary keys. */
-export function NeedsField({ control, name }) {
+/** The checklist of allergies and diets, for a form's list of dietary keys. Children go between. */
+export function NeedsField({ control, name, children }) {
   const { t } = useTranslation();
   const { isCramped } = useLayout();
   const field = useField(control, name);
@@ -61,6 +61,7 @@ export function NeedsField({ control, name }) {
           hint: t(`dietary.examples.${allergen}`, { defaultValue: '' }),
         })),
       )}
+      {children}
       {checklist(
         t('dietary.diets'),
         DIETS.map((need) => ({ need, label: needName(t, need) })),

@@ -1,4 +1,4 @@
-import { isAllergy, sortNeeds } from '@concierge/rules/dietary';
+import { isAllergy, needsOf, sortNeeds } from '@concierge/rules/dietary';
 import { hasNeeds, hasReports } from '@concierge/rules/dietarySync';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../Badge';
@@ -14,11 +14,12 @@ export function NotSentBadge() {
 /** One person's needs, note and open reports, for a list of people. */
 export function NeedsSummary({ person }) {
   const { t } = useTranslation();
+  const needs = sortNeeds(needsOf(person));
   return (
     <Stack gap="xs">
-      {person.dietary.length > 0 && (
+      {needs.length > 0 && (
         <Inline wrap gap="xs">
-          {sortNeeds(person.dietary).map((need) => (
+          {needs.map((need) => (
             <Badge
               key={need}
               label={needName(t, need)}

@@ -10,7 +10,7 @@ import {
   useParty,
 } from '../../api/dietary';
 import { useMe } from '../../api/me';
-import { addsAllergy } from '../../services/dietaryOutbox';
+import { mayAddAllergy } from '../../services/dietaryOutbox';
 import { toastError } from '../../stores/feedback';
 import { outbox } from '../../stores/outbox';
 import { Question, ReportQuestion } from './Question';
@@ -37,17 +37,18 @@ function LostEdit({ entry, party }) {
   }, [isMoot, entry.id]);
   if (isMoot) return null;
 
-  const cause = entry.error ? describeError(entry.error) : t('dietary.lost.overtaken');
+  const refusal = entry.error ? describeError(entry.error) : t('dietary.lost.overtaken');
+  const cause = person ? refusal : t('dietary.gone');
   return (
     <Question
       title={t('dietary.lost.title', { name: shortName(name, party) })}
       lines={changes ? describeChanges(t, changes) : []}
       message={
-        addsAllergy(entry.payload)
+        mayAddAllergy(entry.payload)
           ? `${cause.replace(/\.?$/, '.')} ${t('dietary.lost.holding')}`
           : cause
       }
-      yes={{ label: t('dietary.lost.again'), onPress: () => sendAgain(entry, person) }}
+      yes={person && { label: t('dietary.lost.again'), onPress: () => sendAgain(entry, person) }}
       no={{
         label: t('dietary.lost.drop'),
         onPress: () => leaveOut(entry, person).catch(toastError),

@@ -9,7 +9,7 @@ import { needName, quoted } from './words';
 export function Answers({ yes, no }) {
   return (
     <Inline wrap>
-      <Button compact variant="navy" style={styles.answer} {...yes} />
+      {yes && <Button compact variant="navy" style={styles.answer} {...yes} />}
       <Button compact variant="secondary" style={styles.answer} {...no} />
     </Inline>
   );

@@ -7,6 +7,7 @@ export { KitchenWillSee, needsPath } from './KitchenWillSee';
 export { NeedsField } from './NeedsField';
 export { NeedsSummary, NotSentBadge } from './NeedsSummary';
 export { OpenQuestions } from './OpenQuestions';
+export { OtherAllergiesField } from './OtherAllergiesField';
 export { CardBox, PartyNeeds } from './PartyNeeds';
 export { Answers, ReportQuestion } from './Question';
 export { TagBadges, TagsField } from './TagsField';

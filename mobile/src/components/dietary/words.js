@@ -4,6 +4,7 @@ import {
   isAllergy,
   isOtherAllergy,
   isTrace,
+  needsOf,
   otherEntryOf,
   sortNeeds,
 } from '@concierge/rules/dietary';
@@ -58,6 +59,16 @@ export const quoted = (text) => `“${text}”`;
 
 export const reportList = (t, { allergies, notes }) =>
   [needList(t, allergies), ...notes.map(quoted)].filter(Boolean).join(', ');
+
+/** All that a person's record says, in one line. */
+export const recordLine = (t, person) =>
+  [
+    needList(t, needsOf(person)),
+    person.dietaryNote && quoted(person.dietaryNote),
+    reportList(t, person.unconfirmed),
+  ]
+    .filter(Boolean)
+    .join(', ');
 
 /** For a kitchen card: "soy allergy (reported, unconfirmed)", or nothing. */
 export function markedReports(t, unconfirmed) {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useParty } from '../../api/dietary';
 import { Card, Row } from '../../components';
-import { Answers, needsPath, OpenQuestions } from '../../components/dietary';
+import { Answers, needsPath, UnsentNeeds } from '../../components/dietary';
 import { createPersonalStore } from '../../stores/personalStore';
 import { usePerson, useStayEnded } from '../../stores/session';
 import { spacing } from '../../theme';
@@ -44,7 +44,7 @@ function FirstQuestion() {
 export function DietaryPrompt() {
   return (
     <>
-      <OpenQuestions />
+      <UnsentNeeds />
       <FirstQuestion />
     </>
   );

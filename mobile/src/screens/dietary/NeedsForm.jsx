@@ -1,16 +1,10 @@
-import { sortNeeds } from '@concierge/rules/dietary';
+import { editOf, formValuesOf } from '@concierge/rules/dietaryEdits';
 import { needsFormSchema } from '@concierge/rules/dietarySchemas';
-import { editOf } from '@concierge/rules/dietarySync';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NeedsField } from '../../components/dietary';
+import { NeedsField, OtherAllergiesField } from '../../components/dietary';
 import { TextField, useLeaveGuard, useZodForm } from '../../components/form';
 import { now } from '../../services/clock';
-
-const valuesOf = (person) => ({
-  dietary: sortNeeds(person.dietary),
-  dietaryNote: person.dietaryNote ?? '',
-});
 
 /**
  * The form follows the live record until it is touched. From then on it keeps the record that the
@@ -18,7 +12,9 @@ const valuesOf = (person) => ({
  */
 export function useNeedsForm(person) {
   const [seen, setSeen] = useState(person);
-  const form = useZodForm(needsFormSchema(seen.dietaryNote), undefined, { values: valuesOf(seen) });
+  const form = useZodForm(needsFormSchema(seen.dietaryNote), undefined, {
+    values: formValuesOf(seen),
+  });
   const { isDirty } = form.formState;
   const markSaved = useLeaveGuard(isDirty);
   if (!isDirty && seen !== person) setSeen(person);
@@ -33,7 +29,12 @@ export function NeedsFields({ form }) {
   const { t } = useTranslation();
   return (
     <>
-      <NeedsField control={form.control} name="dietary" />
+      <NeedsField control={form.control} name="dietary">
+        <OtherAllergiesField
+          control={form.control}
+          saved={form.formState.defaultValues?.otherAllergies ?? []}
+        />
+      </NeedsField>
       <TextField
         multiline
         control={form.control}

@@ -18,7 +18,11 @@ function Villa({ stay }) {
     <Stack gap="sm" style={styles.villa}>
       <SectionHeading
         title={t('common.villa', { number: stay.villaNumber })}
-        detail={t('dietary.staff.until', { day: format.day(stay.checkOut) })}
+        detail={
+          stay.status === 'checked_out'
+            ? t('dietary.staff.left')
+            : t('dietary.staff.until', { day: format.day(stay.checkOut) })
+        }
       />
       <RowGroup>
         {stay.party.map((person) => (
