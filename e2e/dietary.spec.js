@@ -190,6 +190,80 @@ test('a refused allergy holds later orders, after a restart too', async ({ start
   expect([party[2].dietary, dietaryAlert]).toEqual([['allergy_peanuts', 'allergy_sesame'], null]);
 });
 
+test('a save that fails is never called saved, and its note holds the order', async ({
+  startResort,
+}) => {
+  const resort = await startResort();
+  const phone = await resort.open('anna', { path: '/profile' });
+  let status = 503;
+  await phone.route('**/party/*/dietary', (route) => route.fulfill({ status, json: {} }));
+  await button(phone, /^Mia Müller/).click();
+  await phone.getByLabel('Anything else?').fill('Figs make her ill');
+  await button(phone, 'Save').click();
+  await tab(phone, 'Home');
+  await expect(shown(phone, 'Your change for Mia is still on this phone')).toBeVisible();
+  await expect(shown(phone, /^Saved$/)).toBeHidden();
+  await look(phone, 'dietary-home-unsent');
+
+  status = 400;
+  await phone.goto(`${resort.url}/app/order`);
+  await button(phone, 'Add Mango lassi').click();
+  await button(phone, /^View cart/).click();
+  await expect(shown(phone, 'Your orders will wait until you answer')).toBeVisible();
+  await button(phone, /^Place order/).click();
+  await expect(button(phone, 'Withdraw order')).toBeVisible();
+  expect(await fetchBoard(await resort.as('kitchen'))).toEqual([]);
+});
+
+test('a parent lists other allergies, and the other is told when one is removed', async ({
+  startResort,
+}) => {
+  const resort = await startResort();
+  const phone = await resort.open('anna', { path: '/profile' });
+  await button(phone, /^Mia Müller/).click();
+  await button(phone, 'Another allergy').click();
+  await button(phone, /^Mango$/).click();
+  await phone.getByLabel('Allergic to something else?').fill('Durian, kelapa');
+  await look(phone, 'dietary-other');
+  await button(phone, 'Save').click();
+  await expect(shown(phone, /^Saved$/)).toBeVisible();
+  await expect(button(phone, /^Mia Müller/)).toContainText(
+    /Peanut.*Durian.*Coconut.*Mango allergy/,
+  );
+
+  await button(phone, /^Mia Müller/).click();
+  await button(phone, /^Durian$/).click();
+  await button(phone, 'Save').click();
+  const other = await resort.open('jonas', { path: '/home' });
+  await expect(shown(other, /Removed: durian allergy\s+Anna Müller/)).toBeVisible();
+  await look(other, 'dietary-notice');
+  await other.reload();
+  await button(other, 'Got it').click();
+  await expect(shown(other, 'An allergy was removed')).toBeHidden();
+});
+
+test('a twin is refused, and a companion can be renamed and removed', async ({ startResort }) => {
+  const resort = await startResort();
+  const phone = await resort.open('anna', { path: '/profile' });
+  await button(phone, 'Add a child or companion').click();
+  await phone.getByLabel('Full name').fill('mia muller');
+  await button(phone, 'Add to my stay').click();
+  await expect(shown(phone, 'Mia Müller is already on your stay')).toBeVisible();
+  await look(phone, 'dietary-twin');
+
+  await phone.getByLabel('Full name').fill('Loe');
+  await button(phone, 'Add to my stay').click();
+  await button(phone, 'Edit name').click();
+  await phone.getByLabel('Full name').fill('Leo');
+  await button(phone.getByRole('dialog'), 'Save').click();
+  await button(phone, 'Remove from my stay').click();
+  await expect(shown(phone, 'Remove Leo?')).toBeVisible();
+  await look(phone, 'dietary-remove-companion');
+  await button(phone, /^Remove$/).click();
+  await expect(button(phone, /^Mia Müller/)).toBeVisible();
+  await expect(button(phone, /^Leo/)).toBeHidden();
+});
+
 test('a form that is open keeps what the desk adds meanwhile', async ({ startResort }) => {
   const resort = await startResort();
   const phone = await resort.open('anna', { path: `/dietary/${ids.anna}` });

@@ -62,3 +62,6 @@ export function villaHolder(stays, now, utcOffset) {
   const occupant = villaOccupant(stays, now, utcOffset);
   return occupant && !hasAccessEnded(occupant, now, utcOffset) ? occupant : undefined;
 }
+
+/** A guest may rename or remove someone whom they added, until the desk lets that person sign in. */
+export const keepsCompanion = (guest, person) => person.addedBy === guest.id && !canSignIn(person);

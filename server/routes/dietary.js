@@ -1,5 +1,6 @@
 import { NEEDS_KEEPERS } from '@concierge/rules/dietary';
 import {
+  companionChangesSchema,
   companionSchema,
   dietaryEditSchema,
   settlementSchema,
@@ -13,7 +14,7 @@ import {
   readNeeds,
   settleReports,
 } from '../controllers/dietary/needs.js';
-import { addCompanion } from '../controllers/stays/companions.js';
+import { addCompanion, editCompanion, removeCompanion } from '../controllers/stays/companions.js';
 import { departments, guests } from './roles.js';
 
 const keepers = departments(...NEEDS_KEEPERS);
@@ -25,6 +26,8 @@ export const routes = [
     input: companionSchema.extend({ clientId: id }),
     run: addCompanion,
   },
+  { route: 'PATCH /party/:id', allow: guests, input: companionChangesSchema, run: editCompanion },
+  { route: 'DELETE /party/:id', allow: guests, input: byId, run: removeCompanion },
   { route: 'PATCH /guest/dietary', allow: guests, input: dietaryEditSchema, run: editOwnNeeds },
   { route: 'PATCH /party/:id/dietary', allow: guests, input: dietaryEditSchema, run: editNeeds },
   {

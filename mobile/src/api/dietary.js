@@ -1,4 +1,5 @@
-import { stampAfter, withNewer } from '@concierge/rules/dietarySync';
+import { editAgain } from '@concierge/rules/dietaryEdits';
+import { reportOf, withNewer } from '@concierge/rules/dietarySync';
 import { useMutation } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { now } from '../services/clock';
@@ -38,29 +39,33 @@ export const queueEdit = ({ id, name }, edit) => outbox.add('dietary', { guestId
 export const queueSettlement = ({ id, name }, settlement) =>
   outbox.add('dietarySettlement', { guestId: id, name, settlement });
 
-/** The same differences, as an edit made now. */
-export function sendAgain({ id, payload, result }, person) {
-  const dietaryUpdatedAt = stampAfter(person ?? result ?? {}, now());
-  outbox.resend(id, payload.edit && { ...payload, edit: { ...payload.edit, dietaryUpdatedAt } });
+export function sendAgain({ id, payload }, person) {
+  outbox.resend(id, payload.edit && { ...payload, edit: editAgain(person, payload.edit, now()) });
 }
 
 /** Gives up an entry that awaits the guest, and takes what it reported off the kitchen's cards. */
 export async function leaveOut({ id, state, payload }, person) {
   if (state === 'unsettled' && person) {
-    const { dietary, dietaryNote } = payload.edit;
-    await queueSettlement(person, {
-      allergies: person.unconfirmed.allergies.filter(
-        (need) => dietary.includes(need) && !payload.edit.seen.dietary.includes(need),
-      ),
-      notes: person.unconfirmed.notes.filter((note) => note === dietaryNote),
-      keep: false,
-    });
+    await queueSettlement(person, { ...reportOf(person, payload.edit), keep: false });
   }
   outbox.withdraw(id);
 }
 
-export const useAddCompanion = () =>
+/** Adds a companion, or changes the one with this `id`. */
+export const useSaveCompanion = (id) =>
   useMutation({
-    mutationFn: async (companion) => (await api.post('/party', companion)).data,
-    onSuccess: () => refetch(meKey),
+    mutationFn: async (companion) =>
+      (await (id ? api.patch(`/party/${id}`, companion) : api.post('/party', companion))).data,
+    // A refusal may point to someone of whom this phone hasn't heard yet.
+    onSettled: (saved, error) => (saved || error.guestId) && refetch(meKey),
+  });
+
+export const useRemoveCompanion = (id) =>
+  useMutation({
+    mutationFn: () => api.delete(`/party/${id}`),
+    onSuccess() {
+      const unsent = outbox.entries().filter(({ payload }) => payload.guestId === id);
+      for (const entry of unsent) outbox.withdraw(entry.id);
+      refetch(meKey);
+    },
   });

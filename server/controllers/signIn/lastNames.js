@@ -56,3 +56,11 @@ export function matchesLastName(typed, lastName) {
   const given = wordsOf(typed).join('');
   return given !== '' && waysToGive(wordsOf(lastName)).some((way) => isSameName(given, way));
 }
+
+/** Whether two full names are one, however cased, spaced or accented, and whichever part leads. */
+export function isSameFullName(one, other) {
+  const whole = wordsOf(other).join('');
+  const words = wordsOf(one);
+  const startingAt = (index) => [...words.slice(index), ...words.slice(0, index)].join('');
+  return one === other || words.some((_, index) => isSameName(startingAt(index), whole));
+}

@@ -1,24 +1,67 @@
 import { randomUUID } from 'node:crypto';
 
-import { findParty } from '../../models/parties.js';
-import { findRow } from '../../models/rows.js';
-import { Created, once } from '../transaction.js';
+import { keepsCompanion } from '@concierge/rules/stay';
+
+import { findGuests } from '../../models/guests.js';
+import { findRow, updateRow } from '../../models/rows.js';
+import { forbidden, found, invalid } from '../../refusal.js';
+import { notifyParty } from '../notices.js';
+import { isSameFullName } from '../signIn/lastNames.js';
+import { Created, once, transaction } from '../transaction.js';
 import { presentGuest } from './guestRecord.js';
 import { updateStay } from './saveStays.js';
 
 const loadCompanion = async (tx, id) => presentGuest(await findRow(tx.db, 'guests', id), tx.actor);
 
+const loadParty = ({ db, actor }) => findGuests(db, { reservationId: actor.stay.id });
+
+const saveParty = (tx, guests) => updateStay(tx, { id: tx.actor.stay.id, guests });
+
+const unchanged = ({ id }) => ({ id });
+
+/** A second record of one person would have none of their allergies. "Mia" is Mia Müller too. */
+function refuseTwin(others, name) {
+  const twin = others.find(
+    (other) =>
+      isSameFullName(name, other.name) ||
+      isSameFullName(`${name} ${other.lastName}`, other.name) ||
+      isSameFullName(name, `${other.name} ${other.lastName}`),
+  );
+  if (twin) throw invalid('name', `${twin.name} is already on your stay`, { guestId: twin.id });
+}
+
+function requireOwnCompanion({ actor }, party, id) {
+  const companion = found(party.find((person) => person.id === id));
+  if (!keepsCompanion(actor, companion)) throw forbidden();
+  return { companion, others: party.filter((person) => person !== companion) };
+}
+
 /** Someone whose needs the party keeps. Only the desk can let them sign in. */
 export const addCompanion = once('party.add', {
   async work(tx, { name, isChild }) {
-    const reservationId = tx.actor.stay.id;
-    const party = await findParty(tx.db, { reservationId });
-    const companion = { id: randomUUID(), name, isChild, maySignIn: false };
-    await updateStay(tx, {
-      id: reservationId,
-      guests: [...party.map(({ id }) => ({ id })), companion],
-    });
-    return new Created(await loadCompanion(tx, companion.id));
+    const party = await loadParty(tx);
+    refuseTwin(party, name);
+    const id = randomUUID();
+    await saveParty(tx, [...party.map(unchanged), { id, name, isChild, maySignIn: false }]);
+    await updateRow(tx.db, 'guests', id, { addedBy: tx.actor.id });
+    return new Created(await loadCompanion(tx, id));
   },
   reload: loadCompanion,
+});
+
+export const editCompanion = transaction(async (tx, changes) => {
+  const party = await loadParty(tx);
+  const { companion, others } = requireOwnCompanion(tx, party, changes.id);
+  refuseTwin(others, changes.name);
+  await saveParty(tx, party.map(unchanged).with(party.indexOf(companion), changes));
+  return loadCompanion(tx, changes.id);
+});
+
+export const removeCompanion = transaction(async (tx, { id }) => {
+  const { companion, others } = requireOwnCompanion(tx, await loadParty(tx), id);
+  await saveParty(tx, others.map(unchanged));
+  await notifyParty(tx, companion.reservationId, {
+    kind: 'companion_removed',
+    details: { name: companion.name },
+  });
 });

@@ -2,7 +2,7 @@ import { dietaryFieldsOf } from '@concierge/rules/dietarySync';
 
 /** A guest's row as the API gives it. Others in the party don't see the contact details. */
 export function presentGuest(row, actor) {
-  const { id, reservationId, name, lastName, isChild, maySignIn, email, phone } = row;
+  const { id, reservationId, name, lastName, isChild, maySignIn, addedBy, email, phone } = row;
   const isCompanion = actor?.type === 'guest' && actor.id !== id;
   return {
     id,
@@ -11,6 +11,7 @@ export function presentGuest(row, actor) {
     lastName,
     isChild,
     maySignIn,
+    ...(addedBy && { addedBy }),
     ...(!isCompanion && { email, phone }),
     ...dietaryFieldsOf(row),
   };

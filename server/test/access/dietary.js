@@ -14,6 +14,18 @@ async function settlement(resort) {
   return { id: ids.mia, allergies: edit.dietary, keep: true };
 }
 
+async function annasCompanion(resort) {
+  const anna = await resort.as('anna');
+  const { body } = await anna.post('/party', { clientId: randomUUID(), name: 'Leo' }).expect(201);
+  return { id: body.id, name: 'Leon' };
+}
+
+const forAdder = (route) => ({
+  route,
+  allowed: ['owner'],
+  hidden: ['otherGuest'],
+  input: annasCompanion,
+});
 const forParty = (route, input) => ({
   route,
   allowed: ['owner', 'companion'],
@@ -24,6 +36,8 @@ const forStaff = (route, input) => ({ route, allowed: ['front', 'kitchen', 'admi
 
 export const rows = [
   { route: 'POST /party', allowed: GUESTS, input: { clientId: randomUUID(), name: 'Leo Müller' } },
+  forAdder('PATCH /party/:id'),
+  forAdder('DELETE /party/:id'),
   { route: 'PATCH /guest/dietary', allowed: GUESTS, input: edit },
   forParty('PATCH /party/:id/dietary', { ...edit, id: ids.mia }),
   forParty('POST /party/:id/dietary/settle', settlement),

@@ -6,8 +6,8 @@ import { useMe } from '../../api/me';
 import { Button, QueryState, RowGroup } from '../../components';
 import { NeedsSummary, OpenQuestions } from '../../components/dietary';
 import { usePerson, useStayEnded } from '../../stores/session';
-import { AddCompanionSheet } from './AddCompanionSheet';
 import { BadgedRow } from './BadgedRow';
+import { CompanionSheet } from './CompanionSheet';
 
 export function NeedsOfParty() {
   const { t } = useTranslation();
@@ -40,7 +40,7 @@ export function NeedsOfParty() {
               />
             )}
           </RowGroup>
-          {adding && <AddCompanionSheet onClose={() => setAdding(false)} />}
+          {adding && <CompanionSheet onClose={() => setAdding(false)} />}
         </>
       )}
     </QueryState>

@@ -1,4 +1,5 @@
 import { changesIn, changesNothing } from '@concierge/rules/dietarySync';
+import { keepsCompanion } from '@concierge/rules/stay';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { queueEdit, useParty } from '../../api/dietary';
@@ -13,24 +14,27 @@ import {
   toastError,
 } from '../../components';
 import { NotSentBadge, OpenQuestions } from '../../components/dietary';
-import { haptics } from '../../services/haptics';
 import { isOnline } from '../../stores/connection';
+import { usePerson } from '../../stores/session';
+import { CompanionActions } from './CompanionActions';
 import { NeedsFields, useNeedsForm } from './NeedsForm';
 
 function Editor({ person }) {
   const { t } = useTranslation();
   const { form, onEdit, markSaved } = useNeedsForm(person);
+  const guest = usePerson();
 
+  const leave = () => {
+    markSaved();
+    goBack('/profile');
+  };
   const save = onEdit(async (edit) => {
     try {
       if (!changesNothing(changesIn(edit))) {
         await queueEdit(person, edit);
-        if (isOnline()) toast(t('common.saved'));
-        else toast(t('dietary.savedOffline'), 'info');
+        if (!isOnline()) toast(t('dietary.keptOffline'), 'info');
       }
-      haptics.success();
-      markSaved();
-      goBack('/profile');
+      leave();
     } catch (error) {
       toastError(error);
     }
@@ -47,6 +51,7 @@ function Editor({ person }) {
       <OpenQuestions />
       {person.unsent && <NotSentBadge />}
       <NeedsFields form={form} />
+      {keepsCompanion(guest, person) && <CompanionActions person={person} onRemoved={leave} />}
     </Screen>
   );
 }
