@@ -8,6 +8,7 @@ import {
   otherEntryOf,
   sortNeeds,
 } from '@concierge/rules/dietary';
+import { COMMON_OTHER_ALLERGIES } from '@concierge/rules/otherAllergies';
 import { isTitle } from '@concierge/rules/titles';
 
 const firstWord = (name) => name.trim().split(/\s+/)[0];
@@ -26,10 +27,8 @@ export const namesOf = (people, party) =>
 export const foodName = (t, tag) => t(`dietary.foods.${foodOf(tag)}`);
 
 /** An entry of `otherAllergies`: a key in the reader's language, anything else as it was typed. */
-export function otherFoodName(t, entry) {
-  const names = t('dietary.otherFoods', { returnObjects: true });
-  return Object.keys(names).includes(entry) ? names[entry] : entry;
-}
+export const otherFoodName = (t, entry) =>
+  COMMON_OTHER_ALLERGIES.includes(entry) ? t(`dietary.otherFoods.${entry}`) : entry;
 
 /** For the middle of a sentence: "peanuts". */
 export const allergenOf = (t, need) =>

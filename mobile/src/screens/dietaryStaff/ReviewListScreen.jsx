@@ -56,15 +56,14 @@ export function ReviewListScreen() {
   function emptyFor(view) {
     if (lists[view].length > 0)
       return <EmptyState icon="magnify" title={t('dietary.review.noMatch')} />;
-    const say = (icon, words) => (
-      <EmptyState icon={icon} title={t(words)} message={t(`${words}Hint`)} />
+    const say = (icon, title, hint) => (
+      <EmptyState icon={icon} title={t(title)} message={t(hint)} />
     );
-    if (lists.all.length > 0) return say('check-circle-outline', 'dietary.review.done');
+    if (lists.all.length > 0)
+      return say('check-circle-outline', 'dietary.review.done', 'dietary.review.doneHint');
     const hasOutlets = menu.data && ownOutlets(menu.data, person).length > 0;
-    return say(
-      'silverware-fork-knife',
-      hasOutlets ? 'admin.review.noDishes' : 'admin.review.noOutlets',
-    );
+    const lack = hasOutlets ? 'noDishes' : 'noOutlets';
+    return say('silverware-fork-knife', `admin.review.${lack}`, `admin.review.${lack}Hint`);
   }
 
   return (
