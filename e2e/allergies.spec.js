@@ -1,6 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
+import { ALLERGENS } from '@concierge/rules/dietary';
 import { resortDate, shiftDate, toInstant } from '@concierge/rules/resortTime';
 
 import { createClient } from '../server/test/support/clients.js';
@@ -20,13 +21,14 @@ const MENU = [
   'Kitchen,Iced,Latte,40000',
   'Kitchen,Hot,Latte,40000',
 ];
+const ticked = (allergen) => ALLERGENS.map((each) => (each === allergen ? '✓' : '')).join();
 const TICKS = [
-  'Section,Dish,Peanuts,Fish,Milk,Sulphites',
-  'Mains,Gado-gado,✓,,,',
-  'Mains,Grilled snapper,,✓,,',
-  'Iced,Jus mangga,,,,✓',
-  'Iced,Latte,,,✓,',
-  'Hot,Latte,,,✓,',
+  `Section,Dish,${ALLERGENS.join().replaceAll('_', ' ')}`,
+  `Mains,Gado-gado,${ticked('peanuts')}`,
+  `Mains,Grilled snapper,${ticked('fish')}`,
+  `Iced,Jus mangga,${ticked('sulphites')}`,
+  `Iced,Latte,${ticked('milk')}`,
+  `Hot,Latte,${ticked('milk')}`,
 ];
 
 async function importMenu({ place }, rows) {

@@ -95,6 +95,20 @@ test('any other column that speaks of allergens counts', async (t) => {
   ]);
 });
 
+test('a dish named after an allergen is reviewed only when marked with it', async (t) => {
+  const { apply } = await kitchenOf(t);
+  const { unreviewed } = await apply([
+    'Outlet,Dish,Price,Allergens',
+    'Kitchen,Rujak with peanut sauce,50000,none',
+    'Kitchen,Udang goreng,90000,prawns',
+    'Kitchen,Coconut milk pudding,40000,none',
+  ]);
+  assert.deepEqual(
+    unreviewed.map(({ row, column, code }) => [row, column, code]),
+    [[2, 'Dish', 'unlisted']],
+  );
+});
+
 test('a matrix of all fourteen reviews a dish, with any usual mark', async (t) => {
   const { expectEach } = await kitchenOf(t);
   const each = (list, toMarks, expected) =>

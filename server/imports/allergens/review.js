@@ -61,7 +61,7 @@ function findGap(dish, unsettled, isRedescribed) {
 }
 
 /** A row that settles all fourteen replaces the dish's allergens. Any other only adds. */
-function applyStatements(statements, dish, description) {
+function applyStatements(statements, dish, { name, description }) {
   const stated = allOf(statements, 'tags');
   const settled = allOf(statements, 'settles');
   const unsettled = ALLERGENS.filter((food) => !settled.includes(food));
@@ -74,10 +74,12 @@ function applyStatements(statements, dish, description) {
   const isRedescribed =
     description.value && isReworded({ ...dish, description: description.value }, dish);
   const gap = findGap(dish, unsettled, isRedescribed);
-  // A description that the kitchen has reviewed the dish by is not held against it.
+  // Words that the kitchen has reviewed the dish by are not held against it.
   const restsOnFile = !dish.allergensReviewed || isRedescribed || dish.tags.some(isReplaced);
-  const hints = !gap && restsOnFile ? allergensNamedIn(description.value ?? '') : [];
-  const doubt = findDoubt([...statements, statement({ hints, source: description })], tags, dish);
+  const hinted = (!gap && restsOnFile ? [name, description] : []).map((source) =>
+    statement({ hints: allergensNamedIn(source.value ?? ''), source }),
+  );
+  const doubt = findDoubt([...statements, ...hinted], tags, dish);
 
   return {
     tags: doubt
@@ -114,10 +116,11 @@ export function allergenReader(columns, records) {
   }
 
   const fields = [...Object.keys(CELL_READERS), 'ticks'];
+  const sourceOf = (record, field) => ({ column: headingsOf(field)[0], value: record[field] });
   return (record, dish) =>
     applyStatements(
       fields.flatMap((field) => statementsUnder(field, record[field])),
       dish,
-      { column: headingsOf('description')[0], value: record.description },
+      { name: sourceOf(record, 'name'), description: sourceOf(record, 'description') },
     );
 }
