@@ -54,7 +54,8 @@ export function tagName(t, tag) {
   return t(isTrace(tag) ? 'dietary.mayContain' : 'dietary.contains', { food });
 }
 
-export const quoted = (text) => `“${text}”`;
+/** A zero-width space lets "kiwi,papaya,mango" wrap between its foods, and not inside one. */
+export const quoted = (text) => `“${text.replace(/[,;:/+&](?=[a-z])/gi, '$&\u200b')}”`;
 
 export const reportList = (t, { allergies, notes }) =>
   [needList(t, allergies), ...notes.map(quoted)].filter(Boolean).join(', ');

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Stack, Text } from '../../components';
 import { CardBox, LineFlags } from '../../components/dietary';
+import { quoted } from '../../components/dietary/words';
 import { spacing } from '../../theme';
 import { voidReasonLabel } from '../menu/wording';
 
@@ -32,7 +33,7 @@ export function TicketLine({ line, party }) {
       {line.note ? (
         <CardBox tone="warning" style={styles.note}>
           <Text variant="smallStrong" color="amber">
-            “{line.note}”
+            {quoted(line.note)}
           </Text>
         </CardBox>
       ) : null}
