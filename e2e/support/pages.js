@@ -18,9 +18,16 @@ async function signedInState(resort, who) {
   };
 }
 
-/** A page in a browser context of its own. Whatever should fail the test is added to `faults`. */
+/** The first frame is the hello, and every event after it reaches the page. */
+const helloHeardBy = (page) =>
+  new Promise((resolve) => page.on('websocket', (socket) => socket.once('framereceived', resolve)));
+
+/**
+ * A page in a browser context of its own. Whatever should fail the test is added to `faults`.
+ * `untilLive` waits for its socket.
+ */
 export async function openPage({ browser, resort, faults }, who, options = {}) {
-  const { path = '/', size = 'phone', language = 'en', ...contextOptions } = options;
+  const { path = '/', size = 'phone', language = 'en', untilLive, ...contextOptions } = options;
   const context = await browser.newContext({
     viewport: SIZES[size],
     locale: language,
@@ -47,6 +54,15 @@ export async function openPage({ browser, resort, faults }, who, options = {}) {
   page.on('request', (request) => {
     if (request.url() === `${resort.url}/diagnostics`) faults.push(`Crash: ${request.postData()}`);
   });
-  await page.goto(`${resort.url}/app${path}`);
+  await Promise.all([untilLive && helloHeardBy(page), page.goto(`${resort.url}/app${path}`)]);
   return page;
 }
+
+/** The text that the app has saved under `key` in the page's browser, or null. */
+export const keptOn = (page, key) =>
+  page.evaluate(async (name) => {
+    const resultOf = (request) =>
+      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const database = await resultOf(indexedDB.open('keyval-store'));
+    return (await resultOf(database.transaction('keyval').objectStore('keyval').get(name))) ?? null;
+  }, key);

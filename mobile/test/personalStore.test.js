@@ -1,4 +1,6 @@
+import { storage } from '../src/services/storage';
 import { draftText, setDraftText } from '../src/stores/drafts';
+import { createPersonalStore } from '../src/stores/personalStore';
 import { endSession, startSession } from '../src/stores/session';
 
 const signIn = (id) => startSession({ token: `token of ${id}`, guest: { id, name: id } });
@@ -11,4 +13,37 @@ test('what a late step writes after its session has ended never reaches the next
 
   await signIn('jonas');
   expect(draftText('message.front')).toBe('');
+});
+
+describe('a store whose format has changed twice', () => {
+  const useTray = createPersonalStore('tray', () => ({ drinks: [] }), [
+    ({ drink }) => ({ names: [drink] }),
+    ({ names }) => ({ drinks: names.map((name) => ({ name })) }),
+  ]);
+  const savedTray = async (id) => JSON.parse(await storage.getItem(`person.${id}.stores`)).tray;
+
+  async function signInWith(id, tray) {
+    await endSession({ wipe: false });
+    await storage.setItem(`person.${id}.stores`, JSON.stringify({ tray: JSON.stringify(tray) }));
+    await signIn(id);
+  }
+
+  test.each([
+    { version: 0, state: { drink: 'tea' } },
+    { version: 1, state: { names: ['tea'] } },
+    { version: 2, state: { drinks: [{ name: 'tea' }] } },
+  ])('opens what version $version saved', async (tray) => {
+    await signInWith('ren', tray);
+    expect(useTray.getState()).toEqual({ drinks: [{ name: 'tea' }] });
+  });
+
+  test('leaves what a newer app saved untouched', async () => {
+    const newer = { version: 3, state: { drinks: 'tea' } };
+    await signInWith('mia', newer);
+    expect(useTray.getState()).toEqual({ drinks: [] });
+
+    useTray.setState({ drinks: [{ name: 'coffee' }] });
+    await endSession({ wipe: false });
+    expect(JSON.parse(await savedTray('mia'))).toEqual(newer);
+  });
 });

@@ -5,7 +5,7 @@ import { currentToken, endSession } from '../stores/session';
 import { api } from './client';
 
 export async function signOut() {
-  const count = outbox.entries().length;
+  const count = outbox.unsentCount();
   if (count > 0) {
     const discard = await confirm({
       title: i18n.t('common.signOut.unsentTitle', { count }),

@@ -1,34 +1,48 @@
 import { createStore } from 'zustand/vanilla';
+import { savedFormat } from './savedFormat.js';
 import { createTurns } from './turns.js';
 
-const FORMAT_VERSION = 1;
-
-const toText = (entries) => JSON.stringify({ version: FORMAT_VERSION, entries });
-
-function fromText(text) {
-  const saved = JSON.parse(text);
-  return saved?.version === FORMAT_VERSION ? saved.entries : [];
-}
+/** Each takes the saved entries and returns the next version's. A new kind needs one too. */
+const MIGRATIONS = [];
 
 /**
  * One person's unsent entries, oldest first. A browser's tabs share them, so each change is a
  * function of the entries, and is applied to what storage holds at that moment.
  */
-export function createOutboxQueue({ storage, key }) {
-  const store = createStore(() => ({ entries: [], saveFailed: false }));
+export function createOutboxQueue({ storage, key, migrations = MIGRATIONS }) {
+  const format = savedFormat({ firstVersion: 1, migrations });
+  const store = createStore(() => ({ entries: [], saveFailed: false, keptForNewerApp: 0 }));
   const entries = () => store.getState().entries;
   const inTurn = createTurns();
   // What storage refused. The entries still go out from memory, and the next change tries again.
   let unsaved = [];
+  let keptForNewerApp = 0;
+
+  const toText = (list) => JSON.stringify({ version: format.version, entries: list });
+
+  function fromText(text) {
+    const saved = JSON.parse(text);
+    const list = saved ? format.upgrade(saved.entries, saved.version) : [];
+    keptForNewerApp = list ? 0 : saved.entries.length;
+    return list ?? [];
+  }
 
   const withUnsaved = (text) => unsaved.reduce((result, change) => change(result), fromText(text));
   const show = (list) =>
-    store.setState({ entries: list, saveFailed: unsaved.length > 0 && list.length > 0 });
+    store.setState({
+      entries: list,
+      saveFailed: unsaved.length > 0 && list.length > 0,
+      keptForNewerApp,
+    });
 
   async function apply(change) {
     let before = entries();
     try {
-      await storage.update(key, (text) => toText(change((before = withUnsaved(text)))));
+      await storage.update(key, (text) => {
+        before = withUnsaved(text);
+        if (keptForNewerApp > 0) throw new Error('What a newer app queued is kept for it');
+        return toText(change(before));
+      });
       unsaved = [];
     } catch {
       unsaved.push(change);

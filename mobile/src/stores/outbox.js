@@ -7,7 +7,7 @@ import { storage } from '../services/storage';
 import { isKnownOnline } from './connection';
 import { hasStayEnded, personalKey } from './session';
 
-const EMPTY = { entries: [], saveFailed: false };
+const EMPTY = { entries: [], saveFailed: false, keptForNewerApp: 0 };
 
 /** Mirrors the signed-in person's outbox. Each person gets a new one, so nothing carries over. */
 const useOutbox = create(() => EMPTY);
@@ -41,6 +41,7 @@ export const outbox = {
   resend: (id, payload) => current.sender.resend(id, payload),
   wake: () => current?.sender.wake(),
   entries: () => useOutbox.getState().entries,
+  unsentCount: () => outbox.entries().length + useOutbox.getState().keptForNewerApp,
 };
 
 export const useOutboxEntries = (...kinds) =>

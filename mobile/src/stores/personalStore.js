@@ -1,10 +1,13 @@
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { savedFormat } from '../services/savedFormat';
 import { storage } from '../services/storage';
 import { onSessionChange, personalKey } from './session';
 
 const stores = new Map();
 let shelf = null;
+
+const versionOf = (text) => (text ? JSON.parse(text).version : 0);
 
 /** All of one person's stores, as texts by name under one key, which a browser's tabs share. */
 function createShelf(key) {
@@ -21,7 +24,11 @@ function createShelf(key) {
 
   // Only what this tab changed is written, so that another tab's stores stay as it left them.
   async function save(name, text) {
-    await storage.update(key, (saved) => JSON.stringify({ ...JSON.parse(saved), [name]: text }));
+    await storage.update(key, (savedText) => {
+      const saved = JSON.parse(savedText);
+      if (versionOf(saved?.[name]) > versionOf(text)) throw new Error('Kept for a newer app');
+      return JSON.stringify({ ...saved, [name]: text });
+    });
     if (unsaved[name] === text) delete unsaved[name];
   }
 
@@ -65,10 +72,15 @@ const personalStorage = createJSONStorage(() => ({
   setItem: (name, text) => shelf?.set(name, text),
 }));
 
-/** A zustand store that is saved for whoever is signed in, and is empty for the next person. */
-export function createPersonalStore(name, initializer) {
+/**
+ * A zustand store that is saved for whoever is signed in, and is empty for the next person.
+ * Each of `migrations` takes the saved state and returns the next version's.
+ */
+export function createPersonalStore(name, initializer, migrations = []) {
+  const { version, upgrade } = savedFormat({ firstVersion: 0, migrations });
   // Not merged with this tab's state, which would bring back what another tab has removed.
   const merge = (saved) => ({ ...initializer(), ...saved });
-  stores.set(name, create(persist(initializer, { name, storage: personalStorage, merge })));
+  const options = { name, storage: personalStorage, merge, version, migrate: upgrade };
+  stores.set(name, create(persist(initializer, options)));
   return stores.get(name);
 }
