@@ -10,12 +10,10 @@ test('a reply raises a notification that opens its thread, unless they are off',
   const resort = await startResort();
   const hello = await write(resort, 'anna', 'Hello');
   const savedToken = async () => (await findRow(resort.db, 'guests', ids.anna)).pushToken;
-  const anna = await resort.open('anna', { path: '/profile' });
+  const anna = await resort.open('anna', { path: '/profile', untilLive: true });
   await expect.poll(savedToken).toMatch(/^local:/);
-  await expect(async () => {
-    await reply(resort, hello, 'Your boat is here');
-    await expect(anna.getByRole('alert')).toContainText('Your boat is here', { timeout: 1000 });
-  }).toPass();
+  await reply(resort, hello, 'Your boat is here');
+  await expect(anna.getByRole('alert')).toContainText('Your boat is here');
   await look(anna, 'notification');
 
   await anna.getByRole('button', { name: /Your boat is here/ }).click();
