@@ -8,7 +8,7 @@ import { spots } from '../imports/kinds/spots.js';
 import { planAndSave, summarise } from '../imports/planAndSave.js';
 import { checkLayout, readRecords } from '../imports/records.js';
 import { readSheet } from '../imports/sheet.js';
-import { Refusal } from '../refusal.js';
+import { invalid, Refusal } from '../refusal.js';
 
 // A kind has `fields`, a `template`, and `plan`, which gives the `{steps, save}` to write, in order.
 // The last are the file's own rows; any before them are what those need, such as new outlets.
@@ -17,6 +17,12 @@ export const IMPORT_KINDS = Object.keys(KINDS);
 
 async function readTable(ctx, kind, { bytes, columns: chosen, dates: asked }) {
   const { fields, dateFields = [] } = kind;
+  // A misspelt field would leave its column unread, and that may be the allergens.
+  if (chosen?.some((field) => field && !Object.hasOwn(fields, field)))
+    throw invalid(
+      'columns',
+      `Leave a column blank, or name one of: ${Object.keys(fields).join(', ')}`,
+    );
   const sheet = await readSheet(bytes, kind, chosen);
   const { headerRow, columns, rows } = sheet;
   const findings = new Findings(columns);

@@ -77,7 +77,7 @@ export const routes = [
   {
     route: 'GET /staff/spot-tags',
     allow: admins,
-    input: z.object({ area: z.string().optional(), id: id.optional() }),
+    input: z.object({ area: z.string().max(120).optional(), id: id.optional() }),
     run: listSpotTags,
   },
   {

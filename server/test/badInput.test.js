@@ -1,4 +1,5 @@
-// Takes each route's good input from the access table, and spoils it in seeded ways.
+// Takes each route's good input from the access table, and spoils it one field at a time: first with
+// values that are surely wrong, then with seeded ones that may or may not be.
 
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
@@ -17,13 +18,29 @@ const SERVER_FAULTS = ['server_error', 'unavailable', 'storage_full'];
 // A refused sign-in is counted, and a session notes its use.
 const BOOKKEEPING = ['attempts', 'sessions', 'write_counts'];
 
+const TOO_LONG = 'x'.repeat(10_000);
 const AWKWARD = [
   ...[undefined, null, true, [], {}, [null], [[]], { toString: 1 }],
   ...[0, -1, 0.5, 2 ** 31, Number.MAX_SAFE_INTEGER, 1e308],
-  ...['', ' ', '\0', '%', "'; --", '__proto__', 'constructor', '🏝️'.repeat(900), 'x'.repeat(5000)],
+  ...['', ' ', '\0', '%', "'; --", '__proto__', 'constructor', '🏝️'.repeat(900), TOO_LONG],
   ...['2027-02-30', '0000-01-01', '9999-12-31', '1970-01-01', '9999-12-31T23:59:59-14:00', '24:00'],
   ...[ids.nothing, ids.anna, ids.ren, ids.villa7, ids.kitchen, ids.coconut, ids.massage],
 ];
+
+/** By the type of the good value, which an optional field may lack. */
+const SURELY_WRONG = {
+  string: [[[]], TOO_LONG],
+  number: [[[]], 'many', -1, 0.5, 1e308],
+  boolean: [[[]], 'perhaps'],
+  object: [7, 'all'],
+  undefined: [[[]], TOO_LONG],
+};
+
+const schemaOf = (row) => routes.find(({ route }) => route === row.route).input;
+
+/** An address or a form can carry only text. */
+const isText = (row, name) =>
+  row.attach || row.route.startsWith('GET') || row.route.includes(`:${name}`);
 
 function pathsIn(value) {
   if (typeof value !== 'object' || value === null) return [];
@@ -40,53 +57,95 @@ function replaced(value, [key, ...rest], replacement) {
   });
 }
 
-function spoiledInputs(good, { route, fields }) {
-  const paths = [...pathsIn(good), ...fields.map((field) => [field])];
-  if (paths.length === 0) return [];
+/** The fields that the route's schema knows, optional ones included. Others are ignored. */
+function pathsFor(row, good) {
+  const known = Object.keys(schemaOf(row).shape ?? good);
+  // An `id` comes from the path and a `file` from the upload, so no other is read.
+  const optional = known.filter((field) => !(field in good) && !['id', 'file'].includes(field));
+  return [
+    ...pathsIn(good).filter(([field]) => known.includes(field)),
+    ...optional.map((field) => [field]),
+  ];
+}
+
+function wrongInputs(row, good) {
+  return pathsFor(row, good).flatMap((path) => {
+    const type = typeof path.reduce((value, key) => value[key], good);
+    // Sent as text, a list is just another word.
+    const values = SURELY_WRONG[type].filter(
+      (value) => !(isText(row, path[0]) && Array.isArray(value)),
+    );
+    return values.map((value) => replaced(good, path, value));
+  });
+}
+
+function awkwardInputs(row, good) {
+  const paths = pathsFor(row, good);
   const bad = fc.oneof(
     { arbitrary: fc.constantFrom(...AWKWARD), weight: 3 },
     fc.jsonValue({ maxDepth: 2 }),
   );
   const samples = fc.sample(fc.noBias(fc.tuple(fc.constantFrom(...paths), bad)), {
-    seed: SEED + route.length,
+    seed: SEED + row.route.length,
     numRuns: TRIES_PER_ROUTE,
   });
   return samples.map(([path, value]) => replaced(good, path, value));
 }
 
-/** The names that a route's schema knows, so that optional ones are spoiled too. */
-const fieldsOf = (row) =>
-  Object.keys(routes.find(({ route }) => route === row.route).input?.shape ?? {});
-
-/** An address or a form can carry only text. */
 function asSent(row, input) {
-  const isText = (name) =>
-    row.attach || row.route.startsWith('GET') || row.route.includes(`:${name}`);
   const toText = (value) => (typeof value === 'string' ? value : String(JSON.stringify(value)));
   return Object.fromEntries(
-    Object.entries(input).map(([name, value]) => [name, isText(name) ? toText(value) : value]),
+    Object.entries(input).map(([name, value]) => [name, isText(row, name) ? toText(value) : value]),
   );
 }
 
-for (const row of rows) {
-  test(`bad input to ${row.route} is refused and changes nothing`, () =>
+/** Sends inputs as the row's first caller. None may fault the server, and a refusal changes nothing. */
+async function prepare(resort, row) {
+  const [caller] = row.allowed;
+  const client = await clientFor(resort, caller);
+  const given =
+    typeof row.input === 'function' ? await row.input(resort, { caller, client }) : row.input;
+  const call = row.route.startsWith('WS') ? overSocket : overHttp;
+  let before = await dumpTables(resort.db, BOOKKEEPING);
+
+  async function send(input) {
+    const { outcome, text } = await call(client, row, asSent(row, input));
+    const shown = JSON.stringify(input).replaceAll(TOO_LONG, 'x…').slice(0, 400);
+    const story = `${shown} gave ${text.slice(0, 200)}`;
+    assert.ok(outcome && !SERVER_FAULTS.includes(outcome), story);
+
+    const after = await dumpTables(resort.db, BOOKKEEPING);
+    if (outcome !== 'allowed') assert.deepEqual(after, before, story);
+    before = after;
+    return { outcome, story };
+  }
+  return { good: given ?? {}, send };
+}
+
+// A route without a schema is given no input, and photos.test.js tries bad files.
+const takesFields = (row) => schemaOf(row) && (row.input || !row.attach);
+
+for (const row of rows.filter(takesFields)) {
+  test(`${row.route} refuses wrong input, and changes nothing`, () =>
     onFreshResort(row, async (resort) => {
-      const [caller] = row.allowed;
-      const client = await clientFor(resort, caller);
-      const good =
-        typeof row.input === 'function' ? await row.input(resort, { caller, client }) : row.input;
-      const send = row.route.startsWith('WS') ? overSocket : overHttp;
+      const { good, send } = await prepare(resort, row);
 
-      let before = await dumpTables(resort.db, BOOKKEEPING);
-      for (const input of spoiledInputs(good ?? {}, { route: row.route, fields: fieldsOf(row) })) {
-        const { outcome, text } = await send(client, row, asSent(row, input));
-        const story = `${JSON.stringify(input).slice(0, 400)} gave ${text.slice(0, 200)}`;
-        assert.ok(outcome && !SERVER_FAULTS.includes(outcome), story);
-
-        const after = await dumpTables(resort.db, BOOKKEEPING);
-        if (outcome !== 'allowed') assert.deepEqual(after, before, story);
-        before = after;
+      const wrong = wrongInputs(row, good);
+      assert.notEqual(wrong.length, 0);
+      const accepted = [];
+      for (const input of wrong) {
+        const { outcome, story } = await send(input);
+        if (outcome === 'allowed') accepted.push(story);
       }
-      await resort.nobody.get('/health').expect(200);
+      assert.deepEqual(accepted, []);
+      // Or they might all have been refused for some other reason.
+      const { outcome, story } = await send(good);
+      assert.equal(outcome, 'allowed', story);
+    }));
+
+  test(`${row.route} meets awkward input without a fault or a half-made change`, () =>
+    onFreshResort(row, async (resort) => {
+      const { good, send } = await prepare(resort, row);
+      for (const input of awkwardInputs(row, good)) await send(input);
     }));
 }
