@@ -27,17 +27,23 @@ const testsIn = (folder) =>
     .filter((file) => file.endsWith('.test.js'))
     .map((file) => join(folder, file));
 
-installPackages();
-await installChromium();
-buildWebApp();
+const testRulesAndServer = () =>
+  step('The rules and the server.', [
+    'node',
+    '--test',
+    '--test-reporter=spec',
+    '--disable-warning=MODULE_TYPELESS_PACKAGE_JSON',
+    ...testsIn('rules/test'),
+    ...testsIn('server/test'),
+  ]);
 
-step('The rules and the server.', [
-  'node',
-  '--test',
-  '--test-reporter=spec',
-  '--disable-warning=MODULE_TYPELESS_PACKAGE_JSON',
-  ...testsIn('rules/test'),
-  ...testsIn('server/test'),
-]);
-step('The app, as iOS and as Android.', ['npm', 'test', '--workspace', 'mobile']);
-step('The app in Chromium.', ['npx', 'playwright', 'test']);
+installPackages();
+if (process.argv.includes('--server')) {
+  testRulesAndServer();
+} else {
+  await installChromium();
+  buildWebApp();
+  testRulesAndServer();
+  step('The app, as iOS and as Android.', ['npm', 'test', '--workspace', 'mobile']);
+  step('The app in Chromium.', ['npx', 'playwright', 'test']);
+}
