@@ -23,7 +23,10 @@ export default defineConfig([
     extends: [expo],
     rules: { 'import/no-unresolved': 'off', 'import/namespace': 'off' },
   },
-  { ignores: ['mobile/{app,src}/**', 'rules/*.js'], languageOptions: { globals: globals.node } },
+  {
+    ignores: ['mobile/{app,src}/**', 'rules/**/*.js', '!rules/test/**'],
+    languageOptions: { globals: globals.node },
+  },
   { files: ['e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
   {
     files: ['mobile/**/test/**/*.{js,jsx}', 'mobile/**/*.test.{js,jsx}'],
@@ -37,7 +40,7 @@ export default defineConfig([
     },
   },
 
-  layer(['rules/**'], '^(?!zod$|\\./)', 'Rules import only zod and each other.'),
+  layer(['rules/**'], '^(?!zod$|\\.)|/(server|mobile)/', 'Rules import only zod and each other.'),
   layer(
     ['server/models/**'],
     '/(routes|controllers|middleware|realtime|cli)/',
@@ -61,7 +64,7 @@ export default defineConfig([
   ),
 
   {
-    files: ['mobile/{app,src}/**/*.{js,jsx}', 'rules/*.js'],
+    files: ['mobile/{app,src}/**/*.{js,jsx}', 'rules/**/*.js'],
     ignores: TESTS,
     rules: {
       'no-restricted-properties': [

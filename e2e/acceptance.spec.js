@@ -16,8 +16,8 @@ import {
   test,
   tick,
 } from './support/index.js';
-import { bubbles, storedBodies, type } from './support/messaging.js';
-import { fillCart, kitchenCard, openBoard, ordersOf, placeCart } from './support/ordering.js';
+import { bubbles, storedBodies, type } from './support/messages.js';
+import { fillCart, kitchenCard, openBoard, ordersOf, placeCart } from './support/orders.js';
 import { NOT_RECOGNISED, enterCode, openScanner } from './support/scanner.js';
 import { NO_STAY, signIn } from './support/signIn.js';
 

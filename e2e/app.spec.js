@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createServer, request } from 'node:http';
-import { MOST_QTY } from '@concierge/rules/orderSchemas';
+import { MOST_QTY } from '@concierge/rules/orders/schemas';
 import { sampleResort } from '../server/test/support/sampleResort.js';
 import {
   button,

@@ -3,7 +3,7 @@ import { MINUTE, toInstant } from '@concierge/rules/resortTime';
 import { advanceTo, fetchBoard, line, placeOrder } from '../server/test/support/orders.js';
 import { ids } from '../server/test/support/sampleResort.js';
 import { button, expect, look, shown, tab, test, tick } from './support/index.js';
-import { kitchenCard, openBoard } from './support/ordering.js';
+import { kitchenCard, openBoard } from './support/orders.js';
 
 async function addNeed(page, person, need) {
   await button(page, new RegExp(`^${person}`)).click();

@@ -4,7 +4,7 @@ import { spaResort } from '../server/test/support/spaResort.js';
 import { confirmButton } from './support/bookings.js';
 import { button, buttonWith, expect, field, heading, shown, test } from './support/index.js';
 import { reachAndPress, reachAndType } from './support/keyboard.js';
-import { ordersOf } from './support/ordering.js';
+import { ordersOf } from './support/orders.js';
 import { NOT_RECOGNISED } from './support/scanner.js';
 
 const radio = (page, name) => page.getByRole('radio', { name });

@@ -10,7 +10,7 @@ import {
   tab,
   test,
 } from './support/index.js';
-import { changeDish, fillCart } from './support/ordering.js';
+import { changeDish, fillCart } from './support/orders.js';
 
 const dishRow = (page, name) => buttonWith(page, new RegExp(`^${name}`));
 

@@ -2,7 +2,7 @@ import { findRow } from '../server/models/rows.js';
 import { ids } from '../server/test/support/sampleResort.js';
 import { book, spaResort } from '../server/test/support/spaResort.js';
 import { button, buttonWith, expect, look, shown, test } from './support/index.js';
-import { bubbles, post, reply, type, write } from './support/messaging.js';
+import { bubbles, post, reply, type, write } from './support/messages.js';
 
 test('a reply raises a notification that opens its thread, unless they are off', async ({
   startResort,

@@ -4,7 +4,7 @@ import { resortDate, shiftDate } from '@concierge/rules/resortTime';
 
 import { buttonWith, choose, expect, field, look, press, shown } from './support/index.js';
 import { PASSWORD, signInStaff, test } from './support/newResort.js';
-import { fillCart, placeCart } from './support/ordering.js';
+import { fillCart, placeCart } from './support/orders.js';
 
 const today = resortDate(Date.now(), '+08:00');
 

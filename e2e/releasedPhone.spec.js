@@ -6,7 +6,7 @@ import { MINUTE } from '@concierge/rules/resortTime';
 
 import { at, ids, sampleResort, START } from '../server/test/support/sampleResort.js';
 import { expect, test } from './support/index.js';
-import { ordersOf, placeCart } from './support/ordering.js';
+import { ordersOf, placeCart } from './support/orders.js';
 import { keptOn } from './support/pages.js';
 
 const phone = JSON.parse(readFileSync(new URL('fixtures/phone-1.1.0.json', import.meta.url)));

@@ -2,7 +2,7 @@ import { MINUTE } from '@concierge/rules/resortTime';
 
 import { ids } from '../server/test/support/sampleResort.js';
 import { button, expect, look, test } from './support/index.js';
-import { attach, bubbles, post, reply, sidewaysPhoto, write } from './support/messaging.js';
+import { attach, bubbles, post, reply, sidewaysPhoto, write } from './support/messages.js';
 
 test('a special request reaches the inbox and the thread, and the guest follows it', async ({
   startResort,

@@ -7,7 +7,7 @@ import { demoResort } from '../server/demo/resort.js';
 import { staffId } from '../server/demo/staff.js';
 import { at, PASSWORD, START } from '../server/test/support/sampleResort.js';
 import { buttonWith, expect, look, press, shown, test } from './support/index.js';
-import { post, write } from './support/messaging.js';
+import { post, write } from './support/messages.js';
 
 const guestId = (name) => demoId('guest', name);
 const lucia = guestId('Lucía Núñez García');

@@ -3,7 +3,7 @@ import { DAY } from '@concierge/rules/resortTime';
 import { startMailServer } from '../server/test/support/mailServer.js';
 import { day, ids, PASSWORD, sampleResort } from '../server/test/support/sampleResort.js';
 import { expect, field, look, press, test } from './support/index.js';
-import { composer, storedBodies, type } from './support/messaging.js';
+import { composer, storedBodies, type } from './support/messages.js';
 import { NO_STAY, savedOn, signIn } from './support/signIn.js';
 
 const greeting = (page, name) => page.getByRole('heading', { name: new RegExp(`, ${name}$`) });

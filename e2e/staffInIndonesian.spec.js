@@ -2,7 +2,7 @@ import { line, placeOrder, toSpot } from '../server/test/support/orders.js';
 import { uploadSample } from '../server/test/support/pictures.js';
 import { ids } from '../server/test/support/sampleResort.js';
 import { buttonWith, expect, shown, test } from './support/index.js';
-import { bubbles, post } from './support/messaging.js';
+import { bubbles, post } from './support/messages.js';
 
 test('words that the server writes in English are read in Indonesian', async ({ startResort }) => {
   const resort = await startResort();

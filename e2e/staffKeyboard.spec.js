@@ -3,8 +3,8 @@ import { ids } from '../server/test/support/sampleResort.js';
 import { book, spaResort } from '../server/test/support/spaResort.js';
 import { button, buttonWith, expect, field, shown, test } from './support/index.js';
 import { reach, reachAndPress, reachAndType } from './support/keyboard.js';
-import { composer, post, storedBodies } from './support/messaging.js';
-import { openBoard } from './support/ordering.js';
+import { composer, post, storedBodies } from './support/messages.js';
+import { openBoard } from './support/orders.js';
 
 const card = (page, name) => page.getByRole('group', { name });
 

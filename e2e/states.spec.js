@@ -12,7 +12,7 @@ import {
   shown,
   test,
 } from './support/index.js';
-import { post, write } from './support/messaging.js';
+import { post, write } from './support/messages.js';
 import { checkWaitingRoutes, openWithSlowApi, SERVER_ERROR } from './support/slowApi.js';
 
 const STAY = `/staff/desk/${ids.mullerStay}`;

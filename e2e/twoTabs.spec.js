@@ -1,7 +1,7 @@
 // A tag or a welcome card scanned with the phone's own camera opens a second tab.
 import { buttonWith, expect, field, heading, press, shown, test } from './support/index.js';
-import { bubbles, composer, storedBodies, type } from './support/messaging.js';
-import { fillCart, ordersOf, placeCart } from './support/ordering.js';
+import { bubbles, composer, storedBodies, type } from './support/messages.js';
+import { fillCart, ordersOf, placeCart } from './support/orders.js';
 import { signIn } from './support/signIn.js';
 
 /** Anna's two tabs, without the locks that a browser withholds over plain HTTP. */

@@ -1,5 +1,5 @@
+import { checkOutTime } from './guests/stay.js';
 import { HOUR, MINUTE, resortDate, resortMoment } from './resortTime.js';
-import { checkOutTime } from './stay.js';
 
 export const NOTICE_NEEDED = 60 * MINUTE;
 export const DAYS_ON_OFFER = 14;

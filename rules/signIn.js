@@ -44,6 +44,6 @@ const filledIn = typed.trim().min(1);
 export const signInForms = {
   code: z.object({ code: filledIn, lastName: filledIn }),
   email: z.object({ email }),
-  otp: z.object({ otp: z.string().length(EMAIL_CODE.digits, 'identity.email.sixDigits') }),
+  otp: z.object({ otp: z.string().length(EMAIL_CODE.digits, 'signIn.email.sixDigits') }),
   staff: z.object({ username: filledIn, password: typed.min(1) }),
 };

@@ -23,8 +23,8 @@ async function installChromium() {
 }
 
 const testsIn = (folder) =>
-  readdirSync(join(root, folder))
-    .filter((file) => file.endsWith('.test.js'))
+  readdirSync(join(root, folder), { recursive: true })
+    .filter((file) => file.endsWith('.test.js') && !file.startsWith('postgres'))
     .map((file) => join(folder, file));
 
 const testRulesAndServer = () =>

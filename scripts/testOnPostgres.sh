@@ -39,7 +39,7 @@ if [ $# -gt 0 ]; then
   run_tests "$@"
 else
   echo '▸ The server suite on PostgreSQL.'
-  run_tests server/test/*.test.js
+  run_tests $(find server/test -name '*.test.js' -not -path '*/postgres/*')
   # Apart, since it restarts the cluster.
   echo '▸ Two servers on one database.'
   run_tests server/test/postgres/*.test.js

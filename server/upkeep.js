@@ -1,8 +1,8 @@
 import { HOUR, MINUTE } from '@concierge/rules/resortTime';
 
-import { backUpDaily } from './controllers/resort/backups.js';
-import { prune } from './controllers/resort/prune.js';
-import { withResort } from './controllers/resort/resort.js';
+import { backUpDaily } from './controllers/operations/backups.js';
+import { prune } from './controllers/operations/prune.js';
+import { withResort } from './controllers/resort.js';
 import { handOverVillas } from './controllers/villas/handOver.js';
 
 const CHORES = [

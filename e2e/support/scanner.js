@@ -1,5 +1,5 @@
 import { buttonWith } from './index.js';
-import { fillCart } from './ordering.js';
+import { fillCart } from './orders.js';
 
 export const NOT_RECOGNISED = 'Tag not recognised – enter code or deliver to villa';
 

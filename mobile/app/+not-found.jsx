@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../src/screens/root/NotFoundScreen';
+export { NotFoundScreen as default } from '../src/screens/NotFoundScreen';

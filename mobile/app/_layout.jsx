@@ -1,5 +1,5 @@
 import '../src/locales';
 import '../src/split/signedInCode';
 
-export { RootLayout as default } from '../src/screens/root/RootLayout';
-export { CrashScreen as ErrorBoundary } from '../src/screens/root/CrashScreen';
+export { RootLayout as default } from '../src/screens/shell/RootLayout';
+export { CrashScreen as ErrorBoundary } from '../src/screens/shell/CrashScreen';

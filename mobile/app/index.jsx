@@ -1,1 +1,1 @@
-export { StartScreen as default } from '../src/screens/root/StartScreen';
+export { StartScreen as default } from '../src/screens/shell/StartScreen';

@@ -1,1 +1,1 @@
-export { CardLinkScreen as default } from '../src/screens/identity/CardLinkScreen';
+export { CardLinkScreen as default } from '../src/screens/signIn/CardLinkScreen';

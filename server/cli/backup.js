@@ -1,4 +1,4 @@
-import { backUp, restore } from '../controllers/resort/backups.js';
+import { backUp, restore } from '../controllers/operations/backups.js';
 import { readSettings } from '../settings.js';
 import { resortCommand } from './resortCommand.js';
 

@@ -1,9 +1,9 @@
 import { readFile } from 'node:fs/promises';
 
-import { resortSchema, staffSchema } from '@concierge/rules/records';
-import { resortFileSchema } from '@concierge/rules/resortFile';
+import { resortSchema, staffSchema } from '@concierge/rules/catalogue/records';
+import { resortFileSchema } from '@concierge/rules/operations/resortFile';
 
-import { createResort, requireNoResort } from '../controllers/resort/createResort.js';
+import { createResort, requireNoResort } from '../controllers/operations/createResort.js';
 import { parse } from '../refusal.js';
 import { withQuestions } from './questions.js';
 import { hasDatabase, openPlace, resortCommand } from './resortCommand.js';

@@ -2,8 +2,8 @@ import { existsSync } from 'node:fs';
 import { mkdir } from 'node:fs/promises';
 
 import { openContext } from '../context.js';
-import { withResort } from '../controllers/resort/resort.js';
-import { upgradeDatabase } from '../controllers/resort/upgrade.js';
+import { upgradeDatabase } from '../controllers/operations/upgrade.js';
+import { withResort } from '../controllers/resort.js';
 import { appliedMigrations } from '../models/database/migrate.js';
 import { sqliteFile } from '../models/database/sqlite.js';
 import { readSettings } from '../settings.js';

@@ -1,4 +1,4 @@
-import { withResort } from '../controllers/resort/resort.js';
+import { withResort } from '../controllers/resort.js';
 import { authenticate } from '../controllers/signIn/sessions.js';
 import { forbidden, Refusal } from '../refusal.js';
 import { anyone, anyoneOrSignedIn } from '../routes/roles.js';

@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 
-import { LIVE_STATUSES } from '@concierge/rules/stay';
+import { LIVE_STATUSES } from '@concierge/rules/guests/stay';
 
 import { batchesOf, executeAmong } from './batches.js';
-import { selectOpenTickets } from './tickets.js';
+import { selectOpenTickets } from './orders/tickets.js';
 
 export const allRows = (db, table) => db.selectFrom(table).selectAll().execute();
 

@@ -1,4 +1,4 @@
-import { selectOpenTickets } from './tickets.js';
+import { selectOpenTickets } from './orders/tickets.js';
 
 /** A guest's changes, newest first, each with the name of who made it. */
 export function listDietaryChanges(db, { guestId, before, limit }) {

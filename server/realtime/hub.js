@@ -1,7 +1,7 @@
 import { toInstant } from '@concierge/rules/resortTime';
 
 import { ACCESS_CHANGED, audiencesOf } from '../controllers/audiences.js';
-import { withResort } from '../controllers/resort/resort.js';
+import { withResort } from '../controllers/resort.js';
 import { authenticate } from '../controllers/signIn/sessions.js';
 import {
   EVENTS_PER_PAGE,

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import { dishEditSchema } from '@concierge/rules/dishEdits';
+import { dishEditSchema } from '@concierge/rules/catalogue/dishEdits';
+import * as records from '@concierge/rules/catalogue/records';
+import { weeklyPatternSchema } from '@concierge/rules/catalogue/weeklySlots';
 import { byId, date, id } from '@concierge/rules/fields';
-import * as records from '@concierge/rules/records';
-import { weeklyPatternSchema } from '@concierge/rules/weeklySlots';
 
 import { editMenuItem, saveMenuItems } from '../controllers/catalogue/menuItems.js';
 import { createIn, editIn, listOf } from '../controllers/catalogue/oneRecord.js';

@@ -1,10 +1,10 @@
-import { NEEDS_KEEPERS } from '@concierge/rules/dietary';
+import { NEEDS_KEEPERS } from '@concierge/rules/dietary/needs';
 import {
   companionChangesSchema,
   companionSchema,
   dietaryEditSchema,
   settlementSchema,
-} from '@concierge/rules/dietarySchemas';
+} from '@concierge/rules/dietary/schemas';
 import { byId, id } from '@concierge/rules/fields';
 
 import {

@@ -12,7 +12,7 @@ import {
   settleThread,
   showTyping,
 } from '../controllers/messages/threads.js';
-import { savePushToken } from '../controllers/stays/pushToken.js';
+import { savePushToken } from '../controllers/notices/pushToken.js';
 import { guests, signedIn, staff } from './roles.js';
 
 // The app sends these by itself, so they must not use up a busy desk's writes.

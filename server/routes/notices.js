@@ -1,6 +1,6 @@
 import { byId } from '@concierge/rules/fields';
 
-import { listNotices, markNoticeSeen } from '../controllers/notices.js';
+import { listNotices, markNoticeSeen } from '../controllers/notices/notices.js';
 import { guests } from './roles.js';
 
 export const routes = [

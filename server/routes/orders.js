@@ -9,8 +9,10 @@ import {
   ordersQuerySchema,
   tagSchema,
   voidSchema,
-} from '@concierge/rules/orderSchemas';
+} from '@concierge/rules/orders/schemas';
 
+import { listCharges } from '../controllers/charges/ledger.js';
+import { showMenu } from '../controllers/menu.js';
 import { listTickets, showOrderToStaff } from '../controllers/orders/board.js';
 import { acceptConflicts, listConflicts } from '../controllers/orders/conflicts.js';
 import { lookUpSpot } from '../controllers/orders/destination.js';
@@ -20,8 +22,6 @@ import {
   moveOrder,
   showOrder,
 } from '../controllers/orders/guestOrders.js';
-import { listCharges } from '../controllers/orders/ledger.js';
-import { showMenu } from '../controllers/orders/menu.js';
 import { placeOrder } from '../controllers/orders/place.js';
 import { acknowledgeAlert, advanceTicket, voidTicket } from '../controllers/orders/tickets.js';
 import { sendEncoded, sendShared } from '../middleware/replies.js';

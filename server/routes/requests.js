@@ -8,7 +8,7 @@ import {
   createRequest,
   listDepartmentRequests,
   listGuestRequests,
-} from '../controllers/messages/requests.js';
+} from '../controllers/requests/requests.js';
 import { guests, staff } from './roles.js';
 
 export const routes = [

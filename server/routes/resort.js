@@ -1,4 +1,4 @@
-import { describeResort } from '../controllers/resort/resort.js';
+import { describeResort } from '../controllers/resort.js';
 import { anyone } from './roles.js';
 
 export const routes = [

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { recheckSockets, to, whisper } from '../controllers/audiences.js';
-import { prune } from '../controllers/resort/prune.js';
-import { withResort } from '../controllers/resort/resort.js';
+import { prune } from '../controllers/operations/prune.js';
+import { withResort } from '../controllers/resort.js';
 import { Created, once, transaction } from '../controllers/transaction.js';
 import { findRow, insertRows, updateRow } from '../models/rows.js';
 import { at, ids } from './support/sampleResort.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { orderSchema } from '@concierge/rules/orderSchemas';
+import { orderSchema } from '@concierge/rules/orders/schemas';
 
 import { placeOrder } from '../controllers/orders/place.js';
 import { admit } from '../middleware/admit.js';

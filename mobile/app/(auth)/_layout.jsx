@@ -1,1 +1,1 @@
-export { AuthLayout as default } from '../../src/screens/root/AuthLayout';
+export { AuthLayout as default } from '../../src/screens/shell/AuthLayout';

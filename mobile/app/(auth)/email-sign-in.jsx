@@ -1,1 +1,1 @@
-export { EmailSignInScreen as default } from '../../src/screens/identity/EmailSignInScreen';
+export { EmailSignInScreen as default } from '../../src/screens/signIn/EmailSignInScreen';

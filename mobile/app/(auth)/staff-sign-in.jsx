@@ -1,1 +1,1 @@
-export { StaffSignInScreen as default } from '../../src/screens/identity/StaffSignInScreen';
+export { StaffSignInScreen as default } from '../../src/screens/signIn/StaffSignInScreen';

@@ -1,1 +1,1 @@
-export { CartScreen as default } from '../../src/screens/cart/CartScreen';
+export { CartScreen as default } from '../../src/screens/orders/cart/CartScreen';

@@ -1,1 +1,1 @@
-export { ChargesScreen as default } from '../../src/screens/orders/ChargesScreen';
+export { ChargesScreen as default } from '../../src/screens/charges/ChargesScreen';

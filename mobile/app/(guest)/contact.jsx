@@ -1,1 +1,1 @@
-export { ContactScreen as default } from '../../src/screens/profile/ContactScreen';
+export { ContactScreen as default } from '../../src/screens/shell/profile/ContactScreen';

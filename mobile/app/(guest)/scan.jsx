@@ -1,1 +1,1 @@
-export { ScanScreen as default } from '../../src/screens/cart/ScanScreen';
+export { ScanScreen as default } from '../../src/screens/orders/cart/ScanScreen';

@@ -1,1 +1,1 @@
-export { TagLinkScreen as default } from '../../src/screens/cart/TagLinkScreen';
+export { TagLinkScreen as default } from '../../src/screens/orders/cart/TagLinkScreen';

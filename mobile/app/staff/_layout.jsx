@@ -1,1 +1,1 @@
-export { SignedInLayout as default } from '../../src/screens/root/SignedInLayout';
+export { SignedInLayout as default } from '../../src/screens/shell/SignedInLayout';

@@ -1,1 +1,1 @@
-export { AccountScreen as default } from '../../src/screens/identity/AccountScreen';
+export { AccountScreen as default } from '../../src/screens/signIn/AccountScreen';

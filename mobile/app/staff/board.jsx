@@ -1,1 +1,1 @@
-export { BoardScreen as default } from '../../src/screens/board/BoardScreen';
+export { BoardScreen as default } from '../../src/screens/orders/board/BoardScreen';

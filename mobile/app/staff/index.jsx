@@ -1,1 +1,1 @@
-export { StaffHomeScreen as default } from '../../src/screens/staffHome/StaffHomeScreen';
+export { StaffHomeScreen as default } from '../../src/screens/shell/staffHome/StaffHomeScreen';

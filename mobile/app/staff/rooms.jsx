@@ -1,1 +1,1 @@
-export { RoomBoardScreen as default } from '../../src/screens/rooms/RoomBoardScreen';
+export { RoomBoardScreen as default } from '../../src/screens/villas/RoomBoardScreen';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { signOut } from '../api/signOut';
+import { signOut } from '../api/signIn/signOut';
 import { useOnline } from '../stores/connection';
 import { useInstallRelease } from '../stores/feedback';
 import { useOutboxSaveFailed } from '../stores/outbox';

@@ -1,5 +1,5 @@
-import { isAllergy } from '@concierge/rules/dietary';
-import { correctedBy } from '@concierge/rules/dietaryEdits';
+import { correctedBy } from '@concierge/rules/dietary/edits';
+import { isAllergy } from '@concierge/rules/dietary/needs';
 import {
   changesIn,
   changesNothing,
@@ -8,7 +8,7 @@ import {
   stampAfter,
   withEdit,
   withReportsSettled,
-} from '@concierge/rules/dietarySync';
+} from '@concierge/rules/dietary/sync';
 
 /** Any new line of a note may tell of an allergy. */
 export const mayAddAllergy = ({ edit }) =>

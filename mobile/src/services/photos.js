@@ -1,4 +1,4 @@
-import { CATALOGUE_PICTURE_PIXELS } from '@concierge/rules/pictures';
+import { CATALOGUE_PICTURE_PIXELS } from '@concierge/rules/photos';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
   launchCameraAsync,

@@ -1,4 +1,4 @@
-import '../api/sync';
+import '../api/shell/sync';
 import { addStrings } from '../locales';
 import { en } from '../locales/en';
 import { id } from '../locales/id';

@@ -2,8 +2,8 @@
 import { registerRootComponent } from 'expo';
 import 'expo/src/Expo.fx'; // Lets import() fetch the signed-in part.
 import { ExpoRoot } from 'expo-router';
-import { AlreadyRestored, restoreApp } from '../screens/root/restoreApp';
-import { startPathFor } from '../screens/root/StartScreen';
+import { AlreadyRestored, restoreApp } from '../screens/shell/restoreApp';
+import { startPathFor } from '../screens/shell/StartScreen';
 import { useConnection } from '../stores/connection';
 import { currentPerson } from '../stores/session';
 import './signedInCode';

@@ -1,5 +1,5 @@
-import { lineKey, withLine } from '@concierge/rules/cart';
-import { MOST_LINES, MOST_QTY } from '@concierge/rules/orderSchemas';
+import { lineKey, withLine } from '@concierge/rules/orders/cart';
+import { MOST_LINES, MOST_QTY } from '@concierge/rules/orders/schemas';
 import { i18n } from '../locales';
 import { haptics } from '../services/haptics';
 import { newId } from '../services/ids';
@@ -30,7 +30,7 @@ export const cart = {
   put(line, replacing) {
     const { lines, limit } = withLine(useCart.getState().lines, line, replacing);
     if (limit) {
-      toast(i18n.t(`menu.cart.limit.${limit}`, { most: LIMITS[limit] }), 'info');
+      toast(i18n.t(`orders.cart.limit.${limit}`, { most: LIMITS[limit] }), 'info');
       return false;
     }
     setLines(lines);

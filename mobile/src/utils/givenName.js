@@ -1,4 +1,4 @@
-import { isTitle } from '@concierge/rules/titles';
+import { isTitle } from '@concierge/rules/guests/person';
 
 // These may be part of a name, as "I" and "Ni" begin a Balinese one, but nobody is called by them.
 const NOT_CALLED_BY = /^(i|ni|pak)\.?$/i;

@@ -3,9 +3,13 @@
 import { BOOKING_DEPARTMENTS, isOpen, stayCovers } from '@concierge/rules/bookings';
 import { toInstant } from '@concierge/rules/resortTime';
 
-import { bookingsToComeOfStay, findBooking, findStayOfGuest } from '../../models/bookings.js';
+import {
+  bookingsToComeOfStay,
+  findBooking,
+  findStayOfGuest,
+} from '../../models/bookings/bookings.js';
+import { findSlotOnOffer, givePlacesBack, takePlaces } from '../../models/bookings/slots.js';
 import { findRow, updateRow } from '../../models/rows.js';
-import { findSlotOnOffer, givePlacesBack, takePlaces } from '../../models/slots.js';
 import { found, Refusal, wrongStatus } from '../../refusal.js';
 import { to } from '../audiences.js';
 

@@ -12,8 +12,8 @@ import {
   bookingsBetween,
   findBooking,
   findStayOfGuest,
-} from '../../models/bookings.js';
-import { freeSlotsForStaff, givePlacesBack } from '../../models/slots.js';
+} from '../../models/bookings/bookings.js';
+import { freeSlotsForStaff, givePlacesBack } from '../../models/bookings/slots.js';
 import { forbidden, found, invalid, wrongStatus } from '../../refusal.js';
 import { transaction } from '../transaction.js';
 import {

@@ -7,16 +7,16 @@ import {
   NOTICE_NEEDED,
   stayCovers,
 } from '@concierge/rules/bookings';
+import { isLive } from '@concierge/rules/guests/stay';
 import { DAY, toInstant } from '@concierge/rules/resortTime';
-import { isLive } from '@concierge/rules/stay';
 
 import {
   bookingsOfGuest,
   findBooking,
   findStayOfGuest,
   insertBooking,
-} from '../../models/bookings.js';
-import { freeSlotsOfResource, resourcesOfType } from '../../models/slots.js';
+} from '../../models/bookings/bookings.js';
+import { freeSlotsOfResource, resourcesOfType } from '../../models/bookings/slots.js';
 import { notFound, Refusal } from '../../refusal.js';
 import { Created, once, transaction } from '../transaction.js';
 import {

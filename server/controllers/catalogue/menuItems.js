@@ -1,8 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { applyDishEdit, isReviewOvertaken, outdatesReview } from '@concierge/rules/dishEdits';
-import { optionsOf } from '@concierge/rules/pricing';
-import { menuItemSchema } from '@concierge/rules/records';
+import {
+  applyDishEdit,
+  isReviewOvertaken,
+  outdatesReview,
+} from '@concierge/rules/catalogue/dishEdits';
+import { menuItemSchema } from '@concierge/rules/catalogue/records';
+import { optionsOf } from '@concierge/rules/menu/pricing';
 
 import { allRows } from '../../models/catalogue.js';
 import { findRow } from '../../models/rows.js';

@@ -1,4 +1,4 @@
-import { outletSchema } from '@concierge/rules/records';
+import { outletSchema } from '@concierge/rules/catalogue/records';
 
 import { countOpenTickets } from '../../models/catalogue.js';
 import { announceMenuChange } from './menuChange.js';

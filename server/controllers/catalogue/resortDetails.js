@@ -2,7 +2,7 @@ import { toInstant } from '@concierge/rules/resortTime';
 
 import { bookedToCome, countSetUp, updateResort } from '../../models/catalogue.js';
 import { to } from '../audiences.js';
-import { describeResort, withResort } from '../resort/resort.js';
+import { describeResort, withResort } from '../resort.js';
 import { transaction } from '../transaction.js';
 import { inTheWay } from './saveRecords.js';
 

@@ -1,13 +1,13 @@
 import { hasTherapist } from '@concierge/rules/bookings';
-import { slotSchema } from '@concierge/rules/records';
+import { slotSchema } from '@concierge/rules/catalogue/records';
+import { weeklySlots } from '@concierge/rules/catalogue/weeklySlots';
 import { DAY, resortMoment, toInstant } from '@concierge/rules/resortTime';
-import { weeklySlots } from '@concierge/rules/weeklySlots';
 
 import { allRows, slotsStartingIn } from '../../models/catalogue.js';
 import { findRow } from '../../models/rows.js';
 import { invalid } from '../../refusal.js';
+import { announceCalendarChange } from '../bookings/calendarChange.js';
 import { transaction } from '../transaction.js';
-import { announceCalendarChange } from './calendarChange.js';
 import { inTheWay, isBeingArchived, recordSaver } from './saveRecords.js';
 
 const noSuchResource = () => invalid('resourceId', 'There is no such experience or treatment');

@@ -2,8 +2,8 @@ import { randomInt } from 'node:crypto';
 
 import QRCode from 'qrcode';
 
+import { spotSchema } from '@concierge/rules/catalogue/records';
 import { randomCode } from '@concierge/rules/codes';
-import { spotSchema } from '@concierge/rules/records';
 import { bySpotName } from '@concierge/rules/sorting';
 
 import { allRows } from '../../models/catalogue.js';

@@ -5,11 +5,11 @@ import { toInstant } from '@concierge/rules/resortTime';
 import { allRows, bookedToCome } from '../../models/catalogue.js';
 import { findRow, insertRows, updateRow } from '../../models/rows.js';
 import { found } from '../../refusal.js';
+import { announceCalendarChange } from '../bookings/calendarChange.js';
 import { hashPassword } from '../signIn/passwords.js';
 import { endSessions } from '../signIn/sessions.js';
 import { clearCounters, per } from '../signIn/throttles.js';
 import { Created, once, transaction } from '../transaction.js';
-import { announceCalendarChange } from './calendarChange.js';
 import { inTheWay, uniqueField } from './saveRecords.js';
 
 const SHOWN_IN_CALENDAR = ['name', 'gender', 'active'];

@@ -1,4 +1,4 @@
-import { villaSchema } from '@concierge/rules/records';
+import { villaSchema } from '@concierge/rules/catalogue/records';
 import { resortDate } from '@concierge/rules/resortTime';
 
 import { allRows, staysToComeIn } from '../../models/catalogue.js';

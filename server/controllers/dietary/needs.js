@@ -1,9 +1,9 @@
-import { isAllergy, isOtherAllergy, NEEDS_KEEPERS, needsOf } from '@concierge/rules/dietary';
+import { isAllergy, isOtherAllergy, NEEDS_KEEPERS, needsOf } from '@concierge/rules/dietary/needs';
 import {
   LONGEST_MERGED_NOTE,
   MOST_OTHER_ALLERGIES,
   MOST_REPORTED_NOTES,
-} from '@concierge/rules/dietarySchemas';
+} from '@concierge/rules/dietary/schemas';
 import {
   changesIn,
   changesNothing,
@@ -15,18 +15,18 @@ import {
   without,
   withoutNeeds,
   withReportsSettled,
-} from '@concierge/rules/dietarySync';
+} from '@concierge/rules/dietary/sync';
 import { resortDate } from '@concierge/rules/resortTime';
 import { byText } from '@concierge/rules/sorting';
 
 import { listDietaryChanges, listStaysOnIsland } from '../../models/dietary.js';
-import { findParties, findPerson } from '../../models/parties.js';
+import { findParties, findPerson } from '../../models/guests/parties.js';
+import { departmentsServing } from '../../models/orders/tickets.js';
 import { findRow, updateRow } from '../../models/rows.js';
-import { departmentsServing } from '../../models/tickets.js';
 import { found, invalid, notFound } from '../../refusal.js';
 import { to } from '../audiences.js';
-import { notifyParty } from '../notices.js';
-import { presentGuest } from '../stays/guestRecord.js';
+import { presentGuest } from '../guests/guestRecord.js';
+import { notifyParty } from '../notices/notices.js';
 import { once, transaction } from '../transaction.js';
 import { addToHistory, EDIT_RECEIPT, needsToUndo } from './history.js';
 

@@ -3,12 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { PHOTO_CAPTION } from '@concierge/rules/messages';
 import { toInstant } from '@concierge/rules/resortTime';
 
-import { findMessage, insertMessage } from '../../models/messages.js';
-import { countGuestMessage, countStaffReply } from '../../models/threads.js';
+import { findMessage, insertMessage } from '../../models/messages/messages.js';
+import { countGuestMessage, countStaffReply } from '../../models/messages/threads.js';
 import { found, invalid } from '../../refusal.js';
+import { audienceOf } from '../guests/concerned.js';
 import { requireOwnPhoto, withPhotoUrl } from '../photos/photos.js';
 import { Created, once } from '../transaction.js';
-import { audienceOf } from './concerned.js';
 import { requireThread } from './threads.js';
 
 async function takePlaceInThread(tx, { department, threadId }, sentAt) {

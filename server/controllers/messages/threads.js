@@ -1,18 +1,18 @@
 import { DAY, toInstant } from '@concierge/rules/resortTime';
 
-import { findMessage, messagesOfThread, stampMessages } from '../../models/messages.js';
+import { findMessage, messagesOfThread, stampMessages } from '../../models/messages/messages.js';
 import {
   countAsRead,
   findThread,
   stopWaiting,
   threadsOfDepartment,
   threadsOfGuest,
-} from '../../models/threads.js';
+} from '../../models/messages/threads.js';
 import { invalid, wrongStatus } from '../../refusal.js';
 import { to, whisper } from '../audiences.js';
+import { audienceOf, requireConcerned } from '../guests/concerned.js';
 import { withPhotoUrl } from '../photos/photos.js';
 import { transaction } from '../transaction.js';
-import { audienceOf, requireConcerned } from './concerned.js';
 
 const MESSAGES_PER_PAGE = 50;
 const ANSWERED_THREADS_LISTED_MS = 14 * DAY;

@@ -1,13 +1,13 @@
-import { isOpen, linesOf, unvoided } from '@concierge/rules/orderStatus';
+import { isOpen, linesOf, unvoided } from '@concierge/rules/orders/status';
 
-import { findOrder } from '../../models/orders.js';
-import { findParties } from '../../models/parties.js';
-import { openTickets } from '../../models/tickets.js';
+import { findParties } from '../../models/guests/parties.js';
+import { findOrder } from '../../models/orders/orders.js';
+import { openTickets } from '../../models/orders/tickets.js';
 import { forbidden, found } from '../../refusal.js';
-import { lineFlags } from '../dietary/acceptance.js';
-import { dietaryAlert } from '../dietary/dietaryCard.js';
+import { currentMenu } from '../menu.js';
+import { lineFlags } from './acceptance.js';
 import { villaDestination } from './destination.js';
-import { currentMenu } from './menu.js';
+import { dietaryAlert } from './dietaryCard.js';
 import { withDishes } from './priceLines.js';
 import { departmentsFollowing } from './revise.js';
 

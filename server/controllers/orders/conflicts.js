@@ -1,13 +1,13 @@
 // Allergy conflicts that arise once an order is placed: a recipe changes, or an allergy is added.
 
-import { findParty } from '../../models/parties.js';
+import { findParty } from '../../models/guests/parties.js';
+import { openTicketsOfOrder } from '../../models/orders/tickets.js';
 import { updateRow } from '../../models/rows.js';
-import { openTicketsOfOrder } from '../../models/tickets.js';
-import { requireAccepted, seenAtAcceptance, unansweredConflicts } from '../dietary/acceptance.js';
+import { currentMenu } from '../menu.js';
 import { transaction } from '../transaction.js';
+import { requireAccepted, seenAtAcceptance, unansweredConflicts } from './acceptance.js';
 import { describeTicket } from './board.js';
 import { showOrder } from './guestOrders.js';
-import { currentMenu } from './menu.js';
 import { reviseOrder } from './revise.js';
 
 async function loadOpenTickets(ctx, order) {

@@ -1,7 +1,11 @@
 import { tidyCode } from '@concierge/rules/codes';
-import { villaLabel } from '@concierge/rules/orderWords';
+import { villaLabel } from '@concierge/rules/orders/words';
 
-import { findActiveSpot, findActiveSpotByTag, findVillaOfStay } from '../../models/destinations.js';
+import {
+  findActiveSpot,
+  findActiveSpotByTag,
+  findVillaOfStay,
+} from '../../models/orders/destinations.js';
 import { Refusal } from '../../refusal.js';
 import { requireVillaHeld } from '../villas/handOver.js';
 

@@ -1,6 +1,6 @@
-import { USUAL_VOID_REASONS } from '@concierge/rules/orderWords';
+import { USUAL_VOID_REASONS } from '@concierge/rules/orders/words';
 
-import { ordersOfGuests, updateOrder } from '../../models/orders.js';
+import { ordersOfGuests, updateOrder } from '../../models/orders/orders.js';
 
 // A reason for a void is staff's free text, and may speak of the guest.
 const withoutWords = (line) => ({

@@ -1,4 +1,4 @@
-import { canCancel, isOpen } from '@concierge/rules/orderStatus';
+import { canCancel, isOpen } from '@concierge/rules/orders/status';
 import { toInstant } from '@concierge/rules/resortTime';
 
 import {
@@ -6,7 +6,7 @@ import {
   findOrder,
   newestOrderRows,
   ORDERS_PER_PAGE,
-} from '../../models/orders.js';
+} from '../../models/orders/orders.js';
 import { findReceipt } from '../../models/receipts.js';
 import { notFound, wrongStatus } from '../../refusal.js';
 import { once } from '../transaction.js';

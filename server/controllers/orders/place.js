@@ -1,18 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
-import { linesOf } from '@concierge/rules/orderStatus';
-import { totalOf } from '@concierge/rules/pricing';
+import { totalOf } from '@concierge/rules/menu/pricing';
+import { linesOf } from '@concierge/rules/orders/status';
 import { resortTimeOfDay, toInstant } from '@concierge/rules/resortTime';
 
-import { findLastSequence, findOrder, insertOrder } from '../../models/orders.js';
-import { findParty } from '../../models/parties.js';
-import { insertTicket } from '../../models/tickets.js';
+import { findParty } from '../../models/guests/parties.js';
+import { findLastSequence, findOrder, insertOrder } from '../../models/orders/orders.js';
+import { insertTicket } from '../../models/orders/tickets.js';
 import { Refusal } from '../../refusal.js';
-import { requireConflictsAccepted, seenAtPlacement } from '../dietary/acceptance.js';
+import { enterInLedger } from '../charges/ledger.js';
+import { currentMenu } from '../menu.js';
 import { Created, once } from '../transaction.js';
+import { requireConflictsAccepted, seenAtPlacement } from './acceptance.js';
 import { resolveDestination } from './destination.js';
-import { enterInLedger } from './ledger.js';
-import { currentMenu } from './menu.js';
 import { priceLines, withDishes } from './priceLines.js';
 import { announceOrder } from './revise.js';
 

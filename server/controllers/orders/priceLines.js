@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { whyUnavailable } from '@concierge/rules/availability';
-import { distinctName } from '@concierge/rules/dishNames';
-import { chosenOptions, groupsOutOfLimits, unitPriceOf } from '@concierge/rules/pricing';
+import { whyUnavailable } from '@concierge/rules/menu/availability';
+import { distinctName } from '@concierge/rules/menu/dishNames';
+import { chosenOptions, groupsOutOfLimits, unitPriceOf } from '@concierge/rules/menu/pricing';
 
 import { invalid, Refusal } from '../../refusal.js';
 

@@ -1,11 +1,11 @@
-import { isOpen, liveLines, settleOrder } from '@concierge/rules/orderStatus';
+import { isOpen, liveLines, settleOrder } from '@concierge/rules/orders/status';
 import { toInstant } from '@concierge/rules/resortTime';
 
-import { updateOrder } from '../../models/orders.js';
-import { closeTicket } from '../../models/tickets.js';
+import { updateOrder } from '../../models/orders/orders.js';
+import { closeTicket } from '../../models/orders/tickets.js';
 import { to } from '../audiences.js';
-import { enterInLedger } from './ledger.js';
-import { currentMenu } from './menu.js';
+import { enterInLedger } from '../charges/ledger.js';
+import { currentMenu } from '../menu.js';
 
 /** Front of house watches every order. */
 export const departmentsFollowing = (menu, order) => [

@@ -1,13 +1,13 @@
-import { isOpen, nextStatus, unvoided } from '@concierge/rules/orderStatus';
+import { isOpen, nextStatus, unvoided } from '@concierge/rules/orders/status';
 
-import { findParty } from '../../models/parties.js';
+import { findParty } from '../../models/guests/parties.js';
+import { findTicket } from '../../models/orders/tickets.js';
 import { updateRow } from '../../models/rows.js';
-import { findTicket } from '../../models/tickets.js';
 import { forbidden, found, wrongStatus } from '../../refusal.js';
-import { requireNoAlert, seenAtAcknowledgement } from '../dietary/dietaryCard.js';
+import { currentMenu } from '../menu.js';
 import { transaction } from '../transaction.js';
 import { describeTicket, toCard } from './board.js';
-import { currentMenu } from './menu.js';
+import { requireNoAlert, seenAtAcknowledgement } from './dietaryCard.js';
 import { reviseOrder } from './revise.js';
 
 async function loadOwnTicket(tx, id) {

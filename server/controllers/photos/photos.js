@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { CATALOGUE_PICTURE_PIXELS } from '@concierge/rules/pictures';
+import { CATALOGUE_PICTURE_PIXELS } from '@concierge/rules/photos';
 import { toInstant } from '@concierge/rules/resortTime';
 
 import { findPhotoOwner, photoHolders } from '../../models/photos.js';
 import { findRow, insertRows } from '../../models/rows.js';
 import { found, notFound } from '../../refusal.js';
-import { concerns, notTheirs } from '../messages/concerned.js';
+import { concerns, notTheirs } from '../guests/concerned.js';
 import { Created, transaction } from '../transaction.js';
 import { reencode } from './reencode.js';
 

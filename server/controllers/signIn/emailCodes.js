@@ -1,12 +1,12 @@
 import { randomInt } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
+import { canSignIn, isOpenForSignIn } from '@concierge/rules/guests/stay';
 import { MINUTE, toInstant } from '@concierge/rules/resortTime';
 import { EMAIL_CODE } from '@concierge/rules/signIn';
-import { canSignIn, isOpenForSignIn } from '@concierge/rules/stay';
 
-import { findEmailCode, saveEmailCode } from '../../models/emailCodes.js';
-import { findGuestsByEmail } from '../../models/guests.js';
+import { findGuestsByEmail } from '../../models/guests/guests.js';
+import { findEmailCode, saveEmailCode } from '../../models/signIn/emailCodes.js';
 import { transaction } from '../transaction.js';
 import { digest } from './digest.js';
 import { countAttempt, per, timeToWait } from './throttles.js';

@@ -1,12 +1,12 @@
+import { canSignIn, isOpenForSignIn } from '@concierge/rules/guests/stay';
 import { MINUTE } from '@concierge/rules/resortTime';
-import { canSignIn, isOpenForSignIn } from '@concierge/rules/stay';
 
-import { findGuests } from '../../models/guests.js';
+import { findGuests } from '../../models/guests/guests.js';
+import { findStaysBy } from '../../models/guests/stays.js';
 import { findRow, updateRow } from '../../models/rows.js';
-import { findStaysBy } from '../../models/stays.js';
 import { notFound, Refusal } from '../../refusal.js';
 import { recheckSockets, to } from '../audiences.js';
-import { presentGuest } from '../stays/guestRecord.js';
+import { presentGuest } from '../guests/guestRecord.js';
 import { transaction } from '../transaction.js';
 import { adultsWithEmail, spendEmailCode } from './emailCodes.js';
 import { matchesLastName } from './lastNames.js';

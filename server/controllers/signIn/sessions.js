@@ -1,17 +1,17 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
+import { hasAccessEnded } from '@concierge/rules/guests/stay';
 import { DAY, MINUTE, resortDate, toInstant } from '@concierge/rules/resortTime';
-import { hasAccessEnded } from '@concierge/rules/stay';
 
-import { deleteExpiredAttempts } from '../../models/attempts.js';
-import { deleteExpiredEmailCodes } from '../../models/emailCodes.js';
 import { insertRows, updateRow } from '../../models/rows.js';
+import { deleteExpiredAttempts } from '../../models/signIn/attempts.js';
+import { deleteExpiredEmailCodes } from '../../models/signIn/emailCodes.js';
 import {
   deleteOldSessions,
   deleteSessions,
   findGuestSession,
   findStaffSession,
-} from '../../models/sessions.js';
+} from '../../models/signIn/sessions.js';
 import { Refusal } from '../../refusal.js';
 import { recheckSockets, to } from '../audiences.js';
 import { transaction } from '../transaction.js';

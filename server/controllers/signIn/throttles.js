@@ -10,8 +10,8 @@ import {
   deleteAttemptsStarting,
   findLimitingAttempt,
   insertAttempt,
-} from '../../models/attempts.js';
-import { findAccount } from '../../models/staffAccounts.js';
+} from '../../models/signIn/attempts.js';
+import { findAccount } from '../../models/signIn/staffAccounts.js';
 import { forbidden, tooManyAttempts } from '../../refusal.js';
 import { transaction } from '../transaction.js';
 import { digest } from './digest.js';

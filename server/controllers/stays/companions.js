@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
-import { keepsCompanion } from '@concierge/rules/stay';
+import { keepsCompanion } from '@concierge/rules/guests/stay';
 
-import { findGuests } from '../../models/guests.js';
+import { findGuests } from '../../models/guests/guests.js';
 import { findRow, updateRow } from '../../models/rows.js';
 import { forbidden, found, invalid } from '../../refusal.js';
-import { notifyParty } from '../notices.js';
+import { presentGuest } from '../guests/guestRecord.js';
+import { notifyParty } from '../notices/notices.js';
 import { isSameFullName } from '../signIn/lastNames.js';
 import { Created, once, transaction } from '../transaction.js';
-import { presentGuest } from './guestRecord.js';
 import { updateStay } from './saveStays.js';
 
 const loadCompanion = async (tx, id) => presentGuest(await findRow(tx.db, 'guests', id), tx.actor);

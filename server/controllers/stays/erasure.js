@@ -1,13 +1,13 @@
-import { hasDeparted } from '@concierge/rules/erasure';
+import { hasDeparted } from '@concierge/rules/guests/erasure';
 
+import { openOrdersOfStay } from '../../models/orders/orders.js';
+import { findRow } from '../../models/rows.js';
 import {
   blankParty,
   deleteEventsAbout,
   deleteWordsAndPhotos,
   guestsEverOn,
-} from '../../models/erasure.js';
-import { openOrdersOfStay } from '../../models/orders.js';
-import { findRow } from '../../models/rows.js';
+} from '../../models/stays/erasure.js';
 import { found } from '../../refusal.js';
 import { ALL_STAFF } from '../audiences.js';
 import { inTheWay } from '../catalogue/saveRecords.js';

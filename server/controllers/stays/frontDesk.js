@@ -1,27 +1,27 @@
 import { randomInt } from 'node:crypto';
 
 import { randomCode } from '@concierge/rules/codes';
+import { earliestOpenCheckOut, villaOccupant } from '@concierge/rules/guests/stay';
 import { resortMoment, toInstant } from '@concierge/rules/resortTime';
 import { byText } from '@concierge/rules/sorting';
-import { earliestOpenCheckOut, villaOccupant } from '@concierge/rules/stay';
-import { PAST_STAYS_LISTED, searchStays } from '@concierge/rules/staySearch';
+import { PAST_STAYS_LISTED, searchStays } from '@concierge/rules/stays/search';
 
-import { findGuestsOfStays, findGuests } from '../../models/guests.js';
-import { findDevices } from '../../models/sessions.js';
+import { findGuestsOfStays, findGuests } from '../../models/guests/guests.js';
 import {
   findOverdueStays,
   findStay,
   findStaysBefore,
   findStaysFrom,
   findVillas,
-} from '../../models/stays.js';
+} from '../../models/guests/stays.js';
+import { findDevices } from '../../models/signIn/sessions.js';
 import { found } from '../../refusal.js';
 import { groupBy } from '../groupBy.js';
+import { presentGuest } from '../guests/guestRecord.js';
+import { claimsOn } from '../guests/villaHolder.js';
 import { endSessions } from '../signIn/sessions.js';
 import { clearCounters, per, timeToWait, unlockSignIn } from '../signIn/throttles.js';
 import { Created, once, transaction } from '../transaction.js';
-import { claimsOn } from '../villas/holder.js';
-import { presentGuest } from './guestRecord.js';
 import { createStay, updateStay } from './saveStays.js';
 
 const PAST_STAYS_SEARCHED = 50_000;

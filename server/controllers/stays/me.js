@@ -1,15 +1,15 @@
-import { lastDay } from '@concierge/rules/stay';
+import { lastDay } from '@concierge/rules/guests/stay';
 
-import { findGuests } from '../../models/guests.js';
+import { findGuests } from '../../models/guests/guests.js';
+import { findStay } from '../../models/guests/stays.js';
 import { findRow, updateRow } from '../../models/rows.js';
-import { findDevices } from '../../models/sessions.js';
-import { findStay } from '../../models/stays.js';
+import { findDevices } from '../../models/signIn/sessions.js';
 import { found } from '../../refusal.js';
+import { presentGuest } from '../guests/guestRecord.js';
 import { endSessions } from '../signIn/sessions.js';
 import { presentStaff } from '../signIn/staffSignIn.js';
 import { transaction } from '../transaction.js';
 import { holdsVilla } from '../villas/handOver.js';
-import { presentGuest } from './guestRecord.js';
 import { announceStays } from './saveStays.js';
 
 export const describeSession = async ({ db, actor }) =>

@@ -1,10 +1,10 @@
+import { canSignIn, isLive } from '@concierge/rules/guests/stay';
 import { toInstant } from '@concierge/rules/resortTime';
-import { canSignIn, isLive } from '@concierge/rules/stay';
 
 import { mapInBatches } from '../../models/batches.js';
-import { findGuestsOfStays } from '../../models/guests.js';
+import { findGuestsOfStays } from '../../models/guests/guests.js';
+import { findStaysBy, findStaysWith } from '../../models/guests/stays.js';
 import { insertRows, updateMany } from '../../models/rows.js';
-import { findStaysBy, findStaysWith } from '../../models/stays.js';
 import { found } from '../../refusal.js';
 import { ALL_STAFF, recheckSockets, to } from '../audiences.js';
 import { releaseUncoveredBookings } from '../bookings/bookingChanges.js';

@@ -1,8 +1,8 @@
+import { isLive, nightsAhead, shareANight } from '@concierge/rules/guests/stay';
 import { resortDate } from '@concierge/rules/resortTime';
-import { isLive, nightsAhead, shareANight } from '@concierge/rules/stay';
 
-import { findTakenGuestIds } from '../../models/guests.js';
-import { findLiveStays, findStaysBy, findVillas } from '../../models/stays.js';
+import { findTakenGuestIds } from '../../models/guests/guests.js';
+import { findLiveStays, findStaysBy, findVillas } from '../../models/guests/stays.js';
 import { Refusal } from '../../refusal.js';
 import { groupBy } from '../groupBy.js';
 

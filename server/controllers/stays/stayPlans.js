@@ -4,8 +4,8 @@
 
 import { randomInt, randomUUID } from 'node:crypto';
 
+import { MOST_GUESTS } from '@concierge/rules/catalogue/records';
 import { randomCode } from '@concierge/rules/codes';
-import { MOST_GUESTS } from '@concierge/rules/records';
 
 const STAY_FIELDS = ['code', 'lastName', 'villaId', 'checkIn', 'checkOut', 'status', 'reference'];
 const GUEST_FIELDS = ['name', 'lastName', 'email', 'signInEmail', 'phone', 'isChild', 'maySignIn'];

@@ -1,9 +1,9 @@
-import { findClaims, findHolds, recordHold } from '../../models/villaHolds.js';
+import { findClaims, findHolds, recordHold } from '../../models/guests/villaHolds.js';
 import { Refusal } from '../../refusal.js';
 import { to } from '../audiences.js';
 import { groupBy } from '../groupBy.js';
+import { claimDates, holderAmong, stayHolding } from '../guests/villaHolder.js';
 import { transaction } from '../transaction.js';
-import { claimDates, holderAmong, stayHolding } from './holder.js';
 import { resetVilla } from './roomChanges.js';
 
 /**

@@ -1,11 +1,11 @@
 import { toInstant } from '@concierge/rules/resortTime';
 
 import { findOpenRestock } from '../../models/requests.js';
-import { findRoom } from '../../models/rooms.js';
 import { updateRow } from '../../models/rows.js';
+import { findRoom } from '../../models/villas.js';
 import { to } from '../audiences.js';
-import { moveRequest } from '../messages/requestChanges.js';
-import { stayHolding } from './holder.js';
+import { stayHolding } from '../guests/villaHolder.js';
+import { moveRequest } from '../requests/requestChanges.js';
 
 export async function changeRoomStatus(tx, room, roomStatus) {
   if (room.roomStatus === roomStatus) return room;

@@ -1,7 +1,7 @@
 import { byText } from '@concierge/rules/sorting';
 
 import { unfinishedRequests } from '../../models/requests.js';
-import { allRooms, findRoom } from '../../models/rooms.js';
+import { allRooms, findRoom } from '../../models/villas.js';
 import { found, wrongStatus } from '../../refusal.js';
 import { withPhotoUrl } from '../photos/photos.js';
 import { once, transaction } from '../transaction.js';

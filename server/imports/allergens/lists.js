@@ -1,5 +1,5 @@
-import { ALLERGENS, CLAIMS, foodOf, INGREDIENTS } from '@concierge/rules/dietary';
-import { COMMON_OTHER_ALLERGIES } from '@concierge/rules/otherAllergies';
+import { ALLERGENS, CLAIMS, foodOf, INGREDIENTS } from '@concierge/rules/dietary/needs';
+import { COMMON_OTHER_ALLERGIES } from '@concierge/rules/dietary/otherAllergies';
 
 import { clausesOf } from '../cells/foods.js';
 import {

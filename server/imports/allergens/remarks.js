@@ -1,7 +1,7 @@
 // Free text, such as notes and ingredients. It can warn and cast doubt, but never reassure.
 
-import { ALLERGENS, CLAIMS } from '@concierge/rules/dietary';
-import { COMMON_OTHER_ALLERGIES, foodsNamedIn } from '@concierge/rules/otherAllergies';
+import { ALLERGENS, CLAIMS } from '@concierge/rules/dietary/needs';
+import { COMMON_OTHER_ALLERGIES, foodsNamedIn } from '@concierge/rules/dietary/otherAllergies';
 
 import { readList, statement } from './lists.js';
 import { markOf } from './ticks.js';

@@ -1,8 +1,14 @@
 // A file marks a dish reviewed only when all that it says of the dish's allergens was understood.
 
-import { ALLERGENS, CLAIMS, findContradiction, foodOf, isTrace } from '@concierge/rules/dietary';
-import { isReworded } from '@concierge/rules/dishEdits';
-import { optionsOf } from '@concierge/rules/pricing';
+import { isReworded } from '@concierge/rules/catalogue/dishEdits';
+import {
+  ALLERGENS,
+  CLAIMS,
+  findContradiction,
+  foodOf,
+  isTrace,
+} from '@concierge/rules/dietary/needs';
+import { optionsOf } from '@concierge/rules/menu/pricing';
 
 import { groupBy } from '../../controllers/groupBy.js';
 import { eachKindOfNut } from '../cells/foodWords.js';

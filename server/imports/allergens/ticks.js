@@ -1,6 +1,6 @@
 // A matrix: a column for each allergen or diet, and a mark in it for each dish.
 
-import { ALLERGENS, CLAIMS, isTrace } from '@concierge/rules/dietary';
+import { ALLERGENS, CLAIMS, isTrace } from '@concierge/rules/dietary/needs';
 
 import { clausesOf } from '../cells/foods.js';
 import { eachKindOfNut, foodsCalled, namesWholeAllergen } from '../cells/foodWords.js';

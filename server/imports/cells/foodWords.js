@@ -1,4 +1,8 @@
-import { ALLERGEN_WORDS, OTHER_FOOD_NAMES, OTHER_FOOD_PRODUCTS } from '@concierge/rules/foodWords';
+import {
+  ALLERGEN_WORDS,
+  OTHER_FOOD_NAMES,
+  OTHER_FOOD_PRODUCTS,
+} from '@concierge/rules/dietary/foodWords';
 
 import { glossary, wordKey, words } from './text.js';
 

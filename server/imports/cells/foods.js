@@ -1,4 +1,4 @@
-import { ALLERGENS } from '@concierge/rules/dietary';
+import { ALLERGENS } from '@concierge/rules/dietary/needs';
 
 import { BadCell } from '../findings.js';
 import { DIET_WORDS, eachKindOfNut, foodsCalled, NONE } from './foodWords.js';

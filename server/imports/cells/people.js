@@ -1,4 +1,4 @@
-import { isTitle } from '@concierge/rules/titles';
+import { isTitle } from '@concierge/rules/guests/person';
 
 import { nameKey } from './text.js';
 

@@ -1,9 +1,9 @@
-import { hasDeparted } from '@concierge/rules/erasure';
-import { isLive } from '@concierge/rules/stay';
+import { hasDeparted } from '@concierge/rules/guests/erasure';
+import { isLive } from '@concierge/rules/guests/stay';
 
 import { groupBy } from '../../controllers/groupBy.js';
 import { matchesLastName } from '../../controllers/signIn/lastNames.js';
-import { isErased } from '../../models/erasure.js';
+import { isErased } from '../../models/stays/erasure.js';
 import { personKey } from '../cells/people.js';
 
 // A spreadsheet drops leading zeros when it saves.

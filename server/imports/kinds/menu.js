@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { findContradiction, foodOf } from '@concierge/rules/dietary';
+import { findContradiction, foodOf } from '@concierge/rules/dietary/needs';
 
 import { saveMenuItems } from '../../controllers/catalogue/menuItems.js';
 import { saveOutlets } from '../../controllers/catalogue/outlets.js';

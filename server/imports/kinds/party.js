@@ -1,5 +1,5 @@
-import { sortNeeds } from '@concierge/rules/dietary';
-import { keepBoth } from '@concierge/rules/dietarySync';
+import { sortNeeds } from '@concierge/rules/dietary/needs';
+import { keepBoth } from '@concierge/rules/dietary/sync';
 
 import { isRespelling, personKey } from '../cells/people.js';
 import { asEdit, differences } from '../records.js';

@@ -1,14 +1,14 @@
+import { isLive, STAY_STATUSES } from '@concierge/rules/guests/stay';
 import { resortDate } from '@concierge/rules/resortTime';
-import { isLive, STAY_STATUSES } from '@concierge/rules/stay';
-import { newStaySchema, stayChangesSchema } from '@concierge/rules/stayForms';
+import { newStaySchema, stayChangesSchema } from '@concierge/rules/stays/forms';
 
 import { setNeeds } from '../../controllers/dietary/needs.js';
 import { groupBy } from '../../controllers/groupBy.js';
 import { saveStays } from '../../controllers/stays/saveStays.js';
 import { batchesOf, mapInBatches } from '../../models/batches.js';
 import { allRows } from '../../models/catalogue.js';
-import { isErased } from '../../models/erasure.js';
-import { findGuestsOfStays } from '../../models/guests.js';
+import { findGuestsOfStays } from '../../models/guests/guests.js';
+import { isErased } from '../../models/stays/erasure.js';
 import { parse, Refusal } from '../../refusal.js';
 import { toPerson } from '../cells/people.js';
 import { villaKey } from '../cells/stayWords.js';

@@ -1,4 +1,4 @@
-import { spotSchema } from '@concierge/rules/records';
+import { spotSchema } from '@concierge/rules/catalogue/records';
 
 import { saveSpots } from '../../controllers/catalogue/spots.js';
 import { allRows } from '../../models/catalogue.js';

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 
-import { editAgain } from '@concierge/rules/dietaryEdits';
-import { withNewer } from '@concierge/rules/dietarySync';
+import { editAgain } from '@concierge/rules/dietary/edits';
+import { withNewer } from '@concierge/rules/dietary/sync';
 
 import { createDietaryKinds, withUnsent } from '../../../mobile/src/services/dietaryOutbox.js';
 import { createOutbox } from '../../../mobile/src/services/outbox.js';

@@ -1,5 +1,5 @@
-import { isAllergy, needsOf } from '@concierge/rules/dietary';
-import { without } from '@concierge/rules/dietarySync';
+import { isAllergy, needsOf } from '@concierge/rules/dietary/needs';
+import { without } from '@concierge/rules/dietary/sync';
 
 // Every line of a note is unique, so a line is a fact that can be followed like an allergy.
 const linesOf = (note) => note?.split('\n') ?? [];

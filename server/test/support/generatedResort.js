@@ -1,4 +1,4 @@
-import { ALLERGENS, CLAIMS, NEEDS } from '@concierge/rules/dietary';
+import { ALLERGENS, CLAIMS, NEEDS } from '@concierge/rules/dietary/needs';
 import { HOUR, resortDate, shiftDate, toInstant } from '@concierge/rules/resortTime';
 
 import { createClient } from './clients.js';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { ORDER_STEPS } from '@concierge/rules/orderStatus';
+import { ORDER_STEPS } from '@concierge/rules/orders/status';
 
 import { ids } from './sampleResort.js';
 

@@ -4,7 +4,7 @@ import { gunzipSync } from 'node:zlib';
 import { Migrator, sql } from 'kysely';
 
 import { openContext } from '../../context.js';
-import { upgradeDatabase } from '../../controllers/resort/upgrade.js';
+import { upgradeDatabase } from '../../controllers/operations/upgrade.js';
 import { appliedMigrations } from '../../models/database/migrate.js';
 import { openSqlite, sqliteFile } from '../../models/database/sqlite.js';
 import { startServer } from '../../server.js';

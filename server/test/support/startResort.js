@@ -1,5 +1,5 @@
 import { openContext } from '../../context.js';
-import { createResort } from '../../controllers/resort/createResort.js';
+import { createResort } from '../../controllers/operations/createResort.js';
 import { openSession } from '../../controllers/signIn/sessions.js';
 import { createLog } from '../../log.js';
 import { startServer } from '../../server.js';

@@ -1,1 +1,1 @@
-export { TabsLayout as default } from '../../../src/screens/root/TabsLayout';
+export { TabsLayout as default } from '../../../src/screens/shell/TabsLayout';

@@ -1,1 +1,1 @@
-export { MenuScreen as default } from '../../../src/screens/menu/MenuScreen';
+export { MenuScreen as default } from '../../../src/screens/orders/menu/MenuScreen';

@@ -1,1 +1,1 @@
-export { ProfileScreen as default } from '../../../src/screens/profile/ProfileScreen';
+export { ProfileScreen as default } from '../../../src/screens/shell/profile/ProfileScreen';

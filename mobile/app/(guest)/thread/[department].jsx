@@ -1,1 +1,1 @@
-export { ThreadScreen as default } from '../../../src/screens/messages/ThreadScreen';
+export { ThreadScreen as default } from '../../../src/screens/inbox/ThreadScreen';

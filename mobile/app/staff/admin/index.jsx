@@ -1,1 +1,1 @@
-export { CatalogueScreen as default } from '../../../src/screens/admin/CatalogueScreen';
+export { CatalogueScreen as default } from '../../../src/screens/catalogue/CatalogueScreen';

@@ -1,1 +1,1 @@
-export { ReviewScreen as default } from '../../../src/screens/dietaryStaff/ReviewScreen';
+export { ReviewScreen as default } from '../../../src/screens/catalogue/review/ReviewScreen';

@@ -1,1 +1,1 @@
-export { ReviewListScreen as default } from '../../../src/screens/dietaryStaff/ReviewListScreen';
+export { ReviewListScreen as default } from '../../../src/screens/catalogue/review/ReviewListScreen';

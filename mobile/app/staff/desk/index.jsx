@@ -1,1 +1,1 @@
-export { DeskScreen as default } from '../../../src/screens/desk/DeskScreen';
+export { DeskScreen as default } from '../../../src/screens/stays/DeskScreen';

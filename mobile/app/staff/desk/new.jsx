@@ -1,1 +1,1 @@
-export { NewStayScreen as default } from '../../../src/screens/desk/NewStayScreen';
+export { NewStayScreen as default } from '../../../src/screens/stays/NewStayScreen';

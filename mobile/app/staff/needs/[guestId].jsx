@@ -1,1 +1,1 @@
-export { GuestNeedsScreen as default } from '../../../src/screens/dietaryStaff/GuestNeedsScreen';
+export { GuestNeedsScreen as default } from '../../../src/screens/dietary/staff/GuestNeedsScreen';

@@ -1,1 +1,1 @@
-export { NeedsListScreen as default } from '../../../src/screens/dietaryStaff/NeedsListScreen';
+export { NeedsListScreen as default } from '../../../src/screens/dietary/staff/NeedsListScreen';

@@ -1,1 +1,1 @@
-export { StaffThreadScreen as default } from '../../../src/screens/messages/StaffThreadScreen';
+export { StaffThreadScreen as default } from '../../../src/screens/inbox/StaffThreadScreen';

@@ -1,6 +1,6 @@
-import { cacheNeeds } from '../dietary';
+import { cacheNeeds } from '../dietary/guest';
+import { STAFF_DIETARY } from '../dietary/staff';
 import { refetch } from '../queryClient';
-import { STAFF_DIETARY } from '../staffDietary';
 
 export const dietaryEvents = {
   'guest.dietary'(record) {

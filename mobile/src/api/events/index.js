@@ -1,11 +1,11 @@
-import { adminEvents } from './admin';
 import { bookingsEvents } from './bookings';
+import { adminEvents } from './catalogue';
 import { dietaryEvents } from './dietary';
-import { identityEvents } from './identity';
-import { kitchenEvents } from './kitchen';
 import { menuEvents } from './menu';
-import { messagingEvents } from './messaging';
+import { messagingEvents } from './messages';
 import { noticesEvents } from './notices';
+import { kitchenEvents } from './orders';
+import { identityEvents } from './stays';
 
 /** Each table maps an event to the cached queries that it updates. */
 export const eventTables = [

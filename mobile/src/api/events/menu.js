@@ -1,5 +1,5 @@
 import { MENU } from '../menu';
-import { keepOrder, ORDER_CONFLICTS } from '../orders';
+import { keepOrder, ORDER_CONFLICTS } from '../orders/orders';
 import { refetch } from '../queryClient';
 
 export const menuEvents = {

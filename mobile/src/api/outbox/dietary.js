@@ -4,8 +4,8 @@ import { haptics } from '../../services/haptics';
 import { toast } from '../../stores/feedback';
 import { outbox } from '../../stores/outbox';
 import { api } from '../client';
-import { cacheNeeds } from '../dietary';
-import { meKey } from '../me';
+import { cacheNeeds } from '../dietary/guest';
+import { meKey } from '../guests';
 import { refetch } from '../queryClient';
 
 const isLastEdit = (entry) =>

@@ -1,5 +1,5 @@
 import { dietaryKinds } from './dietary';
-import { menuKinds } from './menu';
-import { messagingKinds } from './messaging';
+import { messagingKinds } from './messages';
+import { menuKinds } from './orders';
 
 export const outboxKinds = { ...dietaryKinds, ...menuKinds, ...messagingKinds };

@@ -12,7 +12,7 @@ const noLonger = (t, what) => what && t('dietary.card.noLonger', { what });
 function describeLeaver(t, { name, leftWith: { needs, note, reported } }) {
   const noted = [needList(t, [...needs, ...reported]), note && quoted(note)].filter(Boolean);
   const subject = noted.length > 0 ? `${name} (${noted.join(', ')})` : name;
-  return line(subject, [t('kitchen.leftStay')]);
+  return line(subject, [t('orders.board.leftStay')]);
 }
 
 function describePerson(t, change, party) {
@@ -33,7 +33,7 @@ function describeDish(t, { name, added, removed, mentioned = [], reviewChanged, 
   return line(name, [
     tagList(added),
     mentioned.length > 0 &&
-      t('kitchen.mentions', { food: allergenList(t, mentioned) }).toLowerCase(),
+      t('orders.board.mentions', { food: allergenList(t, mentioned) }).toLowerCase(),
     noLonger(t, tagList(removed)),
     reviewChanged && review,
   ]);

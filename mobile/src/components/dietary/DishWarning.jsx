@@ -1,5 +1,5 @@
-import { CLAIMS, isAllergy, isTrace } from '@concierge/rules/dietary';
-import { claimsOf, flagsFor, serving } from '@concierge/rules/verdict';
+import { CLAIMS, isAllergy, isTrace } from '@concierge/rules/dietary/needs';
+import { claimsOf, flagsFor, serving } from '@concierge/rules/dietary/verdict';
 import { useTranslation } from 'react-i18next';
 import { Stack } from '../Layout';
 import { Notice } from '../Notice';
@@ -20,7 +20,7 @@ import {
 const sentences = (list) => [...new Set(list)].join(' ');
 
 function reasonKey({ tag }) {
-  if (!tag) return 'menu.allergy.mentions';
+  if (!tag) return 'orders.allergy.mentions';
   return isTrace(tag) ? 'dietary.dish.mayContain' : 'dietary.dish.contains';
 }
 

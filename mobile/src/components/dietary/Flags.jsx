@@ -1,5 +1,11 @@
-import { without } from '@concierge/rules/dietarySync';
-import { claimsOf, conflictsAhead, flagsFor, serving, worstOf } from '@concierge/rules/verdict';
+import { without } from '@concierge/rules/dietary/sync';
+import {
+  claimsOf,
+  conflictsAhead,
+  flagsFor,
+  serving,
+  worstOf,
+} from '@concierge/rules/dietary/verdict';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../Badge';
 import { Inline } from '../Layout';

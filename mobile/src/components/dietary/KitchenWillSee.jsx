@@ -1,7 +1,7 @@
-import { hasNeeds } from '@concierge/rules/dietarySync';
+import { hasNeeds } from '@concierge/rules/dietary/sync';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useParty } from '../../api/dietary';
+import { useParty } from '../../api/dietary/guest';
 import { Card } from '../Card';
 import { Row } from '../Row';
 import { NotSentBadge } from './NeedsSummary';

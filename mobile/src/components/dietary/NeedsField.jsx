@@ -1,4 +1,4 @@
-import { ALLERGENS, DIETS, sortNeeds } from '@concierge/rules/dietary';
+import { ALLERGENS, DIETS, sortNeeds } from '@concierge/rules/dietary/needs';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';

@@ -1,5 +1,5 @@
-import { isAllergy, needsOf, sortNeeds } from '@concierge/rules/dietary';
-import { hasNeeds, hasReports } from '@concierge/rules/dietarySync';
+import { isAllergy, needsOf, sortNeeds } from '@concierge/rules/dietary/needs';
+import { hasNeeds, hasReports } from '@concierge/rules/dietary/sync';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../Badge';
 import { Inline, Stack } from '../Layout';

@@ -1,4 +1,4 @@
-import { changesIn, changesNothing, hasReports, missingFrom } from '@concierge/rules/dietarySync';
+import { changesIn, changesNothing, hasReports, missingFrom } from '@concierge/rules/dietary/sync';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeError } from '../../api/describeError';
@@ -8,8 +8,8 @@ import {
   sendAgain,
   useDietaryEntries,
   useParty,
-} from '../../api/dietary';
-import { useMe } from '../../api/me';
+} from '../../api/dietary/guest';
+import { useMe } from '../../api/guests';
 import { mayAddAllergy } from '../../services/dietaryOutbox';
 import { toastError } from '../../stores/feedback';
 import { outbox } from '../../stores/outbox';

@@ -1,5 +1,5 @@
-import { union, without } from '@concierge/rules/dietarySync';
-import { COMMON_OTHER_ALLERGIES } from '@concierge/rules/otherAllergies';
+import { COMMON_OTHER_ALLERGIES } from '@concierge/rules/dietary/otherAllergies';
+import { union, without } from '@concierge/rules/dietary/sync';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../Button';

@@ -6,6 +6,6 @@ import { allergenList, FLAG_LOOKS } from './badges';
 export function OtherAllergyNotice({ needs }) {
   const { t } = useTranslation();
   if (needs.length === 0) return null;
-  const message = t('menu.allergy.notReviewedFor', { foods: allergenList(t, needs) });
+  const message = t('orders.allergy.notReviewedFor', { foods: allergenList(t, needs) });
   return <Notice message={message} {...FLAG_LOOKS.unknown} />;
 }

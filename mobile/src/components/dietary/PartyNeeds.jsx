@@ -1,6 +1,6 @@
-import { isAllergy, needsOf } from '@concierge/rules/dietary';
-import { hasNeeds } from '@concierge/rules/dietarySync';
-import { otherAllergiesIn, possibleNeedsOf } from '@concierge/rules/verdict';
+import { isAllergy, needsOf } from '@concierge/rules/dietary/needs';
+import { hasNeeds } from '@concierge/rules/dietary/sync';
+import { otherAllergiesIn, possibleNeedsOf } from '@concierge/rules/dietary/verdict';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors, radii, spacing, tones } from '../../theme';
@@ -73,7 +73,7 @@ export function PartyNeeds({ party }) {
       )}
       {neverReviewed ? (
         <Line color={tones[tone].text}>
-          {t('kitchen.notReviewedFor', { foods: neverReviewed })}
+          {t('orders.board.notReviewedFor', { foods: neverReviewed })}
         </Line>
       ) : null}
       {others.length > 0 && (

@@ -5,7 +5,7 @@ import {
   findContradiction,
   foodOf,
   INGREDIENTS,
-} from '@concierge/rules/dietary';
+} from '@concierge/rules/dietary/needs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../Badge';

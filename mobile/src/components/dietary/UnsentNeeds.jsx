@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useParty } from '../../api/dietary';
+import { useParty } from '../../api/dietary/guest';
 import { Notice } from '../Notice';
 import { OpenQuestions } from './OpenQuestions';
 import { namesOf } from './words';

@@ -1,6 +1,6 @@
 // The words and tone of each badge that a dish can carry.
-import { otherEntryOf } from '@concierge/rules/dietary';
-import { isTraceFlag, needsConfirming } from '@concierge/rules/verdict';
+import { otherEntryOf } from '@concierge/rules/dietary/needs';
+import { isTraceFlag, needsConfirming } from '@concierge/rules/dietary/verdict';
 import {
   allergenOf,
   foodName,
@@ -59,7 +59,8 @@ export const claimBadges = (t, claims) =>
 
 function describeForKitchen(t, flag) {
   if (flag.tag) return tagName(t, flag.tag);
-  if (flag.status === 'conflict') return t('kitchen.mentions', { food: allergenOf(t, flag.need) });
+  if (flag.status === 'conflict')
+    return t('orders.board.mentions', { food: allergenOf(t, flag.need) });
   return hangsOnReview(flag.need) ? t('dietary.unreviewed') : describe(t, flag);
 }
 

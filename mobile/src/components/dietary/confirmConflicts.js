@@ -14,8 +14,8 @@ export const describeConflicts = (t, conflicts, { party, lines }) =>
           name: person ? shortName(person.name, party) : t('dietary.confirm.someone'),
           food,
         }),
-        traceOnly && t('menu.allergy.traceOnly', { food }),
-        wasTrace && t('menu.allergy.wasTrace', { food }),
+        traceOnly && t('orders.allergy.traceOnly', { food }),
+        wasTrace && t('orders.allergy.wasTrace', { food }),
       ];
       return sentences.filter(Boolean).join(' ');
     })

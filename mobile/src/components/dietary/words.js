@@ -7,9 +7,9 @@ import {
   needsOf,
   otherEntryOf,
   sortNeeds,
-} from '@concierge/rules/dietary';
-import { COMMON_OTHER_ALLERGIES } from '@concierge/rules/otherAllergies';
-import { isTitle } from '@concierge/rules/titles';
+} from '@concierge/rules/dietary/needs';
+import { COMMON_OTHER_ALLERGIES } from '@concierge/rules/dietary/otherAllergies';
+import { isTitle } from '@concierge/rules/guests/person';
 
 const firstWord = (name) => name.trim().split(/\s+/)[0];
 

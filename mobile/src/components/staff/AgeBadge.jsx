@@ -9,10 +9,10 @@ export const minutesSince = (instant, now) => Math.floor((now - Date.parse(insta
 export function AgeBadge({ minutes, overdue }) {
   const { t } = useTranslation();
   const { duration } = useFormat();
-  const age = minutes < 1 ? t('kitchen.justNow') : duration(minutes);
+  const age = minutes < 1 ? t('orders.board.justNow') : duration(minutes);
 
   return overdue ? (
-    <Badge tone="alert" icon="clock-alert-outline" label={t('kitchen.waiting', { age })} />
+    <Badge tone="alert" icon="clock-alert-outline" label={t('orders.board.waiting', { age })} />
   ) : (
     <Badge label={age} />
   );

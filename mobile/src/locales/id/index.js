@@ -1,23 +1,35 @@
-import admin from './admin.json';
 import bookings from './bookings.json';
+import catalogue from './catalogue.json';
+import charges from './charges.json';
 import common from './common.json';
 import dietary from './dietary.json';
-import identity from './identity.json';
 import imports from './imports.json';
-import kitchen from './kitchen.json';
+import inbox from './inbox.json';
 import menu from './menu.json';
-import messaging from './messaging.json';
+import messages from './messages.json';
 import notices from './notices.json';
+import orders from './orders.json';
+import requests from './requests.json';
+import shell from './shell.json';
+import signIn from './signIn.json';
+import stays from './stays.json';
+import villas from './villas.json';
 
 export const id = {
-  admin,
   bookings,
+  catalogue,
+  charges,
   common,
   dietary,
-  identity,
   imports,
-  kitchen,
+  inbox,
   menu,
-  messaging,
+  messages,
   notices,
+  orders,
+  requests,
+  shell,
+  signIn,
+  stays,
+  villas,
 };

@@ -24,7 +24,7 @@ export function CalendarCard({ booking, by, showDay, onMove }) {
   const guestName = guestLabel(t, booking.guestName);
   const details = [
     by !== 'resource' && resourceName,
-    t('identity.guestCount', { count: partySize }),
+    t('stays.guestCount', { count: partySize }),
     by !== 'staff' && staffName,
   ];
 

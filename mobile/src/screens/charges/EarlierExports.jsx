@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { downloadPosting, usePostings } from '../../api/roomCharges';
+import { downloadPosting, usePostings } from '../../api/charges/staff';
 import { Button, IconButton, Row, RowGroup, SectionHeading, toastError } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 
@@ -11,18 +11,18 @@ export function EarlierExports() {
 
   return (
     <>
-      <SectionHeading title={t('admin.charges.earlier')} />
+      <SectionHeading title={t('charges.staff.earlier')} />
       <RowGroup>
         {postings.map((posting) => (
           <Row
             key={posting.id}
-            title={`${t('admin.charges.exportNumber', { number: posting.number })} · ${format.money(posting.totalIdr)}`}
-            subtitle={`${t('admin.charges.count', { count: posting.chargeCount })} · ${format.dateTime(posting.createdAt)} · ${posting.staffName}`}
+            title={`${t('charges.staff.exportNumber', { number: posting.number })} · ${format.money(posting.totalIdr)}`}
+            subtitle={`${t('charges.staff.count', { count: posting.chargeCount })} · ${format.dateTime(posting.createdAt)} · ${posting.staffName}`}
             trailing={
               <IconButton
                 variant="tint"
                 icon="download-outline"
-                label={t('admin.charges.downloadAgain', { number: posting.number })}
+                label={t('charges.staff.downloadAgain', { number: posting.number })}
                 onPress={() => downloadPosting(posting).catch(toastError)}
               />
             }
@@ -32,7 +32,7 @@ export function EarlierExports() {
       {hasNextPage && (
         <Button
           variant="link"
-          label={t('admin.charges.older')}
+          label={t('charges.staff.older')}
           loading={isFetchingNextPage}
           onPress={() => fetchNextPage()}
         />

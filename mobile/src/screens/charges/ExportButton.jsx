@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { downloadPosting, postCharges } from '../../api/charges/staff';
 import { describeError } from '../../api/describeError';
-import { downloadPosting, postCharges } from '../../api/roomCharges';
 import { Button, confirm, Notice, toast } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { newId } from '../../services/ids';
@@ -21,15 +21,15 @@ export function ExportButton({ reservationId, count, amountIdr }) {
     },
     onSuccess({ number }) {
       setClientId(newId());
-      toast(t('admin.charges.exported', { number }));
+      toast(t('charges.staff.exported', { number }));
     },
   });
 
   async function askThenExport() {
     const question = {
-      title: t('admin.charges.exportQuestion', { count }),
-      message: t('admin.charges.exportEffect'),
-      confirmLabel: t('admin.charges.exportConfirm'),
+      title: t('charges.staff.exportQuestion', { count }),
+      message: t('charges.staff.exportEffect'),
+      confirmLabel: t('charges.staff.exportConfirm'),
     };
     if (await confirm(question)) exporting.mutate();
   }
@@ -40,7 +40,7 @@ export function ExportButton({ reservationId, count, amountIdr }) {
         role="alert"
         tone="danger"
         title={describeError(exporting.error)}
-        message={t('admin.charges.safeToRetry')}
+        message={t('charges.staff.safeToRetry')}
         action={{ label: t('common.retry'), onPress: () => exporting.mutate() }}
       />
     );
@@ -48,7 +48,7 @@ export function ExportButton({ reservationId, count, amountIdr }) {
   if (count === 0) return null;
   return (
     <Button
-      label={t('admin.charges.export', { count })}
+      label={t('charges.staff.export', { count })}
       detail={format.money(amountIdr)}
       loading={exporting.isPending}
       onPress={askThenExport}

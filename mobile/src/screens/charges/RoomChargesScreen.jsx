@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useUnpostedStays } from '../../api/roomCharges';
+import { useUnpostedStays } from '../../api/charges/staff';
 import {
   Card,
   EmptyState,
@@ -27,8 +27,8 @@ function StayRow({ stay }) {
   const format = useFormat();
   const leaving =
     stay.status === 'checked_out'
-      ? t('admin.charges.checkedOut')
-      : t('admin.charges.checkOut', { day: format.day(stay.checkOut) });
+      ? t('charges.staff.checkedOut')
+      : t('charges.staff.checkOut', { day: format.day(stay.checkOut) });
   return (
     <Card
       onPress={() => router.push(`/staff/charges/${stay.id}`)}
@@ -37,7 +37,7 @@ function StayRow({ stay }) {
       <Inline gap="md">
         <Stack gap="xs" grow>
           <AmountLine label={stayTitle(t, stay)} value={stay.unpostedIdr} />
-          <Text variant="small">{`${t('admin.charges.count', { count: stay.unpostedCount })} · ${leaving}`}</Text>
+          <Text variant="small">{`${t('charges.staff.count', { count: stay.unpostedCount })} · ${leaving}`}</Text>
           {stay.afterCheckOut && <AfterCheckOutBadge />}
         </Stack>
         <Icon name="chevron-right" size={20} color="muted" />
@@ -68,14 +68,14 @@ export function RoomChargesScreen() {
         empty={
           <EmptyState
             icon="check-all"
-            title={t('admin.charges.empty')}
-            message={t('admin.charges.emptyHint')}
+            title={t('charges.staff.empty')}
+            message={t('charges.staff.emptyHint')}
           />
         }
       >
         {() => (
           <>
-            <SectionHeading title={t('admin.charges.notPosted')} />
+            <SectionHeading title={t('charges.staff.notPosted')} />
             {[...stays].sort(soonestLeaving).map((stay) => (
               <StayRow key={stay.id} stay={stay} />
             ))}

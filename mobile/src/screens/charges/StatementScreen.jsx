@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useStatement } from '../../api/roomCharges';
+import { useStatement } from '../../api/charges/staff';
 import {
   Badge,
   EmptyState,
@@ -24,7 +24,7 @@ function ChargeRow({ charge }) {
   return (
     <Stack gap="xs">
       <AmountLine
-        label={t(`admin.charges.kinds.${charge.kind}`, { number: charge.orderNumber })}
+        label={t(`charges.staff.kinds.${charge.kind}`, { number: charge.orderNumber })}
         value={charge.amountIdr}
       />
       <Text variant="small">{`${charge.description}\n${format.dateTime(charge.createdAt)}`}</Text>
@@ -33,10 +33,10 @@ function ChargeRow({ charge }) {
           <Badge
             tone="success"
             icon="check"
-            label={t('admin.charges.postedIn', { number: charge.postingNumber })}
+            label={t('charges.staff.postedIn', { number: charge.postingNumber })}
           />
         ) : (
-          <Badge tone="warning" label={t('admin.charges.notPosted')} />
+          <Badge tone="warning" label={t('charges.staff.notPosted')} />
         )}
         {charge.afterCheckOut && <AfterCheckOutBadge />}
       </Inline>
@@ -53,7 +53,7 @@ export function StatementScreen() {
 
   return (
     <StaffScreen
-      title={t('admin.charges.statement')}
+      title={t('charges.staff.statement')}
       subtitle={stay && stayTitle(t, stay)}
       onRefresh={query.refetch}
       footer={
@@ -63,7 +63,7 @@ export function StatementScreen() {
       <QueryState
         query={query}
         isEmpty={({ charges }) => charges.length === 0}
-        empty={<EmptyState icon="receipt-text-outline" title={t('admin.charges.none')} />}
+        empty={<EmptyState icon="receipt-text-outline" title={t('charges.staff.none')} />}
       >
         {({ charges, totalIdr, openOrders }) => (
           <>
@@ -76,7 +76,7 @@ export function StatementScreen() {
             )}
             <SectionHeading title={`${format.day(stay.checkIn)} – ${format.day(stay.checkOut)}`} />
             <RowGroup>
-              <AmountLine variant="heading" label={t('admin.charges.total')} value={totalIdr} />
+              <AmountLine variant="heading" label={t('charges.staff.total')} value={totalIdr} />
               {charges.map((charge) => (
                 <ChargeRow key={charge.id} charge={charge} />
               ))}

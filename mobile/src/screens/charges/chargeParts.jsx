@@ -18,5 +18,5 @@ export function AmountLine({ label, value, variant = 'strong' }) {
 
 export function AfterCheckOutBadge() {
   const { t } = useTranslation();
-  return <Badge tone="danger" icon="alert-outline" label={t('admin.charges.afterCheckOut')} />;
+  return <Badge tone="danger" icon="alert-outline" label={t('charges.staff.afterCheckOut')} />;
 }

@@ -1,10 +1,10 @@
 import { formatIdr } from '@concierge/rules/money';
-import { fetchStatement } from '../../api/roomCharges';
+import { fetchStatement } from '../../api/charges/staff';
 import { confirm } from '../../components';
 import { i18n } from '../../locales';
 
 export const describeOpenOrders = (orders) =>
-  i18n.t('admin.charges.openOrders', {
+  i18n.t('charges.staff.openOrders', {
     count: orders.length,
     numbers: orders.map((order) => order.number).join(', '),
   });
@@ -15,7 +15,7 @@ export async function confirmCheckOut(stay) {
   const warnings = [
     openOrders.length > 0 && describeOpenOrders(openOrders),
     unpostedCount > 0 &&
-      i18n.t('admin.charges.unposted', {
+      i18n.t('charges.staff.unposted', {
         count: unpostedCount,
         amount: formatIdr(unpostedIdr, i18n.language),
       }),
@@ -23,8 +23,8 @@ export async function confirmCheckOut(stay) {
   if (warnings.length === 0) return true;
 
   return confirm({
-    title: i18n.t('admin.charges.checkOutQuestion'),
+    title: i18n.t('charges.staff.checkOutQuestion'),
     message: warnings.join('\n'),
-    confirmLabel: i18n.t('admin.charges.checkOutAnyway'),
+    confirmLabel: i18n.t('charges.staff.checkOutAnyway'),
   });
 }

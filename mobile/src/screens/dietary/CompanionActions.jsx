@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRemoveCompanion } from '../../api/dietary';
+import { useRemoveCompanion } from '../../api/dietary/guest';
 import { Button, confirm, Inline, toastError } from '../../components';
 import { recordLine } from '../../components/dietary/words';
 import { CompanionSheet } from './CompanionSheet';

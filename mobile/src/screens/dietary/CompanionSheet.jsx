@@ -1,8 +1,8 @@
-import { companionSchema } from '@concierge/rules/dietarySchemas';
+import { companionSchema } from '@concierge/rules/dietary/schemas';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useParty, useSaveCompanion } from '../../api/dietary';
+import { useParty, useSaveCompanion } from '../../api/dietary/guest';
 import { Button, Notice, Sheet, Text } from '../../components';
 import {
   FormError,

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useParty } from '../../api/dietary';
+import { useParty } from '../../api/dietary/guest';
 import { Card, Row } from '../../components';
 import { Answers, needsPath, UnsentNeeds } from '../../components/dietary';
 import { createPersonalStore } from '../../stores/personalStore';

@@ -1,5 +1,5 @@
-import { editOf, formValuesOf } from '@concierge/rules/dietaryEdits';
-import { needsFormSchema } from '@concierge/rules/dietarySchemas';
+import { editOf, formValuesOf } from '@concierge/rules/dietary/edits';
+import { needsFormSchema } from '@concierge/rules/dietary/schemas';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NeedsField, OtherAllergiesField } from '../../components/dietary';

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useParty } from '../../api/dietary';
-import { useMe } from '../../api/me';
+import { useParty } from '../../api/dietary/guest';
+import { useMe } from '../../api/guests';
 import { Button, QueryState, RowGroup } from '../../components';
 import { NeedsSummary, OpenQuestions } from '../../components/dietary';
 import { usePerson, useStayEnded } from '../../stores/session';

@@ -1,9 +1,9 @@
-import { changesIn, changesNothing } from '@concierge/rules/dietarySync';
-import { keepsCompanion } from '@concierge/rules/stay';
+import { changesIn, changesNothing } from '@concierge/rules/dietary/sync';
+import { keepsCompanion } from '@concierge/rules/guests/stay';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { queueEdit, useParty } from '../../api/dietary';
-import { useMe } from '../../api/me';
+import { queueEdit, useParty } from '../../api/dietary/guest';
+import { useMe } from '../../api/guests';
 import {
   Button,
   EmptyState,

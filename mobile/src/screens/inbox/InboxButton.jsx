@@ -17,7 +17,7 @@ export function InboxButton() {
       <IconButton
         variant="onNavy"
         icon="inbox-outline"
-        label={t('messaging.inbox.open', { count })}
+        label={t('inbox.open', { count })}
         onPress={() => router.push('/staff/inbox')}
       />
       <Count value={count} style={styles.count} />

@@ -7,9 +7,9 @@ import { useNow } from '../../hooks/useNow';
 import { usePerson } from '../../stores/session';
 import { spacing } from '../../theme';
 import { ThreadCard } from '../messages/ThreadCard';
-import { StaffRequestCard } from './StaffRequestCard';
+import { WaitingBadge, waitingTone } from '../messages/WaitingBadge';
+import { StaffRequestCard } from '../requests/StaffRequestCard';
 import { useInbox } from './useInbox';
-import { WaitingBadge, waitingTone } from './WaitingBadge';
 
 const CLOCK_TICK_MS = 10_000;
 
@@ -18,7 +18,7 @@ function InboxThread({ thread, now }) {
   const { id, waitingSince, lastMessageAt, lastMessage, unreadStaff } = thread;
   return (
     <ThreadCard
-      title={t('messaging.inbox.who', thread)}
+      title={t('inbox.who', thread)}
       tone={waitingTone(waitingSince, now)}
       at={lastMessageAt}
       lastMessage={lastMessage}
@@ -47,13 +47,13 @@ function InboxList({ inbox }) {
         inbox.waiting.length + inbox.inProgress.length === 0 ? (
           <EmptyState
             icon="inbox-outline"
-            title={t('messaging.inbox.empty')}
-            message={t('messaging.inbox.emptyHint')}
+            title={t('inbox.empty')}
+            message={t('inbox.emptyHint')}
           />
         ) : null
       }
       renderSectionHeader={({ section: { key, data } }) => (
-        <SectionHeading title={`${t(`messaging.inbox.${key}`)} · ${data.length}`} />
+        <SectionHeading title={`${t(`inbox.${key}`)} · ${data.length}`} />
       )}
       renderItem={({ item: { thread, request } }) =>
         thread ? (

@@ -1,5 +1,5 @@
+import { useThreads } from '../../api/messages';
 import { useRequests } from '../../api/requests';
-import { useThreads } from '../../api/threads';
 
 const oldestFirst = (rows) => rows.sort((a, b) => Date.parse(a.since) - Date.parse(b.since));
 

@@ -22,7 +22,7 @@ function Bubble({ isOurs, isRequest, photo, body, children }) {
       <View style={[styles.bubble, isOurs ? styles.ours : styles.theirs]}>
         {isRequest && (
           <Text variant="eyebrow" color={isOurs ? 'gold' : 'orangeText'}>
-            {t('messaging.requests.kinds.special')}
+            {t('requests.kinds.special')}
           </Text>
         )}
         {photo}
@@ -65,7 +65,7 @@ export function SentBubble({ message, request, isOurs }) {
       <Inline wrap style={[styles.footnote, isOurs && styles.ourFootnote]}>
         {request && <RequestStatus status={request.status} />}
         <Text variant="small">{byline}</Text>
-        {isOurs && <Mark {...TICKS[tick]} label={t(`messaging.ticks.${tick}`)} />}
+        {isOurs && <Mark {...TICKS[tick]} label={t(`messages.ticks.${tick}`)} />}
       </Inline>
     </Bubble>
   );

@@ -32,7 +32,7 @@ export function Composer({ address, threadId }) {
               busy ? (
                 <ActivityIndicator color={colors.navy} aria-label={t('common.loading')} />
               ) : (
-                <IconButton icon="camera-outline" label={t('messaging.photo.add')} onPress={open} />
+                <IconButton icon="camera-outline" label={t('messages.photo.add')} onPress={open} />
               )
             }
           </PhotoPicker>
@@ -40,8 +40,8 @@ export function Composer({ address, threadId }) {
         <Input
           hideLabel
           multiline
-          label={t('messaging.thread.message')}
-          placeholder={t('messaging.thread.message')}
+          label={t('messages.thread.message')}
+          placeholder={t('messages.thread.message')}
           value={draft.text}
           aria-invalid={Boolean(draft.error)}
           onChangeText={(text) => {
@@ -56,7 +56,7 @@ export function Composer({ address, threadId }) {
           <IconButton
             variant="accent"
             icon="send"
-            label={t('messaging.thread.send')}
+            label={t('messages.thread.send')}
             disabled={!canSend}
             onPress={draft.send}
           />

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { useMessages } from '../../api/messages';
 import { useRequests } from '../../api/requests';
-import { useMessages } from '../../api/threads';
 import { Button, QueryState, Text } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { useOutboxEntries } from '../../stores/outbox';
@@ -30,7 +30,7 @@ function Earlier({ history }) {
   return (
     <Button
       variant="link"
-      label={t('messaging.thread.earlier')}
+      label={t('messages.thread.earlier')}
       loading={history.isFetchingNextPage && !history.isPaused}
       onPress={() => history.fetchNextPage()}
     />
@@ -81,7 +81,7 @@ export function Conversation({ address, threadId, placeholder }) {
       inverted
       {...invertedScrolling}
       role="log"
-      aria-label={t('messaging.list.title')}
+      aria-label={t('messages.list.title')}
       tabIndex={0}
       data={[...unsent, ...messages]}
       keyExtractor={(item) => item.id}

@@ -1,7 +1,7 @@
 import { MESSAGE_DEPARTMENTS } from '@concierge/rules/departments';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useThreads } from '../../api/threads';
+import { useThreads } from '../../api/messages';
 import { Badge, QueryState, Screen, SectionHeading } from '../../components';
 import { useOutboxEntries } from '../../stores/outbox';
 import { DEPARTMENT_ICONS } from './departmentIcons';
@@ -27,7 +27,7 @@ function DepartmentCard({ department, thread }) {
       lastMessage={
         newest ? { senderType: 'guest', body: newest.payload.body } : thread?.lastMessage
       }
-      hint={t(`messaging.about.${department}`)}
+      hint={t(`messages.about.${department}`)}
       unread={thread?.unreadGuest}
       onPress={() => router.push(`/thread/${department}`)}
     >
@@ -44,14 +44,14 @@ export function MessagesScreen() {
 
   return (
     <Screen
-      title={t('messaging.list.title')}
-      subtitle={t('messaging.replyHint')}
+      title={t('messages.list.title')}
+      subtitle={t('messages.replyHint')}
       onRefresh={threads.refetch}
     >
       <QueryState query={query}>
         {(started) => (
           <>
-            {started.length === 0 && <SectionHeading title={t('messaging.sayHello')} />}
+            {started.length === 0 && <SectionHeading title={t('messages.sayHello')} />}
             {MESSAGE_DEPARTMENTS.map((department) => (
               <DepartmentCard
                 key={department}

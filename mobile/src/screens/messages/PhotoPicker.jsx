@@ -29,14 +29,14 @@ export function PhotoPicker({ onPick, children }) {
   return (
     <>
       {children({ open: () => setAsking(true), busy })}
-      <Sheet visible={asking} onClose={() => setAsking(false)} title={t('messaging.photo.add')}>
+      <Sheet visible={asking} onClose={() => setAsking(false)} title={t('messages.photo.add')}>
         <RowGroup>
           <Row
             icon="camera-outline"
-            title={t('messaging.photo.take')}
+            title={t('messages.photo.take')}
             onPress={() => pick({ camera: true })}
           />
-          <Row icon="image-outline" title={t('messaging.photo.choose')} onPress={() => pick()} />
+          <Row icon="image-outline" title={t('messages.photo.choose')} onPress={() => pick()} />
         </RowGroup>
       </Sheet>
     </>
@@ -49,9 +49,9 @@ export function AttachedPhoto({ photo, onRemove }) {
     <Inline gap="md">
       <Picture uri={photo.uri} size={64} />
       <Inline grow>
-        <Text variant="small">{t('messaging.photo.attached')}</Text>
+        <Text variant="small">{t('messages.photo.attached')}</Text>
       </Inline>
-      <IconButton icon="close" label={t('messaging.photo.remove')} onPress={onRemove} />
+      <IconButton icon="close" label={t('messages.photo.remove')} onPress={onRemove} />
     </Inline>
   );
 }

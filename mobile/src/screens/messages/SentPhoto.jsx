@@ -9,11 +9,11 @@ import { colors, radii } from '../../theme';
 export function SentPhoto({ photoId }) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
-  const caption = t('messaging.photo.caption');
+  const caption = t('messages.photo.caption');
 
   return (
     <>
-      <Touchable aria-label={t('messaging.photo.view')} onPress={() => setOpen(true)}>
+      <Touchable aria-label={t('messages.photo.view')} onPress={() => setOpen(true)}>
         <Picture secured photoId={photoId} label={caption} style={styles.thumbnail} />
       </Touchable>
       {open && (
@@ -29,7 +29,7 @@ export function QueuedPhoto({ entryId }) {
   const { t } = useTranslation();
   const [uri, setUri] = useState(null);
   useEffect(() => void keptPhotoUri(entryId).then(setUri), [entryId]);
-  return <Picture uri={uri} label={t('messaging.photo.caption')} style={styles.thumbnail} />;
+  return <Picture uri={uri} label={t('messages.photo.caption')} style={styles.thumbnail} />;
 }
 
 const styles = StyleSheet.create({

@@ -21,7 +21,7 @@ export function ThreadCard({ icon, title, at, lastMessage, hint, unread, childre
   const { t } = useTranslation();
   const isOurs = lastMessage?.senderType === usePerson().role;
   const body = messageText(t, lastMessage?.body);
-  const preview = isOurs ? t('messaging.list.you', { body }) : (body ?? hint);
+  const preview = isOurs ? t('messages.list.you', { body }) : (body ?? hint);
 
   return (
     <Card {...props}>
@@ -41,7 +41,7 @@ export function ThreadCard({ icon, title, at, lastMessage, hint, unread, childre
             <Inline wrap gap="xs" style={styles.badges}>
               {children}
               {unread > 0 && (
-                <Badge icon="circle-medium" label={t('messaging.list.unread', { count: unread })} />
+                <Badge icon="circle-medium" label={t('messages.list.unread', { count: unread })} />
               )}
             </Inline>
           )}

@@ -9,8 +9,8 @@ export function useUnsentStatus({ state }) {
   const { t } = useTranslation();
   const online = useOnline();
   if (state === 'refused')
-    return { label: t('messaging.unsent.refused'), icon: 'alert-circle-outline', tone: 'danger' };
-  const label = t(online ? 'messaging.unsent.sending' : 'messaging.unsent.waiting');
+    return { label: t('messages.unsent.refused'), icon: 'alert-circle-outline', tone: 'danger' };
+  const label = t(online ? 'messages.unsent.sending' : 'messages.unsent.waiting');
   return { label, icon: 'clock-outline', tone: 'warning' };
 }
 
@@ -18,7 +18,7 @@ export function useUnsentStatus({ state }) {
 export function UnsentActions({ entry }) {
   const { t } = useTranslation();
   const online = useOnline();
-  const remove = { label: t('messaging.unsent.remove'), onPress: () => outbox.withdraw(entry.id) };
+  const remove = { label: t('messages.unsent.remove'), onPress: () => outbox.withdraw(entry.id) };
 
   if (entry.state !== 'refused')
     return online || entry.attempted ? null : <Button variant="link" {...remove} />;

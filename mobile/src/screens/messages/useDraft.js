@@ -1,7 +1,7 @@
 import { bodyLength, LONGEST_BODY } from '@concierge/rules/messages';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { queue } from '../../api/outbox/messaging';
+import { queue } from '../../api/outbox/messages';
 import { toastError } from '../../components';
 import { useLeaveGuard } from '../../components/form';
 import { haptics } from '../../services/haptics';
@@ -42,6 +42,6 @@ export function useDraft(kind, fields) {
     }
   }
 
-  const error = excess > 0 ? t('messaging.tooLong', { count: excess }) : undefined;
+  const error = excess > 0 ? t('messages.tooLong', { count: excess }) : undefined;
   return { text, setText, photo, setPhoto, isEmpty, error, send };
 }

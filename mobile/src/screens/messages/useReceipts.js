@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 import { sendEvent } from '../../api/live';
-import { useThreads } from '../../api/threads';
+import { useThreads } from '../../api/messages';
 import { useLive } from '../../stores/connection';
 import { usePerson } from '../../stores/session';
 

@@ -1,4 +1,4 @@
-import { useThreads } from '../../api/threads';
+import { useThreads } from '../../api/messages';
 
 export function useUnreadCount() {
   const { data: threads = [] } = useThreads();

@@ -1,8 +1,8 @@
-import { canCancel } from '@concierge/rules/orderStatus';
+import { canCancel } from '@concierge/rules/orders/status';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useParty } from '../../api/dietary';
-import { useAcceptConflicts, useUnansweredConflicts } from '../../api/orders';
+import { useParty } from '../../api/dietary/guest';
+import { useAcceptConflicts, useUnansweredConflicts } from '../../api/orders/orders';
 import { Notice, Text, toastError } from '../../components';
 import { Answers, confirmConflicts } from '../../components/dietary';
 import { describeConflicts } from '../../components/dietary/confirmConflicts';
@@ -22,17 +22,17 @@ export function AllergyQuestion({ order }) {
   }
 
   const decline = canCancel(order)
-    ? { label: t('menu.allergy.cancel'), ...cancel }
-    : { label: t('menu.allergy.askKitchen'), onPress: () => router.navigate('/thread/kitchen') };
+    ? { label: t('orders.allergy.cancel'), ...cancel }
+    : { label: t('orders.allergy.askKitchen'), onPress: () => router.navigate('/thread/kitchen') };
 
   return (
-    <Notice role="alert" tone="danger" icon="alert-outline" title={t('menu.allergy.checkOrder')}>
+    <Notice role="alert" tone="danger" icon="alert-outline" title={t('orders.allergy.checkOrder')}>
       <Text variant="strong">{describeConflicts(t, conflicts, about)}</Text>
       <Text variant="small" color="red">
-        {t('menu.allergy.notConfirmed')}
+        {t('orders.allergy.notConfirmed')}
       </Text>
       <Answers
-        yes={{ label: t('menu.allergy.keep'), loading: accept.isPending, onPress: keep }}
+        yes={{ label: t('orders.allergy.keep'), loading: accept.isPending, onPress: keep }}
         no={decline}
       />
     </Notice>

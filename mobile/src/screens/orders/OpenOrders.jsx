@@ -1,9 +1,9 @@
-import { isOpen } from '@concierge/rules/orderStatus';
+import { isOpen } from '@concierge/rules/orders/status';
 import { HOUR } from '@concierge/rules/resortTime';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { menuQuery } from '../../api/menu';
-import { useOrders, useUnsentOrders } from '../../api/orders';
+import { useOrders, useUnsentOrders } from '../../api/orders/orders';
 import { useNow } from '../../hooks/useNow';
 import { OpenOrderCard, UnsentOrderCard } from './OrderCards';
 

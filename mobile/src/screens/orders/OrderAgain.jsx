@@ -1,4 +1,4 @@
-import { priceLines, toCartLine } from '@concierge/rules/cart';
+import { priceLines, toCartLine } from '@concierge/rules/orders/cart';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useMenu } from '../../api/menu';
@@ -27,7 +27,7 @@ export function OrderAgain({ order, ...props }) {
   return (
     <Button
       icon="repeat"
-      label={t('menu.order.again')}
+      label={t('orders.order.again')}
       disabled={!menu}
       onPress={refill}
       {...props}

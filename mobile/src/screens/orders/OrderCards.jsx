@@ -1,15 +1,15 @@
-import { liveLines, ORDER_STEPS } from '@concierge/rules/orderStatus';
+import { liveLines, ORDER_STEPS } from '@concierge/rules/orders/status';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useParty } from '../../api/dietary';
-import { useUnansweredConflicts } from '../../api/orders';
+import { useParty } from '../../api/dietary/guest';
+import { useUnansweredConflicts } from '../../api/orders/orders';
 import { Card, Icon, Inline, Notice, Text } from '../../components';
 import { describeConflicts } from '../../components/dietary/confirmConflicts';
 import { colors, radii, tones } from '../../theme';
-import { countOf, spotLabel } from '../menu/wording';
 import { unsentState } from './unsentState';
 import { useDestinationName } from './useDestinationName';
+import { countOf, spotLabel } from './wording';
 
 function OrderCard({ id, title, icon, tone, children }) {
   return (
@@ -30,11 +30,11 @@ export function UnsentOrderCard({ entry }) {
   const { t } = useTranslation();
   const { name, icon, tone } = unsentState(entry);
   const { lines, spot } = entry.payload;
-  const place = spot ? spotLabel(t, spot) : t('menu.yourVilla');
+  const place = spot ? spotLabel(t, spot) : t('orders.yourVilla');
 
   return (
-    <OrderCard id={entry.id} title={t(`menu.unsent.${name}.title`)} icon={icon} tone={tone}>
-      <Text variant="small">{t('menu.itemsTo', { count: countOf(lines), place })}</Text>
+    <OrderCard id={entry.id} title={t(`orders.unsent.${name}.title`)} icon={icon} tone={tone}>
+      <Text variant="small">{t('orders.itemsTo', { count: countOf(lines), place })}</Text>
     </OrderCard>
   );
 }
@@ -49,7 +49,7 @@ export function OpenOrderCard({ order, children }) {
   const voided = order.lines.filter((line) => line.voidReason).map((line) => line.name);
 
   return (
-    <OrderCard id={order.id} title={t(`menu.news.${order.status}`)}>
+    <OrderCard id={order.id} title={t(`orders.news.${order.status}`)}>
       {count > 0 && (
         <>
           <Inline gap="xs">
@@ -57,21 +57,21 @@ export function OpenOrderCard({ order, children }) {
               <View key={step} style={[styles.step, index <= reached && styles.reached]} />
             ))}
           </Inline>
-          <Text variant="small">{t('menu.itemsTo', { count, place: nameOf(order) })}</Text>
+          <Text variant="small">{t('orders.itemsTo', { count, place: nameOf(order) })}</Text>
         </>
       )}
       {conflicts.length > 0 && (
         <Notice
           tone="danger"
           icon="alert-outline"
-          title={t('menu.allergy.checkOrder')}
+          title={t('orders.allergy.checkOrder')}
           message={describeConflicts(t, conflicts, { party, lines: order.lines })}
         />
       )}
       {children}
       {voided.length > 0 && (
         <Text variant="smallStrong" color="red">
-          {t('menu.news.voided', { names: [...new Set(voided)].join(', ') })}
+          {t('orders.news.voided', { names: [...new Set(voided)].join(', ') })}
         </Text>
       )}
     </OrderCard>

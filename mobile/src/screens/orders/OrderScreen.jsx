@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useOrder, useUnsentOrders } from '../../api/orders';
+import { useOrder, useUnsentOrders } from '../../api/orders/orders';
 import { QueryState, Screen } from '../../components';
 import { PlacedOrder } from './PlacedOrder';
 import { UnsentOrder } from './UnsentOrder';
@@ -10,7 +10,7 @@ function SentOrder({ id }) {
   const query = useOrder(id);
   if (query.data) return <PlacedOrder order={query.data} onRefresh={query.refetch} />;
   return (
-    <Screen title={t('menu.unsent.title')}>
+    <Screen title={t('orders.unsent.title')}>
       <QueryState query={query} />
     </Screen>
   );

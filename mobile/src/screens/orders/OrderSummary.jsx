@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useParty } from '../../api/dietary';
+import { useParty } from '../../api/dietary/guest';
 import { Card, Divider, Inline, Stack, Text } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { spacing } from '../../theme';
-import { lineDetails, voidReasonLabel } from '../menu/wording';
 import { StatusBadge } from './StatusBadge';
+import { lineDetails, voidReasonLabel } from './wording';
 
 function SummaryLine({ line }) {
   const { t } = useTranslation();
@@ -26,7 +26,7 @@ function SummaryLine({ line }) {
       {details ? <Text variant="small">{details}</Text> : null}
       {line.voidReason && (
         <Text variant="smallStrong" color="red">
-          {t('menu.order.voided', { reason: voidReasonLabel(t, line.voidReason) })}
+          {t('orders.order.voided', { reason: voidReasonLabel(t, line.voidReason) })}
         </Text>
       )}
     </Stack>
@@ -52,7 +52,7 @@ export function OrderSummary({ parts, total }) {
       ))}
       <Divider />
       <Inline spread>
-        <Text variant="strong">{t('menu.total')}</Text>
+        <Text variant="strong">{t('orders.total')}</Text>
         <Text variant="strong">{total}</Text>
       </Inline>
     </Card>

@@ -1,8 +1,8 @@
-import { isOpen, liveLines } from '@concierge/rules/orderStatus';
+import { isOpen, liveLines } from '@concierge/rules/orders/status';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useEarlierOrders, useOrders, useUnsentOrders } from '../../api/orders';
+import { useEarlierOrders, useOrders, useUnsentOrders } from '../../api/orders/orders';
 import {
   Button,
   Card,
@@ -16,10 +16,10 @@ import {
 } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { sizes, spacing } from '../../theme';
-import { dishList } from '../menu/wording';
 import { OrderAgain } from './OrderAgain';
 import { OpenOrderCard, UnsentOrderCard } from './OrderCards';
 import { StatusBadge } from './StatusBadge';
+import { dishList } from './wording';
 
 function Dishes({ lines }) {
   return (
@@ -37,7 +37,7 @@ function PastOrder({ order }) {
   return (
     <Card style={styles.past}>
       <Row
-        title={t('menu.order.title', { number })}
+        title={t('orders.order.title', { number })}
         subtitle={format.relativeTime(createdAt)}
         trailing={<StatusBadge status={status} />}
         onPress={() => router.navigate(`/orders/${id}`)}
@@ -46,7 +46,7 @@ function PastOrder({ order }) {
       <Divider />
       <Inline spread wrap style={styles.foot}>
         <Text variant="strong">
-          {status === 'cancelled' ? t('menu.notCharged') : format.money(order.totalIdr)}
+          {status === 'cancelled' ? t('orders.notCharged') : format.money(order.totalIdr)}
         </Text>
         <OrderAgain order={order} variant="link" flush />
       </Inline>
@@ -61,7 +61,7 @@ export function OrdersScreen() {
   const earlier = useEarlierOrders();
 
   return (
-    <Screen title={t('menu.orders.title')} onRefresh={query.refetch}>
+    <Screen title={t('orders.list.title')} onRefresh={query.refetch}>
       {unsent.map((entry) => (
         <UnsentOrderCard key={entry.id} entry={entry} />
       ))}
@@ -71,9 +71,9 @@ export function OrdersScreen() {
         empty={
           <EmptyState
             icon="receipt-text-outline"
-            title={t('menu.orders.empty')}
-            message={t('menu.cart.emptyHint')}
-            action={{ label: t('menu.browse'), onPress: () => router.dismissTo('/order') }}
+            title={t('orders.list.empty')}
+            message={t('orders.cart.emptyHint')}
+            action={{ label: t('orders.browse'), onPress: () => router.dismissTo('/order') }}
           />
         }
       >
@@ -88,7 +88,7 @@ export function OrdersScreen() {
             {hasMore && (
               <Button
                 variant="secondary"
-                label={t('menu.orders.earlier')}
+                label={t('orders.list.earlier')}
                 loading={earlier.isPending}
                 onPress={() => earlier.mutate(orders.at(-1).id)}
               />

@@ -1,4 +1,4 @@
-import { canCancel, isOpen, linesOf } from '@concierge/rules/orderStatus';
+import { canCancel, isOpen, linesOf } from '@concierge/rules/orders/status';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -24,7 +24,7 @@ function Actions({ order }) {
           <Button
             variant="secondary"
             icon="map-marker-outline"
-            label={t('menu.order.moved')}
+            label={t('orders.order.moved')}
             onPress={() => router.navigate(`/scan?order=${order.id}`)}
             style={styles.action}
           />
@@ -35,12 +35,12 @@ function Actions({ order }) {
           variant="secondary"
           icon="message-outline"
           label={t('common.departments.kitchen')}
-          aria-label={t('menu.order.messageKitchen')}
+          aria-label={t('orders.order.messageKitchen')}
           onPress={() => router.navigate('/thread/kitchen')}
           style={styles.action}
         />
       </Inline>
-      {canCancel(order) && <Button variant="link" label={t('menu.order.cancel')} {...cancel} />}
+      {canCancel(order) && <Button variant="link" label={t('orders.order.cancel')} {...cancel} />}
     </>
   );
 }
@@ -54,7 +54,7 @@ export function PlacedOrder({ order, onRefresh }) {
 
   return (
     <Screen
-      title={t('menu.order.title', { number: order.number })}
+      title={t('orders.order.title', { number: order.number })}
       subtitle={[nameOf(order), order.destination.area].filter(Boolean).join(' · ')}
       onRefresh={onRefresh}
     >
@@ -63,7 +63,7 @@ export function PlacedOrder({ order, onRefresh }) {
       <Card style={styles.progress}>
         <Inline spread wrap>
           <Text variant="title" role="heading" aria-level={2} aria-live="polite">
-            {t(`menu.headline.${order.status}`)}
+            {t(`orders.headline.${order.status}`)}
           </Text>
           {!isOpen(order) && <Text variant="small">{format.relativeDay(order.createdAt)}</Text>}
         </Inline>
@@ -71,7 +71,7 @@ export function PlacedOrder({ order, onRefresh }) {
       </Card>
       <OrderSummary
         parts={parts}
-        total={order.status === 'cancelled' ? t('menu.notCharged') : format.money(order.totalIdr)}
+        total={order.status === 'cancelled' ? t('orders.notCharged') : format.money(order.totalIdr)}
       />
       {!stayEnded && <Actions order={order} />}
     </Screen>

@@ -5,5 +5,5 @@ const TONES = { on_the_way: 'success', delivered: 'success', cancelled: 'danger'
 
 export function StatusBadge({ status }) {
   const { t } = useTranslation();
-  return <Badge tone={TONES[status] ?? 'info'} label={t(`menu.status.${status}`)} />;
+  return <Badge tone={TONES[status] ?? 'info'} label={t(`orders.status.${status}`)} />;
 }

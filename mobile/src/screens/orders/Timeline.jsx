@@ -1,4 +1,4 @@
-import { isOpen, ORDER_STEPS } from '@concierge/rules/orderStatus';
+import { isOpen, ORDER_STEPS } from '@concierge/rules/orders/status';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Inline, Text } from '../../components';
@@ -42,7 +42,7 @@ function Step({ step, state, at, isLast }) {
       </View>
       <Inline grow spread style={[styles.words, !isLast && styles.spaced]}>
         <Text variant={at ? 'strong' : 'body'} color={at ? 'ink' : 'muted'}>
-          {t(`menu.status.${step}`)}
+          {t(`orders.status.${step}`)}
         </Text>
         {at && <Text variant="small">{format.time(at)}</Text>}
       </Inline>

@@ -4,11 +4,11 @@ import { Button, Card, Icon, Inline, Screen, Text } from '../../components';
 import { UnsentNeeds } from '../../components/dietary';
 import { useFormat } from '../../hooks/useFormat';
 import { spacing, tones } from '../../theme';
-import { spotLabel } from '../menu/wording';
 import { OrderSummary } from './OrderSummary';
 import { unsentState } from './unsentState';
 import { useUnsentAdvice } from './useUnsentAdvice';
 import { useUnsentPayload } from './useUnsentPayload';
+import { spotLabel } from './wording';
 
 const partsOf = (lines) =>
   [...new Set(lines.map(({ outletName }) => outletName))].map((outletName) => ({
@@ -25,16 +25,19 @@ export function UnsentOrder({ entry }) {
   const { lines, spot, totalIdr } = payload;
 
   return (
-    <Screen title={t('menu.unsent.title')} subtitle={spot ? spotLabel(t, spot) : t('menu.myVilla')}>
+    <Screen
+      title={t('orders.unsent.title')}
+      subtitle={spot ? spotLabel(t, spot) : t('orders.myVilla')}
+    >
       <Card style={styles.state}>
         <Inline>
           <Icon name={icon} size={28} color={tones[tone].text} />
           <Text variant="title" role="heading" aria-level={2} aria-live="polite">
-            {t(`menu.unsent.${name}.title`)}
+            {t(`orders.unsent.${name}.title`)}
           </Text>
         </Inline>
         <Text>{message}</Text>
-        {name === 'refused' && <Text color="muted">{t('menu.unsent.nothingCharged')}</Text>}
+        {name === 'refused' && <Text color="muted">{t('orders.unsent.nothingCharged')}</Text>}
         {actions.map((action) => (
           <Button key={action.label} {...action} />
         ))}

@@ -5,7 +5,7 @@ const LOOKS = {
   refused: { icon: 'alert-outline', tone: 'danger' },
 };
 
-/** `{ name, icon, tone }` for an order in the outbox. `name` is a key under `menu.unsent`. */
+/** `{ name, icon, tone }` for an order in the outbox. `name` is a key under `orders.unsent`. */
 export function unsentState({ state, attempted }) {
   const waiting = attempted ? 'checking' : 'notSent';
   const name = state === 'waiting' ? waiting : state;

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useCancelOrder } from '../../api/orders';
+import { useCancelOrder } from '../../api/orders/orders';
 import { confirm, toast, toastError } from '../../components';
 
 /** The props of a button that cancels an order, once the guest is sure. */
@@ -9,16 +9,18 @@ export function useAskToCancel(order) {
 
   async function onPress() {
     const isSure = await confirm({
-      title: t('menu.order.cancelTitle'),
-      message: t('menu.order.cancelMessage'),
-      confirmLabel: t('menu.order.cancelYes'),
-      cancelLabel: t('menu.order.cancelNo'),
+      title: t('orders.order.cancelTitle'),
+      message: t('orders.order.cancelMessage'),
+      confirmLabel: t('orders.order.cancelYes'),
+      cancelLabel: t('orders.order.cancelNo'),
       destructive: true,
     });
     if (!isSure) return;
     cancel.mutate(undefined, {
       onError: (error) =>
-        error.error === 'wrong_status' ? toast(t('menu.order.tooLate'), 'info') : toastError(error),
+        error.error === 'wrong_status'
+          ? toast(t('orders.order.tooLate'), 'info')
+          : toastError(error),
     });
   }
 

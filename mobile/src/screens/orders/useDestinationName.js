@@ -1,7 +1,7 @@
-import { isOpen } from '@concierge/rules/orderStatus';
-import { villaNumberIn } from '@concierge/rules/orderWords';
+import { isOpen } from '@concierge/rules/orders/status';
+import { villaNumberIn } from '@concierge/rules/orders/words';
 import { useTranslation } from 'react-i18next';
-import { useMe } from '../../api/me';
+import { useMe } from '../../api/guests';
 
 /** A function that names where an order goes: "Sun bed 14", or "Villa 12". */
 export function useDestinationName() {

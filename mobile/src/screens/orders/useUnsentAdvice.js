@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { describeError } from '../../api/describeError';
-import { useDietaryEntries, useParty } from '../../api/dietary';
-import { withdrawToCart } from '../../api/outbox/menu';
+import { useDietaryEntries, useParty } from '../../api/dietary/guest';
+import { withdrawToCart } from '../../api/outbox/orders';
 import { confirmConflicts } from '../../components/dietary';
 import { describeConflicts } from '../../components/dietary/confirmConflicts';
 import { useFormat } from '../../hooks/useFormat';
 import { outbox } from '../../stores/outbox';
-import { problemList } from '../menu/wording';
 import { unsentState } from './unsentState';
+import { problemList } from './wording';
 
 /** What to tell the guest of an order in the outbox: `{ message, actions }`, the main action first. */
 export function useUnsentAdvice(entry, payload) {
@@ -18,7 +18,7 @@ export function useUnsentAdvice(entry, payload) {
   const editAwaitsGuest = useDietaryEntries().some(({ state }) => state !== 'waiting');
   const { id, error } = entry;
 
-  const action = (key, onPress, more) => ({ label: t(`menu.unsent.${key}`), onPress, ...more });
+  const action = (key, onPress, more) => ({ label: t(`orders.unsent.${key}`), onPress, ...more });
   const resend = (changes) => outbox.resend(id, { ...payload, ...changes });
   const toCart = async () => (await withdrawToCart(entry)) && router.replace('/cart');
   const withdraw = action('withdraw', toCart, { variant: 'secondary' });
@@ -26,22 +26,22 @@ export function useUnsentAdvice(entry, payload) {
 
   const advice = {
     notSent: () => ({
-      message: t(editAwaitsGuest ? 'menu.unsent.heldByDietary' : 'menu.unsent.notSent.message'),
+      message: t(editAwaitsGuest ? 'orders.unsent.heldByDietary' : 'orders.unsent.notSent.message'),
       actions: [withdraw],
     }),
 
     checking: () => ({
-      message: t('menu.unsent.checking.message'),
+      message: t('orders.unsent.checking.message'),
       actions: [action('checkNow', outbox.wake, { variant: 'secondary' })],
     }),
 
     stale: () => ({
-      message: t('menu.unsent.stale.message', { time: format.time(entry.queuedAt) }),
+      message: t('orders.unsent.stale.message', { time: format.time(entry.queuedAt) }),
       actions: [action('sendNow', () => resend()), withdraw],
     }),
 
     price_changed: () => ({
-      message: t('menu.unsent.priceChanged', {
+      message: t('orders.unsent.priceChanged', {
         was: format.money(entry.payload.totalIdr),
         now: format.money(error.totalIdr),
       }),

@@ -1,6 +1,6 @@
-import { priceLines, toCartLine } from '@concierge/rules/cart';
+import { priceLines, toCartLine } from '@concierge/rules/orders/cart';
 import { useMenu } from '../../api/menu';
-import { useResortTime } from '../menu/useResortTime';
+import { useResortTime } from './useResortTime';
 
 /** An unsent order as the guest should see it: at the new prices, if it was refused for its total. */
 export function useUnsentPayload({ payload, error }) {

@@ -14,7 +14,7 @@ export function GuestRequestCard({ request, onPress }) {
         <RequestStatus status={status} />
         <Text variant="small">{format.relativeTime(createdAt)}</Text>
       </Inline>
-      <Text numberOfLines={onPress && 3}>{body ?? t(`messaging.requests.kinds.${kind}`)}</Text>
+      <Text numberOfLines={onPress && 3}>{body ?? t(`requests.kinds.${kind}`)}</Text>
     </Card>
   );
 }
@@ -25,7 +25,7 @@ export function UnsentRequestCard({ entry }) {
   return (
     <Card>
       <Badge {...useUnsentStatus(entry)} />
-      <Text selectable>{body || t(`messaging.requests.kinds.${kind}`)}</Text>
+      <Text selectable>{body || t(`requests.kinds.${kind}`)}</Text>
       <UnsentActions entry={entry} />
     </Card>
   );

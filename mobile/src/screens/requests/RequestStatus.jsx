@@ -9,5 +9,5 @@ const LOOKS = {
 
 export function RequestStatus({ status }) {
   const { t } = useTranslation();
-  return <Badge {...LOOKS[status]} label={t(`messaging.requests.status.${status}`)} />;
+  return <Badge {...LOOKS[status]} label={t(`requests.status.${status}`)} />;
 }

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useMe } from '../../api/me';
+import { useMe } from '../../api/guests';
 import { isUnfinished } from '../../api/requests';
 import { Button, EmptyState, Input, Loading, Screen, SectionHeading } from '../../components';
 import { useOnline } from '../../stores/connection';
@@ -16,7 +16,7 @@ export function RestockScreen() {
   const online = useOnline();
   const open = requests.find(isUnfinished);
   const frame = {
-    title: t('messaging.requests.kinds.minibar'),
+    title: t('requests.kinds.minibar'),
     subtitle: stay && t('common.villa', { number: stay.villaNumber }),
     onRefresh: query.refetch,
   };
@@ -28,8 +28,8 @@ export function RestockScreen() {
       <Screen {...frame}>
         <EmptyState
           icon="fridge-outline"
-          title={t(`messaging.restock.${stage}.title`)}
-          message={t(`messaging.restock.${stage}.message`)}
+          title={t(`requests.restock.${stage}.title`)}
+          message={t(`requests.restock.${stage}.message`)}
         />
         {open && <GuestRequestCard request={open} />}
         {unsent.map((entry) => (
@@ -51,10 +51,10 @@ export function RestockScreen() {
       <Screen {...frame}>
         <EmptyState
           icon="fridge-outline"
-          title={t('messaging.restock.unavailable')}
+          title={t('requests.restock.unavailable')}
           message={t('errors.villa_not_held')}
           action={{
-            label: t('messaging.restock.askDesk'),
+            label: t('requests.restock.askDesk'),
             onPress: () => router.push('/thread/front'),
           }}
         />
@@ -67,7 +67,7 @@ export function RestockScreen() {
       {...frame}
       footer={
         <Button
-          label={t('messaging.restock.confirm')}
+          label={t('requests.restock.confirm')}
           disabled={Boolean(draft.error)}
           onPress={draft.send}
         />
@@ -75,20 +75,20 @@ export function RestockScreen() {
     >
       <EmptyState
         icon="fridge-outline"
-        title={t('messaging.restock.title')}
-        message={t('messaging.restock.message')}
+        title={t('requests.restock.title')}
+        message={t('requests.restock.message')}
       />
       <Input
         multiline
-        label={t('messaging.restock.note')}
-        placeholder={t('messaging.restock.notePlaceholder')}
+        label={t('requests.restock.note')}
+        placeholder={t('requests.restock.notePlaceholder')}
         value={draft.text}
         onChangeText={draft.setText}
         error={draft.error}
       />
       {requests.length > 0 && (
         <>
-          <SectionHeading title={t('messaging.restock.last')} />
+          <SectionHeading title={t('requests.restock.last')} />
           <GuestRequestCard request={requests[0]} />
         </>
       )}

@@ -20,12 +20,12 @@ export function SpecialRequestScreen() {
 
   return (
     <Screen
-      title={t('messaging.requests.kinds.special')}
-      subtitle={t('messaging.replyHint')}
+      title={t('requests.kinds.special')}
+      subtitle={t('messages.replyHint')}
       onRefresh={query.refetch}
       footer={
         <Button
-          label={t('messaging.special.send')}
+          label={t('requests.special.send')}
           disabled={draft.isEmpty || Boolean(draft.error)}
           onPress={send}
         />
@@ -33,9 +33,9 @@ export function SpecialRequestScreen() {
     >
       <Input
         multiline
-        label={t('messaging.special.label')}
-        placeholder={t('messaging.special.placeholder')}
-        hint={t('messaging.special.hint')}
+        label={t('requests.special.label')}
+        placeholder={t('requests.special.placeholder')}
+        hint={t('requests.special.hint')}
         value={draft.text}
         onChangeText={draft.setText}
         error={draft.error}
@@ -48,7 +48,7 @@ export function SpecialRequestScreen() {
             <Button
               variant="secondary"
               icon="camera-outline"
-              label={t('messaging.photo.add')}
+              label={t('messages.photo.add')}
               loading={busy}
               onPress={open}
             />
@@ -57,7 +57,7 @@ export function SpecialRequestScreen() {
       </PhotoPicker>
 
       {(query.isLoadingError || unsent.length + requests.length > 0) && (
-        <SectionHeading title={t('messaging.special.yours')} />
+        <SectionHeading title={t('requests.special.yours')} />
       )}
       {unsent.map((entry) => (
         <UnsentRequestCard key={entry.id} entry={entry} />

@@ -1,1 +1,1 @@
-export { RecordScreen as default } from '../../../../src/screens/admin/RecordScreen';
+export { RecordScreen as default } from '../../../../src/screens/catalogue/RecordScreen';

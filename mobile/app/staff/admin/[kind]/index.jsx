@@ -1,1 +1,1 @@
-export { RecordListScreen as default } from '../../../../src/screens/admin/RecordListScreen';
+export { RecordListScreen as default } from '../../../../src/screens/catalogue/RecordListScreen';

@@ -1,1 +1,1 @@
-export { EditStayScreen as default } from '../../../../src/screens/desk/EditStayScreen';
+export { EditStayScreen as default } from '../../../../src/screens/stays/EditStayScreen';

@@ -1,1 +1,1 @@
-export { GuestScreen as default } from '../../../../src/screens/desk/GuestScreen';
+export { GuestScreen as default } from '../../../../src/screens/stays/GuestScreen';

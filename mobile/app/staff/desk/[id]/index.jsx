@@ -1,1 +1,1 @@
-export { StayScreen as default } from '../../../../src/screens/desk/StayScreen';
+export { StayScreen as default } from '../../../../src/screens/stays/StayScreen';

@@ -1,8 +1,0 @@
-import { meKey } from '../me';
-import { refetch } from '../queryClient';
-import { staysKey } from '../stays';
-
-export const identityEvents = {
-  'stay.update': (_, person) => refetch(person.role === 'guest' ? meKey : staysKey),
-  'guest.dietary': () => refetch(staysKey),
-};

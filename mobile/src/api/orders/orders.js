@@ -1,0 +1,101 @@
+import { isAllergy } from '@concierge/rules/dietary/needs';
+import { possibleNeedsOf } from '@concierge/rules/dietary/verdict';
+import { withOrder } from '@concierge/rules/orders/list';
+import { isOpen, newerOrder } from '@concierge/rules/orders/status';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { toastError } from '../../stores/feedback';
+import { useOutboxEntries } from '../../stores/outbox';
+import { CHARGES } from '../charges/guest';
+import { api } from '../client';
+import { useParty } from '../dietary/guest';
+import { refetch, updateCached } from '../queryClient';
+import { checkedSpot, destinationFields } from './spots';
+
+const ORDERS = ['orders'];
+export const ORDER_CONFLICTS = ['orderConflicts'];
+const orderKey = (id) => ['order', id];
+
+export const fetchOrders = async (params) => (await api.get('/orders', { params })).data;
+
+/** Takes in a copy of an order, from a reply or an event. */
+export function keepOrder(order) {
+  updateCached(ORDERS, (held) => withOrder(held, order));
+  updateCached(orderKey(order.id), (held) => newerOrder(held, order));
+  refetch(CHARGES);
+  refetch([...ORDER_CONFLICTS, order.id]);
+}
+
+/** `{ orders, hasMore }`, newest first. */
+export const useOrders = () => useQuery({ queryKey: ORDERS, queryFn: () => fetchOrders() });
+
+export const useEarlierOrders = () =>
+  useMutation({
+    mutationFn: (before) => fetchOrders({ before }),
+    onSuccess: (page, before) =>
+      updateCached(ORDERS, (held) =>
+        held.orders.at(-1)?.id === before
+          ? { ...page, orders: [...held.orders, ...page.orders] }
+          : held,
+      ),
+    onError: toastError,
+  });
+
+/** The outbox's orders, newest first, less any that an event has shown to have arrived. */
+export function useUnsentOrders() {
+  const placed = useOrders().data?.orders ?? [];
+  return useOutboxEntries('order')
+    .filter((entry) => !placed.some(({ clientId }) => clientId === entry.id))
+    .reverse();
+}
+
+/** The query for a placed order, by its own id or by the `clientId` that it was sent under. */
+export function useOrder(id) {
+  const list = useOrders();
+  const listed = list.data?.orders.find((order) => [order.id, order.clientId].includes(id));
+  const isElsewhere = Boolean(list.data) && !listed && !list.isFetching;
+  const alone = useQuery({
+    queryKey: orderKey(id),
+    queryFn: async () => (await api.get(`/orders/${encodeURIComponent(id)}`)).data,
+    enabled: isElsewhere,
+  });
+  return isElsewhere ? alone : { ...list, data: listed ?? alone.data };
+}
+
+/** The allergy conflicts that have arisen since an order was placed, until the guest accepts them. */
+export function useUnansweredConflicts(order) {
+  const hasAllergies = useParty().flatMap(possibleNeedsOf).some(isAllergy);
+  const enabled = hasAllergies && isOpen(order);
+  const { data } = useQuery({
+    queryKey: [...ORDER_CONFLICTS, order.id],
+    queryFn: async () => (await api.get(`/orders/${order.id}/conflicts`)).data,
+    enabled,
+  });
+  return enabled && data ? data.conflicts : [];
+}
+
+function useOrderChange(send) {
+  return useMutation({
+    mutationFn: async (change) => (await send(change)).data,
+    onSuccess: keepOrder,
+    onError({ error }) {
+      if (error === 'wrong_status') refetch(ORDERS);
+      if (error === 'dietary_conflict') refetch(ORDER_CONFLICTS);
+    },
+  });
+}
+
+export const useCancelOrder = (id) => useOrderChange(() => api.post(`/orders/${id}/cancel`, {}));
+
+export const useAcceptConflicts = (id) =>
+  useOrderChange((acceptedConflicts) =>
+    api.post(`/orders/${id}/conflicts/accept`, { acceptedConflicts }),
+  );
+
+/** Takes a spot, or null for the villa. */
+export const useMoveOrder = (id) =>
+  useOrderChange(async (spot) =>
+    api.patch(
+      `/orders/${encodeURIComponent(id)}/destination`,
+      destinationFields(await checkedSpot(spot)),
+    ),
+  );

@@ -1,0 +1,51 @@
+import { i18n } from '../../locales';
+import { newId } from '../../services/ids';
+import { dropPhoto, keepPhoto, keptPhotoUri } from '../../services/photoFiles';
+import { toast } from '../../stores/feedback';
+import { outbox } from '../../stores/outbox';
+import { currentPerson } from '../../stores/session';
+import { api } from '../client';
+import { MESSAGES, receiveMessage, THREADS } from '../messages';
+import { uploadPhoto } from '../photos';
+import { refetch } from '../queryClient';
+import { receiveRequest } from '../requests';
+
+/** Queues a `message` or a `request`. Its photo's bytes wait outside the queue, under its id. */
+export async function queue(kind, { photo, ...fields }) {
+  const id = newId();
+  if (!photo) return outbox.add(kind, fields, id);
+
+  await keepPhoto(id, photo.uri);
+  const body = fields.body || i18n.t('messages.photo.caption');
+  return outbox.add(kind, { ...fields, body, hasPhoto: true }, id);
+}
+
+async function uploadKeptPhoto(id) {
+  const uri = await keptPhotoUri(id);
+  if (!uri) throw Object.assign(new Error(), { error: 'photo_lost' });
+  return uploadPhoto({ uri, mimeType: 'image/jpeg' });
+}
+
+const postedTo = (path) => ({
+  lane: 'messages',
+  async send({ id, payload: { hasPhoto, ...fields } }, { remember }) {
+    if (hasPhoto && !fields.photoId) {
+      fields.photoId = await uploadKeptPhoto(id);
+      await remember({ photoId: fields.photoId });
+    }
+    return (await api.post(path, { ...fields, clientId: id })).data;
+  },
+  onRemoved: ({ id, payload }) => payload.hasPhoto && dropPhoto(id),
+});
+
+export const messagingKinds = {
+  message: { ...postedTo('/messages'), onSent: (sent) => receiveMessage(sent, currentPerson()) },
+  request: {
+    ...postedTo('/requests'),
+    onSent(request, entry) {
+      receiveRequest(request);
+      if (request.threadId) [THREADS, MESSAGES].forEach(refetch);
+      if (request.clientId !== entry.id) toast(i18n.t('requests.restock.already'), 'info');
+    },
+  },
+};

@@ -1,0 +1,51 @@
+import { i18n } from '../../locales';
+import { createFormat } from '../../utils/format';
+import { messageText } from '../../utils/storedWords';
+import { currentResort } from '../resort';
+
+const threadPath = (department) => `/thread/${department}`;
+
+const dateTime = (instant) =>
+  createFormat({ ...currentResort(), language: i18n.language, t: i18n.t }).dateTime(instant);
+
+/**
+ * What each event is worth telling a guest, if anything. `path` opens on a tap, and `alsoShownOn`
+ * matches the other paths whose screens show the change by themselves.
+ */
+export const bannerFor = {
+  'message.new': ({ senderType, threadId, department, body }) =>
+    senderType === 'staff' && {
+      id: threadId,
+      title: i18n.t(`common.departments.${department}`),
+      body: messageText(i18n.t, body),
+      path: threadPath(department),
+      alsoShownOn: /^\/messages$/,
+    },
+
+  'request.update': ({ id, kind, status, department }) =>
+    status !== 'open' && {
+      id,
+      title: i18n.t(`requests.kinds.${kind}`),
+      body: i18n.t(`shell.banners.request.${status}`),
+      path: kind === 'minibar' ? '/restock' : threadPath(department),
+      alsoShownOn: kind === 'special' ? /^\/special-request$/ : null,
+    },
+
+  'order.status': ({ id, number, status }) =>
+    ['on_the_way', 'delivered', 'cancelled'].includes(status) && {
+      id,
+      title: i18n.t('shell.banners.order.title', { number }),
+      body: i18n.t(`shell.banners.order.${status}`),
+      path: `/orders/${id}`,
+      alsoShownOn: /^\/orders$/,
+    },
+
+  'booking.update': ({ id, resourceName, status, start }) =>
+    status !== 'completed' && {
+      id,
+      title: resourceName,
+      body: i18n.t(`shell.banners.booking.${status}`, { when: dateTime(start) }),
+      path: '/bookings',
+      alsoShownOn: /^\/book\//,
+    },
+};

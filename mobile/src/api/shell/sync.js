@@ -1,0 +1,23 @@
+// Joins the saved queries, the socket and the outbox to the session, and to the device's state.
+import { AppState } from 'react-native';
+import { isKnownOnline, useConnection } from '../../stores/connection';
+import { closeOutbox, openOutbox, outbox } from '../../stores/outbox';
+import '../../stores/personalStore';
+import { onSessionChange } from '../../stores/session';
+import { eventTables } from '../events';
+import { closeSocket, openSocketFor, wakeSocket } from '../live';
+import { outboxKinds } from '../outbox';
+import { forgetQueries, restoreQueries } from '../savedQueries';
+
+// The cache opens first, because the other two write into it.
+onSessionChange({ open: restoreQueries, close: forgetQueries });
+onSessionChange({ open: (person) => openOutbox(person, outboxKinds), close: closeOutbox });
+onSessionChange({ open: (person) => openSocketFor(person, eventTables), close: closeSocket });
+
+function catchUp() {
+  wakeSocket();
+  outbox.wake();
+}
+
+useConnection.subscribe((now, before) => isKnownOnline(now) && !isKnownOnline(before) && catchUp());
+AppState.addEventListener('change', (state) => state === 'active' && catchUp());

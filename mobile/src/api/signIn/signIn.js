@@ -1,0 +1,24 @@
+import { hasStayEnded } from '../../stores/session';
+import { api } from '../client';
+
+// Until the guest has said who they are, the token is not the app's session and is sent by hand.
+const bearing = ({ token }) => ({ headers: { Authorization: `Bearer ${token}` } });
+
+export const requestSession = async (details) => (await api.post('/auth/session', details)).data;
+
+export const requestEmailCode = (email) => api.post('/auth/otp', { email });
+
+export async function chooseGuest(reply, guestId) {
+  const { guest } = (await api.post('/auth/choice', { guestId }, bearing(reply))).data;
+  return { token: reply.token, guest };
+}
+
+/** If the server can't be told, the token is forgotten here and nobody else has it. */
+export const abandonSession = (reply) =>
+  api.delete('/auth/session', bearing(reply)).catch(() => {});
+
+/** Asks the server, since a phone that was last opened during its stay has not heard that it ended. */
+export const isStayOver = () =>
+  api.get('/me').then(({ data }) => data.stay.status === 'checked_out', hasStayEnded);
+
+export const changePassword = (passwords) => api.post('/staff/password', passwords);

@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import { router } from 'expo-router';
+import { EmptyState, Screen } from '../components';
+
+export function NotFoundScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('common.notFound.title')}>
+      <EmptyState
+        icon="compass-outline"
+        title={t('errors.not_found')}
+        action={{ label: t('common.notFound.start'), onPress: () => router.replace('/') }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSettleThread, useThreads } from '../../api/messages';
+import { Button, StaffScreen } from '../../components';
+import { Composer } from '../messages/Composer';
+import { Conversation } from '../messages/Conversation';
+import { useOtherIsTyping } from '../messages/useTyping';
+
+function NoReplyNeeded({ thread }) {
+  const { t } = useTranslation();
+  const settle = useSettleThread();
+  return (
+    <Button
+      compact
+      variant="secondary"
+      style={styles.centred}
+      label={t('messages.thread.settle')}
+      loading={settle.isPending}
+      onPress={() => settle.mutate(thread)}
+    />
+  );
+}
+
+export function StaffThreadScreen() {
+  const { t } = useTranslation();
+  const { id: threadId } = useLocalSearchParams();
+  const listed = useThreads().data?.find(({ id }) => id === threadId);
+  const villa = listed && t('common.villa', { number: listed.villaNumber });
+  const typing = useOtherIsTyping(threadId);
+  const thread = { address: { threadId }, threadId };
+
+  return (
+    <StaffScreen
+      key={threadId}
+      scroll={false}
+      title={listed?.guestName ?? t('messages.list.title')}
+      subtitle={typing ? t('messages.thread.typing') : villa}
+      footer={
+        <>
+          {listed?.waitingSince && <NoReplyNeeded thread={listed} />}
+          <Composer {...thread} />
+        </>
+      }
+    >
+      <Conversation {...thread} />
+    </StaffScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  centred: { alignSelf: 'center' },
+});

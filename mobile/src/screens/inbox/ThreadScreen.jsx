@@ -1,0 +1,47 @@
+import { MESSAGE_DEPARTMENTS } from '@concierge/rules/departments';
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useThreads } from '../../api/messages';
+import { EmptyState, QueryState, Screen } from '../../components';
+import { Composer } from '../messages/Composer';
+import { Conversation } from '../messages/Conversation';
+import { DEPARTMENT_ICONS } from '../messages/departmentIcons';
+import { useOtherIsTyping } from '../messages/useTyping';
+
+function Thread({ department }) {
+  const { t } = useTranslation();
+  const threads = useThreads();
+  const threadId = threads.data?.find((thread) => thread.department === department)?.id;
+  const typing = useOtherIsTyping(threadId);
+  const thread = { address: { department }, threadId };
+
+  return (
+    <Screen
+      scroll={false}
+      title={t(`common.departments.${department}`)}
+      subtitle={t(typing ? 'messages.thread.typing' : 'messages.replyHint')}
+      footer={<Composer {...thread} />}
+    >
+      <Conversation
+        {...thread}
+        placeholder={
+          <QueryState query={threads}>
+            {() => (
+              <EmptyState
+                icon={DEPARTMENT_ICONS[department]}
+                title={t('messages.sayHello')}
+                message={t(`messages.about.${department}`)}
+              />
+            )}
+          </QueryState>
+        }
+      />
+    </Screen>
+  );
+}
+
+export function ThreadScreen() {
+  const { department } = useLocalSearchParams();
+  if (!MESSAGE_DEPARTMENTS.includes(department)) return <Redirect href="/messages" />;
+  return <Thread key={department} department={department} />;
+}

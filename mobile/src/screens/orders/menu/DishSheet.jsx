@@ -1,0 +1,119 @@
+import { whyUnavailable } from '@concierge/rules/menu/availability';
+import {
+  chosenOptions,
+  defaultOptionIds,
+  groupsOutOfLimits,
+  unitPriceOf,
+} from '@concierge/rules/menu/pricing';
+import { LONGEST_LINE_NOTE, MOST_QTY } from '@concierge/rules/orders/schemas';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useParty } from '../../../api/dietary/guest';
+import { Button, Inline, Input, Notice, Sheet, Stack, Stepper, Text } from '../../../components';
+import { DishWarning, ForWhom } from '../../../components/dietary';
+import { useFormat } from '../../../hooks/useFormat';
+import { cart } from '../../../stores/cart';
+import { spacing } from '../../../theme';
+import { useResortTime } from '../useResortTime';
+import { hoursLabel, problemLabel } from '../wording';
+import { DishPicture } from './DishPicture';
+import { limitsLabel, OptionGroup } from './OptionGroup';
+
+function NotOnOffer({ problem, outlet, time }) {
+  const { t } = useTranslation();
+  const isClosed = problem.reason === 'outlet_closed';
+  return (
+    <Notice
+      icon={isClosed ? 'clock-outline' : 'information-outline'}
+      title={
+        isClosed ? `${outlet.name} · ${hoursLabel(t, outlet, time)}` : problemLabel(t, problem)
+      }
+    />
+  );
+}
+
+/** Adds `item` to the cart, or with `line` changes that line of it. */
+export function DishSheet({ item, outlet, line, visible, onClose, onDone }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const party = useParty();
+  const time = useResortTime();
+  const [draft, setDraft] = useState(line ?? { optionIds: defaultOptionIds(item), qty: 1 });
+  const [hasTried, setHasTried] = useState(false);
+  const change = (field) => (value) => setDraft({ ...draft, [field]: value });
+
+  // An option can sell out while the sheet is open.
+  const optionIds = chosenOptions(item, draft.optionIds)
+    .filter(({ available }) => available)
+    .map(({ id }) => id);
+  const { qty, forGuestId } = draft;
+  const dish = { optionIds, forGuestId, party };
+  const [unmet] = groupsOutOfLimits(item, optionIds);
+  const problem = whyUnavailable({ item, outlet }, time);
+
+  function save() {
+    setHasTried(true);
+    const note = draft.note?.trim();
+    const saved = { itemId: item.id, name: item.name, optionIds, note, forGuestId, qty };
+    if (!unmet && cart.put(saved, line?.key)) onDone();
+  }
+
+  const footer = problem ? (
+    <NotOnOffer problem={problem} outlet={outlet} time={time} />
+  ) : (
+    <>
+      {hasTried && unmet && (
+        <Text variant="smallStrong" color="red" role="alert">
+          {unmet.name} · {limitsLabel(t, unmet)}
+        </Text>
+      )}
+      <Inline>
+        <Stepper label={item.name} value={qty} max={MOST_QTY} onChange={change('qty')} />
+        <Button
+          label={t(line ? 'menu.sheet.update' : 'menu.sheet.add', {
+            price: format.money(qty * unitPriceOf(item, optionIds)),
+          })}
+          onPress={save}
+          style={styles.save}
+        />
+      </Inline>
+    </>
+  );
+
+  return (
+    <Sheet visible={visible} label={item.name} footer={footer} onClose={onClose}>
+      <Inline gap="md">
+        <DishPicture photoId={item.photoId} size={92} />
+        <Stack gap="xxs" grow>
+          <Text variant="section" role="heading" aria-level={2}>
+            {item.name}
+          </Text>
+          {item.description ? <Text variant="small">{item.description}</Text> : null}
+        </Stack>
+      </Inline>
+      <DishWarning item={item} {...dish} />
+      {item.modifiers.map((group) => (
+        <OptionGroup key={group.id} group={group} onChange={change('optionIds')} {...dish} />
+      ))}
+      {!problem && (
+        <>
+          <ForWhom party={party} value={forGuestId} onChange={change('forGuestId')} />
+          <Input
+            hideLabel
+            label={t('menu.sheet.note')}
+            placeholder={t('menu.sheet.note')}
+            value={draft.note ?? ''}
+            onChangeText={change('note')}
+            maxLength={LONGEST_LINE_NOTE}
+            enterKeyHint="done"
+          />
+        </>
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  save: { flex: 1, paddingHorizontal: spacing.xs },
+});

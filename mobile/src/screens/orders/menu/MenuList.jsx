@@ -1,0 +1,108 @@
+import { isOpenAt } from '@concierge/rules/menu/hours';
+import { router } from 'expo-router';
+import { memo, useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Badge, Button, EmptyState, listPadding, SectionHeading, Text } from '../../../components';
+import { LongList } from '../../../components/LongList';
+import { useFormat } from '../../../hooks/useFormat';
+import { useLayout } from '../../../hooks/useLayout';
+import { useStayEnded } from '../../../stores/session';
+import { sizes, spacing } from '../../../theme';
+import { useResortTime } from '../useResortTime';
+import { hoursLabel } from '../wording';
+import { DishRow, dishRowSizes } from './DishRow';
+import { clearFilters, useFilters } from './filters';
+import { useFirstScreenful } from './useFirstScreenful';
+import { useMenuRows } from './useMenuRows';
+
+const DRAW_BEYOND_SCREEN = 150;
+
+const keyOf = (row) => row.key;
+const typeOf = (row) => row.type;
+
+function PastOrdersLink() {
+  const { t } = useTranslation();
+  return (
+    <Button
+      variant="link"
+      icon="history"
+      label={t('orders.list.title')}
+      onPress={() => router.navigate('/orders')}
+    />
+  );
+}
+
+function NoMatch() {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="magnify"
+      title={t('menu.noMatch.title')}
+      message={t('menu.noMatch.message')}
+      action={{ label: t('menu.noMatch.showAll'), onPress: clearFilters }}
+    />
+  );
+}
+
+export const MenuList = memo(function MenuList({ menu, party, onOpen }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const list = useRef(null);
+  const time = useResortTime();
+  const stayEnded = useStayEnded();
+  const filters = useFilters();
+  const [height, setHeight] = useState(0);
+  const { pictureSize, leastHeight } = dishRowSizes(useLayout());
+  const rows = useFirstScreenful(useMenuRows({ menu, party, time, filters }), {
+    filters,
+    height,
+    leastDishHeight: leastHeight,
+  });
+
+  useLayoutEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filters]);
+
+  const renderRow = useCallback(
+    ({ item: { type, outlet, title, item } }) => {
+      if (type === 'outlet') {
+        const hours = hoursLabel(t, outlet, time);
+        const isOpen = isOpenAt(outlet, time);
+        const detail = isOpen ? hours : <Badge tone="warning" icon="clock-outline" label={hours} />;
+        return <SectionHeading title={outlet.name} detail={detail} style={styles.outlet} />;
+      }
+      if (type === 'section') {
+        return (
+          <Text variant="heading" role="heading" aria-level={3} style={styles.section}>
+            {title}
+          </Text>
+        );
+      }
+      const canOrder = isOpenAt(outlet, time) && !stayEnded;
+      return <DishRow {...{ item, party, canOrder, pictureSize, onOpen, t, format }} />;
+    },
+    [format, onOpen, party, pictureSize, stayEnded, t, time],
+  );
+
+  return (
+    <LongList
+      ref={list}
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={keyOf}
+      getItemType={typeOf}
+      drawDistance={DRAW_BEYOND_SCREEN}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      contentContainerStyle={styles.content}
+      ListEmptyComponent={NoMatch}
+      ListFooterComponent={rows.length > 0 ? PastOrdersLink : null}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  content: { ...listPadding, paddingBottom: sizes.button + spacing.xl },
+  outlet: { marginTop: spacing.md, marginBottom: spacing.xs },
+  section: { marginTop: spacing.xs, marginBottom: spacing.sm },
+});

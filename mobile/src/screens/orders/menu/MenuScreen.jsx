@@ -1,0 +1,65 @@
+import { possibleNeedsOf } from '@concierge/rules/dietary/verdict';
+import { router } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMenuForParty, useParty } from '../../../api/dietary/guest';
+import { EmptyState, IconButton, Inline, QueryState, Screen } from '../../../components';
+import { CartBar } from './CartBar';
+import { clearFilters, setFilters } from './filters';
+import { HideConflictsChip, MenuFilters } from './MenuFilters';
+import { MenuList } from './MenuList';
+import { useDishSheet } from './useDishSheet';
+
+export function MenuScreen() {
+  const { t } = useTranslation();
+  const query = useMenuForParty();
+  const party = useParty();
+  const [searching, setSearching] = useState(false);
+  const { sheet, openDish } = useDishSheet(query.data);
+  useEffect(() => clearFilters, []);
+
+  function toggleSearch() {
+    setSearching(!searching);
+    if (searching) setFilters({ search: '' });
+  }
+
+  const actions = query.data?.items.length > 0 && (
+    <Inline>
+      {party.flatMap(possibleNeedsOf).length > 0 && <HideConflictsChip />}
+      <IconButton
+        icon={searching ? 'close' : 'magnify'}
+        label={t(searching ? 'menu.closeSearch' : 'common.search')}
+        onPress={toggleSearch}
+      />
+    </Inline>
+  );
+
+  return (
+    <Screen title={t('common.tabs.order')} action={actions} scroll={false}>
+      <QueryState
+        query={query}
+        isEmpty={({ items }) => items.length === 0}
+        empty={
+          <EmptyState
+            icon="silverware-fork-knife"
+            title={t('menu.empty.title')}
+            message={t('menu.empty.message')}
+            action={{
+              label: t('orders.order.messageKitchen'),
+              onPress: () => router.navigate('/thread/kitchen'),
+            }}
+          />
+        }
+      >
+        {(menu) => (
+          <>
+            <MenuFilters outlets={menu.outlets} party={party} searching={searching} />
+            <MenuList menu={menu} party={party} onOpen={openDish} />
+            <CartBar menu={menu} />
+          </>
+        )}
+      </QueryState>
+      {sheet}
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import { flagsFor, serving, worstOf } from '@concierge/rules/dietary/verdict';
+import { isOpenAt } from '@concierge/rules/menu/hours';
+import { defaultOptionIds } from '@concierge/rules/menu/pricing';
+import { matcherFor, searchTextOf } from '@concierge/rules/menu/search';
+import { useMemo } from 'react';
+
+const conflictsWith = (party, item) =>
+  worstOf(flagsFor(party, serving(item, defaultOptionIds(item)))) === 'conflict';
+
+/** Every row that an outlet can show, made once, so that one that outlasts a filter is not redrawn. */
+function arrange(outlet, items, party) {
+  const dishesBySection = new Map([['', []]]);
+  for (const item of items.filter(({ outletId }) => outletId === outlet.id)) {
+    const section = item.section ?? '';
+    if (!dishesBySection.has(section)) dishesBySection.set(section, []);
+    dishesBySection.get(section).push({
+      type: 'dish',
+      key: item.id,
+      item,
+      outlet,
+      searchText: searchTextOf(item),
+      conflicts: conflictsWith(party, item),
+    });
+  }
+  return {
+    outlet,
+    heading: { type: 'outlet', key: outlet.id, outlet },
+    sections: [...dishesBySection].map(([title, dishes]) => ({
+      heading: title && { type: 'section', key: outlet.id + title, title },
+      dishes,
+    })),
+  };
+}
+
+// concat is several times quicker than flatMap over thousands of rows.
+const under = (heading, lists) => {
+  const rows = [].concat(...lists);
+  return heading && rows.length > 0 ? [heading].concat(rows) : rows;
+};
+
+const shownRows = ({ heading, sections }, isShown) =>
+  under(
+    heading,
+    sections.map((section) => under(section.heading, [section.dishes.filter(isShown)])),
+  );
+
+/** The flat list of outlet headings, section headings and dishes, with open outlets first. */
+export function useMenuRows({ menu, party, time, filters }) {
+  const arranged = useMemo(
+    () => menu.outlets.map((outlet) => arrange(outlet, menu.items, party)),
+    [menu, party],
+  );
+
+  return useMemo(() => {
+    const { outletId, search, hideConflicts } = filters;
+    const matches = matcherFor(search);
+    const isShown = (dish) => matches(dish.searchText) && !(hideConflicts && dish.conflicts);
+    const outlets = arranged
+      .filter(({ outlet }) => !outletId || outlet.id === outletId)
+      .sort((a, b) => isOpenAt(b.outlet, time) - isOpenAt(a.outlet, time));
+    return [].concat(...outlets.map((each) => shownRows(each, isShown)));
+  }, [arranged, time, filters]);
+}

@@ -1,0 +1,44 @@
+import { hoursAt } from '@concierge/rules/menu/hours';
+import { USUAL_VOID_REASONS } from '@concierge/rules/orders/words';
+import { givenName } from '../../utils/givenName';
+
+/** "Open until 22:00", "Opens at 18:00", and the like. */
+export function hoursLabel(t, outlet, time) {
+  const { isOpen, changesAt } = hoursAt(outlet, time);
+  if (!changesAt) return t(isOpen ? 'menu.hours.always' : 'menu.hours.closed');
+  return t(isOpen ? 'menu.hours.until' : 'menu.hours.opensAt', { time: changesAt });
+}
+
+export const problemLabel = (t, { reason, optionName }) =>
+  t(`menu.problem.${reason}`, { option: optionName });
+
+/** One line for each dish: "Mango lassi · Sold out". */
+export const problemList = (t, problems) =>
+  [...new Set(problems.map((each) => `${each.name ?? '?'} · ${problemLabel(t, each)}`))].join('\n');
+
+/** What sets a line apart from the plain dish: its options, who it is for and its note. */
+export function lineDetails(t, { modifiers, forGuestId, note }, party) {
+  const diner = party.find(({ id }) => id === forGuestId);
+  return [
+    modifiers.map(({ name }) => name).join(', '),
+    diner && t('orders.forGuest', { name: givenName(diner.name) }),
+    note && `“${note}”`,
+  ].filter(Boolean);
+}
+
+export const withQuantitiesUnbroken = (text) => text.replaceAll(' × ', '\u00A0×\u00A0');
+
+/** "2 × Nasi goreng, 1 × Young coconut" */
+export const dishList = (lines) =>
+  withQuantitiesUnbroken(lines.map(({ qty, name }) => `${qty} × ${name}`).join(', '));
+
+export const countOf = (lines) => lines.reduce((count, { qty }) => count + qty, 0);
+
+/** A tag scanned with no signal is known only by its code. */
+export const spotLabel = (t, { label, tagCode }) => label ?? t('orders.scan.tag', { tagCode });
+
+/** One of the usual reasons in the reader's language, and any other as the cook typed it. */
+export function voidReasonLabel(t, reason) {
+  const usual = Object.keys(USUAL_VOID_REASONS).find((key) => USUAL_VOID_REASONS[key] === reason);
+  return usual ? t(`orders.voidReasons.${usual}`) : reason;
+}

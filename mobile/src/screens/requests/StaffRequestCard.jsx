@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useAdvanceRequest } from '../../api/requests';
+import { Button, Card, Inline, Stack, Text } from '../../components';
+import { messageText } from '../../utils/storedWords';
+import { SentPhoto } from '../messages/SentPhoto';
+import { WaitingBadge, waitingTone } from '../messages/WaitingBadge';
+import { RequestStatus } from './RequestStatus';
+
+export function StaffRequestCard({ request, now, onAct, children }) {
+  const { t } = useTranslation();
+  const advance = useAdvanceRequest(request);
+  const { kind, status, createdAt, villaNumber, guestName, body, photoId, threadId } = request;
+  const isOpen = status === 'open';
+
+  return (
+    <Card tone={waitingTone(isOpen && createdAt, now)}>
+      <Inline spread wrap>
+        <Text variant="eyebrow">{t(`requests.kinds.${kind}`)}</Text>
+        {isOpen ? <WaitingBadge since={createdAt} now={now} /> : <RequestStatus status={status} />}
+      </Inline>
+      <Stack gap="xxs">
+        <Text variant="strong">{t('inbox.who', { villaNumber, guestName })}</Text>
+        {body && <Text selectable>{messageText(t, body)}</Text>}
+      </Stack>
+      {photoId && <SentPhoto photoId={photoId} />}
+      {children}
+      <Inline wrap>
+        {threadId && (
+          <Button
+            compact
+            variant="secondary"
+            icon="message-outline"
+            label={t('inbox.reply')}
+            onPress={() => router.push(`/staff/thread/${threadId}`)}
+            style={styles.action}
+          />
+        )}
+        <Button
+          compact
+          variant={isOpen ? 'primary' : 'navy'}
+          label={t(`requests.advance.${status}`)}
+          loading={advance.isPending}
+          onPress={() => {
+            onAct();
+            advance.mutate();
+          }}
+          style={styles.action}
+        />
+      </Inline>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { flexGrow: 1, minWidth: '45%' },
+});

@@ -1,0 +1,51 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMe } from '../../../api/guests';
+import { Row, RowGroup, SectionHeading, Sheet } from '../../../components';
+import { OwnDevices } from './OwnDevices';
+import { PartyMembers } from './PartyMembers';
+
+export function AboutYou() {
+  const { t } = useTranslation();
+  const { guest, party } = useMe().data ?? {};
+  const [sheet, setSheet] = useState(null);
+  const sheetProps = (name) => ({
+    title: t(`shell.profile.${name}`),
+    visible: sheet === name,
+    onClose: () => setSheet(null),
+  });
+
+  return (
+    <>
+      <SectionHeading title={t('shell.profile.aboutYou')} />
+      <RowGroup>
+        <Row
+          icon="card-account-details-outline"
+          title={t('shell.profile.contact')}
+          subtitle={[guest?.email, guest?.phone].filter(Boolean).join(' · ')}
+          lines={1}
+          onPress={() => router.push('/contact')}
+        />
+        <Row
+          icon="account-multiple-outline"
+          title={t('shell.profile.party')}
+          subtitle={party && t('stays.guestCount', { count: party.length })}
+          onPress={() => setSheet('party')}
+        />
+        <Row
+          icon="cellphone"
+          title={t('shell.profile.devices')}
+          onPress={() => setSheet('devices')}
+        />
+      </RowGroup>
+
+      <Sheet {...sheetProps('party')}>
+        <PartyMembers />
+      </Sheet>
+      <Sheet {...sheetProps('devices')}>
+        <OwnDevices onLeave={() => setSheet(null)} />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { signOut } from '../../../api/signIn/signOut';
+import { Button, Row, RowGroup, Screen, SectionHeading } from '../../../components';
+import { usePerson } from '../../../stores/session';
+import { NeedsOfParty } from '../../dietary/NeedsOfParty';
+import { LanguageChoice } from '../../signIn/LanguageChoice';
+import { NotificationToggle } from '../notifications/NotificationToggle';
+import { AboutYou } from './AboutYou';
+
+export function ProfileScreen() {
+  const { t } = useTranslation();
+  const person = usePerson();
+
+  return (
+    <Screen title={t('common.profile.title')} subtitle={person?.name}>
+      <SectionHeading title={t('dietary.title')} />
+      <NeedsOfParty />
+      <SectionHeading title={t('common.profile.yourStay')} />
+      <RowGroup>
+        <Row
+          icon="silverware-fork-knife"
+          title={t('common.profile.orders')}
+          onPress={() => router.push('/orders')}
+        />
+        <Row
+          icon="receipt-text-outline"
+          title={t('common.profile.charges')}
+          onPress={() => router.push('/charges')}
+        />
+      </RowGroup>
+      <AboutYou />
+      <SectionHeading title={t('shell.profile.preferences')} />
+      <LanguageChoice />
+      <NotificationToggle />
+      <Button
+        variant="secondary"
+        icon="logout"
+        label={t('common.signOut.label')}
+        onPress={signOut}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useMenu } from '../../../api/menu';
+import { useResort } from '../../../api/resort';
+import { signOut } from '../../../api/signIn/signOut';
+import { Button, SectionHeading, StaffScreen, Tile, TileGrid } from '../../../components';
+import { useLayout } from '../../../hooks/useLayout';
+import { usePerson } from '../../../stores/session';
+import { SetUpSteps } from '../../catalogue/SetUpSteps';
+import { useInbox } from '../../inbox/useInbox';
+import { toolsFor } from './staffTools';
+
+export function StaffHomeScreen() {
+  const { t } = useTranslation();
+  const person = usePerson();
+  const resort = useResort();
+  const outlets = useMenu().data?.outlets;
+  const counts = { inbox: useInbox().data?.waiting.length };
+  const { isWide } = useLayout();
+  const department = t(`common.departments.${person.department}`);
+
+  return (
+    <StaffScreen
+      back={false}
+      title={person.name}
+      subtitle={person.isAdmin ? `${department} · ${t('common.staff.admin')}` : department}
+      footer={
+        <Button
+          variant="secondary"
+          icon="logout"
+          label={t('common.signOut.label')}
+          onPress={signOut}
+        />
+      }
+    >
+      {person.isAdmin && <SetUpSteps />}
+      <SectionHeading title={resort.name} />
+      <TileGrid columns={isWide ? 4 : 3}>
+        {toolsFor(person, outlets).map(({ name, icon }) => (
+          <Tile
+            key={name}
+            icon={icon}
+            label={t(`common.staff.tools.${name}`)}
+            count={counts[name]}
+            onPress={() => router.push(`/staff/${name}`)}
+          />
+        ))}
+      </TileGrid>
+    </StaffScreen>
+  );
+}

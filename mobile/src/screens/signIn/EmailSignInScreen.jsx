@@ -1,0 +1,37 @@
+import { signInForms } from '@concierge/rules/signIn';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { requestEmailCode } from '../../api/signIn/signIn';
+import { Button } from '../../components';
+import { FormError, showServerError, useZodForm } from '../../components/form';
+import { EmailField } from './ContactFields';
+import { EmailCodeStep } from './EmailCodeStep';
+import { SignInFrame } from './SignInFrame';
+
+export function EmailSignInScreen() {
+  const { t } = useTranslation();
+  const [sentTo, setSentTo] = useState(null);
+  const form = useZodForm(signInForms.email, { email: '' });
+  const { isSubmitting } = form.formState;
+
+  const submit = form.handleSubmit(({ email }) =>
+    requestEmailCode(email).then(
+      () => setSentTo(email),
+      (error) => showServerError(form, error),
+    ),
+  );
+
+  if (sentTo) return <EmailCodeStep email={sentTo} onBack={() => setSentTo(null)} />;
+
+  return (
+    <SignInFrame
+      title={t('signIn.email.title')}
+      subtitle={t('signIn.email.subtitle')}
+      backLabel={t('signIn.email.useCard')}
+    >
+      <EmailField own control={form.control} enterKeyHint="send" onSubmitEditing={submit} />
+      <FormError form={form} />
+      <Button label={t('signIn.email.send')} loading={isSubmitting} onPress={submit} />
+    </SignInFrame>
+  );
+}

@@ -1,0 +1,40 @@
+import { stayEditForm } from '@concierge/rules/stays/forms';
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { updateStay, useStay } from '../../api/stays';
+import { Button, QueryState, StaffScreen } from '../../components';
+import { FormError, useZodForm } from '../../components/form';
+import { useFormat } from '../../hooks/useFormat';
+import { guestLabel } from '../../utils/storedWords';
+import { useSaveAndLeave } from '../signIn/useSaveAndLeave';
+import { showStayError } from './showStayError';
+import { LastNameField, ReferenceField, WhenAndWhereFields } from './StayFields';
+
+function EditStayForm({ stay }) {
+  const { id, lastName, villaId, checkIn, checkOut, reference } = stay;
+  const form = useZodForm(stayEditForm, { lastName, villaId, checkIn, checkOut, reference });
+  const saveButton = useSaveAndLeave(form, {
+    save: (_, changed) => updateStay(id, changed),
+    onError: showStayError(useFormat()),
+  });
+
+  return (
+    <>
+      <WhenAndWhereFields control={form.control} stayId={id} />
+      <LastNameField control={form.control} />
+      <ReferenceField control={form.control} />
+      <FormError form={form} />
+      <Button {...saveButton} />
+    </>
+  );
+}
+
+export function EditStayScreen() {
+  const { t } = useTranslation();
+  const query = useStay(useLocalSearchParams().id);
+  return (
+    <StaffScreen title={t('stays.form.editStay')} subtitle={guestLabel(t, query.data?.lastName)}>
+      <QueryState query={query}>{(stay) => <EditStayForm stay={stay} />}</QueryState>
+    </StaffScreen>
+  );
+}

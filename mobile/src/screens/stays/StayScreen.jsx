@@ -1,0 +1,86 @@
+import { isLive } from '@concierge/rules/guests/stay';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { updateStay, useStay } from '../../api/stays';
+import { QueryState, Row, RowGroup, StaffScreen } from '../../components';
+import { guestLabel } from '../../utils/storedWords';
+import { ActionButton } from './ActionButton';
+import { EraseGuests } from './EraseGuests';
+import { StayDevices } from './StayDevices';
+import { StayGuests } from './StayGuests';
+import { StaySummary } from './StaySummary';
+import { TwoColumns } from './TwoColumns';
+import { WelcomeCardSection } from './WelcomeCardSection';
+
+function StayLinks({ id }) {
+  const { t } = useTranslation();
+  return (
+    <RowGroup>
+      <Row
+        icon="calendar-edit-outline"
+        title={t('stays.stay.edit')}
+        subtitle={t('stays.stay.editHint')}
+        onPress={() => router.push(`/staff/desk/${id}/edit`)}
+      />
+      <Row
+        icon="receipt-text-outline"
+        title={t('stays.stay.charges')}
+        onPress={() => router.push(`/staff/charges/${id}`)}
+      />
+    </RowGroup>
+  );
+}
+
+function CancelStay({ stay }) {
+  const { t } = useTranslation();
+  return (
+    <ActionButton
+      variant="danger"
+      label={t('stays.stay.cancel.label')}
+      question={{
+        title: t('stays.stay.cancel.title'),
+        message: t('stays.stay.cancel.message'),
+        confirmLabel: t('stays.stay.cancel.confirm'),
+        cancelLabel: t('stays.stay.cancel.keep'),
+        destructive: true,
+      }}
+      action={() => updateStay(stay.id, { status: 'cancelled' })}
+    />
+  );
+}
+
+export function StayScreen() {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams();
+  const query = useStay(id);
+
+  return (
+    <StaffScreen
+      title={guestLabel(t, query.data?.lastName) ?? t('stays.stay.title')}
+      subtitle={query.data?.reference}
+      onRefresh={query.refetch}
+    >
+      <QueryState query={query}>
+        {(stay) => (
+          <TwoColumns
+            left={
+              <>
+                <StaySummary stay={stay} />
+                <StayLinks id={id} />
+                {isLive(stay) && <WelcomeCardSection stay={stay} />}
+              </>
+            }
+            right={
+              <>
+                <StayGuests stay={stay} />
+                <StayDevices stay={stay} />
+                {isLive(stay) && <CancelStay stay={stay} />}
+                <EraseGuests stay={stay} />
+              </>
+            }
+          />
+        )}
+      </QueryState>
+    </StaffScreen>
+  );
+}

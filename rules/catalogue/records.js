@@ -1,0 +1,204 @@
+import { z } from 'zod';
+
+import { tidyCode } from '../codes.js';
+import { DEPARTMENTS } from '../departments.js';
+import { DISH_TAGS, NEEDS, refuseContradiction } from '../dietary/needs.js';
+import { otherAllergies } from '../dietary/schemas.js';
+import { date, email, id, instant, optionalText, rupiah, text, timeOfDay } from '../fields.js';
+import { STAY_STATUSES } from '../guests/stay.js';
+import { MOST_GROUPS, MOST_IN_GROUP } from '../menu/pricing.js';
+import { newPassword } from '../signIn.js';
+
+export const MOST_GUESTS = 30;
+
+const name = text(120);
+const tags = z
+  .array(z.enum(DISH_TAGS))
+  .max(DISH_TAGS.length)
+  .superRefine(refuseContradiction)
+  .default([]);
+const archived = z.boolean().default(false);
+const capacity = z.int().min(1).max(1000);
+
+/** How a rule that spans fields fails. `reason` lets the app word it in another language. */
+export const fault = (field, reason, message) => ({ path: [field], params: { reason }, message });
+
+export const resortSchema = z.object({
+  name,
+  utcOffset: z.string().regex(/^[+-](0\d|1[0-4]):[0-5]\d$/, 'Write the offset like +08:00'),
+  frontDeskPhone: optionalText(40),
+});
+
+export const staffSchema = z.object({
+  id: id.optional(),
+  username: text(60).toLowerCase(),
+  password: newPassword,
+  name,
+  department: z.enum(DEPARTMENTS),
+  isAdmin: z.boolean().default(false),
+  gender: z.enum(['female', 'male']).nullish(),
+  active: z.boolean().default(true),
+});
+
+export const villaSchema = z.object({ id: id.optional(), number: text(20), archived });
+
+const doorNumber = z.int().min(1).max(9999);
+
+export const villaRangeSchema = z
+  .object({ first: doorNumber, last: doorNumber })
+  .refine(
+    ({ first, last }) => first <= last,
+    fault('last', 'lastBeforeFirst', 'The last number can’t be below the first'),
+  )
+  .refine(
+    ({ first, last }) => last - first < 200,
+    fault('last', 'tooManyVillas', 'Add at most 200 villas at a time'),
+  );
+
+export const spotSchema = z.object({
+  id: id.optional(),
+  tagCode: text(40)
+    .regex(/^[\w-]+$/, 'Use only letters, digits and dashes')
+    .optional(),
+  label: name,
+  area: name,
+  active: z.boolean().default(true),
+});
+
+export const outletSchema = z.object({
+  id: id.optional(),
+  name,
+  open: timeOfDay,
+  close: timeOfDay,
+  breaks: z
+    .array(z.object({ from: timeOfDay, to: timeOfDay }))
+    .max(6)
+    .default([]),
+  department: z.enum(DEPARTMENTS).default('kitchen'),
+  archived,
+});
+
+export const optionSchema = z.object({
+  id: id.optional(),
+  name,
+  priceIdr: rupiah.default(0),
+  tags,
+  available: z.boolean().default(true),
+  isDefault: z.boolean().default(false),
+});
+
+const countDefaults = (group) => group.options.filter((option) => option.isDefault).length;
+
+export const modifierSchema = z
+  .object({
+    id: id.optional(),
+    name,
+    min: z.int().min(0).max(MOST_IN_GROUP),
+    max: z.int().min(1).max(MOST_IN_GROUP),
+    options: z.array(optionSchema).min(1).max(MOST_IN_GROUP),
+  })
+  .refine(
+    ({ min, max }) => min <= max,
+    fault('max', 'mostBelowLeast', 'This can’t be less than the least'),
+  )
+  .refine(
+    ({ min, options }) => min <= options.length,
+    fault('min', 'tooFewOptions', 'There aren’t that many options'),
+  )
+  .refine(
+    (group) => countDefaults(group) <= group.max,
+    fault('max', 'tooManyDefaults', 'More options than this are chosen by default'),
+  );
+
+function hasDistinctIds(groups) {
+  const ids = groups.flatMap((group) => [group, ...group.options]).flatMap((each) => each.id ?? []);
+  return new Set(ids).size === ids.length;
+}
+
+export const menuItemSchema = z.object({
+  id: id.optional(),
+  outletId: id,
+  name,
+  priceIdr: rupiah,
+  section: optionalText(120),
+  description: optionalText(1000),
+  tags,
+  otherIngredients: otherAllergies.default([]),
+  allergensReviewed: z.boolean().default(false),
+  available: z.boolean().default(true),
+  modifiers: z
+    .array(modifierSchema)
+    .max(MOST_GROUPS)
+    .refine(hasDistinctIds, 'An id is used twice')
+    .default([]),
+  photoId: id.nullish(),
+  archived,
+});
+
+export const guestSchema = z.object({
+  id: id.optional(),
+  name,
+  lastName: name.optional(),
+  email: email.nullish(),
+  phone: optionalText(40),
+  isChild: z.boolean().default(false),
+  dietary: z.array(z.enum(NEEDS)).max(NEEDS.length).default([]),
+  otherAllergies: otherAllergies.default([]),
+  dietaryNote: optionalText(2000),
+});
+
+export const reservationSchema = z.object({
+  id: id.optional(),
+  code: z
+    .string()
+    .transform(tidyCode)
+    .pipe(z.string().regex(/^[A-Z0-9]{8}$/, 'A code has 8 letters or digits'))
+    .optional(),
+  lastName: name,
+  villaId: id,
+  checkIn: date,
+  checkOut: date,
+  status: z.enum(STAY_STATUSES),
+  reference: optionalText(60),
+  guests: z.array(guestSchema).min(1).max(MOST_GUESTS),
+});
+
+export const resourceSchema = z.object({
+  id: id.optional(),
+  type: z.enum(['experience', 'treatment']),
+  name,
+  durationMin: z.int().min(1).max(1440),
+  priceIdr: rupiah,
+  capacity,
+  cancelCutoffHours: z.int().min(0).max(720),
+  description: optionalText(1000),
+  needsApproval: z.boolean().default(false),
+  photoId: id.nullish(),
+  archived,
+});
+
+export const slotSchema = z
+  .object({
+    id: id.optional(),
+    resourceId: id,
+    start: instant,
+    end: instant,
+    capacity,
+    staffId: id.nullish(),
+    archived,
+  })
+  .refine(
+    ({ start, end }) => start < end,
+    fault('end', 'endsBeforeStart', 'It must end after it starts'),
+  );
+
+/** A change to a record: any of its fields, with no default filled in for those left out. */
+export const changeOf = (schema) =>
+  z.object(
+    Object.fromEntries(
+      Object.entries(schema.shape).map(([key, field]) => [
+        key,
+        (field instanceof z.ZodDefault ? field.unwrap() : field).optional(),
+      ]),
+    ),
+  );

@@ -1,0 +1,102 @@
+// Allergies outside the fourteen. No dish is tagged for them, so they are looked for in its words.
+
+import { fold } from '../menu/search.js';
+import { ALLERGEN_WORDS, OTHER_FOOD_NAMES, OTHER_FOOD_PRODUCTS } from './foodWords.js';
+
+export const COMMON_OTHER_ALLERGIES = Object.keys(OTHER_FOOD_NAMES.en);
+
+/** What people type around the name of a food. */
+const FILLER_WORDS = {
+  en: 'and, or, to, of, no, all, any, also, very, severe, severely, mild, raw, fresh, allergy, allergic, intolerance, intolerant',
+  id: 'dan, atau, semua, terhadap, pada, berat, parah, ringan, mentah, buah, alergi',
+};
+
+// Thai, Lao, Burmese, Khmer, Japanese, Chinese and Korean, where spaces don't mark off each word.
+const UNSPACED_LETTER = /[\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3040-\u9fff\uac00-\ud7af]/g;
+const PUNCTUATION = /[,;:.!?/&+()\n、，；。・]/;
+
+/** The same for "berry" and "berries", and for "mango" and a menu's "manggo". */
+const stem = (word) =>
+  word
+    .replace(/(..[^s])s$/, '$1')
+    .replace(/(ch|sh|ss|[iox])e$/, '$1')
+    .replace(/y$/, 'i')
+    .replace(/([a-z])\1+/g, '$1');
+
+const stemsOf = (text) =>
+  fold(text)
+    .normalize('NFC')
+    .replace(UNSPACED_LETTER, ' $& ')
+    .split(/[^\p{L}\p{M}]+/u)
+    .filter(Boolean)
+    .map(stem);
+
+const clausesOf = (text) => text.split(PUNCTUATION).map(stemsOf);
+
+// Joined without spaces, so that "kiwi fruit" and "kiwifruit" are one.
+const spellingOf = (text) => stemsOf(text).join('');
+
+const phrasesOf = (wordsByLanguage) =>
+  Object.values(wordsByLanguage)
+    .flatMap(Object.entries)
+    .flatMap(([food, words]) => words.split(', ').map((phrase) => ({ food, phrase })));
+
+function foodsBySpelling(phrases) {
+  const foods = new Map();
+  for (const { food, phrase } of phrases) {
+    const spelling = spellingOf(phrase);
+    foods.set(spelling, [...(foods.get(spelling) ?? []), food]);
+  }
+  return foods;
+}
+
+const PHRASES = [ALLERGEN_WORDS, OTHER_FOOD_NAMES, OTHER_FOOD_PRODUCTS].flatMap(phrasesOf);
+const LONGEST_PHRASE = Math.max(...PHRASES.map(({ phrase }) => stemsOf(phrase).length));
+const KNOWN_FOODS = foodsBySpelling(PHRASES);
+const COMMON_FOODS = foodsBySpelling(phrasesOf(OTHER_FOOD_NAMES));
+const FILLERS = new Set(Object.values(FILLER_WORDS).flatMap(stemsOf));
+
+function knownFoodsIn(stems) {
+  const foods = [];
+  let at = 0;
+  while (at < stems.length) {
+    const phrase = stems.slice(at, at + LONGEST_PHRASE);
+    while (phrase.length > 1 && !KNOWN_FOODS.has(phrase.join(''))) phrase.pop();
+    foods.push(...(KNOWN_FOODS.get(phrase.join('')) ?? []));
+    at += phrase.length;
+  }
+  return foods;
+}
+
+/** "severe lychee and passion fruit allergy" gives the spellings of the two fruits. */
+const spellingsBetweenFillers = (stems) =>
+  stems
+    .map((each) => (FILLERS.has(each) ? ' ' : each))
+    .join('')
+    .split(' ')
+    .filter(Boolean);
+
+const hasSpelling = (stems, spelling) =>
+  stems.some((first, at) => {
+    let run = first;
+    while (run.length < spelling.length && ++at < stems.length) run += stems[at];
+    return run === spelling;
+  });
+
+/** The key of a common allergy, in whichever language it was typed; or else the text, tidied. */
+export const toOtherAllergy = (typed) =>
+  COMMON_FOODS.get(spellingOf(typed))?.[0] ?? typed.normalize('NFC').trim().replace(/\s+/g, ' ');
+
+/** The keys of the foods that a text names, among the fourteen or not. */
+export const foodsNamedIn = (text) => [...new Set(clausesOf(text).flatMap(knownFoodsIn))];
+
+/** Whether a text names an entry of someone's `otherAllergies`, as typed or by another word. */
+export function mentions(text, entry) {
+  const foods = foodsNamedIn(entry);
+  const spellings = clausesOf(entry).flatMap(spellingsBetweenFillers);
+  return clausesOf(text).some(
+    (stems) =>
+      spellings.some((spelling) => hasSpelling(stems, spelling)) ||
+      knownFoodsIn(stems).some((food) => foods.includes(food)),
+  );
+}

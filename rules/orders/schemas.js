@@ -1,0 +1,73 @@
+import { z } from 'zod';
+
+import { byId, id, optionalText, text } from '../fields.js';
+import { MOST_OPTIONS } from '../menu/pricing.js';
+import { ORDER_STATUSES } from './status.js';
+
+export const MOST_LINES = 50;
+export const MOST_QTY = 20;
+export const LONGEST_LINE_NOTE = 500;
+const LONGEST_VOID_REASON = 200;
+const LONGEST_NEED = 100;
+const MOST_ACCEPTED_CONFLICTS = 5000;
+
+const hasNoRepeats = (list) => new Set(list).size === list.length;
+
+const lineSchema = z.object({
+  itemId: id,
+  qty: z.int().min(1).max(MOST_QTY),
+  modifiers: z
+    .array(id)
+    .max(MOST_OPTIONS)
+    .refine(hasNoRepeats, 'Choose each option only once')
+    .nullish()
+    .transform((optionIds) => optionIds ?? []),
+  note: optionalText(LONGEST_LINE_NOTE),
+  forGuestId: id.nullish(),
+});
+
+const acceptedConflicts = z
+  .array(
+    z.object({
+      itemId: id,
+      guestId: id,
+      need: text(LONGEST_NEED),
+      traceOnly: z.boolean().nullish(),
+    }),
+  )
+  .max(MOST_ACCEPTED_CONFLICTS);
+
+const destination = { destinationType: z.enum(['villa', 'spot']), spotId: id.nullish() };
+const namesItsSpot = [
+  ({ destinationType, spotId }) => destinationType === 'villa' || Boolean(spotId),
+  { path: ['spotId'], message: 'Say which spot to deliver to' },
+];
+
+export const orderSchema = z
+  .object({
+    clientId: id,
+    ...destination,
+    lines: z.array(lineSchema).min(1).max(MOST_LINES),
+    expectedTotalIdr: z.int().min(0).nullish(),
+    acceptedConflicts: acceptedConflicts.nullish(),
+  })
+  .refine(...namesItsSpot);
+
+export const ordersQuerySchema = z.object({ before: id.optional(), clientId: id.optional() });
+
+export const cancelSchema = byId.extend({ clientId: id.optional() });
+
+export const moveSchema = cancelSchema.extend(destination).refine(...namesItsSpot);
+
+export const acceptConflictsSchema = byId.extend({ acceptedConflicts });
+
+export const advanceSchema = byId.extend({ status: z.enum(ORDER_STATUSES) });
+
+export const acknowledgeSchema = byId.extend({ version: text(100) });
+
+export const voidReasonSchema = z.object({ reason: text(LONGEST_VOID_REASON) });
+
+/** Without `lineId`, the whole ticket. */
+export const voidSchema = byId.extend({ ...voidReasonSchema.shape, lineId: id.optional() });
+
+export const tagSchema = z.object({ tagCode: z.string() });

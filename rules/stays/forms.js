@@ -1,0 +1,54 @@
+import { z } from 'zod';
+
+import { guestSchema, MOST_GUESTS, reservationSchema } from '../catalogue/records.js';
+import { id, optionalText } from '../fields.js';
+import { contactSchema } from '../signIn.js';
+
+/** What the desk may change about a guest. Needs have their own rules of sync, and are not here. */
+export const guestChangesSchema = guestSchema
+  .pick({ name: true, lastName: true })
+  .extend({ ...contactSchema.shape, isChild: z.boolean(), maySignIn: z.boolean() })
+  .partial();
+
+export const newGuestSchema = guestSchema.extend({
+  ...contactSchema.shape,
+  maySignIn: z.boolean().default(true),
+});
+
+const partyOf = (member) => z.array(member).min(1).max(MOST_GUESTS);
+
+export const newStaySchema = reservationSchema.extend({
+  clientId: id.optional(),
+  status: reservationSchema.shape.status.default('booked'),
+  guests: partyOf(newGuestSchema),
+});
+
+const { dietary, otherAllergies, dietaryNote } = guestSchema.shape;
+
+export const stayChangesSchema = reservationSchema
+  .extend({
+    guests: partyOf(
+      guestChangesSchema.extend({ id: id.optional(), dietary, otherAllergies, dietaryNote }),
+    ),
+  })
+  .partial()
+  .extend({ id: z.string() });
+
+// The desk's forms.
+
+export const stayEditForm = reservationSchema
+  .pick({ lastName: true, villaId: true, checkIn: true, checkOut: true, reference: true })
+  .refine((stay) => stay.checkIn <= stay.checkOut, {
+    path: ['checkOut'],
+    message: 'stays.form.backwards',
+  });
+
+export const newStayForm = stayEditForm.safeExtend({
+  name: guestSchema.shape.name,
+  ...contactSchema.shape,
+});
+
+export const guestForm = guestChangesSchema.extend({
+  name: guestSchema.shape.name,
+  lastName: optionalText(120),
+});

@@ -1,0 +1,70 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { COMMON_OTHER_ALLERGIES, mentions, toOtherAllergy } from '../../dietary/otherAllergies.js';
+
+test('a common allergy becomes its key, and anything else stays as typed', () => {
+  for (const key of COMMON_OTHER_ALLERGIES) assert.equal(toOtherAllergy(key), key);
+  for (const [typed, entry] of [
+    [' Mangoes ', 'mango'],
+    ['MANGGA', 'mango'],
+    ['Strawberries', 'strawberry'],
+    ['kiwifruit', 'kiwi'],
+    ['chilies', 'chilli'],
+    ['Bawang putih', 'garlic'],
+    ['bawang', 'bawang'],
+    ['  Passion   fruit', 'Passion fruit'],
+    ['mango and lychee', 'mango and lychee'],
+    ['constructor', 'constructor'],
+  ]) {
+    assert.equal(toOtherAllergy(typed), entry);
+  }
+});
+
+test('an allergy is found under any usual name', () => {
+  for (const [entry, text] of [
+    ['mango', 'MANGO lassi'],
+    ['mango', 'Sticky rice, with mangoes.'],
+    ['mango', 'Jus mangga'],
+    ['mango', 'Manggo shake'],
+    ['mango', 'Chilli-mango salsa'],
+    ['mango', 'mango冰沙'],
+    ['coconut', 'Kari santan'],
+    ['buckwheat', 'Cold soba'],
+    ['onion', 'Crisp shallots'],
+    ['onion', 'bawang, putih telur'],
+    ['garlic', 'Sambal bawang'],
+    ['strawberry', 'Strawberries & cream'],
+    ['chilli', 'Jalapenos'],
+    ['corn', 'Corn flakes'],
+    ['acai', 'Açaí bowl'],
+    ['Peaches', 'Peach melba'],
+    ['passionfruit', 'Passion fruit tart'],
+    ['passion fruit', 'Passionfruit tart'],
+    ['severe lychee and durian allergy', 'Durian pancake'],
+    ['kiwi,papaya', 'Es pepaya'],
+    ['芒果', '新鲜芒果汁'],
+    ['そば', 'ざるそば'],
+    ['망고', '망고빙수'],
+    ['มะม่วง', 'ข้าวเหนียวมะม่วง'],
+    ['Манго', 'Сок манго'],
+  ]) {
+    assert.ok(mentions(text, entry), `${entry} in ${text}`);
+  }
+});
+
+test('an allergy is not found inside another food’s name', () => {
+  for (const [entry, text] of [
+    ['corn', 'Peppercorn sauce'],
+    ['corn', 'Corned beef'],
+    ['mango', 'Mangosteen'],
+    ['apple', 'Pineapple'],
+    ['pea', 'Peanut sauce and pear'],
+    ['onion', 'Udang bawang putih'],
+    ['dairy', 'Coconut milk'],
+    ['lychee and durian', 'Fish and chips'],
+    ['.*', 'Anything'],
+  ]) {
+    assert.ok(!mentions(text, entry), `${entry} in ${text}`);
+  }
+});

@@ -1,0 +1,30 @@
+// The steps that guests, staff and a villa's change of stay share in changing a request.
+
+import { toInstant } from '@concierge/rules/resortTime';
+
+import { findRequest } from '../../models/requests.js';
+import { updateRow } from '../../models/rows.js';
+import { to } from '../audiences.js';
+import { audienceOf } from '../guests/concerned.js';
+import { stayHolding } from '../guests/villaHolder.js';
+import { withPhotoUrl } from '../photos/photos.js';
+
+export const loadRequest = async (tx, id) => withPhotoUrl(await findRequest(tx.db, id));
+
+/** A restock is the whole party's, for as long as they hold the villa. */
+async function audienceOfRestock(tx, { villaId, reservationId, department }) {
+  const isStillTheirs = (await stayHolding(tx, villaId))?.id === reservationId;
+  return [to.department(department), ...(isStillTheirs ? [to.stay(reservationId)] : [])];
+}
+
+export async function announceRequest(tx, id) {
+  const request = await loadRequest(tx, id);
+  const audience = request.villaId ? await audienceOfRestock(tx, request) : audienceOf(request);
+  tx.announce('request.update', request, audience);
+  return request;
+}
+
+export async function moveRequest(tx, id, status) {
+  await updateRow(tx.db, 'requests', id, { status, updatedAt: toInstant(tx.now()) });
+  return announceRequest(tx, id);
+}

@@ -1,0 +1,82 @@
+import { randomUUID } from 'node:crypto';
+
+import { nextRequestStatus } from '@concierge/rules/requests';
+import { toInstant } from '@concierge/rules/resortTime';
+
+import {
+  findOpenRestock,
+  findRequest,
+  requestsOfStay,
+  unfinishedRequests,
+} from '../../models/requests.js';
+import { insertRows, updateRow } from '../../models/rows.js';
+import { wrongStatus } from '../../refusal.js';
+import { requireConcerned } from '../guests/concerned.js';
+import { appendMessage } from '../messages/send.js';
+import { requireOwnPhoto, withPhotoUrl } from '../photos/photos.js';
+import { Created, once, transaction } from '../transaction.js';
+import { holdsVilla, requireVillaHeld } from '../villas/handOver.js';
+import { announceRequest, loadRequest, moveRequest } from './requestChanges.js';
+
+async function insertRequest(tx, { clientId, kind, body, photoId }, place) {
+  await requireOwnPhoto(tx, photoId);
+  const id = randomUUID();
+  const createdAt = toInstant(tx.now());
+  await insertRows(tx.db, 'requests', [
+    {
+      id,
+      guestId: tx.actor.id,
+      clientId,
+      kind,
+      body: body?.trim() ? body : null,
+      photoId,
+      ...place,
+      status: 'open',
+      createdAt,
+      updatedAt: createdAt,
+    },
+  ]);
+  return id;
+}
+
+async function requestRestock(tx, input) {
+  await requireVillaHeld(tx);
+  const { villaId } = tx.actor.stay;
+  const open = await findOpenRestock(tx.db, villaId);
+  if (open) return withPhotoUrl(open);
+
+  const id = await insertRequest(tx, input, { department: 'housekeeping', villaId });
+  return new Created(await announceRequest(tx, id));
+}
+
+async function requestSpecial(tx, input) {
+  const department = 'front';
+  const id = await insertRequest(tx, input, { department });
+  const { threadId, body } = await appendMessage(tx, { ...input, department }, id);
+  await updateRow(tx.db, 'requests', id, { threadId, body });
+  return new Created(await announceRequest(tx, id));
+}
+
+export const createRequest = once('request', {
+  work: (tx, input) => (input.kind === 'minibar' ? requestRestock : requestSpecial)(tx, input),
+  reload: loadRequest,
+});
+
+export const advanceRequest = transaction(async (tx, { id, status }) => {
+  const request = requireConcerned(tx.actor, await findRequest(tx.db, id));
+  if (status === request.status) return withPhotoUrl(request);
+  if (status !== nextRequestStatus(request.status))
+    throw wrongStatus('This request has changed in the meantime');
+  return moveRequest(tx, id, status);
+});
+
+export async function listGuestRequests(ctx) {
+  const { id, stay } = ctx.actor;
+  const heldVillaId = (await holdsVilla(ctx)) && stay.villaId;
+  const isTheirs = ({ villaId, guestId }) => (villaId ? villaId === heldVillaId : guestId === id);
+  return { requests: (await requestsOfStay(ctx.db, stay.id)).filter(isTheirs).map(withPhotoUrl) };
+}
+
+export async function listDepartmentRequests({ db, actor }) {
+  return { requests: (await unfinishedRequests(db, actor.department)).map(withPhotoUrl) };
+}

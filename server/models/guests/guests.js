@@ -1,0 +1,28 @@
+import { executeAmong } from '../batches.js';
+import { prepared } from '../database/prepared.js';
+
+export const inPartyOrder = (db) =>
+  db.selectFrom('guests').where('removed', '=', false).orderBy('position');
+
+/** Everyone on a stay, the lead first, with contact details. */
+export const findGuests = prepared((db, { reservationId }) =>
+  inPartyOrder(db).selectAll().where('reservationId', '=', reservationId),
+);
+
+export const findGuestsOfStays = (db, reservationIds) =>
+  executeAmong(inPartyOrder(db).selectAll(), 'reservationId', reservationIds);
+
+/** The guests for whom the desk recorded this address, each with the stay's dates and status. */
+export const findGuestsByEmail = (db, email) =>
+  db
+    .selectFrom('guests')
+    .innerJoin('reservations', 'reservations.id', 'guests.reservationId')
+    .selectAll('guests')
+    .select(['checkIn', 'checkOut', 'status'])
+    .where('signInEmail', '=', email)
+    .where('removed', '=', false)
+    .orderBy('position')
+    .execute();
+
+export const findTakenGuestIds = async (db, ids) =>
+  (await executeAmong(db.selectFrom('guests').select('id'), 'id', ids)).map(({ id }) => id);

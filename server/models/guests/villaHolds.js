@@ -1,0 +1,24 @@
+import { prepared } from '../database/prepared.js';
+
+const claims = (db, { from, today }) =>
+  db
+    .selectFrom('reservations')
+    .leftJoin('villaHolds', 'villaHolds.villaId', 'reservations.villaId')
+    .select(['id', 'reservations.villaId', 'checkIn', 'checkOut', 'status'])
+    .select('villaHolds.reservationId as recordedHolder')
+    .where((eb) => eb.or([eb('checkOut', '>=', from), eb('status', '=', 'in_house')]))
+    .where('checkIn', '<=', today);
+
+/** The stays that could hold a villa now, each with the holder that was last recorded. */
+export const findClaimsOnVilla = prepared((db, values) =>
+  claims(db, values).where('reservations.villaId', '=', values.villaId),
+);
+
+export const findClaims = prepared(claims);
+
+export const findHolds = (db) => db.selectFrom('villaHolds').selectAll().execute();
+
+export async function recordHold(db, villaId, reservationId) {
+  await db.deleteFrom('villaHolds').where('villaId', '=', villaId).execute();
+  if (reservationId) await db.insertInto('villaHolds').values({ villaId, reservationId }).execute();
+}

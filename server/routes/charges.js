@@ -1,0 +1,41 @@
+import { z } from 'zod';
+
+import { byId, id } from '@concierge/rules/fields';
+
+import {
+  describeStatement,
+  listPostings,
+  listUnpostedStays,
+  postCharges,
+  writePostingCsv,
+} from '../controllers/charges/postings.js';
+import { frontDesk } from './roles.js';
+
+export const routes = [
+  { route: 'GET /staff/charges', allow: frontDesk, run: listUnpostedStays },
+  {
+    route: 'GET /staff/reservations/:id/charges',
+    allow: frontDesk,
+    input: byId,
+    run: describeStatement,
+  },
+  {
+    route: 'POST /staff/postings',
+    allow: frontDesk,
+    input: z.object({ clientId: id, reservationId: id.optional() }),
+    run: postCharges,
+  },
+  {
+    route: 'GET /staff/postings',
+    allow: frontDesk,
+    input: z.object({ before: z.coerce.number().pipe(z.int32().min(1)).optional() }),
+    run: listPostings,
+  },
+  {
+    route: 'GET /staff/postings/:id/csv',
+    allow: frontDesk,
+    input: byId,
+    run: writePostingCsv,
+    send: (res, csv) => res.type('csv').send(csv),
+  },
+];

@@ -1,0 +1,15 @@
+import { z } from 'zod';
+
+import { recordCrash } from '../controllers/operations/diagnostics.js';
+import { anyone } from './roles.js';
+
+const crashSchema = z.object({
+  name: z.string().max(100).optional(),
+  stack: z.string().max(8000).optional(),
+  platform: z.string().max(20).optional(),
+  appVersion: z.string().max(20).optional(),
+});
+
+export const routes = [
+  { route: 'POST /diagnostics', allow: anyone, input: crashSchema, run: recordCrash, status: 202 },
+];
