@@ -3,6 +3,8 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 
+import { importsOneWay } from './scripts/areas.js';
+
 const TESTS = ['**/test/**', '**/__tests__/**', '**/*.test.{js,jsx}'];
 
 /** Imports run one way; see docs/architecture.md. */
@@ -40,6 +42,11 @@ export default defineConfig([
     },
   },
 
+  {
+    ignores: TESTS,
+    plugins: { areas: { rules: { 'one-way': importsOneWay } } },
+    rules: { 'areas/one-way': 'error' },
+  },
   layer(['rules/**'], '^(?!zod$|\\.)|/(server|mobile)/', 'Rules import only zod and each other.'),
   layer(
     ['server/models/**'],

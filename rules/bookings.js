@@ -1,3 +1,6 @@
+import { z } from 'zod';
+
+import { id, optionalText } from './fields.js';
 import { checkOutTime } from './guests/stay.js';
 import { HOUR, MINUTE, resortDate, resortMoment } from './resortTime.js';
 
@@ -50,3 +53,10 @@ export function freeTimes(slots, { partySize, gender }) {
   }
   return [...byStart].map(([start, suitable]) => ({ start, slots: suitable }));
 }
+
+export const newBookingSchema = z.object({
+  clientId: id,
+  slotId: id,
+  partySize: z.int().min(1).max(1000),
+  note: optionalText(500),
+});

@@ -11,12 +11,6 @@ import { routes } from './routes/index.js';
 // Expo's development server is the only other origin that has reason to call us from a browser.
 const DEVELOPMENT_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1):8081$/;
 
-// Express tries its routes one by one, and guests make most of the calls.
-const isForStaff = ({ path }) => path.startsWith('/staff/');
-const httpRoutes = routes
-  .filter(({ method }) => method !== 'WS')
-  .sort((a, b) => isForStaff(a) - isForStaff(b));
-
 function trustProxies(app, setting) {
   // A count or "true" means the nearest proxies only: anything further out could be forged.
   const hops = { true: 1, false: 0 }[setting] ?? Number(setting);
@@ -35,7 +29,7 @@ export function createApp(ctx) {
 
   app.use('/app', webApp);
   app.use(dataHeaders, cors({ origin: DEVELOPMENT_ORIGIN }));
-  for (const route of httpRoutes) {
+  for (const route of routes.filter(({ method }) => method !== 'WS')) {
     app[route.method.toLowerCase()](route.path, serveRoute(ctx, route));
   }
   app.get('/', (req, res) => res.redirect('/app/'));

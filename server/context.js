@@ -3,8 +3,27 @@ import { createMailer } from './mail.js';
 import { openDatabase } from './models/database/index.js';
 
 /**
- * Opens a resort's database and returns what every controller receives. A request adds `resort`,
- * `actor` and `client`; a transaction swaps `db` and adds `announce`.
+ * Opens a resort's database and returns `ctx`, the first argument of every controller:
+ *
+ *   db             A Kysely to hand to models. It writes only inside a transaction.
+ *   database       The engine behind `db`, for transactions, backups and closing.
+ *   now()          The time in milliseconds, and the only clock.
+ *   settings, dataDir, log
+ *   sendMail       Present when there is a way to send mail.
+ *
+ * Each call, command or chore adds:
+ *
+ *   resort         `{name, utcOffset, frontDeskPhone, menuVersion}`, read as the call began.
+ *   actor          Who is signed in. A command or a chore has none.
+ *                    `{type: 'guest', id, name, sessionId,
+ *                      stay: {id, villaId, checkIn, checkOut, status, checkedOutAt}}`
+ *                    `{type: 'staff', id, name, sessionId, department, isAdmin}`
+ *   signInRefusal  Why there is no actor, on a route whose `auth` is 'optional'.
+ *   client         `{address, userAgent}` of an HTTP caller who is not signed in.
+ *   origin         The server's public address, over HTTP.
+ *
+ * Inside a transaction it is called `tx`: `db` is the transaction's own, and
+ * `announce(type, data, audience)` logs an event that leaves once it commits.
  */
 export async function openContext({
   dataDir,

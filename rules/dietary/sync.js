@@ -1,5 +1,6 @@
 // How edits from several phones and the desk become one record. A record is
 // `{dietary, otherAllergies, dietaryNote, dietaryUpdatedAt, unconfirmed: {allergies, notes}}`.
+import { dietaryFieldsOf } from '../guests/person.js';
 import { toInstant } from '../resortTime.js';
 import { isAllergy, needsOf, sortNeeds, splitNeeds } from './needs.js';
 import { keepBoth, linesNotIn, mergeNotes } from './notes.js';
@@ -125,11 +126,3 @@ export const withNewer = (record, other) =>
   (other.dietaryUpdatedAt ?? '') < (record.dietaryUpdatedAt ?? '')
     ? record
     : { ...record, ...dietaryFieldsOf(other) };
-
-export const dietaryFieldsOf = ({
-  dietary,
-  otherAllergies = [],
-  dietaryNote,
-  dietaryUpdatedAt,
-  unconfirmed,
-}) => ({ dietary, otherAllergies, dietaryNote, dietaryUpdatedAt, unconfirmed });

@@ -7,7 +7,7 @@ function requireEmbedded(tool) {
     throw new Error(`DATABASE_URL is set: use PostgreSQL’s ${tool} for this.`);
 }
 
-export function addCommands(program) {
+export function addBackupCommands(program) {
   resortCommand(
     program,
     'backup <file>',

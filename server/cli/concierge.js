@@ -1,8 +1,13 @@
 #!/usr/bin/env node
-import { readdirSync } from 'node:fs';
-
 import { program } from 'commander';
 import dotenv from 'dotenv';
+
+import { addBackupCommands } from './backup.js';
+import { addDemoCommand } from './demo.js';
+import { addImportCommand } from './import.js';
+import { addInitCommand } from './init.js';
+import { addServeCommand } from './serve.js';
+import { addSignInCommands } from './signIn.js';
 
 dotenv.config({ quiet: true });
 // Whatever a command writes holds guests' data, so only its owner may read it.
@@ -13,10 +18,14 @@ program
   .description('Runs the resort’s guest concierge server')
   .showHelpAfterError();
 
+addBackupCommands(program);
+addDemoCommand(program);
+addImportCommand(program);
+addInitCommand(program);
+addServeCommand(program);
+addSignInCommands(program);
+
 try {
-  for (const file of readdirSync(new URL('.', import.meta.url))) {
-    if (file !== 'concierge.js') (await import(`./${file}`)).addCommands?.(program);
-  }
   await program.parseAsync();
 } catch (error) {
   console.error(error.message);

@@ -80,7 +80,7 @@ const asText = (lines) =>
     .map((line) => line.replace(/\p{Cc}+/gu, ' '))
     .join('\n');
 
-export function addCommands(program) {
+export function addImportCommand(program) {
   resortCommand(program, 'import', 'import a CSV, TSV or xlsx file: all of it or nothing')
     .addArgument(new Argument('<kind>').choices(IMPORT_KINDS))
     .argument('<file>')

@@ -36,7 +36,7 @@ async function readResortFile(path) {
   }
 }
 
-export function addCommands(program) {
+export function addInitCommand(program) {
   resortCommand(program, 'init', 'create a resort')
     .option(
       '--from <file>',

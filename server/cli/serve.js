@@ -46,7 +46,7 @@ export async function serveUntilStopped(ctx, { port, host }) {
   return server.url;
 }
 
-export function addCommands(program) {
+export function addServeCommand(program) {
   withAddressOptions(
     resortCommand(program, 'serve', 'upgrade the database if need be, then serve'),
   ).action(async ({ data, ...address }) => {

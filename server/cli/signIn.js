@@ -10,7 +10,7 @@ const askPassword = () =>
     ask('New password (10 characters or more)', newPassword, { secret: true }),
   );
 
-export function addCommands(program) {
+export function addSignInCommands(program) {
   resortCommand(
     program,
     'reset-password <username>',

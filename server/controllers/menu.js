@@ -1,5 +1,6 @@
-import { allMenuItems, allOutlets } from '../models/menu.js';
+import { allMenuItems, allOutlets, raiseMenuVersion } from '../models/menu.js';
 import { findResort } from '../models/resort.js';
+import { to } from './audiences.js';
 
 const cacheByDatabase = new WeakMap();
 
@@ -44,3 +45,8 @@ export async function currentMenu(ctx) {
 
 /** The same object until the menu changes. */
 export const showMenu = async (ctx) => (await committedMenu(ctx)).published;
+
+/** Outdates every cached copy of the menu, on the servers and on the phones. */
+export async function announceMenuChange(tx) {
+  tx.announce('menu.update', await raiseMenuVersion(tx.db), [to.everyone]);
+}

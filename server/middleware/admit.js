@@ -1,21 +1,20 @@
 import { withResort } from '../controllers/resort.js';
 import { authenticate } from '../controllers/signIn/sessions.js';
 import { forbidden, Refusal } from '../refusal.js';
-import { anyone, anyoneOrSignedIn } from '../routes/roles.js';
 
 /** The context for one call, over HTTP or the socket, once its caller is known to be allowed. */
 export async function admit(base, route, token) {
   const ctx = await withResort(base);
-  if (route.allow === anyone) return ctx;
+  if (route.auth === 'none') return ctx;
 
   try {
     ctx.actor = await authenticate(ctx, token, route);
   } catch (error) {
-    if (route.allow === anyoneOrSignedIn && error instanceof Refusal)
+    if (route.auth === 'optional' && error instanceof Refusal)
       return { ...ctx, signInRefusal: error };
     throw error;
   }
-  if (!route.allow(ctx.actor)) throw forbidden();
+  if (route.auth !== 'optional' && !route.allow(ctx.actor)) throw forbidden();
   if (route.method !== 'GET' && !route.noWriteLimit) await base.countWrite(ctx.actor.sessionId);
   return ctx;
 }

@@ -34,13 +34,6 @@ export async function nextPosition(db, table) {
   return (last ?? -1) + 1;
 }
 
-export const raiseMenuVersion = (db) =>
-  db
-    .updateTable('resort')
-    .set((eb) => ({ menuVersion: eb('menuVersion', '+', 1) }))
-    .returning('menuVersion')
-    .executeTakeFirst();
-
 export const findPublicPhoto = (db, id) =>
   db
     .selectFrom('photos')

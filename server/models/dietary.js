@@ -1,4 +1,4 @@
-import { selectOpenTickets } from './orders/tickets.js';
+import { sql } from 'kysely';
 
 /** A guest's changes, newest first, each with the name of who made it. */
 export function listDietaryChanges(db, { guestId, before, limit }) {
@@ -36,10 +36,23 @@ export const listNeedChanges = (db, guestId) =>
     .orderBy('position')
     .execute();
 
-const selectStaysWithOpenTickets = (db) =>
-  selectOpenTickets(db)
+// Written as a literal, because a bound value would not match the partial index.
+const selectBeingServed = (db) =>
+  db
+    .selectFrom('tickets')
     .innerJoin('orders', 'orders.id', 'tickets.orderId')
-    .select('orders.reservationId');
+    .where('isOpen', '=', sql.lit(true));
+
+/** The departments that have an open ticket for this stay. */
+export async function departmentsServing(db, reservationId) {
+  const rows = await selectBeingServed(db)
+    .innerJoin('outlets', 'outlets.id', 'tickets.outletId')
+    .select('department')
+    .distinct()
+    .where('reservationId', '=', reservationId)
+    .execute();
+  return rows.map(({ department }) => department);
+}
 
 /** Stays that are checked in, due and able to order already, or still waiting for an order. */
 export const listStaysOnIsland = (db, today) =>
@@ -50,7 +63,7 @@ export const listStaysOnIsland = (db, today) =>
     .where((eb) =>
       eb.or([
         eb('status', '=', 'in_house'),
-        eb('reservations.id', 'in', selectStaysWithOpenTickets(db)),
+        eb('reservations.id', 'in', selectBeingServed(db).select('orders.reservationId')),
         eb.and([
           eb('status', '=', 'booked'),
           eb('checkIn', '<=', today),

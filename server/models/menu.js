@@ -22,3 +22,10 @@ export const allMenuItems = (db) =>
     'modifiers',
     'photoId',
   ]);
+
+export const raiseMenuVersion = (db) =>
+  db
+    .updateTable('resort')
+    .set((eb) => ({ menuVersion: eb('menuVersion', '+', 1) }))
+    .returning('menuVersion')
+    .executeTakeFirst();

@@ -1,5 +1,4 @@
-import { BOOKING_DEPARTMENTS } from '@concierge/rules/bookings';
-import { newBookingSchema } from '@concierge/rules/bookingSchemas';
+import { BOOKING_DEPARTMENTS, newBookingSchema } from '@concierge/rules/bookings';
 import { byId, date, id } from '@concierge/rules/fields';
 import { z } from 'zod';
 

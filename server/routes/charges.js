@@ -2,23 +2,18 @@ import { z } from 'zod';
 
 import { byId, id } from '@concierge/rules/fields';
 
+import { listCharges } from '../controllers/charges/ledger.js';
 import {
-  describeStatement,
   listPostings,
   listUnpostedStays,
   postCharges,
   writePostingCsv,
 } from '../controllers/charges/postings.js';
-import { frontDesk } from './roles.js';
+import { frontDesk, guests } from './roles.js';
 
 export const routes = [
+  { route: 'GET /charges', allow: guests, run: listCharges },
   { route: 'GET /staff/charges', allow: frontDesk, run: listUnpostedStays },
-  {
-    route: 'GET /staff/reservations/:id/charges',
-    allow: frontDesk,
-    input: byId,
-    run: describeStatement,
-  },
   {
     route: 'POST /staff/postings',
     allow: frontDesk,

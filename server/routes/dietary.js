@@ -1,10 +1,5 @@
 import { NEEDS_KEEPERS } from '@concierge/rules/dietary/needs';
-import {
-  companionChangesSchema,
-  companionSchema,
-  dietaryEditSchema,
-  settlementSchema,
-} from '@concierge/rules/dietary/schemas';
+import { dietaryEditSchema, settlementSchema } from '@concierge/rules/dietary/schemas';
 import { byId, id } from '@concierge/rules/fields';
 
 import {
@@ -14,20 +9,11 @@ import {
   readNeeds,
   settleReports,
 } from '../controllers/dietary/needs.js';
-import { addCompanion, editCompanion, removeCompanion } from '../controllers/stays/companions.js';
 import { departments, guests } from './roles.js';
 
 const keepers = departments(...NEEDS_KEEPERS);
 
 export const routes = [
-  {
-    route: 'POST /party',
-    allow: guests,
-    input: companionSchema.extend({ clientId: id }),
-    run: addCompanion,
-  },
-  { route: 'PATCH /party/:id', allow: guests, input: companionChangesSchema, run: editCompanion },
-  { route: 'DELETE /party/:id', allow: guests, input: byId, run: removeCompanion },
   { route: 'PATCH /guest/dietary', allow: guests, input: dietaryEditSchema, run: editOwnNeeds },
   { route: 'PATCH /party/:id/dietary', allow: guests, input: dietaryEditSchema, run: editNeeds },
   {

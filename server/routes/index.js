@@ -1,15 +1,39 @@
-import { readdirSync } from 'node:fs';
+import { routes as bookings } from './bookings.js';
+import { routes as catalogue } from './catalogue.js';
+import { routes as charges } from './charges.js';
+import { routes as dietary } from './dietary.js';
+import { routes as imports } from './imports.js';
+import { routes as menu } from './menu.js';
+import { routes as messages } from './messages.js';
+import { routes as notices } from './notices.js';
+import { routes as operations } from './operations.js';
+import { routes as orders } from './orders.js';
+import { routes as photos } from './photos.js';
+import { routes as requests } from './requests.js';
+import { routes as resort } from './resort.js';
+import { routes as signIn } from './signIn.js';
+import { routes as stays } from './stays.js';
+import { routes as villas } from './villas.js';
 
-const areas = await Promise.all(
-  readdirSync(new URL('.', import.meta.url))
-    .filter((file) => file !== 'index.js')
-    .map((file) => import(`./${file}`)),
-);
-
-/** Every HTTP route and socket event: the `routes` that the files in this folder export. */
-export const routes = areas
-  .flatMap((area) => area.routes ?? [])
-  .map((entry) => {
-    const [method, path] = entry.route.split(' ');
-    return { ...entry, method, path };
-  });
+/** Every HTTP route and socket event. docs/architecture.md describes an entry. */
+export const routes = [
+  ...resort,
+  ...photos,
+  ...notices,
+  ...signIn,
+  ...menu,
+  ...dietary,
+  ...charges,
+  ...messages,
+  ...requests,
+  ...villas,
+  ...orders,
+  ...bookings,
+  ...catalogue,
+  ...stays,
+  ...imports,
+  ...operations,
+].map((entry) => {
+  const [method, path] = entry.route.split(' ');
+  return { ...entry, method, path };
+});

@@ -1,4 +1,4 @@
-import { byId, id, text } from '@concierge/rules/fields';
+import { byId, id } from '@concierge/rules/fields';
 import { messageSchema, receiptSchema } from '@concierge/rules/messages';
 import { z } from 'zod';
 
@@ -12,7 +12,6 @@ import {
   settleThread,
   showTyping,
 } from '../controllers/messages/threads.js';
-import { savePushToken } from '../controllers/notices/pushToken.js';
 import { guests, signedIn, staff } from './roles.js';
 
 // The app sends these by itself, so they must not use up a busy desk's writes.
@@ -38,10 +37,4 @@ export const routes = [
   { route: 'WS message.delivered', ...aboutAThread, run: markDelivered },
   { route: 'WS message.read', ...aboutAThread, run: markRead },
   { route: 'WS typing', ...aboutAThread, run: showTyping },
-  {
-    route: 'PATCH /guest/push-token',
-    allow: guests,
-    input: z.object({ pushToken: text(4096).nullable() }),
-    run: savePushToken,
-  },
 ];

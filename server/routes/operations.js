@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 import { recordCrash } from '../controllers/operations/diagnostics.js';
-import { anyone } from './roles.js';
 
 const crashSchema = z.object({
   name: z.string().max(100).optional(),
@@ -11,5 +10,5 @@ const crashSchema = z.object({
 });
 
 export const routes = [
-  { route: 'POST /diagnostics', allow: anyone, input: crashSchema, run: recordCrash, status: 202 },
+  { route: 'POST /diagnostics', auth: 'none', input: crashSchema, run: recordCrash, status: 202 },
 ];

@@ -11,8 +11,6 @@ import {
   voidSchema,
 } from '@concierge/rules/orders/schemas';
 
-import { listCharges } from '../controllers/charges/ledger.js';
-import { showMenu } from '../controllers/menu.js';
 import { listTickets, showOrderToStaff } from '../controllers/orders/board.js';
 import { acceptConflicts, listConflicts } from '../controllers/orders/conflicts.js';
 import { lookUpSpot } from '../controllers/orders/destination.js';
@@ -24,11 +22,10 @@ import {
 } from '../controllers/orders/guestOrders.js';
 import { placeOrder } from '../controllers/orders/place.js';
 import { acknowledgeAlert, advanceTicket, voidTicket } from '../controllers/orders/tickets.js';
-import { sendEncoded, sendShared } from '../middleware/replies.js';
-import { guests, signedIn, staff } from './roles.js';
+import { sendEncoded } from '../middleware/replies.js';
+import { guests, staff } from './roles.js';
 
 export const routes = [
-  { route: 'GET /menu', allow: signedIn, run: showMenu, send: sendShared },
   { route: 'GET /spots/:tagCode', allow: guests, input: tagSchema, run: lookUpSpot },
 
   { route: 'POST /orders', allow: guests, input: orderSchema, run: placeOrder },
@@ -49,7 +46,6 @@ export const routes = [
     input: acceptConflictsSchema,
     run: acceptConflicts,
   },
-  { route: 'GET /charges', allow: guests, run: listCharges },
 
   { route: 'GET /staff/tickets', allow: staff, run: listTickets },
   { route: 'GET /staff/orders/:id', allow: staff, input: byId, run: showOrderToStaff },

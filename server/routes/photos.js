@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { getPhoto, uploadCataloguePicture, uploadPhoto } from '../controllers/photos/photos.js';
 import { upload } from '../middleware/upload.js';
-import { admins, anyoneOrSignedIn, signedIn } from './roles.js';
+import { admins, signedIn } from './roles.js';
 
 const onePhoto = { readBody: upload('photo'), input: z.object({ file: z.any() }) };
 
@@ -18,7 +18,7 @@ export const routes = [
   { route: 'POST /staff/photos', allow: admins, ...onePhoto, run: uploadCataloguePicture },
   {
     route: 'GET /photos/:id',
-    allow: anyoneOrSignedIn,
+    auth: 'optional',
     input: byId,
     run: getPhoto,
     send: sendPhoto,

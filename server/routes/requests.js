@@ -1,6 +1,5 @@
 import { byId } from '@concierge/rules/fields';
-import { REQUEST_STATUSES } from '@concierge/rules/requests';
-import { requestSchema } from '@concierge/rules/requestSchemas';
+import { REQUEST_STATUSES, requestSchema } from '@concierge/rules/requests';
 import { z } from 'zod';
 
 import {
@@ -9,11 +8,17 @@ import {
   listDepartmentRequests,
   listGuestRequests,
 } from '../controllers/requests/requests.js';
+import { afterHandOver } from '../controllers/villas/handOver.js';
 import { guests, staff } from './roles.js';
 
 export const routes = [
   { route: 'GET /requests', allow: guests, run: listGuestRequests },
-  { route: 'POST /requests', allow: guests, input: requestSchema, run: createRequest },
+  {
+    route: 'POST /requests',
+    allow: guests,
+    input: requestSchema,
+    run: afterHandOver(createRequest),
+  },
   { route: 'GET /staff/requests', allow: staff, run: listDepartmentRequests },
   {
     route: 'PATCH /staff/requests/:id',

@@ -1,8 +1,7 @@
 import { describeResort } from '../controllers/resort.js';
-import { anyone } from './roles.js';
 
 export const routes = [
   // Every call starts by reading the resort's row, so getting here means the database answered.
-  { route: 'GET /health', allow: anyone, run: () => ({ ok: true }) },
-  { route: 'GET /resort', allow: anyone, run: describeResort },
+  { route: 'GET /health', auth: 'none', run: () => ({ ok: true }) },
+  { route: 'GET /resort', auth: 'none', run: describeResort },
 ];

@@ -1,11 +1,5 @@
 // What a route's `allow` may be. Whose record it is, the controller checks.
 
-/** Needs no token; any that is sent is not read. */
-export const anyone = () => true;
-
-/** Needs no token, but `actor` is set when a good one is sent, and `signInRefusal` when not. */
-export const anyoneOrSignedIn = () => true;
-
 export const signedIn = () => true;
 
 export const guests = (actor) => actor.type === 'guest';

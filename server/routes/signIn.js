@@ -1,7 +1,5 @@
-import { byId } from '@concierge/rules/fields';
 import {
   chosenGuestSchema,
-  contactSchema,
   emailCodeRequestSchema,
   passwordChangeSchema,
   signInSchema,
@@ -11,22 +9,16 @@ import { requestEmailCode } from '../controllers/signIn/emailCodes.js';
 import { chooseGuest, signInGuest } from '../controllers/signIn/guestSignIn.js';
 import { signOut } from '../controllers/signIn/sessions.js';
 import { changeOwnPassword, signInStaff } from '../controllers/signIn/staffSignIn.js';
-import {
-  describeMe,
-  describeSession,
-  listOwnDevices,
-  signOutOwnDevice,
-  updateContact,
-} from '../controllers/stays/me.js';
-import { anyone, guests, signedIn, staff } from './roles.js';
+import { describeSession } from '../controllers/stays/me.js';
+import { guests, signedIn, staff } from './roles.js';
 
 const signIn = (ctx, input) => ('username' in input ? signInStaff : signInGuest)(ctx, input);
 
 export const routes = [
-  { route: 'POST /auth/session', allow: anyone, input: signInSchema, run: signIn },
+  { route: 'POST /auth/session', auth: 'none', input: signInSchema, run: signIn },
   {
     route: 'POST /auth/otp',
-    allow: anyone,
+    auth: 'none',
     input: emailCodeRequestSchema,
     run: requestEmailCode,
     status: 202,
@@ -40,11 +32,6 @@ export const routes = [
     evenAfterStay: true,
     noWriteLimit: true,
   },
-
-  { route: 'GET /me', allow: guests, run: describeMe },
-  { route: 'PATCH /guest/contact', allow: guests, input: contactSchema, run: updateContact },
-  { route: 'GET /guest/devices', allow: guests, run: listOwnDevices },
-  { route: 'DELETE /guest/devices/:id', allow: guests, input: byId, run: signOutOwnDevice },
 
   {
     route: 'POST /staff/password',

@@ -1,5 +1,5 @@
 import { byId, id } from '@concierge/rules/fields';
-import { unlockSchema } from '@concierge/rules/signIn';
+import { contactSchema, unlockSchema } from '@concierge/rules/signIn';
 import {
   guestChangesSchema,
   newGuestSchema,
@@ -7,10 +7,20 @@ import {
   stayChangesSchema,
 } from '@concierge/rules/stays/forms';
 import { z } from 'zod';
+import { companionChangesSchema, companionSchema } from '@concierge/rules/dietary/schemas';
 
 import { unlockSignIn } from '../controllers/signIn/throttles.js';
+import { addCompanion, editCompanion, removeCompanion } from '../controllers/stays/companions.js';
+import { eraseGuests } from '../controllers/stays/erasure.js';
 import * as desk from '../controllers/stays/frontDesk.js';
-import { frontDesk } from './roles.js';
+import {
+  describeMe,
+  listOwnDevices,
+  signOutOwnDevice,
+  updateContact,
+} from '../controllers/stays/me.js';
+import { describeStayStatement } from '../controllers/stays/statement.js';
+import { admins, frontDesk, guests } from './roles.js';
 
 const STAYS = '/staff/reservations';
 
@@ -20,12 +30,13 @@ const listQuery = z.object({
 });
 const byGuest = byId.extend({ guestId: z.string() });
 
-export const routes = [
+const deskRoutes = [
   [`GET ${STAYS}`, desk.listStays, listQuery],
   [`POST ${STAYS}`, desk.addStay, newStaySchema],
   [`GET ${STAYS}/:id`, desk.describeStay, byId],
   [`PATCH ${STAYS}/:id`, desk.editStay, stayChangesSchema],
   [`GET ${STAYS}/:id/card`, desk.makeWelcomeCard, byId],
+  [`GET ${STAYS}/:id/charges`, describeStayStatement, byId],
   [`POST ${STAYS}/:id/code`, desk.reissueCode, byId],
   [`POST ${STAYS}/:id/unlock`, desk.unlockStay, byId],
   [
@@ -48,3 +59,21 @@ export const routes = [
   input,
   run,
 }));
+
+export const routes = [
+  { route: 'GET /me', allow: guests, run: describeMe },
+  { route: 'PATCH /guest/contact', allow: guests, input: contactSchema, run: updateContact },
+  { route: 'GET /guest/devices', allow: guests, run: listOwnDevices },
+  { route: 'DELETE /guest/devices/:id', allow: guests, input: byId, run: signOutOwnDevice },
+  {
+    route: 'POST /party',
+    allow: guests,
+    input: companionSchema.extend({ clientId: id }),
+    run: addCompanion,
+  },
+  { route: 'PATCH /party/:id', allow: guests, input: companionChangesSchema, run: editCompanion },
+  { route: 'DELETE /party/:id', allow: guests, input: byId, run: removeCompanion },
+
+  ...deskRoutes,
+  { route: `POST ${STAYS}/:id/erase`, allow: admins, input: byId, run: eraseGuests },
+];

@@ -5,12 +5,12 @@ import { storage } from '../services/storage';
 import { onSessionChange, personalKey } from './session';
 
 const stores = new Map();
-let shelf = null;
+let savedStores = null;
 
 const versionOf = (text) => (text ? JSON.parse(text).version : 0);
 
 /** All of one person's stores, as texts by name under one key, which a browser's tabs share. */
-function createShelf(key) {
+function openSavedStores(key) {
   let texts = {};
   const unsaved = {};
   let lastSave;
@@ -56,20 +56,20 @@ onSessionChange({
   open(person) {
     // A step that outlasted the last session may have written since it closed.
     emptyStores();
-    shelf = createShelf(personalKey(person, 'stores'));
-    return shelf.load();
+    savedStores = openSavedStores(personalKey(person, 'stores'));
+    return savedStores.load();
   },
   close() {
-    const closing = shelf;
-    shelf = null;
+    const closing = savedStores;
+    savedStores = null;
     emptyStores();
     return closing.close();
   },
 });
 
 const personalStorage = createJSONStorage(() => ({
-  getItem: (name) => shelf?.get(name) ?? null,
-  setItem: (name, text) => shelf?.set(name, text),
+  getItem: (name) => savedStores?.get(name) ?? null,
+  setItem: (name, text) => savedStores?.set(name, text),
 }));
 
 /**

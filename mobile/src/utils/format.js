@@ -45,3 +45,5 @@ export function createFormat({ utcOffset, language, t }) {
     },
   };
 }
+
+export const withQuantitiesUnbroken = (text) => text.replaceAll(' × ', '\u00A0×\u00A0');

@@ -1,5 +1,5 @@
 // The server stores these few words in English. Each is said here in the reader's language.
-import { ERASED_NAME } from '@concierge/rules/guests/erasure';
+import { ERASED_NAME } from '@concierge/rules/guests/person';
 import { PHOTO_CAPTION } from '@concierge/rules/messages';
 import { isVillaLabel, villaNumberIn } from '@concierge/rules/orders/words';
 

@@ -70,3 +70,6 @@ export async function releaseUncoveredBookings(tx, stay, removedGuestIds = []) {
     if (!isCovered || removedGuestIds.includes(booking.guestId)) await releaseBooking(tx, booking);
   }
 }
+
+/** Tells open calendars and time pickers that what is offered, when or by whom has changed. */
+export const announceCalendarChange = (tx) => tx.announce('calendar.update', {}, [to.everyone]);

@@ -11,8 +11,8 @@ import { optionsOf } from '@concierge/rules/menu/pricing';
 import { allRows } from '../../models/catalogue.js';
 import { findRow } from '../../models/rows.js';
 import { forbidden, found, invalid, Refusal } from '../../refusal.js';
+import { announceMenuChange } from '../menu.js';
 import { transaction } from '../transaction.js';
-import { announceMenuChange } from './menuChange.js';
 import { checkPhoto, recordSaver, uniqueField, withId } from './saveRecords.js';
 
 export const withModifierIds = (dish) => ({

@@ -1,7 +1,7 @@
 import { outletSchema } from '@concierge/rules/catalogue/records';
 
 import { countOpenTickets } from '../../models/catalogue.js';
-import { announceMenuChange } from './menuChange.js';
+import { announceMenuChange } from '../menu.js';
 import { inTheWay, isBeingArchived, recordSaver, uniqueField } from './saveRecords.js';
 
 async function requireNoOpenOrders(db, outlet) {

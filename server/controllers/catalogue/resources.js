@@ -2,7 +2,7 @@ import { resourceSchema } from '@concierge/rules/catalogue/records';
 import { toInstant } from '@concierge/rules/resortTime';
 
 import { bookedToCome, resizeSlotsToCome } from '../../models/catalogue.js';
-import { announceCalendarChange } from '../bookings/calendarChange.js';
+import { announceCalendarChange } from '../bookings/bookingChanges.js';
 import { checkPhoto, inTheWay, isBeingArchived, recordSaver } from './saveRecords.js';
 import { requireRoomFor } from './slots.js';
 

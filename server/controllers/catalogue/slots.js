@@ -6,7 +6,7 @@ import { DAY, resortMoment, toInstant } from '@concierge/rules/resortTime';
 import { allRows, slotsStartingIn } from '../../models/catalogue.js';
 import { findRow } from '../../models/rows.js';
 import { invalid } from '../../refusal.js';
-import { announceCalendarChange } from '../bookings/calendarChange.js';
+import { announceCalendarChange } from '../bookings/bookingChanges.js';
 import { transaction } from '../transaction.js';
 import { inTheWay, isBeingArchived, recordSaver } from './saveRecords.js';
 

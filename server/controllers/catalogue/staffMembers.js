@@ -5,7 +5,7 @@ import { toInstant } from '@concierge/rules/resortTime';
 import { allRows, bookedToCome } from '../../models/catalogue.js';
 import { findRow, insertRows, updateRow } from '../../models/rows.js';
 import { found } from '../../refusal.js';
-import { announceCalendarChange } from '../bookings/calendarChange.js';
+import { announceCalendarChange } from '../bookings/bookingChanges.js';
 import { hashPassword } from '../signIn/passwords.js';
 import { endSessions } from '../signIn/sessions.js';
 import { clearCounters, per } from '../signIn/throttles.js';

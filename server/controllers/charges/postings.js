@@ -15,7 +15,6 @@ import {
   postingsBefore,
   unpostedStays,
 } from '../../models/charges/postings.js';
-import { openOrdersOfStay } from '../../models/orders/orders.js';
 import { insertRows } from '../../models/rows.js';
 import { found, Refusal } from '../../refusal.js';
 import { Created, once } from '../transaction.js';
@@ -61,9 +60,6 @@ export async function describeStatement({ db, resort }, { id }) {
     totalIdr: sumOf(charges, 'amountIdr'),
     unpostedCount: unposted.length,
     unpostedIdr: sumOf(unposted, 'amountIdr'),
-    openOrders: (await openOrdersOfStay(db, id))
-      .map(({ id, number }) => ({ id, number }))
-      .sort((a, b) => a.number - b.number),
   };
 }
 

@@ -7,7 +7,6 @@ import {
 import {
   changesIn,
   changesNothing,
-  dietaryFieldsOf,
   missingFrom,
   receiveEdit,
   stampAfter,
@@ -16,12 +15,12 @@ import {
   withoutNeeds,
   withReportsSettled,
 } from '@concierge/rules/dietary/sync';
+import { dietaryFieldsOf } from '@concierge/rules/guests/person';
 import { resortDate } from '@concierge/rules/resortTime';
 import { byText } from '@concierge/rules/sorting';
 
-import { listDietaryChanges, listStaysOnIsland } from '../../models/dietary.js';
+import { departmentsServing, listDietaryChanges, listStaysOnIsland } from '../../models/dietary.js';
 import { findParties, findPerson } from '../../models/guests/parties.js';
-import { departmentsServing } from '../../models/orders/tickets.js';
 import { findRow, updateRow } from '../../models/rows.js';
 import { found, invalid, notFound } from '../../refusal.js';
 import { to } from '../audiences.js';

@@ -1,4 +1,4 @@
-import { dietaryFieldsOf } from '@concierge/rules/dietary/sync';
+import { dietaryFieldsOf } from '@concierge/rules/guests/person';
 
 /** A guest's row as the API gives it. Others in the party don't see the contact details. */
 export function presentGuest(row, actor) {

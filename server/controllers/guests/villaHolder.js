@@ -2,6 +2,7 @@ import { earliestOpenCheckOut, villaHolder } from '@concierge/rules/guests/stay'
 import { resortDate } from '@concierge/rules/resortTime';
 
 import { findClaimsOnVilla } from '../../models/guests/villaHolds.js';
+import { Refusal } from '../../refusal.js';
 
 export const claimDates = ({ now, resort }) => ({
   from: earliestOpenCheckOut(now(), resort.utcOffset),
@@ -17,3 +18,22 @@ export const holderAmong = (ctx, claims = []) =>
 
 /** The stay that holds this villa now, if any. */
 export const stayHolding = async (ctx, villaId) => holderAmong(ctx, await claimsOn(ctx, villaId));
+
+/** Whether the acting guest's stay holds its villa, and so may see and change what is in it. */
+export async function holdsVilla(ctx) {
+  const { id, villaId } = ctx.actor.stay;
+  return (await stayHolding(ctx, villaId))?.id === id;
+}
+
+export async function requireVillaHeld(ctx) {
+  if (await holdsVilla(ctx)) return;
+  const { status, checkOut } = ctx.actor.stay;
+  const hasLeft = status === 'checked_out' || checkOut <= claimDates(ctx).today;
+  throw new Refusal(
+    409,
+    'villa_not_held',
+    hasLeft
+      ? 'You have checked out of your villa. We can still bring an order to a sun bed, and the front desk is here to help'
+      : 'Your villa isn’t quite ready yet. Meanwhile we can bring an order to a sun bed, and the front desk is here to help',
+  );
+}

@@ -48,3 +48,7 @@ export const markNoticeSeen = transaction(async (tx, { id }) => {
   }
   return listNotices(tx);
 });
+
+export const savePushToken = transaction(async (tx, { pushToken }) => {
+  await updateRow(tx.db, 'guests', tx.actor.id, { pushToken });
+});

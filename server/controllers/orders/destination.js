@@ -7,7 +7,7 @@ import {
   findVillaOfStay,
 } from '../../models/orders/destinations.js';
 import { Refusal } from '../../refusal.js';
-import { requireVillaHeld } from '../villas/handOver.js';
+import { requireVillaHeld } from '../guests/villaHolder.js';
 
 const tagNotRecognised = (status) =>
   new Refusal(status, 'tag_not_recognised', 'Tag not recognised – enter code or deliver to villa');

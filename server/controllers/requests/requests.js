@@ -12,10 +12,10 @@ import {
 import { insertRows, updateRow } from '../../models/rows.js';
 import { wrongStatus } from '../../refusal.js';
 import { requireConcerned } from '../guests/concerned.js';
+import { holdsVilla, requireVillaHeld } from '../guests/villaHolder.js';
 import { appendMessage } from '../messages/send.js';
 import { requireOwnPhoto, withPhotoUrl } from '../photos/photos.js';
 import { Created, once, transaction } from '../transaction.js';
-import { holdsVilla, requireVillaHeld } from '../villas/handOver.js';
 import { announceRequest, loadRequest, moveRequest } from './requestChanges.js';
 
 async function insertRequest(tx, { clientId, kind, body, photoId }, place) {

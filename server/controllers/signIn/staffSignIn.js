@@ -1,5 +1,5 @@
 import { findRow, updateRow } from '../../models/rows.js';
-import { findAccount } from '../../models/signIn/staffAccounts.js';
+import { findAccount } from '../../models/signIn/sessions.js';
 import { invalid, Refusal } from '../../refusal.js';
 import { transaction } from '../transaction.js';
 import { hashPassword, isPasswordOf } from './passwords.js';

@@ -11,7 +11,7 @@ import {
   findLimitingAttempt,
   insertAttempt,
 } from '../../models/signIn/attempts.js';
-import { findAccount } from '../../models/signIn/staffAccounts.js';
+import { findAccount } from '../../models/signIn/sessions.js';
 import { forbidden, tooManyAttempts } from '../../refusal.js';
 import { transaction } from '../transaction.js';
 import { digest } from './digest.js';

@@ -1,4 +1,4 @@
-import { hasDeparted } from '@concierge/rules/guests/erasure';
+import { hasDeparted } from '@concierge/rules/guests/person';
 
 import { openOrdersOfStay } from '../../models/orders/orders.js';
 import { findRow } from '../../models/rows.js';

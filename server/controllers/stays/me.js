@@ -6,10 +6,11 @@ import { findRow, updateRow } from '../../models/rows.js';
 import { findDevices } from '../../models/signIn/sessions.js';
 import { found } from '../../refusal.js';
 import { presentGuest } from '../guests/guestRecord.js';
+import { holdsVilla } from '../guests/villaHolder.js';
 import { endSessions } from '../signIn/sessions.js';
 import { presentStaff } from '../signIn/staffSignIn.js';
 import { transaction } from '../transaction.js';
-import { holdsVilla } from '../villas/handOver.js';
+import { handOverIfDue } from '../villas/handOver.js';
 import { announceStays } from './saveStays.js';
 
 export const describeSession = async ({ db, actor }) =>
@@ -20,6 +21,7 @@ export const describeSession = async ({ db, actor }) =>
 export async function describeMe(ctx) {
   const { db, actor } = ctx;
   const { id } = actor.stay;
+  await handOverIfDue(ctx);
   const villaHeld = await holdsVilla(ctx);
   const { villaNumber, checkIn, status, roomStatus } = await findStay(db, { id });
   const party = (await findGuests(db, { reservationId: id })).map((row) =>

@@ -25,7 +25,7 @@ export function announceStays(tx, ids) {
 const idsOf = (plans) => plans.map(({ after }) => after.id);
 
 /** The plans for stays with rows in `table`. Of the thousands in an import, few have any. */
-async function having(tx, table, plans) {
+async function plansWithRowsIn(tx, table, plans) {
   const ids = await findStaysWith(tx.db, table, idsOf(plans));
   return plans.filter(({ after }) => ids.has(after.id));
 }
@@ -73,8 +73,8 @@ async function releaseBookings(tx, { before, after, changes, edited }) {
   if (coversLess || removedIds.length > 0) await releaseUncoveredBookings(tx, after, removedIds);
 }
 
-async function carryOut(tx, { created, changed, parties }) {
-  const signedIn = await having(tx, 'sessions', changed);
+async function applyPlans(tx, { created, changed, parties }) {
+  const signedIn = await plansWithRowsIn(tx, 'sessions', changed);
   // First, so that a revoked socket hears nothing of this write.
   for (const plan of signedIn) await endLostSessions(tx, plan, parties.get(plan.after.id));
   // Before as well as after, so that a hold which nothing has recorded yet is seen to end.
@@ -83,7 +83,8 @@ async function carryOut(tx, { created, changed, parties }) {
 
   for (const { before, after } of signedIn)
     if (after.checkOut < before.checkOut) recheckSockets(tx, [to.stay(after.id)]);
-  for (const plan of await having(tx, 'bookings', changed)) await releaseBookings(tx, plan);
+  for (const plan of await plansWithRowsIn(tx, 'bookings', changed))
+    await releaseBookings(tx, plan);
   await handOverVillas(tx);
   announceStays(tx, idsOf(signedIn));
 }
@@ -100,7 +101,7 @@ async function save(tx, inputs, stored) {
   const changed = plans.filter(
     ({ before, changes, added, edited }) => before && [changes, added, edited].some(hasAny),
   );
-  if (created.length + changed.length > 0) await carryOut(tx, { created, changed, parties });
+  if (created.length + changed.length > 0) await applyPlans(tx, { created, changed, parties });
   for (const needs of plans.flatMap((plan) => plan.needs)) await addNeeds(tx, needs);
   return plans.map(({ after }) => after);
 }

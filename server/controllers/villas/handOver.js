@@ -1,5 +1,4 @@
 import { findClaims, findHolds, recordHold } from '../../models/guests/villaHolds.js';
-import { Refusal } from '../../refusal.js';
 import { to } from '../audiences.js';
 import { groupBy } from '../groupBy.js';
 import { claimDates, holderAmong, stayHolding } from '../guests/villaHolder.js';
@@ -25,24 +24,16 @@ export const handOverVillas = transaction(async (tx) => {
   }
 });
 
-/** Whether the acting guest's stay holds its villa, and so may see and change what is in it. */
-export async function holdsVilla(ctx) {
+/** The clock alone can give a villa to the acting guest's stay, before any chore has noticed. */
+export async function handOverIfDue(ctx) {
   const { id, villaId } = ctx.actor.stay;
   const holder = await stayHolding(ctx, villaId);
-  if (holder?.id !== id) return false;
-  if (holder.recordedHolder !== id) await handOverVillas(ctx);
-  return true;
+  if (holder?.id === id && holder.recordedHolder !== id) await handOverVillas(ctx);
 }
 
-export async function requireVillaHeld(ctx) {
-  if (await holdsVilla(ctx)) return;
-  const { status, checkOut } = ctx.actor.stay;
-  const hasLeft = status === 'checked_out' || checkOut <= claimDates(ctx).today;
-  throw new Refusal(
-    409,
-    'villa_not_held',
-    hasLeft
-      ? 'You have checked out of your villa. We can still bring an order to a sun bed, and the front desk is here to help'
-      : 'Your villa isn’t quite ready yet. Meanwhile we can bring an order to a sun bed, and the front desk is here to help',
-  );
-}
+/** For a guest's write to their villa, which a hand-over that came after it would clear. */
+export const afterHandOver = (controller) =>
+  transaction(async (tx, input) => {
+    await handOverIfDue(tx);
+    return controller(tx, input);
+  });

@@ -3,12 +3,14 @@ import { byText } from '@concierge/rules/sorting';
 import { unfinishedRequests } from '../../models/requests.js';
 import { allRooms, findRoom } from '../../models/villas.js';
 import { found, wrongStatus } from '../../refusal.js';
+import { requireVillaHeld } from '../guests/villaHolder.js';
 import { withPhotoUrl } from '../photos/photos.js';
 import { once, transaction } from '../transaction.js';
-import { handOverVillas, requireVillaHeld } from './handOver.js';
+import { handOverIfDue, handOverVillas } from './handOver.js';
 import { changeRoomStatus } from './roomChanges.js';
 
 async function ownRoom(tx) {
+  await handOverIfDue(tx);
   await requireVillaHeld(tx);
   return findRoom(tx.db, tx.actor.stay.villaId);
 }

@@ -1,4 +1,4 @@
-import { hasDeparted } from '@concierge/rules/guests/erasure';
+import { hasDeparted } from '@concierge/rules/guests/person';
 import { isLive } from '@concierge/rules/guests/stay';
 
 import { groupBy } from '../../controllers/groupBy.js';

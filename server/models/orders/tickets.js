@@ -65,15 +65,3 @@ const selectOfOrder = prepared((db, { orderId }) =>
 
 export const openTicketsOfOrder = async (db, orderId) =>
   (await selectOfOrder(db, { orderId })).map(withOrder);
-
-/** The departments that have an open ticket for this stay. */
-export async function departmentsServing(db, reservationId) {
-  const rows = await selectOpenTickets(db)
-    .innerJoin('orders', 'orders.id', 'tickets.orderId')
-    .innerJoin('outlets', 'outlets.id', 'tickets.outletId')
-    .select('department')
-    .distinct()
-    .where('reservationId', '=', reservationId)
-    .execute();
-  return rows.map(({ department }) => department);
-}

@@ -67,3 +67,6 @@ export async function deleteOldSessions(db, { staffUnusedSince, checkedOutBefore
     )
     .execute();
 }
+
+export const findAccount = (db, username) =>
+  db.selectFrom('staff').selectAll().where('username', '=', username).executeTakeFirst();

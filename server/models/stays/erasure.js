@@ -1,4 +1,4 @@
-import { ERASED_NAME } from '@concierge/rules/guests/erasure';
+import { ERASED_NAME } from '@concierge/rules/guests/person';
 
 export const isErased = (stay) => stay.lastName === ERASED_NAME;
 

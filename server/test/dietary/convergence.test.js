@@ -5,9 +5,10 @@ import { test } from 'node:test';
 import { editOf, formValuesOf } from '@concierge/rules/dietary/edits';
 import { needsOf, splitNeeds } from '@concierge/rules/dietary/needs';
 import { needsFormSchema } from '@concierge/rules/dietary/schemas';
-import { dietaryFieldsOf, without } from '@concierge/rules/dietary/sync';
+import { without } from '@concierge/rules/dietary/sync';
 import { DAY, HOUR, MINUTE } from '@concierge/rules/resortTime';
 import fc from 'fast-check';
+import { dietaryFieldsOf } from '@concierge/rules/guests/person';
 
 import { findPerson } from '../../models/guests/parties.js';
 import { startPhone } from '../support/dietaryPhone.js';

@@ -1,9 +1,6 @@
 import { refetch } from '../queryClient';
 
-export const adminEvents = {
-  'resort.update': () => refetch(['resort']),
-  'stay.erased': () => refetch([]),
+export const catalogueEvents = {
   'menu.update': () => refetch(['catalogue']),
   'calendar.update': () => refetch(['catalogue']),
-  'order.status': () => refetch(['roomCharges']),
 };

@@ -1,20 +1,28 @@
 import { bookingsEvents } from './bookings';
-import { adminEvents } from './catalogue';
+import { catalogueEvents } from './catalogue';
+import { chargesEvents } from './charges';
 import { dietaryEvents } from './dietary';
 import { menuEvents } from './menu';
-import { messagingEvents } from './messages';
+import { messagesEvents } from './messages';
 import { noticesEvents } from './notices';
-import { kitchenEvents } from './orders';
-import { identityEvents } from './stays';
+import { ordersEvents } from './orders';
+import { requestsEvents } from './requests';
+import { resortEvents } from './resort';
+import { staysEvents } from './stays';
+import { villasEvents } from './villas';
 
 /** Each table maps an event to the cached queries that it updates. */
 export const eventTables = [
-  adminEvents,
-  bookingsEvents,
-  dietaryEvents,
-  identityEvents,
-  kitchenEvents,
-  menuEvents,
-  messagingEvents,
+  resortEvents,
   noticesEvents,
+  menuEvents,
+  dietaryEvents,
+  chargesEvents,
+  messagesEvents,
+  requestsEvents,
+  villasEvents,
+  ordersEvents,
+  bookingsEvents,
+  catalogueEvents,
+  staysEvents,
 ];

@@ -1,9 +1,19 @@
+import { ORDER_CONFLICTS, receiveOrder } from '../orders/orders';
 import { refreshTickets } from '../orders/tickets';
+import { refetch } from '../queryClient';
 
-// A card joins an order to its party's needs, their villa and its dishes' allergens.
-export const kitchenEvents = {
-  'order.status': refreshTickets,
-  'guest.dietary': refreshTickets,
-  'stay.update': refreshTickets,
-  'menu.update': refreshTickets,
+// Tickets and conflicts join an order to its party's needs, their villa and its dishes' allergens.
+function refreshJoined() {
+  refetch(ORDER_CONFLICTS);
+  refreshTickets();
+}
+
+export const ordersEvents = {
+  'order.status'(order, person) {
+    refreshTickets();
+    if (order.guestId === person.id) receiveOrder(order);
+  },
+  'guest.dietary': refreshJoined,
+  'stay.update': refreshJoined,
+  'menu.update': refreshJoined,
 };

@@ -2,7 +2,8 @@ import { meKey } from '../guests';
 import { refetch } from '../queryClient';
 import { staysKey } from '../stays';
 
-export const identityEvents = {
+export const staysEvents = {
   'stay.update': (_, person) => refetch(person.role === 'guest' ? meKey : staysKey),
+  'stay.erased': () => refetch([]),
   'guest.dietary': () => refetch(staysKey),
 };

@@ -18,7 +18,7 @@ const orderKey = (id) => ['order', id];
 export const fetchOrders = async (params) => (await api.get('/orders', { params })).data;
 
 /** Takes in a copy of an order, from a reply or an event. */
-export function keepOrder(order) {
+export function receiveOrder(order) {
   updateCached(ORDERS, (held) => withOrder(held, order));
   updateCached(orderKey(order.id), (held) => newerOrder(held, order));
   refetch(CHARGES);
@@ -76,7 +76,7 @@ export function useUnansweredConflicts(order) {
 function useOrderChange(send) {
   return useMutation({
     mutationFn: async (change) => (await send(change)).data,
-    onSuccess: keepOrder,
+    onSuccess: receiveOrder,
     onError({ error }) {
       if (error === 'wrong_status') refetch(ORDERS);
       if (error === 'dietary_conflict') refetch(ORDER_CONFLICTS);

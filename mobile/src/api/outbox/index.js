@@ -1,5 +1,6 @@
 import { dietaryKinds } from './dietary';
-import { messagingKinds } from './messages';
-import { menuKinds } from './orders';
+import { messagesKinds } from './messages';
+import { ordersKinds } from './orders';
+import { requestsKinds } from './requests';
 
-export const outboxKinds = { ...dietaryKinds, ...menuKinds, ...messagingKinds };
+export const outboxKinds = { ...dietaryKinds, ...ordersKinds, ...messagesKinds, ...requestsKinds };

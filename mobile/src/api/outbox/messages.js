@@ -1,14 +1,11 @@
 import { i18n } from '../../locales';
 import { newId } from '../../services/ids';
 import { dropPhoto, keepPhoto, keptPhotoUri } from '../../services/photoFiles';
-import { toast } from '../../stores/feedback';
 import { outbox } from '../../stores/outbox';
 import { currentPerson } from '../../stores/session';
 import { api } from '../client';
-import { MESSAGES, receiveMessage, THREADS } from '../messages';
+import { receiveMessage } from '../messages';
 import { uploadPhoto } from '../photos';
-import { refetch } from '../queryClient';
-import { receiveRequest } from '../requests';
 
 /** Queues a `message` or a `request`. Its photo's bytes wait outside the queue, under its id. */
 export async function queue(kind, { photo, ...fields }) {
@@ -26,7 +23,7 @@ async function uploadKeptPhoto(id) {
   return uploadPhoto({ uri, mimeType: 'image/jpeg' });
 }
 
-const postedTo = (path) => ({
+export const postedTo = (path) => ({
   lane: 'messages',
   async send({ id, payload: { hasPhoto, ...fields } }, { remember }) {
     if (hasPhoto && !fields.photoId) {
@@ -38,14 +35,6 @@ const postedTo = (path) => ({
   onRemoved: ({ id, payload }) => payload.hasPhoto && dropPhoto(id),
 });
 
-export const messagingKinds = {
+export const messagesKinds = {
   message: { ...postedTo('/messages'), onSent: (sent) => receiveMessage(sent, currentPerson()) },
-  request: {
-    ...postedTo('/requests'),
-    onSent(request, entry) {
-      receiveRequest(request);
-      if (request.threadId) [THREADS, MESSAGES].forEach(refetch);
-      if (request.clientId !== entry.id) toast(i18n.t('requests.restock.already'), 'info');
-    },
-  },
 };

@@ -4,7 +4,7 @@ import { outbox } from '../../stores/outbox';
 import { api } from '../client';
 import { meKey } from '../guests';
 import { MENU } from '../menu';
-import { fetchOrders, keepOrder } from '../orders/orders';
+import { fetchOrders, receiveOrder } from '../orders/orders';
 import { checkedSpot, destinationFields } from '../orders/spots';
 import { refetch } from '../queryClient';
 
@@ -36,11 +36,11 @@ async function send({ id, payload }, { remember }) {
 }
 
 /** An order's payload is `{ lines, spot, totalIdr, acceptedConflicts }`, with lines shaped as a placed order's. */
-export const menuKinds = {
+export const ordersKinds = {
   order: {
     lane: 'orders',
     send,
-    onSent: keepOrder,
+    onSent: receiveOrder,
     staleAfterMinutes: 15,
     find: async ({ id }) => (await fetchOrders({ clientId: id })).orders[0] ?? null,
   },

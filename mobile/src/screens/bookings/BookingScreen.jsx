@@ -1,5 +1,4 @@
-import { freeTimes, givesEnoughNotice } from '@concierge/rules/bookings';
-import { newBookingSchema } from '@concierge/rules/bookingSchemas';
+import { freeTimes, givesEnoughNotice, newBookingSchema } from '@concierge/rules/bookings';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useWatch } from 'react-hook-form';

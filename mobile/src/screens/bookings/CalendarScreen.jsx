@@ -6,9 +6,9 @@ import { useCalendarDay } from '../../api/bookings';
 import { useResort } from '../../api/resort';
 import { ChipRow, Inline, QueryState, StaffScreen } from '../../components';
 import { DayPicker } from '../../components/DayPicker';
+import { WaitingWork } from '../../components/staff/WaitingWork';
 import { useNow } from '../../hooks/useNow';
 import { usePerson } from '../../stores/session';
-import { InboxButton } from '../inbox/InboxButton';
 import { CalendarLanes } from './CalendarLanes';
 import { MoveSheet } from './MoveSheet';
 
@@ -34,7 +34,7 @@ export function CalendarScreen() {
     <StaffScreen
       watched
       wide
-      action={<InboxButton />}
+      action={<WaitingWork />}
       title={t('common.staff.tools.calendar')}
       onRefresh={query.refetch}
     >

@@ -16,7 +16,7 @@ import {
 import { useFormat } from '../../hooks/useFormat';
 import { usePerson } from '../../stores/session';
 import { spacing } from '../../theme';
-import { withQuantitiesUnbroken } from '../orders/wording';
+import { withQuantitiesUnbroken } from '../../utils/format';
 
 function ChargeRow({ charge }) {
   const { t } = useTranslation();

@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { useSettleThread, useThreads } from '../../api/messages';
 import { Button, StaffScreen } from '../../components';
 import { Composer } from '../messages/Composer';
-import { Conversation } from '../messages/Conversation';
 import { useOtherIsTyping } from '../messages/useTyping';
+import { ConversationWithRequests } from './ConversationWithRequests';
 
 function NoReplyNeeded({ thread }) {
   const { t } = useTranslation();
@@ -43,7 +43,7 @@ export function StaffThreadScreen() {
         </>
       }
     >
-      <Conversation {...thread} />
+      <ConversationWithRequests {...thread} />
     </StaffScreen>
   );
 }

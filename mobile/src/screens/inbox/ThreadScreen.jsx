@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useThreads } from '../../api/messages';
 import { EmptyState, QueryState, Screen } from '../../components';
 import { Composer } from '../messages/Composer';
-import { Conversation } from '../messages/Conversation';
 import { DEPARTMENT_ICONS } from '../messages/departmentIcons';
 import { useOtherIsTyping } from '../messages/useTyping';
+import { ConversationWithRequests } from './ConversationWithRequests';
 
 function Thread({ department }) {
   const { t } = useTranslation();
@@ -22,7 +22,7 @@ function Thread({ department }) {
       subtitle={t(typing ? 'messages.thread.typing' : 'messages.replyHint')}
       footer={<Composer {...thread} />}
     >
-      <Conversation
+      <ConversationWithRequests
         {...thread}
         placeholder={
           <QueryState query={threads}>

@@ -5,7 +5,6 @@ import { useFormat } from '../../hooks/useFormat';
 import { colors, radii, spacing } from '../../theme';
 import { givenName } from '../../utils/givenName';
 import { messageText } from '../../utils/storedWords';
-import { RequestStatus } from '../requests/RequestStatus';
 import { QueuedPhoto, SentPhoto } from './SentPhoto';
 import { UnsentActions, useUnsentStatus } from './Unsent';
 
@@ -46,7 +45,7 @@ function Mark({ icon, label, color = 'muted' }) {
   );
 }
 
-export function SentBubble({ message, request, isOurs }) {
+export function SentBubble({ message, badge, isOurs }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { body, photoId, requestId, staffName, sentAt, deliveredAt, readAt } = message;
@@ -63,7 +62,7 @@ export function SentBubble({ message, request, isOurs }) {
       photo={photoId && <SentPhoto photoId={photoId} />}
     >
       <Inline wrap style={[styles.footnote, isOurs && styles.ourFootnote]}>
-        {request && <RequestStatus status={request.status} />}
+        {badge}
         <Text variant="small">{byline}</Text>
         {isOurs && <Mark {...TICKS[tick]} label={t(`messages.ticks.${tick}`)} />}
       </Inline>

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useMessages } from '../../api/messages';
-import { useRequests } from '../../api/requests';
 import { Button, QueryState, Text } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { useOutboxEntries } from '../../stores/outbox';
@@ -37,12 +36,14 @@ function Earlier({ history }) {
   );
 }
 
-/** A thread's messages. `placeholder` is shown for a thread that has not begun. */
-export function Conversation({ address, threadId, placeholder }) {
+/**
+ * A thread's messages. `placeholder` is shown for a thread that has not begun, and
+ * `renderBadge(message)` under a message.
+ */
+export function Conversation({ address, threadId, placeholder, renderBadge }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { role } = usePerson();
-  const { data: requests } = useRequests();
   const history = useMessages(threadId);
   const messages = history.data ?? [];
   const unsent = useUnsent(address, messages);
@@ -67,11 +68,7 @@ export function Conversation({ address, threadId, placeholder }) {
             {day}
           </Text>
         )}
-        <SentBubble
-          message={item}
-          isOurs={item.senderType === role}
-          request={requests?.find(({ id }) => id === item.requestId)}
-        />
+        <SentBubble message={item} isOurs={item.senderType === role} badge={renderBadge(item)} />
       </View>
     );
   }

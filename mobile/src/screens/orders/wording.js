@@ -1,5 +1,6 @@
 import { hoursAt } from '@concierge/rules/menu/hours';
 import { USUAL_VOID_REASONS } from '@concierge/rules/orders/words';
+import { withQuantitiesUnbroken } from '../../utils/format';
 import { givenName } from '../../utils/givenName';
 
 /** "Open until 22:00", "Opens at 18:00", and the like. */
@@ -25,8 +26,6 @@ export function lineDetails(t, { modifiers, forGuestId, note }, party) {
     note && `“${note}”`,
   ].filter(Boolean);
 }
-
-export const withQuantitiesUnbroken = (text) => text.replaceAll(' × ', '\u00A0×\u00A0');
 
 /** "2 × Nasi goreng, 1 × Young coconut" */
 export const dishList = (lines) =>

@@ -1,5 +1,7 @@
 import { Stack } from 'expo-router';
+import { WaitingWorkContext } from '../../components/staff/WaitingWork';
 import { usePerson } from '../../stores/session';
+import { InboxButton } from '../inbox/InboxButton';
 import { layerLayout, layerPresentation } from './layers';
 import { Notifications } from './notifications/Notifications';
 import { OnceResortIsKnown } from './OnceResortIsKnown';
@@ -13,10 +15,12 @@ export function SignedInLayout() {
   if (!usePerson()) return null;
   return (
     <OnceResortIsKnown>
-      <Stack
-        screenOptions={{ ...stackOptions, presentation: layerPresentation }}
-        screenLayout={layerLayout}
-      />
+      <WaitingWorkContext value={<InboxButton />}>
+        <Stack
+          screenOptions={{ ...stackOptions, presentation: layerPresentation }}
+          screenLayout={layerLayout}
+        />
+      </WaitingWorkContext>
       <Notifications />
     </OnceResortIsKnown>
   );

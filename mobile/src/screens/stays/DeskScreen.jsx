@@ -13,8 +13,8 @@ import {
   StaffScreen,
 } from '../../components';
 import { LongList } from '../../components/LongList';
+import { WaitingWork } from '../../components/staff/WaitingWork';
 import { spacing } from '../../theme';
-import { InboxButton } from '../inbox/InboxButton';
 import { StayRow } from './StayRow';
 import { VIEWS } from './stayViews';
 import { UnlockSheet } from './UnlockSheet';
@@ -34,7 +34,7 @@ export function DeskScreen() {
       scroll={false}
       action={
         <>
-          <InboxButton />
+          <WaitingWork />
           <IconButton
             variant="onNavy"
             icon="lock-open-variant-outline"

@@ -1,6 +1,6 @@
-import { hasDeparted } from '@concierge/rules/guests/erasure';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { hasDeparted } from '@concierge/rules/guests/person';
 import { eraseGuests } from '../../api/catalogue';
 import { useResort } from '../../api/resort';
 import { Notice, toast } from '../../components';

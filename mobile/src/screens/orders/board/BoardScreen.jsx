@@ -4,11 +4,11 @@ import { StyleSheet } from 'react-native';
 import { useMenu } from '../../../api/menu';
 import { useTickets } from '../../../api/orders/tickets';
 import { Inline, QueryState, Stack, StaffScreen } from '../../../components';
+import { WaitingWork } from '../../../components/staff/WaitingWork';
 import { useLayout } from '../../../hooks/useLayout';
 import { useChosenOutlets } from '../../../stores/boardFilter';
 import { usePerson } from '../../../stores/session';
 import { spacing } from '../../../theme';
-import { InboxButton } from '../../inbox/InboxButton';
 import { BoardColumns } from './BoardColumns';
 import { BoardWarnings } from './BoardWarnings';
 import { OutletChip, OutletSheet } from './OutletFilter';
@@ -59,7 +59,7 @@ export function BoardScreen() {
       subtitle={readOnly ? t('orders.board.readOnly') : undefined}
       action={
         <>
-          <InboxButton />
+          <WaitingWork />
           {isWide && tools}
         </>
       }

@@ -1,0 +1,3 @@
+import { refetch } from '../queryClient';
+
+export const chargesEvents = { 'order.status': () => refetch(['roomCharges']) };

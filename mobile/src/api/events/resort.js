@@ -1,0 +1,3 @@
+import { refetch } from '../queryClient';
+
+export const resortEvents = { 'resort.update': () => refetch(['resort']) };

@@ -1,0 +1,3 @@
+import { receiveRoom } from '../villas';
+
+export const villasEvents = { 'room.status': receiveRoom };

@@ -1,2 +1,0 @@
-export const findAccount = (db, username) =>
-  db.selectFrom('staff').selectAll().where('username', '=', username).executeTakeFirst();
