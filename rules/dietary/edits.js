@@ -1,7 +1,7 @@
-// The editor's side of dietarySync.js: how a form becomes an edit, and how one save corrects another.
+// The editor's side of sync.js: how a form becomes an edit, and how one save corrects another.
 import { needsOf, sortNeeds, splitNeeds } from './needs.js';
 import { withoutLines } from './notes.js';
-import { changesIn, inBoth, lineChangesIn, stampAfter, without } from './sync.js';
+import { changesIn, changesNothing, inBoth, lineChangesIn, stampAfter, without } from './sync.js';
 
 export const formValuesOf = (person) => ({
   ...splitNeeds(sortNeeds(needsOf(person))),
@@ -28,6 +28,8 @@ export function editOf(seen, values, now) {
   const undone = undoes.map(({ need }) => need);
   return silentOn({ ...values, dietaryUpdatedAt: stampAfter(seen, now), seen, undoes }, undone);
 }
+
+export const isEmptyEdit = (edit) => changesNothing(changesIn(edit)) && !edit.undoes?.length;
 
 /** An edit without whatever a later one reverses, so that no mistake is sent apart from its correction. */
 export function correctedBy(edit, later) {

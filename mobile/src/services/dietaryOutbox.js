@@ -1,4 +1,4 @@
-import { correctedBy } from '@concierge/rules/dietary/edits';
+import { correctedBy, isEmptyEdit } from '@concierge/rules/dietary/edits';
 import { isAllergy } from '@concierge/rules/dietary/needs';
 import {
   changesIn,
@@ -20,7 +20,7 @@ function enqueueEdit(entries, entry) {
   const corrected = (earlier) => {
     if (earlier.kind !== entry.kind || !isSamePerson(earlier)) return earlier;
     const edit = correctedBy(earlier.payload.edit, entry.payload.edit);
-    if (changesNothing(changesIn(edit)) && !edit.undoes?.length) return [];
+    if (isEmptyEdit(edit)) return [];
     return { ...earlier, payload: { ...earlier.payload, edit } };
   };
   const place = entries.findLastIndex(isSamePerson) + 1 || entries.length;

@@ -155,6 +155,15 @@ for (const trouble of ['disconnect', 'loseRequest', 'loseReply']) {
     const { dietary } = await play([anna(trouble), tickMilk, swapForDairyFree]);
     assert.deepEqual(dietary, ['allergy_peanuts', 'dairy_free']);
   });
+
+  test(`${trouble}: a save that only undoes a tick is not taken for an empty one`, async () => {
+    const { dietary } = await play([
+      anna(trouble),
+      tickMilk,
+      anna('editOffline', ['allergy_milk']),
+    ]);
+    assert.deepEqual(dietary, ['allergy_peanuts']);
+  });
 }
 
 test('a mistake is never sent again without its correction', async () => {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 
-import { editAgain } from '@concierge/rules/dietary/edits';
+import { editAgain, isEmptyEdit } from '@concierge/rules/dietary/edits';
 import { withNewer } from '@concierge/rules/dietary/sync';
 
 import { createDietaryKinds, withUnsent } from '../../../mobile/src/services/dietaryOutbox.js';
@@ -77,6 +77,7 @@ export async function startPhone({ client, record, now, send }) {
     loseReply: () => (nextLoss = 'reply'),
     loseNothing: () => (nextLoss = null),
     async save(edit) {
+      if (isEmptyEdit(edit)) return;
       await outbox.add('dietary', { guestId: record.id, edit });
       await drain();
     },

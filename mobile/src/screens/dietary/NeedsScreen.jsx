@@ -1,4 +1,4 @@
-import { changesIn, changesNothing } from '@concierge/rules/dietary/sync';
+import { isEmptyEdit } from '@concierge/rules/dietary/edits';
 import { keepsCompanion } from '@concierge/rules/guests/stay';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
@@ -30,7 +30,7 @@ function Editor({ person }) {
   };
   const save = onEdit(async (edit) => {
     try {
-      if (!changesNothing(changesIn(edit))) {
+      if (!isEmptyEdit(edit)) {
         await queueEdit(person, edit);
         if (!isOnline()) toast(t('dietary.keptOffline'), 'info');
       }
