@@ -87,6 +87,7 @@ export const OTHER_FOOD_PRODUCTS = {
   en: {
     buckwheat: 'soba, kasha',
     coconut: 'coconut milk, coconut cream, coco, colada',
+    strawberry: 'berry',
     garlic: 'garlicky, aioli, aglio',
     onion: 'shallot, scallion',
     mushroom:

@@ -11,6 +11,12 @@ const FILLER_WORDS = {
   id: 'dan, atau, semua, terhadap, pada, berat, parah, ringan, mentah, buah, alergi',
 };
 
+/** Words that name no food by themselves, such as "fruit" in "passion fruit". */
+const VAGUE_WORDS = {
+  en: 'fruit, juice, sauce, oil, seed, skin, leaf, powder, paste, food, product, red, green, black, white, yellow, sweet, hot, dried, cooked, fried, the, with, for, from, but, not, our, has, are, only',
+  id: 'jus, saus, minyak, biji, kulit, daun, bubuk, makanan, merah, hijau, hitam, putih, kuning, manis, goreng, dengan, yang',
+};
+
 // Thai, Lao, Burmese, Khmer, Japanese, Chinese and Korean, where spaces don't mark off each word.
 const UNSPACED_LETTER = /[\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3040-\u9fff\uac00-\ud7af]/g;
 const PUNCTUATION = /[,;:.!?/&+()\n、，；。・]/;
@@ -55,18 +61,27 @@ const LONGEST_PHRASE = Math.max(...PHRASES.map(({ phrase }) => stemsOf(phrase).l
 const KNOWN_FOODS = foodsBySpelling(PHRASES);
 const COMMON_FOODS = foodsBySpelling(phrasesOf(OTHER_FOOD_NAMES));
 const FILLERS = new Set(Object.values(FILLER_WORDS).flatMap(stemsOf));
+const VAGUE = new Set([...FILLERS, ...Object.values(VAGUE_WORDS).flatMap(stemsOf)]);
+const SHORTEST_FOOD = 3;
 
-function knownFoodsIn(stems) {
-  const foods = [];
+/** Each word's spelling, or the whole phrase's where words together name a known food. */
+function spellingsIn(stems) {
+  const spellings = [];
   let at = 0;
   while (at < stems.length) {
     const phrase = stems.slice(at, at + LONGEST_PHRASE);
     while (phrase.length > 1 && !KNOWN_FOODS.has(phrase.join(''))) phrase.pop();
-    foods.push(...(KNOWN_FOODS.get(phrase.join('')) ?? []));
+    spellings.push(phrase.join(''));
     at += phrase.length;
   }
-  return foods;
+  return spellings;
 }
+
+const knownFoodsIn = (stems) => spellingsIn(stems).flatMap((each) => KNOWN_FOODS.get(each) ?? []);
+
+/** Of "lychee anaphylaxis", either word may be the food. */
+const possibleFoodsIn = (stems) =>
+  spellingsIn(stems).filter((each) => each.length >= SHORTEST_FOOD && !VAGUE.has(each));
 
 /** "severe lychee and passion fruit allergy" gives the spellings of the two fruits. */
 const spellingsBetweenFillers = (stems) =>
@@ -93,7 +108,10 @@ export const foodsNamedIn = (text) => [...new Set(clausesOf(text).flatMap(knownF
 /** Whether a text names an entry of someone's `otherAllergies`, as typed or by another word. */
 export function mentions(text, entry) {
   const foods = foodsNamedIn(entry);
-  const spellings = clausesOf(entry).flatMap(spellingsBetweenFillers);
+  const spellings = clausesOf(entry).flatMap((stems) => [
+    ...spellingsBetweenFillers(stems),
+    ...possibleFoodsIn(stems),
+  ]);
   return clausesOf(text).some(
     (stems) =>
       spellings.some((spelling) => hasSpelling(stems, spelling)) ||

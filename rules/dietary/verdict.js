@@ -1,6 +1,7 @@
 import { chosenOptions } from '../menu/pricing.js';
 import {
   CLAIMS,
+  INGREDIENTS,
   isAllergy,
   isOtherAllergy,
   isTrace,
@@ -86,15 +87,22 @@ function findMention(need, { words = [], options = [] }) {
 }
 
 /** Someone may type one of the fourteen instead of ticking it, and is owed the same care. */
-const tagsRuledOutBy = (entry) =>
+const allergenTagsOf = (entry) =>
   foodsNamedIn(entry)
     .flatMap((food) => (food === 'nuts' ? ['peanuts', 'tree_nuts'] : food))
     .flatMap((food) => RULED_OUT[`allergy_${food}`] ?? []);
 
+/** A dish that is marked with pork need not be named after it. */
+const ingredientTagsOf = (entry) =>
+  INGREDIENTS.filter((food) => mentions(entry, food)).flatMap((food) =>
+    food === 'meat' ? MEAT : `contains_${food}`,
+  );
+
 /** Never fine. `beyondReview` marks a doubt that the kitchen's review does not settle. */
 function judgeOtherAllergy(need, dish) {
-  const ruledOut = tagsRuledOutBy(otherEntryOf(need));
-  const ingredients = ruledOut.filter((tag) => !isTrace(tag));
+  const entry = otherEntryOf(need);
+  const ruledOut = allergenTagsOf(entry);
+  const ingredients = [...ruledOut.filter((tag) => !isTrace(tag)), ...ingredientTagsOf(entry)];
   const conflict =
     findTagConflict(need, ingredients, dish) ??
     findMention(need, dish) ??

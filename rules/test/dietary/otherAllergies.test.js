@@ -42,6 +42,12 @@ test('an allergy is found under any usual name', () => {
     ['passionfruit', 'Passion fruit tart'],
     ['passion fruit', 'Passionfruit tart'],
     ['severe lychee and durian allergy', 'Durian pancake'],
+    ['lychee anaphylaxis', 'Lychee tea'],
+    ['can’t eat lychee - carries an EpiPen', 'Lychee tea'],
+    ['mango lychee durian', 'Durian pancake'],
+    ['raw apple skin', 'Apple pie'],
+    ['strawberry', 'Mixed berry smoothie'],
+    ['berries', 'Strawberry shake'],
     ['kiwi,papaya', 'Es pepaya'],
     ['芒果', '新鲜芒果汁'],
     ['そば', 'ざるそば'],
@@ -63,6 +69,10 @@ test('an allergy is not found inside another food’s name', () => {
     ['onion', 'Udang bawang putih'],
     ['dairy', 'Coconut milk'],
     ['lychee and durian', 'Fish and chips'],
+    ['passion fruit', 'Fruit plate'],
+    ['alergi bawang putih', 'Nasi putih, bawang merah'],
+    ['coconut milk', 'Milk tea'],
+    ['芒果', '苹果'],
     ['.*', 'Anything'],
   ]) {
     assert.ok(!mentions(text, entry), `${entry} in ${text}`);

@@ -203,13 +203,15 @@ test('an option that names another allergy conflicts once chosen, and is flagged
   assert.equal(conflictsAhead(diners, { ...dish, name: 'Kiwi bowl' }).length, 0);
 });
 
-test('one of the fourteen that was typed is checked against the tags too', () => {
+test('a typed food that dishes are marked with is checked against the tags too', () => {
   for (const [entry, tag] of [
     ['Peanuts', 'contains_peanuts'],
     ['severe peanut allergy', 'may_contain_peanuts'],
     ['kacang', 'contains_tree_nuts'],
     ['cashews', 'contains_nuts'],
     ['shellfish', 'contains_molluscs'],
+    ['Pork', 'contains_pork'],
+    ['red meat (alpha-gal)', 'contains_beef'],
   ]) {
     assert.equal(findingFor(entry, item([tag])).tag, tag);
   }
