@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { isTitle } from '@concierge/rules/guests/person';
 import { keepsCompanion } from '@concierge/rules/guests/stay';
 
 import { findGuests } from '../../models/guests/guests.js';
@@ -19,11 +20,15 @@ const saveParty = (tx, guests) => updateStay(tx, { id: tx.actor.stay.id, guests 
 
 const unchanged = ({ id }) => ({ id });
 
+const withoutTitle = (name) =>
+  name.replace(/^(\S+)\s+/, (all, first) => (isTitle(first) ? '' : all));
+
 /** A second record of one person would have none of their allergies. "Mia" is Mia Müller too. */
-function refuseTwin(others, name) {
+function refuseTwin(others, typed) {
+  const name = withoutTitle(typed);
   const twin = others.find(
     (other) =>
-      isSameFullName(name, other.name) ||
+      isSameFullName(name, withoutTitle(other.name)) ||
       isSameFullName(`${name} ${other.lastName}`, other.name) ||
       isSameFullName(name, `${other.name} ${other.lastName}`),
   );

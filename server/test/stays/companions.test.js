@@ -20,7 +20,14 @@ async function withLeo(t) {
 
 test('someone who is already on the stay is refused, and pointed to', async (t) => {
   const { anna, leo } = await withLeo(t);
-  for (const name of ['Mia Müller', ' mia   MULLER ', 'Mia Mueller', 'Müller, Mia', 'Mía']) {
+  for (const name of [
+    'Mia Müller',
+    ' mia   MULLER ',
+    'Mia Mueller',
+    'Müller, Mia',
+    'Mía',
+    'Miss Mia Müller',
+  ]) {
     const { body } = await add(anna, name).expect(400);
     assert.deepEqual([body.error, body.field, body.guestId], ['invalid_request', 'name', ids.mia]);
   }
