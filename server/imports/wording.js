@@ -53,6 +53,7 @@ const listed = (foods) => foods.map(inWords).join(', ');
 
 export const WHY_UNREVIEWED = {
   not_understood: ({ value, column }) => `“${value}” under “${column}” was not understood`,
+  not_checked: ({ column }) => `It is not ticked under “${column}”`,
   unlisted: ({ value, column }) =>
     `“${value}” under “${column}” points to an allergen that the dish is not marked with`,
   disagrees: ({ foods, column }) =>

@@ -1,5 +1,5 @@
 import { readParagraphs, wordKey, words } from '../cells/text.js';
-import { speaksOfAllergens } from './remarks.js';
+import { ABOUT_CHECKING, speaksOfAllergens, UNSURE } from './remarks.js';
 import { markOf } from './ticks.js';
 
 const LIST_HEADINGS = Object.entries({
@@ -18,36 +18,55 @@ export const listKindOf = (heading) =>
 const PERHAPS = words('may, maybe, mc, possible, possibly, mungkin');
 
 const NOT_ALLERGENS = words(
-  'no, nomor, id, qty, spicy, hot, pedas, new, baru, signature, popular, best seller, recommended, active, aktif, checked, reviewed, verified',
+  'no, nomor, id, qty, spicy, hot, pedas, new, baru, signature, popular, best seller, recommended, active, aktif',
 );
 
 const LETTER = /\p{L}/u;
 
+const UNSEEN = {
+  isFilled: false,
+  speaks: false,
+  isUnsure: false,
+  hasOnlyFigures: true,
+  hasOnlyMarks: true,
+  hasTick: false,
+};
+
 /**
  * Judges the columns whose headings meant nothing by their cells: `see` each row, then `settle`.
- * One that speaks of allergens is read as remarks, and one of marks in a matrix as part of it.
+ * One that speaks of allergens is read as remarks. In a file that can review a dish, so is one that
+ * may cast doubt on it, and one of marks is read as part of a matrix.
  */
 export function judgeColumns(columns) {
   const unknown = columns.flatMap((column, index) =>
-    column.field ? [] : { column, index, isFilled: false, speaks: false, hasOnlyMarks: true },
+    column.field ? [] : { column, index, ...UNSEEN },
   );
   const hasMatrix = columns.some(({ field }) => field === 'ticks');
+  const canReview = hasMatrix || columns.some(({ field }) => field === 'allergens');
 
   function see(cells) {
     for (const each of unknown) {
       const cell = readParagraphs(cells[each.index] ?? '');
       if (!cell) continue;
+      const mark = markOf(cell);
       each.isFilled = true;
       each.speaks ||= LETTER.test(cell) && speaksOfAllergens(cell);
-      each.hasOnlyMarks &&= cell === '?' || Boolean(markOf(cell));
+      each.isUnsure ||= UNSURE.test(cell);
+      each.hasOnlyFigures &&= /\d/.test(cell);
+      each.hasOnlyMarks &&= cell === '?' || Boolean(mark);
+      each.hasTick ||= mark === 'tick' || mark === 'cross';
     }
   }
 
-  function fieldOf({ column: { heading }, isFilled, speaks, hasOnlyMarks }) {
-    if (!isFilled) return null;
-    if (speaks && PERHAPS.includes(wordKey(heading))) return 'mayContain';
-    if (speaks || speaksOfAllergens(heading)) return 'remarks';
-    return hasMatrix && hasOnlyMarks && !NOT_ALLERGENS.includes(wordKey(heading)) ? 'ticks' : null;
+  function fieldOf({ column: { heading }, ...cells }) {
+    if (!cells.isFilled) return null;
+    const key = wordKey(heading);
+    if (PERHAPS.includes(key) && (cells.speaks || (canReview && !cells.hasOnlyFigures)))
+      return 'mayContain';
+    if (cells.speaks || speaksOfAllergens(heading)) return 'remarks';
+    if (!canReview || NOT_ALLERGENS.includes(key)) return null;
+    if (cells.isUnsure || ABOUT_CHECKING.test(heading)) return 'remarks';
+    return cells.hasOnlyMarks && (hasMatrix || cells.hasTick) ? 'ticks' : null;
   }
 
   function settle() {

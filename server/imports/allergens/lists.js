@@ -25,8 +25,8 @@ const OPENINGS = [
 ];
 const FREE = /[\s-]free$/i;
 const OTHER = /^other\s|\slain(nya)?$/i;
-// A question mark, a footnote's star or a symbol may change the meaning of the word beside it.
-const QUALIFIER = /[?？¿*†]|(?![+|])\p{S}/u;
+// A question mark, an ellipsis, a footnote's star or a symbol may change the meaning of the word beside it.
+const QUALIFIER = /[?？¿*†…]|\.\.|(?![+|])\p{S}/u;
 
 export const isAllergenTag = (tag) => !CLAIMS.includes(tag) && !INGREDIENTS.includes(foodOf(tag));
 
@@ -35,7 +35,7 @@ export const allergensIn = (tags) => eachKindOfNut(tags.filter(isAllergenTag).ma
 /**
  * What a cell says of a dish: its `tags` and `otherIngredients`, the allergens that are `absent`,
  * those that it `settles` either way, and those that it only `hints` at. It `isDoubtful` if any
- * part was not understood.
+ * part was not understood, and `isUnchecked` if the kitchen has yet to check the row.
  */
 export const statement = (parts) => ({
   tags: [],
@@ -44,6 +44,7 @@ export const statement = (parts) => ({
   settles: [],
   hints: [],
   isDoubtful: false,
+  isUnchecked: false,
   ...parts,
 });
 
@@ -75,13 +76,16 @@ function readClause(said, phrases, columnSense) {
 
   for (const items of phrases) {
     // In "egg and dairy free", both are absent.
-    const isFree = FREE.test(items.at(-1)) && !NONE.has(wordKey(items.at(-1)));
+    const lastFree = items.findLastIndex((item) => FREE.test(item) && !NONE.has(wordKey(item)));
     // But "egg, dairy free" and "contains egg and dairy free" can each be read two ways.
-    if (isFree && (followsBareFood || (opened && items.length > 1))) said.isDoubtful = true;
-    // As can "no egg, soy", unlike "free from egg, soy".
+    if (lastFree >= 0 && (followsBareFood || (opened && items.length > 1))) said.isDoubtful = true;
+    // As can "egg / dairy free / soy".
+    if (lastFree > 0 && lastFree < items.length - 1) said.isDoubtful = true;
+    // And "no egg, soy", unlike "free from egg, soy".
     let followsBareNo = sense === 'absent' && /^\S+\s*$/.test(opened);
 
-    for (const item of items) {
+    for (const [index, item] of items.entries()) {
+      const isFree = index <= lastFree;
       const diet = DIET_WORDS.get(wordKey(item));
       if (NONE.has(wordKey(item))) saysNone = true;
       else if (CLAIMS.includes(diet) && !/^bebas/i.test(item)) said.tags.push(diet);

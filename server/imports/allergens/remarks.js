@@ -6,16 +6,22 @@ import { COMMON_OTHER_ALLERGIES, foodsNamedIn } from '@concierge/rules/dietary/o
 import { readList, statement } from './lists.js';
 import { markOf } from './ticks.js';
 
-const ABOUT_ALLERGENS =
-  /all?erg|[ck]ontamina|cross.?contact|\btraces?\b|\bcontains?\b|mengandung|(shared|same) (fryer|oil|grill|wok|pan|equipment)|intoleran|co?eliac|anaph/i;
+const ABOUT_RISK =
+  /all?erg|[ck]ontamina|cross.?contact|\btraces?\b|may contain|(shared|same) (fryer|oil|grill|wok|pan|equipment)|intoleran|co?eliac|anaph/i;
+const ABOUT_ALLERGENS = new RegExp(`${ABOUT_RISK.source}|\\bcontains?\\b|mengandung`, 'i');
 
-const ABOUT_CHECKING = /check|review|verif|confirm|periksa|tinjau/i;
+export const ABOUT_CHECKING = /check|review|verif|confirm|periksa|tinjau/i;
+
+export const UNSURE =
+  /\b(tb[acd]|pending|draft|(un|not (yet )?)(sure|checked|confirmed|verified|reviewed)|(ask|check with) (the )?(chef|kitchen)|belum (dicek|diperiksa|dikonfirmasi|pasti))\b/i;
 
 const ABOUT_CONTENTS = /contain|\btraces?\b|kandung|mengandung|ingredient|bahan|komposisi/i;
+const EVERY_DISH =
+  /\ball (our )?(dishes|food|items)|\bevery(thing| dish)|semua (menu|hidangan|makanan)/i;
 const REVERSES_MARKS =
-  /free[\s-]from|bebas dari|[x✓✔√●]\s*[=:]\s*(no|not|does not|free|safe|suitable|tidak|bebas|aman)\b/i;
+  /free[\s-]from|bebas dari|(suitable|safe) for|aman untuk|[x✓✔√●]\s*[=:]\s*(no|not|does not|free|safe|suitable|tidak|bebas|aman)\b/i;
 
-export const allergensNamedIn = (text) =>
+const allergensNamedIn = (text) =>
   foodsNamedIn(text).filter((food) => food === 'nuts' || ALLERGENS.includes(food));
 
 export const speaksOfAllergens = (text) =>
@@ -24,10 +30,9 @@ export const speaksOfAllergens = (text) =>
 /** A `statement`. A tick says what its heading does, as under "Fried in peanut oil". */
 export function readRemark(cell, heading) {
   const mark = markOf(cell);
-  if (mark === 'blank') return statement();
   if (ABOUT_CHECKING.test(heading) && mark)
-    return statement({ isDoubtful: !['yes', 'tick'].includes(mark) });
-  if (mark === 'no') return statement();
+    return statement({ isUnchecked: !['yes', 'tick'].includes(mark) });
+  if (mark === 'blank' || mark === 'no') return statement();
 
   const text = `${heading}\n${cell}`;
   const asList = readList(cell);
@@ -40,15 +45,25 @@ export function readRemark(cell, heading) {
   return statement({
     hints: allergensNamedIn(text),
     otherIngredients: foodsNamedIn(cell).filter((food) => COMMON_OTHER_ALLERGIES.includes(food)),
-    isDoubtful: ABOUT_ALLERGENS.test(text),
+    isDoubtful: ABOUT_ALLERGENS.test(text) || UNSURE.test(cell),
   });
+}
+
+/** A dish's name or description, as a `statement`. */
+export const readDishWords = (text = '') =>
+  statement({ hints: allergensNamedIn(text), isDoubtful: ABOUT_RISK.test(text) });
+
+function warnsOfEveryDish(title) {
+  const isAboutAllergens = ABOUT_ALLERGENS.test(title);
+  return allergensNamedIn(title).length > 0
+    ? isAboutAllergens || EVERY_DISH.test(title)
+    : isAboutAllergens && UNSURE.test(title);
 }
 
 /** A line above the headings, such as "All dishes may contain nuts", can change what every row means. */
 export function checkTitles(titles, findings) {
   titles.forEach((value, index) => {
-    const warns = ABOUT_ALLERGENS.test(value) && allergensNamedIn(value).length > 0;
-    if (warns || (findings.columnOf('ticks') && REVERSES_MARKS.test(value)))
+    if (warnsOfEveryDish(value) || (findings.columnOf('ticks') && REVERSES_MARKS.test(value)))
       findings.problem('about_every_dish', { row: index + 1, value });
   });
 }

@@ -12,8 +12,8 @@ import { optionsOf } from '@concierge/rules/menu/pricing';
 
 import { groupBy } from '../../controllers/groupBy.js';
 import { eachKindOfNut } from '../cells/foodWords.js';
-import { allergensIn, isAllergenTag, readList, statement } from './lists.js';
-import { allergensNamedIn, readRemark } from './remarks.js';
+import { allergensIn, isAllergenTag, readList } from './lists.js';
+import { readDishWords, readRemark } from './remarks.js';
 import { tickReader } from './ticks.js';
 
 // Only a list of what a dish contains is taken to be the whole list.
@@ -43,6 +43,8 @@ function combined(kept, stated) {
 function findDoubt(statements, tags, dish) {
   const unread = statements.find(({ isDoubtful }) => isDoubtful);
   if (unread) return { code: 'not_understood', ...unread.source };
+  const unchecked = statements.find(({ isUnchecked }) => isUnchecked);
+  if (unchecked) return { code: 'not_checked', ...unchecked.source };
 
   const contained = allergensIn(tags.filter((tag) => !isTrace(tag)));
   const marked = [...contained, ...allergensIn(optionsOf(dish).flatMap((option) => option.tags))];
@@ -82,9 +84,10 @@ function applyStatements(statements, dish, { name, description }) {
   const gap = findGap(dish, unsettled, isRedescribed);
   // Words that the kitchen has reviewed the dish by are not held against it.
   const restsOnFile = !dish.allergensReviewed || isRedescribed || dish.tags.some(isReplaced);
-  const hinted = (!gap && restsOnFile ? [name, description] : []).map((source) =>
-    statement({ hints: allergensNamedIn(source.value ?? ''), source }),
-  );
+  const hinted = (!gap && restsOnFile ? [name, description] : []).map((source) => ({
+    ...readDishWords(source.value),
+    source,
+  }));
   const doubt = findDoubt([...statements, ...hinted], tags, dish);
 
   return {

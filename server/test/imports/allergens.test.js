@@ -61,6 +61,8 @@ test('a doubt leaves the dish unreviewed, with the warnings that were read and n
     ['Allergens,Diet', 'none,GF?', 'not_understood'],
     ['Allergens', '"soy, durian"', 'contains_soy not_understood'],
     ['Allergens,May contain', 'fish,?', 'contains_fish not_understood'],
+    ['Contains,May', 'fish,?', 'contains_fish not_understood'],
+    ['Contains,May', 'fish,durian', 'contains_fish not_understood'],
     ['Allergens,Free from', 'egg,egg', 'contains_eggs disagrees'],
   ]);
   await expectEach(
@@ -85,7 +87,15 @@ test('any other column that speaks of allergens counts', async (t) => {
     ['Allergens,Remarks', 'none,shared fryer', 'not_understood'],
     ['Allergens,Shared fryer', 'none,Y', 'not_understood'],
     ['Allergens,Allergy notes', 'none,ask Wayan', 'not_understood'],
-    ['Allergens,Allergens checked', 'none,No', 'not_understood'],
+    ['Allergens,Allergens checked', 'none,No', 'not_checked'],
+    ['Allergens,Reviewed', 'none,No', 'not_checked'],
+    ['Allergens,Verified by', 'none,pending', 'not_understood'],
+    ['Allergens,Verified by', 'none,Wayan', 'reviewed'],
+    ['Allergens,Notes', 'none,new recipe TBC', 'not_understood'],
+    ['Allergens,PN', 'fish,X', 'contains_fish not_understood'],
+    ['Allergens,Takeaway', 'fish,Y', 'contains_fish reviewed'],
+    ['Allergens,Description', 'none,Cooked in a shared fryer', 'not_understood'],
+    ['Allergens,Description', 'egg,Contains egg', 'contains_eggs reviewed'],
     ['Allergens,Notes', 'fish,may contain sesame', 'contains_fish may_contain_sesame reviewed'],
     ['Allergens,Ingredients', 'egg,"rice, egg, garlic"', 'contains_eggs garlic reviewed'],
     ['Allergens,Ingredients', 'egg,"rice, egg, terasi"', 'contains_eggs unlisted'],
@@ -93,6 +103,19 @@ test('any other column that speaks of allergens counts', async (t) => {
     ['Allergens,Description', 'none,Eggplant in coconut milk', 'reviewed'],
     ['Allergens,Notes,Spicy', 'fish,Best seller,Y', 'contains_fish reviewed'],
   ]);
+});
+
+test('a dish that the file’s own check leaves blank is not reviewed', async (t) => {
+  const { apply } = await kitchenOf(t);
+  const { unreviewed } = await apply([
+    'Outlet,Dish,Price,Allergens,Checked',
+    'Kitchen,Rice,20000,none,✓',
+    'Kitchen,Soup,50000,none,',
+  ]);
+  assert.deepEqual(
+    unreviewed.map(({ row, column }) => [row, column]),
+    [[3, 'Checked']],
+  );
 });
 
 test('a dish named after an allergen is reviewed only when marked with it', async (t) => {
@@ -176,11 +199,18 @@ test('a line above the headings that speaks for every dish is not passed over', 
   const under = (title) => [title, 'Dish,Peanuts,Milk', 'Mango lassi,,X'];
   for (const title of [
     'All dishes may contain traces of nuts',
+    'Everything is fried in peanut oil',
+    'DRAFT: allergens not yet checked',
+    'Suitable for guests allergic to',
     'Free-from chart',
     'X = does not contain',
   ])
     assert.deepEqual(await problems(under(title)), [[1, undefined, 'about_every_dish']], title);
-  for (const title of ['Seafood Grill', 'Allergen chart: X = contains; M = may contain'])
+  for (const title of [
+    'Seafood Grill',
+    'All day seafood',
+    'Allergen chart: X = contains; M = may contain',
+  ])
     await apply(under(title));
 });
 
