@@ -18,6 +18,8 @@ import { openDatabase } from './models/database/index.js';
  *                    `{type: 'guest', id, name, sessionId,
  *                      stay: {id, villaId, checkIn, checkOut, status, checkedOutAt}}`
  *                    `{type: 'staff', id, name, sessionId, department, isAdmin}`
+ *   guest          Whom the call is for, as `{id, name, stay}`: a guest who is the actor, or the
+ *                  one whom staff named, inside `forGuest`.
  *   signInRefusal  Why there is no actor, on a route whose `auth` is 'optional'.
  *   client         `{address, userAgent}` of an HTTP caller who is not signed in.
  *   origin         The server's public address, over HTTP.

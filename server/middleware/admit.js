@@ -15,6 +15,7 @@ export async function admit(base, route, token) {
     throw error;
   }
   if (route.auth !== 'optional' && !route.allow(ctx.actor)) throw forbidden();
+  if (ctx.actor.type === 'guest') ctx.guest = ctx.actor;
   if (route.method !== 'GET' && !route.noWriteLimit) await base.countWrite(ctx.actor.sessionId);
   return ctx;
 }

@@ -19,15 +19,15 @@ export const holderAmong = (ctx, claims = []) =>
 /** The stay that holds this villa now, if any. */
 export const stayHolding = async (ctx, villaId) => holderAmong(ctx, await claimsOn(ctx, villaId));
 
-/** Whether the acting guest's stay holds its villa, and so may see and change what is in it. */
+/** Whether the guest's stay holds its villa, and so may see and change what is in it. */
 export async function holdsVilla(ctx) {
-  const { id, villaId } = ctx.actor.stay;
+  const { id, villaId } = ctx.guest.stay;
   return (await stayHolding(ctx, villaId))?.id === id;
 }
 
 export async function requireVillaHeld(ctx) {
   if (await holdsVilla(ctx)) return;
-  const { status, checkOut } = ctx.actor.stay;
+  const { status, checkOut } = ctx.guest.stay;
   const hasLeft = status === 'checked_out' || checkOut <= claimDates(ctx).today;
   throw new Refusal(
     409,

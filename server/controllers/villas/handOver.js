@@ -24,9 +24,9 @@ export const handOverVillas = transaction(async (tx) => {
   }
 });
 
-/** The clock alone can give a villa to the acting guest's stay, before any chore has noticed. */
+/** The clock alone can give a villa to the guest's stay, before any chore has noticed. */
 export async function handOverIfDue(ctx) {
-  const { id, villaId } = ctx.actor.stay;
+  const { id, villaId } = ctx.guest.stay;
   const holder = await stayHolding(ctx, villaId);
   if (holder?.id === id && holder.recordedHolder !== id) await handOverVillas(ctx);
 }

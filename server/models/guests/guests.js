@@ -1,5 +1,5 @@
 import { executeAmong } from '../batches.js';
-import { prepared } from '../database/prepared.js';
+import { prepared, preparedOne } from '../database/prepared.js';
 
 export const inPartyOrder = (db) =>
   db.selectFrom('guests').where('removed', '=', false).orderBy('position');
@@ -7,6 +7,16 @@ export const inPartyOrder = (db) =>
 /** Everyone on a stay, the lead first, with contact details. */
 export const findGuests = prepared((db, { reservationId }) =>
   inPartyOrder(db).selectAll().where('reservationId', '=', reservationId),
+);
+
+export const findGuestWithStay = preparedOne((db, { guestId }) =>
+  db
+    .selectFrom('guests')
+    .innerJoin('reservations', 'reservations.id', 'guests.reservationId')
+    .select(['guests.id', 'name', 'reservationId'])
+    .select(['villaId', 'checkIn', 'checkOut', 'status', 'checkedOutAt'])
+    .where('guests.id', '=', guestId)
+    .where('removed', '=', false),
 );
 
 export const findGuestsOfStays = (db, reservationIds) =>
