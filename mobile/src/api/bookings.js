@@ -2,6 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { newId } from '../services/ids';
 import { isOnline } from '../stores/connection';
+import { useGuest } from '../stores/guest';
 import { api } from './client';
 import { onBookingChanged } from './events/bookings';
 import { refetch } from './queryClient';
@@ -16,23 +17,29 @@ const getList = async (path, name, params) => (await api.get(path, { params })).
 export const useResources = (type) =>
   useQuery({ queryKey: [LISTS[type]], queryFn: () => getList(`/${LISTS[type]}`, LISTS[type]) });
 
-export const useSlots = (resourceId) =>
-  useQuery({
-    queryKey: ['slots', resourceId],
-    queryFn: () => getList('/slots', 'slots', { resourceId }),
+export const fetchOwnSlots = (resourceId) => getList('/slots', 'slots', { resourceId });
+
+export const sendOwnBooking = async (booking) => (await api.post('/bookings', booking)).data;
+
+export function useSlots(resourceId) {
+  const { id, fetchSlots } = useGuest();
+  return useQuery({
+    queryKey: ['slots', resourceId, id],
+    queryFn: () => fetchSlots(resourceId),
     ...FRESH,
   });
+}
 
-export const useBookings = () =>
-  useQuery({ queryKey: ['bookings'], queryFn: () => getList('/bookings', 'bookings') });
+export const useBookings = (options) =>
+  useQuery({ queryKey: ['bookings'], queryFn: () => getList('/bookings', 'bookings'), ...options });
 
 /** A time is taken only when every therapist who was free for it is. */
-async function bookFirstFree([slot, ...others], booking) {
+async function bookFirstFree(send, [slot, ...others], booking) {
   try {
-    return (await api.post('/bookings', { ...booking, slotId: slot.id })).data;
+    return await send({ ...booking, slotId: slot.id });
   } catch (failure) {
     if (failure.error !== 'slot_taken' || others.length === 0) throw failure;
-    return bookFirstFree(others, booking);
+    return bookFirstFree(send, others, booking);
   }
 }
 
@@ -40,12 +47,13 @@ async function bookFirstFree([slot, ...others], booking) {
 export function useBookTime() {
   // One id for every try on a screen, so that a retry after a lost reply can't book twice.
   const [clientId] = useState(newId);
-  const { data: bookings } = useBookings();
+  const { isSelf, sendBooking } = useGuest();
+  const { data: bookings } = useBookings({ enabled: isSelf });
   const attempt = useMutation({
     onMutate: () => ({ before: bookings }),
     mutationFn({ slots, ...booking }) {
       if (!isOnline()) throw Object.assign(new Error(), { status: 0, error: 'offline' });
-      return bookFirstFree(slots, { ...booking, clientId });
+      return bookFirstFree(sendBooking, slots, { ...booking, clientId });
     },
     onSuccess: (booking) => void onBookingChanged(booking),
     onError: ({ status }) => void (status && refetch(['slots'])),

@@ -20,32 +20,33 @@ const anyChanges = fc.array(fc.tuple(fc.constantFrom(...Object.keys(CHANGES)), f
   maxLength: 8,
 });
 
-async function withNextPage(guest, held) {
-  const { body } = await guest.get(`/orders?before=${held.orders.at(-1).id}`).expect(200);
-  return { ...body, orders: [...held.orders, ...body.orders] };
+const fetchPage = async (guest, query = '') =>
+  (await guest.get(`/orders${query}`).expect(200)).body;
+
+async function everyOrder(guest, pages) {
+  const { orders, hasMore } = pages.at(-1);
+  if (!hasMore) return pages.flatMap((page) => page.orders);
+  return everyOrder(guest, [...pages, await fetchPage(guest, `?before=${orders.at(-1).id}`)]);
 }
 
-async function withEveryPage(guest, held) {
-  return held.hasMore ? withEveryPage(guest, await withNextPage(guest, held)) : held;
-}
+const freshFetch = async (guest) => everyOrder(guest, [await fetchPage(guest)]);
 
-const firstPage = async (guest) => (await guest.get('/orders').expect(200)).body;
-const freshFetch = async (guest) => withEveryPage(guest, await firstPage(guest));
-
-test('a cached first page plus replayed events, late replies and the other pages equals a fresh fetch', async (t) => {
+test('cached pages plus replayed events, late replies and the other pages equal a fresh fetch', async (t) => {
   const resort = await resortFor(t);
   const [anna, cook] = await Promise.all(['anna', 'kitchen'].map(resort.as));
   for (let count = 0; count < 30; count++) await placeOrder(anna, [line('lassi')]);
 
-  const property = fc.asyncProperty(anyChanges, async (changes) => {
+  const property = fc.asyncProperty(anyChanges, fc.boolean(), async (changes, hasTwoPages) => {
     const guest = await resort.as('anna');
     const before = await guest.socket();
     before.close();
-    const cached = await firstPage(guest);
+    const cached = [await fetchPage(guest)];
+    const older = `?before=${cached[0].orders.at(-1).id}`;
+    if (hasTwoPages) cached.push(await fetchPage(guest, older));
 
     const lateReplies = [];
     for (const [name, choice] of changes) {
-      const { orders } = await freshFetch(guest);
+      const orders = await freshFetch(guest);
       lateReplies.push(orders[choice % orders.length]);
       await CHANGES[name]({ anna: guest, cook }, lateReplies.at(-1));
     }
@@ -57,7 +58,7 @@ test('a cached first page plus replayed events, late replies and the other pages
     const events = socket.frames.filter(({ type }) => type === 'order.status');
     const caughtUp = [...events.map(({ data }) => data), ...lateReplies].reduce(withOrder, cached);
 
-    assert.deepEqual(await withEveryPage(guest, caughtUp), await freshFetch(guest));
+    assert.deepEqual(await everyOrder(guest, caughtUp), await freshFetch(guest));
   });
   await fc.assert(property, { seed: 20270310, numRuns: 15 });
 });

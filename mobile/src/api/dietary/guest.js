@@ -4,6 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { now } from '../../services/clock';
 import { withUnsent } from '../../services/dietaryOutbox';
+import { useGuest } from '../../stores/guest';
 import { outbox, useOutboxEntries } from '../../stores/outbox';
 import { api } from '../client';
 import { meKey, useMe } from '../guests';
@@ -25,8 +26,8 @@ export function useParty() {
 /** The menu's query, held back until the party is known, so that no dish looks safe by default. */
 export function useMenuForParty() {
   const menu = useMenu();
-  const me = useMe();
-  return menu.data && !me.data ? me : menu;
+  const { query } = useGuest();
+  return menu.data && !query.data ? query : menu;
 }
 
 export function cacheNeeds(record) {

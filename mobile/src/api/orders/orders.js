@@ -2,8 +2,7 @@ import { isAllergy } from '@concierge/rules/dietary/needs';
 import { possibleNeedsOf } from '@concierge/rules/dietary/verdict';
 import { withOrder } from '@concierge/rules/orders/list';
 import { isOpen, newerOrder } from '@concierge/rules/orders/status';
-import { useMutation, useQuery } from '@tanstack/react-query';
-import { toastError } from '../../stores/feedback';
+import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { useOutboxEntries } from '../../stores/outbox';
 import { CHARGES } from '../charges/guest';
 import { api } from '../client';
@@ -11,7 +10,8 @@ import { useParty } from '../dietary/guest';
 import { refetch, updateCached } from '../queryClient';
 import { checkedSpot, destinationFields } from './spots';
 
-const ORDERS = ['orders'];
+// Not `orders`: a phone may still have an unpaged list saved under that key.
+const ORDERS = ['orderPages'];
 export const ORDER_CONFLICTS = ['orderConflicts'];
 const orderKey = (id) => ['order', id];
 
@@ -19,25 +19,25 @@ export const fetchOrders = async (params) => (await api.get('/orders', { params 
 
 /** Takes in a copy of an order, from a reply or an event. */
 export function receiveOrder(order) {
-  updateCached(ORDERS, (held) => withOrder(held, order));
+  updateCached(ORDERS, (held) => ({ ...held, pages: withOrder(held.pages, order) }));
   updateCached(orderKey(order.id), (held) => newerOrder(held, order));
   refetch(CHARGES);
   refetch([...ORDER_CONFLICTS, order.id]);
 }
 
-/** `{ orders, hasMore }`, newest first. */
-export const useOrders = () => useQuery({ queryKey: ORDERS, queryFn: () => fetchOrders() });
+const joinPages = ({ pages }) => ({
+  orders: pages.flatMap(({ orders }) => orders),
+  hasMore: pages.at(-1).hasMore,
+});
 
-export const useEarlierOrders = () =>
-  useMutation({
-    mutationFn: (before) => fetchOrders({ before }),
-    onSuccess: (page, before) =>
-      updateCached(ORDERS, (held) =>
-        held.orders.at(-1)?.id === before
-          ? { ...page, orders: [...held.orders, ...page.orders] }
-          : held,
-      ),
-    onError: toastError,
+/** `{ orders, hasMore }`, newest first. */
+export const useOrders = () =>
+  useInfiniteQuery({
+    queryKey: ORDERS,
+    queryFn: ({ pageParam }) => fetchOrders({ before: pageParam }),
+    initialPageParam: null,
+    getNextPageParam: ({ orders, hasMore }) => (hasMore ? orders.at(-1).id : null),
+    select: joinPages,
   });
 
 /** The outbox's orders, newest first, less any that an event has shown to have arrived. */

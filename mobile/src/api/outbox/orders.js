@@ -1,5 +1,5 @@
 import { toCartLine } from '@concierge/rules/orders/cart';
-import { cart, useCart } from '../../stores/cart';
+import { ownCart } from '../../stores/cart';
 import { outbox } from '../../stores/outbox';
 import { api } from '../client';
 import { meKey } from '../guests';
@@ -49,9 +49,9 @@ export const ordersKinds = {
 /** Takes an order out of the outbox and puts its dishes back. False if the server may have it. */
 export async function withdrawToCart({ id, payload, error }) {
   if (!(await outbox.withdraw(id))) return false;
-  if (useCart.getState().lines.length === 0 && error?.error !== 'tag_not_recognised') {
-    cart.deliverTo(payload.spot);
+  if (ownCart.store.getState().lines.length === 0 && error?.error !== 'tag_not_recognised') {
+    ownCart.deliverTo(payload.spot);
   }
-  cart.refill(payload.lines.map(toCartLine));
+  ownCart.refill(payload.lines.map(toCartLine));
   return true;
 }

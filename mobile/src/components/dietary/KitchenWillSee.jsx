@@ -1,7 +1,7 @@
 import { hasNeeds } from '@concierge/rules/dietary/sync';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useParty } from '../../api/dietary/guest';
+import { useGuest } from '../../stores/guest';
 import { Card } from '../Card';
 import { Row } from '../Row';
 import { NotSentBadge } from './NeedsSummary';
@@ -14,7 +14,7 @@ export const needsPath = (party) => (party.length > 1 ? '/dietary' : `/dietary/$
 /** The cart's last look at the party's needs. */
 export function KitchenWillSee() {
   const { t } = useTranslation();
-  const party = useParty();
+  const { party, isSelf } = useGuest();
   if (party.length === 0) return null;
 
   const lines = party
@@ -22,13 +22,13 @@ export function KitchenWillSee() {
     .map((person) => `${shortName(person.name, party)}: ${recordLine(t, person)}`);
   return (
     <>
-      <OpenQuestions />
+      {isSelf && <OpenQuestions />}
       <Card>
         <Row
           icon="chef-hat"
           title={t('dietary.cart.title')}
           subtitle={lines.join('\n') || t('dietary.cart.none')}
-          onPress={() => router.push(needsPath(party))}
+          onPress={isSelf ? () => router.push(needsPath(party)) : undefined}
         />
         {party.some(({ unsent }) => unsent) && <NotSentBadge />}
       </Card>

@@ -1,5 +1,5 @@
 import { freeTimes, givesEnoughNotice, newBookingSchema } from '@concierge/rules/bookings';
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -19,6 +19,7 @@ import { useLeaveGuard, useZodForm } from '../../components/form';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import { haptics } from '../../services/haptics';
+import { useGuest } from '../../stores/guest';
 import { BookingChoices } from './BookingChoices';
 import { CancellationTerms } from './CancellationTerms';
 import { ResourceSummary } from './ResourceSummary';
@@ -32,10 +33,11 @@ function Failure({ error }) {
   return <Notice role="alert" tone="danger" icon="alert-circle-outline" message={message} />;
 }
 
-function BookingForm({ resource }) {
+export function BookingForm({ resource }) {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
+  const { isSelf, onBooked } = useGuest();
   const query = useSlots(resource.id);
   const { mutate, isPending, error, variables, booking } = useBookTime();
   const deskAction = useDeskAction(resource.type);
@@ -53,7 +55,7 @@ function BookingForm({ resource }) {
     haptics.success();
     toast(t(`bookings.done.${booking.status}`, { when: format.dateTime(booking.start) }));
     allowLeaving();
-    router.dismissTo('/bookings');
+    onBooked(booking);
   });
   // eslint-disable-next-line react-hooks/exhaustive-deps -- an effect event is not a dependency
   useEffect(() => void (booking?.id && celebrate()), [booking?.id]);
@@ -95,7 +97,7 @@ function BookingForm({ resource }) {
               icon="calendar-remove-outline"
               title={t('bookings.noTimes')}
               message={t('bookings.deskCanArrange')}
-              action={deskAction}
+              action={isSelf && deskAction}
             />
           }
         >

@@ -5,7 +5,7 @@ import { useMenu } from '../../api/menu';
 import { Button } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { now } from '../../services/clock';
-import { cart } from '../../stores/cart';
+import { ownCart } from '../../stores/cart';
 import { useStayEnded } from '../../stores/session';
 
 /** Refills the cart from a past order, at today's prices. The cart names what was left out. */
@@ -17,7 +17,7 @@ export function OrderAgain({ order, ...props }) {
 
   function refill() {
     const lines = priceLines(order.lines.map(toCartLine), menu, format.time(now()));
-    cart.refill(
+    ownCart.refill(
       lines.filter(({ problem }) => !problem).map(toCartLine),
       lines.filter(({ problem }) => problem).map(({ name, problem }) => ({ name, ...problem })),
     );

@@ -2,7 +2,7 @@ import { isOpen, liveLines } from '@concierge/rules/orders/status';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useEarlierOrders, useOrders, useUnsentOrders } from '../../api/orders/orders';
+import { useOrders, useUnsentOrders } from '../../api/orders/orders';
 import {
   Button,
   Card,
@@ -13,8 +13,10 @@ import {
   Row,
   Screen,
   Text,
+  toastError,
 } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
+import { isOnline } from '../../stores/connection';
 import { sizes, spacing } from '../../theme';
 import { OrderAgain } from './OrderAgain';
 import { OpenOrderCard, UnsentOrderCard } from './OrderCards';
@@ -58,7 +60,11 @@ export function OrdersScreen() {
   const { t } = useTranslation();
   const query = useOrders();
   const unsent = useUnsentOrders();
-  const earlier = useEarlierOrders();
+
+  async function showEarlier() {
+    const { error } = isOnline() ? await query.fetchNextPage() : { error: { error: 'offline' } };
+    if (error) toastError(error);
+  }
 
   return (
     <Screen title={t('orders.list.title')} onRefresh={query.refetch}>
@@ -89,8 +95,8 @@ export function OrdersScreen() {
               <Button
                 variant="secondary"
                 label={t('orders.list.earlier')}
-                loading={earlier.isPending}
-                onPress={() => earlier.mutate(orders.at(-1).id)}
+                loading={query.isFetchingNextPage}
+                onPress={showEarlier}
               />
             )}
           </>

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import { WaitingWorkContext } from '../../components/staff/WaitingWork';
 import { usePerson } from '../../stores/session';
 import { InboxButton } from '../inbox/InboxButton';
+import { ForOwnStay } from './ForOwnStay';
 import { layerLayout, layerPresentation } from './layers';
 import { Notifications } from './notifications/Notifications';
 import { OnceResortIsKnown } from './OnceResortIsKnown';
@@ -12,8 +13,9 @@ import { useStackOptions } from './useStackOptions';
 export function SignedInLayout() {
   const stackOptions = useStackOptions();
   useKeptFocus();
-  if (!usePerson()) return null;
-  return (
+  const person = usePerson();
+  if (!person) return null;
+  const screens = (
     <OnceResortIsKnown>
       <WaitingWorkContext value={<InboxButton />}>
         <Stack
@@ -24,4 +26,5 @@ export function SignedInLayout() {
       <Notifications />
     </OnceResortIsKnown>
   );
+  return person.role === 'guest' ? <ForOwnStay id={person.id}>{screens}</ForOwnStay> : screens;
 }

@@ -2,7 +2,6 @@ import { toCartLine } from '@concierge/rules/orders/cart';
 import { MOST_QTY } from '@concierge/rules/orders/schemas';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useParty } from '../../../api/dietary/guest';
 import {
   Badge,
   Card,
@@ -17,14 +16,14 @@ import {
 } from '../../../components';
 import { Badges, dishBadges } from '../../../components/dietary';
 import { useFormat } from '../../../hooks/useFormat';
-import { cart } from '../../../stores/cart';
+import { useGuest } from '../../../stores/guest';
 import { sizes, spacing } from '../../../theme';
 import { lineDetails, problemLabel } from '../wording';
 
 function CartLine({ line, onEdit }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const party = useParty();
+  const { party, cart } = useGuest();
   const { key, item, name, optionIds, forGuestId, problem } = line;
   const remove = () => cart.remove([key]);
   const setQty = (qty) => (qty > 0 ? cart.put({ ...toCartLine(line), qty }, key) : remove());

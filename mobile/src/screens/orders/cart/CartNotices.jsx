@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components';
-import { cart, useCart } from '../../../stores/cart';
+import { useCart, useGuest } from '../../../stores/guest';
 import { problemList } from '../wording';
 
 /** What a refill left out, and what stands in the way of placing the order. */
 export function CartNotices({ lines }) {
   const { t } = useTranslation();
+  const { cart } = useGuest();
   const leftOut = useCart((state) => state.leftOut);
   const blocked = lines.filter((line) => line.problem);
   const count = blocked.length;

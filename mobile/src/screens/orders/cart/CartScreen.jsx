@@ -1,12 +1,11 @@
 import { otherAllergiesIn } from '@concierge/rules/dietary/verdict';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useMenuForParty, useParty } from '../../../api/dietary/guest';
-import { useMe } from '../../../api/guests';
+import { useMenuForParty } from '../../../api/dietary/guest';
 import { Button, EmptyState, QueryState, Screen, Stack, Text } from '../../../components';
 import { KitchenWillSee } from '../../../components/dietary';
 import { OtherAllergyNotice } from '../../../components/dietary/OtherAllergyNotice';
 import { useFormat } from '../../../hooks/useFormat';
+import { useGuest } from '../../../stores/guest';
 import { useDishSheet } from '../menu/useDishSheet';
 import { CartLines } from './CartLines';
 import { CartNotices } from './CartNotices';
@@ -17,8 +16,8 @@ export function CartScreen() {
   const { t } = useTranslation();
   const format = useFormat();
   const menu = useMenuForParty();
-  const party = useParty();
-  const villa = useMe().data?.stay.villaNumber;
+  const { party, stay, showMenu } = useGuest();
+  const villa = stay?.villaNumber;
   const { lines, totalIdr, needsSpot, canPlace, isPlacing, place } = useCheckout(menu.data);
   const { sheet, openDish } = useDishSheet(menu.data);
   const isEmpty = lines.length === 0;
@@ -54,7 +53,7 @@ export function CartScreen() {
                 icon="cart-outline"
                 title={t('orders.cart.empty')}
                 message={t('orders.cart.emptyHint')}
-                action={{ label: t('orders.browse'), onPress: () => router.dismissTo('/order') }}
+                action={{ label: t('orders.browse'), onPress: showMenu }}
               />
             ) : (
               <>

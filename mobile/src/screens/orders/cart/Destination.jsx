@@ -1,21 +1,19 @@
-import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSpotLookup } from '../../../api/orders/spots';
 import { Button, Notice, Row, RowGroup, SectionHeading, Segmented } from '../../../components';
-import { cart, useCart } from '../../../stores/cart';
+import { useCart, useGuest } from '../../../stores/guest';
 import { spotLabel } from '../wording';
-
-const scan = () => router.navigate('/scan');
 
 function ChosenSpot({ spot }) {
   const { t } = useTranslation();
+  const { cart, chooseSpot } = useGuest();
   const { data: found, error } = useSpotLookup(spot);
   const isUnchecked = !spot.id;
 
   useEffect(() => {
     if (isUnchecked && found) cart.deliverTo(found);
-  }, [isUnchecked, found]);
+  }, [cart, isUnchecked, found]);
 
   if (isUnchecked && error?.error === 'tag_not_recognised') {
     return (
@@ -24,7 +22,7 @@ function ChosenSpot({ spot }) {
         tone="danger"
         icon="alert-outline"
         message={t('errors.tag_not_recognised')}
-        action={{ label: t('orders.scan.again'), onPress: scan }}
+        action={{ label: t('orders.scan.again'), onPress: chooseSpot }}
       />
     );
   }
@@ -34,7 +32,9 @@ function ChosenSpot({ spot }) {
         icon="umbrella-beach-outline"
         title={spotLabel(t, spot)}
         subtitle={isUnchecked ? t('orders.scan.unchecked') : spot.area}
-        trailing={<Button variant="link" label={t('orders.cart.change')} onPress={scan} flush />}
+        trailing={
+          <Button variant="link" label={t('orders.cart.change')} onPress={chooseSpot} flush />
+        }
       />
     </RowGroup>
   );
@@ -42,6 +42,7 @@ function ChosenSpot({ spot }) {
 
 export function Destination({ needsSpot }) {
   const { t } = useTranslation();
+  const { cart, chooseSpot } = useGuest();
   const spot = useCart((state) => state.spot);
 
   return (
@@ -54,7 +55,7 @@ export function Destination({ needsSpot }) {
           { value: 'spot', label: t('orders.cart.aSpot'), icon: 'qrcode-scan' },
         ]}
         value={spot ? 'spot' : 'villa'}
-        onChange={(type) => (type === 'spot' ? scan() : cart.deliverTo(null))}
+        onChange={(type) => (type === 'spot' ? chooseSpot() : cart.deliverTo(null))}
       />
       {spot && <ChosenSpot spot={spot} />}
       {needsSpot && (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { describeError } from '../../../api/describeError';
 import { useOrders } from '../../../api/orders/orders';
 import { Button, Input, Row, RowGroup, Screen } from '../../../components';
-import { useCart } from '../../../stores/cart';
+import { useCart } from '../../../stores/guest';
 import { TagCamera } from './TagCamera';
 import { useDestinationChoice } from './useDestinationChoice';
 

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { readTag } from '../../../api/orders/spots';
 import { Loading, toast, toastError } from '../../../components';
 import { i18n } from '../../../locales';
-import { cart, deliverAfterSignIn } from '../../../stores/cart';
+import { deliverAfterSignIn, ownCart } from '../../../stores/cart';
 import { currentPerson } from '../../../stores/session';
 import { spotLabel } from '../wording';
 
@@ -15,7 +15,7 @@ async function followTag(code) {
   if (role !== 'guest') return '/';
 
   await readTag(code).then((spot) => {
-    cart.deliverTo(spot);
+    ownCart.deliverTo(spot);
     toast(i18n.t('orders.scan.orderingTo', { place: spotLabel(i18n.t, spot) }));
   }, toastError);
   return '/order';

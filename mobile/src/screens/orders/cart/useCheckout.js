@@ -2,14 +2,10 @@ import { allergyConflicts } from '@concierge/rules/dietary/verdict';
 import { totalOf } from '@concierge/rules/menu/pricing';
 import { priceLines } from '@concierge/rules/orders/cart';
 import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
-import { useParty } from '../../../api/dietary/guest';
-import { useMe } from '../../../api/guests';
 import { toastError } from '../../../components';
 import { confirmConflicts } from '../../../components/dietary';
 import { haptics } from '../../../services/haptics';
-import { cart, useCart } from '../../../stores/cart';
-import { outbox } from '../../../stores/outbox';
+import { useCart, useGuest } from '../../../stores/guest';
 import { useResortTime } from '../useResortTime';
 
 const NO_MENU = { outlets: [], items: [] };
@@ -29,16 +25,16 @@ const queuedLine = ({ itemId, name, qty, modifiers, note, forGuestId, ...line },
 /** The cart priced from today's menu, and the one way to turn it into an order. */
 export function useCheckout(menu) {
   const { lines: saved, clientId, spot } = useCart();
-  const party = useParty();
+  const { party, stay, cart, sendOrder, onOrdered } = useGuest();
   const lines = priceLines(saved, menu ?? NO_MENU, useResortTime());
   const totalIdr = totalOf(lines);
-  const needsSpot = useMe().data?.stay.villaHeld === false && !spot;
+  const needsSpot = stay?.villaHeld === false && !spot;
 
   const placing = useMutation({
     async mutationFn({ order, id }) {
-      await outbox.add('order', order, id);
+      await sendOrder(order, id);
       haptics.success();
-      router.replace(`/orders/${id}`);
+      onOrdered(id);
       cart.startAfresh();
     },
     onError: toastError,

@@ -5,7 +5,7 @@ import { useMoveOrder } from '../../../api/orders/orders';
 import { readTag } from '../../../api/orders/spots';
 import { goBack, toast } from '../../../components';
 import { haptics } from '../../../services/haptics';
-import { cart } from '../../../stores/cart';
+import { ownCart } from '../../../stores/cart';
 import { useDestinationName } from '../useDestinationName';
 
 /**
@@ -23,7 +23,7 @@ export function useDestinationChoice(orderId) {
   const choice = useMutation({
     async mutationFn(tag) {
       const spot = tag === null ? null : await readTag(tag);
-      if (!orderId) return cart.deliverTo(spot);
+      if (!orderId) return ownCart.deliverTo(spot);
       const order = await move.mutateAsync(spot);
       return toast(t('orders.scan.moved', { place: nameOf(order) }));
     },

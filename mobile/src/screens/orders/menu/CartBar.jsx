@@ -1,11 +1,10 @@
 import { totalOf } from '@concierge/rules/menu/pricing';
 import { priceLines } from '@concierge/rules/orders/cart';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
-import { useCart } from '../../../stores/cart';
+import { useCart, useGuest } from '../../../stores/guest';
 import { colors, shadows, spacing } from '../../../theme';
 import { useResortTime } from '../useResortTime';
 import { countOf } from '../wording';
@@ -15,6 +14,7 @@ export function CartBar({ menu }) {
   const { t } = useTranslation();
   const format = useFormat();
   const time = useResortTime();
+  const { showCart } = useGuest();
   const lines = useCart((cart) => cart.lines);
   if (lines.length === 0) return null;
 
@@ -24,7 +24,7 @@ export function CartBar({ menu }) {
       <Button
         label={t('orders.viewCart', { items: countOf(lines) })}
         detail={format.money(totalOf(priceLines(lines, menu, time)))}
-        onPress={() => router.navigate('/cart')}
+        onPress={showCart}
         style={shadows.floating}
       />
     </View>

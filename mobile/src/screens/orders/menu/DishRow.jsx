@@ -3,19 +3,13 @@ import { defaultOptionIds, groupsOutOfLimits, unitPriceOf } from '@concierge/rul
 import { StyleSheet, View } from 'react-native';
 import { Card, IconButton, Text, Touchable } from '../../../components';
 import { Badges, dishBadges } from '../../../components/dietary';
-import { cart, useCart } from '../../../stores/cart';
+import { useCart, useGuest } from '../../../stores/guest';
 import { spacing } from '../../../theme';
 import { countOf } from '../wording';
 import { DishPicture } from './DishPicture';
 
-const PADDING = 10;
-
-export function dishRowSizes({ isCramped }) {
-  const pictureSize = isCramped ? 56 : 72;
-  return { pictureSize, leastHeight: pictureSize + 2 * PADDING + spacing.sm };
-}
-
 function AddButton({ item, optionIds, onOpen, t }) {
+  const { cart } = useGuest();
   const count = useCart(({ lines }) => countOf(lines.filter(({ itemId }) => itemId === item.id)));
 
   function add() {
@@ -65,7 +59,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     marginBottom: spacing.sm,
-    padding: PADDING,
+    padding: 10,
     paddingRight: spacing.md,
   },
   dish: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },

@@ -9,11 +9,10 @@ import { LONGEST_LINE_NOTE, MOST_QTY } from '@concierge/rules/orders/schemas';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useParty } from '../../../api/dietary/guest';
 import { Button, Inline, Input, Notice, Sheet, Stack, Stepper, Text } from '../../../components';
 import { DishWarning, ForWhom } from '../../../components/dietary';
 import { useFormat } from '../../../hooks/useFormat';
-import { cart } from '../../../stores/cart';
+import { useGuest } from '../../../stores/guest';
 import { spacing } from '../../../theme';
 import { useResortTime } from '../useResortTime';
 import { hoursLabel, problemLabel } from '../wording';
@@ -37,7 +36,7 @@ function NotOnOffer({ problem, outlet, time }) {
 export function DishSheet({ item, outlet, line, visible, onClose, onDone }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const party = useParty();
+  const { party, cart } = useGuest();
   const time = useResortTime();
   const [draft, setDraft] = useState(line ?? { optionIds: defaultOptionIds(item), qty: 1 });
   const [hasTried, setHasTried] = useState(false);

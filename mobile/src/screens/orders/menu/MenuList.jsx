@@ -1,19 +1,19 @@
 import { isOpenAt } from '@concierge/rules/menu/hours';
 import { router } from 'expo-router';
-import { memo, useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { memo, useCallback, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge, Button, EmptyState, listPadding, SectionHeading, Text } from '../../../components';
 import { LongList } from '../../../components/LongList';
 import { useFormat } from '../../../hooks/useFormat';
 import { useLayout } from '../../../hooks/useLayout';
+import { useGuest } from '../../../stores/guest';
 import { useStayEnded } from '../../../stores/session';
 import { sizes, spacing } from '../../../theme';
 import { useResortTime } from '../useResortTime';
 import { hoursLabel } from '../wording';
-import { DishRow, dishRowSizes } from './DishRow';
+import { DishRow } from './DishRow';
 import { clearFilters, useFilters } from './filters';
-import { useFirstScreenful } from './useFirstScreenful';
 import { useMenuRows } from './useMenuRows';
 
 const DRAW_BEYOND_SCREEN = 150;
@@ -23,6 +23,7 @@ const typeOf = (row) => row.type;
 
 function PastOrdersLink() {
   const { t } = useTranslation();
+  if (!useGuest().isSelf) return null;
   return (
     <Button
       variant="link"
@@ -52,13 +53,8 @@ export const MenuList = memo(function MenuList({ menu, party, onOpen }) {
   const time = useResortTime();
   const stayEnded = useStayEnded();
   const filters = useFilters();
-  const [height, setHeight] = useState(0);
-  const { pictureSize, leastHeight } = dishRowSizes(useLayout());
-  const rows = useFirstScreenful(useMenuRows({ menu, party, time, filters }), {
-    filters,
-    height,
-    leastDishHeight: leastHeight,
-  });
+  const pictureSize = useLayout().isCramped ? 56 : 72;
+  const rows = useMenuRows({ menu, party, time, filters });
 
   useLayoutEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -93,7 +89,6 @@ export const MenuList = memo(function MenuList({ menu, party, onOpen }) {
       keyExtractor={keyOf}
       getItemType={typeOf}
       drawDistance={DRAW_BEYOND_SCREEN}
-      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       contentContainerStyle={styles.content}
       ListEmptyComponent={NoMatch}
       ListFooterComponent={rows.length > 0 ? PastOrdersLink : null}

@@ -2,8 +2,9 @@ import { possibleNeedsOf } from '@concierge/rules/dietary/verdict';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMenuForParty, useParty } from '../../../api/dietary/guest';
+import { useMenuForParty } from '../../../api/dietary/guest';
 import { EmptyState, IconButton, Inline, QueryState, Screen } from '../../../components';
+import { useGuest } from '../../../stores/guest';
 import { CartBar } from './CartBar';
 import { clearFilters, setFilters } from './filters';
 import { HideConflictsChip, MenuFilters } from './MenuFilters';
@@ -13,7 +14,7 @@ import { useDishSheet } from './useDishSheet';
 export function MenuScreen() {
   const { t } = useTranslation();
   const query = useMenuForParty();
-  const party = useParty();
+  const { party, isSelf } = useGuest();
   const [searching, setSearching] = useState(false);
   const { sheet, openDish } = useDishSheet(query.data);
   useEffect(() => clearFilters, []);
@@ -44,10 +45,12 @@ export function MenuScreen() {
             icon="silverware-fork-knife"
             title={t('menu.empty.title')}
             message={t('menu.empty.message')}
-            action={{
-              label: t('orders.order.messageKitchen'),
-              onPress: () => router.navigate('/thread/kitchen'),
-            }}
+            action={
+              isSelf && {
+                label: t('orders.order.messageKitchen'),
+                onPress: () => router.navigate('/thread/kitchen'),
+              }
+            }
           />
         }
       >
