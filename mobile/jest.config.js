@@ -1,7 +1,13 @@
+// These ship only as ES modules, so Babel must see them as it sees Expo's own packages.
+const transformIgnorePatterns = require('jest-expo/jest-preset').transformIgnorePatterns.map(
+  (pattern) => pattern.replace('(?!(', '(?!(p-limit|yocto-queue|'),
+);
+
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/test', '<rootDir>/src', '<rootDir>/app'],
   setupFiles: ['<rootDir>/test/support/device.js'],
+  transformIgnorePatterns,
   // Node's builds of these, so that the app under test talks to a real server.
   moduleNameMapper: {
     '^axios$': require.resolve('axios'),

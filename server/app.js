@@ -1,3 +1,4 @@
+import compression from 'compression';
 import cors from 'cors';
 import express from 'express';
 
@@ -28,7 +29,7 @@ export function createApp(ctx) {
   if (ctx.settings.trustProxy) trustProxies(app, ctx.settings.trustProxy);
 
   app.use('/app', webApp);
-  app.use(dataHeaders, cors({ origin: DEVELOPMENT_ORIGIN }));
+  app.use(dataHeaders, cors({ origin: DEVELOPMENT_ORIGIN }), compression({ threshold: '32kb' }));
   for (const route of routes.filter(({ method }) => method !== 'WS')) {
     app[route.method.toLowerCase()](route.path, serveRoute(ctx, route));
   }

@@ -1,4 +1,5 @@
 import { HOUR, MINUTE } from '@concierge/rules/resortTime';
+import pLimit from 'p-limit';
 
 import { backUpDaily } from './controllers/operations/backups.js';
 import { prune } from './controllers/operations/prune.js';
@@ -13,20 +14,19 @@ const CHORES = [
 
 /** Does each chore now and then at its interval; one that fails is logged and tried next time. Returns how to stop. */
 export function startUpkeep(ctx) {
-  let inProgress = Promise.resolve();
+  const inTurn = pLimit(1);
 
   const timers = CHORES.map(({ name, run, everyMs }) => {
-    function queue() {
-      inProgress = inProgress
-        .then(async () => run(await withResort(ctx)))
-        .catch((err) => ctx.log.error({ err, chore: name }, 'a chore failed'));
-    }
+    const queue = () =>
+      inTurn(async () => run(await withResort(ctx))).catch((err) =>
+        ctx.log.error({ err, chore: name }, 'a chore failed'),
+      );
     queue();
     return setInterval(queue, everyMs);
   });
 
   return () => {
     timers.forEach(clearInterval);
-    return inProgress;
+    return inTurn(() => {});
   };
 }

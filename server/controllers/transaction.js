@@ -48,6 +48,6 @@ export const once = (kind, { work, reload }) =>
 
     const result = await work(tx, input);
     const record = result instanceof Created ? result.record : result;
-    await insertReceipt(tx.db, { ...key, recordId: record?.id });
+    await insertReceipt(tx.db, { ...key, recordId: record?.id ?? null });
     return result;
   });

@@ -2,7 +2,6 @@ import { readParagraphs, readText, tidyCell, withoutFiller } from './cells/text.
 import { assignColumns } from './columns.js';
 import { openDelimited } from './delimited.js';
 import { LONGEST_CELL, MOST_COLUMNS, MOST_ROWS, refuseFile } from './limits.js';
-import { makeRoomFor } from './makeRoom.js';
 import { isWorkbook, openWorkbook } from './workbook.js';
 
 const LONGEST_SAMPLE = 80;
@@ -39,7 +38,6 @@ function byField(cells, columns, fields) {
  * read, as `{row, hasExtraCells, cells: {field: cell}}`, numbered as a spreadsheet shows them.
  */
 export async function readSheet(bytes, { fields, dateFields = [], judgeColumns }, chosenFields) {
-  makeRoomFor(bytes);
   const open = isWorkbook(bytes) ? openWorkbook : openDelimited;
   const { header, eachRow, ...about } = await open(bytes, fields);
   if (header.cells.length > MOST_COLUMNS) throw refuseFile('too_many_columns');

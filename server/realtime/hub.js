@@ -1,4 +1,5 @@
 import { toInstant } from '@concierge/rules/resortTime';
+import pLimit from 'p-limit';
 
 import { ACCESS_CHANGED, audiencesOf } from '../controllers/audiences.js';
 import { withResort } from '../controllers/resort.js';
@@ -20,13 +21,13 @@ const frameOf = ({ id, type, data }) => `{"id":${id},"type":"${type}","data":${d
 export async function createHub(ctx) {
   const listeners = createListeners();
   let lastId = await newestEventId(ctx.db);
-  let queue = Promise.resolve();
+  const queue = pLimit(1);
   let catchUpWaiting = false;
 
   // Joining, rechecking and delivering take turns, so that no event slips between them.
   function inTurn(step) {
-    const done = queue.then(step);
-    queue = done.catch((err) => ctx.log.error({ err }, 'could not deliver events'));
+    const done = queue(step);
+    done.catch((err) => ctx.log.error({ err }, 'could not deliver events'));
     return done;
   }
 
@@ -98,7 +99,7 @@ export async function createHub(ctx) {
     catchUp,
     close() {
       ctx.database.signals.off('commit', catchUp).off('broadcast', relay);
-      return queue;
+      return queue(() => {});
     },
   };
 }

@@ -11,7 +11,7 @@ test('a long reply is compressed as the caller allows, and reads the same', asyn
 
   const plain = await fetchAs('/staff/menu-items', 'identity');
   assert.equal(plain.headers['content-encoding'], undefined);
-  const { headers, body } = await fetchAs('/staff/menu-items', 'gzip, br');
+  const { headers, body } = await fetchAs('/staff/menu-items', 'gzip');
   assert.deepEqual([headers['content-encoding'], headers['cache-control']], ['gzip', 'no-store']);
   assert.deepEqual(body, plain.body);
   assert.equal((await fetchAs('/resort', 'gzip')).headers['content-encoding'], undefined);

@@ -1,8 +1,2 @@
-/** A version 4 UUID. Browsers withhold crypto.randomUUID from a page served over plain HTTP. */
-export function newId() {
-  const bytes = crypto.getRandomValues(new Uint8Array(16));
-  bytes[6] = (bytes[6] & 0x0f) | 0x40;
-  bytes[8] = (bytes[8] & 0x3f) | 0x80;
-  const hex = Array.from(bytes, (byte) => byte.toString(16).padStart(2, '0')).join('');
-  return hex.replace(/(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
-}
+// Browsers withhold crypto.randomUUID, which expo-crypto calls, from a page served over plain HTTP.
+export { v4 as newId } from 'uuid';

@@ -1,6 +1,6 @@
+import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { savedFormat } from './savedFormat.js';
-import { createTurns } from './turns.js';
 
 /** Each takes the saved entries and returns the next version's. A new kind needs one too. */
 const MIGRATIONS = [];
@@ -13,7 +13,7 @@ export function createOutboxQueue({ storage, key, migrations = MIGRATIONS }) {
   const format = savedFormat({ firstVersion: 1, migrations });
   const store = createStore(() => ({ entries: [], saveFailed: false, keptForNewerApp: 0 }));
   const entries = () => store.getState().entries;
-  const inTurn = createTurns();
+  const inTurn = pLimit(1);
   // What storage refused. The entries still go out from memory, and the next change tries again.
   let unsaved = [];
   let keptForNewerApp = 0;

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createTurns } from './turns';
+import pLimit from 'p-limit';
 
-const inTurn = createTurns();
+const inTurn = pLimit(1);
 
 export const storage = {
   getItem: (key) => AsyncStorage.getItem(key),

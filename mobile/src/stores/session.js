@@ -1,14 +1,14 @@
+import pLimit from 'p-limit';
 import { create } from 'zustand';
 import { secureStorage } from '../services/secureStorage';
 import { storage } from '../services/storage';
-import { createTurns } from '../services/turns';
 
 const SESSION_KEY = 'concierge.session';
 const SIGNED_OUT = { token: null, person: null, stayEnded: false };
 
 const useSession = create(() => SIGNED_OUT);
 const members = [];
-const inTurn = createTurns();
+const inTurn = pLimit(1);
 
 export const usePerson = () => useSession((session) => session.person);
 export const useStayEnded = () => useSession((session) => session.stayEnded);

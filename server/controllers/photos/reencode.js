@@ -1,3 +1,5 @@
+import pLimit from 'p-limit';
+
 import { invalid, tooLarge } from '../../refusal.js';
 
 const MOST_MEGAPIXELS = 50;
@@ -14,13 +16,7 @@ async function loadSharp() {
   return sharp;
 }
 
-let lastJob = Promise.resolve();
-
-function oneAtATime(job) {
-  const done = lastJob.then(job);
-  lastJob = done.catch(() => {});
-  return done;
-}
+const oneAtATime = pLimit(1);
 
 /** The picture upright, within `longestSide` pixels, as `format`, and with no metadata at all. */
 export async function reencode(bytes, { longestSide, format }) {

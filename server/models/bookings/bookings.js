@@ -1,17 +1,6 @@
 import { OPEN_STATUSES } from '@concierge/rules/bookings';
 
-import { prepared, preparedInsert, preparedOne } from '../database/prepared.js';
-
-export const insertBooking = preparedInsert('bookings', [
-  'id',
-  'guestId',
-  'slotId',
-  'partySize',
-  'unitPriceIdr',
-  'status',
-  'note',
-  'createdAt',
-]);
+export const insertBooking = (db, booking) => db.insertInto('bookings').values(booking).execute();
 
 const bookings = (db) =>
   db
@@ -28,18 +17,21 @@ const bookings = (db) =>
     .select(['resources.photoId', 'cancelCutoffHours'])
     .select(['guests.name as guestName', 'villas.number as villaNumber']);
 
-export const findBooking = preparedOne((db, { id }) => bookings(db).where('bookings.id', '=', id));
+export const findBooking = (db, { id }) =>
+  bookings(db).where('bookings.id', '=', id).executeTakeFirst();
 
-export const bookingsOfGuest = prepared((db, { guestId }) =>
-  bookings(db).where('bookings.guestId', '=', guestId).orderBy('bookings.createdAt', 'desc'),
-);
+export const bookingsOfGuest = (db, { guestId }) =>
+  bookings(db)
+    .where('bookings.guestId', '=', guestId)
+    .orderBy('bookings.createdAt', 'desc')
+    .execute();
 
-export const bookingsToComeOfStay = prepared((db, { stayId, now }) =>
+export const bookingsToComeOfStay = (db, { stayId, now }) =>
   bookings(db)
     .where('guests.reservationId', '=', stayId)
     .where('bookings.status', 'in', OPEN_STATUSES)
-    .where('slots.start', '>', now),
-);
+    .where('slots.start', '>', now)
+    .execute();
 
 const inStartOrder = (db, types) =>
   bookings(db).where('resources.type', 'in', types).orderBy('start').orderBy('bookings.createdAt');
@@ -53,10 +45,10 @@ export const bookingsAwaitingApproval = (db, { types, now }) =>
     .where('end', '>', now)
     .execute();
 
-export const findStayOfGuest = preparedOne((db, { guestId }) =>
+export const findStayOfGuest = (db, { guestId }) =>
   db
     .selectFrom('guests')
     .innerJoin('reservations', 'reservations.id', 'guests.reservationId')
     .select(['checkIn', 'checkOut', 'status'])
-    .where('guests.id', '=', guestId),
-);
+    .where('guests.id', '=', guestId)
+    .executeTakeFirst();

@@ -1,8 +1,6 @@
 import { sql } from 'kysely';
 
-import { prepared, preparedOne } from '../database/prepared.js';
-
-export const resourcesOfType = prepared((db, { type }) =>
+export const resourcesOfType = (db, { type }) =>
   db
     .selectFrom('resources')
     .select([
@@ -19,8 +17,8 @@ export const resourcesOfType = prepared((db, { type }) =>
     ])
     .where('type', '=', type)
     .where('archived', '=', false)
-    .orderBy('position'),
-);
+    .orderBy('position')
+    .execute();
 
 /** The live bookings that a therapist or guide has, in other slots, during the outer query's slot. */
 const overlapping = (db) =>
@@ -50,9 +48,11 @@ const slotsOnOffer = (db) =>
     .where('resources.archived', '=', false)
     .where((eb) => eb('slots.staffId', 'is', null).or('staff.active', '=', true));
 
-export const findSlotOnOffer = preparedOne((db, { id }) =>
-  slotsOnOffer(db).select(['priceIdr', 'needsApproval']).where('slots.id', '=', id),
-);
+export const findSlotOnOffer = (db, { id }) =>
+  slotsOnOffer(db)
+    .select(['priceIdr', 'needsApproval'])
+    .where('slots.id', '=', id)
+    .executeTakeFirst();
 
 const freeSlots = (db, { from, until, exceptBookingId = '' }) =>
   slotsOnOffer(db)
@@ -63,9 +63,8 @@ const freeSlots = (db, { from, until, exceptBookingId = '' }) =>
     .orderBy('slots.start')
     .orderBy('slots.id');
 
-export const freeSlotsOfResource = prepared((db, { resourceId, from, until }) =>
-  freeSlots(db, { from, until }).where('resourceId', '=', resourceId),
-);
+export const freeSlotsOfResource = (db, { resourceId, from, until }) =>
+  freeSlots(db, { from, until }).where('resourceId', '=', resourceId).execute();
 
 /** Free slots as staff see them, by `types` of resource or for one `resourceId`. */
 export const freeSlotsForStaff = (db, { types, resourceId, ...range }) =>
@@ -75,19 +74,19 @@ export const freeSlotsForStaff = (db, { types, resourceId, ...range }) =>
     .execute();
 
 /** The one conditional write that prevents double booking. Gives nothing if there is no room. */
-export const takePlaces = preparedOne((db, { slotId, partySize, bookingId }) =>
+export const takePlaces = (db, { slotId, partySize, bookingId }) =>
   db
     .updateTable('slots')
     .set({ booked: sql`booked + ${partySize}` })
     .where('id', '=', slotId)
     .where(sql`booked + ${partySize} <= capacity`)
     .where(staffIsFree(bookingId))
-    .returning('id'),
-);
+    .returning('id')
+    .executeTakeFirst();
 
-export const givePlacesBack = prepared((db, { slotId, partySize }) =>
+export const givePlacesBack = (db, { slotId, partySize }) =>
   db
     .updateTable('slots')
     .set({ booked: sql`booked - ${partySize}` })
-    .where('id', '=', slotId),
-);
+    .where('id', '=', slotId)
+    .execute();

@@ -6,24 +6,24 @@ class Placeholder {
 
 const placeholders = new Proxy({}, { get: (_, name) => new Placeholder(name) });
 
+function valueOf({ name }, values) {
+  if (values?.[name] === undefined) throw new Error(`A prepared query was not given “${name}”`);
+  return values[name];
+}
+
 /**
- * A hot query, compiled once per SQL dialect. `build(db, values)` may only place its values, not
- * branch on them. Returns `(db, values) => rows`.
+ * A query of the busiest calls, compiled once for each `db`. `build(db, values)` may only place its
+ * values, not branch on them. Returns `(db, values) => rows`.
  */
 export function prepared(build) {
-  const byDialect = new WeakMap();
+  const compiled = new WeakMap();
   return async (db, values) => {
-    const executor = db.getExecutor();
-    if (!byDialect.has(executor.adapter))
-      byDialect.set(executor.adapter, build(db, placeholders).compile());
-    const query = byDialect.get(executor.adapter);
+    if (!compiled.has(db)) compiled.set(db, build(db, placeholders).compile());
+    const query = compiled.get(db);
     const parameters = query.parameters.map((each) =>
-      each instanceof Placeholder ? (values[each.name] ?? null) : each,
+      each instanceof Placeholder ? valueOf(each, values) : each,
     );
-    const { rows } = await executor.provideConnection((connection) =>
-      connection.executeQuery({ ...query, parameters }),
-    );
-    return rows;
+    return (await db.executeQuery({ ...query, parameters })).rows;
   };
 }
 

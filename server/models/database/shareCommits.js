@@ -1,6 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import { CompiledQuery } from 'kysely';
+import pLimit from 'p-limit';
 
 const SAVE = CompiledQuery.raw('savepoint one_write');
 const KEEP = CompiledQuery.raw('release savepoint one_write');
@@ -25,7 +26,7 @@ async function attempt(db, { work, resolve, reject }) {
 /** Writes that arrive together run one after another, and share one sync to disk. */
 export function shareCommits(inTransaction) {
   let waiting = [];
-  let lastCommit = Promise.resolve();
+  const inTurn = pLimit(1);
 
   async function commitWaiting() {
     await nextTurn();
@@ -45,9 +46,8 @@ export function shareCommits(inTransaction) {
   return {
     write: (work) =>
       new Promise((resolve, reject) => {
-        if (waiting.push({ work, resolve, reject }) === 1)
-          lastCommit = lastCommit.then(commitWaiting);
+        if (waiting.push({ work, resolve, reject }) === 1) inTurn(commitWaiting);
       }),
-    settled: () => lastCommit,
+    settled: () => inTurn(() => {}),
   };
 }

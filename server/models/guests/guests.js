@@ -1,13 +1,12 @@
 import { executeAmong } from '../batches.js';
-import { prepared, preparedOne } from '../database/prepared.js';
+import { preparedOne } from '../database/prepared.js';
 
 export const inPartyOrder = (db) =>
   db.selectFrom('guests').where('removed', '=', false).orderBy('position');
 
 /** Everyone on a stay, the lead first, with contact details. */
-export const findGuests = prepared((db, { reservationId }) =>
-  inPartyOrder(db).selectAll().where('reservationId', '=', reservationId),
-);
+export const findGuests = (db, { reservationId }) =>
+  inPartyOrder(db).selectAll().where('reservationId', '=', reservationId).execute();
 
 export const findGuestWithStay = preparedOne((db, { guestId }) =>
   db

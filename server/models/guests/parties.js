@@ -1,7 +1,7 @@
 // People as the kitchen may see them: their needs, and no contact details.
 
 import { executeAmong } from '../batches.js';
-import { prepared, preparedOne } from '../database/prepared.js';
+import { prepared } from '../database/prepared.js';
 import { inPartyOrder } from './guests.js';
 
 const selectPeople = (db) =>
@@ -17,7 +17,7 @@ const selectPeople = (db) =>
     'unconfirmed',
   ]);
 
-export const findPerson = preparedOne((db, { id }) => selectPeople(db).where('id', '=', id));
+export const findPerson = (db, { id }) => selectPeople(db).where('id', '=', id).executeTakeFirst();
 
 /** Everyone on a stay, with their needs, the lead first. */
 export const findParty = prepared((db, { reservationId }) =>

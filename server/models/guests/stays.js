@@ -1,7 +1,6 @@
 import { LIVE_STATUSES } from '@concierge/rules/guests/stay';
 
 import { executeAmong } from '../batches.js';
-import { preparedOne } from '../database/prepared.js';
 
 const withVilla = (db) =>
   db
@@ -10,9 +9,8 @@ const withVilla = (db) =>
     .selectAll('reservations')
     .select('villas.number as villaNumber');
 
-export const findStay = preparedOne((db, { id }) =>
-  withVilla(db).select('roomStatus').where('reservations.id', '=', id),
-);
+export const findStay = (db, { id }) =>
+  withVilla(db).select('roomStatus').where('reservations.id', '=', id).executeTakeFirst();
 
 /** The stays whose `column` holds one of these values. */
 export const findStaysBy = (db, column, values) =>

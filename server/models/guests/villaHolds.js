@@ -14,7 +14,7 @@ export const findClaimsOnVilla = prepared((db, values) =>
   claims(db, values).where('reservations.villaId', '=', values.villaId),
 );
 
-export const findClaims = prepared(claims);
+export const findClaims = (db, dates) => claims(db, dates).execute();
 
 export const findHolds = (db) => db.selectFrom('villaHolds').selectAll().execute();
 

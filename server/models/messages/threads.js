@@ -2,9 +2,12 @@ import { sql } from 'kysely';
 
 import { preparedOne } from '../database/prepared.js';
 
-export const findThread = preparedOne((db, { id }) =>
-  db.selectFrom('threads').select(['id', 'guestId', 'department']).where('id', '=', id),
-);
+export const findThread = (db, { id }) =>
+  db
+    .selectFrom('threads')
+    .select(['id', 'guestId', 'department'])
+    .where('id', '=', id)
+    .executeTakeFirst();
 
 const plusOne = (column) => sql`${sql.ref(`threads.${column}`)} + 1`;
 const AS_COUNTED = ['id as threadId', 'guestId', 'department', 'messageCount as position'];
@@ -33,7 +36,7 @@ export const countGuestMessage = preparedOne((db, { id, guestId, department, sen
     .returning(AS_COUNTED),
 );
 
-export const countStaffReply = preparedOne((db, { id, sentAt }) =>
+export const countStaffReply = (db, { id, sentAt }) =>
   db
     .updateTable('threads')
     .set({
@@ -43,8 +46,8 @@ export const countStaffReply = preparedOne((db, { id, sentAt }) =>
       waitingSince: null,
     })
     .where('id', '=', id)
-    .returning(AS_COUNTED),
-);
+    .returning(AS_COUNTED)
+    .executeTakeFirst();
 
 /** Resolves with the thread's id, unless it has had more messages than `messageCount`. */
 export const stopWaiting = (db, { id, messageCount }) =>

@@ -1,6 +1,4 @@
-import { preparedInsert } from '../database/prepared.js';
-
-export const insertAttempt = preparedInsert('attempts', ['key', 'expiresAt']);
+export const insertAttempt = (db, attempt) => db.insertInto('attempts').values(attempt).execute();
 
 /** The attempt that fills this key's limit, if it is full. The key is free again when it expires. */
 export const findLimitingAttempt = (db, { key, limit }, now) =>
