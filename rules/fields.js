@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
+import { fault } from './faults.js';
 import { toInstant } from './resortTime.js';
 
 // Four-digit years keep stored dates and instants sortable as text, whatever is added to them.
-const inLivingMemory = [(value) => value >= '1970' && value < '3000', 'Check the year'];
+const inLivingMemory = [(value) => value >= '1970' && value < '3000', fault('unlikely_year')];
 
 export const id = z.guid();
 export const text = (most) => z.string().trim().min(1).max(most);

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { MESSAGE_DEPARTMENTS } from './departments.js';
+import { fault } from './faults.js';
 import { id } from './fields.js';
 import { MINUTE } from './resortTime.js';
 
@@ -16,11 +17,11 @@ export const bodyText = z
   .string()
   .refine(
     (body) => body.length <= 2 * LONGEST_BODY && bodyLength(body) <= LONGEST_BODY,
-    'At most 2,000 characters',
+    fault('message_too_long'),
   );
 
 export const saysSomething = ({ body, photoId }) => Boolean(body?.trim() || photoId);
-export const NOTHING_SAID = { path: ['body'], error: 'Write a message first' };
+export const NOTHING_SAID = fault('nothing_said', { field: 'body' });
 
 export const messageSchema = z
   .object({

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { fault } from './faults.js';
 import { tidyCode } from './codes.js';
 import { email, optionalText } from './fields.js';
 import { MINUTE } from './resortTime.js';
@@ -44,6 +45,8 @@ const filledIn = typed.trim().min(1);
 export const signInForms = {
   code: z.object({ code: filledIn, lastName: filledIn }),
   email: z.object({ email }),
-  otp: z.object({ otp: z.string().length(EMAIL_CODE.digits, 'signIn.email.sixDigits') }),
+  otp: z.object({
+    otp: z.string().refine((otp) => otp.length === EMAIL_CODE.digits, fault('six_digits')),
+  }),
   staff: z.object({ username: filledIn, password: typed.min(1) }),
 };

@@ -14,7 +14,7 @@ const KEEP_ALIVE_MS = 125_000;
 // Anything else is a broken or stalled connection, and the app retries what gets no answer.
 function onUnreadableRequest({ code }, stream) {
   if (code !== 'HPE_HEADER_OVERFLOW' || !stream.writable) return stream.destroy();
-  refuseOnStream(stream, tooLarge('The address or headers are too long'));
+  refuseOnStream(stream, tooLarge('headers_too_long'));
 }
 
 /** Serves HTTP and sockets for an open resort. `stop()` lets calls in progress finish. */

@@ -4,6 +4,7 @@ import { tidyCode } from '../codes.js';
 import { DEPARTMENTS } from '../departments.js';
 import { DISH_TAGS, NEEDS, refuseContradiction } from '../dietary/needs.js';
 import { otherAllergies } from '../dietary/schemas.js';
+import { fault, matching } from '../faults.js';
 import { date, email, id, instant, optionalText, rupiah, text, timeOfDay } from '../fields.js';
 import { STAY_STATUSES } from '../guests/stay.js';
 import { MOST_GROUPS, MOST_IN_GROUP } from '../menu/pricing.js';
@@ -20,12 +21,9 @@ const tags = z
 const archived = z.boolean().default(false);
 const capacity = z.int().min(1).max(1000);
 
-/** How a rule that spans fields fails. `reason` lets the app word it in another language. */
-export const fault = (field, reason, message) => ({ path: [field], params: { reason }, message });
-
 export const resortSchema = z.object({
   name,
-  utcOffset: z.string().regex(/^[+-](0\d|1[0-4]):[0-5]\d$/, 'Write the offset like +08:00'),
+  utcOffset: z.string().check(matching(/^[+-](0\d|1[0-4]):[0-5]\d$/, 'utc_offset_format')),
   frontDeskPhone: optionalText(40),
 });
 
@@ -46,19 +44,13 @@ const doorNumber = z.int().min(1).max(9999);
 
 export const villaRangeSchema = z
   .object({ first: doorNumber, last: doorNumber })
-  .refine(
-    ({ first, last }) => first <= last,
-    fault('last', 'lastBeforeFirst', 'The last number can’t be below the first'),
-  )
-  .refine(
-    ({ first, last }) => last - first < 200,
-    fault('last', 'tooManyVillas', 'Add at most 200 villas at a time'),
-  );
+  .refine(({ first, last }) => first <= last, fault('last_before_first', { field: 'last' }))
+  .refine(({ first, last }) => last - first < 200, fault('too_many_villas', { field: 'last' }));
 
 export const spotSchema = z.object({
   id: id.optional(),
   tagCode: text(40)
-    .regex(/^[\w-]+$/, 'Use only letters, digits and dashes')
+    .check(matching(/^[\w-]+$/, 'tag_code_format'))
     .optional(),
   label: name,
   area: name,
@@ -97,17 +89,11 @@ export const modifierSchema = z
     max: z.int().min(1).max(MOST_IN_GROUP),
     options: z.array(optionSchema).min(1).max(MOST_IN_GROUP),
   })
-  .refine(
-    ({ min, max }) => min <= max,
-    fault('max', 'mostBelowLeast', 'This can’t be less than the least'),
-  )
-  .refine(
-    ({ min, options }) => min <= options.length,
-    fault('min', 'tooFewOptions', 'There aren’t that many options'),
-  )
+  .refine(({ min, max }) => min <= max, fault('most_below_least', { field: 'max' }))
+  .refine(({ min, options }) => min <= options.length, fault('too_few_options', { field: 'min' }))
   .refine(
     (group) => countDefaults(group) <= group.max,
-    fault('max', 'tooManyDefaults', 'More options than this are chosen by default'),
+    fault('too_many_defaults', { field: 'max' }),
   );
 
 function hasDistinctIds(groups) {
@@ -129,7 +115,7 @@ export const menuItemSchema = z.object({
   modifiers: z
     .array(modifierSchema)
     .max(MOST_GROUPS)
-    .refine(hasDistinctIds, 'An id is used twice')
+    .refine(hasDistinctIds, fault('id_used_twice'))
     .default([]),
   photoId: id.nullish(),
   archived,
@@ -187,10 +173,7 @@ export const slotSchema = z
     staffId: id.nullish(),
     archived,
   })
-  .refine(
-    ({ start, end }) => start < end,
-    fault('end', 'endsBeforeStart', 'It must end after it starts'),
-  );
+  .refine(({ start, end }) => start < end, fault('ends_before_start', { field: 'end' }));
 
 /** A change to a record: any of its fields, with no default filled in for those left out. */
 export const changeOf = (schema) =>

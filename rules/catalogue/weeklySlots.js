@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
 import { hasTherapist } from '../bookings.js';
+import { fault } from '../faults.js';
 import { date, id, timeOfDay } from '../fields.js';
 import { DAY, MINUTE, resortMoment, shiftDate, toInstant } from '../resortTime.js';
-import { fault } from './records.js';
 
 export const MOST_TIMES = 48;
 const MOST_DAYS = 366;
@@ -20,13 +20,11 @@ const datesOf = (pattern) =>
   );
 
 function findRangeFault(pattern) {
-  if (countDays(pattern) < 1)
-    return fault('until', 'endsBeforeStart', 'It must end after it starts');
-  if (countDays(pattern) > MOST_DAYS)
-    return fault('until', 'overAYear', 'Choose at most a year at a time');
+  if (countDays(pattern) < 1) return fault('ends_before_start', { field: 'until' });
+  if (countDays(pattern) > MOST_DAYS) return fault('over_a_year', { field: 'until' });
   const perDay = pattern.times.length * Math.max(1, pattern.staffIds.length);
   if (datesOf(pattern).length * perDay > MOST_SLOTS)
-    return fault('until', 'tooManySlots', 'That is over 10,000 slots. Choose fewer days');
+    return fault('too_many_slots', { field: 'until' });
 }
 
 export const weeklyPatternSchema = z

@@ -1,3 +1,5 @@
+import { fault } from '../faults.js';
+
 export const ALLERGENS = [
   'gluten',
   'crustaceans',
@@ -119,8 +121,5 @@ export function findContradiction(tags) {
 /** For zod's `superRefine` on a list of tags. */
 export function refuseContradiction(tags, context) {
   const found = findContradiction(tags);
-  if (!found) return;
-  const words = (key) => key.replaceAll('_', ' ');
-  const message = `It can’t be marked both “${words(found.claim)}” and “${words(found.tag)}”`;
-  context.addIssue({ code: 'custom', message });
+  if (found) context.addIssue({ code: 'custom', ...fault('contradicting_tags', found) });
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { fault } from '../faults.js';
 import { id, instant, text } from '../fields.js';
 import {
   ALLERGIES,
@@ -37,16 +38,14 @@ const isListable = (need) =>
   isOtherAllergy(need) && otherEntryOf(need).length <= LONGEST_OTHER_ALLERGY;
 
 const tickedOrOther = (ticked) =>
-  z
-    .string()
-    .refine((need) => ticked.includes(need) || isListable(need), 'This is not a known need');
+  z.string().refine((need) => ticked.includes(need) || isListable(need), fault('unknown_need'));
 
 export const allergyNeed = tickedOrOther(ALLERGIES);
 
 const typedAllergies = z
   .string()
   .transform((typed) => typed.split(/[,;，、；]/).filter((each) => each.trim()))
-  .refine((typed) => otherAllergies.safeParse(typed).success, 'dietary.other.tooLong');
+  .refine((typed) => otherAllergies.safeParse(typed).success, fault('only_foods'));
 
 // Not trimmed: the kitchen gets it word for word.
 const note = z
@@ -77,10 +76,10 @@ export const dietaryEditSchema = z
       .max(MOST_NEEDS)
       .optional(),
   })
-  .refine((edit) => fitsNote(edit.dietaryNote, edit.seen?.dietaryNote), {
-    path: ['dietaryNote'],
-    message: `Keep the note to ${LONGEST_NOTE} characters`,
-  });
+  .refine(
+    (edit) => fitsNote(edit.dietaryNote, edit.seen?.dietaryNote),
+    fault('note_too_long', { field: 'dietaryNote', most: LONGEST_NOTE }),
+  );
 
 /** The form for someone's needs, opened on a record with `seenNote`. */
 export const needsFormSchema = (seenNote) =>
@@ -89,7 +88,10 @@ export const needsFormSchema = (seenNote) =>
       dietary: needs,
       otherAllergies,
       typedAllergies,
-      dietaryNote: note.refine((written) => fitsNote(written, seenNote), 'dietary.noteTooLong'),
+      dietaryNote: note.refine(
+        (written) => fitsNote(written, seenNote),
+        fault('note_too_long', { most: LONGEST_NOTE }),
+      ),
     })
     .transform(({ typedAllergies: typed, ...values }) => ({
       ...values,

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { hasTherapist } from '../bookings.js';
 import * as records from '../catalogue/records.js';
+import { fault } from '../faults.js';
 
 const listOf = (schema) => z.array(schema).default([]);
 
@@ -24,14 +25,14 @@ const UNIQUE_FIELDS = {
   slots: ['id'],
 };
 
-// Each of these yields `[path, message]` for whatever is wrong between the file's records.
+// Each of these yields `[path, code, details]` for whatever is wrong between the file's records.
 
 function* brokenLinks(file) {
   for (const [list, field, target] of REFERENCES) {
     const known = new Set(file[target].map((record) => record.id));
     for (const [index, record] of file[list].entries()) {
       if (record[field] && !known.has(record[field]))
-        yield [[list, index, field], `Nothing in ${target} has this id`];
+        yield [[list, index, field], 'broken_link', { target }];
     }
   }
 }
@@ -39,7 +40,7 @@ function* brokenLinks(file) {
 function* repeatsIn(list, path, field, seen = new Set()) {
   for (const [index, record] of list.entries()) {
     const value = record[field]?.toUpperCase();
-    if (value && seen.has(value)) yield [[...path, index, field], 'This is used twice'];
+    if (value && seen.has(value)) yield [[...path, index, field], 'used_twice'];
     seen.add(value);
   }
 }
@@ -56,7 +57,7 @@ function* repeats(file) {
 function* backwardsStays({ reservations }) {
   for (const [index, { checkIn, checkOut }] of reservations.entries()) {
     if (checkOut < checkIn)
-      yield [['reservations', index, 'checkOut'], 'Check-out can’t be before check-in'];
+      yield [['reservations', index, 'checkOut'], 'check_out_before_check_in'];
   }
 }
 
@@ -64,14 +65,14 @@ function* sharedTherapists({ slots, resources }) {
   for (const [index, slot] of slots.entries()) {
     const resource = resources.find(({ id }) => id === slot.resourceId);
     if (resource && hasTherapist(slot, resource) && slot.capacity > 1)
-      yield [['slots', index, 'capacity'], 'A therapist’s time has one place'];
+      yield [['slots', index, 'capacity'], 'one_guest_per_therapist'];
   }
 }
 
 function checkRecords(file, context) {
   for (const findFaults of [brokenLinks, repeats, backwardsStays, sharedTherapists])
-    for (const [path, message] of findFaults(file))
-      context.addIssue({ code: 'custom', path, message });
+    for (const [path, code, details] of findFaults(file))
+      context.addIssue({ code: 'custom', ...fault(code, details), path });
 }
 
 export const resortFileSchema = z

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { guestSchema, MOST_GUESTS, reservationSchema } from '../catalogue/records.js';
+import { fault } from '../faults.js';
 import { id, optionalText } from '../fields.js';
 import { contactSchema } from '../signIn.js';
 
@@ -38,10 +39,10 @@ export const stayChangesSchema = reservationSchema
 
 export const stayEditForm = reservationSchema
   .pick({ lastName: true, villaId: true, checkIn: true, checkOut: true, reference: true })
-  .refine((stay) => stay.checkIn <= stay.checkOut, {
-    path: ['checkOut'],
-    message: 'stays.form.backwards',
-  });
+  .refine(
+    (stay) => stay.checkIn <= stay.checkOut,
+    fault('check_out_before_check_in', { field: 'checkOut' }),
+  );
 
 export const newStayForm = stayEditForm.safeExtend({
   name: guestSchema.shape.name,

@@ -8,7 +8,7 @@ import { spots } from '../imports/kinds/spots.js';
 import { planAndSave, summarise } from '../imports/planAndSave.js';
 import { checkLayout, readRecords } from '../imports/records.js';
 import { readSheet } from '../imports/sheet.js';
-import { invalid, Refusal } from '../refusal.js';
+import { invalid } from '../refusal.js';
 
 // A kind has `fields`, a `template`, and `plan`, which gives the `{steps, save}` to write, in order.
 // The last are the file's own rows; any before them are what those need, such as new outlets.
@@ -19,10 +19,7 @@ async function readTable(ctx, kind, { bytes, columns: chosen, dates: asked }) {
   const { fields, dateFields = [] } = kind;
   // A misspelt field would leave its column unread, and that may be the allergens.
   if (chosen?.some((field) => field && !Object.hasOwn(fields, field)))
-    throw invalid(
-      'columns',
-      `Leave a column blank, or name one of: ${Object.keys(fields).join(', ')}`,
-    );
+    throw invalid('columns', 'unknown_column', { names: Object.keys(fields).join(', ') });
   const sheet = await readSheet(bytes, kind, chosen);
   const { headerRow, columns, rows } = sheet;
   const findings = new Findings(columns);
@@ -66,8 +63,7 @@ export const previewUpload = (ctx, { file, ...options }) =>
 export async function importUpload(ctx, { file, ...options }) {
   const report = await importFile(ctx, { ...options, bytes: file.buffer });
   if (report.imported) return report;
-  const message = 'Nothing was imported, because the file has problems';
-  throw new Refusal(400, 'invalid_request', message, { field: 'file', report });
+  throw invalid('file', 'file_has_problems', { report });
 }
 
 // Without the byte-order mark, Excel opens UTF-8 as its own older encoding.

@@ -64,13 +64,13 @@ async function write(tx, { rows, edits, save, columnsOf }, findings) {
     await save(tx, edits);
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
-    const { problems = [{ ...error.details, message: error.message }] } = error.details;
-    for (const { index, field = '', message, most, inTheWay } of problems) {
+    const { problems = [error.toJSON()] } = error.details;
+    for (const { index, field = '', message, most, inTheWay, ...fault } of problems) {
       const name = field.split('.').findLast((part) => Number.isNaN(Number(part)));
       const place = { row: rows[index], field: columnsOf[name] ?? name };
       const reason = message.replace(`${field}: `, '');
       if (most) findings.problem(PAST_LIMIT[name] ?? 'too_long', { ...place, most });
-      else findings.problem('refused', { ...place, reason, inTheWay });
+      else findings.problem('refused', { ...place, reason, inTheWay, fault });
     }
     throw UNDO;
   }

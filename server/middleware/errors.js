@@ -8,26 +8,17 @@ const DATABASE_AWAY =
 /** What to tell the caller about any error. Those that are not the caller's doing are logged. */
 export function toRefusal(error, log) {
   if (error instanceof Refusal) return error;
-  if (error.type === 'entity.too.large') return tooLarge('That is too large to send');
-  if (error.status >= 400 && error.status < 500)
-    return invalid('body', 'The request could not be read');
+  if (error.type === 'entity.too.large') return tooLarge();
+  if (error.status >= 400 && error.status < 500) return invalid('body', 'unreadable_request');
 
   log.error({ err: error }, 'a call failed');
   if (DISK_FULL.test(error.code)) {
-    return new Refusal(
-      507,
-      'storage_full',
-      'The resort’s server is out of space, so this was not saved. Please tell the front desk',
-    );
+    return new Refusal(507, 'storage_full');
   }
   if (DATABASE_AWAY.test(error.code ?? error.message)) {
-    return new Refusal(
-      503,
-      'unavailable',
-      'The resort’s server is busy. Please try again in a moment',
-    );
+    return new Refusal(503, 'unavailable');
   }
-  return new Refusal(500, 'server_error', 'Something went wrong on our side. Please try again');
+  return new Refusal(500, 'server_error');
 }
 
 export const answerErrors = (log) => (error, req, res, next) => {

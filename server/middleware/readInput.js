@@ -4,10 +4,9 @@ const DEEPEST_NESTING = 12;
 
 function checkStorable(value, field, depth) {
   // PostgreSQL can't store it, and no keyboard types it.
-  if (typeof value === 'string' && value.includes('\0'))
-    throw invalid(field, 'Text can’t contain a null character');
+  if (typeof value === 'string' && value.includes('\0')) throw invalid(field, 'null_character');
   if (typeof value !== 'object' || value === null || ArrayBuffer.isView(value)) return;
-  if (depth > DEEPEST_NESTING) throw invalid(field, 'The request is nested too deeply');
+  if (depth > DEEPEST_NESTING) throw invalid(field, 'nested_too_deeply');
   for (const key in value) checkStorable(value[key], field ?? key, depth + 1);
 }
 
@@ -18,7 +17,7 @@ const describe = (issue) => (issue.code === 'custom' ? issue.message : namingFie
 export function readInput(route, sent = {}, params = {}) {
   if (!route.input) return undefined;
   if (typeof sent !== 'object' || sent === null || Array.isArray(sent))
-    throw invalid('body', 'Send a JSON object');
+    throw invalid('body', 'not_an_object');
   const input = { ...sent, ...params };
   checkStorable(input, undefined, 1);
   return parse(route.input, input, describe);

@@ -10,18 +10,14 @@ export function upload(field) {
   const read = multer({
     limits: { fileSize: LARGEST_FILE_BYTES, files: 1, fields: 20, fieldSize: 64 * 1024 },
   }).single(field);
-  const overLimit = () => tooLarge('A file can be at most 10 MB');
+  const overLimit = () => tooLarge('file_too_large');
 
   return (req, res, done) => {
     if (req.headers['content-length'] > LARGEST_FILE_BYTES + ENVELOPE_BYTES)
       return done(overLimit());
     read(req, res, (error) => {
       if (error?.code === 'LIMIT_FILE_SIZE') return done(overLimit());
-      done(
-        error || !req.file
-          ? invalid(field, `Send one file, in the form field “${field}”`)
-          : undefined,
-      );
+      done(error || !req.file ? invalid(field, 'one_file') : undefined);
     });
   };
 }

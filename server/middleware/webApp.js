@@ -23,7 +23,7 @@ function setHeaders(res, file) {
 
 function refuseMissing(req) {
   throw req.path === '/index.html'
-    ? new Refusal(404, 'not_found', 'The web app is not built. Run “npm run build”')
+    ? new Refusal(404, 'not_found', 'web_app_not_built')
     : notFound();
 }
 

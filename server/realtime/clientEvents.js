@@ -14,7 +14,7 @@ function readFrame(bytes) {
     const { type, data } = JSON.parse(bytes);
     return { type, data };
   } catch {
-    throw invalid('type', 'Send JSON with a type and data');
+    throw invalid('type', 'not_an_event');
   }
 }
 
@@ -27,7 +27,7 @@ export async function answerFrame(base, token, bytes) {
     clientId = typeof data?.clientId === 'string' ? data.clientId : undefined;
 
     const route = routesByType.get(type);
-    if (!route) throw invalid('type', 'There is no such event');
+    if (!route) throw invalid('type', 'unknown_event');
     const result = await route.run(await admit(base, route, token), readInput(route, data));
     return result && { type: 'ack', data: result instanceof Created ? result.record : result };
   } catch (error) {

@@ -1,7 +1,13 @@
 import { i18n } from '../locales';
 
-/** The server writes its messages in English, and more exactly than a code alone allows. */
+/**
+ * A failure or a field's fault in the reader's language. One that has no code (the app's own, or a
+ * refusal that 1.1.0 saved) or a code newer than this app is known by its kind, or by its English.
+ */
 export function describeError(failure) {
-  if (failure?.status && failure.message && i18n.language === 'en') return failure.message;
-  return i18n.t([`errors.${failure?.error}`, 'errors.unexpected']);
+  const { code, error, status, message, count } = failure ?? {};
+  const sentence = `errors.${code}`;
+  if (i18n.exists(sentence, { count })) return i18n.t(sentence, { count, replace: { ...failure } });
+  if (status && message && i18n.language === 'en') return message;
+  return i18n.t([`errors.${error}`, 'errors.unexpected']);
 }

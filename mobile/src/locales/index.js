@@ -1,3 +1,4 @@
+import { ENGLISH } from '@concierge/rules/english/index';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { en, id } from './atStart';
@@ -9,7 +10,7 @@ const deviceIsIndonesian = ['id', 'in'].includes(deviceLanguage);
 export const i18n = createInstance();
 
 i18n.use(initReactI18next).init({
-  resources: {},
+  resources: { en: { translation: { errors: { ...ENGLISH } } } },
   lng: deviceIsIndonesian ? 'id' : 'en',
   fallbackLng: 'en',
   initAsync: false,
@@ -20,7 +21,7 @@ i18n.use(initReactI18next).init({
 export function addStrings(languages) {
   for (const [language, areas] of Object.entries(languages)) {
     const errors = Object.assign({}, ...Object.values(areas).map((area) => area.errors));
-    i18n.addResourceBundle(language, 'translation', { ...areas, errors });
+    i18n.addResourceBundle(language, 'translation', { ...areas, errors }, true);
   }
 }
 

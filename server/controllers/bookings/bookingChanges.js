@@ -13,11 +13,11 @@ import { findRow, updateRow } from '../../models/rows.js';
 import { found, Refusal, wrongStatus } from '../../refusal.js';
 import { to } from '../audiences.js';
 
-export const notBookable = (reason, message) =>
-  new Refusal(422, 'slot_not_bookable', message, { reason });
+export const notBookable = (reason, code) =>
+  new Refusal(422, 'slot_not_bookable', code, { reason });
 
 export function requireOpen({ status }) {
-  if (!isOpen({ status })) throw wrongStatus(`This booking is ${status}`);
+  if (!isOpen({ status })) throw wrongStatus(`booking_${status}`);
 }
 
 /** The slot, if it is still offered and falls within the guest's stay. */
@@ -25,17 +25,17 @@ export async function requireSlotFor(tx, { guestId, slotId }) {
   const slot = await findSlotOnOffer(tx.db, { id: slotId });
   if (!slot) {
     found(await findRow(tx.db, 'slots', slotId));
-    throw notBookable('withdrawn', 'That time is no longer offered');
+    throw notBookable('withdrawn', 'slot_withdrawn');
   }
   if (!stayCovers(await findStayOfGuest(tx.db, { guestId }), slot, tx.now(), tx.resort.utcOffset)) {
-    throw notBookable('outside_stay', 'Bookings must end by noon on the day of check-out');
+    throw notBookable('outside_stay', 'slot_outside_stay');
   }
   return slot;
 }
 
 export async function holdPlaces(tx, { id, slotId, partySize }) {
   if (!(await takePlaces(tx.db, { slotId, partySize, bookingId: id }))) {
-    throw new Refusal(409, 'slot_taken', 'That time was just taken');
+    throw new Refusal(409, 'slot_taken');
   }
 }
 

@@ -75,7 +75,7 @@ export const setBookingStatus = transaction(async (tx, { id, status }) => {
   requireOpen(booking);
   if (status === 'cancelled') return releaseBooking(tx, booking);
   if (status === 'completed' && !hasStarted(booking, tx.now())) {
-    throw wrongStatus('This booking has not started yet');
+    throw wrongStatus('booking_not_started');
   }
   return changeBooking(tx, booking, { status });
 });
@@ -89,9 +89,9 @@ export const moveBooking = transaction(async (tx, { id, slotId }) => {
   const moved = { ...booking, slotId };
   const slot = await requireSlotFor(tx, moved);
   if (slot.resourceId !== booking.resourceId) {
-    throw invalid('slotId', `Choose another time for ${booking.resourceName}`);
+    throw invalid('slotId', 'slot_of_another_resource', { name: booking.resourceName });
   }
-  if (hasStarted(slot, tx.now())) throw notBookable('too_soon', 'That time has passed');
+  if (hasStarted(slot, tx.now())) throw notBookable('too_soon', 'slot_passed');
 
   await givePlacesBack(tx.db, booking);
   await holdPlaces(tx, moved);

@@ -57,13 +57,13 @@ export const listOwnBookings = async ({ db, actor }) => ({
 export const bookSlot = once('booking.create', {
   async work(tx, { slotId, partySize, note }) {
     if (!isLive(await findStayOfGuest(tx.db, { guestId: tx.actor.id }))) {
-      throw notBookable('checked_out', 'You have checked out. Please message the desk to book');
+      throw notBookable('checked_out', 'booking_after_check_out');
     }
 
     const booking = { id: randomUUID(), guestId: tx.actor.id, slotId, partySize, note };
     const slot = await requireSlotFor(tx, booking);
     if (!givesEnoughNotice(slot, tx.now())) {
-      throw notBookable('too_soon', 'Please book at least an hour ahead');
+      throw notBookable('too_soon', 'slot_too_soon');
     }
 
     await holdPlaces(tx, booking);
@@ -85,7 +85,7 @@ export const cancelOwnBooking = transaction(async (tx, { id }) => {
 
   requireOpen(booking);
   if (isPastCutoff(booking, tx.now())) {
-    throw new Refusal(409, 'cutoff_passed', 'Please message the desk');
+    throw new Refusal(409, 'cutoff_passed');
   }
   return releaseBooking(tx, booking);
 });

@@ -32,10 +32,10 @@ export const saveMenuItems = recordSaver({
     const claimName = uniqueField(db, 'menuItems', {
       field: 'name',
       within: ['outletId', 'section'],
-      message: 'This section of the outlet already has a dish with this name',
+      code: 'dish_name_taken',
     });
     return async (row, before, { sameRecipe }) => {
-      if (!outletIds.has(row.outletId)) throw invalid('outletId', 'There is no such outlet');
+      if (!outletIds.has(row.outletId)) throw invalid('outletId', 'unknown_outlet');
       await claimName(row, before);
       await checkPhoto(db, row, before);
       const dish = withModifierIds(row);
@@ -75,8 +75,7 @@ export const editMenuItem = transaction(async (tx, { sameRecipe, ...edit }) => {
 
   const optionIds = new Set(optionsOf(edited).map((option) => option.id));
   const marksLostOption = edit.options?.some((option) => !optionIds.has(option.id));
-  if (marksLostOption || isReviewOvertaken(dish, edit))
-    throw new Refusal(409, 'record_changed', 'This dish has just changed. Please look again');
+  if (marksLostOption || isReviewOvertaken(dish, edit)) throw new Refusal(409, 'record_changed');
 
   const [saved] = await saveMenuItems(tx, [{ ...edited, sameRecipe }]);
   return saved;

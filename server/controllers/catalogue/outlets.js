@@ -7,7 +7,7 @@ import { inTheWay, isBeingArchived, recordSaver, uniqueField } from './saveRecor
 async function requireNoOpenOrders(db, outlet) {
   const count = await countOpenTickets(db, outlet.id);
   if (count > 0)
-    throw inTheWay('outletHasOrders', `Finish this outlet’s open orders first (${count})`, {
+    throw inTheWay('outlet_has_orders', {
       count,
     });
 }
@@ -19,7 +19,7 @@ export const saveOutlets = recordSaver({
   prepare({ db }) {
     const claimName = uniqueField(db, 'outlets', {
       field: 'name',
-      message: 'Another outlet has this name',
+      code: 'outlet_name_taken',
     });
     return async (outlet, before) => {
       await claimName(outlet, before);

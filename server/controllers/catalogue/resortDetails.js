@@ -11,7 +11,7 @@ export const editResort = transaction(async (tx, changes) => {
   if (utcOffset !== tx.resort.utcOffset) {
     const { places } = await bookedToCome(tx.db, toInstant(tx.now()), {});
     if (places > 0) {
-      throw inTheWay('bookingsWouldShift', 'This would shift the times that guests have booked', {
+      throw inTheWay('bookings_would_shift', {
         field: 'utcOffset',
       });
     }

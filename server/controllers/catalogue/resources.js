@@ -9,11 +9,7 @@ import { requireRoomFor } from './slots.js';
 async function checkBookings({ db, now }, resource, before) {
   const { places, fullest } = await bookedToCome(db, toInstant(now()), { resourceId: resource.id });
   if (places > 0 && (isBeingArchived(resource, before) || resource.type !== before.type)) {
-    throw inTheWay(
-      'resourceBooked',
-      `Guests hold places on this (${places}). Cancel or move them in the calendar first`,
-      { count: places },
-    );
+    throw inTheWay('resource_booked', { count: places });
   }
   if (resource.capacity < before.capacity) requireRoomFor(fullest, resource.capacity);
 }

@@ -63,15 +63,14 @@ export const recordSaver = ({ table, schema, isOrdered, prepare, afterwards }) =
  * Gives `claim(row, before)`, which refuses a row whose `field` another has, in any letter case.
  * With `within`, only rows that agree in those fields count.
  */
-export function uniqueField(db, table, { field, within = [], message }) {
+export function uniqueField(db, table, { field, within = [], code }) {
   const keyOf = (row) =>
     row && JSON.stringify([...within, field].map((each) => row[each]?.toUpperCase()));
   let taken;
   return async (row, before) => {
     if (keyOf(row) === keyOf(before)) return;
     taken ??= new Set((await allRows(db, table)).map(keyOf));
-    if (taken.has(keyOf(row)))
-      throw new Refusal(400, 'invalid_request', message, { field, reason: 'taken' });
+    if (taken.has(keyOf(row))) throw invalid(field, code, { reason: 'taken' });
     taken.add(keyOf(row));
   };
 }
@@ -79,11 +78,13 @@ export function uniqueField(db, table, { field, within = [], message }) {
 /** A guest's photo must never become a catalogue picture. */
 export async function checkPhoto(db, row, before) {
   if (row.photoId && row.photoId !== before?.photoId && !(await findPublicPhoto(db, row.photoId)))
-    throw invalid('photoId', 'That photo was not found. Please add it again');
+    throw invalid('photoId', 'unknown_photo');
 }
 
-/** A change that would strand something. The app words it from `reason` and `details`. */
-export const inTheWay = (reason, message, details) =>
-  new Refusal(409, 'in_the_way', message, { reason, ...details });
+const camelCase = (code) => code.replace(/_(.)/g, (match, letter) => letter.toUpperCase());
+
+/** A change that would strand something. */
+export const inTheWay = (code, details) =>
+  new Refusal(409, 'in_the_way', code, { reason: camelCase(code), ...details });
 
 export const isBeingArchived = (row, before) => row.archived && before?.archived === false;

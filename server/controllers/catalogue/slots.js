@@ -10,11 +10,11 @@ import { announceCalendarChange } from '../bookings/bookingChanges.js';
 import { transaction } from '../transaction.js';
 import { inTheWay, isBeingArchived, recordSaver } from './saveRecords.js';
 
-const noSuchResource = () => invalid('resourceId', 'There is no such experience or treatment');
+const noSuchResource = () => invalid('resourceId', 'unknown_resource');
 
 export function requireRoomFor(booked, capacity) {
   if (capacity >= booked) return;
-  throw inTheWay('belowBooked', `${booked} places are already booked, so there can’t be fewer`, {
+  throw inTheWay('below_booked', {
     field: 'capacity',
     count: booked,
   });
@@ -28,11 +28,7 @@ function checkBookedSlot(slot, before) {
     (field) => slot[field] !== before[field],
   );
   if (isMoved || isBeingArchived(slot, before)) {
-    throw inTheWay(
-      'slotBooked',
-      `Guests hold places at this time (${before.booked}). Cancel or move them in the calendar first`,
-      { count: before.booked },
-    );
+    throw inTheWay('slot_booked', { count: before.booked });
   }
 }
 
@@ -49,9 +45,9 @@ export const saveSlots = recordSaver({
 
       const isActive = (member) => member.id === slot.staffId && member.active;
       if (slot.staffId && slot.staffId !== before?.staffId && !staff.some(isActive))
-        throw invalid('staffId', 'There is no such member of staff');
+        throw invalid('staffId', 'unknown_staff');
       if (hasTherapist(slot, resource) && slot.capacity !== 1 && !slot.archived)
-        throw inTheWay('oneGuestPerTherapist', 'A therapist’s time has one place', {
+        throw inTheWay('one_guest_per_therapist', {
           field: 'capacity',
         });
 

@@ -17,7 +17,7 @@ export const saveSpots = recordSaver({
   prepare({ db }) {
     const claimCode = uniqueField(db, 'spots', {
       field: 'tagCode',
-      message: 'Another spot has this tag code',
+      code: 'tag_code_taken',
     });
     return async (row, before) => {
       const spot = withTagCode(row);

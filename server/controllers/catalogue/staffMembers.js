@@ -19,10 +19,7 @@ const withoutPassword = ({ passwordHash, ...member }) => member;
 const isWorkingAdmin = (member) => member.active && member.isAdmin;
 
 const claimUsername = (db, member, before) =>
-  uniqueField(db, 'staff', { field: 'username', message: 'Someone else has this username' })(
-    member,
-    before,
-  );
+  uniqueField(db, 'staff', { field: 'username', code: 'username_taken' })(member, before);
 
 /** Hashing is slow, so it is done before the transaction starts. */
 const hashingFirst =
@@ -50,16 +47,12 @@ export const createStaffMember = hashingFirst(
 
 async function requireNothingStranded({ db, now }, member, before) {
   if (isWorkingAdmin(before) && !(await allRows(db, 'staff')).some(isWorkingAdmin))
-    throw inTheWay('lastAdmin', 'This is the only admin. Make someone else an admin first');
+    throw inTheWay('last_admin');
 
   if (before.active && !member.active) {
     const { places } = await bookedToCome(db, toInstant(now()), { staffId: member.id });
     if (places === 0) return;
-    throw inTheWay(
-      'therapistBooked',
-      `Guests are booked with them (${places}). Move those bookings in the calendar first`,
-      { count: places },
-    );
+    throw inTheWay('therapist_booked', { count: places });
   }
 }
 

@@ -9,7 +9,7 @@ async function requireNoStays({ db, now, resort }, villa) {
   const stays = await staysToComeIn(db, villa.id, resortDate(now(), resort.utcOffset));
   if (stays.length === 0) return;
   const names = stays.map((stay) => stay.lastName).join(', ');
-  throw inTheWay('villaHasStays', `Move or cancel this villa’s stays first: ${names}`, { names });
+  throw inTheWay('villa_has_stays', { names });
 }
 
 export const saveVillas = recordSaver({
@@ -18,7 +18,7 @@ export const saveVillas = recordSaver({
   prepare(tx) {
     const claimNumber = uniqueField(tx.db, 'villas', {
       field: 'number',
-      message: 'Another villa has this number',
+      code: 'villa_number_taken',
     });
     return async (villa, before) => {
       await claimNumber(villa, before);

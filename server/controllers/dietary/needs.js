@@ -40,10 +40,10 @@ async function requirePerson({ db, actor }, id) {
 
 function requireWithinLimits({ otherAllergies, dietaryNote, unconfirmed }) {
   if (dietaryNote?.length > LONGEST_MERGED_NOTE || unconfirmed.notes.length > MOST_REPORTED_NOTES)
-    throw invalid('dietaryNote', 'There are too many notes to add another. Please shorten them');
+    throw invalid('dietaryNote', 'too_many_notes');
   const reported = unconfirmed.allergies.filter(isOtherAllergy);
   if (otherAllergies.length + reported.length > MOST_OTHER_ALLERGIES)
-    throw invalid('otherAllergies', 'There are too many allergies to list. Please use the note');
+    throw invalid('otherAllergies', 'too_many_allergies');
 }
 
 const allergiesOn = (record) => [

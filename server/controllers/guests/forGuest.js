@@ -12,11 +12,11 @@ export async function loadGuest(db, guestId) {
 
 async function requireGuest({ db, actor, now, resort }, guestId) {
   if (actor.type === 'guest') return loadGuest(db, actor.id);
-  if (!guestId) throw invalid('guestId', 'Say which guest this is for');
+  if (!guestId) throw invalid('guestId', 'guest_missing');
 
   const guest = await loadGuest(db, guestId);
   if (guest.stay.status === 'cancelled' || hasAccessEnded(guest.stay, now(), resort.utcOffset))
-    throw new Refusal(409, 'stay_closed', 'This guest’s stay is over');
+    throw new Refusal(409, 'stay_closed');
   return guest;
 }
 

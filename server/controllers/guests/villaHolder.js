@@ -29,11 +29,5 @@ export async function requireVillaHeld(ctx) {
   if (await holdsVilla(ctx)) return;
   const { status, checkOut } = ctx.guest.stay;
   const hasLeft = status === 'checked_out' || checkOut <= claimDates(ctx).today;
-  throw new Refusal(
-    409,
-    'villa_not_held',
-    hasLeft
-      ? 'You have checked out of your villa. We can still bring an order to a sun bed, and the front desk is here to help'
-      : 'Your villa isn’t quite ready yet. Meanwhile we can bring an order to a sun bed, and the front desk is here to help',
-  );
+  throw new Refusal(409, 'villa_not_held', hasLeft ? 'villa_left' : 'villa_not_ready');
 }

@@ -13,10 +13,10 @@ import { requireThread } from './threads.js';
 
 async function takePlaceInThread(tx, { department, threadId }, sentAt) {
   if (tx.actor.type === 'guest') {
-    if (!department) throw invalid('department', 'Say which department this is for');
+    if (!department) throw invalid('department', 'department_missing');
     return countGuestMessage(tx.db, { id: randomUUID(), guestId: tx.actor.id, department, sentAt });
   }
-  if (!threadId) throw invalid('threadId', 'Say which thread this answers');
+  if (!threadId) throw invalid('threadId', 'thread_missing');
   await requireThread(tx, threadId);
   return countStaffReply(tx.db, { id: threadId, sentAt });
 }

@@ -37,7 +37,7 @@ export async function listDepartmentThreads({ db, actor, now }) {
 
 async function positionOf(db, threadId, messageId) {
   const message = await findMessage(db, messageId);
-  if (message?.threadId !== threadId) throw invalid('before', 'Name a message in this thread');
+  if (message?.threadId !== threadId) throw invalid('before', 'message_not_in_thread');
   return message.position;
 }
 
@@ -71,8 +71,7 @@ export const markRead = markAs('read');
 /** Ends the wait with no reply, as after a guest's thanks, but never for a message not yet seen. */
 export const settleThread = transaction(async (tx, input) => {
   const { id, department } = await requireThread(tx, input.id);
-  if (!(await stopWaiting(tx.db, input)))
-    throw wrongStatus('There is a new message. Please read it first');
+  if (!(await stopWaiting(tx.db, input))) throw wrongStatus('unread_message');
   tx.announce('thread.settled', { threadId: id }, [to.department(department)]);
 });
 

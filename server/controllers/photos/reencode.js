@@ -6,7 +6,7 @@ const MOST_MEGAPIXELS = 50;
 // sharp also draws SVG, which is a program more than a picture.
 const FORMATS = ['jpeg', 'png', 'webp', 'gif', 'heif'];
 
-const notAPhoto = () => invalid('photo', 'That file isn’t a photo we can read. Try a JPEG or PNG');
+const notAPhoto = () => invalid('photo', 'not_a_photo');
 
 // Loaded on first use and kept frugal: photos are rare, and the server's memory is not theirs.
 async function loadSharp() {
@@ -27,7 +27,7 @@ export async function reencode(bytes, { longestSide, format }) {
   const header = await image.metadata().catch(() => null);
   if (!FORMATS.includes(header?.format)) throw notAPhoto();
   if (header.width * header.height > MOST_MEGAPIXELS * 1e6)
-    throw tooLarge(`A photo can be at most ${MOST_MEGAPIXELS} megapixels`);
+    throw tooLarge('photo_too_large', { megapixels: MOST_MEGAPIXELS });
 
   image.autoOrient().resize(longestSide, longestSide, { fit: 'inside', withoutEnlargement: true });
   // Optimised coding holds the whole picture in memory, where plain coding streams it.

@@ -65,8 +65,7 @@ export const createRequest = once('request', {
 export const advanceRequest = transaction(async (tx, { id, status }) => {
   const request = requireConcerned(tx.actor, await findRequest(tx.db, id));
   if (status === request.status) return withPhotoUrl(request);
-  if (status !== nextRequestStatus(request.status))
-    throw wrongStatus('This request has changed in the meantime');
+  if (status !== nextRequestStatus(request.status)) throw wrongStatus('request_changed');
   return moveRequest(tx, id, status);
 });
 

@@ -15,8 +15,7 @@ import { per, throttled } from './throttles.js';
 
 const TIME_TO_CHOOSE = 10 * MINUTE;
 
-const noActiveStay = () =>
-  new Refusal(401, 'no_active_stay', 'No active stay found for these details');
+const noActiveStay = () => new Refusal(401, 'no_active_stay');
 
 async function adultsWithName(tx, { code, lastName }) {
   const [stay] = await findStaysBy(tx.db, 'code', [code]);

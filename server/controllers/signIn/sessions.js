@@ -71,14 +71,14 @@ export async function authenticate(ctx, token, { evenAfterStay = false } = {}) {
   if (guest) {
     const { sessionId, id, name, reservationId, ...stay } = guest;
     if (!evenAfterStay && hasAccessEnded(stay, ctx.now(), ctx.resort.utcOffset)) {
-      throw new Refusal(403, 'stay_ended', 'Your stay has ended');
+      throw new Refusal(403, 'stay_ended');
     }
     return { type: 'guest', sessionId, id, name, stay: { id: reservationId, ...stay } };
   }
 
   const { lastUsedAt, ...staff } = (await findStaffSession(ctx.db, { tokenHash })) ?? {};
   const idle = lastUsedAt ? ctx.now() - Date.parse(lastUsedAt) : Infinity;
-  if (idle >= STAFF_IDLE_LIMIT) throw new Refusal(401, 'signed_out', 'Please sign in again');
+  if (idle >= STAFF_IDLE_LIMIT) throw new Refusal(401, 'signed_out');
 
   if (idle >= NOTE_USE_EVERY) {
     // A full disk must not stop staff from reading their boards.

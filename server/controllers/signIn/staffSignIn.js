@@ -32,7 +32,7 @@ export async function signInStaff(ctx, { username, password }) {
     account,
     password,
     counters: [per.username(username), per.staffNetwork(ctx.client.address)],
-    refusal: new Refusal(401, 'bad_credentials', 'That username and password don’t match'),
+    refusal: new Refusal(401, 'bad_credentials'),
   };
   return withPassword(ctx, check, async (tx) => ({
     token: await openSession(tx, { staffId: account.id }),
@@ -54,7 +54,7 @@ export async function changeOwnPassword(ctx, { currentPassword, newPassword }) {
     account,
     password: currentPassword,
     counters: [per.passwordChange(account.id)],
-    refusal: invalid('currentPassword', 'That isn’t your current password'),
+    refusal: invalid('currentPassword', 'wrong_password'),
   };
   const passwordHash = await hashPassword(ctx, newPassword);
   await withPassword(ctx, check, (tx) => replacePassword(tx, { account, passwordHash }));

@@ -32,7 +32,7 @@ function refuseTwin(others, typed) {
       isSameFullName(`${name} ${other.lastName}`, other.name) ||
       isSameFullName(name, `${other.name} ${other.lastName}`),
   );
-  if (twin) throw invalid('name', `${twin.name} is already on your stay`, { guestId: twin.id });
+  if (twin) throw invalid('name', 'already_on_stay', { name: twin.name, guestId: twin.id });
 }
 
 function requireOwnCompanion({ actor }, party, id) {

@@ -21,11 +21,10 @@ import { transaction } from '../transaction.js';
  */
 export const eraseGuests = transaction(async (tx, { id }) => {
   const stay = found(await findRow(tx.db, 'reservations', id));
-  if (!hasDeparted(stay, tx.now(), tx.resort.utcOffset))
-    throw inTheWay('notDeparted', 'These guests haven’t left. Check them out first');
+  if (!hasDeparted(stay, tx.now(), tx.resort.utcOffset)) throw inTheWay('not_departed');
   const { length: count } = await openOrdersOfStay(tx.db, id);
   if (count > 0)
-    throw inTheWay('stayHasOrders', `Deliver or void this stay’s open orders first (${count})`, {
+    throw inTheWay('stay_has_orders', {
       count,
     });
 

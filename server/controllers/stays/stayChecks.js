@@ -1,3 +1,4 @@
+import { inEnglish } from '@concierge/rules/faults';
 import { isLive, nightsAhead, shareANight } from '@concierge/rules/guests/stay';
 import { resortDate } from '@concierge/rules/resortTime';
 
@@ -21,10 +22,10 @@ const afterWrite = (stored, plans) => [
 
 function checkFields({ after, changes, problems }, villa) {
   if (after.checkOut < after.checkIn) {
-    problems.push({ field: 'checkOut', message: 'Check-out can’t be before check-in' });
+    problems.push({ field: 'checkOut', code: 'check_out_before_check_in' });
   }
   if (changes.villaId && (!villa || villa.archived)) {
-    problems.push({ field: 'villaId', message: 'Choose one of the resort’s villas' });
+    problems.push({ field: 'villaId', code: 'unknown_villa' });
   }
 }
 
@@ -40,7 +41,7 @@ async function checkUnique(db, plans, field) {
   );
   for (const { after, problems } of claiming) {
     if (owners.get(after[field])[0] !== after) {
-      problems.push({ field, message: `Another stay already has this ${field}` });
+      problems.push({ field, code: `stay_${field}_taken` });
     }
   }
 }
@@ -51,7 +52,7 @@ async function checkGuestIds(db, plans) {
   for (const { added, problems } of plans) {
     for (const { id, position } of added) {
       if (taken.has(id)) {
-        problems.push({ field: `guests.${position}.id`, message: 'Another guest has this id' });
+        problems.push({ field: `guests.${position}.id`, code: 'guest_id_taken' });
       }
       taken.add(id);
     }
@@ -84,11 +85,8 @@ async function checkNights({ db, now, resort }, plans, villas) {
     if (!other) continue;
     const { id, lastName, checkIn, checkOut } = other.stay;
     const villaNumber = villas.get(after.villaId).number;
-    problems.push({
-      field: 'villaId',
-      message: `Villa ${villaNumber} is taken by ${lastName} from ${checkIn} to ${checkOut}`,
-      inTheWay: { id, lastName, villaNumber, checkIn, checkOut },
-    });
+    const inTheWay = { id, lastName, villaNumber, checkIn, checkOut };
+    problems.push({ field: 'villaId', code: 'villa_taken', ...inTheWay, inTheWay });
   }
 }
 
@@ -102,10 +100,10 @@ export async function checkPlans(ctx, plans) {
   await checkNights(ctx, plans, villas);
 
   const problems = plans.flatMap((plan, index) =>
-    plan.problems.map((each) => ({ index, ...each })),
+    plan.problems.map((each) => ({ index, ...each, message: inEnglish(each.code, each) })),
   );
   if (problems.length === 0) return;
-  const [{ field, message, inTheWay }] = problems;
-  const [status, error] = inTheWay ? [409, 'villa_taken'] : [400, 'invalid_request'];
-  throw new Refusal(status, error, message, { field, inTheWay, problems });
+  const [{ index, code, ...first }] = problems;
+  const [status, error] = first.inTheWay ? [409, 'villa_taken'] : [400, 'invalid_request'];
+  throw new Refusal(status, error, code, { ...first, problems });
 }

@@ -61,12 +61,12 @@ function planParty(stay, party, wanted) {
     if (guest && bringsNeeds(member)) plan.needs.push(member);
     if (guest) plan.edited.push({ guest, changes: guestChanges(guest, member, position, stay) });
     else if (member.name) plan.added.push(newGuest(stay.after, member, position));
-    else plan.problems.push({ field: `guests.${position}.name`, message: 'A guest needs a name' });
+    else plan.problems.push({ field: `guests.${position}.name`, code: 'guest_without_name' });
   });
   for (const guest of leftOut.values()) plan.edited.push({ guest, changes: { removed: true } });
 
   if (wanted.length === 0 || wanted.length > MOST_GUESTS) {
-    plan.problems.push({ field: 'guests', message: `A stay has 1 to ${MOST_GUESTS} guests` });
+    plan.problems.push({ field: 'guests', code: 'party_size', limit: MOST_GUESTS });
   }
   plan.edited = plan.edited.filter(({ changes }) => hasAny(changes));
   return plan;

@@ -26,8 +26,8 @@ export const markRoomDone = transaction(async (tx, { id, roomStatusAt }) => {
   // A Do Not Disturb is cleared only by someone who shows that they saw it.
   const mustMatch = room.roomStatus === 'dnd' || (room.roomStatus !== 'none' && roomStatusAt);
   if (mustMatch && room.roomStatusAt !== roomStatusAt) {
-    const wish = room.roomStatus === 'dnd' ? 'set Do Not Disturb' : 'asked to be cleaned';
-    throw wrongStatus(`Villa ${room.number} has just ${wish}`);
+    const code = room.roomStatus === 'dnd' ? 'villa_set_dnd' : 'villa_asked_for_cleaning';
+    throw wrongStatus(code, { number: room.number });
   }
   return changeRoomStatus(tx, room, 'none');
 });

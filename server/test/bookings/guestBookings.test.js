@@ -50,7 +50,10 @@ test('fifty guests confirm one place together, and one wins', async (t) => {
   const losers = replies.filter(({ status }) => status !== 201);
   assert.deepEqual(
     losers.map(({ status, body }) => [status, body]),
-    Array(49).fill([409, { error: 'slot_taken', message: 'That time was just taken' }]),
+    Array(49).fill([
+      409,
+      { error: 'slot_taken', code: 'slot_taken', message: 'That time was just taken' },
+    ]),
   );
   assert.equal(await placesTaken(resort, 'massageTomorrow'), 1);
 });
@@ -152,7 +155,11 @@ test('after the cutoff the guest is asked to message the desk', async (t) => {
   resort.clock.advance(2 * MINUTE);
   await anna
     .post(`/bookings/${late.body.id}/cancel`)
-    .expect(409, { error: 'cutoff_passed', message: 'Please message the desk' });
+    .expect(409, {
+      error: 'cutoff_passed',
+      code: 'cutoff_passed',
+      message: 'Please message the desk',
+    });
   await anna.post(`/bookings/${early.body.id}/cancel`).expect(200);
 });
 

@@ -9,7 +9,11 @@ import { concierge } from '../support/commands.js';
 import { at, day, ids, PASSWORD, sampleResort } from '../support/sampleResort.js';
 import { resortFor } from '../support/startResort.js';
 
-const NO_STAY = { error: 'no_active_stay', message: 'No active stay found for these details' };
+const NO_STAY = {
+  error: 'no_active_stay',
+  code: 'no_active_stay',
+  message: 'No active stay found for these details',
+};
 const MULLER = { code: 'K7MP4XQ2', lastName: 'Müller' };
 
 const signIn = (resort, details) => resort.nobody.post('/auth/session', details);
@@ -128,7 +132,9 @@ test('a session lasts until noon after check-out, and follows the dates', async 
   resort.clock.set(at(4, '11:59'));
   await anna.get('/me').expect(200);
   resort.clock.set(at(4, '12:00'));
-  await anna.get('/me').expect(403, { error: 'stay_ended', message: 'Your stay has ended' });
+  await anna
+    .get('/me')
+    .expect(403, { error: 'stay_ended', code: 'stay_ended', message: 'Your stay has ended' });
 
   const front = await resort.as('front');
   await front.patch(`/staff/reservations/${ids.mullerStay}`, { checkOut: day(6) }).expect(200);

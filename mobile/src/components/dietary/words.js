@@ -10,6 +10,7 @@ import {
 } from '@concierge/rules/dietary/needs';
 import { COMMON_OTHER_ALLERGIES } from '@concierge/rules/dietary/otherAllergies';
 import { isTitle } from '@concierge/rules/guests/person';
+import { i18n } from '../../locales';
 
 const firstWord = (name) => name.trim().split(/\s+/)[0];
 
@@ -53,6 +54,9 @@ export function tagName(t, tag) {
   const food = foodName(t, tag).toLowerCase();
   return t(isTrace(tag) ? 'dietary.mayContain' : 'dietary.contains', { food });
 }
+
+// For `{{name, tag}}` in a string.
+i18n.services.formatter.add('tag', (tag) => tagName(i18n.t, tag));
 
 /** A zero-width space lets "kiwi,papaya,mango" wrap between its foods, and not inside one. */
 export const quoted = (text) => `“${text.replace(/[,;:/+&](?=[a-z])/gi, '$&\u200b')}”`;

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { createRecord, editRecord } from '../../api/catalogue';
+import { describeError } from '../../api/describeError';
 import { goBack, toast } from '../../components';
 import { useLeaveGuard, useZodForm } from '../../components/form';
 import { newId } from '../../services/ids';
-import { describeRefusal, inOwnWords } from './faults';
 
 const asItIs = (value) => value;
 
@@ -22,7 +22,7 @@ export function useRecordForm(kind, context, home) {
   const [seen] = useState(context.record);
   const [initial] = useState(() => (seen ? toValues(seen, context) : kind.blank(context)));
   const [clientId, setClientId] = useState(newId);
-  const form = useZodForm(inOwnWords((seen && kind.editSchema) ?? kind.schema), initial);
+  const form = useZodForm((seen && kind.editSchema) ?? kind.schema, initial);
   const allowLeaving = useLeaveGuard(form.formState.isDirty);
 
   async function store(values) {
@@ -39,7 +39,8 @@ export function useRecordForm(kind, context, home) {
   }
 
   function showRefusal(error) {
-    const message = describeRefusal(error);
+    const sentence = describeError(error);
+    const message = error.reason === 'taken' ? t('catalogue.faults.taken', { sentence }) : sentence;
     const isOnForm = kind.fields.some((field) => field.name === error.field);
     if (isOnForm) form.setError(error.field, { message }, { shouldFocus: true });
     else form.setError('root.server', { message });

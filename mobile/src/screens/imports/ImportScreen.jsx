@@ -29,17 +29,9 @@ async function saveTemplate(kind) {
 }
 
 function Failure({ error }) {
-  const { t } = useTranslation();
   if (!error) return null;
-  const refusal = error.reason && `imports.refusals.${error.reason}`;
-  const words = error.report ? 'imports.blocked' : refusal;
   return (
-    <Notice
-      role="alert"
-      tone="danger"
-      icon="alert-circle-outline"
-      message={words ? t(words) : describeError(error)}
-    />
+    <Notice role="alert" tone="danger" icon="alert-circle-outline" message={describeError(error)} />
   );
 }
 

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { describeError } from '../../api/describeError';
 import { foodName, needList, otherFoodName, tagName } from '../../components/dietary/words';
 import { useFormat } from '../../hooks/useFormat';
 
@@ -44,7 +45,7 @@ export function useImportWords() {
     return `${changeName(field)}: ${show(field, from)} → ${show(field, to)}`;
   }
 
-  const cause = ({ code, field, claim, tag, inTheWay: stay, ...details }) =>
+  const cause = ({ code, field, claim, tag, inTheWay: stay, fault, ...details }) =>
     stay
       ? t('imports.problems.villa_taken', {
           replace: { ...stay, from: format.date(stay.checkIn), until: format.date(stay.checkOut) },
@@ -53,6 +54,7 @@ export function useImportWords() {
           replace: {
             ...details,
             field: field && fieldName(field),
+            ...(fault && { reason: describeError(fault) }),
             ...(claim && { claim: tagName(t, claim), tag: tagName(t, tag) }),
             ...(code === 'high_price' && { price: format.money(details.most) }),
           },

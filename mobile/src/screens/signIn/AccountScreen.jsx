@@ -18,9 +18,7 @@ export function AccountScreen() {
       form.reset();
       toast(t('signIn.account.changed'));
     } catch (error) {
-      const isWrong = error.field === 'currentPassword';
-      if (isWrong) form.setError(error.field, { message: 'signIn.account.wrong' });
-      else showServerError(form, error);
+      showServerError(form, error);
     }
   });
 

@@ -1,13 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { hasDeparted } from '@concierge/rules/guests/person';
+import { describeError } from '../../api/describeError';
 import { eraseGuests } from '../../api/catalogue';
 import { useResort } from '../../api/resort';
 import { Notice, toast } from '../../components';
 import { useNow } from '../../hooks/useNow';
 import { usePerson } from '../../stores/session';
 import { DangerButton } from '../catalogue/DangerButton';
-import { describeRefusal } from '../catalogue/faults';
 
 /** For an admin, on a stay whose guests have left. */
 export function EraseGuests({ stay }) {
@@ -23,7 +23,7 @@ export function EraseGuests({ stay }) {
 
   return (
     <>
-      {erase.error && <Notice role="alert" tone="danger" message={describeRefusal(erase.error)} />}
+      {erase.error && <Notice role="alert" tone="danger" message={describeError(erase.error)} />}
       <DangerButton
         icon="account-remove-outline"
         label={t('stays.erase.label')}

@@ -1,0 +1,3 @@
+export const charges = {
+  nothing_to_post: 'Every charge has already been exported',
+};

@@ -1,0 +1,28 @@
+import { bookings } from './bookings.js';
+import { catalogue } from './catalogue.js';
+import { charges } from './charges.js';
+import { common } from './common.js';
+import { dietary } from './dietary.js';
+import { imports } from './imports.js';
+import { messages } from './messages.js';
+import { orders } from './orders.js';
+import { requests } from './requests.js';
+import { signIn } from './signIn.js';
+import { stays } from './stays.js';
+import { villas } from './villas.js';
+
+/** Each fault's English, by its code, for the server's `message` and the app alike. */
+export const ENGLISH = {
+  ...bookings,
+  ...catalogue,
+  ...charges,
+  ...common,
+  ...dietary,
+  ...imports,
+  ...messages,
+  ...orders,
+  ...requests,
+  ...signIn,
+  ...stays,
+  ...villas,
+};

@@ -1,0 +1,3 @@
+export const requests = {
+  request_changed: 'This request has changed in the meantime',
+};

@@ -1,0 +1,15 @@
+export const stays = {
+  not_departed: 'These guests haven’t left. Check them out first',
+  stay_has_orders: 'Deliver or void this stay’s open orders first ({{count}})',
+  check_out_before_check_in: 'Check-out can’t be before check-in',
+  unknown_villa: 'Choose one of the resort’s villas',
+  stay_id_taken: 'Another stay already has this id',
+  stay_code_taken: 'Another stay already has this code',
+  stay_reference_taken: 'Another stay already has this reference',
+  guest_id_taken: 'Another guest has this id',
+  guest_without_name: 'A guest needs a name',
+  party_size: 'A stay has 1 to {{limit}} guests',
+  villa_taken: 'Villa {{villaNumber}} is taken by {{lastName}} from {{checkIn}} to {{checkOut}}',
+  guest_missing: 'Say which guest this is for',
+  stay_closed: 'This guest’s stay is over',
+};
