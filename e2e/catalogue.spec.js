@@ -167,7 +167,7 @@ test('a weekly pattern fills the calendar, and a booked slot says what is in the
   await expect(page.getByText('3 places are already booked')).toBeVisible();
   await press(page, 'Archive');
   await press(page.getByRole('dialog'), 'Archive');
-  await expect(page.getByText('3 guests are booked at this time')).toBeVisible();
+  await expect(page.getByText('Guests hold places at this time (3)')).toBeVisible();
   await look(page, 'admin-slot-in-the-way');
   await field(page, 'Places').fill('4');
   await press(page, 'Save');

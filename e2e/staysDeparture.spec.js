@@ -22,7 +22,7 @@ test('check-out warns of what is unsettled, and an admin can then erase the part
 
   await press(page, 'Erase personal data');
   await press(dialog, 'Erase for good');
-  await expect(page.getByText('This stay has an open order')).toBeVisible();
+  await expect(page.getByText('this stay’s open orders first (1)')).toBeVisible();
 
   await ren.post(`/orders/${order.id}/cancel`).expect(200);
   await press(page, 'Erase personal data');

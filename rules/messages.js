@@ -7,7 +7,6 @@ import { MINUTE } from './resortTime.js';
 
 export const LONGEST_BODY = 2000;
 const REPLY_TARGET_MINUTES = 5;
-export const PHOTO_CAPTION = 'Photo';
 
 /** In characters as people count them, so that an emoji is not two. */
 export const bodyLength = (body) => Array.from(body).length;

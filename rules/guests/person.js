@@ -5,9 +5,6 @@ const TITLE = /^(mr|mrs|ms|miss|mx|mstr|dr|prof|sir|bapak|bpk|ibu)\.?$/i;
 /** Whether a word before a name is a form of address, such as "Mrs." or "Bapak". */
 export const isTitle = (word) => TITLE.test(word);
 
-/** Stored in place of each name. The app says it in its reader's language. */
-export const ERASED_NAME = 'Erased guest';
-
 /** Whether a stay's guests have gone, so that their personal data may be erased. */
 export const hasDeparted = (stay, now, utcOffset) =>
   ['checked_out', 'cancelled'].includes(stay.status) || hasAccessEnded(stay, now, utcOffset);

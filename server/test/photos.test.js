@@ -104,3 +104,24 @@ test('pruning takes only the photos that were never sent', async (t) => {
   await anna.get(`/photos/${sent}`).expect(200);
   await anna.get(`/photos/${abandoned}`).expect(404);
 });
+
+test('a photo without words is told from a guest who types "Photo"', async (t) => {
+  const anna = await (await resortFor(t)).as('anna');
+
+  for (const [body, isPhotoOnly] of [
+    ['', true],
+    ['Photo', undefined],
+  ]) {
+    const sent = {
+      clientId: randomUUID(),
+      kind: 'special',
+      body,
+      photoId: await uploadSample(anna),
+    };
+    const { body: request } = await anna.post('/requests', sent).expect(201);
+    const [message] = (await anna.get(`/threads/${request.threadId}/messages`)).body.messages;
+    const [{ lastMessage }] = (await anna.get('/threads')).body.threads;
+    for (const record of [request, message, lastMessage])
+      assert.deepEqual([record.body, record.isPhotoOnly], ['Photo', isPhotoOnly]);
+  }
+});

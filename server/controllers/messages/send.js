@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { PHOTO_CAPTION } from '@concierge/rules/messages';
 import { toInstant } from '@concierge/rules/resortTime';
 
 import { findMessage, insertMessage } from '../../models/messages/messages.js';
@@ -27,21 +26,22 @@ export async function appendMessage(tx, input, requestId = null) {
   const sentAt = toInstant(tx.now());
   await requireOwnPhoto(tx, input.photoId);
 
-  const message = withPhotoUrl({
+  const row = {
     id: randomUUID(),
     ...(await takePlaceInThread(tx, input, sentAt)),
     senderType: actor.type,
     senderId: actor.id,
     staffName: actor.type === 'staff' ? actor.name : null,
     clientId: input.clientId,
-    body: input.body?.trim() ? input.body : PHOTO_CAPTION,
+    body: input.body?.trim() ? input.body : '',
     photoId: input.photoId ?? null,
     requestId,
     sentAt,
     deliveredAt: null,
     readAt: null,
-  });
-  await insertMessage(tx.db, message);
+  };
+  await insertMessage(tx.db, row);
+  const message = withPhotoUrl(row);
   tx.announce('message.new', message, audienceOf(message));
   return message;
 }

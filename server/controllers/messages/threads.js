@@ -11,7 +11,7 @@ import {
 import { invalid, wrongStatus } from '../../refusal.js';
 import { to, whisper } from '../audiences.js';
 import { audienceOf, requireConcerned } from '../guests/concerned.js';
-import { withPhotoUrl } from '../photos/photos.js';
+import { captioned, withPhotoUrl } from '../photos/photos.js';
 import { transaction } from '../transaction.js';
 
 const MESSAGES_PER_PAGE = 50;
@@ -22,7 +22,7 @@ export const requireThread = async ({ db, actor }, id) =>
 
 const withLastMessage = ({ body, senderType, deliveredAt, requestId, ...thread }) => ({
   ...thread,
-  lastMessage: { body, senderType, deliveredAt, requestId },
+  lastMessage: { ...captioned(body), senderType, deliveredAt, requestId },
 });
 
 export async function listGuestThreads({ db, actor }) {

@@ -55,7 +55,11 @@ export async function requireOwnPhoto({ db, actor }, photoId) {
   if (photoId && (await findPhotoOwner(db, photoId))?.uploadedBy !== actor.id) throw notFound();
 }
 
+/** A photo sent without words is stored with an empty body, and replies caption it in English. */
+export const captioned = (body) => (body === '' ? { body: 'Photo', isPhotoOnly: true } : { body });
+
 export const withPhotoUrl = (record) => ({
   ...record,
+  ...captioned(record.body),
   photoUrl: record.photoId && `/photos/${record.photoId}`,
 });

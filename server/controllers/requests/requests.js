@@ -52,8 +52,8 @@ async function requestRestock(tx, input) {
 async function requestSpecial(tx, input) {
   const department = 'front';
   const id = await insertRequest(tx, input, { department });
-  const { threadId, body } = await appendMessage(tx, { ...input, department }, id);
-  await updateRow(tx.db, 'requests', id, { threadId, body });
+  const { threadId, body, isPhotoOnly } = await appendMessage(tx, { ...input, department }, id);
+  await updateRow(tx.db, 'requests', id, { threadId, body: isPhotoOnly ? '' : body });
   return new Created(await announceRequest(tx, id));
 }
 

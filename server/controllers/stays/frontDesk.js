@@ -31,6 +31,7 @@ const presentToDesk = (guest) => ({
   ...presentGuest(guest),
   email: guest.signInEmail,
   contactEmail: guest.email,
+  isErased: guest.isErased,
 });
 
 const countersOf = (stay, party) => [

@@ -1,6 +1,6 @@
 // A plan is one stay's change, worked out before anything is written:
 // {before, after, changes, added: [guest], edited: [{guest, changes}],
-//  needs: [{id, dietary, otherAllergies, dietaryNote}], problems: [{field, message}]}
+//  needs: [{id, dietary, otherAllergies, dietaryNote}], problems: [{field, code}]}
 
 import { randomInt, randomUUID } from 'node:crypto';
 
@@ -39,10 +39,11 @@ function guestChanges(guest, { email, ...wanted }, position, { before, after }) 
   // What was only a copy follows its source; what somebody set apart stays.
   const contactFollows = guest.email === guest.signInEmail;
   const nameFollows = guest.lastName === before.lastName;
-  return differences([...GUEST_FIELDS, 'position'], guest, {
+  return differences([...GUEST_FIELDS, 'position', 'isErased'], guest, {
     ...wanted,
     position,
     lastName: wanted.lastName ?? (nameFollows ? after.lastName : undefined),
+    isErased: guest.isErased && (wanted.name ?? guest.name) === guest.name,
     signInEmail: email,
     email: contactFollows ? email : undefined,
   });
@@ -81,6 +82,7 @@ export function planStay(input, before, party = []) {
     reference: null,
   };
   const changes = differences(STAY_FIELDS, start, input);
+  if (start.isErased && changes.lastName) changes.isErased = false;
   // An object that opens with a spread gets a hidden class of its own: 30 MB in the largest import.
   const after = { id: start.id, ...start, ...changes };
   const wanted = input.guests ?? party.map(({ id }) => ({ id }));

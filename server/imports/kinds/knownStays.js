@@ -3,7 +3,6 @@ import { isLive } from '@concierge/rules/guests/stay';
 
 import { groupBy } from '../../controllers/groupBy.js';
 import { matchesLastName } from '../../controllers/signIn/lastNames.js';
-import { isErased } from '../../models/stays/erasure.js';
 import { personKey } from '../cells/people.js';
 
 // A spreadsheet drops leading zeros when it saves.
@@ -30,7 +29,7 @@ export function stayFinder(stays, now, utcOffset) {
 
   // An erased stay has no name to go by. Cancelled nights that are still ahead may have been resold.
   const wasErasedFrom = (stay, record) =>
-    isErased(stay) &&
+    stay.isErased &&
     !(stay.reference && record.reference) &&
     (stay.status !== 'cancelled' || hasDeparted(record, now, utcOffset));
 

@@ -8,7 +8,6 @@ import { saveStays } from '../../controllers/stays/saveStays.js';
 import { batchesOf, mapInBatches } from '../../models/batches.js';
 import { allRows } from '../../models/catalogue.js';
 import { findGuestsOfStays } from '../../models/guests/guests.js';
-import { isErased } from '../../models/stays/erasure.js';
 import { parse, Refusal } from '../../refusal.js';
 import { toPerson } from '../cells/people.js';
 import { villaKey } from '../cells/stayWords.js';
@@ -72,7 +71,7 @@ function stepFor(rows, stay, party) {
     checkOut,
     status: keepsStatus ? undefined : status,
   });
-  const keepsParty = isOver || (stay && isErased(stay));
+  const keepsParty = isOver || stay?.isErased;
   const {
     changes = [],
     needs = [],
@@ -167,7 +166,7 @@ export const reservations = {
     const steps = await stepsFor(db, usable);
 
     findings.noteCount('cancelled_skipped', matched.length - usable.length);
-    findings.noteCount('erased', usable.filter(({ stay }) => stay && isErased(stay)).length);
+    findings.noteCount('erased', usable.filter(({ stay }) => stay?.isErased).length);
     findings.noteCount('status_kept', steps.filter((step) => step.keepsStatus).length);
     const today = resortDate(now(), resort.utcOffset);
     findings.noteCount('overdue', steps.filter((step) => step.inHouseUntil < today).length);

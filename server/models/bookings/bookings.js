@@ -15,7 +15,11 @@ const bookings = (db) =>
     .select(['slots.start', 'slots.end', 'slots.staffId', 'staff.name as staffName'])
     .select(['resourceId', 'resources.type', 'resources.name as resourceName'])
     .select(['resources.photoId', 'cancelCutoffHours'])
-    .select(['guests.name as guestName', 'villas.number as villaNumber']);
+    .select([
+      'guests.name as guestName',
+      'guests.isErased as isGuestErased',
+      'villas.number as villaNumber',
+    ]);
 
 export const findBooking = (db, { id }) =>
   bookings(db).where('bookings.id', '=', id).executeTakeFirst();

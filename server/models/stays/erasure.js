@@ -1,6 +1,5 @@
-import { ERASED_NAME } from '@concierge/rules/guests/person';
-
-export const isErased = (stay) => stay.lastName === ERASED_NAME;
+// For exports and the API's readers. The app goes by `isErased`.
+const ERASED_NAME = 'Erased guest';
 
 export const guestsEverOn = (db, reservationId) =>
   db.selectFrom('guests').select('id').where('reservationId', '=', reservationId).execute();
@@ -9,7 +8,7 @@ export const guestsEverOn = (db, reservationId) =>
 export async function blankParty(db, reservationId) {
   await db
     .updateTable('reservations')
-    .set({ lastName: ERASED_NAME })
+    .set({ lastName: ERASED_NAME, isErased: true })
     .where('id', '=', reservationId)
     .execute();
   await db
@@ -17,6 +16,7 @@ export async function blankParty(db, reservationId) {
     .set({
       name: ERASED_NAME,
       lastName: ERASED_NAME,
+      isErased: true,
       signInEmail: null,
       email: null,
       phone: null,

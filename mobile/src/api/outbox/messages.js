@@ -1,4 +1,3 @@
-import { i18n } from '../../locales';
 import { newId } from '../../services/ids';
 import { dropPhoto, keepPhoto, keptPhotoUri } from '../../services/photoFiles';
 import { outbox } from '../../stores/outbox';
@@ -13,8 +12,7 @@ export async function queue(kind, { photo, ...fields }) {
   if (!photo) return outbox.add(kind, fields, id);
 
   await keepPhoto(id, photo.uri);
-  const body = fields.body || i18n.t('messages.photo.caption');
-  return outbox.add(kind, { ...fields, body, hasPhoto: true }, id);
+  return outbox.add(kind, { ...fields, hasPhoto: true }, id);
 }
 
 async function uploadKeptPhoto(id) {

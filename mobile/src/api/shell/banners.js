@@ -1,6 +1,6 @@
 import { i18n } from '../../locales';
 import { createFormat } from '../../utils/format';
-import { messageText } from '../../utils/storedWords';
+import { messageText } from '../../utils/messageText';
 import { currentResort } from '../resort';
 
 const threadPath = (department) => `/thread/${department}`;
@@ -13,11 +13,11 @@ const dateTime = (instant) =>
  * matches the other paths whose screens show the change by themselves.
  */
 export const bannerFor = {
-  'message.new': ({ senderType, threadId, department, body }) =>
+  'message.new': ({ senderType, threadId, department, ...message }) =>
     senderType === 'staff' && {
       id: threadId,
       title: i18n.t(`common.departments.${department}`),
-      body: messageText(i18n.t, body),
+      body: messageText(i18n.t, message),
       path: threadPath(department),
       alsoShownOn: /^\/messages$/,
     },

@@ -5,7 +5,7 @@ import { useSetBookingStatus } from '../../api/bookings';
 import { Button, Card, Inline, Stack, Text, toastError } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
-import { guestLabel } from '../../utils/storedWords';
+import { guestLabel } from '../../utils/guestLabel';
 import { BookingStatus } from './BookingStatus';
 import { confirmCancellation } from './confirmCancellation';
 
@@ -21,7 +21,7 @@ export function CalendarCard({ booking, by, showDay, onMove }) {
   const change = useSetBookingStatus(booking.id);
   const next = nextStep(booking, useNow());
   const { start, end, villaNumber, partySize, resourceName, staffName, note } = booking;
-  const guestName = guestLabel(t, booking.guestName);
+  const guestName = guestLabel(t, { name: booking.guestName, isErased: booking.isGuestErased });
   const details = [
     by !== 'resource' && resourceName,
     t('stays.guestCount', { count: partySize }),

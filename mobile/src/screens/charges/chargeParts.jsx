@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Badge, Inline, Text } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
-import { guestLabel } from '../../utils/storedWords';
+import { guestLabel } from '../../utils/guestLabel';
 
-export const stayTitle = (t, { villaNumber, lastName }) =>
-  `${t('common.villa', { number: villaNumber })} · ${guestLabel(t, lastName)}`;
+export const stayTitle = (t, stay) =>
+  `${t('common.villa', { number: stay.villaNumber })} · ${guestLabel(t, stay)}`;
 
 export function AmountLine({ label, value, variant = 'strong' }) {
   const format = useFormat();

@@ -4,7 +4,7 @@ import { Icon, Inline, Stack, Text } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { colors, radii, spacing } from '../../theme';
 import { givenName } from '../../utils/givenName';
-import { messageText } from '../../utils/storedWords';
+import { messageText } from '../../utils/messageText';
 import { QueuedPhoto, SentPhoto } from './SentPhoto';
 import { UnsentActions, useUnsentStatus } from './Unsent';
 
@@ -14,7 +14,7 @@ const TICKS = {
   read: { icon: 'check-all', color: 'green' },
 };
 
-function Bubble({ isOurs, isRequest, photo, body, children }) {
+function Bubble({ isOurs, isRequest, photo, message, children }) {
   const { t } = useTranslation();
   return (
     <Stack gap="xs" style={[styles.place, isOurs ? styles.right : styles.left]}>
@@ -26,7 +26,7 @@ function Bubble({ isOurs, isRequest, photo, body, children }) {
         )}
         {photo}
         <Text selectable color={isOurs ? 'onNavy' : 'ink'}>
-          {messageText(t, body)}
+          {messageText(t, message)}
         </Text>
       </View>
       {children}
@@ -48,7 +48,7 @@ function Mark({ icon, label, color = 'muted' }) {
 export function SentBubble({ message, badge, isOurs }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { body, photoId, requestId, staffName, sentAt, deliveredAt, readAt } = message;
+  const { photoId, requestId, staffName, sentAt, deliveredAt, readAt } = message;
   const tick = (readAt && 'read') || (deliveredAt && 'delivered') || 'sent';
   const byline = [staffName && givenName(staffName), format.time(sentAt)]
     .filter(Boolean)
@@ -58,7 +58,7 @@ export function SentBubble({ message, badge, isOurs }) {
     <Bubble
       isOurs={isOurs}
       isRequest={Boolean(requestId)}
-      body={body}
+      message={message}
       photo={photoId && <SentPhoto photoId={photoId} />}
     >
       <Inline wrap style={[styles.footnote, isOurs && styles.ourFootnote]}>
@@ -76,7 +76,7 @@ export function UnsentBubble({ entry }) {
     <Bubble
       isOurs
       isRequest={entry.kind === 'request'}
-      body={entry.payload.body}
+      message={entry.payload}
       photo={entry.payload.hasPhoto && <QueuedPhoto entryId={entry.id} />}
     >
       <Inline wrap style={[styles.footnote, styles.ourFootnote]}>

@@ -4,7 +4,7 @@ import { Badge, Card, IconPlate, Inline, Stack, Text } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { usePerson } from '../../stores/session';
 import { spacing } from '../../theme';
-import { messageText } from '../../utils/storedWords';
+import { messageText } from '../../utils/messageText';
 
 function LastMessageTime({ at }) {
   const format = useFormat();
@@ -20,7 +20,7 @@ function LastMessageTime({ at }) {
 export function ThreadCard({ icon, title, at, lastMessage, hint, unread, children, ...props }) {
   const { t } = useTranslation();
   const isOurs = lastMessage?.senderType === usePerson().role;
-  const body = messageText(t, lastMessage?.body);
+  const body = messageText(t, lastMessage);
   const preview = isOurs ? t('messages.list.you', { body }) : (body ?? hint);
 
   return (

@@ -1,20 +1,23 @@
 import { useTranslation } from 'react-i18next';
 import { Badge, Card, Inline, Text } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
+import { messageText } from '../../utils/messageText';
 import { UnsentActions, useUnsentStatus } from '../messages/Unsent';
 import { RequestStatus } from './RequestStatus';
 
 export function GuestRequestCard({ request, onPress }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { status, createdAt, body, kind } = request;
+  const { status, createdAt, kind } = request;
   return (
     <Card onPress={onPress}>
       <Inline spread wrap>
         <RequestStatus status={status} />
         <Text variant="small">{format.relativeTime(createdAt)}</Text>
       </Inline>
-      <Text numberOfLines={onPress && 3}>{body ?? t(`requests.kinds.${kind}`)}</Text>
+      <Text numberOfLines={onPress && 3}>
+        {messageText(t, request) ?? t(`requests.kinds.${kind}`)}
+      </Text>
     </Card>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAdvanceRequest } from '../../api/requests';
 import { Button, Card, Inline, Stack, Text } from '../../components';
-import { messageText } from '../../utils/storedWords';
+import { messageText } from '../../utils/messageText';
 import { SentPhoto } from '../messages/SentPhoto';
 import { WaitingBadge, waitingTone } from '../messages/WaitingBadge';
 import { RequestStatus } from './RequestStatus';
@@ -22,7 +22,7 @@ export function StaffRequestCard({ request, now, onAct, children }) {
       </Inline>
       <Stack gap="xxs">
         <Text variant="strong">{t('inbox.who', { villaNumber, guestName })}</Text>
-        {body && <Text selectable>{messageText(t, body)}</Text>}
+        {body && <Text selectable>{messageText(t, request)}</Text>}
       </Stack>
       {photoId && <SentPhoto photoId={photoId} />}
       {children}

@@ -5,7 +5,7 @@ import { updateStay, useStay } from '../../api/stays';
 import { Button, QueryState, StaffScreen } from '../../components';
 import { FormError, useZodForm } from '../../components/form';
 import { useFormat } from '../../hooks/useFormat';
-import { guestLabel } from '../../utils/storedWords';
+import { guestLabel } from '../../utils/guestLabel';
 import { useSaveAndLeave } from '../signIn/useSaveAndLeave';
 import { showStayError } from './showStayError';
 import { LastNameField, ReferenceField, WhenAndWhereFields } from './StayFields';
@@ -33,7 +33,7 @@ export function EditStayScreen() {
   const { t } = useTranslation();
   const query = useStay(useLocalSearchParams().id);
   return (
-    <StaffScreen title={t('stays.form.editStay')} subtitle={guestLabel(t, query.data?.lastName)}>
+    <StaffScreen title={t('stays.form.editStay')} subtitle={guestLabel(t, query.data)}>
       <QueryState query={query}>{(stay) => <EditStayForm stay={stay} />}</QueryState>
     </StaffScreen>
   );

@@ -7,7 +7,7 @@ import { addGuest, removeGuest, updateGuest, useStay } from '../../api/stays';
 import { Button, goBack, Notice, QueryState, StaffScreen } from '../../components';
 import { FormError, ToggleField, useZodForm } from '../../components/form';
 import { newId } from '../../services/ids';
-import { guestLabel } from '../../utils/storedWords';
+import { guestLabel } from '../../utils/guestLabel';
 import { ContactFields } from '../signIn/ContactFields';
 import { useSaveAndLeave } from '../signIn/useSaveAndLeave';
 import { ActionButton } from './ActionButton';
@@ -91,7 +91,7 @@ export function GuestScreen() {
 
   return (
     <StaffScreen
-      title={guestLabel(t, guest?.name) ?? t(guestId ? 'stays.stay.guests' : 'stays.stay.addGuest')}
+      title={guestLabel(t, guest) ?? t(guestId ? 'stays.stay.guests' : 'stays.stay.addGuest')}
       subtitle={query.data && t('common.villa', { number: query.data.villaNumber })}
     >
       <QueryState query={query}>

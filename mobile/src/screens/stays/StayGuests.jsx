@@ -6,7 +6,7 @@ import { Button, Icon, RowGroup, SectionHeading, Stack, Text, Touchable } from '
 import { NeedsSummary } from '../../components/dietary/NeedsSummary';
 import { usePerson } from '../../stores/session';
 import { colors, radii, sizes, spacing } from '../../theme';
-import { guestLabel } from '../../utils/storedWords';
+import { guestLabel } from '../../utils/guestLabel';
 import { BadgedRow } from '../dietary/BadgedRow';
 
 /** An admin from another department reads these, but can't change them. */
@@ -40,7 +40,7 @@ function StayGuest({ stay, guest }) {
   return (
     <Stack gap="sm">
       <BadgedRow
-        title={guestLabel(t, guest.name)}
+        title={guestLabel(t, guest)}
         onPress={() => router.push(`/staff/desk/${stay.id}/guest?guestId=${guest.id}`)}
       >
         {facts.map((fact) => (

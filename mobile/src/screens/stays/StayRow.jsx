@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Card, Inline, Stack, Text } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { spacing } from '../../theme';
-import { guestLabel } from '../../utils/storedWords';
+import { guestLabel } from '../../utils/guestLabel';
 import { StandingBadge } from './StandingBadge';
 import { datesOf } from './stayViews';
 
@@ -20,7 +20,7 @@ export function StayRow({ stay }) {
           <Text variant="eyebrow">{villa}</Text>
           <StandingBadge stay={stay} />
         </Inline>
-        <Text variant="heading">{guestLabel(t, stay.guests[0]?.name ?? stay.lastName)}</Text>
+        <Text variant="heading">{guestLabel(t, stay.guests[0] ?? stay)}</Text>
         <Text variant="small">
           {datesOf(stay, format)} · {t('stays.guestCount', { count: stay.guests.length })}
         </Text>

@@ -3,7 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { updateStay, useStay } from '../../api/stays';
 import { QueryState, Row, RowGroup, StaffScreen } from '../../components';
-import { guestLabel } from '../../utils/storedWords';
+import { guestLabel } from '../../utils/guestLabel';
 import { ActionButton } from './ActionButton';
 import { EraseGuests } from './EraseGuests';
 import { StayDevices } from './StayDevices';
@@ -56,7 +56,7 @@ export function StayScreen() {
 
   return (
     <StaffScreen
-      title={guestLabel(t, query.data?.lastName) ?? t('stays.stay.title')}
+      title={guestLabel(t, query.data) ?? t('stays.stay.title')}
       subtitle={query.data?.reference}
       onRefresh={query.refetch}
     >
