@@ -7,6 +7,7 @@ import { ORDER_STATUSES } from './status.js';
 export const MOST_LINES = 50;
 export const MOST_QTY = 20;
 export const LONGEST_LINE_NOTE = 500;
+export const VOID_CODES = ['soldOut', 'guestAsked', 'allergy'];
 const LONGEST_VOID_REASON = 200;
 const LONGEST_NEED = 100;
 const MOST_ACCEPTED_CONFLICTS = 5000;
@@ -68,6 +69,15 @@ export const acknowledgeSchema = byId.extend({ version: text(100) });
 export const voidReasonSchema = z.object({ reason: text(LONGEST_VOID_REASON) });
 
 /** Without `lineId`, the whole ticket. */
-export const voidSchema = byId.extend({ ...voidReasonSchema.shape, lineId: id.optional() });
+export const voidSchema = byId
+  .extend({
+    reason: voidReasonSchema.shape.reason.optional(),
+    reasonCode: z.enum(VOID_CODES).optional(),
+    lineId: id.optional(),
+  })
+  .refine(({ reason, reasonCode }) => reason || reasonCode, {
+    path: ['reason'],
+    message: 'Give a reason',
+  });
 
 export const tagSchema = z.object({ tagCode: z.string() });

@@ -2,7 +2,7 @@ import { readFile, stat } from 'node:fs/promises';
 
 import { Argument, Option } from 'commander';
 
-import { groupBy } from '../controllers/groupBy.js';
+import { groupBy } from '../models/groupBy.js';
 import { IMPORT_KINDS, importFile } from '../controllers/imports.js';
 import { inWords } from '../imports/wording.js';
 import { LARGEST_FILE_BYTES } from '../middleware/upload.js';

@@ -34,3 +34,10 @@ export const index = (db, table, ...columns) =>
     .createIndex([table, ...columns].join('_'))
     .on(table)
     .columns(columns);
+
+/** Call it after inserting rows with their own keys, which PostgreSQL's counter does not notice. */
+export async function continueNumbering(db, table, key) {
+  if (!isPostgres(db)) return;
+  await sql`select setval(pg_get_serial_sequence(quote_ident(${table}), ${key}),
+    max(${sql.ref(key)})) from ${sql.table(table)}`.execute(db);
+}

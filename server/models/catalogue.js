@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { LIVE_STATUSES } from '@concierge/rules/guests/stay';
 
 import { batchesOf, executeAmong } from './batches.js';
-import { selectOpenTickets } from './orders/tickets.js';
+import { selectOpenTickets } from './orders/orders.js';
 
 export const allRows = (db, table) => db.selectFrom(table).selectAll().execute();
 

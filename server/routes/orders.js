@@ -22,20 +22,13 @@ import {
 } from '../controllers/orders/guestOrders.js';
 import { placeOrder } from '../controllers/orders/place.js';
 import { acknowledgeAlert, advanceTicket, voidTicket } from '../controllers/orders/tickets.js';
-import { sendEncoded } from '../middleware/replies.js';
 import { guests, staff } from './roles.js';
 
 export const routes = [
   { route: 'GET /spots/:tagCode', allow: guests, input: tagSchema, run: lookUpSpot },
 
   { route: 'POST /orders', allow: guests, input: orderSchema, run: placeOrder },
-  {
-    route: 'GET /orders',
-    allow: guests,
-    input: ordersQuerySchema,
-    run: listOrders,
-    send: sendEncoded,
-  },
+  { route: 'GET /orders', allow: guests, input: ordersQuerySchema, run: listOrders },
   { route: 'GET /orders/:id', allow: guests, input: byId, run: showOrder },
   { route: 'POST /orders/:id/cancel', allow: guests, input: cancelSchema, run: cancelOrder },
   { route: 'PATCH /orders/:id/destination', allow: guests, input: moveSchema, run: moveOrder },

@@ -16,6 +16,10 @@ const nothingPrivate = (data) => (Object.keys(data).length === 0 ? [['/resort']]
 /** For each event, where its data can be fetched: [path, what the reply must mention]. Any one will do. */
 const SOURCES = {
   'order.status': ({ id }) => [[`/orders/${id}`], [`/staff/orders/${id}`]],
+  'charge.new': ({ id, reservationId }) => [
+    ['/charges', id],
+    [`/staff/reservations/${reservationId}/charges`, id],
+  ],
   'message.new': thread,
   'message.status': thread,
   'thread.settled': thread,

@@ -28,6 +28,9 @@ async function requireGuest({ db, actor, now, resort }, guestId) {
 export const forGuest = (useCase) => async (ctx, input) =>
   useCase({ ...ctx, guest: await requireGuest(ctx, input?.guestId) }, input);
 
+/** Who to record on a change: null when a guest made it, or nobody did. */
+export const staffIdOf = ({ actor }) => (actor?.type === 'staff' ? actor.id : null);
+
 /** Someone whose record the actor may keep: anyone for staff, their own party for a guest. */
 export async function requirePerson({ db, actor }, id) {
   const person = found(await findPerson(db, { id }));

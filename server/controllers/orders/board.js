@@ -9,6 +9,7 @@ import { lineFlags } from './acceptance.js';
 import { villaDestination } from './destination.js';
 import { dietaryAlert } from './dietaryCard.js';
 import { withDishes } from './priceLines.js';
+import { toPlaceReply, toReply } from './reply.js';
 import { departmentsFollowing } from './revise.js';
 
 /** A ticket's row, with the party and the dishes as they are now. */
@@ -19,9 +20,9 @@ export function describeTicket(row, menu, party) {
   return { ticket, lines, dishes, party, ...row };
 }
 
-// Spreads come last: V8 adds keys after one several times more slowly.
 export function toCard(row) {
-  const { ticket, order, lines, dishes, party, dietarySeen } = row;
+  const { ticket, dishes, party, dietarySeen } = row;
+  const order = toReply(row.order);
   const flags = new Map(dishes.map((dish) => [dish.id, lineFlags(party, dish, dietarySeen)]));
   return {
     orderId: order.id,
@@ -29,14 +30,16 @@ export function toCard(row) {
     orderVersion: order.version,
     department: row.department,
     createdAt: order.createdAt,
+    deliverAt: order.deliverAt,
     // The desk may have moved the stay to another villa since.
-    destination: order.spotId ? order.destination : villaDestination(row.villaNumber),
+    destination: order.spotId ? order.destination : toPlaceReply(villaDestination(row.villaNumber)),
     movedAt: order.movedAt,
     movedFrom: order.movedFrom,
+    formerDestination: order.formerDestination,
     guest: { id: order.guestId, name: row.guestName, villaNumber: row.villaNumber },
     party,
     dietaryAlert: isOpen(ticket) ? dietaryAlert(party, dishes, dietarySeen) : null,
-    lines: lines.map((line) => ({ flags: flags.get(line.id) ?? [], ...line })),
+    lines: linesOf(order, ticket).map((line) => ({ flags: flags.get(line.id) ?? [], ...line })),
     ...ticket,
   };
 }
@@ -61,5 +64,5 @@ export async function showOrderToStaff(ctx, { id }) {
   const order = found(await findOrder(ctx.db, id));
   const departments = departmentsFollowing(await currentMenu(ctx), order);
   if (!departments.includes(ctx.actor.department)) throw forbidden();
-  return order;
+  return toReply(order);
 }

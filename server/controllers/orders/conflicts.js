@@ -7,7 +7,8 @@ import { currentMenu } from '../menu.js';
 import { transaction } from '../transaction.js';
 import { requireAccepted, seenAtAcceptance, unansweredConflicts } from './acceptance.js';
 import { describeTicket } from './board.js';
-import { showOrder } from './guestOrders.js';
+import { findOwnOrder } from './guestOrders.js';
+import { toReply } from './reply.js';
 import { reviseOrder } from './revise.js';
 
 async function loadOpenTickets(ctx, order) {
@@ -19,15 +20,15 @@ async function loadOpenTickets(ctx, order) {
 }
 
 export async function listConflicts(ctx, input) {
-  const order = await showOrder(ctx, input);
+  const order = await findOwnOrder(ctx, input);
   return { conflicts: unansweredConflicts(await loadOpenTickets(ctx, order)) };
 }
 
 export const acceptConflicts = transaction(async (tx, input) => {
-  const order = await showOrder(tx, input);
+  const order = await findOwnOrder(tx, input);
   const tickets = await loadOpenTickets(tx, order);
   const conflicts = unansweredConflicts(tickets);
-  if (conflicts.length === 0) return order;
+  if (conflicts.length === 0) return toReply(order);
 
   requireAccepted(conflicts, input.acceptedConflicts);
   for (const { id, party, dishes, dietarySeen } of tickets) {
@@ -35,6 +36,5 @@ export const acceptConflicts = transaction(async (tx, input) => {
       dietarySeen: seenAtAcceptance(party, dishes, dietarySeen),
     });
   }
-  // Nothing in the order changes, but its new version brings the answer to the boards.
-  return reviseOrder(tx, tickets[0], {});
+  return reviseOrder(tx, order, { kind: 'dietary' });
 });

@@ -1,5 +1,4 @@
 import { tidyCode } from '@concierge/rules/codes';
-import { villaLabel } from '@concierge/rules/orders/words';
 
 import {
   findActiveSpot,
@@ -21,15 +20,11 @@ export async function lookUpSpot({ db }, { tagCode }) {
   return spot;
 }
 
-export const villaDestination = (number) => ({
-  type: 'villa',
-  label: villaLabel(number),
-  area: null,
-});
+export const villaDestination = (villaNumber) => ({ type: 'villa', villaNumber });
 
 /** The desk can move a stay, so its villa is looked up afresh. */
-export async function ownVilla({ db, actor }) {
-  const { number } = await findVillaOfStay(db, { reservationId: actor.stay.id });
+export async function ownVilla({ db, guest }) {
+  const { number } = await findVillaOfStay(db, { reservationId: guest.stay.id });
   return villaDestination(number);
 }
 
@@ -37,14 +32,10 @@ export async function ownVilla({ db, actor }) {
 export async function resolveDestination(tx, { destinationType, spotId }) {
   if (destinationType === 'villa') {
     await requireVillaHeld(tx);
-    return { destinationType, spotId: null, destination: await ownVilla(tx) };
+    return { spotId: null, destination: await ownVilla(tx) };
   }
 
   const spot = await findActiveSpot(tx.db, { id: spotId });
   if (!spot) throw tagNotRecognised(422);
-  return {
-    destinationType,
-    spotId,
-    destination: { type: 'spot', label: spot.label, area: spot.area },
-  };
+  return { spotId, destination: { type: 'spot', label: spot.label, area: spot.area } };
 }

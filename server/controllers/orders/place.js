@@ -5,16 +5,17 @@ import { linesOf } from '@concierge/rules/orders/status';
 import { resortTimeOfDay, toInstant } from '@concierge/rules/resortTime';
 
 import { findParty } from '../../models/guests/parties.js';
-import { findLastSequence, findOrder, insertOrder } from '../../models/orders/orders.js';
+import { findLastNumber, findOrder, insertOrder } from '../../models/orders/orders.js';
 import { insertTicket } from '../../models/orders/tickets.js';
 import { Refusal } from '../../refusal.js';
-import { enterInLedger } from '../charges/ledger.js';
+import { forGuest, staffIdOf } from '../guests/forGuest.js';
 import { currentMenu } from '../menu.js';
 import { Created, once } from '../transaction.js';
 import { requireConflictsAccepted, seenAtPlacement } from './acceptance.js';
 import { resolveDestination } from './destination.js';
 import { priceLines, withDishes } from './priceLines.js';
-import { announceOrder } from './revise.js';
+import { toReply } from './reply.js';
+import { announceOrder, enterLines } from './revise.js';
 
 export const PLACING = 'order.place';
 
@@ -22,8 +23,8 @@ export const PLACING = 'order.place';
 const HIGHEST_NUMBER = 999;
 
 async function nextNumber(db) {
-  const { sequence } = await findLastSequence(db);
-  return ((sequence ?? 0) % HIGHEST_NUMBER) + 1;
+  const last = await findLastNumber(db);
+  return ((last?.number ?? 0) % HIGHEST_NUMBER) + 1;
 }
 
 function requireExpectedTotal(totalIdr, expectedTotalIdr) {
@@ -35,7 +36,6 @@ function requireExpectedTotal(totalIdr, expectedTotalIdr) {
 async function draftOrder(tx, menu, input) {
   const id = randomUUID();
   const now = tx.now();
-  const createdAt = toInstant(now);
   const timeOfDay = resortTimeOfDay(now, tx.resort.utcOffset);
   const lines = priceLines(menu, { orderId: id, lines: input.lines, timeOfDay });
   const outletIds = [...new Set(lines.map(({ outletId }) => outletId))];
@@ -44,15 +44,18 @@ async function draftOrder(tx, menu, input) {
     number: await nextNumber(tx.db),
     version: 1,
     clientId: input.clientId,
-    guestId: tx.actor.id,
+    guestId: tx.guest.id,
+    reservationId: tx.guest.stay.id,
     status: 'placed',
     totalIdr: totalOf(lines),
-    createdAt,
-    times: { placed: createdAt },
+    deliverAt: null,
+    times: { placed: toInstant(now) },
+    placedBy: staffIdOf(tx),
+    cancelledBy: null,
+    cancelReason: null,
     ...(await resolveDestination(tx, input)),
     movedAt: null,
     movedFrom: null,
-    outletIds,
     tickets: outletIds.map((outletId) => ({
       id: randomUUID(),
       outletId,
@@ -63,32 +66,30 @@ async function draftOrder(tx, menu, input) {
   };
 }
 
+export const reloadOrder = async ({ db }, id) => toReply(await findOrder(db, id));
+
 export const placeOrder = once(PLACING, {
-  async work(tx, input) {
-    const reservationId = tx.actor.stay.id;
+  work: forGuest(async (tx, input) => {
     const menu = await currentMenu(tx);
     const order = await draftOrder(tx, menu, input);
-    const party = await findParty(tx.db, { reservationId });
+    const party = await findParty(tx.db, order);
     requireExpectedTotal(order.totalIdr, input.expectedTotalIdr);
     requireConflictsAccepted(party, withDishes(menu, order.lines), input.acceptedConflicts ?? []);
 
-    await insertOrder(tx.db, {
-      id: order.id,
-      guestId: order.guestId,
-      reservationId,
-      record: order,
-    });
-    for (const ticket of order.tickets) {
+    await insertOrder(tx.db, order);
+    for (const [position, ticket] of order.tickets.entries()) {
       await insertTicket(tx.db, {
-        ...ticket,
         orderId: order.id,
+        position,
         isOpen: true,
+        placedAt: order.times.placed,
+        placedBy: order.placedBy,
         dietarySeen: seenAtPlacement(party, withDishes(menu, linesOf(order, ticket))),
+        ...ticket,
       });
     }
-    await enterInLedger(tx, { kind: 'order', order, reservationId, lines: order.lines });
-    announceOrder(tx, menu, order);
-    return new Created(order);
-  },
-  reload: (tx, id) => findOrder(tx.db, id),
+    await enterLines(tx, order, { kind: 'order', lines: order.lines });
+    return new Created(announceOrder(tx, menu, order));
+  }),
+  reload: reloadOrder,
 });

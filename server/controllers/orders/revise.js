@@ -1,43 +1,85 @@
-import { isOpen, liveLines, settleOrder } from '@concierge/rules/orders/status';
+import { totalOf } from '@concierge/rules/menu/pricing';
+import { liveLines, settleOrder } from '@concierge/rules/orders/status';
 import { toInstant } from '@concierge/rules/resortTime';
 
+import { groupBy } from '../../models/groupBy.js';
 import { updateOrder } from '../../models/orders/orders.js';
-import { closeTicket } from '../../models/orders/tickets.js';
+import { recordStep } from '../../models/orders/tickets.js';
 import { to } from '../audiences.js';
 import { enterInLedger } from '../charges/ledger.js';
+import { staffIdOf } from '../guests/forGuest.js';
 import { currentMenu } from '../menu.js';
+import { toReply } from './reply.js';
 
 /** Front of house watches every order. */
-export const departmentsFollowing = (menu, order) => [
-  ...new Set(['front', ...order.outletIds.map((id) => menu.outlets.get(id).department)]),
+export const departmentsFollowing = (menu, { tickets }) => [
+  ...new Set(['front', ...tickets.map(({ outletId }) => menu.outlets.get(outletId).department)]),
 ];
 
-export const announceOrder = (tx, menu, order) =>
-  tx.announce('order.status', order, [
-    to.guest(order.guestId),
-    ...departmentsFollowing(menu, order).map(to.department),
-  ]);
+/** Returns the reply that it announced. */
+export function announceOrder(tx, menu, order) {
+  const reply = toReply(order);
+  const departments = departmentsFollowing(menu, order).map(to.department);
+  tx.announce('order.status', reply, [to.guest(order.guestId), ...departments]);
+  return reply;
+}
+
+const listDishes = (lines) => lines.map(({ qty, name }) => `${qty} × ${name}`).join(', ');
+
+export const enterLines = (tx, order, { kind, reason, lines }) =>
+  enterInLedger(tx, {
+    kind,
+    reason,
+    reservationId: order.reservationId,
+    guestId: order.guestId,
+    orderId: order.id,
+    orderNumber: order.number,
+    description: listDishes(lines),
+    parts: [...groupBy(lines, 'outletId')].map(([outletId, sold]) => ({
+      outletId,
+      description: listDishes(sold),
+      amountIdr: totalOf(sold),
+    })),
+  });
+
+/** What each kind of change sets on the order. */
+const CHANGES = {
+  step: ({ tickets }, { ticketId, status }) => ({
+    tickets: tickets.map((ticket) => (ticket.id === ticketId ? { ...ticket, status } : ticket)),
+  }),
+  void: ({ lines }, { lineIds, reason }, { at, staffId }) => ({
+    lines: lines.map((line) =>
+      lineIds.includes(line.id)
+        ? { ...line, voidReason: reason, voidedAt: at, voidedBy: staffId }
+        : line,
+    ),
+  }),
+  cancellation: ({ tickets }, { reason }) => ({
+    tickets: tickets.map((ticket) => ({ ...ticket, status: 'cancelled' })),
+    cancelReason: reason,
+  }),
+  move: (order, { place, from }, { at }) => ({ ...place, movedAt: at, movedFrom: from }),
+  // Nothing in the order changes, but its new version brings a ticket's `seen` to every board.
+  dietary: () => ({}),
+};
 
 /**
- * The one way that a placed order changes. Its status, total, ledger, board and event all follow
- * from `changes`, so they can't disagree. Returns the new version.
+ * The one way that a placed order changes. Its status, total, times, ledger and event all follow
+ * from `change`, whose `kind` is one of `CHANGES`, so they can't disagree. Returns the new reply.
  */
-export async function reviseOrder(tx, { order, reservationId }, changes) {
-  const revised = settleOrder({ ...order, ...changes }, toInstant(tx.now()));
-  await updateOrder(tx.db, { id: order.id, record: revised });
+export async function reviseOrder(tx, order, change) {
+  const step = { at: toInstant(tx.now()), staffId: staffIdOf(tx) };
+  const revised = settleOrder({ ...order, ...CHANGES[change.kind](order, change, step) }, step.at);
+  if (revised.status === 'cancelled') revised.cancelledBy = step.staffId;
+  await updateOrder(tx.db, revised);
 
   for (const [index, ticket] of revised.tickets.entries()) {
-    if (isOpen(order.tickets[index]) && !isOpen(ticket)) await closeTicket(tx.db, ticket);
+    if (ticket.status !== order.tickets[index].status) await recordStep(tx.db, ticket, step);
   }
 
   const stillLive = new Set(liveLines(revised).map(({ id }) => id));
-  await enterInLedger(tx, {
-    kind: tx.actor.type === 'guest' ? 'cancellation' : 'void',
-    order,
-    reservationId,
-    lines: liveLines(order).filter(({ id }) => !stillLive.has(id)),
-  });
+  const lines = liveLines(order).filter(({ id }) => !stillLive.has(id));
+  await enterLines(tx, order, { kind: change.kind, reason: change.reason, lines });
 
-  announceOrder(tx, await currentMenu(tx), revised);
-  return revised;
+  return announceOrder(tx, await currentMenu(tx), revised);
 }

@@ -18,28 +18,26 @@ async function loadOwnTicket(tx, id) {
 
 /**
  * A change to a ticket by its outlet's department, answered with its card. `decide` returns the
- * order's changes, or null when it is already as asked, so that a second tap is harmless.
+ * order's change, or null when it is already as asked, so that a second tap is harmless.
  */
 const changeTicket = (decide) =>
   transaction(async (tx, input) => {
     const loaded = await loadOwnTicket(tx, input.id);
-    const changes = await decide(loaded, input, tx);
-    if (!changes) return toCard(loaded);
-    await reviseOrder(tx, loaded, changes);
+    const change = await decide(loaded, input, tx);
+    if (!change) return toCard(loaded);
+    await reviseOrder(tx, loaded.order, change);
     return toCard(await loadOwnTicket(tx, input.id));
   });
 
 const notAtThatStep = ({ status }) =>
   wrongStatus(`This ticket is ${status.replaceAll('_', ' ')} now`);
 
-export const advanceTicket = changeTicket(
-  ({ ticket, order, party, dishes, dietarySeen }, { status }) => {
-    if (status === ticket.status) return null;
-    if (status !== nextStatus(ticket)) throw notAtThatStep(ticket);
-    requireNoAlert(party, dishes, dietarySeen);
-    return { tickets: order.tickets.map((each) => (each === ticket ? { ...each, status } : each)) };
-  },
-);
+export const advanceTicket = changeTicket(({ ticket, party, dishes, dietarySeen }, { status }) => {
+  if (status === ticket.status) return null;
+  if (status !== nextStatus(ticket)) throw notAtThatStep(ticket);
+  requireNoAlert(party, dishes, dietarySeen);
+  return { kind: 'step', ticketId: ticket.id, status };
+});
 
 export const acknowledgeAlert = changeTicket(async (loaded, { version }, tx) => {
   if (!toCard(loaded).dietaryAlert) return null;
@@ -47,17 +45,16 @@ export const acknowledgeAlert = changeTicket(async (loaded, { version }, tx) => 
   await updateRow(tx.db, 'tickets', id, {
     dietarySeen: seenAtAcknowledgement(party, dishes, dietarySeen, version),
   });
-  // Nothing in the order changes, but its new version clears the alert on the other boards.
-  return {};
+  return { kind: 'dietary' };
 });
 
-export const voidTicket = changeTicket(({ ticket, order, lines }, { lineId, reason }) => {
+export const voidTicket = changeTicket(({ ticket, lines }, { lineId, reason, reasonCode }) => {
   const voiding = unvoided(lineId ? [found(lines.find(({ id }) => id === lineId))] : lines);
   if (voiding.length === 0) return null;
   if (!isOpen(ticket)) throw notAtThatStep(ticket);
   return {
-    lines: order.lines.map((line) =>
-      voiding.includes(line) ? { ...line, voidReason: reason } : line,
-    ),
+    kind: 'void',
+    lineIds: voiding.map(({ id }) => id),
+    reason: reasonCode ? { code: reasonCode } : { text: reason },
   };
 });

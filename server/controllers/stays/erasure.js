@@ -1,5 +1,6 @@
 import { hasDeparted } from '@concierge/rules/guests/person';
 
+import { eraseReasons } from '../../models/charges/ledger.js';
 import { openOrdersOfStay } from '../../models/orders/orders.js';
 import { findRow } from '../../models/rows.js';
 import {
@@ -31,6 +32,7 @@ export const eraseGuests = transaction(async (tx, { id }) => {
   const guestIds = (await guestsEverOn(tx.db, id)).map((guest) => guest.id);
   for (const guestId of guestIds) await endSessions(tx, { guestId });
   await eraseOrderDetails(tx, { guestIds });
+  await eraseReasons(tx.db, id);
   await deleteWordsAndPhotos(tx.db, guestIds);
   await blankParty(tx.db, id);
   await deleteEventsAbout(tx.db, [id, ...guestIds]);

@@ -16,7 +16,7 @@ import {
 } from '../../models/guests/stays.js';
 import { findDevices } from '../../models/signIn/sessions.js';
 import { found } from '../../refusal.js';
-import { groupBy } from '../groupBy.js';
+import { groupBy } from '../../models/groupBy.js';
 import { presentGuest } from '../guests/guestRecord.js';
 import { claimsOn } from '../guests/villaHolder.js';
 import { endSessions } from '../signIn/sessions.js';

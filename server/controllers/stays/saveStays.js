@@ -9,7 +9,7 @@ import { found } from '../../refusal.js';
 import { ALL_STAFF, recheckSockets, to } from '../audiences.js';
 import { releaseUncoveredBookings } from '../bookings/bookingChanges.js';
 import { addNeeds } from '../dietary/needs.js';
-import { groupBy } from '../groupBy.js';
+import { groupBy } from '../../models/groupBy.js';
 import { endSessions } from '../signIn/sessions.js';
 import { transaction } from '../transaction.js';
 import { handOverVillas } from '../villas/handOver.js';

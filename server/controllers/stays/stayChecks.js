@@ -5,7 +5,7 @@ import { resortDate } from '@concierge/rules/resortTime';
 import { findTakenGuestIds } from '../../models/guests/guests.js';
 import { findLiveStays, findStaysBy, findVillas } from '../../models/guests/stays.js';
 import { Refusal } from '../../refusal.js';
-import { groupBy } from '../groupBy.js';
+import { groupBy } from '../../models/groupBy.js';
 
 const takesNewNights = ({ before, after }) =>
   isLive(after) &&

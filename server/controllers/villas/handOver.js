@@ -1,6 +1,6 @@
 import { findClaims, findHolds, recordHold } from '../../models/guests/villaHolds.js';
 import { to } from '../audiences.js';
-import { groupBy } from '../groupBy.js';
+import { groupBy } from '../../models/groupBy.js';
 import { claimDates, holderAmong, stayHolding } from '../guests/villaHolder.js';
 import { transaction } from '../transaction.js';
 import { resetVilla } from './roomChanges.js';

@@ -10,7 +10,7 @@ import {
 } from '@concierge/rules/dietary/needs';
 import { optionsOf } from '@concierge/rules/menu/pricing';
 
-import { groupBy } from '../../controllers/groupBy.js';
+import { groupBy } from '../../models/groupBy.js';
 import { eachKindOfNut } from '../cells/foodWords.js';
 import { allergensIn, isAllergenTag, readList } from './lists.js';
 import { readDishWords, readRemark } from './remarks.js';

@@ -1,4 +1,4 @@
-import { groupBy } from '../../controllers/groupBy.js';
+import { groupBy } from '../../models/groupBy.js';
 import { nameKey } from '../cells/text.js';
 
 const keyOf = (...names) => names.map((name) => nameKey(name ?? '')).join('\n');

@@ -1,7 +1,7 @@
 import { hasDeparted } from '@concierge/rules/guests/person';
 import { isLive } from '@concierge/rules/guests/stay';
 
-import { groupBy } from '../../controllers/groupBy.js';
+import { groupBy } from '../../models/groupBy.js';
 import { matchesLastName } from '../../controllers/signIn/lastNames.js';
 import { personKey } from '../cells/people.js';
 

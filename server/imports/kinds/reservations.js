@@ -3,7 +3,7 @@ import { resortDate } from '@concierge/rules/resortTime';
 import { newStaySchema, stayChangesSchema } from '@concierge/rules/stays/forms';
 
 import { setNeeds } from '../../controllers/dietary/needs.js';
-import { groupBy } from '../../controllers/groupBy.js';
+import { groupBy } from '../../models/groupBy.js';
 import { saveStays } from '../../controllers/stays/saveStays.js';
 import { batchesOf, mapInBatches } from '../../models/batches.js';
 import { allRows } from '../../models/catalogue.js';

@@ -12,9 +12,10 @@ export const findActiveSpot = preparedOne((db, { id }) =>
   selectActiveSpots(db).where('id', '=', id),
 );
 
-export const findActiveSpotByTag = preparedOne((db, { upperCaseCode }) =>
-  selectActiveSpots(db).where(sql`upper("tagCode")`, '=', upperCaseCode),
-);
+export const findActiveSpotByTag = (db, { upperCaseCode }) =>
+  selectActiveSpots(db)
+    .where(sql`upper("tagCode")`, '=', upperCaseCode)
+    .executeTakeFirst();
 
 export const findVillaOfStay = preparedOne((db, { reservationId }) =>
   db

@@ -1,64 +1,106 @@
+/**
+ * An order, as the server holds it. `toReply` in controllers/orders/reply.js makes the API's.
+ *
+ *   {id, number, version, clientId, guestId, reservationId, status, totalIdr, deliverAt,
+ *    spotId, destination, movedAt, movedFrom, times: {[status]: instant},
+ *    placedBy, cancelledBy, cancelReason, tickets: [{id, outletId, outletName, status}], lines}
+ *
+ * - A line is `{id, orderId, itemId, outletId, name, qty, unitPriceIdr, modifiers, note,
+ *   forGuestId, voidReason}`, with the names and prices of the moment. Voiding adds `voidedAt`
+ *   and `voidedBy`.
+ * - `destination` and `movedFrom` are `{type: 'villa', villaNumber}` or `{type: 'spot', label, area}`.
+ * - A reason is `{code, params?}`, or `{text}` as it was typed.
+ * - Each `…By` is a staff member's id, or null when the guest acted or nobody did.
+ */
 import { sql } from 'kysely';
 
 import { prepared, preparedInsert, preparedOne } from '../database/prepared.js';
-import { selectOpenTickets } from './tickets.js';
+import { groupBy } from '../groupBy.js';
+import { updateRow } from '../rows.js';
+import { TIME_COLUMNS, timeColumnsOf, timesIn } from './steps.js';
 
 export const ORDERS_PER_PAGE = 20;
 
-const parseRecords = (rows) => rows.map(({ record }) => JSON.parse(record));
+const FIXED = ['id', 'number', 'clientId', 'guestId', 'reservationId', 'placedBy'];
+const CHANGING = [
+  ...['version', 'status', 'totalIdr', 'deliverAt', 'lines', 'cancelledBy', 'cancelReason'],
+  ...['spotId', 'destination', 'movedAt', 'movedFrom'],
+];
+const FIELDS = [...FIXED, ...CHANGING];
 
-/** Takes the order itself as `record`. */
-export const insertOrder = preparedInsert('orders', ['id', 'guestId', 'reservationId', 'record']);
+const pick = (row, columns) => Object.fromEntries(columns.map((column) => [column, row[column]]));
 
-export const updateOrder = prepared((db, { id, record }) =>
-  db.updateTable('orders').set({ record }).where('id', '=', id),
-);
+const insertRow = preparedInsert('orders', [...FIELDS, ...TIME_COLUMNS]);
 
-const selectOrder = preparedOne((db, { id }) =>
-  db.selectFrom('orders').select('record').where('id', '=', id),
-);
+export const insertOrder = (db, order) =>
+  insertRow(db, { ...timeColumnsOf(order.times), ...order });
 
-export async function findOrder(db, id) {
-  const row = await selectOrder(db, { id });
-  return row && JSON.parse(row.record);
+export const updateOrder = (db, order) =>
+  updateRow(db, 'orders', order.id, { ...pick(order, CHANGING), ...timeColumnsOf(order.times) });
+
+/** Adds to a query on `orders` what `toOrder` needs: a row for each ticket, all read at one moment. */
+export const withWholeOrder = (query) =>
+  query
+    .innerJoin('tickets as each', 'each.orderId', 'orders.id')
+    .select([...FIELDS, ...TIME_COLUMNS].map((column) => `orders.${column}`))
+    .select(['each.id as ticketId', 'each.status as ticketStatus'])
+    .select(['each.outletId', 'each.outletName', 'each.position']);
+
+export function toOrder(rows) {
+  const order = pick(rows[0], FIELDS);
+  order.times = timesIn(rows[0]);
+  order.tickets = rows
+    .toSorted((a, b) => a.position - b.position)
+    .map(({ ticketId, outletId, outletName, ticketStatus }) => ({
+      id: ticketId,
+      outletId,
+      outletName,
+      status: ticketStatus,
+    }));
+  return order;
 }
 
-/** `{sequence}`: how many orders there have been, or null before the first. */
-export const findLastSequence = preparedOne((db) =>
-  db.selectFrom('orders').select(({ fn }) => fn.max('sequence').as('sequence')),
+const toOrders = (rows) => [...groupBy(rows, 'id').values()].map(toOrder);
+
+const selectOrders = (db) => withWholeOrder(db.selectFrom('orders'));
+
+export const findOrder = async (db, id) =>
+  toOrders(await selectOrders(db).where('orders.id', '=', id).execute())[0];
+
+/** `{number}`, or undefined before the first order. */
+export const findLastNumber = preparedOne((db) =>
+  db.selectFrom('orders').select('number').orderBy('sequence', 'desc').limit(sql.lit(1)),
 );
 
-// The row past the page shows that there is another.
-const selectPage = (db, guestId) =>
-  db
-    .selectFrom('orders')
-    .select('record')
+function selectPage(db, guestId, before) {
+  const sequences = db.selectFrom('orders').select('sequence');
+  const page = sequences
     .where('guestId', '=', guestId)
+    .$if(Boolean(before), (all) => all.where('sequence', '<', sequences.where('id', '=', before)))
     .orderBy('sequence', 'desc')
     .limit(sql.lit(ORDERS_PER_PAGE + 1));
+  return selectOrders(db).where('sequence', 'in', page).orderBy('sequence', 'desc');
+}
 
-/** Rows whose `record` is still JSON text. */
-export const newestOrderRows = prepared((db, { guestId }) => selectPage(db, guestId));
+const selectNewest = prepared((db, { guestId }) => selectPage(db, guestId));
 
-export const earlierOrderRows = prepared((db, { guestId, before }) =>
-  selectPage(db, guestId).where(
-    'sequence',
-    '<',
-    db.selectFrom('orders').select('sequence').where('id', '=', before),
-  ),
-);
-
-export const ordersOfGuests = async (db, guestIds) =>
-  parseRecords(
-    await db.selectFrom('orders').select('record').where('guestId', 'in', guestIds).execute(),
+/** Newest first. The order past the page shows that there is another. */
+export const pageOfOrders = async (db, { guestId, before }) =>
+  toOrders(
+    await (before ? selectPage(db, guestId, before).execute() : selectNewest(db, { guestId })),
   );
 
+export const ordersOfGuests = async (db, guestIds) =>
+  toOrders(await selectOrders(db).where('guestId', 'in', guestIds).execute());
+
+// Written as a literal, because a bound value would not match the partial index.
+export const selectOpenTickets = (db) =>
+  db.selectFrom('tickets').where('tickets.isOpen', '=', sql.lit(true));
+
 export const openOrdersOfStay = async (db, reservationId) =>
-  parseRecords(
-    await db
-      .selectFrom('orders')
-      .select('record')
-      .where('id', 'in', selectOpenTickets(db).select('orderId'))
+  toOrders(
+    await selectOrders(db)
+      .where('orders.id', 'in', selectOpenTickets(db).select('orderId'))
       .where('reservationId', '=', reservationId)
       .execute(),
   );

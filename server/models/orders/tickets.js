@@ -1,67 +1,55 @@
-import { sql } from 'kysely';
+import { isOpen } from '@concierge/rules/orders/status';
 
-import { prepared, preparedInsert, preparedOne } from '../database/prepared.js';
-
-// Written as a literal, because a bound value would not match the partial index.
-export const selectOpenTickets = (db) =>
-  db.selectFrom('tickets').where('isOpen', '=', sql.lit(true));
+import { preparedInsert } from '../database/prepared.js';
+import { groupBy } from '../groupBy.js';
+import { updateRow } from '../rows.js';
+import { selectOpenTickets, toOrder, withWholeOrder } from './orders.js';
+import { stepColumns } from './steps.js';
 
 export const insertTicket = preparedInsert('tickets', [
-  'id',
-  'orderId',
-  'outletId',
-  'isOpen',
-  'dietarySeen',
+  ...['id', 'orderId', 'position', 'outletId', 'outletName'],
+  ...['status', 'isOpen', 'dietarySeen', 'placedAt', 'placedBy'],
 ]);
 
-/** Takes a ticket off the board, and forgets the dietary needs that it no longer has a use for. */
-export const closeTicket = prepared((db, { id }) =>
-  db.updateTable('tickets').set({ isOpen: false, dietarySeen: null }).where('id', '=', id),
-);
+/** Takes `{at, staffId}`. A ticket that leaves the board forgets the party's dietary needs. */
+export const recordStep = (db, ticket, step) =>
+  updateRow(db, 'tickets', ticket.id, {
+    status: ticket.status,
+    ...stepColumns(ticket.status, step),
+    ...(!isOpen(ticket) && { isOpen: false, dietarySeen: null }),
+  });
 
 const withOrderAndStay = (tickets) =>
-  tickets
-    .innerJoin('orders', 'orders.id', 'tickets.orderId')
+  withWholeOrder(tickets.innerJoin('orders', 'orders.id', 'tickets.orderId'))
     .innerJoin('outlets', 'outlets.id', 'tickets.outletId')
     .innerJoin('guests', 'guests.id', 'orders.guestId')
     .innerJoin('reservations', 'reservations.id', 'orders.reservationId')
     .innerJoin('villas', 'villas.id', 'reservations.villaId')
-    .select([
-      'tickets.id',
-      'dietarySeen',
-      'record',
-      'sequence',
-      'department',
-      'outlets.position as outletPosition',
-      'orders.reservationId',
-      'guests.name as guestName',
-      'villas.number as villaNumber',
-    ]);
+    .select(['tickets.id as cardId', 'tickets.dietarySeen', 'sequence', 'department'])
+    .select(['outlets.position as outletPosition', 'guests.name as guestName'])
+    .select('villas.number as villaNumber');
 
-const withOrder = ({ record, ...row }) => ({ order: JSON.parse(record), ...row });
-
-const selectTicket = preparedOne((db, { id }) =>
-  withOrderAndStay(db.selectFrom('tickets')).where('tickets.id', '=', id),
-);
-
-export async function findTicket(db, id) {
-  const row = await selectTicket(db, { id });
-  return row && withOrder(row);
+function toTicket(rows) {
+  const { cardId: id, dietarySeen, department, reservationId, guestName, villaNumber } = rows[0];
+  const order = toOrder(rows);
+  return { id, dietarySeen, department, reservationId, guestName, villaNumber, order };
 }
 
-const selectBoard = prepared((db) => withOrderAndStay(selectOpenTickets(db)));
-
 /** Oldest first. Sorted here, so that no query planner is tempted to walk every past order. */
-export const openTickets = async (db) =>
-  (await selectBoard(db))
-    .sort((a, b) => a.sequence - b.sequence || a.outletPosition - b.outletPosition)
-    .map(withOrder);
+function toTickets(rows) {
+  rows.sort((a, b) => a.sequence - b.sequence || a.outletPosition - b.outletPosition);
+  return [...groupBy(rows, 'cardId').values()].map(toTicket);
+}
 
-const selectOfOrder = prepared((db, { orderId }) =>
-  withOrderAndStay(selectOpenTickets(db))
-    .where('tickets.orderId', '=', orderId)
-    .orderBy('outlets.position'),
-);
+export const findTicket = async (db, id) =>
+  toTickets(
+    await withOrderAndStay(db.selectFrom('tickets')).where('tickets.id', '=', id).execute(),
+  )[0];
+
+export const openTickets = async (db) =>
+  toTickets(await withOrderAndStay(selectOpenTickets(db)).execute());
 
 export const openTicketsOfOrder = async (db, orderId) =>
-  (await selectOfOrder(db, { orderId })).map(withOrder);
+  toTickets(
+    await withOrderAndStay(selectOpenTickets(db)).where('tickets.orderId', '=', orderId).execute(),
+  );

@@ -48,8 +48,8 @@ async function copyToPostgres(fixture, db) {
   }
 }
 
-/** Upgrades a released database and serves it with a stopped clock. Resolves with the address. */
-export async function serveFixture(t, name, now) {
+/** Upgrades a released database and serves it with a stopped clock. Resolves with `{url, db}`. */
+export async function openFixture(t, name, now) {
   const { dataDir, databaseUrl, beforeRemoving } = await scratchFor(t);
   await writeFile(sqliteFile(dataDir), await readFixture(name));
   const settings = readSettings({ LOG_LEVEL: 'warn', DATABASE_URL: databaseUrl });
@@ -67,5 +67,7 @@ export async function serveFixture(t, name, now) {
   }
   const server = await startServer(ctx, { port: 0, host: '127.0.0.1' });
   beforeRemoving.push(() => server.stop().then(ctx.database.close));
-  return server.url;
+  return { url: server.url, db: ctx.db };
 }
+
+export const serveFixture = async (t, name, now) => (await openFixture(t, name, now)).url;

@@ -3,10 +3,9 @@ import { api } from '../client';
 
 export const CHARGES = ['charges'];
 
-/** `{ charges, totalIdr }`. Fetched on every visit: no event tells of a companion's orders. */
+/** `{ charges, totalIdr }`. */
 export const useCharges = () =>
   useQuery({
     queryKey: CHARGES,
     queryFn: async () => (await api.get('/charges')).data,
-    staleTime: 0,
   });

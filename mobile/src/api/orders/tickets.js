@@ -54,7 +54,7 @@ export const useAdvanceTicket = (id) =>
 export const useAcknowledgeAlert = (id) =>
   useTicketChange((version) => api.post(`/staff/tickets/${id}/acknowledge`, { version }));
 
-/** Takes `{ reason, lineId? }`. */
+/** Takes `{ reason, lineId? }`, or `reasonCode` in place of `reason`. */
 export const useVoidTicket = (id) =>
   useTicketChange((body) => api.post(`/staff/tickets/${id}/void`, body));
 

@@ -26,7 +26,7 @@ function SummaryLine({ line }) {
       {details ? <Text variant="small">{details}</Text> : null}
       {line.voidReason && (
         <Text variant="smallStrong" color="red">
-          {t('orders.order.voided', { reason: voidReasonLabel(t, line.voidReason) })}
+          {t('orders.order.voided', { reason: voidReasonLabel(t, line) })}
         </Text>
       )}
     </Stack>

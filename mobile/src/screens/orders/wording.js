@@ -1,5 +1,4 @@
 import { hoursAt } from '@concierge/rules/menu/hours';
-import { USUAL_VOID_REASONS } from '@concierge/rules/orders/words';
 import { withQuantitiesUnbroken } from '../../utils/format';
 import { givenName } from '../../utils/givenName';
 
@@ -37,7 +36,8 @@ export const countOf = (lines) => lines.reduce((count, { qty }) => count + qty, 
 export const spotLabel = (t, { label, tagCode }) => label ?? t('orders.scan.tag', { tagCode });
 
 /** One of the usual reasons in the reader's language, and any other as the cook typed it. */
-export function voidReasonLabel(t, reason) {
-  const usual = Object.keys(USUAL_VOID_REASONS).find((key) => USUAL_VOID_REASONS[key] === reason);
-  return usual ? t(`orders.voidReasons.${usual}`) : reason;
-}
+export const voidReasonLabel = (t, { voidCode, voidReason }) =>
+  voidCode ? t(`orders.voidReasons.${voidCode}`) : voidReason;
+
+export const placeLabel = (t, { villaNumber, label }) =>
+  villaNumber ? t('common.villa', { number: villaNumber }) : label;

@@ -9,28 +9,28 @@ import { AgeBadge } from '../../../components/staff/AgeBadge';
 import { useFormat } from '../../../hooks/useFormat';
 import { haptics } from '../../../services/haptics';
 import { radii, spacing } from '../../../theme';
-import { placeLabel } from '../../../utils/storedWords';
+import { placeLabel } from '../wording';
 import { TicketLine } from './TicketLine';
 
 export const titleOf = (ticket) => `${ticket.orderNumber} · ${ticket.outletName}`;
 
-function Destination({ ticket: { destination, guest, movedAt, movedFrom } }) {
+function Destination({ ticket: { destination, guest, movedAt, formerDestination } }) {
   const { t } = useTranslation();
   const { time } = useFormat();
 
   return (
     <>
       <Stack gap="none">
-        <Text variant="section">{placeLabel(t, destination.label)}</Text>
+        <Text variant="section">{placeLabel(t, destination)}</Text>
         <Text variant="small">{[guest.name, destination.area].filter(Boolean).join(' · ')}</Text>
       </Stack>
-      {movedAt ? (
+      {formerDestination ? (
         <CardBox tone="warning">
           <Text variant="smallStrong" color="amber">
             {t('orders.board.moved', { time: time(movedAt) })}
           </Text>
           <Text variant="small" color="amber">
-            {t('orders.board.movedFrom', { place: placeLabel(t, movedFrom) })}
+            {t('orders.board.movedFrom', { place: placeLabel(t, formerDestination) })}
           </Text>
         </CardBox>
       ) : null}

@@ -19,7 +19,7 @@ export function TicketLine({ line, party }) {
           {line.qty} × {line.name}
         </Text>
         <Text variant="small">
-          {t('orders.board.voided', { reason: voidReasonLabel(t, line.voidReason) })}
+          {t('orders.board.voided', { reason: voidReasonLabel(t, line) })}
         </Text>
       </Stack>
     );

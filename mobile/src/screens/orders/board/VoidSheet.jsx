@@ -1,7 +1,6 @@
 import { totalOf } from '@concierge/rules/menu/pricing';
-import { voidReasonSchema } from '@concierge/rules/orders/schemas';
+import { VOID_CODES, voidReasonSchema } from '@concierge/rules/orders/schemas';
 import { unvoided } from '@concierge/rules/orders/status';
-import { OFFERED_VOID_REASONS } from '@concierge/rules/orders/words';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useVoidTicket } from '../../../api/orders/tickets';
@@ -34,13 +33,15 @@ export function VoidSheet({ ticket, onClose }) {
   const [chosenKey, setChosenKey] = useState(choices.length === 1 ? choices[0].key : null);
   const chosen = choices.find(({ key }) => key === chosenKey);
   const offeredReasons = new Map(
-    Object.values(OFFERED_VOID_REASONS).map((reason) => [voidReasonLabel(t, reason), reason]),
+    VOID_CODES.map((voidCode) => [voidReasonLabel(t, { voidCode }), voidCode]),
   );
 
-  const submit = form.handleSubmit(async ({ reason: typed }) => {
-    const reason = offeredReasons.get(typed) ?? typed;
+  const submit = form.handleSubmit(async ({ reason }) => {
+    const why = offeredReasons.has(reason)
+      ? { reasonCode: offeredReasons.get(reason) }
+      : { reason };
     try {
-      await voidTicket.mutateAsync({ reason, lineId: chosen.lineId });
+      await voidTicket.mutateAsync({ ...why, lineId: chosen.lineId });
       toast(t('orders.board.void.done', { amount: money(chosen.amountIdr) }));
       onClose();
     } catch (error) {
