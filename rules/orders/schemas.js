@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { fault } from '../faults.js';
 import { byId, id, optionalText, text } from '../fields.js';
 import { MOST_OPTIONS } from '../menu/pricing.js';
 import { ORDER_STATUSES } from './status.js';
@@ -20,7 +21,7 @@ const lineSchema = z.object({
   modifiers: z
     .array(id)
     .max(MOST_OPTIONS)
-    .refine(hasNoRepeats, 'Choose each option only once')
+    .refine(hasNoRepeats, fault('option_repeated'))
     .nullish()
     .transform((optionIds) => optionIds ?? []),
   note: optionalText(LONGEST_LINE_NOTE),
@@ -41,7 +42,7 @@ const acceptedConflicts = z
 const destination = { destinationType: z.enum(['villa', 'spot']), spotId: id.nullish() };
 const namesItsSpot = [
   ({ destinationType, spotId }) => destinationType === 'villa' || Boolean(spotId),
-  { path: ['spotId'], message: 'Say which spot to deliver to' },
+  fault('spot_missing', { field: 'spotId' }),
 ];
 
 export const orderSchema = z
@@ -75,9 +76,6 @@ export const voidSchema = byId
     reasonCode: z.enum(VOID_CODES).optional(),
     lineId: id.optional(),
   })
-  .refine(({ reason, reasonCode }) => reason || reasonCode, {
-    path: ['reason'],
-    message: 'Give a reason',
-  });
+  .refine(({ reason, reasonCode }) => reason || reasonCode, fault('required', { field: 'reason' }));
 
 export const tagSchema = z.object({ tagCode: z.string() });

@@ -10,7 +10,7 @@ const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 6 } };
 const COMPRESS = { br: (json) => promisify(brotliCompress)(json, BROTLI), gzip: promisify(gzip) };
 
 /** For a reply that is JSON text already. */
-export const sendEncoded = (res, json) => res.type('json').end(json);
+const sendEncoded = (res, json) => res.type('json').end(json);
 
 /** The default. */
 export function sendJson(res, reply) {

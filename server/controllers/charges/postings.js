@@ -67,8 +67,7 @@ export async function describeStatement({ db, resort }, { id }) {
 export const postCharges = once('charges.post', {
   async work(tx, { reservationId }) {
     const stays = await unpostedStays(tx.db, reservationId);
-    if (stays.length === 0)
-      throw new Refusal(409, 'nothing_to_post', 'Every charge has already been exported');
+    if (stays.length === 0) throw new Refusal(409, 'nothing_to_post');
 
     const id = randomUUID();
     await insertRows(tx.db, 'postings', [

@@ -17,7 +17,7 @@ import { servingOf, snapshot } from './dietaryCard.js';
 /** Refuses with 409, listing every conflict, until each is accepted. */
 export function requireAccepted(conflicts, acceptedConflicts) {
   if (conflicts.every((conflict) => isAccepted(conflict, acceptedConflicts))) return;
-  throw new Refusal(409, 'dietary_conflict', 'This order conflicts with an allergy in your party', {
+  throw new Refusal(409, 'dietary_conflict', 'dietary_conflict', {
     conflicts: conflicts.map((conflict) => markIfWasTrace(conflict, acceptedConflicts)),
   });
 }
@@ -27,7 +27,7 @@ export function requireConflictsAccepted(party, lines, acceptedConflicts) {
   const stranger = lines.findIndex(
     ({ forGuestId }) => forGuestId && !party.some(({ id }) => id === forGuestId),
   );
-  if (stranger >= 0) throw invalid(`lines.${stranger}.forGuestId`, 'That guest isn’t on your stay');
+  if (stranger >= 0) throw invalid(`lines.${stranger}.forGuestId`, 'guest_not_on_stay');
   requireAccepted(allergyConflicts(party, lines), acceptedConflicts);
 }
 

@@ -8,8 +8,7 @@ import {
 import { Refusal } from '../../refusal.js';
 import { requireVillaHeld } from '../guests/villaHolder.js';
 
-const tagNotRecognised = (status) =>
-  new Refusal(status, 'tag_not_recognised', 'Tag not recognised – enter code or deliver to villa');
+const tagNotRecognised = (status) => new Refusal(status, 'tag_not_recognised');
 
 export async function lookUpSpot({ db }, { tagCode }) {
   // A resort's own codes may hold dashes, so the code is tried as typed before it is tidied.

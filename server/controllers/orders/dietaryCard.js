@@ -97,8 +97,7 @@ export function dietaryAlert(party, lines, seen) {
 export function requireNoAlert(party, lines, seen) {
   const alert = dietaryAlert(party, lines, seen);
   if (!alert) return;
-  const message = 'Dietary details have changed. Read the change on the card first';
-  throw new Refusal(409, 'dietary_alert', message, { alert });
+  throw new Refusal(409, 'dietary_alert', 'dietary_alert', { alert });
 }
 
 /** The ticket's next `seen`. An acknowledgement of any other version than today's is refused. */

@@ -44,14 +44,12 @@ const changeOwnOrder = (kind, decide) =>
 
 export const cancelOrder = changeOwnOrder('order.cancel', (tx, order) => {
   if (order.status === 'cancelled') return null;
-  if (!canCancel(order)) {
-    throw wrongStatus('This order has been accepted. Please message the kitchen to change it');
-  }
+  if (!canCancel(order)) throw wrongStatus('order_accepted');
   return { kind: 'cancellation', reason: { code: 'guestAsked' } };
 });
 
 export const moveOrder = changeOwnOrder('order.move', async (tx, order, input) => {
-  if (!isOpen(order)) throw wrongStatus(`This order has already been ${order.status}`);
+  if (!isOpen(order)) throw wrongStatus(`order_${order.status}`);
   const place = await resolveDestination(tx, input);
   if (place.spotId === order.spotId) return null;
   return { kind: 'move', place, from: order.spotId ? order.destination : await ownVilla(tx) };

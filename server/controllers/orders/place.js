@@ -29,8 +29,7 @@ async function nextNumber(db) {
 
 function requireExpectedTotal(totalIdr, expectedTotalIdr) {
   if (totalIdr === (expectedTotalIdr ?? totalIdr)) return;
-  const message = 'Prices have changed. Please check the new total';
-  throw new Refusal(409, 'price_changed', message, { totalIdr });
+  throw new Refusal(409, 'price_changed', 'price_changed', { totalIdr });
 }
 
 async function draftOrder(tx, menu, input) {

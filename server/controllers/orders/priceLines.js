@@ -28,14 +28,15 @@ function requireAvailable(menu, lines, timeOfDay) {
 
   const items = [...faults.values()];
   const message = items.map((fault) => EXPLANATIONS[fault.reason](fault)).join('. ');
-  throw new Refusal(422, 'item_unavailable', message, { items });
+  throw new Refusal(422, 'item_unavailable', 'item_unavailable', { items, message });
 }
 
 function requireWithinLimits(item, optionIds, field) {
   const [group] = groupsOutOfLimits(item, optionIds);
   if (!group) return;
-  const count = group.min === group.max ? group.min : `${group.min} to ${group.max}`;
-  throw invalid(field, `${item.name}: choose ${count} of ${group.name}`);
+  const { min, max } = group;
+  const details = { name: item.name, group: group.name, min, max };
+  throw invalid(field, min === max ? 'choose_exactly' : 'choose_between', details);
 }
 
 /** An order's lines, with the names and prices of this moment, or a refusal of the whole order. */

@@ -29,8 +29,7 @@ const changeTicket = (decide) =>
     return toCard(await loadOwnTicket(tx, input.id));
   });
 
-const notAtThatStep = ({ status }) =>
-  wrongStatus(`This ticket is ${status.replaceAll('_', ' ')} now`);
+const notAtThatStep = ({ status }) => wrongStatus(`ticket_${status}`);
 
 export const advanceTicket = changeTicket(({ ticket, party, dishes, dietarySeen }, { status }) => {
   if (status === ticket.status) return null;

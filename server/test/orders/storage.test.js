@@ -19,7 +19,7 @@ import {
   voidTicket,
 } from '../support/orders.js';
 import { openFixture, readFixture } from '../support/releasedData.js';
-import { ids } from '../support/sampleResort.js';
+import { ids, UTC_OFFSET } from '../support/sampleResort.js';
 import { resortFor } from '../support/startResort.js';
 
 async function readLedger(db) {
@@ -86,7 +86,7 @@ test('each ticket keeps its own steps, and each charge its outlets, reason and a
 test('staff who place and cancel for a guest are recorded, and that is no void', async (t) => {
   const resort = await resortFor(t);
   const actor = { type: 'staff', ...(await staffIn(resort, 'front')) };
-  const ctx = { ...resort.ctx, actor };
+  const ctx = { ...resort.ctx, actor, resort: { utcOffset: UTC_OFFSET } };
   const input = orderSchema.parse(orderBody([line('coconut')]));
   const { record: order } = await place(ctx, { ...input, guestId: ids.anna });
   await cancelOrder(ctx, { id: order.id, guestId: ids.anna });

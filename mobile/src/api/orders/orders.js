@@ -4,7 +4,6 @@ import { withOrder } from '@concierge/rules/orders/list';
 import { isOpen, newerOrder } from '@concierge/rules/orders/status';
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { useOutboxEntries } from '../../stores/outbox';
-import { CHARGES } from '../charges/guest';
 import { api } from '../client';
 import { useParty } from '../dietary/guest';
 import { refetch, updateCached } from '../queryClient';
@@ -21,7 +20,6 @@ export const fetchOrders = async (params) => (await api.get('/orders', { params 
 export function receiveOrder(order) {
   updateCached(ORDERS, (held) => ({ ...held, pages: withOrder(held.pages, order) }));
   updateCached(orderKey(order.id), (held) => newerOrder(held, order));
-  refetch(CHARGES);
   refetch([...ORDER_CONFLICTS, order.id]);
 }
 
