@@ -21,7 +21,7 @@ const BEFORE_A_CODE = [
   /\bRefusal\(\s*\w+,(?=\s*'\w+'\))/,
 ];
 const named = BEFORE_A_CODE.flatMap(({ source }) =>
-  [...sources.matchAll(new RegExp(`${source}\\s*'([a-z_]+)'`, 'g'))].map(([, code]) => code),
+  [...sources.matchAll(new RegExp(`${source}\\s*'([^']+)'`, 'g'))].map(([, code]) => code),
 );
 
 test('every code that a refusal or a schema names has its English', () => {
@@ -46,5 +46,18 @@ test('a detail is put in as it was typed', () => {
   assert.equal(
     inEnglish('already_on_stay', { name: '$& {{name}}' }),
     '$& {{name}} is already on your stay',
+  );
+});
+
+// This also catches a misspelt code that is chosen by a condition, which the first test can't see.
+test('every sentence is used', () => {
+  const templates = [...sources.matchAll(/`([a-z]+_)?\${[\w.]+}(_[a-z]+)?`/g)]
+    .filter(([, before, after]) => before || after)
+    .map(([, before = '', after = '']) => new RegExp(`^${before}.+${after}$`));
+  const isUsed = (code) =>
+    sources.includes(`'${code}'`) || templates.some((each) => each.test(code));
+  assert.deepEqual(
+    Object.keys(ENGLISH).filter((code) => !isUsed(code)),
+    [],
   );
 });
