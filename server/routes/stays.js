@@ -13,6 +13,7 @@ import { unlockSignIn } from '../controllers/signIn/throttles.js';
 import { addCompanion, editCompanion, removeCompanion } from '../controllers/stays/companions.js';
 import { eraseGuests } from '../controllers/stays/erasure.js';
 import * as desk from '../controllers/stays/frontDesk.js';
+import { listInHouseGuests } from '../controllers/stays/inHouse.js';
 import {
   describeMe,
   listOwnDevices,
@@ -20,7 +21,7 @@ import {
   updateContact,
 } from '../controllers/stays/me.js';
 import { describeStayStatement } from '../controllers/stays/statement.js';
-import { admins, frontDesk, guests } from './roles.js';
+import { admins, frontDesk, guests, staff } from './roles.js';
 
 const STAYS = '/staff/reservations';
 
@@ -74,6 +75,7 @@ export const routes = [
   { route: 'PATCH /party/:id', allow: guests, input: companionChangesSchema, run: editCompanion },
   { route: 'DELETE /party/:id', allow: guests, input: byId, run: removeCompanion },
 
+  { route: 'GET /staff/guests', allow: staff, run: listInHouseGuests },
   ...deskRoutes,
   { route: `POST ${STAYS}/:id/erase`, allow: admins, input: byId, run: eraseGuests },
 ];

@@ -53,3 +53,9 @@ export const revokeDevice = (id, deviceId) => change('delete', `/${id}/devices/$
 
 export const fetchWelcomeCard = async (id) => (await api.get(`${STAYS}/${id}/card`)).data;
 export const unlockSignIn = (who) => api.post('/staff/desk/unlock', { who });
+
+export const useInHouseGuests = () =>
+  useDeskQuery([...staysKey, 'inHouse'], '/staff/guests', {
+    select: (reply) => reply.guests,
+    staleTime: 0,
+  });

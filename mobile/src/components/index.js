@@ -18,6 +18,7 @@ export { Loading, QueryState } from './QueryState';
 export { Row, RowGroup } from './Row';
 export { Screen } from './Screen';
 export { listPadding } from './ScreenFrame';
+export { SearchInput } from './SearchInput';
 export { SectionHeading } from './SectionHeading';
 export { Segmented } from './Segmented';
 export { Sheet } from './Sheet';

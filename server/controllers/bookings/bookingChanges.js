@@ -12,6 +12,7 @@ import { findSlotOnOffer, givePlacesBack, takePlaces } from '../../models/bookin
 import { findRow, updateRow } from '../../models/rows.js';
 import { found, Refusal, wrongStatus } from '../../refusal.js';
 import { to } from '../audiences.js';
+import { recordAction } from '../staffActions.js';
 
 export const notBookable = (reason, code) =>
   new Refusal(422, 'slot_not_bookable', code, { reason });
@@ -51,6 +52,7 @@ export async function announceBooking(tx, id) {
 
 export async function changeBooking(tx, { id }, changes) {
   await updateRow(tx.db, 'bookings', id, changes);
+  await recordAction(tx, 'booking.change', [id], changes);
   return announceBooking(tx, id);
 }
 

@@ -10,14 +10,11 @@ import {
 import { isLive } from '@concierge/rules/guests/stay';
 import { DAY, toInstant } from '@concierge/rules/resortTime';
 
-import {
-  bookingsOfGuest,
-  findBooking,
-  findStayOfGuest,
-  insertBooking,
-} from '../../models/bookings/bookings.js';
+import { bookingsOfGuest, findBooking, insertBooking } from '../../models/bookings/bookings.js';
 import { freeSlotsOfResource, resourcesOfType } from '../../models/bookings/slots.js';
 import { notFound, Refusal } from '../../refusal.js';
+import { forGuest } from '../guests/forGuest.js';
+import { recordAction } from '../staffActions.js';
 import { Created, once, transaction } from '../transaction.js';
 import {
   announceBooking,
@@ -36,8 +33,8 @@ export const listTreatments = async ({ db }) => ({
   treatments: await resourcesOfType(db, { type: 'treatment' }),
 });
 
-export async function listBookableSlots(ctx, { resourceId }) {
-  if (!isLive(ctx.actor.stay)) return { slots: [] };
+export const listBookableSlots = forGuest(async (ctx, { resourceId }) => {
+  if (!isLive(ctx.guest.stay)) return { slots: [] };
 
   const now = ctx.now();
   const slots = await freeSlotsOfResource(ctx.db, {
@@ -46,21 +43,21 @@ export async function listBookableSlots(ctx, { resourceId }) {
     until: toInstant(now + DAYS_ON_OFFER * DAY),
   });
   return {
-    slots: slots.filter((slot) => stayCovers(ctx.actor.stay, slot, now, ctx.resort.utcOffset)),
+    slots: slots.filter((slot) => stayCovers(ctx.guest.stay, slot, now, ctx.resort.utcOffset)),
   };
-}
+});
 
-export const listOwnBookings = async ({ db, actor }) => ({
-  bookings: await bookingsOfGuest(db, { guestId: actor.id }),
+export const listOwnBookings = async ({ db, guest }) => ({
+  bookings: await bookingsOfGuest(db, { guestId: guest.id }),
 });
 
 export const bookSlot = once('booking.create', {
-  async work(tx, { slotId, partySize, note }) {
-    if (!isLive(await findStayOfGuest(tx.db, { guestId: tx.actor.id }))) {
+  work: forGuest(async (tx, { slotId, partySize, note }) => {
+    if (!isLive(tx.guest.stay)) {
       throw notBookable('checked_out', 'booking_after_check_out');
     }
 
-    const booking = { id: randomUUID(), guestId: tx.actor.id, slotId, partySize, note };
+    const booking = { id: randomUUID(), guestId: tx.guest.id, slotId, partySize, note };
     const slot = await requireSlotFor(tx, booking);
     if (!givesEnoughNotice(slot, tx.now())) {
       throw notBookable('too_soon', 'slot_too_soon');
@@ -73,14 +70,15 @@ export const bookSlot = once('booking.create', {
       status: slot.needsApproval ? 'requested' : 'confirmed',
       createdAt: toInstant(tx.now()),
     });
+    await recordAction(tx, 'booking.create', [booking.id]);
     return new Created(await announceBooking(tx, booking.id));
-  },
+  }),
   reload: (tx, id) => findBooking(tx.db, { id }),
 });
 
 export const cancelOwnBooking = transaction(async (tx, { id }) => {
   const booking = await findBooking(tx.db, { id });
-  if (booking?.guestId !== tx.actor.id) throw notFound();
+  if (booking?.guestId !== tx.guest.id) throw notFound();
   if (booking.status === 'cancelled') return booking;
 
   requireOpen(booking);

@@ -10,6 +10,7 @@ import {
   rowsWithIds,
 } from '../../models/catalogue.js';
 import { invalid, parse, Refusal } from '../../refusal.js';
+import { recordAction } from '../staffActions.js';
 import { transaction } from '../transaction.js';
 
 const withoutUndefined = (record) =>
@@ -55,6 +56,7 @@ export const recordSaver = ({ table, schema, isOrdered, prepare, afterwards }) =
     });
 
     const saved = byId(await putRows(tx.db, table, [...changed.values()]));
+    await recordAction(tx, `${table}.save`, [...saved.keys()]);
     if (saved.size > 0) await afterwards?.(tx, [...saved.values()]);
     return ids.map((id) => saved.get(id) ?? stored.get(id));
   });

@@ -22,21 +22,15 @@ import { byText } from '@concierge/rules/sorting';
 import { departmentsServing, listDietaryChanges, listStaysOnIsland } from '../../models/dietary.js';
 import { findParties, findPerson } from '../../models/guests/parties.js';
 import { findRow, updateRow } from '../../models/rows.js';
-import { found, invalid, notFound } from '../../refusal.js';
+import { found, invalid } from '../../refusal.js';
 import { to } from '../audiences.js';
+import { requirePerson } from '../guests/forGuest.js';
 import { presentGuest } from '../guests/guestRecord.js';
 import { notifyParty } from '../notices/notices.js';
 import { once, transaction } from '../transaction.js';
 import { addToHistory, EDIT_RECEIPT, needsToUndo } from './history.js';
 
 const HISTORY_PAGE = 50;
-
-/** The person whose needs the actor may keep: anyone for staff, their own party for a guest. */
-async function requirePerson({ db, actor }, id) {
-  const person = found(await findPerson(db, { id }));
-  if (actor.type === 'guest' && person.reservationId !== actor.stay.id) throw notFound();
-  return person;
-}
 
 function requireWithinLimits({ otherAllergies, dietaryNote, unconfirmed }) {
   if (dietaryNote?.length > LONGEST_MERGED_NOTE || unconfirmed.notes.length > MOST_REPORTED_NOTES)
@@ -100,7 +94,7 @@ export const editNeeds = transaction(async (tx, edit) => {
   return { ...record, applied: outcome === 'applied' };
 });
 
-export const editOwnNeeds = (ctx, edit) => editNeeds(ctx, { ...edit, id: ctx.actor.id });
+export const editOwnNeeds = (ctx, edit) => editNeeds(ctx, { ...edit, id: ctx.guest.id });
 
 /** For stays that the desk or an import saves: sets the fields given, as a change made now. */
 export async function setNeeds(tx, guestId, values) {

@@ -13,7 +13,7 @@ import { requireThread } from './threads.js';
 async function takePlaceInThread(tx, { department, threadId }, sentAt) {
   if (tx.actor.type === 'guest') {
     if (!department) throw invalid('department', 'department_missing');
-    return countGuestMessage(tx.db, { id: randomUUID(), guestId: tx.actor.id, department, sentAt });
+    return countGuestMessage(tx.db, { id: randomUUID(), guestId: tx.guest.id, department, sentAt });
   }
   if (!threadId) throw invalid('threadId', 'thread_missing');
   await requireThread(tx, threadId);

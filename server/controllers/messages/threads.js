@@ -12,6 +12,7 @@ import { invalid, wrongStatus } from '../../refusal.js';
 import { to, whisper } from '../audiences.js';
 import { audienceOf, requireConcerned } from '../guests/concerned.js';
 import { captioned, withPhotoUrl } from '../photos/photos.js';
+import { recordAction } from '../staffActions.js';
 import { transaction } from '../transaction.js';
 
 const MESSAGES_PER_PAGE = 50;
@@ -25,8 +26,8 @@ const withLastMessage = ({ body, senderType, deliveredAt, requestId, ...thread }
   lastMessage: { ...captioned(body), senderType, deliveredAt, requestId },
 });
 
-export async function listGuestThreads({ db, actor }) {
-  return { threads: (await threadsOfGuest(db, actor.id)).map(withLastMessage) };
+export async function listGuestThreads({ db, guest }) {
+  return { threads: (await threadsOfGuest(db, guest.id)).map(withLastMessage) };
 }
 
 export async function listDepartmentThreads({ db, actor, now }) {
@@ -72,6 +73,7 @@ export const markRead = markAs('read');
 export const settleThread = transaction(async (tx, input) => {
   const { id, department } = await requireThread(tx, input.id);
   if (!(await stopWaiting(tx.db, input))) throw wrongStatus('unread_message');
+  await recordAction(tx, 'thread.settle', [id]);
   tx.announce('thread.settled', { threadId: id }, [to.department(department)]);
 });
 

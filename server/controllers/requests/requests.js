@@ -15,6 +15,7 @@ import { requireConcerned } from '../guests/concerned.js';
 import { holdsVilla, requireVillaHeld } from '../guests/villaHolder.js';
 import { appendMessage } from '../messages/send.js';
 import { requireOwnPhoto, withPhotoUrl } from '../photos/photos.js';
+import { recordAction } from '../staffActions.js';
 import { Created, once, transaction } from '../transaction.js';
 import { announceRequest, loadRequest, moveRequest } from './requestChanges.js';
 
@@ -25,7 +26,7 @@ async function insertRequest(tx, { clientId, kind, body, photoId }, place) {
   await insertRows(tx.db, 'requests', [
     {
       id,
-      guestId: tx.actor.id,
+      guestId: tx.guest.id,
       clientId,
       kind,
       body: body?.trim() ? body : null,
@@ -36,12 +37,13 @@ async function insertRequest(tx, { clientId, kind, body, photoId }, place) {
       updatedAt: createdAt,
     },
   ]);
+  await recordAction(tx, 'request.create', [id]);
   return id;
 }
 
 async function requestRestock(tx, input) {
   await requireVillaHeld(tx);
-  const { villaId } = tx.actor.stay;
+  const { villaId } = tx.guest.stay;
   const open = await findOpenRestock(tx.db, villaId);
   if (open) return withPhotoUrl(open);
 
@@ -66,11 +68,12 @@ export const advanceRequest = transaction(async (tx, { id, status }) => {
   const request = requireConcerned(tx.actor, await findRequest(tx.db, id));
   if (status === request.status) return withPhotoUrl(request);
   if (status !== nextRequestStatus(request.status)) throw wrongStatus('request_changed');
+  await recordAction(tx, 'request.change', [id], { status });
   return moveRequest(tx, id, status);
 });
 
 export async function listGuestRequests(ctx) {
-  const { id, stay } = ctx.actor;
+  const { id, stay } = ctx.guest;
   const heldVillaId = (await holdsVilla(ctx)) && stay.villaId;
   const isTheirs = ({ villaId, guestId }) => (villaId ? villaId === heldVillaId : guestId === id);
   return { requests: (await requestsOfStay(ctx.db, stay.id)).filter(isTheirs).map(withPhotoUrl) };

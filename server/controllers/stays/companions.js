@@ -14,9 +14,9 @@ import { updateStay } from './saveStays.js';
 
 const loadCompanion = async (tx, id) => presentGuest(await findRow(tx.db, 'guests', id), tx.actor);
 
-const loadParty = ({ db, actor }) => findGuests(db, { reservationId: actor.stay.id });
+const loadParty = ({ db, guest }) => findGuests(db, { reservationId: guest.stay.id });
 
-const saveParty = (tx, guests) => updateStay(tx, { id: tx.actor.stay.id, guests });
+const saveParty = (tx, guests) => updateStay(tx, { id: tx.guest.stay.id, guests });
 
 const unchanged = ({ id }) => ({ id });
 
@@ -35,9 +35,9 @@ function refuseTwin(others, typed) {
   if (twin) throw invalid('name', 'already_on_stay', { name: twin.name, guestId: twin.id });
 }
 
-function requireOwnCompanion({ actor }, party, id) {
+function requireOwnCompanion({ guest }, party, id) {
   const companion = found(party.find((person) => person.id === id));
-  if (!keepsCompanion(actor, companion)) throw forbidden();
+  if (!keepsCompanion(guest, companion)) throw forbidden();
   return { companion, others: party.filter((person) => person !== companion) };
 }
 
@@ -48,7 +48,7 @@ export const addCompanion = once('party.add', {
     refuseTwin(party, name);
     const id = randomUUID();
     await saveParty(tx, [...party.map(unchanged), { id, name, isChild, maySignIn: false }]);
-    await updateRow(tx.db, 'guests', id, { addedBy: tx.actor.id });
+    await updateRow(tx.db, 'guests', id, { addedBy: tx.guest.id });
     return new Created(await loadCompanion(tx, id));
   },
   reload: loadCompanion,

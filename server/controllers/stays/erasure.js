@@ -14,6 +14,7 @@ import { ALL_STAFF } from '../audiences.js';
 import { inTheWay } from '../catalogue/saveRecords.js';
 import { eraseOrderDetails } from '../orders/erase.js';
 import { endSessions } from '../signIn/sessions.js';
+import { recordAction } from '../staffActions.js';
 import { transaction } from '../transaction.js';
 
 /**
@@ -36,6 +37,7 @@ export const eraseGuests = transaction(async (tx, { id }) => {
   await deleteWordsAndPhotos(tx.db, guestIds);
   await blankParty(tx.db, id);
   await deleteEventsAbout(tx.db, [id, ...guestIds]);
+  await recordAction(tx, 'stay.erase', [id]);
 
   // Staff phones hold copies of threads and stays, which this makes them fetch afresh.
   tx.announce('stay.erased', {}, ALL_STAFF);

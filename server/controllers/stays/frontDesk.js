@@ -21,6 +21,7 @@ import { presentGuest } from '../guests/guestRecord.js';
 import { claimsOn } from '../guests/villaHolder.js';
 import { endSessions } from '../signIn/sessions.js';
 import { clearCounters, per, timeToWait, unlockSignIn } from '../signIn/throttles.js';
+import { recordAction } from '../staffActions.js';
 import { Created, once, transaction } from '../transaction.js';
 import { createStay, updateStay } from './saveStays.js';
 
@@ -144,6 +145,7 @@ export const removeGuest = transaction((tx, { id, guestId }) =>
 export const revokeDevice = transaction(async (tx, { id, deviceId }) => {
   const { devices } = await describeStay(tx, { id });
   await endSessions(tx, { id: found(devices.find((device) => device.id === deviceId)).id });
+  await recordAction(tx, 'stay.signOutDevice', [id]);
   return describeStay(tx, { id });
 });
 
@@ -151,6 +153,7 @@ export const unlockStay = transaction(async (tx, { id }) => {
   const { stay, party } = await loadStay(tx.db, id);
   await clearCounters(tx, countersOf(stay, party));
   await unlockSignIn(tx, {});
+  await recordAction(tx, 'stay.unlock', [id]);
   return describeStay(tx, { id });
 });
 

@@ -11,6 +11,7 @@ import { releaseUncoveredBookings } from '../bookings/bookingChanges.js';
 import { addNeeds } from '../dietary/needs.js';
 import { groupBy } from '../../models/groupBy.js';
 import { endSessions } from '../signIn/sessions.js';
+import { recordAction } from '../staffActions.js';
 import { transaction } from '../transaction.js';
 import { handOverVillas } from '../villas/handOver.js';
 import { checkPlans } from './stayChecks.js';
@@ -64,6 +65,16 @@ async function writeRows(tx, created, changed) {
   await updateMany(tx.db, 'guests', guests);
 }
 
+async function recordPlans(tx, created, changed) {
+  await recordAction(tx, 'stay.create', idsOf(created));
+  const fieldsOf = ({ changes, added, edited }) => ({
+    fields: Object.keys(changes).concat([added, edited].some(hasAny) ? 'guests' : []),
+    status: changes.status,
+  });
+  for (const alike of groupBy(changed, (plan) => JSON.stringify(fieldsOf(plan))).values())
+    await recordAction(tx, 'stay.change', idsOf(alike), fieldsOf(alike[0]));
+}
+
 async function releaseBookings(tx, { before, after, changes, edited }) {
   const coversLess =
     after.checkOut < before.checkOut ||
@@ -80,6 +91,7 @@ async function applyPlans(tx, { created, changed, parties }) {
   // Before as well as after, so that a hold which nothing has recorded yet is seen to end.
   await handOverVillas(tx);
   await writeRows(tx, created, changed);
+  await recordPlans(tx, created, changed);
 
   for (const { before, after } of signedIn)
     if (after.checkOut < before.checkOut) recheckSockets(tx, [to.stay(after.id)]);

@@ -1,6 +1,7 @@
 import { findClaims, findHolds, recordHold } from '../../models/guests/villaHolds.js';
 import { to } from '../audiences.js';
 import { groupBy } from '../../models/groupBy.js';
+import { forGuest } from '../guests/forGuest.js';
 import { claimDates, holderAmong, stayHolding } from '../guests/villaHolder.js';
 import { transaction } from '../transaction.js';
 import { resetVilla } from './roomChanges.js';
@@ -31,9 +32,11 @@ export async function handOverIfDue(ctx) {
   if (holder?.id === id && holder.recordedHolder !== id) await handOverVillas(ctx);
 }
 
-/** For a guest's write to their villa, which a hand-over that came after it would clear. */
+/** `forGuest` for a write to the guest's villa, which a hand-over that came after it would clear. */
 export const afterHandOver = (controller) =>
-  transaction(async (tx, input) => {
-    await handOverIfDue(tx);
-    return controller(tx, input);
-  });
+  transaction(
+    forGuest(async (tx, input) => {
+      await handOverIfDue(tx);
+      return controller(tx, input);
+    }),
+  );

@@ -5,20 +5,22 @@ import { allRooms, findRoom } from '../../models/villas.js';
 import { found, wrongStatus } from '../../refusal.js';
 import { requireVillaHeld } from '../guests/villaHolder.js';
 import { withPhotoUrl } from '../photos/photos.js';
+import { recordAction } from '../staffActions.js';
 import { once, transaction } from '../transaction.js';
-import { handOverIfDue, handOverVillas } from './handOver.js';
+import { afterHandOver, handOverVillas } from './handOver.js';
 import { changeRoomStatus } from './roomChanges.js';
 
 async function ownRoom(tx) {
-  await handOverIfDue(tx);
   await requireVillaHeld(tx);
-  return findRoom(tx.db, tx.actor.stay.villaId);
+  return findRoom(tx.db, tx.guest.stay.villaId);
 }
 
-export const setRoomStatus = once('room.status', {
-  work: async (tx, { roomStatus }) => changeRoomStatus(tx, await ownRoom(tx), roomStatus),
-  reload: ownRoom,
-});
+export const setRoomStatus = afterHandOver(
+  once('room.status', {
+    work: async (tx, { roomStatus }) => changeRoomStatus(tx, await ownRoom(tx), roomStatus),
+    reload: ownRoom,
+  }),
+);
 
 /** `roomStatusAt` is the one that the board showed, so that no later wish is wiped unseen. */
 export const markRoomDone = transaction(async (tx, { id, roomStatusAt }) => {
@@ -29,6 +31,8 @@ export const markRoomDone = transaction(async (tx, { id, roomStatusAt }) => {
     const code = room.roomStatus === 'dnd' ? 'villa_set_dnd' : 'villa_asked_for_cleaning';
     throw wrongStatus(code, { number: room.number });
   }
+  if (room.roomStatus !== 'none')
+    await recordAction(tx, 'room.done', [id], { was: room.roomStatus });
   return changeRoomStatus(tx, room, 'none');
 });
 

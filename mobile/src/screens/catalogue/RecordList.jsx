@@ -1,7 +1,7 @@
 import { matcherFor, searchTextOf } from '@concierge/rules/menu/search';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Chip, ChipRow, EmptyState, Input, listPadding, Stack } from '../../components';
+import { Chip, ChipRow, EmptyState, SearchInput, listPadding, Stack } from '../../components';
 import { LongList } from '../../components/LongList';
 import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../theme';
@@ -38,14 +38,7 @@ export function RecordList({ kind, records, context, group, onGroup, onOpen }) {
   const filters = (canSearch || hasGroups || hasArchived) && (
     <Stack gap="sm" style={styles.filters}>
       {canSearch && (
-        <Input
-          hideLabel
-          label={t('common.search')}
-          placeholder={t('common.search')}
-          icon="magnify"
-          value={search}
-          onChangeText={setSearch}
-        />
+        <SearchInput label={t('common.search')} value={search} onChangeText={setSearch} />
       )}
       {(hasGroups || hasArchived) && (
         <ChipRow>

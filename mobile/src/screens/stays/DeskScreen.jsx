@@ -7,7 +7,7 @@ import {
   ChipRow,
   EmptyState,
   IconButton,
-  Input,
+  SearchInput,
   QueryState,
   Stack,
   StaffScreen,
@@ -52,16 +52,7 @@ export function DeskScreen() {
       }
     >
       <Stack gap="md" style={styles.filters}>
-        <Input
-          hideLabel
-          icon="magnify"
-          label={t('stays.desk.search')}
-          placeholder={t('stays.desk.search')}
-          autoCorrect={false}
-          enterKeyHint="search"
-          value={search}
-          onChangeText={setSearch}
-        />
+        <SearchInput label={t('stays.desk.search')} value={search} onChangeText={setSearch} />
         <ChipRow
           options={Object.keys(VIEWS).map((value) => ({
             value,

@@ -1,7 +1,7 @@
 import { matcherFor } from '@concierge/rules/menu/search';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Input, QueryState, Segmented, Stack, StaffScreen } from '../../../components';
+import { SearchInput, QueryState, Segmented, Stack, StaffScreen } from '../../../components';
 import { LongList } from '../../../components/LongList';
 import { spacing } from '../../../theme';
 
@@ -15,15 +15,7 @@ export function FilteredList({ title, query, views, searchLabel, rowsFor, render
     <StaffScreen title={title} scroll={false}>
       <Stack gap="sm" style={styles.filter}>
         <Segmented label={title} options={views} value={view} onChange={setView} />
-        <Input
-          hideLabel
-          icon="magnify"
-          label={searchLabel}
-          placeholder={searchLabel}
-          autoCorrect={false}
-          value={search}
-          onChangeText={setSearch}
-        />
+        <SearchInput label={searchLabel} value={search} onChangeText={setSearch} />
       </Stack>
       <QueryState query={query} isEmpty={() => rows.length === 0} empty={emptyFor(view)}>
         {() => (

@@ -4,7 +4,7 @@ import { optionsOf } from '@concierge/rules/menu/pricing';
 import { matcherFor, searchTextOf } from '@concierge/rules/menu/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Input, Sheet, Text } from '../../../components';
+import { Button, SearchInput, Sheet, Text } from '../../../components';
 import { SoldOutDish } from './SoldOutDish';
 import { ToolChip } from './ToolChip';
 
@@ -37,13 +37,9 @@ export function SoldOutSheet({ outlets, items, tickets, onClose }) {
       title={t('orders.board.soldOut.title')}
       footer={<Button variant="navy" label={t('orders.board.done')} onPress={onClose} />}
     >
-      <Input
-        hideLabel
-        icon="magnify"
+      <SearchInput
         label={t('orders.board.soldOut.search')}
-        placeholder={t('orders.board.soldOut.search')}
         hint={t('orders.board.soldOut.hint')}
-        autoCorrect={false}
         value={typed}
         onChangeText={setTyped}
       />

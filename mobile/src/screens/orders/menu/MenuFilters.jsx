@@ -1,7 +1,7 @@
 import { otherAllergiesIn } from '@concierge/rules/dietary/verdict';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Chip, ChipRow, Input, Stack } from '../../../components';
+import { Chip, ChipRow, SearchInput, Stack } from '../../../components';
 import { OtherAllergyNotice } from '../../../components/dietary/OtherAllergyNotice';
 import { useLayout } from '../../../hooks/useLayout';
 import { spacing } from '../../../theme';
@@ -10,17 +10,12 @@ import { ALL_OUTLETS, setFilters, useFilters } from './filters';
 function SearchField() {
   const { t } = useTranslation();
   return (
-    <Input
+    <SearchInput
       autoFocus
-      hideLabel
-      icon="magnify"
       label={t('menu.search')}
-      placeholder={t('menu.search')}
       value={useFilters(({ search }) => search)}
       onChangeText={(search) => setFilters({ search })}
       autoCapitalize="none"
-      autoCorrect={false}
-      enterKeyHint="search"
       maxLength={100}
     />
   );
