@@ -3,6 +3,7 @@ export const POSTINGS_PER_PAGE = 30;
 const STAY_COLUMNS = [
   'villas.number as villaNumber',
   'lastName',
+  'reservations.isErased',
   'reference',
   'status',
   'checkOut',
