@@ -26,7 +26,7 @@ export default defineConfig([
     rules: { 'import/no-unresolved': 'off', 'import/namespace': 'off' },
   },
   {
-    ignores: ['mobile/{app,src}/**', 'rules/**/*.js', '!rules/test/**'],
+    ignores: ['mobile/src/**', 'rules/**/*.js', '!rules/test/**'],
     languageOptions: { globals: globals.node },
   },
   { files: ['e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
@@ -71,7 +71,7 @@ export default defineConfig([
   ),
 
   {
-    files: ['mobile/{app,src}/**/*.{js,jsx}', 'rules/**/*.js'],
+    files: ['mobile/src/**/*.{js,jsx}', 'rules/**/*.js'],
     ignores: TESTS,
     rules: {
       'no-restricted-properties': [

@@ -22,7 +22,7 @@ module.exports = {
   },
   web: { output: 'single', themeColor: NAVY },
   plugins: [
-    ['expo-router', { sitemap: false }],
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-splash-screen', { image: MARK, imageWidth: 240, backgroundColor: NAVY }],
     ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
     [

@@ -5,7 +5,7 @@ const transformIgnorePatterns = require('jest-expo/jest-preset').transformIgnore
 
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
-  roots: ['<rootDir>/test', '<rootDir>/src', '<rootDir>/app'],
+  roots: ['<rootDir>/test', '<rootDir>/src'],
   setupFiles: ['<rootDir>/test/support/device.js'],
   transformIgnorePatterns,
   // Node's builds of these, so that the app under test talks to a real server.

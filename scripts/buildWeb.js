@@ -1,24 +1,18 @@
 // Builds the web app into web/, unless it was already built from these same files.
 // With --release the files are compressed as far as they go, which takes several seconds more.
-import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { copyFileSync, existsSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { nameBundles } from './web/bundleNames.js';
+import { expoExport } from './web/expoExport.js';
 import { filesUnder, mobile, resolveFromApp, root } from './web/paths.js';
 
-const INPUT_FOLDERS = [
-  'mobile/app',
-  'mobile/assets',
-  'mobile/src',
-  'mobile/public',
-  'rules',
-  'scripts/web',
-];
+const INPUT_FOLDERS = ['mobile/assets', 'mobile/src', 'mobile/public', 'rules', 'scripts/web'];
 const INPUT_FILES = [
   'mobile/app.config.js',
   'mobile/babel.config.js',
+  'mobile/entry.js',
   'mobile/metro.config.js',
   'mobile/package.json',
   'mobile/webTrims.js',
@@ -39,33 +33,6 @@ function hashInputs() {
   return hash.digest('hex');
 }
 
-/** Lets the router know every address before it has every screen; see mobile/src/split/. */
-function writeRouteList() {
-  const app = path.join(mobile, 'app');
-  const files = filesUnder(app).map((file) =>
-    `.${file.slice(app.length)}`.replaceAll(path.sep, '/'),
-  );
-  writeFileSync(path.join(mobile, 'dist/routeFiles.json'), JSON.stringify(files));
-}
-
-function exportBundles(folder) {
-  const command = ['export', '--platform', 'web', '--max-workers', '2', '--output-dir', folder];
-  const { status, stdout, stderr } = spawnSync(
-    process.execPath,
-    [resolveFromApp('expo/bin/cli'), ...command],
-    {
-      cwd: mobile,
-      encoding: 'utf8',
-      maxBuffer: Infinity,
-      env: { ...process.env, WEB_EXPORT: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-    },
-  );
-  if (status !== 0) {
-    console.error(`${stdout}${stderr}\nThe web app could not be built.`);
-    process.exit(1);
-  }
-}
-
 async function build(stamp) {
   const { writeIconSubset, writeTextFonts } = await import('./web/fonts.js');
   const { compress } = await import('./web/compress.js');
@@ -74,8 +41,7 @@ async function build(stamp) {
 
   console.log('Building the web app. The first time takes a minute or two…');
   await writeIconSubset();
-  writeRouteList();
-  exportBundles(draft);
+  expoExport(['--platform', 'web', '--output-dir', draft], { WEB_EXPORT: '1' });
   nameBundles(draft);
   await writeTextFonts(path.join(draft, 'fonts'));
   // The scanner would otherwise fetch its QR decoder from a CDN.

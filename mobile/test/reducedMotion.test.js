@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from 'expo-router/testing-library';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { openApp, startResort } from './support/phone';
 
@@ -14,12 +14,12 @@ const transitions = () => [
 
 test('screens slide only while the phone allows motion', async () => {
   AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(true);
-  openApp('/');
+  const app = openApp('/');
   const { token } = await resort.as('anna');
   const guest = { id: 'anna', name: 'Anna Müller' };
   await act(() => require('../src/stores/session').startSession({ token, guest }));
   await screen.findByText(/Villa 12/);
-  await act(() => require('expo-router').router.push('/charges'));
+  await act(() => app.router.push('/charges'));
   await waitFor(() => expect(transitions().filter(Boolean)).toEqual(['none']));
 
   const watchers = AccessibilityInfo.addEventListener.mock.calls;

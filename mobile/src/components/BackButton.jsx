@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { router } from '../navigation';
 import { IconButton } from './IconButton';
 
 /** A screen opened from a link has nothing behind it, so back leads `home`. */

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { router } from 'expo-router';
 import { EmptyState, Screen } from '../components';
+import { router } from '../navigation';
 
 export function NotFoundScreen() {
   const { t } = useTranslation();

@@ -17,7 +17,7 @@ export function prefetchSignedInCode() {
   setTimeout(() => load().catch(() => {}), PREFETCH_AFTER_MS);
 }
 
-export function signedInRoute(file) {
+export function signedInCode() {
   if (!signedIn) throw new Error('The signed-in screens could not be downloaded');
-  return signedIn.routeFiles(file).default;
+  return signedIn;
 }

@@ -5,4 +5,4 @@ import { id } from '../locales/id';
 
 addStrings({ en, id });
 
-export const routeFiles = require.context('../../app', true, /^\.\/(\(guest\)|staff)\/.*\.jsx$/);
+export * from '../navigation/signedIn';

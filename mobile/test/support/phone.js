@@ -1,8 +1,9 @@
 import { create } from 'axios';
-import { act, renderRouter } from 'expo-router/testing-library';
-import { configure } from '@testing-library/react-native';
+import { act, configure, render } from '@testing-library/react-native';
+import { getLinkingURL } from 'expo-linking';
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
+import { Linking } from 'react-native';
 
 configure({ asyncUtilTimeout: 20_000 });
 
@@ -35,9 +36,19 @@ export async function startResort() {
   };
 }
 
-/** Renders the whole app from its route files, as the phone would open it. */
-export function openApp(initialUrl = '/') {
-  const app = renderRouter('./app', { initialUrl });
-  jest.useRealTimers(); // renderRouter fakes them, and the server is real.
-  return app;
+/** Renders the whole app, as a phone that was launched by `link`, an address or a path in the app. */
+export function openApp(link = '/') {
+  getLinkingURL.mockReturnValue(link.startsWith('/') ? `concierge:/${link}` : link);
+  require('../../src/locales');
+  const { App } = require('../../src/App');
+  const { router, currentPath } = require('../../src/navigation/router');
+  render(<App />);
+
+  return {
+    router,
+    currentPath,
+    /** As when a card or tag is scanned while the app is running. */
+    followLink: (url) =>
+      Linking.addEventListener.mock.calls.findLast(([type]) => type === 'url')[1]({ url }),
+  };
 }

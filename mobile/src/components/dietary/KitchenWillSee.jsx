@@ -1,6 +1,6 @@
 import { hasNeeds } from '@concierge/rules/dietary/sync';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { router } from '../../navigation';
 import { useGuest } from '../../stores/guest';
 import { Card } from '../Card';
 import { Row } from '../Row';

@@ -1,5 +1,4 @@
 import { freeTimes, givesEnoughNotice, newBookingSchema } from '@concierge/rules/bookings';
-import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -18,6 +17,7 @@ import {
 import { useLeaveGuard, useZodForm } from '../../components/form';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
+import { Redirect, useParams } from '../../navigation';
 import { haptics } from '../../services/haptics';
 import { useGuest } from '../../stores/guest';
 import { BookingChoices } from './BookingChoices';
@@ -110,7 +110,7 @@ export function BookingForm({ resource }) {
 
 export function BookingScreen() {
   const { t } = useTranslation();
-  const { id, type: asked } = useLocalSearchParams();
+  const { id, type: asked } = useParams();
   const type = asked === 'treatment' ? asked : 'experience';
   const query = useResources(type);
   const resource = query.data?.find((each) => each.id === id);

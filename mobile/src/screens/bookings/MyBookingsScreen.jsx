@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, QueryState, Row, RowGroup, Screen, SectionHeading } from '../../components';
+import { router } from '../../navigation';
 import { BookingCard } from './BookingCard';
 import { TYPE_ICONS } from './ResourcePicture';
 import { useUpcomingAndPast } from './useUpcomingAndPast';

@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useResources } from '../../api/bookings';
 import { Card, EmptyState, QueryState, Screen } from '../../components';
+import { router } from '../../navigation';
 import { spacing } from '../../theme';
 import { TYPE_ICONS } from './ResourcePicture';
 import { ResourceSummary } from './ResourceSummary';

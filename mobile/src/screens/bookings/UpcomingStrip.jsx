@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Card, SectionHeading, Stack, Text } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
+import { router } from '../../navigation';
 import { spacing } from '../../theme';
 import { BookingStatus } from './BookingStatus';
 import { ResourcePicture } from './ResourcePicture';

@@ -1,6 +1,6 @@
 import { BOOKING_DEPARTMENTS } from '@concierge/rules/bookings';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { router } from '../../navigation';
 
 /** A button's `action` that opens the thread of whoever runs this type of resource. */
 export function useDeskAction(type) {

@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useSetUp } from '../../api/catalogue';
 import { Notice, SectionHeading, Stack, StaffScreen, Tile, TileGrid } from '../../components';
 import { useLayout } from '../../hooks/useLayout';
+import { router } from '../../navigation';
 import { KINDS } from './kinds';
 
 const tileFor = (name) => ({

@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Inline } from '../../components';
 import { useLayout } from '../../hooks/useLayout';
+import { router } from '../../navigation';
 import { spacing } from '../../theme';
 import { KINDS } from './kinds';
 

@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, EmptyState, QueryState, Stack, StaffScreen } from '../../components';
 import { DayPicker } from '../../components/DayPicker';
+import { router } from '../../navigation';
 import { spacing } from '../../theme';
 import { NotFoundScreen } from '../NotFoundScreen';
 import { KINDS } from './kinds';
@@ -18,9 +18,9 @@ export function RecordListScreen() {
 
   const { t, date } = context;
   const open = (id, kindName = name) =>
-    router.push({
-      pathname: `/staff/admin/${kindName}/${id}`,
-      params: { ...(group && { group }), ...(date && { date }) },
+    router.push(`/staff/admin/${kindName}/${id}`, {
+      ...(group && { group }),
+      ...(date && { date }),
     });
   const records = query.data?.[kind.list].filter(kind.only ?? Boolean).sort(kind.sort);
   const mustWait = kind.requires && query.data?.[KINDS[kind.requires].list].every(isArchived);

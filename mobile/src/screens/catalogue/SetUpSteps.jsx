@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useSetUp } from '../../api/catalogue';
 import { Icon, Row, RowGroup, SectionHeading } from '../../components';
+import { router } from '../../navigation';
 
 /** In the order that lets each step build on the last. The first admin is one member of staff. */
 const STEPS = [

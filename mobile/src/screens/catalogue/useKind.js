@@ -1,13 +1,13 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useCatalogue } from '../../api/catalogue';
 import { useResort, useResortRefresh } from '../../api/resort';
 import { useFormat } from '../../hooks/useFormat';
+import { useParams } from '../../navigation';
 import { KINDS } from './kinds';
 
 /** The kind of record that the address names, its lists, and the context for its description. */
 export function useKind() {
-  const { kind: name, id, group, date: chosenDate } = useLocalSearchParams();
+  const { kind: name, id, group, date: chosenDate } = useParams();
   const { t } = useTranslation();
   const format = useFormat();
   const resort = useResort();

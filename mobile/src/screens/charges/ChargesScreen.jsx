@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useCharges } from '../../api/charges/guest';
@@ -14,6 +13,7 @@ import {
   Text,
 } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
+import { router } from '../../navigation';
 import { usePerson } from '../../stores/session';
 import { spacing } from '../../theme';
 import { withQuantitiesUnbroken } from '../../utils/format';

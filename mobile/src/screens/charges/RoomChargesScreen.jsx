@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useUnpostedStays } from '../../api/charges/staff';
 import {
@@ -13,6 +12,7 @@ import {
   Text,
 } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
+import { router } from '../../navigation';
 import { AfterCheckOutBadge, AmountLine, stayTitle } from './chargeParts';
 import { EarlierExports } from './EarlierExports';
 import { ExportButton } from './ExportButton';

@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useStatement } from '../../api/charges/staff';
 import {
@@ -14,6 +13,7 @@ import {
   Text,
 } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
+import { useParams } from '../../navigation';
 import { AfterCheckOutBadge, AmountLine, stayTitle } from './chargeParts';
 import { describeOpenOrders } from './confirmCheckOut';
 import { ExportButton } from './ExportButton';
@@ -47,7 +47,7 @@ function ChargeRow({ charge }) {
 export function StatementScreen() {
   const { t } = useTranslation();
   const format = useFormat();
-  const { id } = useLocalSearchParams();
+  const { id } = useParams();
   const query = useStatement(id);
   const { stay, unpostedCount, unpostedIdr } = query.data ?? {};
 

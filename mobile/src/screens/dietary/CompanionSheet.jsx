@@ -1,5 +1,4 @@
 import { companionSchema } from '@concierge/rules/dietary/schemas';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useParty, useSaveCompanion } from '../../api/dietary/guest';
@@ -11,6 +10,7 @@ import {
   ToggleField,
   useZodForm,
 } from '../../components/form';
+import { router } from '../../navigation';
 import { newId } from '../../services/ids';
 
 const NEW_COMPANION = { name: '', isChild: true };

@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useParty } from '../../api/dietary/guest';
 import { Card, Row } from '../../components';
 import { Answers, needsPath, UnsentNeeds } from '../../components/dietary';
+import { router } from '../../navigation';
 import { createPersonalStore } from '../../stores/personalStore';
 import { usePerson, useStayEnded } from '../../stores/session';
 import { spacing } from '../../theme';

@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useParty } from '../../api/dietary/guest';
 import { useMe } from '../../api/guests';
 import { Button, QueryState, RowGroup } from '../../components';
 import { NeedsSummary, OpenQuestions } from '../../components/dietary';
+import { router } from '../../navigation';
 import { usePerson, useStayEnded } from '../../stores/session';
 import { BadgedRow } from './BadgedRow';
 import { CompanionSheet } from './CompanionSheet';

@@ -1,6 +1,5 @@
 import { isEmptyEdit } from '@concierge/rules/dietary/edits';
 import { keepsCompanion } from '@concierge/rules/guests/stay';
-import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { queueEdit, useParty } from '../../api/dietary/guest';
 import { useMe } from '../../api/guests';
@@ -14,6 +13,7 @@ import {
   toastError,
 } from '../../components';
 import { NotSentBadge, OpenQuestions } from '../../components/dietary';
+import { useParams } from '../../navigation';
 import { isOnline } from '../../stores/connection';
 import { usePerson } from '../../stores/session';
 import { CompanionActions } from './CompanionActions';
@@ -58,7 +58,7 @@ function Editor({ person }) {
 
 export function NeedsScreen() {
   const { t } = useTranslation();
-  const { guestId } = useLocalSearchParams();
+  const { guestId } = useParams();
   const me = useMe();
   const person = useParty().find(({ id }) => id === guestId);
   if (person) return <Editor key={person.id} person={person} />;

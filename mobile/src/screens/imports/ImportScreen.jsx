@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -17,6 +16,7 @@ import {
   Text,
   toastError,
 } from '../../components';
+import { useParams } from '../../navigation';
 import { saveFile } from '../../services/download';
 import { pickSpreadsheet } from '../../services/spreadsheets';
 import { ImportNotes, ImportPreview } from './ImportPreview';
@@ -148,7 +148,7 @@ function ImportOfKind({ kind, kindChooser }) {
 
 export function ImportScreen() {
   const { t } = useTranslation();
-  const asked = useLocalSearchParams().kind;
+  const asked = useParams().kind;
   const [kind, setKind] = useState(KINDS.includes(asked) ? asked : KINDS[0]);
   const options = KINDS.map((value) => ({ value, label: t(`imports.kinds.${value}`) }));
 

@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components';
 import { Count } from '../../components/Count';
+import { router } from '../../navigation';
 import { spacing } from '../../theme';
 import { useInbox } from './useInbox';
 

@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet } from 'react-native';
 import { EmptyState, listPadding, QueryState, SectionHeading, StaffScreen } from '../../components';
 import { useTapPause } from '../../components/staff/useTapPause';
 import { useNow } from '../../hooks/useNow';
+import { router } from '../../navigation';
 import { usePerson } from '../../stores/session';
 import { spacing } from '../../theme';
 import { ThreadCard } from '../messages/ThreadCard';

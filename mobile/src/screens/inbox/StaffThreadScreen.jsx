@@ -1,8 +1,8 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSettleThread, useThreads } from '../../api/messages';
 import { Button, StaffScreen } from '../../components';
+import { useParams } from '../../navigation';
 import { Composer } from '../messages/Composer';
 import { useOtherIsTyping } from '../messages/useTyping';
 import { ConversationWithRequests } from './ConversationWithRequests';
@@ -24,7 +24,7 @@ function NoReplyNeeded({ thread }) {
 
 export function StaffThreadScreen() {
   const { t } = useTranslation();
-  const { id: threadId } = useLocalSearchParams();
+  const { id: threadId } = useParams();
   const listed = useThreads().data?.find(({ id }) => id === threadId);
   const villa = listed && t('common.villa', { number: listed.villaNumber });
   const typing = useOtherIsTyping(threadId);

@@ -1,8 +1,8 @@
 import { MESSAGE_DEPARTMENTS } from '@concierge/rules/departments';
-import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useThreads } from '../../api/messages';
 import { EmptyState, QueryState, Screen } from '../../components';
+import { Redirect, useParams } from '../../navigation';
 import { Composer } from '../messages/Composer';
 import { DEPARTMENT_ICONS } from '../messages/departmentIcons';
 import { useOtherIsTyping } from '../messages/useTyping';
@@ -41,7 +41,7 @@ function Thread({ department }) {
 }
 
 export function ThreadScreen() {
-  const { department } = useLocalSearchParams();
+  const { department } = useParams();
   if (!MESSAGE_DEPARTMENTS.includes(department)) return <Redirect href="/messages" />;
   return <Thread key={department} department={department} />;
 }

@@ -1,8 +1,8 @@
 import { MESSAGE_DEPARTMENTS } from '@concierge/rules/departments';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useThreads } from '../../api/messages';
 import { Badge, QueryState, Screen, SectionHeading } from '../../components';
+import { router } from '../../navigation';
 import { useOutboxEntries } from '../../stores/outbox';
 import { DEPARTMENT_ICONS } from './departmentIcons';
 import { ThreadCard } from './ThreadCard';

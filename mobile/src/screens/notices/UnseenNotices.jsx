@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useMarkNoticeSeen, useNotices } from '../../api/notices';
 import { Button, Inline, Notice, toastError } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
+import { router } from '../../navigation';
 import { useStayEnded } from '../../stores/session';
 import { noticeKinds } from './noticeKinds';
 

@@ -1,11 +1,11 @@
 import { canCancel } from '@concierge/rules/orders/status';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useParty } from '../../api/dietary/guest';
 import { useAcceptConflicts, useUnansweredConflicts } from '../../api/orders/orders';
 import { Notice, Text, toastError } from '../../components';
 import { Answers, confirmConflicts } from '../../components/dietary';
 import { describeConflicts } from '../../components/dietary/confirmConflicts';
+import { router } from '../../navigation';
 import { useAskToCancel } from './useAskToCancel';
 
 /** Asks about the allergy conflicts that have arisen since an order was placed. */

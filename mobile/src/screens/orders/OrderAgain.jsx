@@ -1,9 +1,9 @@
 import { priceLines, toCartLine } from '@concierge/rules/orders/cart';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useMenu } from '../../api/menu';
 import { Button } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
+import { router } from '../../navigation';
 import { now } from '../../services/clock';
 import { ownCart } from '../../stores/cart';
 import { useStayEnded } from '../../stores/session';

@@ -1,11 +1,11 @@
 import { liveLines, ORDER_STEPS } from '@concierge/rules/orders/status';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useParty } from '../../api/dietary/guest';
 import { useUnansweredConflicts } from '../../api/orders/orders';
 import { Card, Icon, Inline, Notice, Text } from '../../components';
 import { describeConflicts } from '../../components/dietary/confirmConflicts';
+import { router } from '../../navigation';
 import { colors, radii, tones } from '../../theme';
 import { unsentState } from './unsentState';
 import { useDestinationName } from './useDestinationName';

@@ -1,7 +1,7 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useOrder, useUnsentOrders } from '../../api/orders/orders';
 import { QueryState, Screen } from '../../components';
+import { useParams } from '../../navigation';
 import { PlacedOrder } from './PlacedOrder';
 import { UnsentOrder } from './UnsentOrder';
 
@@ -18,7 +18,7 @@ function SentOrder({ id }) {
 
 /** Follows an order from the outbox to delivery at one address: `id` may be its `clientId`. */
 export function OrderScreen() {
-  const { id } = useLocalSearchParams();
+  const { id } = useParams();
   const entry = useUnsentOrders().find((each) => each.id === id);
   return entry ? <UnsentOrder entry={entry} /> : <SentOrder id={id} />;
 }

@@ -1,5 +1,4 @@
 import { isOpen, liveLines } from '@concierge/rules/orders/status';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useOrders, useUnsentOrders } from '../../api/orders/orders';
@@ -16,6 +15,7 @@ import {
   toastError,
 } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
+import { router } from '../../navigation';
 import { isOnline } from '../../stores/connection';
 import { sizes, spacing } from '../../theme';
 import { OrderAgain } from './OrderAgain';

@@ -1,10 +1,10 @@
 import { canCancel, isOpen, linesOf } from '@concierge/rules/orders/status';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Card, Inline, Screen, Text } from '../../components';
 import { UnsentNeeds } from '../../components/dietary';
 import { useFormat } from '../../hooks/useFormat';
+import { router } from '../../navigation';
 import { useStayEnded } from '../../stores/session';
 import { spacing } from '../../theme';
 import { AllergyQuestion } from './AllergyQuestion';

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { describeError } from '../../api/describeError';
 import { useDietaryEntries, useParty } from '../../api/dietary/guest';
@@ -6,6 +5,7 @@ import { withdrawToCart } from '../../api/outbox/orders';
 import { confirmConflicts } from '../../components/dietary';
 import { describeConflicts } from '../../components/dietary/confirmConflicts';
 import { useFormat } from '../../hooks/useFormat';
+import { router } from '../../navigation';
 import { outbox } from '../../stores/outbox';
 import { unsentState } from './unsentState';
 import { problemList } from './wording';

@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../api/guests';
 import { isUnfinished } from '../../api/requests';
 import { Button, EmptyState, Input, Loading, Screen, SectionHeading } from '../../components';
+import { router } from '../../navigation';
 import { useOnline } from '../../stores/connection';
 import { useDraft } from '../messages/useDraft';
 import { GuestRequestCard, UnsentRequestCard } from './GuestRequestCard';

@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { Button, Input, QueryState, Screen, SectionHeading } from '../../components';
+import { router } from '../../navigation';
 import { AttachedPhoto, PhotoPicker } from '../messages/PhotoPicker';
 import { useDraft } from '../messages/useDraft';
 import { GuestRequestCard, UnsentRequestCard } from './GuestRequestCard';

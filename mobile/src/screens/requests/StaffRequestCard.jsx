@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAdvanceRequest } from '../../api/requests';
 import { Button, Card, Inline, Stack, Text } from '../../components';
+import { router } from '../../navigation';
 import { messageText } from '../../utils/messageText';
 import { SentPhoto } from '../messages/SentPhoto';
 import { WaitingBadge, waitingTone } from '../messages/WaitingBadge';

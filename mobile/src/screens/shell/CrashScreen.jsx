@@ -1,5 +1,5 @@
-import { SplashScreen } from 'expo-router';
-import { useEffect } from 'react';
+import * as SplashScreen from 'expo-splash-screen';
+import { Component, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { reportCrash } from '../../api/operations';
@@ -7,7 +7,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { recoverFromCrash } from '../../services/crashes';
 import { colors } from '../../theme';
 
-export function CrashScreen({ error, retry }) {
+function CrashScreen({ error, retry }) {
   const { t } = useTranslation();
   useEffect(() => {
     SplashScreen.hideAsync();
@@ -24,6 +24,18 @@ export function CrashScreen({ error, retry }) {
       />
     </View>
   );
+}
+
+export class CrashBoundary extends Component {
+  state = { crash: null };
+
+  static getDerivedStateFromError = (error) => ({ crash: { error } });
+
+  render() {
+    const { crash } = this.state;
+    if (!crash) return this.props.children;
+    return <CrashScreen error={crash.error} retry={() => this.setState({ crash: null })} />;
+  }
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import { fetchOwnSlots, sendOwnBooking } from '../../api/bookings';
 import { useParty } from '../../api/dietary/guest';
 import { useMe } from '../../api/guests';
+import { router } from '../../navigation';
 import { ownCart } from '../../stores/cart';
 import { GuestContext } from '../../stores/guest';
 import { outbox } from '../../stores/outbox';

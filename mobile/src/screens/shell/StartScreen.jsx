@@ -1,13 +1,6 @@
-import { Redirect } from 'expo-router';
-import { usePerson } from '../../stores/session';
-import { landingFor } from './staffHome/staffTools';
+import { Redirect } from '../../navigation';
 
-export function startPathFor(person) {
-  if (!person) return '/sign-in';
-  return person.role === 'guest' ? '/home' : landingFor(person);
-}
-
-/** Where the app opens, and where a closed guard leaves it. */
+/** Where a closed guard leaves the app. "/" is each person's own first screen. */
 export function StartScreen() {
-  return <Redirect href={startPathFor(usePerson())} />;
+  return <Redirect href="/" />;
 }

@@ -5,7 +5,7 @@ import { Count } from '../../components/Count';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { useUnreadCount } from '../messages/useUnreadCount';
 
-export const TAB_ICONS = {
+const TAB_ICONS = {
   home: 'home-variant-outline',
   order: 'silverware-fork-knife',
   messages: 'message-outline',
@@ -38,7 +38,7 @@ function Tab({ name, selected, count, onPress }) {
 
 /** Takes its own room below the screen, so that it never covers the end of a list. */
 export function TabBar({ state, navigation, insets }) {
-  const counts = { messages: useUnreadCount() };
+  const counts = { '/messages': useUnreadCount() };
 
   return (
     <View
@@ -46,13 +46,13 @@ export function TabBar({ state, navigation, insets }) {
       style={[styles.place, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
     >
       <View role="tablist" style={styles.bar}>
-        {state.routes.map(({ key, name }, index) => (
+        {state.routes.map(({ key, name: path }, index) => (
           <Tab
             key={key}
-            name={name}
+            name={path.slice(1)}
             selected={index === state.index}
-            count={counts[name]}
-            onPress={() => navigation.navigate(name)}
+            count={counts[path]}
+            onPress={() => navigation.navigate(path)}
           />
         ))}
       </View>

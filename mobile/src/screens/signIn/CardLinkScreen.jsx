@@ -1,9 +1,9 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { isStayOver } from '../../api/signIn/signIn';
 import { signOut } from '../../api/signIn/signOut';
 import { confirm, Loading } from '../../components';
 import { i18n } from '../../locales';
+import { Redirect, useFragment } from '../../navigation';
 import { usePerson } from '../../stores/session';
 import { SignInScreen } from './SignInScreen';
 
@@ -25,7 +25,7 @@ async function offerNewStay() {
  */
 export function CardLinkScreen() {
   const person = usePerson();
-  const { '#': scanned } = useLocalSearchParams();
+  const scanned = useFragment();
   const [mayBeReturning, setMayBeReturning] = useState(
     Boolean(scanned) && person?.role === 'guest',
   );

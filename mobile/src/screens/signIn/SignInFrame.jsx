@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import mark from '../../../assets/images/mark-small.png';
 import { useResort } from '../../api/resort';
 import { Button, Screen, Stack, Text } from '../../components';
+import { router } from '../../navigation';
 import { spacing } from '../../theme';
 
 // On anything shorter the picture would push the form's button off the screen.

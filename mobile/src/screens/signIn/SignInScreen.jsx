@@ -1,12 +1,12 @@
 import { spaceCode } from '@concierge/rules/codes';
 import { signInForms } from '@concierge/rules/signIn';
-import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet } from 'react-native';
 import { useResort } from '../../api/resort';
 import { Button, toastError } from '../../components';
 import { FormError, TextField, useZodForm } from '../../components/form';
+import { router } from '../../navigation';
 import { fonts } from '../../theme';
 import { OtherLanguageLink } from './LanguageChoice';
 import { PartyChooser } from './PartyChooser';

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -14,6 +13,7 @@ import {
 } from '../../components';
 import { LongList } from '../../components/LongList';
 import { WaitingWork } from '../../components/staff/WaitingWork';
+import { router } from '../../navigation';
 import { spacing } from '../../theme';
 import { StayRow } from './StayRow';
 import { VIEWS } from './stayViews';

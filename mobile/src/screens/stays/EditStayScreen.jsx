@@ -1,10 +1,10 @@
 import { stayEditForm } from '@concierge/rules/stays/forms';
-import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { updateStay, useStay } from '../../api/stays';
 import { Button, QueryState, StaffScreen } from '../../components';
 import { FormError, useZodForm } from '../../components/form';
 import { useFormat } from '../../hooks/useFormat';
+import { useParams } from '../../navigation';
 import { guestLabel } from '../../utils/guestLabel';
 import { useSaveAndLeave } from '../signIn/useSaveAndLeave';
 import { showStayError } from './showStayError';
@@ -31,7 +31,7 @@ function EditStayForm({ stay }) {
 
 export function EditStayScreen() {
   const { t } = useTranslation();
-  const query = useStay(useLocalSearchParams().id);
+  const query = useStay(useParams().id);
   return (
     <StaffScreen title={t('stays.form.editStay')} subtitle={guestLabel(t, query.data)}>
       <QueryState query={query}>{(stay) => <EditStayForm stay={stay} />}</QueryState>

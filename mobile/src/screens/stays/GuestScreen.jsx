@@ -1,11 +1,11 @@
 import { guestForm } from '@concierge/rules/stays/forms';
-import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { addGuest, removeGuest, updateGuest, useStay } from '../../api/stays';
 import { Button, goBack, Notice, QueryState, StaffScreen } from '../../components';
 import { FormError, ToggleField, useZodForm } from '../../components/form';
+import { useParams } from '../../navigation';
 import { newId } from '../../services/ids';
 import { guestLabel } from '../../utils/guestLabel';
 import { ContactFields } from '../signIn/ContactFields';
@@ -85,7 +85,7 @@ function GuestForm({ stay, guest }) {
 /** Edits the guest whom `guestId` names, or without one adds a guest. */
 export function GuestScreen() {
   const { t } = useTranslation();
-  const { id, guestId } = useLocalSearchParams();
+  const { id, guestId } = useParams();
   const query = useStay(id);
   const guest = query.data?.guests.find((each) => each.id === guestId);
 

@@ -1,12 +1,12 @@
 import { shiftDate } from '@concierge/rules/resortTime';
 import { newStayForm } from '@concierge/rules/stays/forms';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createStay } from '../../api/stays';
 import { Button, SectionHeading, StaffScreen } from '../../components';
 import { FormError, useZodForm } from '../../components/form';
 import { useFormat } from '../../hooks/useFormat';
+import { router } from '../../navigation';
 import { newId } from '../../services/ids';
 import { ContactFields } from '../signIn/ContactFields';
 import { useSaveAndLeave } from '../signIn/useSaveAndLeave';

@@ -1,9 +1,9 @@
 import { NEEDS_KEEPERS } from '@concierge/rules/dietary/needs';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Icon, RowGroup, SectionHeading, Stack, Text, Touchable } from '../../components';
 import { NeedsSummary } from '../../components/dietary/NeedsSummary';
+import { router } from '../../navigation';
 import { usePerson } from '../../stores/session';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { guestLabel } from '../../utils/guestLabel';

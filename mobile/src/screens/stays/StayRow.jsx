@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Inline, Stack, Text } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
+import { router } from '../../navigation';
 import { spacing } from '../../theme';
 import { guestLabel } from '../../utils/guestLabel';
 import { StandingBadge } from './StandingBadge';

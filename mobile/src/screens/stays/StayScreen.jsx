@@ -1,8 +1,8 @@
 import { isLive } from '@concierge/rules/guests/stay';
-import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { updateStay, useStay } from '../../api/stays';
 import { QueryState, Row, RowGroup, StaffScreen } from '../../components';
+import { router, useParams } from '../../navigation';
 import { guestLabel } from '../../utils/guestLabel';
 import { ActionButton } from './ActionButton';
 import { EraseGuests } from './EraseGuests';
@@ -51,7 +51,7 @@ function CancelStay({ stay }) {
 
 export function StayScreen() {
   const { t } = useTranslation();
-  const { id } = useLocalSearchParams();
+  const { id } = useParams();
   const query = useStay(id);
 
   return (

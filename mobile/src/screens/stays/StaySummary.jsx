@@ -1,11 +1,11 @@
 import { isLive, lastDay } from '@concierge/rules/guests/stay';
 import { DAY } from '@concierge/rules/resortTime';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useResort } from '../../api/resort';
 import { updateStay } from '../../api/stays';
 import { Card, Inline, Notice, Stack, Text } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
+import { router } from '../../navigation';
 import { confirmCheckOut } from '../charges/confirmCheckOut';
 import { ActionButton } from './ActionButton';
 import { StandingBadge } from './StandingBadge';

@@ -1,11 +1,11 @@
 import { searchTextOf } from '@concierge/rules/menu/search';
-import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useMenu } from '../../../api/menu';
 import { Badge, Card, EmptyState, Inline, Text } from '../../../components';
 import { TagBadges } from '../../../components/dietary';
+import { router } from '../../../navigation';
 import { usePerson } from '../../../stores/session';
 import { spacing } from '../../../theme';
 import { BadgedRow } from '../../dietary/BadgedRow';

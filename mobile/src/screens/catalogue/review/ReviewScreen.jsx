@@ -1,7 +1,6 @@
 import { applyDishEdit, dishReviewSchema } from '@concierge/rules/catalogue/dishEdits';
 import { without } from '@concierge/rules/dietary/sync';
 import { optionsOf } from '@concierge/rules/menu/pricing';
-import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReviewDish } from '../../../api/dietary/staff';
@@ -20,6 +19,7 @@ import {
 import { TagsField } from '../../../components/dietary';
 import { otherFoodName, tagName } from '../../../components/dietary/words';
 import { FormError, showServerError, useLeaveGuard, useZodForm } from '../../../components/form';
+import { useParams } from '../../../navigation';
 import { OtherIngredientsField } from '../fields/OtherIngredientsField';
 
 const valuesOf = (dish) => ({
@@ -140,7 +140,7 @@ function Review({ dish, draft, onOvertaken }) {
 
 export function ReviewScreen() {
   const { t } = useTranslation();
-  const { itemId } = useLocalSearchParams();
+  const { itemId } = useParams();
   const menu = useMenu();
   const [drafts, setDrafts] = useState([]);
   const dish = menu.data?.items.find(({ id }) => id === itemId);

@@ -1,5 +1,4 @@
 import { hasReports } from '@concierge/rules/dietary/sync';
-import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGuestNeeds, useRecordNeeds, useSettleReports } from '../../../api/dietary/staff';
@@ -14,6 +13,7 @@ import {
 } from '../../../components';
 import { ReportQuestion } from '../../../components/dietary';
 import { FormError, showServerError } from '../../../components/form';
+import { useParams } from '../../../navigation';
 import { NeedsFields, useNeedsForm } from '../NeedsForm';
 import { History } from './History';
 
@@ -77,7 +77,7 @@ function Record({ query }) {
 
 export function GuestNeedsScreen() {
   const { t } = useTranslation();
-  const { guestId } = useLocalSearchParams();
+  const { guestId } = useParams();
   const query = useGuestNeeds(guestId);
   if (query.data) return <Record key={guestId} query={query} />;
 

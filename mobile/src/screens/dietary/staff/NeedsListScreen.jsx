@@ -1,12 +1,12 @@
 import { hasNeeds } from '@concierge/rules/dietary/sync';
 import { searchTextOf } from '@concierge/rules/menu/search';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useNeedsByVilla } from '../../../api/dietary/staff';
 import { EmptyState, RowGroup, SectionHeading, Stack } from '../../../components';
 import { NeedsSummary } from '../../../components/dietary';
 import { useFormat } from '../../../hooks/useFormat';
+import { router } from '../../../navigation';
 import { spacing } from '../../../theme';
 import { BadgedRow } from '../BadgedRow';
 import { FilteredList } from './FilteredList';

@@ -1,9 +1,9 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeError } from '../../../api/describeError';
 import { useOrders } from '../../../api/orders/orders';
 import { Button, Input, Row, RowGroup, Screen } from '../../../components';
+import { useParams } from '../../../navigation';
 import { useCart } from '../../../stores/guest';
 import { TagCamera } from './TagCamera';
 import { useDestinationChoice } from './useDestinationChoice';
@@ -41,7 +41,7 @@ function KnownPlaces({ orderId, onChoose }) {
 /** Chooses where the cart is delivered or, with `?order=`, moves an order that is under way. */
 export function ScanScreen() {
   const { t } = useTranslation();
-  const { order: orderId } = useLocalSearchParams();
+  const { order: orderId } = useParams();
   const { choose, isChoosing, error, clearError, isKnownBad } = useDestinationChoice(orderId);
   const [typed, setTyped] = useState('');
   const submit = () => typed.trim() && choose(typed);

@@ -1,9 +1,9 @@
 import { tagCodeIn } from '@concierge/rules/orders/spotTag';
-import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 import { readTag } from '../../../api/orders/spots';
 import { Loading, toast, toastError } from '../../../components';
 import { i18n } from '../../../locales';
+import { router, useParams } from '../../../navigation';
 import { deliverAfterSignIn, ownCart } from '../../../stores/cart';
 import { currentPerson } from '../../../stores/session';
 import { spotLabel } from '../wording';
@@ -23,7 +23,7 @@ async function followTag(code) {
 
 /** Where a tag's link leads when it is scanned with the phone's own camera. */
 export function TagLinkScreen() {
-  const { code } = useLocalSearchParams();
+  const { code } = useParams();
   useEffect(() => {
     followTag(code).then((path) => router.replace(path));
   }, [code]);

@@ -1,5 +1,4 @@
 import { isOpenAt } from '@concierge/rules/menu/hours';
-import { router } from 'expo-router';
 import { memo, useCallback, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,6 +6,7 @@ import { Badge, Button, EmptyState, listPadding, SectionHeading, Text } from '..
 import { LongList } from '../../../components/LongList';
 import { useFormat } from '../../../hooks/useFormat';
 import { useLayout } from '../../../hooks/useLayout';
+import { router } from '../../../navigation';
 import { useGuest } from '../../../stores/guest';
 import { useStayEnded } from '../../../stores/session';
 import { sizes, spacing } from '../../../theme';

@@ -1,9 +1,9 @@
 import { possibleNeedsOf } from '@concierge/rules/dietary/verdict';
-import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMenuForParty } from '../../../api/dietary/guest';
 import { EmptyState, IconButton, Inline, QueryState, Screen } from '../../../components';
+import { router } from '../../../navigation';
 import { useGuest } from '../../../stores/guest';
 import { CartBar } from './CartBar';
 import { clearFilters, setFilters } from './filters';

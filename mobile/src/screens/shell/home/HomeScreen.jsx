@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { describeError } from '../../../api/describeError';
 import { useMe } from '../../../api/guests';
 import { refetch } from '../../../api/queryClient';
 import { Notice, Screen, Tile, TileGrid } from '../../../components';
+import { router } from '../../../navigation';
 import { UpcomingStrip } from '../../bookings/UpcomingStrip';
 import { DietaryPrompt } from '../../dietary/DietaryPrompt';
 import { useUnreadCount } from '../../messages/useUnreadCount';

@@ -1,7 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
-import { router, usePathname } from 'expo-router';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { PushService } from '../../../api/shell/pushService';
+import { router, usePathname } from '../../../navigation';
 import { useNotificationsEnabled } from '../../../stores/notifications';
 import { usePerson } from '../../../stores/session';
 import { useDeliveryReceipts } from '../../messages/useReceipts';

@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../../api/guests';
 import { Row, RowGroup, SectionHeading, Sheet } from '../../../components';
+import { router } from '../../../navigation';
 import { OwnDevices } from './OwnDevices';
 import { PartyMembers } from './PartyMembers';
 

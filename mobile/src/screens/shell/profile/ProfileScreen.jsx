@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { signOut } from '../../../api/signIn/signOut';
 import { Button, Row, RowGroup, Screen, SectionHeading } from '../../../components';
+import { router } from '../../../navigation';
 import { usePerson } from '../../../stores/session';
 import { NeedsOfParty } from '../../dietary/NeedsOfParty';
 import { LanguageChoice } from '../../signIn/LanguageChoice';

@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useMenu } from '../../../api/menu';
 import { useResort } from '../../../api/resort';
 import { signOut } from '../../../api/signIn/signOut';
 import { Button, SectionHeading, StaffScreen, Tile, TileGrid } from '../../../components';
 import { useLayout } from '../../../hooks/useLayout';
+import { router } from '../../../navigation';
 import { usePerson } from '../../../stores/session';
 import { SetUpSteps } from '../../catalogue/SetUpSteps';
 import { useInbox } from '../../inbox/useInbox';

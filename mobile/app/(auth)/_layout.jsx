@@ -1,1 +1,0 @@
-export { AuthLayout as default } from '../../src/screens/shell/AuthLayout';

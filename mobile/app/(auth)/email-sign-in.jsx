@@ -1,1 +1,0 @@
-export { EmailSignInScreen as default } from '../../src/screens/signIn/EmailSignInScreen';

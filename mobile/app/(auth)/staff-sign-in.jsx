@@ -1,1 +1,0 @@
-export { StaffSignInScreen as default } from '../../src/screens/signIn/StaffSignInScreen';

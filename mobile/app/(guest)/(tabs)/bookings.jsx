@@ -1,1 +1,0 @@
-export { MyBookingsScreen as default } from '../../../src/screens/bookings/MyBookingsScreen';

@@ -1,1 +1,0 @@
-export { MessagesScreen as default } from '../../../src/screens/messages/MessagesScreen';

@@ -1,1 +1,0 @@
-export { MenuScreen as default } from '../../../src/screens/orders/menu/MenuScreen';

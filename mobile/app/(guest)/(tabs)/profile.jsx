@@ -1,1 +1,0 @@
-export { ProfileScreen as default } from '../../../src/screens/shell/profile/ProfileScreen';

@@ -1,1 +1,0 @@
-export { SignedInLayout as default } from '../../src/screens/shell/SignedInLayout';

@@ -1,1 +1,0 @@
-export { ChargesScreen as default } from '../../src/screens/charges/ChargesScreen';

@@ -1,1 +1,0 @@
-export { ContactScreen as default } from '../../src/screens/shell/profile/ContactScreen';

@@ -1,1 +1,0 @@
-export { NeedsScreen as default } from '../../../src/screens/dietary/NeedsScreen';

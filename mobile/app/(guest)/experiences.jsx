@@ -1,1 +1,0 @@
-export { ExperiencesScreen as default } from '../../src/screens/bookings/ResourceLists';

@@ -1,1 +1,0 @@
-export { OrderScreen as default } from '../../../src/screens/orders/OrderScreen';

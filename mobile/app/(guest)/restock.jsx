@@ -1,1 +1,0 @@
-export { RestockScreen as default } from '../../src/screens/requests/RestockScreen';

@@ -1,1 +1,0 @@
-export { ScanScreen as default } from '../../src/screens/orders/cart/ScanScreen';

@@ -1,1 +1,0 @@
-export { SpaScreen as default } from '../../src/screens/bookings/ResourceLists';

@@ -1,1 +1,0 @@
-export { SpecialRequestScreen as default } from '../../src/screens/requests/SpecialRequestScreen';

@@ -1,1 +1,0 @@
-export { ThreadScreen as default } from '../../../src/screens/inbox/ThreadScreen';

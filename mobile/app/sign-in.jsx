@@ -1,1 +1,0 @@
-export { CardLinkScreen as default } from '../src/screens/signIn/CardLinkScreen';

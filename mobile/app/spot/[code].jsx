@@ -1,1 +1,0 @@
-export { TagLinkScreen as default } from '../../src/screens/orders/cart/TagLinkScreen';

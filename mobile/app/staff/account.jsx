@@ -1,1 +1,0 @@
-export { AccountScreen as default } from '../../src/screens/signIn/AccountScreen';

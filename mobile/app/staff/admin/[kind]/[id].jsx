@@ -1,1 +1,0 @@
-export { RecordScreen as default } from '../../../../src/screens/catalogue/RecordScreen';

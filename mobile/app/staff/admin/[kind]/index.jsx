@@ -1,1 +1,0 @@
-export { RecordListScreen as default } from '../../../../src/screens/catalogue/RecordListScreen';

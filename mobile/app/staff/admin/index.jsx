@@ -1,1 +1,0 @@
-export { CatalogueScreen as default } from '../../../src/screens/catalogue/CatalogueScreen';

@@ -1,1 +1,0 @@
-export { ReviewListScreen as default } from '../../../src/screens/catalogue/review/ReviewListScreen';

@@ -1,1 +1,0 @@
-export { StatementScreen as default } from '../../../src/screens/charges/StatementScreen';

@@ -1,1 +1,0 @@
-export { RoomChargesScreen as default } from '../../../src/screens/charges/RoomChargesScreen';

@@ -1,1 +1,0 @@
-export { EditStayScreen as default } from '../../../../src/screens/stays/EditStayScreen';

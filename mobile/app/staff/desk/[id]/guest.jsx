@@ -1,1 +1,0 @@
-export { GuestScreen as default } from '../../../../src/screens/stays/GuestScreen';

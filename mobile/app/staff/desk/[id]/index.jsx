@@ -1,1 +1,0 @@
-export { StayScreen as default } from '../../../../src/screens/stays/StayScreen';

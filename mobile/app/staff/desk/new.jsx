@@ -1,1 +1,0 @@
-export { NewStayScreen as default } from '../../../src/screens/stays/NewStayScreen';

@@ -1,1 +1,0 @@
-export { ImportScreen as default } from '../../src/screens/imports/ImportScreen';

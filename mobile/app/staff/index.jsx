@@ -1,1 +1,0 @@
-export { StaffHomeScreen as default } from '../../src/screens/shell/staffHome/StaffHomeScreen';

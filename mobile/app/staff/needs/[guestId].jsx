@@ -1,1 +1,0 @@
-export { GuestNeedsScreen as default } from '../../../src/screens/dietary/staff/GuestNeedsScreen';

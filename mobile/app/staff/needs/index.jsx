@@ -1,1 +1,0 @@
-export { NeedsListScreen as default } from '../../../src/screens/dietary/staff/NeedsListScreen';

@@ -1,1 +1,0 @@
-export { RoomBoardScreen as default } from '../../src/screens/villas/RoomBoardScreen';

@@ -1,1 +1,0 @@
-export { StaffThreadScreen as default } from '../../../src/screens/inbox/StaffThreadScreen';

@@ -1,0 +1,48 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { NotFoundScreen } from '../screens/NotFoundScreen';
+import { StartScreen } from '../screens/shell/StartScreen';
+import { signedInCode } from '../split/signedInCode';
+import { usePerson } from '../stores/session';
+import { layerLayout } from './layers';
+import { linking, NOT_FOUND } from './linking';
+import { PRINTED_ROUTES, SIGNED_OUT_ROUTES } from './openRoutes';
+import { navigationRef, TABS } from './router';
+import { useStackOptions } from './useStackOptions';
+
+const Stack = createNativeStackNavigator();
+
+const screensOf = (routes, options) =>
+  Object.entries(routes).map(([name, screen]) => (
+    <Stack.Screen key={name} name={name} component={screen} options={options} />
+  ));
+
+/**
+ * One stack, which holds only the screens of whoever is signed in. When that changes, their screens
+ * and history are dropped, so nothing is left for the next person.
+ */
+export function Navigator() {
+  const person = usePerson();
+  const signedIn = person && signedInCode();
+  const stackOptions = useStackOptions();
+  const fading = stackOptions('fade');
+
+  return (
+    <NavigationContainer ref={navigationRef} linking={linking} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={stackOptions('default')} screenLayout={layerLayout}>
+        {screensOf({ start: StartScreen, ...PRINTED_ROUTES }, fading)}
+        {signedIn ? (
+          <Stack.Group navigationKey={person.id} screenLayout={signedIn.screenLayout}>
+            {person.role === 'guest' && screensOf({ [TABS]: signedIn.GuestTabs }, fading)}
+            {person.role === 'guest' && screensOf(signedIn.GUEST_ROUTES)}
+            {person.role === 'staff' && screensOf(signedIn.STAFF_ROUTES)}
+            {screensOf({ [NOT_FOUND]: NotFoundScreen })}
+          </Stack.Group>
+        ) : (
+          screensOf(SIGNED_OUT_ROUTES)
+        )}
+      </Stack.Navigator>
+      {signedIn && <signedIn.Overlay key={person.id} />}
+    </NavigationContainer>
+  );
+}

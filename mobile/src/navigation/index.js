@@ -1,0 +1,2 @@
+export { Redirect, router, useParams, usePathname } from './router';
+export { useFragment } from './useFragment';

@@ -1,0 +1,2 @@
+/** React Navigation reads a browser's address by itself. */
+export const launchLink = undefined;

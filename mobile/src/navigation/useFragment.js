@@ -1,0 +1,4 @@
+import { useRoute } from '@react-navigation/native';
+
+/** What follows "#" in the link that opened this screen. */
+export const useFragment = () => useRoute().params?.['#'];
