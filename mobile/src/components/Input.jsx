@@ -42,6 +42,7 @@ export function Input({
     <FieldFrame label={hideLabel ? null : label} hint={hint} error={error} style={style}>
       <View style={[fieldStyles.box, error && fieldStyles.invalid, focused && styles.focused]}>
         {icon ? <Icon name={icon} size={20} color="muted" /> : null}
+        {/* eslint-disable-next-line react-hooks/static-components -- the context holds one of two fixed components */}
         <Field
           aria-label={label}
           aria-invalid={Boolean(error)}

@@ -19,7 +19,6 @@ function useFetchedPhoto(uri, token, onError) {
       leaving.abort();
       URL.revokeObjectURL(blobUrl);
     };
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- an effect event is not a dependency
   }, [uri, token]);
 
   return fetched?.uri === uri ? fetched.blobUrl : null;

@@ -57,7 +57,6 @@ export function BookingForm({ resource }) {
     allowLeaving();
     onBooked(booking);
   });
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- an effect event is not a dependency
   useEffect(() => void (booking?.id && celebrate()), [booking?.id]);
 
   // A refusal is about the time that was tried, so it goes once another is chosen.
