@@ -18,9 +18,11 @@ const column = (page, name) => page.getByRole('region', { name, exact: true });
 /** Something in every column: a late ticket, a guest who moved, and a dietary alert. */
 async function fillBoard(resort) {
   const [anna, ren, cook] = await Promise.all(['anna', 'ren', 'kitchen'].map(resort.as));
+  const dietaryUpdatedAt = toInstant(resort.clock.now());
+  // A changed recipe is an alert only for a party with needs.
+  await ren.patch('/guest/dietary', { dietary: ['vegetarian'], dietaryUpdatedAt }).expect(200);
   const late = await placeOrder(ren, [line('nasiGoreng', 1, [], { note: 'No chilli' })]);
   resort.clock.advance(6 * MINUTE);
-  const dietaryUpdatedAt = toInstant(resort.clock.now());
   await anna.patch('/guest/dietary', { dietary: ['gluten_free'], dietaryUpdatedAt }).expect(200);
   const lunch = await placeOrder(
     anna,
@@ -55,7 +57,7 @@ test('a new order arrives live, and each tap moves its ticket one step', async (
   ]);
 
   await expect(card(column(board, 'Placed'), '1 · Kitchen')).toContainText(
-    /Villa 12.*Anna Müller.*Mia: peanut allergy.*2 × Nasi goreng.*Fried egg.*<b>Hot<\/b>/,
+    /Villa 12.*Anna Müller.*Mia: peanut allergy.*2 × Nasi goreng.*Fried egg.*<b>Hot<\/\u200b?b>/,
   );
   await button(board, 'Accept').click();
   await column(board, 'Accepted').getByText('Villa 12').click();
