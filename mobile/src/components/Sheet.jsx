@@ -4,10 +4,12 @@ import {
   BottomSheetScrollView,
   BottomSheetTextInput,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef } from 'react';
+import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
+import { use, useEffect, useRef } from 'react';
 import { BackHandler, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useToastsClearOfSheet } from '../stores/feedback';
+import { GuestContext } from '../stores/guest';
 import { colors, radii, spacing } from '../theme';
 import { TextInputContext } from './Input';
 import { Text } from './Text';
@@ -22,6 +24,23 @@ const Backdrop = (props) => (
   />
 );
 
+/** A phone draws sheets at the app's root, beyond what their screen provides, so they take it along. */
+function useScreenContexts() {
+  const navigation = use(NavigationContext);
+  const route = use(NavigationRouteContext);
+  const guest = use(GuestContext);
+
+  return function provide(content) {
+    return (
+      <NavigationContext value={navigation}>
+        <NavigationRouteContext value={route}>
+          <GuestContext value={guest}>{content}</GuestContext>
+        </NavigationRouteContext>
+      </NavigationContext>
+    );
+  };
+}
+
 export function Sheet({ visible, ...props }) {
   return visible ? <OpenSheet {...props} /> : null;
 }
@@ -30,6 +49,7 @@ function OpenSheet({ title, label = title, footer, onClose, children }) {
   const sheet = useRef(null);
   const isShown = useRef(false);
   const insets = useSafeAreaInsets();
+  const provide = useScreenContexts();
   useToastsClearOfSheet();
 
   useEffect(() => {
@@ -70,8 +90,8 @@ function OpenSheet({ title, label = title, footer, onClose, children }) {
               {title}
             </Text>
           ) : null}
-          {children}
-          {footer}
+          {provide(children)}
+          {provide(footer)}
         </TextInputContext>
       </BottomSheetScrollView>
     </BottomSheetModal>
