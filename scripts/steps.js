@@ -4,6 +4,9 @@ import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
+import '../server/cli/requireNode.js';
+import { driverMustBeBuilt } from '../server/models/database/sqliteDriver.js';
+
 export const root = fileURLToPath(new URL('..', import.meta.url));
 
 /** Says what it is doing, runs it in the repository, and stops everything if it fails. */
@@ -24,19 +27,27 @@ function packagesIn(lockfile) {
   return existsSync(path) ? JSON.parse(readFileSync(path, 'utf8')).packages : {};
 }
 
-export function installPackages() {
+function isInstalled() {
   const installed = packagesIn('node_modules/.package-lock.json');
   const isMissing = ([path, wanted]) =>
     path.includes('node_modules/') &&
     !wanted.optional &&
     installed[path]?.version !== wanted.version;
-  if (Object.entries(packagesIn('package-lock.json')).some(isMissing)) {
-    step('Installing packages. The first time, this takes a few minutes.', [
-      'npm',
-      'ci',
-      '--include=dev',
-    ]);
-  }
+  return !Object.entries(packagesIn('package-lock.json')).some(isMissing) && sqliteOpens();
+}
+
+/** False after a build that was cut short, or after a change of Node. */
+function sqliteOpens() {
+  const driver = new URL('../server/models/database/sqliteDriver.js', import.meta.url);
+  const probe = `import(${JSON.stringify(driver)}).then((each) => each.connectSqlite(':memory:'))`;
+  return spawnSync(process.execPath, ['--eval', probe]).status === 0;
+}
+
+export function installPackages() {
+  if (isInstalled()) return;
+  // The scripts would make a release build of the web app, and a driver that only Node 20 uses.
+  step('Installing packages.', ['npm', 'ci', '--include=dev', '--ignore-scripts']);
+  if (driverMustBeBuilt) step('Building SQLite for Node 20.', ['npm', 'rebuild', 'better-sqlite3']);
 }
 
 export const buildWebApp = () => step(null, ['node', 'scripts/buildWeb.js']);

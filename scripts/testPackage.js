@@ -33,15 +33,17 @@ async function checkServes(place, options) {
 const places = await Promise.all([1, 2, 3].map(() => createScratch({ embedded: true })));
 const [home, demo, resort] = places;
 try {
-  const source = process.argv.includes('--git') ? `git+${pathToFileURL(root)}` : pack(home.dataDir);
+  const fromGit = process.argv.includes('--git');
+  const source = fromGit ? `git+${pathToFileURL(root)}` : pack(home.dataDir);
   step(`Installing ${source}. This takes a few minutes.`, [
     'npm',
     'install',
+    ...(fromGit ? [] : ['--global']),
     '--prefix',
     home.dataDir,
     source,
   ]);
-  const launcher = [join(home.dataDir, 'node_modules/.bin/concierge')];
+  const launcher = [join(home.dataDir, fromGit ? 'node_modules/.bin' : 'bin', 'concierge')];
 
   await checkServes(demo, { launcher, command: 'demo' });
   const input = ['Gili Kecil', '+08:00', 'Dewi Lestari', 'dewi', PASSWORD].join('\n');

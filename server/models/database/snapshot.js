@@ -1,11 +1,12 @@
 import { open, rename, rm } from 'node:fs/promises';
 
-import Database from 'better-sqlite3';
 import { Kysely, SqliteDialect } from 'kysely';
+
+import { connectSqlite } from './sqliteDriver.js';
 
 /** Copies an SQLite file as it is at this moment, while others write. The copy appears whole or not at all. */
 export async function copySnapshot(from, to) {
-  const source = new Database(from, { readonly: true });
+  const source = connectSqlite(from, { readonly: true });
   const partial = `${to}.partial`;
   try {
     // An open read pins the moment; without it the copy would start over at every write.
@@ -13,7 +14,7 @@ export async function copySnapshot(from, to) {
     await rm(partial, { force: true });
     await source.backup(partial);
     // Leaves one plain file, which can be read without its folder being writable.
-    new Database(partial).exec('pragma journal_mode = delete').close();
+    connectSqlite(partial).exec('pragma journal_mode = delete').close();
     const copy = await open(partial, 'r+');
     await copy.sync().finally(() => copy.close());
     await rename(partial, to);
@@ -25,7 +26,7 @@ export async function copySnapshot(from, to) {
 
 /** Runs `read(db)` on a file that has passed SQLite's integrity check, without changing it. */
 export async function readSnapshot(file, read) {
-  const database = new Database(file, { readonly: true });
+  const database = connectSqlite(file, { readonly: true });
   try {
     if (database.pragma('integrity_check', { simple: true }) !== 'ok')
       throw new Error('it is damaged');

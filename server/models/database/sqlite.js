@@ -1,9 +1,9 @@
 import { EventEmitter } from 'node:events';
 import { join } from 'node:path';
 
-import Database from 'better-sqlite3';
 import { Kysely, SqliteDialect } from 'kysely';
 
+import { connectSqlite } from './sqliteDriver.js';
 import { toColumnValue } from './values.js';
 
 const MOST_CACHED_STATEMENTS = 500;
@@ -49,14 +49,14 @@ function kyselyOver(connection) {
 export const sqliteFile = (dataDir) => join(dataDir, 'resort.db');
 
 export function openSqlite(dataDir) {
-  const writing = new Database(sqliteFile(dataDir));
+  const writing = connectSqlite(sqliteFile(dataDir));
   writing.pragma('journal_mode = WAL');
   writing.pragma('synchronous = FULL');
   writing.pragma('foreign_keys = ON');
   // Otherwise what an admin erases would linger in the file's free pages.
   writing.pragma('secure_delete = ON');
   // Readers have their own connection, so they never see a write that might still be undone.
-  const reading = new Database(sqliteFile(dataDir), { readonly: true });
+  const reading = connectSqlite(sqliteFile(dataDir), { readonly: true });
   const writer = kyselyOver(writing);
   const signals = new EventEmitter();
 

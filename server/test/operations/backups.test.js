@@ -6,11 +6,11 @@ import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 
 import { DAY } from '@concierge/rules/resortTime';
-import Database from 'better-sqlite3';
 import { FileMigrationProvider, Kysely, Migrator, SqliteDialect } from 'kysely';
 
 import { backUpDaily } from '../../controllers/operations/backups.js';
 import { withResort } from '../../controllers/resort.js';
+import { connectSqlite } from '../../models/database/sqliteDriver.js';
 import { createClient } from '../support/clients.js';
 import { concierge, initFrom, spawnServer } from '../support/commands.js';
 import { day, sampleResort } from '../support/sampleResort.js';
@@ -20,7 +20,7 @@ import { resortFor } from '../support/startResort.js';
 const embedded = { embedded: true };
 
 function inFile(file, work) {
-  const database = new Database(file);
+  const database = connectSqlite(file);
   try {
     return work(database);
   } finally {
@@ -107,7 +107,7 @@ test('a database from a newer release is refused untouched', async (t) => {
 test('an older database is backed up, then upgraded', async (t) => {
   const place = await scratchFor(t, embedded);
   const file = join(place.dataDir, 'resort.db');
-  const db = new Kysely({ dialect: new SqliteDialect({ database: new Database(file) }) });
+  const db = new Kysely({ dialect: new SqliteDialect({ database: connectSqlite(file) }) });
   const migrationFolder = fileURLToPath(new URL('../../migrations', import.meta.url));
   await new Migrator({
     db,
