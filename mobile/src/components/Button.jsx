@@ -14,6 +14,9 @@ const VARIANTS = {
   link: { ground: 'clear', border: 'clear', text: 'navy' },
 };
 
+// New words make it a new button, as when Check out becomes Undo. A new count does not.
+const withoutFigures = (label) => String(label).replace(/\d/g, '');
+
 export function Button({
   label,
   detail,
@@ -34,6 +37,7 @@ export function Button({
     <Touchable
       disabled={Boolean(disabled || loading || readOnly)}
       aria-busy={loading}
+      meaning={withoutFigures(label)}
       style={[
         styles.button,
         compact && styles.compact,

@@ -1,8 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../theme';
+import { reportsLayout } from './steady/watch';
 
 export function Stack({ gap = 'md', grow, style, ...props }) {
-  return <View style={[{ gap: spacing[gap] }, grow && styles.grow, style]} {...props} />;
+  return (
+    <View
+      style={[{ gap: spacing[gap] }, grow && styles.grow, style]}
+      {...reportsLayout}
+      {...props}
+    />
+  );
 }
 
 export function Inline({ gap = 'sm', grow, wrap, spread, style, ...props }) {
@@ -16,6 +23,7 @@ export function Inline({ gap = 'sm', grow, wrap, spread, style, ...props }) {
         spread && styles.spread,
         style,
       ]}
+      {...reportsLayout}
       {...props}
     />
   );

@@ -14,7 +14,7 @@ function moveOnArrows(event) {
 
   event.preventDefault();
   const choices = [...group.querySelectorAll('[role=radio], [role=tab]')].filter(
-    (choice) => !choice.matches('[aria-disabled=true]'),
+    (choice) => choice.tabIndex >= 0,
   );
   const next = choices.at((choices.indexOf(current) + STEPS[key]) % choices.length);
   next.focus();

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet } from 'react-native';
 import { EmptyState, listPadding, QueryState, SectionHeading, StaffScreen } from '../../components';
-import { useTapPause } from '../../components/staff/useTapPause';
 import { useNow } from '../../hooks/useNow';
 import { router } from '../../navigation';
 import { usePerson } from '../../stores/session';
@@ -33,13 +32,11 @@ function InboxThread({ thread, now }) {
 function InboxList({ inbox }) {
   const { t } = useTranslation();
   const now = useNow(CLOCK_TICK_MS);
-  const [whilePaused, pause] = useTapPause();
   const sections = Object.entries(inbox).map(([key, data]) => ({ key, data }));
 
   return (
     <SectionList
       tabIndex={0}
-      style={whilePaused}
       sections={sections.filter(({ data }) => data.length > 0)}
       stickySectionHeadersEnabled={false}
       contentContainerStyle={[listPadding, styles.list]}
@@ -59,7 +56,7 @@ function InboxList({ inbox }) {
         thread ? (
           <InboxThread thread={thread} now={now} />
         ) : (
-          <StaffRequestCard request={request} now={now} onAct={pause} />
+          <StaffRequestCard request={request} now={now} />
         )
       }
     />

@@ -8,7 +8,7 @@ import { SentPhoto } from '../messages/SentPhoto';
 import { WaitingBadge, waitingTone } from '../messages/WaitingBadge';
 import { RequestStatus } from './RequestStatus';
 
-export function StaffRequestCard({ request, now, onAct, children }) {
+export function StaffRequestCard({ request, now, children }) {
   const { t } = useTranslation();
   const advance = useAdvanceRequest(request);
   const { kind, status, createdAt, villaNumber, guestName, body, photoId, threadId } = request;
@@ -42,10 +42,7 @@ export function StaffRequestCard({ request, now, onAct, children }) {
           variant={isOpen ? 'primary' : 'navy'}
           label={t(`requests.advance.${status}`)}
           loading={advance.isPending}
-          onPress={() => {
-            onAct();
-            advance.mutate();
-          }}
+          onPress={() => advance.mutate()}
           style={styles.action}
         />
       </Inline>

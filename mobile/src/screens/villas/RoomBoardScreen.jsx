@@ -4,7 +4,6 @@ import { refetch } from '../../api/queryClient';
 import { isUnfinished, useRequests } from '../../api/requests';
 import { useRooms } from '../../api/villas';
 import { EmptyState, Grid, QueryState, SectionHeading, Stack, StaffScreen } from '../../components';
-import { useTapPause } from '../../components/staff/useTapPause';
 import { useNow } from '../../hooks/useNow';
 import { spacing } from '../../theme';
 import { StaffRequestCard } from '../requests/StaffRequestCard';
@@ -20,22 +19,22 @@ function Section({ name, children, ...grid }) {
   );
 }
 
-function Villas({ villas, onAct, ...section }) {
+function Villas({ villas, ...section }) {
   return (
     <Section fewest={2} {...section}>
       {villas.map((villa) => (
-        <RoomCard key={villa.id} villa={villa} onAct={onAct} />
+        <RoomCard key={villa.id} villa={villa} />
       ))}
     </Section>
   );
 }
 
-function Restocks({ restocks, undisturbed, onAct }) {
+function Restocks({ restocks, undisturbed }) {
   const now = useNow();
   return (
     <Section name="restocks">
       {restocks.map((request) => (
-        <StaffRequestCard key={request.id} request={request} now={now} onAct={onAct}>
+        <StaffRequestCard key={request.id} request={request} now={now}>
           {undisturbed.some(({ id }) => id === request.villaId) && <RoomBadge roomStatus="dnd" />}
         </StaffRequestCard>
       ))}
@@ -45,7 +44,6 @@ function Restocks({ restocks, undisturbed, onAct }) {
 
 /** The work comes first, longest waiting at the top, so that a phone need not scroll to it. */
 function RoomBoard({ villas, requests }) {
-  const [whilePaused, pause] = useTapPause();
   const withStatus = (status) => villas.filter(({ roomStatus }) => roomStatus === status);
   const toClean = withStatus('clean_requested').sort(byText('roomStatusAt'));
   const undisturbed = withStatus('dnd');
@@ -53,15 +51,15 @@ function RoomBoard({ villas, requests }) {
   const restocks = requests.data?.filter(isUnfinished).sort(byText('createdAt'));
 
   return (
-    <Stack style={whilePaused}>
+    <Stack>
       <Grid narrowest={300} gap={spacing.lg}>
-        {toClean.length > 0 && <Villas name="toClean" villas={toClean} onAct={pause} />}
+        {toClean.length > 0 && <Villas name="toClean" villas={toClean} />}
         {restocks?.length !== 0 && (
           <QueryState query={requests}>
-            {() => <Restocks restocks={restocks} undisturbed={undisturbed} onAct={pause} />}
+            {() => <Restocks restocks={restocks} undisturbed={undisturbed} />}
           </QueryState>
         )}
-        {undisturbed.length > 0 && <Villas name="undisturbed" villas={undisturbed} onAct={pause} />}
+        {undisturbed.length > 0 && <Villas name="undisturbed" villas={undisturbed} />}
       </Grid>
       {others.length > 0 && <Villas name="others" villas={others} narrowest={160} />}
     </Stack>

@@ -16,7 +16,7 @@ export function RoomBadge({ roomStatus }) {
   return <Badge tone={tone} icon={iconFits && icon} label={t(`villas.room.${roomStatus}`)} />;
 }
 
-export function RoomCard({ villa, onAct }) {
+export function RoomCard({ villa }) {
   const { t } = useTranslation();
   const format = useFormat();
   const markDone = useMarkRoomDone();
@@ -32,7 +32,6 @@ export function RoomCard({ villa, onAct }) {
       destructive: true,
     };
     if (roomStatus === 'dnd' && !(await confirm(question))) return;
-    onAct();
     markDone.mutate(villa);
   }
 

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { EmptyState, Text } from '../../../components';
 import { minutesSince } from '../../../components/staff/AgeBadge';
-import { useTapPause } from '../../../components/staff/useTapPause';
 import { useLayout } from '../../../hooks/useLayout';
 import { useNow } from '../../../hooks/useNow';
 import { colors, radii, spacing } from '../../../theme';
@@ -51,7 +50,6 @@ export function BoardColumns({ tickets, department, onVoid }) {
   const { isWide } = useLayout();
   const now = useNow(CLOCK_TICK_MS);
   const [tab, setTab] = useState(OPEN_STATUSES[0]);
-  const [whilePaused, pause] = useTapPause();
 
   const columns = OPEN_STATUSES.map((status) => {
     const own = tickets.filter((ticket) => ticket.status === status);
@@ -66,7 +64,6 @@ export function BoardColumns({ tickets, department, onVoid }) {
       minutesOld={minutesSince(ticket.createdAt, now)}
       overdue={isOverdue(ticket, now)}
       readOnly={ticket.department !== department}
-      onAct={pause}
       onVoid={onVoid}
     />
   );
@@ -74,7 +71,7 @@ export function BoardColumns({ tickets, department, onVoid }) {
   return (
     <>
       {!isWide && <StatusTabs columns={columns} value={tab} onChange={setTab} />}
-      <View style={[styles.columns, whilePaused]}>
+      <View style={styles.columns}>
         {columns
           .filter(({ status }) => isWide || status === tab)
           .map((column) => (

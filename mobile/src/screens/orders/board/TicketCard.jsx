@@ -1,9 +1,18 @@
 import { nextStatus } from '@concierge/rules/orders/status';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAcknowledgeAlert, useAdvanceTicket } from '../../../api/orders/tickets';
-import { Button, Card, IconButton, Inline, Stack, Text, toastError } from '../../../components';
+import {
+  Button,
+  Card,
+  IconButton,
+  Inline,
+  Stack,
+  Text,
+  toastError,
+  Touchable,
+} from '../../../components';
 import { CardBox, DietaryAlert, PartyNeeds } from '../../../components/dietary';
 import { AgeBadge } from '../../../components/staff/AgeBadge';
 import { useFormat } from '../../../hooks/useFormat';
@@ -43,7 +52,6 @@ export const TicketCard = memo(function TicketCard({
   minutesOld,
   overdue,
   readOnly,
-  onAct,
   onVoid,
 }) {
   const { t } = useTranslation();
@@ -55,7 +63,6 @@ export const TicketCard = memo(function TicketCard({
 
   function act() {
     haptics.tap();
-    onAct();
     const sent = dietaryAlert
       ? acknowledge.mutateAsync(dietaryAlert.version)
       : advance.mutateAsync(nextStatus(ticket));
@@ -66,57 +73,54 @@ export const TicketCard = memo(function TicketCard({
   const pressable = !readOnly && !busy && !dietaryAlert;
 
   return (
-    <Pressable accessible={false} tabIndex={-1} onPress={pressable ? act : undefined}>
-      {({ pressed }) => (
-        <Card
-          role="group"
-          aria-label={title}
-          tone={overdue || dietaryAlert ? 'alert' : undefined}
-          style={[styles.card, pressed && pressable && styles.pressed]}
-        >
-          <Inline spread wrap gap="xs">
-            <Text variant="strong" role="heading" aria-level={3}>
-              {title}
-            </Text>
-            <AgeBadge minutes={minutesOld} overdue={overdue} />
+    <Touchable role="none" accessible={false} tabIndex={-1} onPress={pressable ? act : undefined}>
+      <Card
+        role="group"
+        aria-label={title}
+        tone={overdue || dietaryAlert ? 'alert' : undefined}
+        style={styles.card}
+      >
+        <Inline spread wrap gap="xs">
+          <Text variant="strong" role="heading" aria-level={3}>
+            {title}
+          </Text>
+          <AgeBadge minutes={minutesOld} overdue={overdue} />
+        </Inline>
+        <Destination ticket={ticket} />
+        {dietaryAlert && <DietaryAlert alert={dietaryAlert} party={party} />}
+        <PartyNeeds party={party} />
+        {ticket.lines.map((line) => (
+          <TicketLine key={line.id} line={line} party={party} />
+        ))}
+        {!readOnly && (
+          <Inline gap="xs">
+            <Button
+              compact
+              variant={dietaryAlert || ticket.status === 'placed' ? 'primary' : 'secondary'}
+              label={t(
+                dietaryAlert
+                  ? 'orders.board.acknowledge'
+                  : `orders.board.advance.${nextStatus(ticket)}`,
+              )}
+              loading={busy}
+              onPress={act}
+              style={styles.action}
+            />
+            <IconButton
+              icon="playlist-remove"
+              label={t('orders.board.void.open', { ticket: title })}
+              onPress={() => onVoid(ticket.id)}
+              style={styles.void}
+            />
           </Inline>
-          <Destination ticket={ticket} />
-          {dietaryAlert && <DietaryAlert alert={dietaryAlert} party={party} />}
-          <PartyNeeds party={party} />
-          {ticket.lines.map((line) => (
-            <TicketLine key={line.id} line={line} party={party} />
-          ))}
-          {!readOnly && (
-            <Inline gap="xs">
-              <Button
-                compact
-                variant={dietaryAlert || ticket.status === 'placed' ? 'primary' : 'secondary'}
-                label={t(
-                  dietaryAlert
-                    ? 'orders.board.acknowledge'
-                    : `orders.board.advance.${nextStatus(ticket)}`,
-                )}
-                loading={busy}
-                onPress={act}
-                style={styles.action}
-              />
-              <IconButton
-                icon="playlist-remove"
-                label={t('orders.board.void.open', { ticket: title })}
-                onPress={() => onVoid(ticket.id)}
-                style={styles.void}
-              />
-            </Inline>
-          )}
-        </Card>
-      )}
-    </Pressable>
+        )}
+      </Card>
+    </Touchable>
   );
 });
 
 const styles = StyleSheet.create({
   card: { padding: spacing.md },
-  pressed: { opacity: 0.7 },
   action: { flex: 1, paddingHorizontal: spacing.xs },
   void: { borderRadius: radii.md },
 });

@@ -1,0 +1,33 @@
+import { createSteadiness } from './steadiness';
+
+export const steadiness = createSteadiness();
+
+let marked = [];
+let timer;
+
+// Marked on the element itself, because drawing every control again twice would cost more than the change did.
+function survey() {
+  const settling = steadiness.survey();
+  for (const { node, disabled } of marked) if (!disabled) node?.removeAttribute('aria-disabled');
+  marked = settling.map(([control]) => control);
+  for (const { node } of marked) node.setAttribute('aria-disabled', 'true');
+
+  clearTimeout(timer);
+  if (marked.length > 0) timer = setTimeout(survey, Math.min(...settling.map(([, left]) => left)));
+}
+
+new MutationObserver(survey).observe(document.body, {
+  subtree: true,
+  childList: true,
+  characterData: true,
+  attributeFilter: ['class', 'style'],
+});
+window.addEventListener('resize', survey);
+document.fonts.addEventListener('loadingdone', survey);
+
+// The observer sees every change, so nothing need report one.
+export function surveySoon() {}
+export const reportsLayout = null;
+
+/** A click made by a key has a `detail` of 0. */
+export const pointOf = ({ detail, clientX: x, clientY: y }) => (detail === 0 ? null : { x, y });
