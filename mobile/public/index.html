@@ -48,6 +48,10 @@
         ) {
         opacity: 0.7;
       }
+      /* The words on a card that is settling are no target either, to a pointer or a test. */
+      div[aria-disabled='true'] [dir='auto'] {
+        pointer-events: none;
+      }
       /* So that what takes the focus is scrolled clear of an edge or a floating bar. */
       :is(button, input, textarea, [tabindex]) {
         scroll-margin-block: 16px 80px;
