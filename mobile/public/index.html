@@ -48,8 +48,8 @@
         ) {
         opacity: 0.7;
       }
-      /* The words on a card that is settling are no target either, to a pointer or a test. */
-      div[aria-disabled='true'] [dir='auto'] {
+      /* A tap passes through a control that has only just come here (components/steady). */
+      [data-arriving] {
         pointer-events: none;
       }
       /* So that what takes the focus is scrolled clear of an edge or a floating bar. */

@@ -10,7 +10,7 @@ beforeEach(() => {
 });
 
 function show(offsetTop, offsetParent = null) {
-  const node = { offsetLeft: 0, offsetTop, offsetWidth: SIZE, offsetParent };
+  const node = { offsetLeft: 0, offsetTop, offsetWidth: SIZE, offsetHeight: SIZE, offsetParent };
   node.getBoundingClientRect = () => {
     const top = node.offsetTop + (offsetParent?.offsetTop ?? 0);
     return { left: 0, right: SIZE, top, bottom: top + SIZE };

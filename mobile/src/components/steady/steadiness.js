@@ -68,10 +68,21 @@ export function createSteadiness(now = () => performance.now()) {
     return contains(control.node.getBoundingClientRect(), point);
   }
 
+  /** It shifted so little that most of it is where it was. */
+  function isNudged(control) {
+    const { from, place } = seen.get(control);
+    const { offsetWidth, offsetHeight } = control.node;
+    return (
+      Boolean(from) &&
+      Math.abs(place.x - from.x) < offsetWidth / 2 &&
+      Math.abs(place.y - from.y) < offsetHeight / 2
+    );
+  }
+
   return {
     controls,
 
-    /** Returns each control that is settling, with the milliseconds that it has left. */
+    /** Returns each control that has just come to a new place, with the milliseconds that it has left. */
     survey() {
       const known = new Map();
       for (const control of controls) {
@@ -80,7 +91,7 @@ export function createSteadiness(now = () => performance.now()) {
       }
       holdUncovered();
       return [...controls]
-        .filter(isSettling)
+        .filter((control) => isSettling(control) && !isNudged(control))
         .map((control) => [control, seen.get(control).until - now()]);
     },
 

@@ -6,11 +6,17 @@ let marked = [];
 let timer;
 
 // Marked on the element itself, because drawing every control again twice would cost more than the change did.
+function mark({ node, disabled }, isArriving) {
+  node?.toggleAttribute('data-arriving', isArriving);
+  if (isArriving || disabled) node?.setAttribute('aria-disabled', 'true');
+  else node?.removeAttribute('aria-disabled');
+}
+
 function survey() {
   const settling = steadiness.survey();
-  for (const { node, disabled } of marked) if (!disabled) node?.removeAttribute('aria-disabled');
+  for (const control of marked) mark(control, false);
   marked = settling.map(([control]) => control);
-  for (const { node } of marked) node.setAttribute('aria-disabled', 'true');
+  for (const control of marked) mark(control, true);
 
   clearTimeout(timer);
   if (marked.length > 0) timer = setTimeout(survey, Math.min(...settling.map(([, left]) => left)));
