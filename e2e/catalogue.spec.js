@@ -6,7 +6,7 @@ import sharp from 'sharp';
 import { findRow } from '../server/models/rows.js';
 import { line, placeOrder, toSpot } from '../server/test/support/orders.js';
 import { day, ids } from '../server/test/support/sampleResort.js';
-import { choose, expect, field, look, press, test } from './support/index.js';
+import { choose, expect, field, look, paperOf, press, test } from './support/index.js';
 
 const orderCoconuts = async (resort, who, qty) =>
   placeOrder(await resort.as(who), [line('coconut', qty)], toSpot('sunBed14'));
@@ -185,7 +185,7 @@ test('spot tags print with their label, QR code and typed code', async ({ startR
   await press(page, 'Pool');
   await press(page, 'Print tags');
 
-  const tags = page.frameLocator('iframe').locator('section');
+  const tags = paperOf(page).locator('section');
   await expect(tags).toContainText(['<b>Deck</b> & bar', 'TAG3HM92']);
   await expect(tags.locator('svg')).toHaveCount(2);
 });

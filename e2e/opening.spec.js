@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { resortDate, shiftDate } from '@concierge/rules/resortTime';
 
-import { buttonWith, choose, expect, field, look, press, shown } from './support/index.js';
+import { buttonWith, choose, expect, field, look, paperOf, press, shown } from './support/index.js';
 import { PASSWORD, signInStaff, test } from './support/newResort.js';
 import { fillCart, placeCart } from './support/orders.js';
 
@@ -90,7 +90,7 @@ test('a manager opens a new resort through the screens alone', async ({ newResor
     await field(admin, 'Area').fill('Beach');
     await press(admin, 'Save');
     await press(admin, 'Print tags');
-    const printed = await admin.frameLocator('iframe').locator('.code').textContent();
+    const printed = await paperOf(admin).locator('.code').textContent();
     await press(admin, 'Back');
     await expect(admin.getByText('Set up your resort')).toBeHidden();
     return printed;

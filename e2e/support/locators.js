@@ -10,6 +10,9 @@ export const shown = (page, text) => page.getByText(text).filter({ visible: true
 export const field = (page, label) =>
   page.getByLabel(label, { exact: true }).filter({ visible: true });
 
+/** What the page would print. */
+export const paperOf = (page) => page.locator('#paper');
+
 export const press = (within, name) => button(within, name).click();
 export const tick = (page, name) => page.getByRole('checkbox', { name }).click();
 export const tab = (page, name) => page.getByRole('tab', { name }).click();

@@ -1,5 +1,9 @@
 import helmet from 'helmet';
 
+// Before version 16, Safari does not count a page's own socket as 'self'.
+const ownSocket = ({ host = '' }) =>
+  /^[\w.-]+(:\d+)?$/.test(host) ? `ws://${host} wss://${host}` : '';
+
 /** For pages. The scanner's decoder is WebAssembly, and react-native-web styles inline. */
 export const pageHeaders = helmet({
   contentSecurityPolicy: {
@@ -10,7 +14,7 @@ export const pageHeaders = helmet({
       styleSrc: ["'self'", "'unsafe-inline'"],
       imgSrc: ["'self'", 'data:', 'blob:'],
       mediaSrc: ["'self'", 'data:', 'blob:'],
-      connectSrc: ["'self'", 'data:', 'blob:'],
+      connectSrc: ["'self'", 'data:', 'blob:', ownSocket],
       objectSrc: ["'none'"],
       baseUri: ["'none'"],
       formAction: ["'self'"],

@@ -99,6 +99,7 @@ test('pages and replies carry their security headers', async (t) => {
     page['content-security-policy'],
     /default-src 'self';script-src 'self' 'wasm-unsafe-eval';/,
   );
+  assert.match(page['content-security-policy'], /connect-src [^;]* wss:\/\/127\.0\.0\.1:\d+;/);
   assert.equal(page['referrer-policy'], 'no-referrer');
   const reply = (await nobody.get('/resort')).headers;
   assert.equal(reply['cache-control'], 'no-store');

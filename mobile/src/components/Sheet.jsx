@@ -1,17 +1,14 @@
-import {
-  BottomSheetBackdrop,
-  BottomSheetModal,
-  BottomSheetScrollView,
-  BottomSheetTextInput,
-} from '@gorhom/bottom-sheet';
+import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import { use, useEffect, useRef } from 'react';
-import { BackHandler, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackToClose } from '../navigation/useBackToClose';
 import { useToastsClearOfSheet } from '../stores/feedback';
 import { GuestContext } from '../stores/guest';
 import { colors, radii, spacing } from '../theme';
 import { TextInputContext } from './Input';
+import { SheetTextInput } from './SheetTextInput';
 import { Text } from './Text';
 
 const Backdrop = (props) => (
@@ -51,17 +48,15 @@ function OpenSheet({ title, label = title, footer, onClose, children }) {
   const insets = useSafeAreaInsets();
   const provide = useScreenContexts();
   useToastsClearOfSheet();
+  useBackToClose(onClose);
 
   useEffect(() => {
     isShown.current = true;
+    // A sheet rises above the keyboard only for its own inputs, and would open behind the screen's.
+    Keyboard.dismiss();
     sheet.current.present();
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      sheet.current.dismiss();
-      return true;
-    });
     return () => {
       isShown.current = false;
-      back.remove();
     };
   }, []);
 
@@ -84,7 +79,7 @@ function OpenSheet({ title, label = title, footer, onClose, children }) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}
       >
-        <TextInputContext value={BottomSheetTextInput}>
+        <TextInputContext value={SheetTextInput}>
           {title ? (
             <Text variant="section" role="heading">
               {title}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useLayout } from '../hooks/useLayout';
+import { useBackToClose } from '../navigation/useBackToClose';
 import { useToastsClearOfSheet } from '../stores/feedback';
 import { colors, radii, sizes, spacing } from '../theme';
 import { IconButton } from './IconButton';
@@ -16,6 +17,7 @@ function OpenSheet({ title, label = title, footer, onClose, children }) {
   const { t } = useTranslation();
   const { isWide } = useLayout();
   useToastsClearOfSheet();
+  useBackToClose(onClose);
 
   return (
     <Modal transparent aria-label={label} onRequestClose={onClose}>
@@ -48,7 +50,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.scrim,
   },
   centred: { justifyContent: 'center' },
-  outside: { ...StyleSheet.absoluteFillObject, zIndex: -1, cursor: 'auto' },
+  outside: { ...StyleSheet.absoluteFill, zIndex: -1, cursor: 'auto' },
   sheet: {
     width: '100%',
     maxWidth: sizes.column,

@@ -5,8 +5,14 @@ import sound from '../../assets/sounds/chime.wav';
 const START_UP_MS = 600;
 const GESTURES = ['click', 'keyup'];
 
+function setSessionType(type) {
+  if (navigator.audioSession) navigator.audioSession.type = type;
+}
+
 /** A browser stays silent until the page is touched. Unlike expo-audio, Web Audio says when it is. */
 export function openChime({ onBlockedChange }) {
+  // Safari's Web Audio otherwise obeys the mute switch, while saying that it is running.
+  setSessionType('playback');
   const audio = new AudioContext();
   let decoded = null;
 
@@ -39,6 +45,7 @@ export function openChime({ onBlockedChange }) {
       GESTURES.forEach((gesture) => document.removeEventListener(gesture, unblock, true));
       audio.onstatechange = null;
       audio.close();
+      setSessionType('auto');
     },
   };
 }

@@ -1,24 +1,16 @@
 import { CATALOGUE_PICTURE_PIXELS } from '@concierge/rules/photos';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
+import { shrinkPhoto } from './shrinkPhoto';
 
 // A few hundred kilobytes: clear on any screen, and light enough for one bar of signal.
-const PHOTO = { longestSide: 1600, format: SaveFormat.JPEG, compress: 0.7 };
-const CUT_OUT = { longestSide: CATALOGUE_PICTURE_PIXELS, format: SaveFormat.PNG };
+const PHOTO = { longestSide: 1600, format: 'jpeg', compress: 0.7 };
+const CUT_OUT = { longestSide: CATALOGUE_PICTURE_PIXELS, format: 'png' };
 
 const failure = (error) => Object.assign(new Error(error), { error });
-
-async function compress({ uri, width, height }, { longestSide, ...saving }) {
-  const image = ImageManipulator.manipulate(uri);
-  if (Math.max(width, height) > longestSide)
-    image.resize(width > height ? { width: longestSide } : { height: longestSide });
-  const saved = await (await image.renderAsync()).saveAsync(saving);
-  return { uri: saved.uri, mimeType: `image/${saving.format}` };
-}
 
 /**
  * Resolves with a compressed `{ uri, mimeType }`, or null if nothing was chosen.
@@ -29,7 +21,9 @@ export async function pickPhoto({ camera = false, transparent = false } = {}) {
   try {
     const launch = camera ? launchCameraAsync : launchImageLibraryAsync;
     const { canceled, assets } = await launch({ mediaTypes: ['images'] });
-    return canceled ? null : await compress(assets[0], transparent ? CUT_OUT : PHOTO);
+    if (canceled) return null;
+    const kind = transparent ? CUT_OUT : PHOTO;
+    return { uri: await shrinkPhoto(assets[0], kind), mimeType: `image/${kind.format}` };
   } catch {
     throw failure('photo_unreadable');
   }

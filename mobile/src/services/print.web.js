@@ -1,15 +1,26 @@
-let frame;
+const ONLY_THE_PAPER = `
+  @page { margin: 10mm }
+  @media screen { #paper { display: none } }
+  @media print {
+    html, body { height: auto; overflow: visible; background: none }
+    body::before, body > :not(#paper) { display: none !important }
+  }`;
 
-/** Prints from a hidden frame, since expo-print on the web prints the app's own page. */
-export function printHtml(html) {
-  frame?.remove();
-  frame = document.createElement('iframe');
-  frame.hidden = true;
-  frame.sandbox = 'allow-same-origin allow-modals';
-  frame.srcdoc = html;
+/**
+ * Prints the page itself, with `html` in the app's place. Phones' browsers print the page even when
+ * a frame is asked to, and so does expo-print.
+ */
+export async function printHtml(html) {
+  document.getElementById('paper')?.remove();
+  const paper = Object.assign(document.createElement('div'), { id: 'paper' });
+  paper.append(Object.assign(document.createElement('style'), { textContent: ONLY_THE_PAPER }));
+  // A shadow root keeps the document's styles and the app's apart.
+  const { documentElement } = new DOMParser().parseFromString(html, 'text/html');
+  paper.attachShadow({ mode: 'open' }).append(documentElement);
+  document.body.append(paper);
+  window.print();
 
-  return new Promise((resolve) => {
-    frame.onload = (event) => resolve(event.target.contentWindow.print());
-    document.body.append(frame);
-  });
+  // Not at `afterprint`: Android draws the page again whenever the printer or paper size is changed.
+  for (const comingBack of ['pointerdown', 'keydown'])
+    document.addEventListener(comingBack, () => paper.remove(), { once: true, capture: true });
 }

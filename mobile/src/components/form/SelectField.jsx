@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ChoiceRow } from '../ChoiceRow';
 import { Icon } from '../Icon';
 import { FieldFrame, fieldStyles } from '../Input';
@@ -22,10 +22,7 @@ export function SelectField({ control, name, label, hint, options, placeholder, 
         aria-label={`${label}: ${shown}`}
         aria-haspopup="dialog"
         disabled={disabled}
-        onPress={() => {
-          Keyboard.dismiss();
-          setChoosing(true);
-        }}
+        onPress={() => setChoosing(true)}
         style={[fieldStyles.box, error && fieldStyles.invalid]}
       >
         <Text variant="input" color={chosen ? 'ink' : 'muted'} style={styles.value}>

@@ -22,9 +22,11 @@ function useCamera() {
         () => setState('missing'),
       );
     heed(Camera.requestCameraPermissionsAsync());
-    // The guest may be back from allowing it in Settings.
-    const appState = AppState.addEventListener('change', (next) => {
-      if (next === 'active') heed(Camera.getCameraPermissionsAsync());
+    // The guest may be back from Settings. A browser that asks each time, or cannot say, has not refused.
+    const appState = AppState.addEventListener('change', async (next) => {
+      if (next !== 'active') return;
+      const permission = await Camera.getCameraPermissionsAsync().catch(() => null);
+      if (permission && permission.status !== 'undetermined') heed(permission);
     });
     return () => appState.remove();
   }, []);

@@ -40,5 +40,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.sm,
   },
-  ground: { ...StyleSheet.absoluteFillObject, top: '50%', backgroundColor: colors.ground },
+  ground: { ...StyleSheet.absoluteFill, top: '50%', backgroundColor: colors.ground },
 });
