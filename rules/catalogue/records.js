@@ -67,6 +67,7 @@ export const outletSchema = z.object({
     .max(6)
     .default([]),
   department: z.enum(DEPARTMENTS).default('kitchen'),
+  leadMin: z.int().min(0).max(720).default(30),
   archived,
 });
 

@@ -17,5 +17,8 @@ export const orders = {
   choose_exactly: '{{name}}: choose {{min}} of {{group}}',
   choose_between: '{{name}}: choose {{min}} to {{max}} of {{group}}',
   option_repeated: 'Choose each option only once',
+  time_passed: 'That time has passed. Please choose another',
+  time_too_far: 'Orders can be placed up to two days ahead',
+  time_outside_stay: 'Please choose a time during the stay',
   spot_missing: 'Say which spot to deliver to',
 };

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { fault } from '../faults.js';
-import { byId, id, optionalText, text } from '../fields.js';
+import { byId, id, instant, optionalText, text } from '../fields.js';
 import { MOST_OPTIONS } from '../menu/pricing.js';
 import { ORDER_STATUSES } from './status.js';
 
@@ -49,11 +49,16 @@ export const orderSchema = z
   .object({
     clientId: id,
     ...destination,
+    deliverAt: instant.nullish(),
     lines: z.array(lineSchema).min(1).max(MOST_LINES),
     expectedTotalIdr: z.int().min(0).nullish(),
     acceptedConflicts: acceptedConflicts.nullish(),
   })
   .refine(...namesItsSpot);
+
+export const dinerSchema = z.object({ guestId: z.string() });
+
+export const staffOrderSchema = orderSchema.safeExtend({ guestId: id });
 
 export const ordersQuerySchema = z.object({ before: id.optional(), clientId: id.optional() });
 

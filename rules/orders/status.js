@@ -17,7 +17,7 @@ export const nextStatus = (ticket) =>
   isOpen(ticket) ? ORDER_STEPS[ORDER_STEPS.indexOf(ticket.status) + 1] : null;
 
 export const isOverdue = (ticket, now) =>
-  ticket.status === 'placed' && now - Date.parse(ticket.createdAt) > ACCEPT_WITHIN;
+  ticket.status === 'placed' && now - Date.parse(ticket.dueAt ?? ticket.createdAt) > ACCEPT_WITHIN;
 
 /** The status that an order's tickets give it. It never returns to placed, whatever is voided. */
 export function statusFromTickets({ status, tickets }) {

@@ -7,7 +7,7 @@ const selectInOrder = (db, table, columns) =>
     .execute();
 
 export const allOutlets = (db) =>
-  selectInOrder(db, 'outlets', ['open', 'close', 'breaks', 'department']);
+  selectInOrder(db, 'outlets', ['open', 'close', 'breaks', 'department', 'leadMin']);
 
 export const allMenuItems = (db) =>
   selectInOrder(db, 'menuItems', [

@@ -4,9 +4,11 @@ import {
   acknowledgeSchema,
   advanceSchema,
   cancelSchema,
+  dinerSchema,
   moveSchema,
   orderSchema,
   ordersQuerySchema,
+  staffOrderSchema,
   tagSchema,
   voidSchema,
 } from '@concierge/rules/orders/schemas';
@@ -21,6 +23,7 @@ import {
   showOrder,
 } from '../controllers/orders/guestOrders.js';
 import { placeOrder } from '../controllers/orders/place.js';
+import { describeDiner, takeOrder } from '../controllers/orders/staffOrders.js';
 import { acknowledgeAlert, advanceTicket, voidTicket } from '../controllers/orders/tickets.js';
 import { guests, staff } from './roles.js';
 
@@ -39,6 +42,9 @@ export const routes = [
     input: acceptConflictsSchema,
     run: acceptConflicts,
   },
+
+  { route: 'GET /staff/diners/:guestId', allow: staff, input: dinerSchema, run: describeDiner },
+  { route: 'POST /staff/orders', allow: staff, input: staffOrderSchema, run: takeOrder },
 
   { route: 'GET /staff/tickets', allow: staff, run: listTickets },
   { route: 'GET /staff/orders/:id', allow: staff, input: byId, run: showOrderToStaff },

@@ -1,3 +1,4 @@
+import { dueAt, waitsForLater } from '@concierge/rules/orders/later';
 import { isOpen, linesOf, unvoided } from '@concierge/rules/orders/status';
 
 import { findParties } from '../../models/guests/parties.js';
@@ -17,7 +18,7 @@ export function describeTicket(row, menu, party) {
   const ticket = row.order.tickets.find(({ id }) => id === row.id);
   const lines = linesOf(row.order, ticket);
   const dishes = isOpen(ticket) ? withDishes(menu, unvoided(lines)) : [];
-  return { ticket, lines, dishes, party, ...row };
+  return { ticket, lines, dishes, party, outlet: menu.outlets.get(ticket.outletId), ...row };
 }
 
 export function toCard(row) {
@@ -31,6 +32,8 @@ export function toCard(row) {
     department: row.department,
     createdAt: order.createdAt,
     deliverAt: order.deliverAt,
+    dueAt: dueAt(order, row.outlet),
+    takenBy: order.takenBy,
     // The desk may have moved the stay to another villa since.
     destination: order.spotId ? order.destination : toPlaceReply(villaDestination(row.villaNumber)),
     movedAt: order.movedAt,
@@ -55,8 +58,13 @@ export async function listTickets(ctx) {
   );
   // Read after the tickets, so that it has the dish of even the newest.
   const menu = await currentMenu(ctx);
+  const now = ctx.now();
+  const cards = rows
+    .map((row) => toCard(describeTicket(row, menu, parties.get(row.reservationId))))
+    .sort((a, b) => Date.parse(a.dueAt) - Date.parse(b.dueAt));
   return {
-    tickets: rows.map((row) => toCard(describeTicket(row, menu, parties.get(row.reservationId)))),
+    tickets: cards.filter((card) => !waitsForLater(card, now)),
+    later: cards.filter((card) => waitsForLater(card, now)),
   };
 }
 

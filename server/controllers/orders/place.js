@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
 import { totalOf } from '@concierge/rules/menu/pricing';
+import { laterFault } from '@concierge/rules/orders/later';
 import { linesOf } from '@concierge/rules/orders/status';
 import { resortTimeOfDay, toInstant } from '@concierge/rules/resortTime';
 
 import { findParty } from '../../models/guests/parties.js';
 import { findLastNumber, findOrder, insertOrder } from '../../models/orders/orders.js';
 import { insertTicket } from '../../models/orders/tickets.js';
-import { Refusal } from '../../refusal.js';
+import { invalid, Refusal } from '../../refusal.js';
 import { forGuest, staffIdOf } from '../guests/forGuest.js';
 import { currentMenu } from '../menu.js';
 import { Created, once } from '../transaction.js';
@@ -27,15 +28,24 @@ async function nextNumber(db) {
   return ((last?.number ?? 0) % HIGHEST_NUMBER) + 1;
 }
 
-function requireExpectedTotal(totalIdr, expectedTotalIdr) {
+function requireExpectedTotal({ totalIdr, lines }, expectedTotalIdr) {
   if (totalIdr === (expectedTotalIdr ?? totalIdr)) return;
-  throw new Refusal(409, 'price_changed', 'price_changed', { totalIdr });
+  const unitPricesIdr = lines.map(({ unitPriceIdr }) => unitPriceIdr);
+  throw new Refusal(409, 'price_changed', 'price_changed', { totalIdr, unitPricesIdr });
+}
+
+function requireLaterTime({ guest, now, resort }, deliverAt) {
+  const time = Date.parse(deliverAt);
+  const fault = laterFault(time, { stay: guest.stay, now: now(), utcOffset: resort.utcOffset });
+  if (fault) throw invalid('deliverAt', fault);
+  return time;
 }
 
 async function draftOrder(tx, menu, input) {
   const id = randomUUID();
   const now = tx.now();
-  const timeOfDay = resortTimeOfDay(now, tx.resort.utcOffset);
+  const wantedAt = input.deliverAt ? requireLaterTime(tx, input.deliverAt) : now;
+  const timeOfDay = resortTimeOfDay(wantedAt, tx.resort.utcOffset);
   const lines = priceLines(menu, { orderId: id, lines: input.lines, timeOfDay });
   const outletIds = [...new Set(lines.map(({ outletId }) => outletId))];
   return {
@@ -47,9 +57,10 @@ async function draftOrder(tx, menu, input) {
     reservationId: tx.guest.stay.id,
     status: 'placed',
     totalIdr: totalOf(lines),
-    deliverAt: null,
+    deliverAt: input.deliverAt ?? null,
     times: { placed: toInstant(now) },
     placedBy: staffIdOf(tx),
+    takenBy: staffIdOf(tx) && tx.actor.name,
     cancelledBy: null,
     cancelReason: null,
     ...(await resolveDestination(tx, input)),
@@ -72,7 +83,7 @@ export const placeOrder = once(PLACING, {
     const menu = await currentMenu(tx);
     const order = await draftOrder(tx, menu, input);
     const party = await findParty(tx.db, order);
-    requireExpectedTotal(order.totalIdr, input.expectedTotalIdr);
+    requireExpectedTotal(order, input.expectedTotalIdr);
     requireConflictsAccepted(party, withDishes(menu, order.lines), input.acceptedConflicts ?? []);
 
     await insertOrder(tx.db, order);

@@ -37,6 +37,7 @@ export function toReply(order) {
     totalIdr: order.totalIdr,
     createdAt: order.times.placed,
     deliverAt: order.deliverAt,
+    takenBy: order.takenBy,
     times: order.times,
     cancelCode: order.cancelReason?.code ?? null,
     destinationType: order.destination.type,
@@ -46,7 +47,7 @@ export function toReply(order) {
     movedFrom: formerDestination?.label ?? null,
     formerDestination,
     outletIds: order.tickets.map(({ outletId }) => outletId),
-    tickets: order.tickets,
+    tickets: order.tickets.map((ticket) => ({ ...ticket, deliverAt: order.deliverAt })),
     lines: order.lines.map(toLineReply),
   };
 }

@@ -10,6 +10,7 @@ import { enterInLedger } from '../charges/ledger.js';
 import { staffIdOf } from '../guests/forGuest.js';
 import { currentMenu } from '../menu.js';
 import { toReply } from './reply.js';
+import { tellGuest } from './tellGuest.js';
 
 /** Front of house watches every order. */
 export const departmentsFollowing = (menu, { tickets }) => [
@@ -64,7 +65,7 @@ const CHANGES = {
 };
 
 /**
- * The one way that a placed order changes. Its status, total, times, ledger and event all follow
+ * The one way that a placed order changes. Its status, total, times, ledger, notice and event all follow
  * from `change`, whose `kind` is one of `CHANGES`, so they can't disagree. Returns the new reply.
  */
 export async function reviseOrder(tx, order, change) {
@@ -80,6 +81,7 @@ export async function reviseOrder(tx, order, change) {
   const stillLive = new Set(liveLines(revised).map(({ id }) => id));
   const lines = liveLines(order).filter(({ id }) => !stillLive.has(id));
   await enterLines(tx, order, { kind: change.kind, reason: change.reason, lines });
+  await tellGuest(tx, revised, change, lines);
 
   return announceOrder(tx, await currentMenu(tx), revised);
 }

@@ -8,6 +8,8 @@ const selectActiveSpots = (db) =>
     .select(['id', 'tagCode', 'label', 'area', 'active'])
     .where('active', '=', true);
 
+export const activeSpots = (db) => selectActiveSpots(db).execute();
+
 export const findActiveSpot = preparedOne((db, { id }) =>
   selectActiveSpots(db).where('id', '=', id),
 );

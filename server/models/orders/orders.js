@@ -3,7 +3,8 @@
  *
  *   {id, number, version, clientId, guestId, reservationId, status, totalIdr, deliverAt,
  *    spotId, destination, movedAt, movedFrom, times: {[status]: instant},
- *    placedBy, cancelledBy, cancelReason, tickets: [{id, outletId, outletName, status}], lines}
+ *    placedBy, takenBy, cancelledBy, cancelReason,
+ *    tickets: [{id, outletId, outletName, status}], lines}
  *
  * - A line is `{id, orderId, itemId, outletId, name, qty, unitPriceIdr, modifiers, note,
  *   forGuestId, voidReason}`, with the names and prices of the moment. Voiding adds `voidedAt`
@@ -11,6 +12,7 @@
  * - `destination` and `movedFrom` are `{type: 'villa', villaNumber}` or `{type: 'spot', label, area}`.
  * - A reason is `{code, params?}`, or `{text}` as it was typed.
  * - Each `…By` is a staff member's id, or null when the guest acted or nobody did.
+ *   `takenBy` alone is a name: that of `placedBy`.
  */
 import { sql } from 'kysely';
 
@@ -43,11 +45,19 @@ export const withWholeOrder = (query) =>
   query
     .innerJoin('tickets as each', 'each.orderId', 'orders.id')
     .select([...FIELDS, ...TIME_COLUMNS].map((column) => `orders.${column}`))
+    .select((eb) =>
+      eb
+        .selectFrom('staff')
+        .select('staff.name')
+        .whereRef('staff.id', '=', 'orders.placedBy')
+        .as('takenBy'),
+    )
     .select(['each.id as ticketId', 'each.status as ticketStatus'])
     .select(['each.outletId', 'each.outletName', 'each.position']);
 
 export function toOrder(rows) {
   const order = pick(rows[0], FIELDS);
+  order.takenBy = rows[0].takenBy;
   order.times = timesIn(rows[0]);
   order.tickets = rows
     .toSorted((a, b) => a.position - b.position)

@@ -1,5 +1,9 @@
 import { GUESTS, STAFF } from '../support/callers.js';
 import { line, orderBody, placeOrder, toSpot } from '../support/orders.js';
+import { ids } from '../support/sampleResort.js';
+
+const ORDER_TAKERS = ['kitchen', 'front', 'admin'];
+const forAnna = { guestId: ids.anna };
 
 const annasOrder = async (resort) => placeOrder(await resort.as('anna'), [line('coconut')]);
 
@@ -30,6 +34,9 @@ export const rows = [
   ownerOnly('GET /orders/:id/conflicts'),
   ownerOnly('POST /orders/:id/conflicts/accept', { acceptedConflicts: [] }),
   { route: 'GET /charges', allowed: GUESTS },
+
+  { route: 'GET /staff/diners/:guestId', allowed: ORDER_TAKERS, input: forAnna },
+  { route: 'POST /staff/orders', allowed: ORDER_TAKERS, input: { ...orderBody(), ...forAnna } },
 
   { route: 'GET /staff/tickets', allowed: STAFF },
   { route: 'GET /staff/orders/:id', allowed: ['kitchen', 'front', 'admin'], input: onOrder() },

@@ -1,4 +1,5 @@
 import { needList } from '../../components/dietary/words';
+import { dishList } from '../../utils/dishList';
 
 /**
  * Each kind of notice, from its `details` and `{ t, format }` to `{ title, message?, tone?, path? }`.
@@ -10,6 +11,23 @@ export const noticeKinds = {
     title: t('notices.allergy_removed.title', { name }),
     message: t('notices.allergy_removed.message', { what: needList(t, needs) }),
     path: `/dietary/${guestId}`,
+  }),
+
+  dishes_voided: ({ orderId, number, dishes, reason }, { t }) => ({
+    tone: 'warning',
+    title: t('notices.dishes_voided.title', { dishes: dishList(dishes) }),
+    message: t('notices.dishes_voided.message', {
+      number,
+      reason: reason.text ?? t(`orders.voidReasons.${reason.code}`),
+    }),
+    path: `/orders/${orderId}`,
+  }),
+
+  order_cancelled: ({ orderId, deliverAt }, { t, format }) => ({
+    tone: 'warning',
+    title: t('notices.order_cancelled.title', { when: format.dateTime(deliverAt) }),
+    message: t('orders.later.stayEnded'),
+    path: `/orders/${orderId}`,
   }),
 
   companion_removed: ({ name }, { t }) => ({

@@ -1,5 +1,4 @@
 import { hoursAt } from '@concierge/rules/menu/hours';
-import { withQuantitiesUnbroken } from '../../utils/format';
 import { givenName } from '../../utils/givenName';
 
 /** "Open until 22:00", "Opens at 18:00", and the like. */
@@ -26,9 +25,7 @@ export function lineDetails(t, { modifiers, forGuestId, note }, party) {
   ].filter(Boolean);
 }
 
-/** "2 × Nasi goreng, 1 × Young coconut" */
-export const dishList = (lines) =>
-  withQuantitiesUnbroken(lines.map(({ qty, name }) => `${qty} × ${name}`).join(', '));
+export { dishList } from '../../utils/dishList';
 
 export const countOf = (lines) => lines.reduce((count, { qty }) => count + qty, 0);
 

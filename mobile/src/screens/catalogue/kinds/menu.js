@@ -143,7 +143,14 @@ export const outlets = {
       ...breaks.map((pause) => t('catalogue.closedFor', pause)),
     ),
   }),
-  blank: () => ({ name: '', open: '07:00', close: '22:00', breaks: [], department: 'kitchen' }),
+  blank: () => ({
+    name: '',
+    open: '07:00',
+    close: '22:00',
+    breaks: [],
+    department: 'kitchen',
+    leadMin: 30,
+  }),
   fields: [
     nameField,
     { ...departmentField, label: 'preparedBy' },
@@ -159,5 +166,6 @@ export const outlets = {
         { name: 'to', label: 'breakTo', Field: TimeField, half: true },
       ],
     },
+    { name: 'leadMin', Field: NumberField },
   ],
 };

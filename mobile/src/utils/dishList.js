@@ -1,0 +1,5 @@
+import { withQuantitiesUnbroken } from './format';
+
+/** "2 × Nasi goreng, 1 × Young coconut" */
+export const dishList = (lines) =>
+  withQuantitiesUnbroken(lines.map(({ qty, name }) => `${qty} × ${name}`).join(', '));

@@ -1,0 +1,96 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { isOverdue } from '@concierge/rules/orders/status';
+import { MINUTE } from '@concierge/rules/resortTime';
+
+import {
+  fetchCharges,
+  line,
+  orderBody,
+  placeOrder,
+  setStatus,
+  twoOutlets,
+} from '../support/orders.js';
+import { at, ids } from '../support/sampleResort.js';
+import { resortFor } from '../support/startResort.js';
+
+const BREAKFAST = at(1, '08:00');
+
+async function orderBreakfast(t, lines = [line('nasiGoreng')]) {
+  const resort = await resortFor(t);
+  const [anna, kitchen] = [await resort.as('anna'), await resort.as('kitchen')];
+  const order = await placeOrder(anna, lines, { deliverAt: BREAKFAST });
+  async function boardAt(instant) {
+    resort.clock.set(instant);
+    return (await (await resort.as('kitchen')).get('/staff/tickets').expect(200)).body;
+  }
+  return { resort, anna, kitchen, order, boardAt };
+}
+
+const outletsOf = (tickets) => tickets.map(({ outletName }) => outletName);
+
+test('each ticket waits until its outlet’s lead time, and is late only from then', async (t) => {
+  const { resort, order, boardAt } = await orderBreakfast(t, twoOutlets());
+  const admin = await resort.as('admin');
+  await admin.patch(`/staff/outlets/${ids.juiceBar}`, { leadMin: 10 }).expect(200);
+  assert.deepEqual(
+    [order, ...order.tickets].map(({ deliverAt }) => deliverAt),
+    [BREAKFAST, BREAKFAST, BREAKFAST],
+  );
+
+  const early = await boardAt(at(1, '07:29'));
+  assert.deepEqual([early.tickets, outletsOf(early.later)], [[], ['Kitchen', 'Juice Bar']]);
+
+  const { tickets, later } = await boardAt(at(1, '07:30'));
+  assert.deepEqual([outletsOf(tickets), outletsOf(later)], [['Kitchen'], ['Juice Bar']]);
+  assert.equal(isOverdue(tickets[0], resort.clock.now()), false);
+  assert.equal(isOverdue(tickets[0], resort.clock.now() + 6 * MINUTE), true);
+  assert.deepEqual((await boardAt(at(1, '07:50'))).later, []);
+});
+
+test('hours are checked for the time asked for', async (t) => {
+  const anna = await (await resortFor(t)).as('anna');
+  await placeOrder(anna, [line('snapper')], { deliverAt: at(0, '19:00') });
+  const closed = orderBody([line('coconut')], { deliverAt: at(0, '19:00') });
+  const { body } = await anna.post('/orders', closed).expect(422);
+  assert.equal(body.items[0].reason, 'outlet_closed');
+});
+
+test('the time is ahead, within two days and within the stay', async (t) => {
+  const resort = await resortFor(t);
+  async function refusalFor(deliverAt) {
+    const order = orderBody([line('nasiGoreng')], { deliverAt });
+    const { body } = await (await resort.as('anna')).post('/orders', order).expect(400);
+    assert.equal(body.field, 'deliverAt');
+    return body.message;
+  }
+  assert.match(await refusalFor(at(0, '11:59')), /has passed/);
+  assert.match(await refusalFor(at(2, '12:15')), /two days/);
+  resort.clock.set(at(2, '12:00'));
+  assert.match(await refusalFor(at(3, '12:15')), /during the stay/);
+  await placeOrder(await resort.as('anna'), [line('nasiGoreng')], { deliverAt: at(3, '12:00') });
+});
+
+test('the guest can cancel until it is accepted, which puts it on the board', async (t) => {
+  const { anna, kitchen, order, boardAt } = await orderBreakfast(t);
+  const other = await placeOrder(anna, [line('nasiGoreng')], { deliverAt: BREAKFAST });
+  await anna.post(`/orders/${other.id}/cancel`, {}).expect(200);
+  await setStatus(kitchen, order.tickets[0], 'accepted').expect(200);
+  await anna.post(`/orders/${order.id}/cancel`, {}).expect(409);
+
+  const { tickets, later } = await boardAt(at(0, '13:00'));
+  assert.deepEqual([tickets.map(({ orderId }) => orderId), later], [[order.id], []]);
+  assert.equal((await fetchCharges(anna)).totalIdr, 85_000);
+  assert.deepEqual((await anna.get('/notices').expect(200)).body.notices, []);
+});
+
+test('an allergy added overnight stops the ticket in the morning', async (t) => {
+  const { anna, kitchen, order, boardAt } = await orderBreakfast(t);
+  const needs = { dietary: ['allergy_soy'], dietaryUpdatedAt: at(0, '12:00') };
+  await anna.patch('/guest/dietary', needs).expect(200);
+
+  const [ticket] = (await boardAt(at(1, '07:30'))).tickets;
+  assert.deepEqual(ticket.dietaryAlert.people[0].added, ['allergy_soy']);
+  await setStatus(kitchen, order.tickets[0], 'accepted').expect(409);
+});
