@@ -41,7 +41,7 @@ test('an admin corrects a column, sees what would be removed, and imports a menu
   await admin.keyboard.press('Space');
 
   await expect(admin.getByText('Mango lassi · Juice Bar: Contains milk')).toBeVisible();
-  await expect(admin.getByText('Pool Bar is a new outlet')).toBeVisible();
+  await expect(admin.getByText('New outlets, open 07:00 to 22:00: Pool Bar.')).toBeVisible();
   await expect(admin.getByText('Removed: Contains milk')).toBeVisible();
   await expect(admin.getByText('“none?” under “Alergen” was not understood.')).toBeVisible();
   await look(admin, 'import-preview');
@@ -77,7 +77,7 @@ test('arrivals are imported by keyboard, once it is settled that days come first
   await look(admin, 'import-dates');
   await reachAndPress(buttonWith(admin, 'Day first'));
   await expect(admin.getByText('Check-in: 4 May 2027')).toBeVisible();
-  await expect(admin.getByText('Row 3 holds totals, and is left out.')).toBeVisible();
+  await expect(admin.getByText('Rows of totals, left out: 3.')).toBeVisible();
   await reachAndPress(importButton(admin));
   await expect(admin.getByText('1 added', { exact: true })).toBeVisible();
   await reachAndPress(button(admin, 'Done'));
@@ -137,7 +137,7 @@ test('refusals and problems are worded in Indonesian', async ({ startResort }) =
     `${LONG_NAME};${villa};${day(1)};${day(2)};kacang tanah`,
   ];
   await chooseFile(admin, arrival(7));
-  await expect(admin.getByText('Vila 7 sudah dipakai Tanaka')).toBeVisible();
+  await expect(admin.getByText('Vila 7 dipakai Tanaka')).toBeVisible();
   await chooseFile(admin, arrival(9));
   await expect(admin.getByText('1 baru')).toBeVisible();
   await look(admin, 'import-id-preview');

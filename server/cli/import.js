@@ -4,7 +4,7 @@ import { Argument, Option } from 'commander';
 
 import { groupBy } from '../models/groupBy.js';
 import { IMPORT_KINDS, importFile } from '../controllers/imports.js';
-import { inWords } from '../imports/wording.js';
+import { inWords } from '../imports/findings.js';
 import { LARGEST_FILE_BYTES } from '../middleware/upload.js';
 import { onResort, resortCommand } from './resortCommand.js';
 
@@ -29,15 +29,16 @@ function show(value) {
 const describeStep = (verb, describeChange) => (step) =>
   `${verb} ${step.title}: ${step.changes.map(describeChange).join('; ')}`;
 
-function describeProblem({ row, column, message }) {
+function describeProblem({ row, column, code, message }) {
   const place = [row && `Row ${row}`, column && `column “${column}”`].filter(Boolean).join(', ');
-  return `${place || 'The file'}: ${message}.`;
+  const hint = code === 'ambiguous_dates' ? ' Say which with --dates dmy or --dates mdy.' : '';
+  return `${place || 'The file'}: ${message}${hint}`;
 }
 
 /** Each reason once, and under it the dishes that it leaves unreviewed. */
 const describeUnreviewed = (dishes) =>
   [...groupBy(dishes, 'message')].flatMap(([reason, group]) => [
-    `Unreviewed, because ${reason}:`,
+    `Unreviewed: ${reason}`,
     ...group.map(({ row, title }) => `  ${title} (row ${row})`),
   ]);
 

@@ -5,13 +5,14 @@ import { Findings } from '../imports/findings.js';
 import { menu } from '../imports/kinds/menu.js';
 import { reservations } from '../imports/kinds/reservations.js';
 import { spots } from '../imports/kinds/spots.js';
-import { planAndSave, summarise } from '../imports/planAndSave.js';
+import { planAndCheck, planAndSave, summarise } from '../imports/planAndSave.js';
 import { checkLayout, readRecords } from '../imports/records.js';
 import { readSheet } from '../imports/sheet.js';
 import { invalid } from '../refusal.js';
 
-// A kind has `fields`, a `template`, and `plan`, which gives the `{steps, save}` to write, in order.
-// The last are the file's own rows; any before them are what those need, such as new outlets.
+// A kind has `fields`, a `template`, and `plan`, which gives the `{steps, save, check}` to write, in
+// order. The last are the file's own rows; any before them are what those need, such as new outlets.
+// `check` refuses what `save` would, and writes nothing.
 const KINDS = { menu, reservations, spots };
 export const IMPORT_KINDS = Object.keys(KINDS);
 
@@ -43,9 +44,8 @@ async function readTable(ctx, kind, { bytes, columns: chosen, dates: asked }) {
 export async function importFile(ctx, { kind: kindName, dryRun, ...file }) {
   const kind = KINDS[kindName];
   const { records, findings, ...reading } = await readTable(ctx, kind, file);
-  const summary = records
-    ? await planAndSave(ctx, { kind, records, findings, dryRun })
-    : summarise([]);
+  const run = dryRun ? planAndCheck : planAndSave;
+  const summary = records ? await run(ctx, { kind, records, findings }) : summarise([]);
   return {
     imported: !dryRun && findings.problemCount === 0,
     fields: Object.keys(kind.fields),

@@ -1,4 +1,4 @@
-import { NOTES, PROBLEMS } from './wording.js';
+import { inEnglish } from '@concierge/rules/faults';
 
 const MOST_PROBLEMS_LISTED = 100;
 const MOST_NAMES_NOTED = 20;
@@ -6,7 +6,26 @@ const LONGEST_QUOTE = 80;
 
 export const shortened = (value) => String(value).slice(0, LONGEST_QUOTE);
 
-/** Thrown by whatever reads a cell. `code` is a key of `PROBLEMS`. */
+/** `priceIdr` is "price", `fullName` "full name" and `contains_milk` "contains milk". */
+export const inWords = (key) =>
+  key
+    .replace(/Idr$/, '')
+    .replace(/_|(?=[A-Z])/g, ' ')
+    .toLowerCase();
+
+/** A finding with its English, which is in `rules/english/imports.js`. */
+export function withMessage(finding) {
+  const { code, field, foods, most } = finding;
+  const message = inEnglish(`import_${code}`, {
+    ...finding,
+    field: field && inWords(field),
+    foods: foods?.map(inWords).join(', '),
+    most: most?.toLocaleString('en'),
+  });
+  return { ...finding, message };
+}
+
+/** Thrown by whatever reads a cell, with the `code` of its problem. */
 export class BadCell {
   constructor(code, details) {
     this.code = code;
@@ -38,11 +57,11 @@ export class Findings {
       value: shortened(value),
       ...details,
     };
-    this.problems.push({ ...problem, message: PROBLEMS[code](problem) });
+    this.problems.push(problem.message ? problem : withMessage(problem));
   }
 
   note(code, details) {
-    this.notes.push({ code, ...details, message: NOTES[code](details) });
+    this.notes.push(withMessage({ code, ...details }));
   }
 
   /** One note for all of `list`, which names the first few. */

@@ -1,7 +1,6 @@
 import { transaction } from '../controllers/transaction.js';
 import { Refusal } from '../refusal.js';
-import { shortened } from './findings.js';
-import { WHY_UNREVIEWED } from './wording.js';
+import { shortened, withMessage } from './findings.js';
 
 const MOST_STEPS_LISTED = 500;
 const PAST_LIMIT = { priceIdr: 'high_price', guests: 'large_party' };
@@ -16,10 +15,9 @@ function listUnreviewed(steps) {
   return [
     ...unreviewed.filter(quotesCell),
     ...unreviewed.filter((step) => !quotesCell(step)).slice(0, MOST_STEPS_LISTED),
-  ].map(({ row, title, whyUnreviewed }) => {
-    const why = { ...whyUnreviewed, value: shortened(whyUnreviewed.value ?? '') };
-    return { row, title, ...why, message: WHY_UNREVIEWED[why.code](why) };
-  });
+  ].map(({ row, title, whyUnreviewed }) =>
+    withMessage({ row, title, ...whyUnreviewed, value: shortened(whyUnreviewed.value ?? '') }),
+  );
 }
 
 export function summarise(steps) {
@@ -43,46 +41,56 @@ export function summarise(steps) {
   };
 }
 
-function toWrite({ steps, save, columnsOf = {} }) {
+function toWrite({ steps, ...part }) {
   const changing = steps.filter(isChange);
-  const [rows, edits] = [changing.map(({ row }) => row), changing.map(({ edit }) => edit)];
-  return { rows, edits, save, columnsOf };
+  return { ...part, rows: changing.map(({ row }) => row), edits: changing.map(({ edit }) => edit) };
 }
 
 /** Empties `records`, and keeps only what the report and the writes need, to free the rest first. */
-async function plan(tx, { kind, records, findings }) {
-  const parts = await kind.plan(tx, records.splice(0), findings);
+async function plan(ctx, { kind, records, findings }) {
+  const parts = await kind.plan(ctx, records.splice(0), findings);
   return { summary: summarise(parts.at(-1).steps), writes: parts.map(toWrite) };
 }
 
-/**
- * Saves through the controllers that forms use, and pins a refusal of theirs to its row and column.
- * `columnsOf` names the file's field where the record calls it something else.
- */
-async function write(tx, { rows, edits, save, columnsOf }, findings) {
-  try {
-    await save(tx, edits);
-  } catch (error) {
-    if (!(error instanceof Refusal)) throw error;
-    const { problems = [error.toJSON()] } = error.details;
-    for (const { index, field = '', message, most, inTheWay, ...fault } of problems) {
-      const name = field.split('.').findLast((part) => Number.isNaN(Number(part)));
-      const place = { row: rows[index], field: columnsOf[name] ?? name };
-      const reason = message.replace(`${field}: `, '');
-      if (most) findings.problem(PAST_LIMIT[name] ?? 'too_long', { ...place, most });
-      else findings.problem('refused', { ...place, reason, inTheWay, fault });
-    }
-    throw UNDO;
+/** Pins a refusal to its row and column. `columnsOf` names the file's field for a record's. */
+function reportRefusal(error, { rows, columnsOf = {} }, findings) {
+  const { problems = [error.toJSON()] } = error.details;
+  for (const { index, field = '', message, most, inTheWay, ...fault } of problems) {
+    const name = field.split('.').findLast((part) => Number.isNaN(Number(part)));
+    const place = { row: rows[index], field: columnsOf[name] ?? name };
+    const reason = message.replace(`${field}: `, '');
+    if (most) findings.problem(PAST_LIMIT[name] ?? 'too_long', { ...place, most });
+    else findings.problem('refused', { ...place, message: reason, reason, inTheWay, fault });
   }
 }
 
-/** A preview makes the same writes as an import and then undoes them, so the two can't disagree. */
-export async function planAndSave(ctx, { kind, records, findings, dryRun }) {
+/** Has each part `check` or `save` its edits, up to the first that is refused. */
+async function eachPart(ctx, writes, action, findings) {
+  for (const part of writes) {
+    try {
+      await part[action]?.(ctx, part.edits);
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      return reportRefusal(error, part, findings);
+    }
+  }
+}
+
+/** Only reads, so no other write waits for it. It runs the checks that saving would. */
+export async function planAndCheck(ctx, file) {
+  const { summary, writes } = await plan(ctx, file);
+  await eachPart(ctx, writes, 'check', file.findings);
+  return summary;
+}
+
+/** Saves through the controllers that forms use, unless the file has a problem. */
+export async function planAndSave(ctx, file) {
+  const { findings } = file;
   let planned;
   const attempt = transaction(async (tx) => {
-    planned = await plan(tx, { kind, records, findings });
-    for (const each of planned.writes) await write(tx, each, findings);
-    if (dryRun || findings.problemCount > 0) throw UNDO;
+    planned = await plan(tx, file);
+    await eachPart(tx, planned.writes, findings.problemCount > 0 ? 'check' : 'save', findings);
+    if (findings.problemCount > 0) throw UNDO;
   });
   await attempt(ctx).catch((error) => {
     if (error !== UNDO) throw error;

@@ -27,8 +27,9 @@ export const saveMenuItems = recordSaver({
   table: 'menuItems',
   schema: menuItemSchema,
   isOrdered: true,
-  async prepare({ db }) {
-    const outletIds = new Set((await allRows(db, 'outlets')).map((outlet) => outlet.id));
+  async prepare({ db }, { newOutletIds = [] } = {}) {
+    const outlets = await allRows(db, 'outlets');
+    const outletIds = new Set([...outlets.map((outlet) => outlet.id), ...newOutletIds]);
     const claimName = uniqueField(db, 'menuItems', {
       field: 'name',
       within: ['outletId', 'section'],

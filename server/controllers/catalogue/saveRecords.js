@@ -26,18 +26,20 @@ const byId = (rows) => new Map(rows.map((row) => [row.id, row]));
  *
  * `prepare(tx)` gives `settle(row, before, edit)`, which returns the row to store, or refuses it.
  * `afterwards(tx, rows)` runs once, with the rows that changed, if any did.
+ *
+ * Its `check(ctx, edits, options)` refuses alike, but only reads. `prepare` gets the `options`.
  */
-export const recordSaver = ({ table, schema, isOrdered, prepare, afterwards }) =>
-  transaction(async (tx, edits) => {
+export function recordSaver({ table, schema, isOrdered, prepare, afterwards }) {
+  async function check(ctx, edits, options) {
     const stored = byId(
       await rowsWithIds(
-        tx.db,
+        ctx.db,
         table,
         edits.flatMap((edit) => edit.id ?? []),
       ),
     );
-    const settle = await prepare(tx);
-    let position = isOrdered && (await nextPosition(tx.db, table));
+    const settle = await prepare(ctx, options);
+    let position = isOrdered && (await nextPosition(ctx.db, table));
     const changed = new Map();
 
     const ids = await mapInBatches(edits, async (edit, index) => {
@@ -54,12 +56,18 @@ export const recordSaver = ({ table, schema, isOrdered, prepare, afterwards }) =
       }
       return id;
     });
+    return { ids, stored, changed };
+  }
 
+  const save = transaction(async (tx, edits) => {
+    const { ids, stored, changed } = await check(tx, edits);
     const saved = byId(await putRows(tx.db, table, [...changed.values()]));
     await recordAction(tx, `${table}.save`, [...saved.keys()]);
     if (saved.size > 0) await afterwards?.(tx, [...saved.values()]);
     return ids.map((id) => saved.get(id) ?? stored.get(id));
   });
+  return Object.assign(save, { check });
+}
 
 /**
  * Gives `claim(row, before)`, which refuses a row whose `field` another has, in any letter case.

@@ -114,9 +114,16 @@ export const menu = {
     for (const { row, contradiction } of steps)
       if (contradiction) findings.problem('contradiction', { row, field, ...contradiction });
     findings.noteCount('unreviewed', steps.filter((step) => step.whyUnreviewed).length);
+    const newOutletIds = outletSteps.map(({ edit }) => edit.id);
+    const check = (ctx, edits) => saveMenuItems.check(ctx, edits, { newOutletIds });
     return [
-      { steps: outletSteps, save: saveOutlets, columnsOf: { name: 'outlet' } },
-      { steps: steps.filter((step) => !step.contradiction), save: saveMenuItems },
+      {
+        steps: outletSteps,
+        save: saveOutlets,
+        check: saveOutlets.check,
+        columnsOf: { name: 'outlet' },
+      },
+      { steps: steps.filter((step) => !step.contradiction), save: saveMenuItems, check },
     ];
   },
 };

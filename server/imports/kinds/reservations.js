@@ -5,6 +5,9 @@ import { newStaySchema, stayChangesSchema } from '@concierge/rules/stays/forms';
 import { setNeeds } from '../../controllers/dietary/needs.js';
 import { groupBy } from '../../models/groupBy.js';
 import { saveStays } from '../../controllers/stays/saveStays.js';
+import { checkPlans } from '../../controllers/stays/stayChecks.js';
+import { planStay } from '../../controllers/stays/stayPlans.js';
+import { findStaysBy } from '../../models/guests/stays.js';
 import { batchesOf, mapInBatches } from '../../models/batches.js';
 import { allRows } from '../../models/catalogue.js';
 import { findGuestsOfStays } from '../../models/guests/guests.js';
@@ -111,6 +114,19 @@ function checked({ stay }, index) {
   }
 }
 
+async function check(ctx, edits) {
+  const inputs = await mapInBatches(edits, checked);
+  const ids = inputs.flatMap(({ id }) => id ?? []);
+  const stored = new Map((await findStaysBy(ctx.db, 'id', ids)).map((stay) => [stay.id, stay]));
+  const parties = groupBy(await findGuestsOfStays(ctx.db, ids), 'reservationId');
+  await checkPlans(
+    ctx,
+    await mapInBatches(inputs, (input) =>
+      planStay(input, stored.get(input.id), parties.get(input.id)),
+    ),
+  );
+}
+
 async function save(tx, edits) {
   await saveStays(tx, await mapInBatches(edits, checked));
   for (const [guestId, needs] of edits.flatMap((edit) => edit.needs))
@@ -180,6 +196,6 @@ export const reservations = {
       name: nameColumn('fullName', 'firstName', 'lastName'),
       lastName: nameColumn('lastName', 'fullName'),
     };
-    return [{ steps, save, columnsOf }];
+    return [{ steps, save, check, columnsOf }];
   },
 };

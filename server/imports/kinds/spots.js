@@ -79,6 +79,6 @@ export const spots = {
         edit: { id: spot?.id, ...asEdit(changes) },
       };
     });
-    return [{ steps, save: saveSpots }];
+    return [{ steps, save: saveSpots, check: saveSpots.check }];
   },
 };

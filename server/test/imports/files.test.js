@@ -222,7 +222,7 @@ test('the command imports while the server runs, after a dry run that saves noth
   await writeFile(path, text([...table, ['Kitchen', 'Tart', 50_000, 'none?']]));
   assert.match(
     (await concierge(resort, ['import', 'menu', path, '--dry-run'])).output,
-    /because “none\?” under “Allergens” was not understood:\n {2}Tart · Kitchen \(row 4\)/,
+    /Unreviewed: “none\?” under “Allergens” was not understood\.\n {2}Tart · Kitchen \(row 4\)/,
   );
 
   await writeFile(path, text(table));

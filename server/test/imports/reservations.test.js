@@ -203,11 +203,11 @@ test('a value past its limit is worded with the limit', async (t) => {
 
   assert.deepEqual(await problemWith('x'.repeat(121)), [
     'Name',
-    'this can have at most 120 characters',
+    'This can have at most 120 characters.',
   ]);
   assert.deepEqual(await problemWith(...Array.from({ length: 31 }, (_, n) => `Guest ${n}`)), [
     undefined,
-    'a stay can have at most 30 guests',
+    'A stay can have at most 30 guests.',
   ]);
 });
 

@@ -53,7 +53,7 @@ export function ImportNotes({ report: { notes, unreviewed } }) {
   return (
     <>
       {notes.map((note) => (
-        <Notice key={note.message} icon="information-outline" message={words.note(note)} />
+        <Notice key={note.message} icon="information-outline" message={words.sentence(note)} />
       ))}
       <ReportList
         title={t('imports.leftUnreviewed')}
@@ -67,6 +67,7 @@ export function ImportNotes({ report: { notes, unreviewed } }) {
 
 function DateOrder({ value, doubt, onChange }) {
   const { t } = useTranslation();
+  const words = useImportWords();
   const options = ['dmy', 'mdy'].map((order) => ({
     value: order,
     label: t(`imports.dates.${order}`),
@@ -78,7 +79,7 @@ function DateOrder({ value, doubt, onChange }) {
       role="alert"
       tone="warning"
       title={t('imports.dates.question')}
-      message={t('imports.problems.ambiguous_dates', { replace: doubt })}
+      message={words.sentence(doubt)}
     >
       {chips}
     </Notice>

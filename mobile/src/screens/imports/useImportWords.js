@@ -7,7 +7,7 @@ export const namesCounted = (counts) => Object.keys(counts).filter((name) => cou
 
 /** Puts the entries of an import's report into words, as a `Row`'s title and subtitle. */
 export function useImportWords() {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const format = useFormat();
   const fieldName = (field) => t(`imports.fields.${field}`);
   const tagList = (tags) => tags.map((tag) => tagName(t, tag)).join(', ');
@@ -45,27 +45,27 @@ export function useImportWords() {
     return `${changeName(field)}: ${show(field, from)} → ${show(field, to)}`;
   }
 
-  const cause = ({ code, field, claim, tag, inTheWay: stay, fault, ...details }) =>
-    stay
-      ? t('imports.problems.villa_taken', {
-          replace: { ...stay, from: format.date(stay.checkIn), until: format.date(stay.checkOut) },
-        })
-      : t(`imports.problems.${code}`, {
-          replace: {
-            ...details,
-            field: field && fieldName(field),
-            ...(fault && { reason: describeError(fault) }),
-            ...(claim && { claim: tagName(t, claim), tag: tagName(t, tag) }),
-            ...(code === 'high_price' && { price: format.money(details.most) }),
-          },
-        });
+  const datesIn = ({ checkIn, checkOut }) =>
+    checkIn && checkOut && { checkIn: format.date(checkIn), checkOut: format.date(checkOut) };
+
+  function sentence({ code, field, foods, most, fault, ...details }) {
+    if (fault) return describeError({ ...fault, ...datesIn(fault) });
+    return describeError({
+      ...details,
+      ...datesIn(details),
+      code: `import_${code}`,
+      field: field && fieldName(field),
+      foods: foods?.map((food) => foodName(t, food).toLowerCase()).join(', '),
+      most: most?.toLocaleString(i18n.language),
+    });
+  }
 
   return {
     result: (counts) =>
       namesCounted(counts)
         .map((name) => t(`imports.results.${name}`, counts))
         .join(', '),
-    note: (note) => t(`imports.notes.${note.code}`, { count: note.count, replace: note }),
+    sentence,
     addition({ title, changes }) {
       const [named] = title.split(' · ');
       const others = changes.filter(({ to }) => to !== named);
@@ -73,16 +73,7 @@ export function useImportWords() {
     },
     change: ({ title, changes }) => ({ title, subtitle: changes.flatMap(changed).join('\n') }),
     removal: ({ title, tags }) => `${title}: ${tagList(tags)}`,
-    unreviewed: ({ title, code, column, value, foods = [] }) => ({
-      title,
-      subtitle: t(`imports.whyUnreviewed.${code}`, {
-        replace: {
-          column,
-          value,
-          foods: foods.map((food) => foodName(t, food).toLowerCase()).join(', '),
-        },
-      }),
-    }),
+    unreviewed: (dish) => ({ title: dish.title, subtitle: sentence(dish) }),
     problem: (problem) => ({
       title: [
         problem.row ? t('imports.row', { row: problem.row }) : t('imports.wholeFile'),
@@ -90,7 +81,7 @@ export function useImportWords() {
       ]
         .filter(Boolean)
         .join(' · '),
-      subtitle: cause(problem),
+      subtitle: sentence(problem),
     }),
   };
 }
