@@ -104,7 +104,7 @@ test('a new outlet opens 07:00 to 22:00, and the import says so', async (t) => {
   assert.deepEqual([outlet.open, outlet.close, others], ['07:00', '22:00', []]);
   assert.deepEqual(
     notes.map(({ message }) => message),
-    ['New outlets, open 07:00 to 22:00: Pool Bar.'],
+    ['New outlets, open 07:00 to 22:00: Pool Bar. You can change their hours in the catalogue.'],
   );
 });
 
