@@ -1,10 +1,18 @@
+const readBuildSettings = require('./buildSettings');
 const { version } = require('./package.json');
 const privacyManifests = require('./privacyManifest');
 
 const NAVY = '#173B6C';
-const APP_ID = process.env.APP_ID ?? 'com.example.concierge';
 const MARK = './assets/images/mark.png';
 const cameraPermission = 'Scan the tag at your spot, or take a photo to send to the team.';
+
+const { appId, buildNumber, appleTeamId, linkHost } = readBuildSettings(process.env);
+const printedLinks = {
+  action: 'VIEW',
+  autoVerify: true,
+  category: ['BROWSABLE', 'DEFAULT'],
+  data: [{ scheme: 'https', host: linkHost, pathPrefix: '/app/' }],
+};
 
 module.exports = {
   name: 'Concierge',
@@ -13,15 +21,30 @@ module.exports = {
   version,
   icon: './assets/images/icon.png',
   userInterfaceStyle: 'light',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true, privacyManifests },
+  ios: {
+    bundleIdentifier: appId,
+    buildNumber: String(buildNumber),
+    appleTeamId,
+    associatedDomains: linkHost && [`applinks:${linkHost}`],
+    supportsTablet: true,
+    privacyManifests,
+    infoPlist: {
+      NSLocalNetworkUsageDescription:
+        'Reach the resort over its own Wi-Fi, even when the internet is down.',
+    },
+  },
   android: {
-    package: APP_ID,
+    package: appId,
+    versionCode: buildNumber,
+    intentFilters: linkHost && [printedLinks],
     adaptiveIcon: { foregroundImage: MARK, backgroundColor: NAVY },
     allowBackup: false,
     blockedPermissions: ['com.google.android.c2dm.permission.RECEIVE'],
   },
   web: { output: 'single', themeColor: NAVY },
   plugins: [
+    // First, since a plugin's changes are applied after those of the plugins below it.
+    './plugins/withoutPush',
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-splash-screen', { image: MARK, imageWidth: 240, backgroundColor: NAVY }],
     ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],

@@ -2,6 +2,7 @@ import compression from 'compression';
 import cors from 'cors';
 import express from 'express';
 
+import { appLinks } from './middleware/appLinks.js';
 import { answerErrors } from './middleware/errors.js';
 import { dataHeaders } from './middleware/securityHeaders.js';
 import { serveRoute } from './middleware/serveRoute.js';
@@ -33,6 +34,7 @@ export function createApp(ctx) {
   for (const route of routes.filter(({ method }) => method !== 'WS')) {
     app[route.method.toLowerCase()](route.path, serveRoute(ctx, route));
   }
+  app.use('/.well-known', appLinks(ctx.settings.phoneApp));
   app.get('/', (req, res) => res.redirect('/app/'));
   app.use((req, res, next) => next(notFound()));
   app.use(answerErrors(ctx.log));

@@ -1,11 +1,11 @@
 import { spawnSync } from 'node:child_process';
 import { mobile, resolveFromApp } from './paths.js';
 
-/** Runs `expo export` without the network. A failure prints what Expo said, and ends the program. */
-export function expoExport(options, env = {}) {
+/** Runs Expo without the network. A failure prints what Expo said, and ends the program. */
+export function runExpo(args, env = {}) {
   const { status, stdout, stderr } = spawnSync(
     process.execPath,
-    [resolveFromApp('expo/bin/cli'), 'export', '--max-workers', '2', ...options],
+    [resolveFromApp('expo/bin/cli'), ...args],
     {
       cwd: mobile,
       encoding: 'utf8',
@@ -18,3 +18,6 @@ export function expoExport(options, env = {}) {
     process.exit(1);
   }
 }
+
+export const expoExport = (options, env) =>
+  runExpo(['export', '--max-workers', '2', ...options], env);
