@@ -14,6 +14,7 @@ export const orders = {
   ticket_on_the_way: 'This ticket is on the way now',
   ticket_delivered: 'This ticket is delivered now',
   ticket_cancelled: 'This ticket is cancelled now',
+  line_changed: 'This line now has {{qty}}. Please choose again',
   choose_exactly: '{{name}}: choose {{min}} of {{group}}',
   choose_between: '{{name}}: choose {{min}} to {{max}} of {{group}}',
   option_repeated: 'Choose each option only once',

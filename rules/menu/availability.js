@@ -1,4 +1,5 @@
 import { isOpenAt } from './hours.js';
+import { isPausedAt } from './pace.js';
 import { optionsOf } from './pricing.js';
 
 /** A dish is also sold out once a choice that it needs can no longer be made. */
@@ -19,11 +20,13 @@ function optionFault(item, optionIds) {
 /**
  * Why a dish can't be ordered with these options at this time of day, or null if it can. `item` and
  * `outlet` may be undefined. The `reason` is `removed`, `outlet_closed` or `sold_out`; or
- * `option_removed` or `option_sold_out`, with the first such `optionId`.
+ * `option_removed` or `option_sold_out`, with the first such `optionId`. Given the moment `at`, it may
+ * be `outlet_paused`, with `until`.
  */
-export function whyUnavailable({ item, outlet, optionIds = [] }, time) {
+export function whyUnavailable({ item, outlet, optionIds = [] }, time, at) {
   if (!item || !outlet || item.archived || outlet.archived) return { reason: 'removed' };
   if (!isOpenAt(outlet, time)) return { reason: 'outlet_closed' };
+  if (isPausedAt(outlet, at)) return { reason: 'outlet_paused', until: outlet.pausedUntil };
   if (isSoldOut(item)) return { reason: 'sold_out' };
   return optionFault(item, optionIds);
 }

@@ -9,15 +9,18 @@ export const MOST_LINES = 50;
 export const MOST_QTY = 20;
 export const LONGEST_LINE_NOTE = 500;
 export const VOID_CODES = ['soldOut', 'guestAsked', 'allergy'];
+const LONGEST_WAIT_MIN = 240;
 const LONGEST_VOID_REASON = 200;
 const LONGEST_NEED = 100;
 const MOST_ACCEPTED_CONFLICTS = 5000;
 
 const hasNoRepeats = (list) => new Set(list).size === list.length;
 
+const quantity = z.int().min(1).max(MOST_QTY);
+
 const lineSchema = z.object({
   itemId: id,
-  qty: z.int().min(1).max(MOST_QTY),
+  qty: quantity,
   modifiers: z
     .array(id)
     .max(MOST_OPTIONS)
@@ -74,13 +77,23 @@ export const acknowledgeSchema = byId.extend({ version: text(100) });
 
 export const voidReasonSchema = z.object({ reason: text(LONGEST_VOID_REASON) });
 
-/** Without `lineId`, the whole ticket. */
+/** Without `lineId`, the whole ticket. `seenQty` is the line's quantity on the caller's screen. */
 export const voidSchema = byId
   .extend({
     reason: voidReasonSchema.shape.reason.optional(),
     reasonCode: z.enum(VOID_CODES).optional(),
     lineId: id.optional(),
+    qty: quantity.optional(),
+    seenQty: quantity.optional(),
+    clientId: id.optional(),
   })
+  .refine(({ qty, lineId }) => !qty || lineId, fault('required', { field: 'lineId' }))
   .refine(({ reason, reasonCode }) => reason || reasonCode, fault('required', { field: 'reason' }));
+
+export const paceSchema = byId.extend({
+  clientId: id.optional(),
+  waitMin: z.int().min(1).max(LONGEST_WAIT_MIN).nullish(),
+  pauseMin: z.int().min(0).max(LONGEST_WAIT_MIN).optional(),
+});
 
 export const tagSchema = z.object({ tagCode: z.string() });

@@ -7,7 +7,15 @@ const selectInOrder = (db, table, columns) =>
     .execute();
 
 export const allOutlets = (db) =>
-  selectInOrder(db, 'outlets', ['open', 'close', 'breaks', 'department', 'leadMin']);
+  selectInOrder(db, 'outlets', [
+    'open',
+    'close',
+    'breaks',
+    'department',
+    'leadMin',
+    'waitMin',
+    'pausedUntil',
+  ]);
 
 export const allMenuItems = (db) =>
   selectInOrder(db, 'menuItems', [

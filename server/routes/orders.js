@@ -8,12 +8,13 @@ import {
   moveSchema,
   orderSchema,
   ordersQuerySchema,
+  paceSchema,
   staffOrderSchema,
   tagSchema,
   voidSchema,
 } from '@concierge/rules/orders/schemas';
 
-import { listTickets, showOrderToStaff } from '../controllers/orders/board.js';
+import { listDoneToday, listTickets, showOrderToStaff } from '../controllers/orders/board.js';
 import { acceptConflicts, listConflicts } from '../controllers/orders/conflicts.js';
 import { lookUpSpot } from '../controllers/orders/destination.js';
 import {
@@ -22,6 +23,7 @@ import {
   moveOrder,
   showOrder,
 } from '../controllers/orders/guestOrders.js';
+import { setPace } from '../controllers/orders/pace.js';
 import { placeOrder } from '../controllers/orders/place.js';
 import { describeDiner, takeOrder } from '../controllers/orders/staffOrders.js';
 import { acknowledgeAlert, advanceTicket, voidTicket } from '../controllers/orders/tickets.js';
@@ -47,6 +49,8 @@ export const routes = [
   { route: 'POST /staff/orders', allow: staff, input: staffOrderSchema, run: takeOrder },
 
   { route: 'GET /staff/tickets', allow: staff, run: listTickets },
+  { route: 'GET /staff/tickets/done', allow: staff, run: listDoneToday },
+  { route: 'PATCH /staff/outlets/:id/pace', allow: staff, input: paceSchema, run: setPace },
   { route: 'GET /staff/orders/:id', allow: staff, input: byId, run: showOrderToStaff },
   { route: 'PATCH /staff/tickets/:id', allow: staff, input: advanceSchema, run: advanceTicket },
   {

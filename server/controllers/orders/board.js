@@ -1,9 +1,10 @@
 import { dueAt, waitsForLater } from '@concierge/rules/orders/later';
 import { isOpen, linesOf, unvoided } from '@concierge/rules/orders/status';
+import { MINUTE, resortDate, resortMoment, toInstant } from '@concierge/rules/resortTime';
 
 import { findParties } from '../../models/guests/parties.js';
 import { findOrder } from '../../models/orders/orders.js';
-import { openTickets } from '../../models/orders/tickets.js';
+import { openTickets, ticketsFinishedSince } from '../../models/orders/tickets.js';
 import { forbidden, found } from '../../refusal.js';
 import { currentMenu } from '../menu.js';
 import { lineFlags } from './acceptance.js';
@@ -12,6 +13,9 @@ import { dietaryAlert } from './dietaryCard.js';
 import { withDishes } from './priceLines.js';
 import { toPlaceReply, toReply } from './reply.js';
 import { departmentsFollowing } from './revise.js';
+
+// A board that fetches within this time can say why a ticket has left it.
+const JUST_FINISHED = MINUTE;
 
 /** A ticket's row, with the party and the dishes as they are now. */
 export function describeTicket(row, menu, party) {
@@ -34,6 +38,10 @@ export function toCard(row) {
     deliverAt: order.deliverAt,
     dueAt: dueAt(order, row.outlet),
     takenBy: order.takenBy,
+    takenOutBy: row.takenOutBy,
+    finishedAt: row.finishedAt,
+    cancelCode: order.cancelCode,
+    otherTickets: row.order.tickets.filter(({ id }) => id !== ticket.id),
     // The desk may have moved the stay to another villa since.
     destination: order.spotId ? order.destination : toPlaceReply(villaDestination(row.villaNumber)),
     movedAt: order.movedAt,
@@ -47,11 +55,26 @@ export function toCard(row) {
   };
 }
 
+const shownTo = ({ department }, rows) =>
+  rows.filter((row) => department === 'front' || row.department === department);
+
+/** Newest first, and without the party, whose needs no longer concern the outlet. */
+async function finishedCards(ctx, since) {
+  const rows = shownTo(ctx.actor, await ticketsFinishedSince(ctx.db, toInstant(since)));
+  const menu = await currentMenu(ctx);
+  return rows
+    .map((row) => toCard(describeTicket(row, menu, [])))
+    .sort((a, b) => Date.parse(b.finishedAt) - Date.parse(a.finishedAt));
+}
+
+export async function listDoneToday(ctx) {
+  const { utcOffset } = ctx.resort;
+  const midnight = resortMoment(resortDate(ctx.now(), utcOffset), '00:00', utcOffset);
+  return { tickets: await finishedCards(ctx, midnight) };
+}
+
 export async function listTickets(ctx) {
-  const { department } = ctx.actor;
-  const rows = (await openTickets(ctx.db)).filter(
-    (row) => department === 'front' || row.department === department,
-  );
+  const rows = shownTo(ctx.actor, await openTickets(ctx.db));
   const parties = await findParties(
     ctx.db,
     rows.map((row) => row.reservationId),
@@ -65,6 +88,7 @@ export async function listTickets(ctx) {
   return {
     tickets: cards.filter((card) => !waitsForLater(card, now)),
     later: cards.filter((card) => waitsForLater(card, now)),
+    finished: await finishedCards(ctx, now - JUST_FINISHED),
   };
 }
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { expectedAt } from '@concierge/rules/menu/pace';
 import { totalOf } from '@concierge/rules/menu/pricing';
 import { laterFault } from '@concierge/rules/orders/later';
 import { linesOf } from '@concierge/rules/orders/status';
@@ -46,7 +47,7 @@ async function draftOrder(tx, menu, input) {
   const now = tx.now();
   const wantedAt = input.deliverAt ? requireLaterTime(tx, input.deliverAt) : now;
   const timeOfDay = resortTimeOfDay(wantedAt, tx.resort.utcOffset);
-  const lines = priceLines(menu, { orderId: id, lines: input.lines, timeOfDay });
+  const lines = priceLines(menu, { orderId: id, lines: input.lines, timeOfDay, at: wantedAt });
   const outletIds = [...new Set(lines.map(({ outletId }) => outletId))];
   return {
     id,
@@ -58,6 +59,12 @@ async function draftOrder(tx, menu, input) {
     status: 'placed',
     totalIdr: totalOf(lines),
     deliverAt: input.deliverAt ?? null,
+    expectedAt: input.deliverAt
+      ? null
+      : expectedAt(
+          outletIds.map((outletId) => menu.outlets.get(outletId)),
+          now,
+        ),
     times: { placed: toInstant(now) },
     placedBy: staffIdOf(tx),
     takenBy: staffIdOf(tx) && tx.actor.name,

@@ -9,17 +9,18 @@ import { invalid, Refusal } from '../../refusal.js';
 const EXPLANATIONS = {
   removed: ({ name }) => `${name ?? 'One dish'} is no longer on the menu`,
   outlet_closed: ({ name }) => `${name} can’t be ordered while its outlet is closed`,
+  outlet_paused: ({ name }) => `${name} can’t be ordered while its outlet has paused orders`,
   sold_out: ({ name }) => `${name} is sold out`,
   option_removed: ({ name }) => `${name} no longer comes with one of your choices`,
   option_sold_out: ({ name, optionName }) => `${optionName} for ${name} is sold out`,
 };
 
-function requireAvailable(menu, lines, timeOfDay) {
+function requireAvailable(menu, lines, timeOfDay, at) {
   const faults = new Map();
   for (const { itemId, modifiers } of lines) {
     const item = menu.items.get(itemId);
     const outlet = menu.outlets.get(item?.outletId);
-    const fault = whyUnavailable({ item, outlet, optionIds: modifiers }, timeOfDay);
+    const fault = whyUnavailable({ item, outlet, optionIds: modifiers }, timeOfDay, at);
     if (!fault) continue;
     const name = item ? distinctName(item, menu.published.items) : null;
     faults.set(`${itemId} ${fault.optionId}`, { itemId, name, ...fault });
@@ -40,8 +41,8 @@ function requireWithinLimits(item, optionIds, field) {
 }
 
 /** An order's lines, with the names and prices of this moment, or a refusal of the whole order. */
-export function priceLines(menu, { orderId, lines, timeOfDay }) {
-  requireAvailable(menu, lines, timeOfDay);
+export function priceLines(menu, { orderId, lines, timeOfDay, at }) {
+  requireAvailable(menu, lines, timeOfDay, at);
 
   return lines.map(({ itemId, qty, modifiers, note, forGuestId }, index) => {
     const item = menu.items.get(itemId);

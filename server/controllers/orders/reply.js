@@ -37,6 +37,7 @@ export function toReply(order) {
     totalIdr: order.totalIdr,
     createdAt: order.times.placed,
     deliverAt: order.deliverAt,
+    expectedAt: order.expectedAt,
     takenBy: order.takenBy,
     times: order.times,
     cancelCode: order.cancelReason?.code ?? null,

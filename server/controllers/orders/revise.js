@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { totalOf } from '@concierge/rules/menu/pricing';
 import { liveLines, settleOrder } from '@concierge/rules/orders/status';
 import { toInstant } from '@concierge/rules/resortTime';
@@ -43,15 +45,26 @@ export const enterLines = (tx, order, { kind, reason, lines }) =>
     })),
   });
 
+/** A part that is voided becomes a line of its own, and what is left keeps the id. */
+function voidLine(line, qty = line.qty, voiding) {
+  if (qty === line.qty) return [{ ...line, ...voiding }];
+  return [
+    { ...line, qty: line.qty - qty },
+    { ...line, id: randomUUID(), qty, ...voiding },
+  ];
+}
+
+const unpaidLines = (order) => order.lines.filter((line) => !liveLines(order).includes(line));
+
 /** What each kind of change sets on the order. */
 const CHANGES = {
   step: ({ tickets }, { ticketId, status }) => ({
     tickets: tickets.map((ticket) => (ticket.id === ticketId ? { ...ticket, status } : ticket)),
   }),
-  void: ({ lines }, { lineIds, reason }, { at, staffId }) => ({
-    lines: lines.map((line) =>
+  void: ({ lines }, { lineIds, qty, reason }, { at, staffId }) => ({
+    lines: lines.flatMap((line) =>
       lineIds.includes(line.id)
-        ? { ...line, voidReason: reason, voidedAt: at, voidedBy: staffId }
+        ? voidLine(line, qty, { voidReason: reason, voidedAt: at, voidedBy: staffId })
         : line,
     ),
   }),
@@ -78,8 +91,8 @@ export async function reviseOrder(tx, order, change) {
     if (ticket.status !== order.tickets[index].status) await recordStep(tx.db, ticket, step);
   }
 
-  const stillLive = new Set(liveLines(revised).map(({ id }) => id));
-  const lines = liveLines(order).filter(({ id }) => !stillLive.has(id));
+  const alreadyOff = new Set(unpaidLines(order).map(({ id }) => id));
+  const lines = unpaidLines(revised).filter(({ id }) => !alreadyOff.has(id));
   await enterLines(tx, order, { kind: change.kind, reason: change.reason, lines });
   await tellGuest(tx, revised, change, lines);
 

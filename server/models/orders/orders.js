@@ -1,7 +1,7 @@
 /**
  * An order, as the server holds it. `toReply` in controllers/orders/reply.js makes the API's.
  *
- *   {id, number, version, clientId, guestId, reservationId, status, totalIdr, deliverAt,
+ *   {id, number, version, clientId, guestId, reservationId, status, totalIdr, deliverAt, expectedAt,
  *    spotId, destination, movedAt, movedFrom, times: {[status]: instant},
  *    placedBy, takenBy, cancelledBy, cancelReason,
  *    tickets: [{id, outletId, outletName, status}], lines}
@@ -23,7 +23,7 @@ import { TIME_COLUMNS, timeColumnsOf, timesIn } from './steps.js';
 
 export const ORDERS_PER_PAGE = 20;
 
-const FIXED = ['id', 'number', 'clientId', 'guestId', 'reservationId', 'placedBy'];
+const FIXED = ['id', 'number', 'clientId', 'guestId', 'reservationId', 'placedBy', 'expectedAt'];
 const CHANGING = [
   ...['version', 'status', 'totalIdr', 'deliverAt', 'lines', 'cancelledBy', 'cancelReason'],
   ...['spotId', 'destination', 'movedAt', 'movedFrom'],

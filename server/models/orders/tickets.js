@@ -25,14 +25,27 @@ const withOrderAndStay = (tickets) =>
     .innerJoin('guests', 'guests.id', 'orders.guestId')
     .innerJoin('reservations', 'reservations.id', 'orders.reservationId')
     .innerJoin('villas', 'villas.id', 'reservations.villaId')
-    .select(['tickets.id as cardId', 'tickets.dietarySeen', 'sequence', 'department'])
+    .select(['tickets.id as cardId', 'tickets.dietarySeen', 'sequence', 'outlets.department'])
     .select(['outlets.position as outletPosition', 'guests.name as guestName'])
-    .select('villas.number as villaNumber');
+    .select('villas.number as villaNumber')
+    .leftJoin('staff as runner', 'runner.id', 'tickets.onTheWayBy')
+    .select(['runner.name as takenOutBy', 'tickets.deliveredAt as handedAt'])
+    .select('tickets.cancelledAt as calledOffAt');
 
 function toTicket(rows) {
   const { cardId: id, dietarySeen, department, reservationId, guestName, villaNumber } = rows[0];
-  const order = toOrder(rows);
-  return { id, dietarySeen, department, reservationId, guestName, villaNumber, order };
+  const { takenOutBy, handedAt, calledOffAt } = rows[0];
+  return {
+    id,
+    dietarySeen,
+    department,
+    reservationId,
+    guestName,
+    villaNumber,
+    takenOutBy,
+    finishedAt: handedAt ?? calledOffAt,
+    order: toOrder(rows),
+  };
 }
 
 /** Oldest first. Sorted here, so that no query planner is tempted to walk every past order. */
@@ -48,6 +61,14 @@ export const findTicket = async (db, id) =>
 
 export const openTickets = async (db) =>
   toTickets(await withOrderAndStay(selectOpenTickets(db)).execute());
+
+export async function ticketsFinishedSince(db, instant) {
+  const since = (column) => db.selectFrom('tickets').select('id').where(column, '>=', instant);
+  const finished = since('deliveredAt').unionAll(since('cancelledAt'));
+  return toTickets(
+    await withOrderAndStay(db.selectFrom('tickets')).where('tickets.id', 'in', finished).execute(),
+  );
+}
 
 export const openTicketsOfOrder = async (db, orderId) =>
   toTickets(

@@ -39,6 +39,12 @@ export const rows = [
   { route: 'POST /staff/orders', allowed: ORDER_TAKERS, input: { ...orderBody(), ...forAnna } },
 
   { route: 'GET /staff/tickets', allowed: STAFF },
+  { route: 'GET /staff/tickets/done', allowed: STAFF },
+  {
+    route: 'PATCH /staff/outlets/:id/pace',
+    allowed: ['kitchen', 'admin'],
+    input: { id: ids.mainKitchen, waitMin: 25 },
+  },
   { route: 'GET /staff/orders/:id', allowed: ['kitchen', 'front', 'admin'], input: onOrder() },
   kitchenOnly('PATCH /staff/tickets/:id', { status: 'accepted' }),
   kitchenOnly('POST /staff/tickets/:id/acknowledge', { version: 'seen' }),
