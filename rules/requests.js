@@ -6,7 +6,10 @@ import { bodyText, NOTHING_SAID, saysSomething } from './messages.js';
 export const REQUEST_STATUSES = ['open', 'in_progress', 'done'];
 export const ROOM_STATUSES = ['none', 'dnd', 'clean_requested'];
 
-export const nextRequestStatus = (status) => REQUEST_STATUSES[REQUEST_STATUSES.indexOf(status) + 1];
+/** A request is `closed`, which staff can't set, when its guests leave before it is done. */
+export const isUnfinished = ({ status }) => status === 'open' || status === 'in_progress';
+
+export const nextRequestStatus = (status) => ({ open: 'in_progress', in_progress: 'done' })[status];
 
 export const requestSchema = z
   .object({

@@ -25,6 +25,8 @@ export const signInSchema = z.union(
 
 export const emailCodeRequestSchema = z.object({ email: anyCase });
 
+export const cardSchema = z.object({ code: typed.transform(tidyCode) });
+
 export const chosenGuestSchema = z.object({ guestId: typed });
 
 export const unlockSchema = z.object({ who: optionalText(254) });

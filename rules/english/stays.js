@@ -2,6 +2,8 @@ export const stays = {
   not_departed: 'These guests haven’t left. Check them out first',
   stay_has_orders: 'Deliver or void this stay’s open orders first ({{count}})',
   check_out_before_check_in: 'Check-out can’t be before check-in',
+  in_house_before_check_in: 'These guests are in house, so their stay can’t start in the future',
+  has_consequences: 'This change would cancel or close something. Please look again',
   unknown_villa: 'Choose one of the resort’s villas',
   stay_id_taken: 'Another stay already has this id',
   stay_code_taken: 'Another stay already has this code',

@@ -5,14 +5,20 @@ import { fault } from '../faults.js';
 import { id, optionalText } from '../fields.js';
 import { contactSchema } from '../signIn.js';
 
+const waysIn = { otherSpelling: optionalText(120), mayUseEmail: z.boolean().optional() };
+
+/** The ids of what the desk has seen that a change will cancel or close. */
+export const acceptedConsequences = z.array(id).max(1000).optional();
+
 /** What the desk may change about a guest. Needs have their own rules of sync, and are not here. */
 export const guestChangesSchema = guestSchema
   .pick({ name: true, lastName: true })
-  .extend({ ...contactSchema.shape, isChild: z.boolean(), maySignIn: z.boolean() })
+  .extend({ ...contactSchema.shape, ...waysIn, isChild: z.boolean(), maySignIn: z.boolean() })
   .partial();
 
 export const newGuestSchema = guestSchema.extend({
   ...contactSchema.shape,
+  ...waysIn,
   maySignIn: z.boolean().default(true),
 });
 
@@ -33,7 +39,7 @@ export const stayChangesSchema = reservationSchema
     ),
   })
   .partial()
-  .extend({ id: z.string() });
+  .extend({ id: z.string(), acceptedConsequences, swapWith: id.optional() });
 
 // The desk's forms.
 

@@ -36,9 +36,10 @@ export class Created {
 
 /**
  * A transaction that happens once per `clientId`. A repeat changes nothing and answers
- * `reload(tx, id, input)`, where `id` is that of the record which `work` returned.
+ * `reload(tx, id, input)`, where `id` is that of the record which `work` returned, or what
+ * `recordIdOf` picks from it.
  */
-export const once = (kind, { work, reload }) =>
+export const once = (kind, { work, reload, recordIdOf = (record) => record?.id }) =>
   transaction(async (tx, input) => {
     if (!input.clientId) return work(tx, input);
 
@@ -48,6 +49,6 @@ export const once = (kind, { work, reload }) =>
 
     const result = await work(tx, input);
     const record = result instanceof Created ? result.record : result;
-    await insertReceipt(tx.db, { ...key, recordId: record?.id ?? null });
+    await insertReceipt(tx.db, { ...key, recordId: recordIdOf(record) ?? null });
     return result;
   });

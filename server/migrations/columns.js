@@ -14,6 +14,9 @@ export const mayPointTo = (table) => (column) => column.references(`${table}.id`
 
 export const bytesType = (db) => (isPostgres(db) ? 'bytea' : 'blob');
 
+/** Text that sorts by its bytes, so that a range of an index holds all that starts alike. */
+export const byteOrderedText = (db) => (isPostgres(db) ? sql`text collate "C"` : 'text');
+
 export const oneOf = (column, values) =>
   sql`${sql.ref(column)} in (${sql.join(values.map(sql.lit))})`;
 

@@ -1,4 +1,5 @@
 import {
+  cardSchema,
   chosenGuestSchema,
   emailCodeRequestSchema,
   passwordChangeSchema,
@@ -6,13 +7,18 @@ import {
 } from '@concierge/rules/signIn';
 
 import { requestEmailCode } from '../controllers/signIn/emailCodes.js';
-import { chooseGuest, signInGuest } from '../controllers/signIn/guestSignIn.js';
+import { checkCard, chooseGuest, signInGuest } from '../controllers/signIn/guestSignIn.js';
 import { signOut } from '../controllers/signIn/sessions.js';
 import { changeOwnPassword, signInStaff } from '../controllers/signIn/staffSignIn.js';
 import { describeSession } from '../controllers/stays/me.js';
 import { guests, signedIn, staff } from './roles.js';
 
 const signIn = (ctx, input) => ('username' in input ? signInStaff : signInGuest)(ctx, input);
+
+function sendAccepted(res, { waitMs }) {
+  if (waitMs) res.set('Retry-After', String(Math.ceil(waitMs / 1000)));
+  res.json({});
+}
 
 export const routes = [
   { route: 'POST /auth/session', auth: 'none', input: signInSchema, run: signIn },
@@ -22,8 +28,10 @@ export const routes = [
     input: emailCodeRequestSchema,
     run: requestEmailCode,
     status: 202,
+    send: sendAccepted,
   },
   { route: 'POST /auth/choice', allow: guests, input: chosenGuestSchema, run: chooseGuest },
+  { route: 'POST /auth/card', allow: guests, input: cardSchema, run: checkCard },
   { route: 'GET /auth/session', allow: signedIn, run: describeSession },
   {
     route: 'DELETE /auth/session',

@@ -1,6 +1,7 @@
 import { byId, id } from '@concierge/rules/fields';
 import { contactSchema, unlockSchema } from '@concierge/rules/signIn';
 import {
+  acceptedConsequences,
   guestChangesSchema,
   newGuestSchema,
   newStaySchema,
@@ -39,6 +40,7 @@ const deskRoutes = [
   [`GET ${STAYS}/:id/card`, desk.makeWelcomeCard, byId],
   [`GET ${STAYS}/:id/charges`, describeStayStatement, byId],
   [`POST ${STAYS}/:id/code`, desk.reissueCode, byId],
+  [`POST ${STAYS}/:id/lost-phone`, desk.shutOutLostPhone, byId],
   [`POST ${STAYS}/:id/unlock`, desk.unlockStay, byId],
   [
     `POST ${STAYS}/:id/guests`,
@@ -46,7 +48,11 @@ const deskRoutes = [
     newGuestSchema.extend({ ...byId.shape, clientId: id.optional() }),
   ],
   [`PATCH ${STAYS}/:id/guests/:guestId`, desk.editGuest, guestChangesSchema.extend(byGuest.shape)],
-  [`DELETE ${STAYS}/:id/guests/:guestId`, desk.removeGuest, byGuest],
+  [
+    `DELETE ${STAYS}/:id/guests/:guestId`,
+    desk.removeGuest,
+    byGuest.extend({ acceptedConsequences }),
+  ],
   [
     `DELETE ${STAYS}/:id/devices/:deviceId`,
     desk.revokeDevice,

@@ -45,6 +45,7 @@ const SOURCES = {
   'menu.update': () => [['/menu']],
   'calendar.update': nothingPrivate,
   'notice.update': () => [['/notices']],
+  'device.update': nothingPrivate,
   'stay.erased': nothingPrivate,
   'resort.update': nothingPrivate,
 };

@@ -7,7 +7,7 @@ import { refetch, updateCached, upsert } from './queryClient';
 
 export const REQUESTS = ['requests'];
 
-export const isUnfinished = (request) => request.status !== 'done';
+export { isUnfinished } from '@concierge/rules/requests';
 
 /** A guest's own requests and their villa's restocks, or a department's unfinished ones. */
 export function useRequests() {

@@ -1,13 +1,8 @@
 // The steps that guests' and staff's changes to a booking share.
 
 import { BOOKING_DEPARTMENTS, isOpen, stayCovers } from '@concierge/rules/bookings';
-import { toInstant } from '@concierge/rules/resortTime';
 
-import {
-  bookingsToComeOfStay,
-  findBooking,
-  findStayOfGuest,
-} from '../../models/bookings/bookings.js';
+import { findBooking, findStayOfGuest } from '../../models/bookings/bookings.js';
 import { findSlotOnOffer, givePlacesBack, takePlaces } from '../../models/bookings/slots.js';
 import { findRow, updateRow } from '../../models/rows.js';
 import { found, Refusal, wrongStatus } from '../../refusal.js';
@@ -59,18 +54,6 @@ export async function changeBooking(tx, { id }, changes) {
 export async function releaseBooking(tx, booking) {
   await givePlacesBack(tx.db, booking);
   return changeBooking(tx, booking, { status: 'cancelled' });
-}
-
-/** Cancels what is still to come that the stay no longer covers, or that removed guests booked. */
-export async function releaseUncoveredBookings(tx, stay, removedGuestIds = []) {
-  const now = tx.now();
-  for (const booking of await bookingsToComeOfStay(tx.db, {
-    stayId: stay.id,
-    now: toInstant(now),
-  })) {
-    const isCovered = stayCovers(stay, booking, now, tx.resort.utcOffset);
-    if (!isCovered || removedGuestIds.includes(booking.guestId)) await releaseBooking(tx, booking);
-  }
 }
 
 /** Tells open calendars and time pickers that what is offered, when or by whom has changed. */

@@ -1,3 +1,4 @@
+import { canSignIn, hasAccessEnded } from '@concierge/rules/guests/stay';
 import { DAY, toInstant } from '@concierge/rules/resortTime';
 
 import { findMessage, messagesOfThread, stampMessages } from '../../models/messages/messages.js';
@@ -30,10 +31,23 @@ export async function listGuestThreads({ db, guest }) {
   return { threads: (await threadsOfGuest(db, guest.id)).map(withLastMessage) };
 }
 
-export async function listDepartmentThreads({ db, actor, now }) {
+/** Says whether the guest's app can still receive a reply. */
+function withReach(
+  { status, checkOut, checkedOutAt, removed, isChild, maySignIn, ...thread },
+  { now, resort },
+) {
+  const canGuestRead =
+    status !== 'cancelled' &&
+    canSignIn({ removed, isChild, maySignIn }) &&
+    !hasAccessEnded({ checkOut, checkedOutAt }, now(), resort.utcOffset);
+  return { ...thread, canGuestRead };
+}
+
+export async function listDepartmentThreads(ctx) {
+  const { db, actor, now } = ctx;
   const activeSince = toInstant(now() - ANSWERED_THREADS_LISTED_MS);
   const threads = await threadsOfDepartment(db, actor.department, activeSince);
-  return { threads: threads.map(withLastMessage) };
+  return { threads: threads.map((thread) => withLastMessage(withReach(thread, ctx))) };
 }
 
 async function positionOf(db, threadId, messageId) {

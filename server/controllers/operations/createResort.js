@@ -5,6 +5,7 @@ import { resortFileSchema } from '@concierge/rules/operations/resortFile';
 
 import { appliedMigrations, migrate } from '../../models/database/migrate.js';
 import { insertRows } from '../../models/rows.js';
+import { indexStays } from '../../models/stays/search.js';
 import { parse } from '../../refusal.js';
 import { withModifierIds } from '../catalogue/menuItems.js';
 import { withId } from '../catalogue/saveRecords.js';
@@ -31,6 +32,10 @@ const fillEmptyDatabase = transaction(async ({ db }, rowsByTable) => {
   await requireNoResort({ db });
   await migrate(db);
   for (const [table, rows] of Object.entries(rowsByTable)) await insertRows(db, table, rows);
+  await indexStays(
+    db,
+    rowsByTable.reservations.map(({ id }) => id),
+  );
 });
 
 /** Creates a resort from a resort file. `photos` are rows for the pictures that it points to. */

@@ -28,3 +28,9 @@ export async function moveRequest(tx, id, status) {
   await updateRow(tx.db, 'requests', id, { status, updatedAt: toInstant(tx.now()) });
   return announceRequest(tx, id);
 }
+
+/** Takes a request off the boards without calling it done. The caller announces it. */
+export function closeRequest(tx, id) {
+  const closedAt = toInstant(tx.now());
+  return updateRow(tx.db, 'requests', id, { closedAt, updatedAt: closedAt });
+}

@@ -6,7 +6,7 @@ import { MINUTE, toInstant } from '@concierge/rules/resortTime';
 import { EMAIL_CODE } from '@concierge/rules/signIn';
 
 import { findGuestsByEmail } from '../../models/guests/guests.js';
-import { findEmailCode, saveEmailCode } from '../../models/signIn/emailCodes.js';
+import { deleteEmailCode, findEmailCode, saveEmailCode } from '../../models/signIn/emailCodes.js';
 import { transaction } from '../transaction.js';
 import { digest } from './digest.js';
 import { countAttempt, per, timeToWait } from './throttles.js';
@@ -19,13 +19,14 @@ export async function adultsWithEmail(ctx, email) {
     isOpenForSignIn(guest, ctx.now(), ctx.resort.utcOffset),
   );
   const stays = new Set(current.map((guest) => guest.reservationId));
-  return stays.size === 1 ? current.filter(canSignIn) : [];
+  return stays.size === 1 ? current.filter((guest) => canSignIn(guest) && guest.mayUseEmail) : [];
 }
 
 // A code is made for an unknown address too, so that the reply takes just as long.
 const issueCode = transaction(async (tx, email) => {
   const counters = [per.mailTo(email), per.mailNetwork(tx.client.address)];
-  if (await timeToWait(tx, counters)) return undefined;
+  const waitMs = await timeToWait(tx, counters);
+  if (waitMs > 0) return { waitMs };
   await countAttempt(tx, counters);
 
   const code = String(randomInt(10 ** EMAIL_CODE.digits)).padStart(EMAIL_CODE.digits, '0');
@@ -35,7 +36,7 @@ const issueCode = transaction(async (tx, email) => {
     triesLeft: EMAIL_CODE.tries,
     expiresAt: toInstant(tx.now() + EMAIL_CODE.validMinutes * MINUTE),
   });
-  return (await adultsWithEmail(tx, email)).length > 0 ? code : undefined;
+  return (await adultsWithEmail(tx, email)).length > 0 ? { code } : {};
 });
 
 const codeMail = (resortName, code) => ({
@@ -61,12 +62,17 @@ async function mailAfterReply(ctx, email, code) {
   }
 }
 
-/** Answers the same whatever the address, and never waits for the mail server. */
+/**
+ * Answers the same whatever the address, and never waits for the mail server. `waitMs` says that
+ * no code was sent, and how soon one can be.
+ */
 export async function requestEmailCode(ctx, { email }) {
-  const code = ctx.sendMail && (await issueCode(ctx, email));
+  const { code, waitMs } = ctx.sendMail ? await issueCode(ctx, email) : {};
   if (code) mailAfterReply(ctx, email, code);
-  return {};
+  return { waitMs };
 }
+
+export const voidEmailCode = (tx, email) => deleteEmailCode(tx.db, digest(email));
 
 /** Whether this is the address's code. A wrong one costs a try, and the right one all that are left. */
 export async function spendEmailCode(tx, email, typed) {

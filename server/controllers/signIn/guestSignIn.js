@@ -9,8 +9,8 @@ import { recheckSockets, to } from '../audiences.js';
 import { presentGuest } from '../guests/guestRecord.js';
 import { transaction } from '../transaction.js';
 import { adultsWithEmail, spendEmailCode } from './emailCodes.js';
-import { matchesLastName } from './lastNames.js';
-import { openSession } from './sessions.js';
+import { namesGuest } from './lastNames.js';
+import { announceDevices, openSession } from './sessions.js';
 import { per, throttled } from './throttles.js';
 
 const TIME_TO_CHOOSE = 10 * MINUTE;
@@ -22,9 +22,9 @@ async function adultsWithName(tx, { code, lastName }) {
   if (!stay || !isOpenForSignIn(stay, tx.now(), tx.resort.utcOffset)) return [];
 
   const adults = (await findGuests(tx.db, { reservationId: stay.id })).filter(canSignIn);
-  const named = adults.filter((guest) => matchesLastName(lastName, guest.lastName));
+  const named = adults.filter((guest) => namesGuest(lastName, guest));
   // A stay booked in a name that none of its adults has could be any of them.
-  return named.length === 0 && matchesLastName(lastName, stay.lastName) ? adults : named;
+  return named.length === 0 && namesGuest(lastName, stay) ? adults : named;
 }
 
 async function adultsWithEmailCode(tx, { email, otp }) {
@@ -38,6 +38,7 @@ async function admitOneOf(tx, adults, guestId) {
   const alsoMatches = adults.filter((each) => each !== guest).map(({ id, name }) => ({ id, name }));
   const alsoMatched = guestId == null ? alsoMatches.map(({ id }) => id) : [];
   const token = await openSession(tx, { guestId: guest.id, alsoMatched });
+  announceDevices(tx, [guest.id]);
   return { token, guest: presentGuest(guest), alsoMatches };
 }
 
@@ -70,5 +71,11 @@ export const chooseGuest = transaction(async (tx, { guestId }) => {
 
   await updateRow(tx.db, 'sessions', session.id, { guestId, alsoMatched: [] });
   recheckSockets(tx, [to.guest(session.guestId)]);
+  announceDevices(tx, [session.guestId, guestId]);
   return { guest: presentGuest(guest) };
+});
+
+/** Whether a scanned welcome card is the guest's own. It says nothing of any other code. */
+export const checkCard = async ({ db, actor }, { code }) => ({
+  isOwn: (await findRow(db, 'reservations', actor.stay.id)).code === code,
 });

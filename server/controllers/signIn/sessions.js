@@ -40,6 +40,10 @@ export const openSession = transaction(async (tx, owner) => {
   return token;
 });
 
+/** Tells these guests and the desk to fetch the list of devices again. */
+export const announceDevices = (tx, guestIds) =>
+  tx.announce('device.update', {}, [...guestIds.map(to.guest), to.department('front'), to.admins]);
+
 /**
  * Ends sessions and closes their sockets: one by `{id}`, or all of `{guestId}` or `{staffId}` but
  * for the one whose id is `except`. Returns how many there were. A guest's push token goes too,
@@ -51,6 +55,7 @@ export const endSessions = transaction(async (tx, which) => {
     const [{ guestId, staffId }] = ended;
     if (guestId) await updateRow(tx.db, 'guests', guestId, { pushToken: null });
     recheckSockets(tx, [guestId ? to.guest(guestId) : to.staffMember(staffId)]);
+    if (guestId) announceDevices(tx, [guestId]);
   }
   return ended.length;
 });

@@ -24,7 +24,7 @@ const withoutTitle = (name) =>
   name.replace(/^(\S+)\s+/, (all, first) => (isTitle(first) ? '' : all));
 
 /** A second record of one person would have none of their allergies. "Mia" is Mia Müller too. */
-function refuseTwin(others, typed) {
+export function refuseTwin(others, typed) {
   const name = withoutTitle(typed);
   const twin = others.find(
     (other) =>

@@ -9,6 +9,7 @@ import {
   deleteWordsAndPhotos,
   guestsEverOn,
 } from '../../models/stays/erasure.js';
+import { indexStays } from '../../models/stays/search.js';
 import { found } from '../../refusal.js';
 import { ALL_STAFF } from '../audiences.js';
 import { inTheWay } from '../catalogue/saveRecords.js';
@@ -36,6 +37,7 @@ export const eraseGuests = transaction(async (tx, { id }) => {
   await eraseReasons(tx.db, id);
   await deleteWordsAndPhotos(tx.db, guestIds);
   await blankParty(tx.db, id);
+  await indexStays(tx.db, [id]);
   await deleteEventsAbout(tx.db, [id, ...guestIds]);
   await recordAction(tx, 'stay.erase', [id]);
 

@@ -2,11 +2,11 @@ import { randomInt } from 'node:crypto';
 
 import { randomCode } from '@concierge/rules/codes';
 import { earliestOpenCheckOut, villaOccupant } from '@concierge/rules/guests/stay';
-import { resortMoment, toInstant } from '@concierge/rules/resortTime';
+import { resortDate, resortMoment, toInstant } from '@concierge/rules/resortTime';
 import { byText } from '@concierge/rules/sorting';
-import { PAST_STAYS_LISTED, searchStays } from '@concierge/rules/stays/search';
+import { PAST_STAYS_LISTED, readSearch } from '@concierge/rules/stays/search';
 
-import { findGuestsOfStays, findGuests } from '../../models/guests/guests.js';
+import { findGuestsOfStays, findGuests, stopEmailSignIn } from '../../models/guests/guests.js';
 import {
   findOverdueStays,
   findStay,
@@ -15,23 +15,26 @@ import {
   findVillas,
 } from '../../models/guests/stays.js';
 import { findDevices } from '../../models/signIn/sessions.js';
+import { searchStaysBefore } from '../../models/stays/search.js';
 import { found } from '../../refusal.js';
 import { groupBy } from '../../models/groupBy.js';
 import { presentGuest } from '../guests/guestRecord.js';
 import { claimsOn } from '../guests/villaHolder.js';
+import { voidEmailCode } from '../signIn/emailCodes.js';
 import { endSessions } from '../signIn/sessions.js';
 import { clearCounters, per, timeToWait, unlockSignIn } from '../signIn/throttles.js';
 import { recordAction } from '../staffActions.js';
 import { Created, once, transaction } from '../transaction.js';
-import { createStay, updateStay } from './saveStays.js';
-
-const PAST_STAYS_SEARCHED = 50_000;
+import { refuseTwin } from './companions.js';
+import { createStay, saveStays } from './saveStays.js';
 
 // To the desk `email` is the address that it recorded, so saving a record back changes nothing.
 const presentToDesk = (guest) => ({
   ...presentGuest(guest),
   email: guest.signInEmail,
   contactEmail: guest.email,
+  otherSpelling: guest.otherSpelling,
+  mayUseEmail: guest.mayUseEmail,
   isErased: guest.isErased,
 });
 
@@ -56,6 +59,15 @@ async function withGuests(db, stays) {
   return stays.map((stay) => ({ ...stay, guests: parties.get(stay.id) ?? [] }));
 }
 
+async function findPastStays(db, day, search) {
+  if (!search.trim()) return findStaysBefore(db, day, PAST_STAYS_LISTED);
+  const { isVilla, termLists } = readSearch(search);
+  const villaIds = (await findVillas(db))
+    .filter(({ number }) => isVilla(number))
+    .map(({ id }) => id);
+  return searchStaysBefore(db, day, { villaIds, termLists }, PAST_STAYS_LISTED);
+}
+
 /**
  * Every stay that has not ended, and as `overdue` those that have but were never checked out.
  * With `past`, the latest that have ended, or those that `search` finds.
@@ -70,9 +82,7 @@ export async function listStays({ db, now, resort }, { past, search = '' }) {
     };
   }
 
-  const stays = await findStaysBefore(db, from, search ? PAST_STAYS_SEARCHED : PAST_STAYS_LISTED);
-  const matching = searchStays(await withGuests(db, stays), search);
-  return { reservations: matching.slice(0, PAST_STAYS_LISTED) };
+  return { reservations: await withGuests(db, await findPastStays(db, from, search)) };
 }
 
 /** The other stay that the desk has yet to check out of this one's villa, if any. */
@@ -113,33 +123,69 @@ export const addStay = once('stay.create', {
   reload,
 });
 
-export const editStay = transaction(async (tx, input) =>
-  describeStay(tx, await updateStay(tx, input)),
-);
+/** The other half of a swap. Once that stay has left the villa, a repeat moves it no further. */
+async function moveOutFor(tx, stay, { villaId, swapWith, acceptedConsequences }) {
+  const other = swapWith && found(await findStay(tx.db, { id: swapWith }));
+  if (!other || other.id === stay.id || other.villaId !== villaId) return [];
+  return [{ id: other.id, villaId: stay.villaId, acceptedConsequences }];
+}
+
+export const editStay = transaction(async (tx, input) => {
+  const stay = found(await findStay(tx.db, input));
+  const today = resortDate(tx.now(), tx.resort.utcOffset);
+  const checksInEarly =
+    input.status === 'in_house' && stay.status !== 'in_house' && stay.checkIn > today;
+  const checkIn = input.checkIn ?? (checksInEarly ? today : undefined);
+  await saveStays(tx, [{ ...input, checkIn }, ...(await moveOutFor(tx, stay, input))]);
+  return describeStay(tx, stay);
+});
 
 /** Signs the whole party out; the old card stops working. */
 export const reissueCode = (ctx, { id }) => editStay(ctx, { id, code: randomCode(randomInt) });
 
-/** Changes the party as it is now, so that a companion whom a guest has just added is not lost. */
-async function editParty(tx, id, change) {
+/** Whoever has the phone has the card's link and perhaps the party's mail, so neither signs in. */
+export const shutOutLostPhone = transaction(async (tx, { id }) => {
   const { party } = await loadStay(tx.db, id);
-  return editStay(tx, { id, guests: change(party.map((guest) => ({ id: guest.id }))) });
+  for (const { signInEmail } of party.filter((guest) => guest.signInEmail)) {
+    await stopEmailSignIn(tx.db, signInEmail);
+    await voidEmailCode(tx, signInEmail);
+  }
+  await recordAction(tx, 'stay.lostPhone', [id]);
+  return reissueCode(tx, { id });
+});
+
+/** Changes the party as it is now, so that a companion whom a guest has just added is not lost. */
+async function editParty(tx, input, change) {
+  const { party } = await loadStay(tx.db, input.id);
+  const unchanged = party.map(({ id }) => ({ id }));
+  return editStay(tx, { ...input, guests: change(unchanged, party) });
 }
 
 const placeOf = (party, guestId) => party.indexOf(found(party.find(({ id }) => id === guestId)));
 
 export const addGuest = once('stay.addGuest', {
-  work: async (tx, { id, ...guest }) =>
-    new Created(await editParty(tx, id, (party) => [...party, guest])),
-  reload,
+  async work(tx, { id, ...guest }) {
+    const stay = await editParty(tx, { id }, (unchanged, party) => {
+      refuseTwin(party, guest.name);
+      return [...unchanged, guest];
+    });
+    return new Created({ ...stay, addedGuestId: stay.guests.at(-1).id });
+  },
+  recordIdOf: (stay) => stay.addedGuestId,
+  reload: async (tx, addedGuestId, { id }) => ({ ...(await reload(tx, id)), addedGuestId }),
 });
 
 export const editGuest = transaction((tx, { id, guestId, ...changes }) =>
-  editParty(tx, id, (party) => party.with(placeOf(party, guestId), { id: guestId, ...changes })),
+  editParty(tx, { id }, (unchanged, party) => {
+    const place = placeOf(party, guestId);
+    if (changes.name && changes.name !== party[place].name)
+      refuseTwin(party.toSpliced(place, 1), changes.name);
+    return unchanged.with(place, { id: guestId, ...changes });
+  }),
 );
 
-export const removeGuest = transaction((tx, { id, guestId }) =>
-  editParty(tx, id, (party) => party.toSpliced(placeOf(party, guestId), 1)),
+export const removeGuest = transaction((tx, { guestId, ...input }) =>
+  editParty(tx, input, (party) => party.toSpliced(placeOf(party, guestId), 1)),
 );
 
 export const revokeDevice = transaction(async (tx, { id, deviceId }) => {

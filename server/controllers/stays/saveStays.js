@@ -3,32 +3,27 @@ import { toInstant } from '@concierge/rules/resortTime';
 
 import { mapInBatches } from '../../models/batches.js';
 import { findGuestsOfStays } from '../../models/guests/guests.js';
-import { findStaysBy, findStaysWith } from '../../models/guests/stays.js';
+import { findStay, findStaysBy } from '../../models/guests/stays.js';
 import { insertRows, updateMany } from '../../models/rows.js';
+import { indexStays } from '../../models/stays/search.js';
 import { found } from '../../refusal.js';
 import { ALL_STAFF, recheckSockets, to } from '../audiences.js';
-import { releaseUncoveredBookings } from '../bookings/bookingChanges.js';
 import { addNeeds } from '../dietary/needs.js';
 import { groupBy } from '../../models/groupBy.js';
+import { notifyParty } from '../notices/notices.js';
+import { followStay } from '../orders/stayChanges.js';
 import { endSessions } from '../signIn/sessions.js';
 import { recordAction } from '../staffActions.js';
 import { transaction } from '../transaction.js';
 import { handOverVillas } from '../villas/handOver.js';
+import { applyConsequences, findConsequences, requireAccepted } from './consequences.js';
 import { checkPlans } from './stayChecks.js';
-import { hasAny, planStay } from './stayPlans.js';
+import { hasAny, idsOf, planStay, plansWithRowsIn } from './stayPlans.js';
 
 /** Tells these stays' phones to fetch again. Staff, whose boards show stays, aren't told which. */
 export function announceStays(tx, ids) {
   for (const id of ids) tx.announce('stay.update', { id }, [to.stay(id)]);
   tx.announce('stay.update', {}, ALL_STAFF);
-}
-
-const idsOf = (plans) => plans.map(({ after }) => after.id);
-
-/** The plans for stays with rows in `table`. Of the thousands in an import, few have any. */
-async function plansWithRowsIn(tx, table, plans) {
-  const ids = await findStaysWith(tx.db, table, idsOf(plans));
-  return plans.filter(({ after }) => ids.has(after.id));
 }
 
 async function endLostSessions(tx, { changes, edited }, party = []) {
@@ -75,57 +70,72 @@ async function recordPlans(tx, created, changed) {
     await recordAction(tx, 'stay.change', idsOf(alike), fieldsOf(alike[0]));
 }
 
-async function releaseBookings(tx, { before, after, changes, edited }) {
-  const coversLess =
-    after.checkOut < before.checkOut ||
-    after.checkIn > before.checkIn ||
-    (changes.status && !isLive(after));
-  const removedIds = edited.filter((edit) => edit.changes.removed).map((edit) => edit.guest.id);
-  if (coversLess || removedIds.length > 0) await releaseUncoveredBookings(tx, after, removedIds);
+async function tellOfMove(tx, { before, after }) {
+  if (after.villaId === before.villaId || !isLive(after)) return;
+  const { villaNumber } = await findStay(tx.db, after);
+  await notifyParty(tx, after.id, { kind: 'villa_moved', details: { villaNumber } });
 }
 
-async function applyPlans(tx, { created, changed, parties }) {
+async function applyPlans(tx, { created, changed, parties }, inputs) {
   const signedIn = await plansWithRowsIn(tx, 'sessions', changed);
   // First, so that a revoked socket hears nothing of this write.
   for (const plan of signedIn) await endLostSessions(tx, plan, parties.get(plan.after.id));
   // Before as well as after, so that a hold which nothing has recorded yet is seen to end.
   await handOverVillas(tx);
+  const consequences = await findConsequences(tx, { created, changed });
+  requireAccepted(consequences, inputs);
   await writeRows(tx, created, changed);
+  await indexStays(tx.db, idsOf([...created, ...changed]));
   await recordPlans(tx, created, changed);
 
   for (const { before, after } of signedIn)
     if (after.checkOut < before.checkOut) recheckSockets(tx, [to.stay(after.id)]);
-  for (const plan of await plansWithRowsIn(tx, 'bookings', changed))
-    await releaseBookings(tx, plan);
+  await applyConsequences(tx, consequences);
+  for (const { after, removedIds } of await plansWithRowsIn(tx, 'orders', changed))
+    await followStay(tx, after, removedIds);
   await handOverVillas(tx);
+  for (const plan of changed)
+    if (plan.before.status === 'in_house' || signedIn.includes(plan)) await tellOfMove(tx, plan);
   announceStays(tx, idsOf(signedIn));
 }
 
-async function save(tx, inputs, stored) {
+async function planStays(ctx, inputs, stored) {
   const storedById = new Map(stored.map((stay) => [stay.id, stay]));
-  const parties = groupBy(await findGuestsOfStays(tx.db, [...storedById.keys()]), 'reservationId');
+  const parties = groupBy(await findGuestsOfStays(ctx.db, [...storedById.keys()]), 'reservationId');
   const plans = await mapInBatches(inputs, (input) =>
     planStay(input, storedById.get(input.id), parties.get(input.id)),
   );
-  await checkPlans(tx, plans);
+  await checkPlans(ctx, plans);
 
   const created = plans.filter(({ before }) => !before);
   const changed = plans.filter(
     ({ before, changes, added, edited }) => before && [changes, added, edited].some(hasAny),
   );
-  if (created.length + changed.length > 0) await applyPlans(tx, { created, changed, parties });
+  return { plans, created, changed, parties };
+}
+
+async function save(tx, inputs, stored) {
+  const { plans, ...planned } = await planStays(tx, inputs, stored);
+  if (planned.created.length + planned.changed.length > 0) await applyPlans(tx, planned, inputs);
   for (const needs of plans.flatMap((plan) => plan.needs)) await addNeeds(tx, needs);
   return plans.map(({ after }) => after);
 }
+
+const findStored = (db, inputs) =>
+  findStaysBy(db, 'id', inputs.map(({ id }) => id).filter(Boolean));
+
+/** Refuses as `saveStays` would, or returns its consequences. It writes nothing. */
+export const previewStays = async (ctx, inputs) =>
+  findConsequences(ctx, await planStays(ctx, inputs, await findStored(ctx.db, inputs)));
 
 /**
  * Saves many stays at once, judged as they will be when all are saved, and returns their ids.
  * An input with a stored stay's `id` gives only what changes. Its `guests`, if given, are the whole
  * party: one with a known `id` is kept, any other is added, and whoever is left out is removed.
+ * With `acceptedConsequences`, it refuses to cancel or close anything whose id is not among them.
  */
 export const saveStays = transaction(async (tx, inputs) => {
-  const ids = inputs.map(({ id }) => id).filter(Boolean);
-  const saved = await save(tx, inputs, await findStaysBy(tx.db, 'id', ids));
+  const saved = await save(tx, inputs, await findStored(tx.db, inputs));
   return saved.map(({ id }) => id);
 });
 

@@ -6,6 +6,7 @@ import { findTakenGuestIds } from '../../models/guests/guests.js';
 import { findLiveStays, findStaysBy, findVillas } from '../../models/guests/stays.js';
 import { Refusal } from '../../refusal.js';
 import { groupBy } from '../../models/groupBy.js';
+import { afterWrite } from './stayPlans.js';
 
 const takesNewNights = ({ before, after }) =>
   isLive(after) &&
@@ -15,14 +16,15 @@ const takesNewNights = ({ before, after }) =>
     after.checkIn < before.checkIn ||
     after.checkOut > before.checkOut);
 
-/** The stored stays with the planned ones laid over them: how things will be after the write. */
-const afterWrite = (stored, plans) => [
-  ...new Map([...stored, ...plans.map(({ after }) => after)].map((s) => [s.id, s])).values(),
-];
+const movesIn = ({ after, changes }) =>
+  after.status === 'in_house' && Boolean(changes.status || changes.villaId);
 
-function checkFields({ after, changes, problems }, villa) {
+function checkFields({ after, changes, problems }, villa, today) {
   if (after.checkOut < after.checkIn) {
     problems.push({ field: 'checkOut', code: 'check_out_before_check_in' });
+  }
+  if (after.status === 'in_house' && after.checkIn > today && (changes.checkIn || changes.status)) {
+    problems.push({ field: 'checkIn', code: 'in_house_before_check_in' });
   }
   if (changes.villaId && (!villa || villa.archived)) {
     problems.push({ field: 'villaId', code: 'unknown_villa' });
@@ -65,7 +67,12 @@ const inNumbers = ({ checkIn, checkOut }) => ({
   checkOut: Date.parse(checkOut),
 });
 
-async function checkNights({ db, now, resort }, plans, villas) {
+function villaTaken({ id, lastName, checkIn, checkOut, villaId }, villas) {
+  const inTheWay = { id, lastName, villaNumber: villas.get(villaId).number, checkIn, checkOut };
+  return { field: 'villaId', code: 'villa_taken', ...inTheWay, inTheWay };
+}
+
+async function checkNights(db, plans, villas, today) {
   const moving = plans.filter((plan) => takesNewNights(plan) && villas.has(plan.after.villaId));
   if (moving.length === 0) return;
   const villaIds = [...new Set(moving.map(({ after }) => after.villaId))];
@@ -75,29 +82,49 @@ async function checkNights({ db, now, resort }, plans, villas) {
     .filter(isLive)
     .map((stay) => ({ stay, villaId: stay.villaId, nights: inNumbers(stay) }));
   const byVilla = groupBy(spans, 'villaId');
-  const today = resortDate(now(), resort.utcOffset);
 
   for (const { before, after, problems } of moving) {
     const wanted = inNumbers(before?.checkIn === after.checkIn ? nightsAhead(after, today) : after);
     const other = byVilla
       .get(after.villaId)
       .find(({ stay, nights }) => shareANight(nights, wanted) && stay !== after);
-    if (!other) continue;
-    const { id, lastName, checkIn, checkOut } = other.stay;
-    const villaNumber = villas.get(after.villaId).number;
-    const inTheWay = { id, lastName, villaNumber, checkIn, checkOut };
-    problems.push({ field: 'villaId', code: 'villa_taken', ...inTheWay, inTheWay });
+    if (other) problems.push(villaTaken(other.stay, villas));
+  }
+}
+
+/**
+ * A party on its last day needs no night, yet would take the villa from those who are in it.
+ * One that leaves later than they do just waits for their check-out.
+ */
+async function checkOccupants(db, plans, villas, today) {
+  const entering = plans.filter((plan) => movesIn(plan) && plan.problems.length === 0);
+  if (entering.length === 0) return;
+  const villaIds = [...new Set(entering.map(({ after }) => after.villaId))];
+  const isThere = (stay) => stay.status === 'in_house' || (isLive(stay) && stay.checkIn < today);
+  const stored = (await findLiveStays(db, villaIds, today)).filter(isThere);
+  const villaBefore = new Map(stored.map(({ id, villaId }) => [id, villaId]));
+  const remaining = afterWrite(stored, plans).filter(
+    (stay) => isThere(stay) && stay.villaId === villaBefore.get(stay.id),
+  );
+
+  for (const { after, problems } of entering) {
+    const occupant = remaining.find(
+      (stay) => stay !== after && stay.villaId === after.villaId && stay.checkOut >= after.checkOut,
+    );
+    if (occupant) problems.push(villaTaken(occupant, villas));
   }
 }
 
 /** Refuses with the first problem, and lists all in `problems`, each with its plan's `index`. */
 export async function checkPlans(ctx, plans) {
   const { db } = ctx;
+  const today = resortDate(ctx.now(), ctx.resort.utcOffset);
   const villas = new Map((await findVillas(db)).map((villa) => [villa.id, villa]));
-  for (const plan of plans) checkFields(plan, villas.get(plan.after.villaId));
+  for (const plan of plans) checkFields(plan, villas.get(plan.after.villaId), today);
   for (const field of ['id', 'code', 'reference']) await checkUnique(db, plans, field);
   await checkGuestIds(db, plans);
-  await checkNights(ctx, plans, villas);
+  await checkNights(db, plans, villas, today);
+  await checkOccupants(db, plans, villas, today);
 
   const problems = plans.flatMap((plan, index) =>
     plan.problems.map((each) => ({ index, ...each, message: inEnglish(each.code, each) })),

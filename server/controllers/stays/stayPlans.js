@@ -1,5 +1,5 @@
 // A plan is one stay's change, worked out before anything is written:
-// {before, after, changes, added: [guest], edited: [{guest, changes}],
+// {before, after, changes, added: [guest], edited: [{guest, changes}], removedIds,
 //  needs: [{id, dietary, otherAllergies, dietaryNote}], problems: [{field, code}]}
 
 import { randomInt, randomUUID } from 'node:crypto';
@@ -7,8 +7,20 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { MOST_GUESTS } from '@concierge/rules/catalogue/records';
 import { randomCode } from '@concierge/rules/codes';
 
+import { findStaysWith } from '../../models/guests/stays.js';
+
 const STAY_FIELDS = ['code', 'lastName', 'villaId', 'checkIn', 'checkOut', 'status', 'reference'];
-const GUEST_FIELDS = ['name', 'lastName', 'email', 'signInEmail', 'phone', 'isChild', 'maySignIn'];
+const GUEST_FIELDS = [
+  'name',
+  'lastName',
+  'email',
+  'signInEmail',
+  'phone',
+  'isChild',
+  'maySignIn',
+  'otherSpelling',
+  'mayUseEmail',
+];
 
 const differences = (fields, record, wanted) =>
   Object.fromEntries(
@@ -25,6 +37,8 @@ const newGuest = (stay, guest, position) => ({
   position,
   name: guest.name,
   lastName: guest.lastName ?? stay.lastName,
+  otherSpelling: guest.otherSpelling ?? null,
+  mayUseEmail: guest.mayUseEmail ?? true,
   signInEmail: guest.email ?? null,
   email: guest.email ?? null,
   phone: guest.phone ?? null,
@@ -70,6 +84,7 @@ function planParty(stay, party, wanted) {
     plan.problems.push({ field: 'guests', code: 'party_size', limit: MOST_GUESTS });
   }
   plan.edited = plan.edited.filter(({ changes }) => hasAny(changes));
+  plan.removedIds = [...leftOut.keys()];
   return plan;
 }
 
@@ -87,4 +102,17 @@ export function planStay(input, before, party = []) {
   const after = { id: start.id, ...start, ...changes };
   const wanted = input.guests ?? party.map(({ id }) => ({ id }));
   return { before, after, changes, ...planParty({ before, after }, party, wanted) };
+}
+
+export const idsOf = (plans) => plans.map(({ after }) => after.id);
+
+/** The stored stays with the planned ones laid over them: how things will be after the write. */
+export const afterWrite = (stored, plans) => [
+  ...new Map([...stored, ...plans.map(({ after }) => after)].map((s) => [s.id, s])).values(),
+];
+
+/** The plans for stays with rows in `table`. Of the thousands in an import, few have any. */
+export async function plansWithRowsIn({ db }, table, plans) {
+  const ids = await findStaysWith(db, table, idsOf(plans));
+  return plans.filter(({ after }) => ids.has(after.id));
 }

@@ -5,7 +5,7 @@ import { updateRow } from '../../models/rows.js';
 import { findRoom } from '../../models/villas.js';
 import { to } from '../audiences.js';
 import { stayHolding } from '../guests/villaHolder.js';
-import { moveRequest } from '../requests/requestChanges.js';
+import { closeRequest } from '../requests/requestChanges.js';
 
 export async function changeRoomStatus(tx, room, roomStatus) {
   if (room.roomStatus === roomStatus) return room;
@@ -23,9 +23,17 @@ export async function changeRoomStatus(tx, room, roomStatus) {
   return changed;
 }
 
-/** For when a villa changes stay: nothing of the last one's is left for the next. */
-export async function resetVilla(tx, villaId) {
-  await changeRoomStatus(tx, await findRoom(tx.db, villaId), 'none');
+/** Leaves nothing of the last stay's for the next, and returns what there was. */
+export async function vacateVilla(tx, villaId) {
+  const room = await findRoom(tx.db, villaId);
+  await changeRoomStatus(tx, room, 'none');
   const restock = await findOpenRestock(tx.db, villaId);
-  if (restock) await moveRequest(tx, restock.id, 'done');
+  if (restock) await closeRequest(tx, restock.id);
+  return { roomStatus: room.roomStatus, restockId: restock?.id };
+}
+
+/** Gives a party that has moved what `vacateVilla` took from their last villa. */
+export async function settleIntoVilla(tx, villaId, { roomStatus, restockId }) {
+  await changeRoomStatus(tx, await findRoom(tx.db, villaId), roomStatus);
+  if (restockId) await updateRow(tx.db, 'requests', restockId, { villaId, closedAt: null });
 }

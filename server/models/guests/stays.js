@@ -26,13 +26,14 @@ export const findStaysFrom = (db, { date, start }) =>
     .execute();
 
 /** Stays that checked out before such a day, or should have, the latest first. */
-export const findStaysBefore = (db, { date, start }, limit) =>
+export const selectStaysBefore = (db, { date, start }, limit) =>
   withVilla(db)
     .where((eb) => eb.or([eb('checkOut', '<', date), eb('checkedOutAt', '<', start)]))
     .orderBy('checkOut', 'desc')
     .orderBy('reservations.id')
-    .limit(limit)
-    .execute();
+    .limit(limit);
+
+export const findStaysBefore = (db, day, limit) => selectStaysBefore(db, day, limit).execute();
 
 /** Stays still in house that should have checked out before `date`. */
 export const findOverdueStays = (db, date) =>

@@ -88,6 +88,7 @@ export const threadsOfDepartment = (db, department, activeSince) =>
     .innerJoin('reservations', 'reservations.id', 'reservationId')
     .innerJoin('villas', 'villas.id', 'villaId')
     .select(['guests.name as guestName', 'villas.number as villaNumber'])
+    .select(['status', 'checkOut', 'checkedOutAt', 'removed', 'isChild', 'maySignIn'])
     .where('department', '=', department)
     .where((eb) => eb('waitingSince', 'is not', null).or('lastMessageAt', '>=', activeSince))
     .clearOrderBy()

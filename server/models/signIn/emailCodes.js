@@ -9,5 +9,8 @@ export const saveEmailCode = (db, code) =>
     .onConflict((conflict) => conflict.column('addressHash').doUpdateSet(code))
     .execute();
 
+export const deleteEmailCode = (db, addressHash) =>
+  db.deleteFrom('emailCodes').where('addressHash', '=', addressHash).execute();
+
 export const deleteExpiredEmailCodes = (db, now) =>
   db.deleteFrom('emailCodes').where('expiresAt', '<=', now).execute();

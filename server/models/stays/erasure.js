@@ -17,6 +17,7 @@ export async function blankParty(db, reservationId) {
       name: ERASED_NAME,
       lastName: ERASED_NAME,
       isErased: true,
+      otherSpelling: null,
       signInEmail: null,
       email: null,
       phone: null,

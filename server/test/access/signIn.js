@@ -27,6 +27,7 @@ export const rows = [
     hidden: ['companion', 'otherGuest'],
     input: { guestId: ids.anna },
   },
+  { route: 'POST /auth/card', allowed: GUESTS, input: { code: 'K7MP4XQ2' } },
   { route: 'GET /auth/session', allowed: [...GUESTS, ...STAFF] },
   { route: 'DELETE /auth/session', allowed: [...GUESTS, ...STAFF, 'endedStay'] },
 
@@ -57,6 +58,7 @@ export const rows = [
   forDesk(`PATCH ${STAYS}/:id`, { ...stay, checkOut: day(4) }),
   forDesk(`GET ${STAYS}/:id/card`, stay),
   forDesk(`POST ${STAYS}/:id/code`, stay),
+  forDesk(`POST ${STAYS}/:id/lost-phone`, stay),
   forDesk(`POST ${STAYS}/:id/unlock`, stay),
   forDesk(`POST ${STAYS}/:id/guests`, { ...stay, name: 'Lena Müller' }),
   forDesk(`PATCH ${STAYS}/:id/guests/:guestId`, { ...stay, guestId: ids.jonas, maySignIn: false }),

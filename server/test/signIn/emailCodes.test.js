@@ -6,6 +6,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { MINUTE } from '@concierge/rules/resortTime';
 
+import { withResort } from '../../controllers/resort.js';
+import { adultsWithEmail } from '../../controllers/signIn/emailCodes.js';
 import { startMailServer } from '../support/mailServer.js';
 import { ids, sampleResort } from '../support/sampleResort.js';
 import { resortFor } from '../support/startResort.js';
@@ -156,4 +158,35 @@ test('a mail server that hangs and dies delays nothing, is logged, and is used a
   await ask();
   const { from, to } = await mail.next();
   assert.deepEqual([from, to], ['concierge@127.0.0.1', ANNA]);
+});
+
+test('a fourth request says when to ask again, alike for any address', async (t) => {
+  const { resort } = await resortWithMail(t);
+  for (const email of [ANNA, 'nobody@example.com']) {
+    const waits = [];
+    for (let asked = 0; asked < 4; asked += 1) {
+      const { headers } = await resort.nobody.post('/auth/otp', { email }).expect(202, {});
+      waits.push(Math.ceil((headers['retry-after'] ?? 0) / 60));
+    }
+    assert.deepEqual(waits, [0, 0, 0, 15]);
+  }
+});
+
+test('Lost phone shuts the session, the card and the mailbox, until the desk allows mail again', async (t) => {
+  const { resort, codeFor, enter } = await resortWithMail(t);
+  const [anna, front] = await Promise.all(['anna', 'front'].map(resort.as));
+  const stay = `/staff/reservations/${ids.mullerStay}`;
+  const signIn = (code) => resort.nobody.post('/auth/session', { code, lastName: 'Müller' });
+  const waiting = await codeFor(ANNA);
+
+  const { code } = (await front.post(`${stay}/lost-phone`).expect(200)).body;
+  await anna.get('/me').expect(401);
+  await signIn('K7MP4XQ2').expect(401);
+  await signIn(code).expect(200);
+  await front.patch(`${stay}/guests/${ids.anna}`, { email: ANNA }).expect(200);
+  assert.deepEqual(await adultsWithEmail(await withResort(resort.ctx), ANNA), []);
+
+  await front.patch(`${stay}/guests/${ids.anna}`, { mayUseEmail: true }).expect(200);
+  await enter(ANNA, waiting).expect(401);
+  await enter(ANNA, await codeFor(ANNA)).expect(200);
 });

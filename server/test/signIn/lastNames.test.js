@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { matchesLastName } from '../../controllers/signIn/lastNames.js';
+import { matchesLastName, namesGuest } from '../../controllers/signIn/lastNames.js';
 
 /** [what is typed, the name on the reservation] */
 const MATCHES = [
@@ -35,6 +35,10 @@ const MATCHES = [
   ['Wang', '王'],
   ['王', 'Wang'],
   ['이', '이'],
+  ['Park', '박'],
+  ['Kim', '김'],
+  ['김', 'Kim'],
+  ['Lee', '이'],
   ['иванова', 'Иванова'],
   ['Ivanova', 'Иванова'],
   ['ΠΑΠΑΣ', 'Παπάς'],
@@ -57,6 +61,8 @@ const MISMATCHES = [
   ['Smith Jones Müller', 'Müller'],
   ['王', '李'],
   ['王', '汪'],
+  ['전', '천'],
+  ['Kim', '박'],
   ['', 'Müller'],
   ['---', '---'],
   ['\u0301', '\u0301'],
@@ -71,3 +77,13 @@ for (const [typed, lastName] of MATCHES) {
 for (const [typed, lastName] of MISMATCHES) {
   test(`“${typed}” does not match ${lastName}`, () => assert.ok(!matchesLastName(typed, lastName)));
 }
+
+test('a title or the full name signs in, and a first name or someone else’s does not', () => {
+  const siobhan = { name: 'Siobhán Mary O’Brien', lastName: 'O’Brien' };
+  for (const typed of ["Mrs O'Brien", 'Dr. Siobhan Mary OBrien', "O'Brien, Siobhan"])
+    assert.ok(namesGuest(typed, siobhan), typed);
+  for (const typed of ['Siobhan', 'Mrs', 'Mrs Siobhan', "Liam O'Brien", 'Siobhan Mary', ''])
+    assert.ok(!namesGuest(typed, siobhan), typed);
+  assert.ok(namesGuest('박지성', { name: '박지성', lastName: '박' }));
+  assert.ok(!namesGuest('Lena', { name: 'Lena', lastName: 'Müller' }));
+});

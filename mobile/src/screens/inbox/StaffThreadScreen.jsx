@@ -5,6 +5,7 @@ import { Button, StaffScreen } from '../../components';
 import { useParams } from '../../navigation';
 import { Composer } from '../messages/Composer';
 import { useOtherIsTyping } from '../messages/useTyping';
+import { CannotReadNotice } from './CannotReadNotice';
 import { ConversationWithRequests } from './ConversationWithRequests';
 
 function NoReplyNeeded({ thread }) {
@@ -39,6 +40,7 @@ export function StaffThreadScreen() {
       footer={
         <>
           {listed?.waitingSince && <NoReplyNeeded thread={listed} />}
+          <CannotReadNotice thread={listed} />
           <Composer {...thread} />
         </>
       }

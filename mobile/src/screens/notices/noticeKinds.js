@@ -30,6 +30,10 @@ export const noticeKinds = {
     path: `/orders/${orderId}`,
   }),
 
+  villa_moved: ({ villaNumber }, { t }) => ({
+    title: t('notices.villa_moved.title', { number: villaNumber }),
+  }),
+
   companion_removed: ({ name }, { t }) => ({
     title: t('notices.companion_removed.title', { name }),
     message: t('notices.companion_removed.message'),

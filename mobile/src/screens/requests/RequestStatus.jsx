@@ -5,6 +5,7 @@ const LOOKS = {
   open: { tone: 'info', icon: 'bell-outline' },
   in_progress: { tone: 'warning', icon: 'progress-clock' },
   done: { tone: 'success', icon: 'check' },
+  closed: { tone: 'neutral', icon: 'close' },
 };
 
 export function RequestStatus({ status }) {
