@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { MESSAGE_DEPARTMENTS } from './departments.js';
 import { fault } from './faults.js';
 import { id } from './fields.js';
+import { phraseSchema } from './phrases.js';
 import { MINUTE } from './resortTime.js';
 
 export const LONGEST_BODY = 2000;
@@ -29,6 +30,7 @@ export const messageSchema = z
     threadId: id.optional(),
     body: bodyText.nullish(),
     photoId: id.nullish(),
+    phrase: phraseSchema.nullish(),
   })
   .refine(saysSomething, NOTHING_SAID);
 

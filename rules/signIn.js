@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { fault } from './faults.js';
 import { tidyCode } from './codes.js';
 import { email, optionalText } from './fields.js';
+import { LANGUAGE_CODES } from './languages.js';
 import { MINUTE } from './resortTime.js';
 
 export const EMAIL_CODE = { digits: 6, validMinutes: 10, tries: 5, sends: 3 };
@@ -23,7 +24,10 @@ export const signInSchema = z.union(
   'Send a code and lastName, an email and otp, or a username and password',
 );
 
-export const emailCodeRequestSchema = z.object({ email: anyCase });
+export const emailCodeRequestSchema = z.object({
+  email: anyCase,
+  language: z.enum(LANGUAGE_CODES).optional(),
+});
 
 export const cardSchema = z.object({ code: typed.transform(tidyCode) });
 
@@ -34,6 +38,7 @@ export const unlockSchema = z.object({ who: optionalText(254) });
 export const contactSchema = z.object({
   email: optionalText(254).pipe(email.nullish()),
   phone: optionalText(40),
+  language: z.enum(LANGUAGE_CODES).optional(),
 });
 
 // bcrypt reads only the first 72 bytes.

@@ -5,6 +5,7 @@ import { root } from './steps.js';
 /** Lowest first: an area imports only those before it. docs/architecture.md describes each. */
 export const AREAS = [
   'resort',
+  'translations',
   'guests',
   'photos',
   'notices',

@@ -80,7 +80,7 @@ function merge(current, edited, seen = {}) {
     if (value === undefined) continue;
     const before = key in seen ? seen[key] : current[key];
     if (MERGERS[key]) merged[key] = MERGERS[key](current[key] ?? [], value, before ?? []);
-    else if (value !== before) merged[key] = value;
+    else if (JSON.stringify(value) !== JSON.stringify(before)) merged[key] = value;
   }
   return merged;
 }

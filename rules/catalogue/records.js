@@ -9,6 +9,7 @@ import { date, email, id, instant, optionalText, rupiah, text, timeOfDay } from 
 import { STAY_STATUSES } from '../guests/stay.js';
 import { MOST_GROUPS, MOST_IN_GROUP } from '../menu/pricing.js';
 import { newPassword } from '../signIn.js';
+import { translationsOf } from '../translations.js';
 
 export const MOST_GUESTS = 30;
 
@@ -60,6 +61,7 @@ export const spotSchema = z.object({
 export const outletSchema = z.object({
   id: id.optional(),
   name,
+  translations: translationsOf('name'),
   open: timeOfDay,
   close: timeOfDay,
   breaks: z
@@ -74,6 +76,7 @@ export const outletSchema = z.object({
 export const optionSchema = z.object({
   id: id.optional(),
   name,
+  translations: translationsOf('name'),
   priceIdr: rupiah.default(0),
   tags,
   available: z.boolean().default(true),
@@ -86,6 +89,7 @@ export const modifierSchema = z
   .object({
     id: id.optional(),
     name,
+    translations: translationsOf('name'),
     min: z.int().min(0).max(MOST_IN_GROUP),
     max: z.int().min(1).max(MOST_IN_GROUP),
     options: z.array(optionSchema).min(1).max(MOST_IN_GROUP),
@@ -106,6 +110,7 @@ export const menuItemSchema = z.object({
   id: id.optional(),
   outletId: id,
   name,
+  translations: translationsOf('name', 'section', 'description'),
   priceIdr: rupiah,
   section: optionalText(120),
   description: optionalText(1000),
@@ -154,6 +159,7 @@ export const resourceSchema = z.object({
   id: id.optional(),
   type: z.enum(['experience', 'treatment']),
   name,
+  translations: translationsOf('name', 'description'),
   durationMin: z.int().min(1).max(1440),
   priceIdr: rupiah,
   capacity,

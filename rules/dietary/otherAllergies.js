@@ -1,7 +1,8 @@
 // Allergies outside the fourteen. No dish is tagged for them, so they are looked for in its words.
 
 import { fold } from '../menu/search.js';
-import { ALLERGEN_WORDS, OTHER_FOOD_NAMES, OTHER_FOOD_PRODUCTS } from './foodWords.js';
+import { wordingsOf } from '../translations.js';
+import { ALLERGEN_WORDS, LOOKALIKES, OTHER_FOOD_NAMES, OTHER_FOOD_PRODUCTS } from './foodWords.js';
 
 export const COMMON_OTHER_ALLERGIES = Object.keys(OTHER_FOOD_NAMES.en);
 
@@ -9,28 +10,49 @@ export const COMMON_OTHER_ALLERGIES = Object.keys(OTHER_FOOD_NAMES.en);
 const FILLER_WORDS = {
   en: 'and, or, to, of, no, all, any, also, very, severe, severely, mild, raw, fresh, allergy, allergic, intolerance, intolerant',
   id: 'dan, atau, semua, terhadap, pada, berat, parah, ringan, mentah, buah, alergi',
+  ru: 'и, или, на, все, очень, сильная, сырой, сырые, сырая, аллергия, непереносимость',
+  de: 'und, oder, gegen, auf, alle, sehr, schwere, starke, roh, rohe, allergisch',
+  fr: 'et, ou, à, au, aux, de, la, le, les, tous, très, sévère, cru, crue, allergique',
 };
+
+/** The same, where they are joined to the name: "そばアレルギー", "Kiwiallergie". */
+const JOINED_FILLERS =
+  /アレルギー(?:があります|です|あり)?|(?:重度|重い|軽度)の?|生の|我?对|(?:严重)?过敏|(?:알레르기|알러지)가?(?: ?있어요| ?있습니다)?|심한|allergie\b|unverträglichkeit|intoleranz/gi;
+const JOINED_AND = /(?<=[ァ-ー\u4e00-\u9fff])[とや和](?=[ァ-ー\u4e00-\u9fff])/g;
+
+const withoutJoinedFillers = (entry) =>
+  entry.normalize('NFC').replace(JOINED_FILLERS, ',').replace(JOINED_AND, ',');
 
 /** Words that name no food by themselves, such as "fruit" in "passion fruit". */
 const VAGUE_WORDS = {
   en: 'fruit, juice, sauce, oil, seed, skin, leaf, powder, paste, food, product, red, green, black, white, yellow, sweet, hot, dried, cooked, fried, the, with, for, from, but, not, our, has, are, only',
   id: 'jus, saus, minyak, biji, kulit, daun, bubuk, makanan, merah, hijau, hitam, putih, kuning, manis, goreng, dengan, yang',
+  ru: 'фрукт, сок, соус, масло, семена, продукт, красный, зелёный, для, только',
+  de: 'frucht, früchte, saft, soße, samen, mit, für, aber, nicht, nur, der, die, das',
+  fr: 'huile, graine, produit, rouge, vert, avec, pour, pas, des, une',
 };
 
 // Thai, Lao, Burmese, Khmer, Japanese, Chinese and Korean, where spaces don't mark off each word.
 const UNSPACED_LETTER = /[\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3040-\u9fff\uac00-\ud7af]/g;
+// `fold` would make one word of "l’ail".
+const FRENCH_ARTICLE = /(?<!\p{L})[ld]['’]/giu;
 const PUNCTUATION = /[,;:.!?/&+()\n、，；。・]/;
 
-/** The same for "berry" and "berries", and for "mango" and a menu's "manggo". */
+// As `fold` leaves them, with й as и. Raw (сырой) keeps its ending, or it would be cheese (сыр).
+const RUSSIAN_ENDING =
+  /^(?!сыр(?:ои|ая|ое|ую|ы[ехм]))([а-я]{3,}?)(?:ов|ев)?(?:[аяы]ми|[оеы][имех]|ая|ую|[аяуюыиеоь])?$/;
+
+/** The same for "berry" and "berries", "mango" and "manggo", but not for "Mais" and a "mai tai". */
 const stem = (word) =>
   word
-    .replace(/(..[^s])s$/, '$1')
+    .replace(RUSSIAN_ENDING, '$1')
+    .replace(/(..[^s])(?<!mai)s$/, '$1')
     .replace(/(ch|sh|ss|[iox])e$/, '$1')
     .replace(/y$/, 'i')
     .replace(/([a-z])\1+/g, '$1');
 
 const stemsOf = (text) =>
-  fold(text)
+  fold(text.replace(FRENCH_ARTICLE, ' '))
     .normalize('NFC')
     .replace(UNSPACED_LETTER, ' $& ')
     .split(/[^\p{L}\p{M}]+/u)
@@ -58,7 +80,11 @@ function foodsBySpelling(phrases) {
 
 const PHRASES = [ALLERGEN_WORDS, OTHER_FOOD_NAMES, OTHER_FOOD_PRODUCTS].flatMap(phrasesOf);
 const LONGEST_PHRASE = Math.max(...PHRASES.map(({ phrase }) => stemsOf(phrase).length));
-const KNOWN_FOODS = foodsBySpelling(PHRASES);
+const NO_FOODS = Object.values(LOOKALIKES).flatMap((words) => words.split(', '));
+const KNOWN_FOODS = new Map([
+  ...foodsBySpelling(PHRASES),
+  ...NO_FOODS.map((phrase) => [spellingOf(phrase), []]),
+]);
 const COMMON_FOODS = foodsBySpelling(phrasesOf(OTHER_FOOD_NAMES));
 const FILLERS = new Set(Object.values(FILLER_WORDS).flatMap(stemsOf));
 const VAGUE = new Set([...FILLERS, ...Object.values(VAGUE_WORDS).flatMap(stemsOf)]);
@@ -100,15 +126,24 @@ const hasSpelling = (stems, spelling) =>
 
 /** The key of a common allergy, in whichever language it was typed; or else the text, tidied. */
 export const toOtherAllergy = (typed) =>
-  COMMON_FOODS.get(spellingOf(typed))?.[0] ?? typed.normalize('NFC').trim().replace(/\s+/g, ' ');
+  COMMON_FOODS.get(spellingOf(withoutJoinedFillers(typed)))?.[0] ??
+  typed.normalize('NFC').trim().replace(/\s+/g, ' ');
 
 /** The keys of the foods that a text names, among the fourteen or not. */
-export const foodsNamedIn = (text) => [...new Set(clausesOf(text).flatMap(knownFoodsIn))];
+export const foodsNamedIn = (text) => [
+  ...new Set(clausesOf(withoutJoinedFillers(text)).flatMap(knownFoodsIn)),
+];
+
+/** A dish's or an option's words in every language. In French "mais" is but, and "maïs" corn. */
+export const wordsOf = (record) =>
+  wordingsOf(record, ['name', 'description']).map(({ language, text }) =>
+    language === 'fr' ? text.replace(/\bmais\b/gi, '') : text,
+  );
 
 /** Whether a text names an entry of someone's `otherAllergies`, as typed or by another word. */
 export function mentions(text, entry) {
   const foods = foodsNamedIn(entry);
-  const spellings = clausesOf(entry).flatMap((stems) => [
+  const spellings = clausesOf(withoutJoinedFillers(entry)).flatMap((stems) => [
     ...spellingsBetweenFillers(stems),
     ...possibleFoodsIn(stems),
   ]);

@@ -10,7 +10,7 @@ import {
   otherEntryOf,
   RULED_OUT,
 } from './needs.js';
-import { foodsNamedIn, mentions } from './otherAllergies.js';
+import { foodsNamedIn, mentions, wordsOf } from './otherAllergies.js';
 
 /** The claims by which the kitchen vouches for a diet. */
 const VOUCHED_BY = {
@@ -53,14 +53,11 @@ export function serving(item, optionIds = []) {
   // An option that nobody has reviewed may be bacon.
   const claimsHold = reviewed || optionIds.length === 0;
   const own = (item.tags ?? []).filter((tag) => claimsHold || !CLAIMS.includes(tag));
-  const { name, description, otherIngredients = [] } = item;
   return {
     tags: [...new Set(options.reduce(withOption, own))],
     reviewed,
     options,
-    words: [name, description, ...otherIngredients, ...options.map((option) => option.name)].filter(
-      Boolean,
-    ),
+    words: [...wordsOf(item), ...(item.otherIngredients ?? []), ...options.flatMap(wordsOf)],
   };
 }
 
@@ -82,7 +79,7 @@ export const isMentioned = (need, words) => mentions(words.join('\n'), otherEntr
 
 function findMention(need, { words = [], options = [] }) {
   if (!isMentioned(need, words)) return undefined;
-  const option = options.find(({ name }) => isMentioned(need, [name]));
+  const option = options.find((each) => isMentioned(need, wordsOf(each)));
   return conflictFrom(option, { need });
 }
 

@@ -1,6 +1,7 @@
 import { allMenuItems, allOutlets, raiseMenuVersion } from '../models/menu.js';
 import { findResort } from '../models/resort.js';
 import { to } from './audiences.js';
+import { withTranslations } from './translations/texts.js';
 
 const cacheByDatabase = new WeakMap();
 
@@ -11,8 +12,8 @@ const unarchived = (records) =>
 
 /** `outlets` and `items` are Maps that keep the archived, which old orders and carts still name. */
 async function loadMenu(db) {
-  const outlets = await allOutlets(db);
-  const items = await allMenuItems(db);
+  const outlets = await withTranslations(db, 'outlets', await allOutlets(db));
+  const items = await withTranslations(db, 'menuItems', await allMenuItems(db));
   const outletsById = keyedById(outlets);
   return {
     outlets: outletsById,

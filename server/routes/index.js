@@ -13,11 +13,13 @@ import { routes as requests } from './requests.js';
 import { routes as resort } from './resort.js';
 import { routes as signIn } from './signIn.js';
 import { routes as stays } from './stays.js';
+import { routes as translations } from './translations.js';
 import { routes as villas } from './villas.js';
 
 /** Every HTTP route and socket event. docs/architecture.md describes an entry. */
 export const routes = [
   ...resort,
+  ...translations,
   ...photos,
   ...notices,
   ...signIn,

@@ -44,6 +44,7 @@ const SOURCES = {
   'stay.update': (data) => (data.id ? [['/me', data.id]] : nothingPrivate(data)),
   'menu.update': () => [['/menu']],
   'calendar.update': nothingPrivate,
+  'translations.update': nothingPrivate,
   'notice.update': () => [['/notices']],
   'device.update': nothingPrivate,
   'stay.erased': nothingPrivate,

@@ -1,11 +1,14 @@
+import { inLanguage } from '@concierge/rules/translations';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { newId } from '../services/ids';
 import { isOnline } from '../stores/connection';
+import { useTranslating } from '../stores/glossary';
 import { useGuest } from '../stores/guest';
 import { api } from './client';
 import { onBookingChanged } from './events/bookings';
 import { refetch } from './queryClient';
+import { useReadingLanguage } from './translations';
 
 const LISTS = { experience: 'experiences', treatment: 'treatments' };
 
@@ -14,8 +17,17 @@ const FRESH = { staleTime: 0, gcTime: 0, meta: { persist: false } };
 
 const getList = async (path, name, params) => (await api.get(path, { params })).data[name];
 
-export const useResources = (type) =>
-  useQuery({ queryKey: [LISTS[type]], queryFn: () => getList(`/${LISTS[type]}`, LISTS[type]) });
+export function useResources(type) {
+  const language = useReadingLanguage();
+  return useQuery({
+    queryKey: [LISTS[type]],
+    queryFn: () => getList(`/${LISTS[type]}`, LISTS[type]),
+    select: useCallback(
+      (resources) => resources.map((each) => inLanguage('resources', each, language)),
+      [language],
+    ),
+  });
+}
 
 export const fetchOwnSlots = (resourceId) => getList('/slots', 'slots', { resourceId });
 
@@ -30,8 +42,16 @@ export function useSlots(resourceId) {
   });
 }
 
+const translateBookings = (bookings, resortText) =>
+  bookings.map((booking) => ({ ...booking, resourceName: resortText(booking.resourceName) }));
+
 export const useBookings = (options) =>
-  useQuery({ queryKey: ['bookings'], queryFn: () => getList('/bookings', 'bookings'), ...options });
+  useQuery({
+    queryKey: ['bookings'],
+    queryFn: () => getList('/bookings', 'bookings'),
+    select: useTranslating(translateBookings),
+    ...options,
+  });
 
 /** A time is taken only when every therapist who was free for it is. */
 async function bookFirstFree(send, [slot, ...others], booking) {

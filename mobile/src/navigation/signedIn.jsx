@@ -1,4 +1,5 @@
 // All that the navigator needs once someone is signed in. On the web it arrives with the second part.
+import { useGlossaryRefresh } from '../api/translations';
 import { WaitingWorkContext } from '../components/staff/WaitingWork';
 import { InboxButton } from '../screens/inbox/InboxButton';
 import { ForOwnStay } from '../screens/shell/ForOwnStay';
@@ -31,5 +32,6 @@ export const screenLayout = ({ children }) =>
 /** Mounted once, over whichever screen is open. */
 export function Overlay() {
   useKeptFocus();
+  useGlossaryRefresh();
   return <Notifications />;
 }

@@ -16,6 +16,7 @@ import { notFound, Refusal } from '../../refusal.js';
 import { forGuest } from '../guests/forGuest.js';
 import { recordAction } from '../staffActions.js';
 import { Created, once, transaction } from '../transaction.js';
+import { withTranslations } from '../translations/texts.js';
 import {
   announceBooking,
   holdPlaces,
@@ -25,12 +26,15 @@ import {
   requireSlotFor,
 } from './bookingChanges.js';
 
+const resourcesOffered = async (db, type) =>
+  withTranslations(db, 'resources', await resourcesOfType(db, { type }));
+
 export const listExperiences = async ({ db }) => ({
-  experiences: await resourcesOfType(db, { type: 'experience' }),
+  experiences: await resourcesOffered(db, 'experience'),
 });
 
 export const listTreatments = async ({ db }) => ({
-  treatments: await resourcesOfType(db, { type: 'treatment' }),
+  treatments: await resourcesOffered(db, 'treatment'),
 });
 
 export const listBookableSlots = forGuest(async (ctx, { resourceId }) => {

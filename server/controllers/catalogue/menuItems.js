@@ -13,6 +13,7 @@ import { findRow } from '../../models/rows.js';
 import { forbidden, found, invalid, Refusal } from '../../refusal.js';
 import { announceMenuChange } from '../menu.js';
 import { transaction } from '../transaction.js';
+import { withTranslations } from '../translations/texts.js';
 import { checkPhoto, recordSaver, uniqueField, withId } from './saveRecords.js';
 
 export const withModifierIds = (dish) => ({
@@ -64,7 +65,8 @@ function withoutKitchenMarks({
 
 /** The outlet's department may change what is sold out and what is in it; an admin, anything. */
 export const editMenuItem = transaction(async (tx, { sameRecipe, ...edit }) => {
-  const dish = found(await findRow(tx.db, 'menuItems', edit.id));
+  const row = found(await findRow(tx.db, 'menuItems', edit.id));
+  const [dish] = await withTranslations(tx.db, 'menuItems', [row]);
   const edited = applyDishEdit(dish, edit);
 
   if (!tx.actor.isAdmin) {

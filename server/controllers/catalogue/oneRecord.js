@@ -2,10 +2,13 @@ import { allRows } from '../../models/catalogue.js';
 import { findRow } from '../../models/rows.js';
 import { found } from '../../refusal.js';
 import { Created, once, transaction } from '../transaction.js';
+import { withTranslations } from '../translations/texts.js';
 
 // The controllers behind the one list and the one form. `save` comes from `recordSaver`.
 
-export const listOf = (table) => async (ctx) => ({ [table]: await allRows(ctx.db, table) });
+export const listOf = (table) => async (ctx) => ({
+  [table]: await withTranslations(ctx.db, table, await allRows(ctx.db, table)),
+});
 
 export const createIn = (table, save) =>
   once(`${table}.create`, {
@@ -13,7 +16,8 @@ export const createIn = (table, save) =>
       const [record] = await save(tx, [{ ...fields, id: undefined }]);
       return new Created(record);
     },
-    reload: (tx, id) => findRow(tx.db, table, id),
+    reload: async ({ db }, id) =>
+      (await withTranslations(db, table, [await findRow(db, table, id)]))[0],
   });
 
 export const editIn = (table, save) =>

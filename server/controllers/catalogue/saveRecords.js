@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 
+import { withoutTranslations } from '@concierge/rules/translations';
+
 import { mapInBatches } from '../../models/batches.js';
 import {
   allRows,
@@ -12,6 +14,8 @@ import {
 import { invalid, parse, Refusal } from '../../refusal.js';
 import { recordAction } from '../staffActions.js';
 import { transaction } from '../transaction.js';
+import { announceTranslations, saveGivenTranslations } from '../translations/save.js';
+import { withTranslations } from '../translations/texts.js';
 
 const withoutUndefined = (record) =>
   Object.fromEntries(Object.entries(record).filter(([, value]) => value !== undefined));
@@ -25,7 +29,7 @@ const byId = (rows) => new Map(rows.map((row) => [row.id, row]));
  * the fields that it names, and any other makes a record. A refusal carries the edit's `index`.
  *
  * `prepare(tx)` gives `settle(row, before, edit)`, which returns the row to store, or refuses it.
- * `afterwards(tx, rows)` runs once, with the rows that changed, if any did.
+ * `afterwards(tx, rows)` runs once, with the rows that changed, if they or their translations did.
  *
  * Its `check(ctx, edits, options)` refuses alike, but only reads. `prepare` gets the `options`.
  */
@@ -41,6 +45,7 @@ export function recordSaver({ table, schema, isOrdered, prepare, afterwards }) {
     const settle = await prepare(ctx, options);
     let position = isOrdered && (await nextPosition(ctx.db, table));
     const changed = new Map();
+    const settled = [];
 
     const ids = await mapInBatches(edits, async (edit, index) => {
       const id = edit.id ?? randomUUID();
@@ -48,7 +53,8 @@ export function recordSaver({ table, schema, isOrdered, prepare, afterwards }) {
       try {
         const fields = parse(schema, { ...before, ...withoutUndefined(edit), id });
         const base = before ?? (isOrdered ? { position: position++ } : {});
-        const row = await settle({ ...base, ...withoutUndefined(fields) }, before, edit);
+        settled.push(await settle({ ...base, ...withoutUndefined(fields) }, before, edit));
+        const row = withoutTranslations(table, settled.at(-1));
         if (!isDeepStrictEqual(row, before)) changed.set(id, row);
       } catch (error) {
         if (error instanceof Refusal) error.details.index = index;
@@ -56,15 +62,21 @@ export function recordSaver({ table, schema, isOrdered, prepare, afterwards }) {
       }
       return id;
     });
-    return { ids, stored, changed };
+    return { ids, stored, changed, settled };
   }
 
   const save = transaction(async (tx, edits) => {
-    const { ids, stored, changed } = await check(tx, edits);
+    const { ids, stored, changed, settled } = await check(tx, edits);
     const saved = byId(await putRows(tx.db, table, [...changed.values()]));
     await recordAction(tx, `${table}.save`, [...saved.keys()]);
-    if (saved.size > 0) await afterwards?.(tx, [...saved.values()]);
-    return ids.map((id) => saved.get(id) ?? stored.get(id));
+    const isTranslated = await saveGivenTranslations(tx.db, table, settled, [...stored.values()]);
+    if (isTranslated) announceTranslations(tx);
+    if (saved.size > 0 || isTranslated) await afterwards?.(tx, [...saved.values()]);
+    return withTranslations(
+      tx.db,
+      table,
+      ids.map((id) => saved.get(id) ?? stored.get(id)),
+    );
   });
   return Object.assign(save, { check });
 }

@@ -11,6 +11,7 @@ export function presentGuest(row, actor) {
     lastName,
     isChild,
     maySignIn,
+    language: row.language,
     ...(addedBy && { addedBy }),
     ...(!isCompanion && { email, phone }),
     ...dietaryFieldsOf(row),

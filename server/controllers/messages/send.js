@@ -35,12 +35,13 @@ export async function appendMessage(tx, input, requestId = null) {
     clientId: input.clientId,
     body: input.body?.trim() ? input.body : '',
     photoId: input.photoId ?? null,
+    phrase: input.phrase ?? null,
     requestId,
     sentAt,
     deliveredAt: null,
     readAt: null,
   };
-  await insertMessage(tx.db, row);
+  await insertMessage(tx.db, { ...row, phrase: row.phrase && JSON.stringify(row.phrase) });
   const message = withPhotoUrl(row);
   tx.announce('message.new', message, audienceOf(message));
   return message;

@@ -22,9 +22,9 @@ const ANSWERED_THREADS_LISTED_MS = 14 * DAY;
 export const requireThread = async ({ db, actor }, id) =>
   requireConcerned(actor, await findThread(db, { id }));
 
-const withLastMessage = ({ body, senderType, deliveredAt, requestId, ...thread }) => ({
+const withLastMessage = ({ body, phrase, senderType, deliveredAt, requestId, ...thread }) => ({
   ...thread,
-  lastMessage: { ...captioned(body), senderType, deliveredAt, requestId },
+  lastMessage: { ...captioned(body), phrase, senderType, deliveredAt, requestId },
 });
 
 export async function listGuestThreads({ db, guest }) {

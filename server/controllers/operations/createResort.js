@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 
 import { randomCode } from '@concierge/rules/codes';
 import { resortFileSchema } from '@concierge/rules/operations/resortFile';
+import { withoutTranslations } from '@concierge/rules/translations';
 
 import { appliedMigrations, migrate } from '../../models/database/migrate.js';
 import { insertRows } from '../../models/rows.js';
@@ -12,6 +13,7 @@ import { withId } from '../catalogue/saveRecords.js';
 import { withTagCode } from '../catalogue/spots.js';
 import { hashPassword } from '../signIn/passwords.js';
 import { transaction } from '../transaction.js';
+import { saveGivenTranslations } from '../translations/save.js';
 
 const inOrder = (records) => records.map((record, position) => ({ ...withId(record), position }));
 
@@ -31,7 +33,14 @@ export async function requireNoResort({ db }) {
 const fillEmptyDatabase = transaction(async ({ db }, rowsByTable) => {
   await requireNoResort({ db });
   await migrate(db);
-  for (const [table, rows] of Object.entries(rowsByTable)) await insertRows(db, table, rows);
+  for (const [table, rows] of Object.entries(rowsByTable)) {
+    await insertRows(
+      db,
+      table,
+      rows.map((row) => withoutTranslations(table, row)),
+    );
+    await saveGivenTranslations(db, table, rows);
+  }
   await indexStays(
     db,
     rowsByTable.reservations.map(({ id }) => id),

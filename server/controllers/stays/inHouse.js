@@ -27,9 +27,9 @@ export async function listInHouseGuests(ctx) {
   return {
     guests: guests
       .filter(canSignIn)
-      .map(({ id, name, lastName, reservationId }) => {
+      .map(({ id, name, lastName, language, reservationId }) => {
         const { villaNumber, checkIn, checkOut } = staysById.get(reservationId);
-        return { id, name, lastName, reservationId, villaNumber, checkIn, checkOut };
+        return { id, name, lastName, language, reservationId, villaNumber, checkIn, checkOut };
       })
       .sort(byText('villaNumber')),
   };

@@ -43,8 +43,8 @@ export async function describeMe(ctx) {
 }
 
 /** For contact only: the address that signs in is the one that the desk recorded. */
-export const updateContact = transaction(async (tx, { email, phone }) => {
-  const guest = await updateRow(tx.db, 'guests', tx.actor.id, { email, phone });
+export const updateContact = transaction(async (tx, { email, phone, language }) => {
+  const guest = await updateRow(tx.db, 'guests', tx.actor.id, { email, phone, language });
   announceStays(tx, [guest.reservationId]);
   return presentGuest(guest);
 });

@@ -9,6 +9,7 @@ export const insertMessage = preparedInsert('messages', [
   'clientId',
   'body',
   'photoId',
+  'phrase',
   'requestId',
   'sentAt',
 ]);

@@ -75,7 +75,7 @@ const selectThreads = (db) =>
       join.onRef('threadId', '=', 'threads.id').onRef('messages.position', '=', 'messageCount'),
     )
     .selectAll('threads')
-    .select(['body', 'senderType', 'deliveredAt', 'requestId'])
+    .select(['body', 'phrase', 'senderType', 'deliveredAt', 'requestId'])
     .orderBy('lastMessageAt', 'desc');
 
 export const threadsOfGuest = (db, guestId) =>
@@ -87,7 +87,11 @@ export const threadsOfDepartment = (db, department, activeSince) =>
     .innerJoin('guests', 'guests.id', 'guestId')
     .innerJoin('reservations', 'reservations.id', 'reservationId')
     .innerJoin('villas', 'villas.id', 'villaId')
-    .select(['guests.name as guestName', 'villas.number as villaNumber'])
+    .select([
+      'guests.name as guestName',
+      'guests.language as guestLanguage',
+      'villas.number as villaNumber',
+    ])
     .select(['status', 'checkOut', 'checkedOutAt', 'removed', 'isChild', 'maySignIn'])
     .where('department', '=', department)
     .where((eb) => eb('waitingSince', 'is not', null).or('lastMessageAt', '>=', activeSince))

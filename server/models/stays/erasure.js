@@ -21,6 +21,7 @@ export async function blankParty(db, reservationId) {
       signInEmail: null,
       email: null,
       phone: null,
+      language: null,
       isChild: false,
       maySignIn: false,
       dietary: '[]',

@@ -1,11 +1,28 @@
 import { useQuery } from '@tanstack/react-query';
+import { useTranslating } from '../../stores/glossary';
 import { api } from '../client';
 
 export const CHARGES = ['charges'];
+
+// A description is one name, or a list such as "2 × Nasi goreng, 1 × Young coconut".
+const translateDescription = (description, resortText) =>
+  description
+    ?.split(/((?:^|, )\d+ × )/)
+    .map(resortText)
+    .join('');
+
+const translateCharges = (bill, resortText) => ({
+  ...bill,
+  charges: bill.charges.map((charge) => ({
+    ...charge,
+    description: translateDescription(charge.description, resortText),
+  })),
+});
 
 /** `{ charges, totalIdr }`. */
 export const useCharges = () =>
   useQuery({
     queryKey: CHARGES,
     queryFn: async () => (await api.get('/charges')).data,
+    select: useTranslating(translateCharges),
   });

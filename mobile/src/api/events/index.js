@@ -9,11 +9,13 @@ import { ordersEvents } from './orders';
 import { requestsEvents } from './requests';
 import { resortEvents } from './resort';
 import { staysEvents } from './stays';
+import { translationsEvents } from './translations';
 import { villasEvents } from './villas';
 
 /** Each table maps an event to the cached queries that it updates. */
 export const eventTables = [
   resortEvents,
+  translationsEvents,
   noticesEvents,
   menuEvents,
   dietaryEvents,

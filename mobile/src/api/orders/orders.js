@@ -3,6 +3,7 @@ import { possibleNeedsOf } from '@concierge/rules/dietary/verdict';
 import { withOrder } from '@concierge/rules/orders/list';
 import { isOpen, newerOrder } from '@concierge/rules/orders/status';
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { useTranslating } from '../../stores/glossary';
 import { useOutboxEntries } from '../../stores/outbox';
 import { api } from '../client';
 import { useParty } from '../dietary/guest';
@@ -23,8 +24,19 @@ export function receiveOrder(order) {
   refetch([...ORDER_CONFLICTS, order.id]);
 }
 
-const joinPages = ({ pages }) => ({
-  orders: pages.flatMap(({ orders }) => orders),
+/** An order keeps the resort's names as they were when it was placed. */
+const translateOrder = (order, resortText) => ({
+  ...order,
+  tickets: order.tickets.map((each) => ({ ...each, outletName: resortText(each.outletName) })),
+  lines: order.lines.map((line) => ({
+    ...line,
+    name: resortText(line.name),
+    modifiers: line.modifiers.map((option) => ({ ...option, name: resortText(option.name) })),
+  })),
+});
+
+const joinPages = ({ pages }, resortText) => ({
+  orders: pages.flatMap(({ orders }) => orders).map((order) => translateOrder(order, resortText)),
   hasMore: pages.at(-1).hasMore,
 });
 
@@ -35,7 +47,7 @@ export const useOrders = () =>
     queryFn: ({ pageParam }) => fetchOrders({ before: pageParam }),
     initialPageParam: null,
     getNextPageParam: ({ orders, hasMore }) => (hasMore ? orders.at(-1).id : null),
-    select: joinPages,
+    select: useTranslating(joinPages),
   });
 
 /** The outbox's orders, newest first, less any that an event has shown to have arrived. */
@@ -55,6 +67,7 @@ export function useOrder(id) {
     queryKey: orderKey(id),
     queryFn: async () => (await api.get(`/orders/${encodeURIComponent(id)}`)).data,
     enabled: isElsewhere,
+    select: useTranslating(translateOrder),
   });
   return isElsewhere ? alone : { ...list, data: listed ?? alone.data };
 }

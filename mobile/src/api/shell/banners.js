@@ -1,4 +1,5 @@
 import { i18n } from '../../locales';
+import { resortText } from '../../stores/glossary';
 import { createFormat } from '../../utils/format';
 import { messageText } from '../../utils/messageText';
 import { currentResort } from '../resort';
@@ -43,7 +44,7 @@ export const bannerFor = {
   'booking.update': ({ id, resourceName, status, start }) =>
     status !== 'completed' && {
       id,
-      title: resourceName,
+      title: resortText(resourceName),
       body: i18n.t(`shell.banners.booking.${status}`, { when: dateTime(start) }),
       path: '/bookings',
       alsoShownOn: /^\/book\//,

@@ -1,3 +1,4 @@
+import { wordsOf } from '@concierge/rules/dietary/otherAllergies';
 import { without } from '@concierge/rules/dietary/sync';
 import {
   claimsOf,
@@ -56,7 +57,7 @@ export function dishBadges(t, { item, optionIds, forGuestId, party, warningsOnly
 /** What choosing this option would bring into conflict. */
 export function OptionFlag({ option, forGuestId, party }) {
   const { t } = useTranslation();
-  const alone = { tags: option.tags ?? [], words: [option.name] };
+  const alone = { tags: option.tags ?? [], words: wordsOf(option) };
   const conflicts = flagsFor(party, alone, forGuestId).filter(
     ({ status }) => status === 'conflict',
   );

@@ -13,6 +13,7 @@ import requests from './requests.json';
 import shell from './shell.json';
 import signIn from './signIn.json';
 import stays from './stays.json';
+import translations from './translations.json';
 import villas from './villas.json';
 
 export const en = {
@@ -31,5 +32,6 @@ export const en = {
   shell,
   signIn,
   stays,
+  translations,
   villas,
 };

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useSettleThread, useThreads } from '../../api/messages';
 import { Button, StaffScreen } from '../../components';
 import { useParams } from '../../navigation';
+import { languageName } from '../../utils/languageName';
 import { Composer } from '../messages/Composer';
 import { useOtherIsTyping } from '../messages/useTyping';
 import { CannotReadNotice } from './CannotReadNotice';
@@ -28,6 +29,7 @@ export function StaffThreadScreen() {
   const { id: threadId } = useParams();
   const listed = useThreads().data?.find(({ id }) => id === threadId);
   const villa = listed && t('common.villa', { number: listed.villaNumber });
+  const about = [villa, languageName(t, listed?.guestLanguage)].filter(Boolean).join(' · ');
   const typing = useOtherIsTyping(threadId);
   const thread = { address: { threadId }, threadId };
 
@@ -36,7 +38,7 @@ export function StaffThreadScreen() {
       key={threadId}
       scroll={false}
       title={listed?.guestName ?? t('messages.list.title')}
-      subtitle={typing ? t('messages.thread.typing') : villa}
+      subtitle={typing ? t('messages.thread.typing') : about}
       footer={
         <>
           {listed?.waitingSince && <NoReplyNeeded thread={listed} />}

@@ -5,6 +5,7 @@ import { EmptyState, QueryState, Screen } from '../../components';
 import { Redirect, useParams } from '../../navigation';
 import { Composer } from '../messages/Composer';
 import { DEPARTMENT_ICONS } from '../messages/departmentIcons';
+import { Phrases } from '../messages/Phrases';
 import { useOtherIsTyping } from '../messages/useTyping';
 import { ConversationWithRequests } from './ConversationWithRequests';
 
@@ -20,7 +21,12 @@ function Thread({ department }) {
       scroll={false}
       title={t(`common.departments.${department}`)}
       subtitle={t(typing ? 'messages.thread.typing' : 'messages.replyHint')}
-      footer={<Composer {...thread} />}
+      footer={
+        <>
+          <Phrases department={department} />
+          <Composer {...thread} />
+        </>
+      }
     >
       <ConversationWithRequests
         {...thread}

@@ -1,4 +1,5 @@
 import { hoursAt } from '@concierge/rules/menu/hours';
+import { resortText } from '../../stores/glossary';
 import { givenName } from '../../utils/givenName';
 
 /** "Open until 22:00", "Opens at 18:00", and the like. */
@@ -9,11 +10,15 @@ export function hoursLabel(t, outlet, time) {
 }
 
 export const problemLabel = (t, { reason, optionName }) =>
-  t(`menu.problem.${reason}`, { option: optionName });
+  t(`menu.problem.${reason}`, { option: resortText(optionName) });
 
 /** One line for each dish: "Mango lassi · Sold out". */
 export const problemList = (t, problems) =>
-  [...new Set(problems.map((each) => `${each.name ?? '?'} · ${problemLabel(t, each)}`))].join('\n');
+  [
+    ...new Set(
+      problems.map((each) => `${resortText(each.name) ?? '?'} · ${problemLabel(t, each)}`),
+    ),
+  ].join('\n');
 
 /** What sets a line apart from the plain dish: its options, who it is for and its note. */
 export function lineDetails(t, { modifiers, forGuestId, note }, party) {

@@ -1,3 +1,5 @@
+import { isAllergy } from '@concierge/rules/dietary/needs';
+import { flagsFor, serving } from '@concierge/rules/dietary/verdict';
 import { whyUnavailable } from '@concierge/rules/menu/availability';
 import {
   chosenOptions,
@@ -14,6 +16,7 @@ import { DishWarning, ForWhom } from '../../../components/dietary';
 import { useFormat } from '../../../hooks/useFormat';
 import { useGuest } from '../../../stores/guest';
 import { spacing } from '../../../theme';
+import { AskAboutDish } from '../../messages/Phrases';
 import { useResortTime } from '../useResortTime';
 import { hoursLabel, problemLabel } from '../wording';
 import { DishPicture } from './DishPicture';
@@ -36,7 +39,7 @@ function NotOnOffer({ problem, outlet, time }) {
 export function DishSheet({ item, outlet, line, visible, onClose, onDone }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { party, cart } = useGuest();
+  const { party, cart, isSelf } = useGuest();
   const time = useResortTime();
   const [draft, setDraft] = useState(line ?? { optionIds: defaultOptionIds(item), qty: 1 });
   const [hasTried, setHasTried] = useState(false);
@@ -50,6 +53,9 @@ export function DishSheet({ item, outlet, line, visible, onClose, onDone }) {
   const dish = { optionIds, forGuestId, party };
   const [unmet] = groupsOutOfLimits(item, optionIds);
   const problem = whyUnavailable({ item, outlet }, time);
+  const isInDoubt = flagsFor(party, serving(item, optionIds), forGuestId).some(
+    ({ need, status }) => status === 'unknown' && isAllergy(need),
+  );
 
   function save() {
     setHasTried(true);
@@ -92,6 +98,7 @@ export function DishSheet({ item, outlet, line, visible, onClose, onDone }) {
         </Stack>
       </Inline>
       <DishWarning item={item} {...dish} />
+      {isSelf && isInDoubt && <AskAboutDish key={item.id} item={item} />}
       {item.modifiers.map((group) => (
         <OptionGroup key={group.id} group={group} onChange={change('optionIds')} {...dish} />
       ))}

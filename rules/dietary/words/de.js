@@ -1,0 +1,51 @@
+export const de = {
+  allergens: {
+    gluten:
+      'gluten, weizen, weizenmehl, roggen, gerste, hafer, hafermilch, dinkel, malz, grieß, glutenhaltiges getreide, sojasauce, sojasoße',
+    crustaceans:
+      'krebstier, krebstiere, krustentiere, garnele, garnelen, krabbe, krabben, krebs, hummer, languste, meeresfrüchte, schalentiere',
+    eggs: 'ei, eier, eiern, hühnerei, eigelb, eiklar, eiweiß, hühnereiweiß',
+    fish: 'fisch, fischsauce, lachs, thunfisch, sardelle, sardellen, makrele, hering, meeresfrüchte',
+    peanuts: 'erdnuss, erdnüsse, erdnüssen, erdnussöl, erdnusssauce, erdnussbutter',
+    soy: 'soja, sojabohne, sojabohnen, sojamilch, sojasauce, sojasoße',
+    milk: 'milch, kuhmilch, milchprodukte, milcheiweiß, laktose, käse, sahne, joghurt, quark, molke',
+    tree_nuts:
+      'schalenfrüchte, schalenfrüchten, mandel, mandeln, haselnuss, haselnüsse, walnuss, walnüsse, cashewkerne, cashewnüsse, pistazie, pistazien, pekannuss, paranuss, paranüsse, pinienkerne',
+    nuts: 'nuss, nüsse, nüssen',
+    celery: 'sellerie',
+    mustard: 'senf',
+    sesame: 'sesam, sesamsamen, sesamöl',
+    sulphites: 'sulfite, schwefeldioxid',
+    lupin: 'lupinen',
+    molluscs:
+      'weichtiere, muschel, muscheln, auster, austern, tintenfisch, oktopus, jakobsmuschel, schnecken, meeresfrüchte, schalentiere',
+  },
+  otherFoods: {
+    buckwheat: 'buchweizen',
+    coconut: 'kokosnuss, kokos, kokosnüsse',
+    mango: 'mango',
+    kiwi: 'kiwi',
+    strawberry: 'erdbeere, erdbeeren',
+    garlic: 'knoblauch',
+    onion: 'zwiebel, zwiebeln',
+    mushroom: 'pilz, pilze',
+    corn: 'mais',
+    pineapple: 'ananas',
+    papaya: 'papaya',
+    banana: 'banane, bananen',
+    avocado: 'avocado',
+    tomato: 'tomate, tomaten',
+    chilli: 'chili, chilischote',
+  },
+  products: {
+    buckwheat: 'buchweizenmehl, buchweizennudeln',
+    coconut: 'kokosmilch, kokosöl, kokosraspeln',
+    strawberry: 'beeren',
+    garlic: 'knoblauchbutter',
+    onion: 'schalotte, schalotten, frühlingszwiebeln, röstzwiebeln',
+    mushroom: 'pilzen, steinpilze',
+    corn: 'maiskolben, maismehl, maisstärke',
+    tomato: 'tomatensauce, tomatensoße',
+    chilli: 'chilisauce',
+  },
+};

@@ -1,0 +1,55 @@
+export const en = {
+  allergens: {
+    gluten:
+      'gluten, wheat, barley, rye, oat, spelt, wheat flour, cereal, cereals containing gluten, cereals with gluten, kamut, semolina, malt, oat milk, soy sauce',
+    crustaceans:
+      'crustacean, crustacea, shrimp, prawn, crab, lobster, shrimp paste, shellfish, seafood',
+    eggs: 'egg, egg white, egg yolk, mayonnaise, mayo',
+    fish: 'fish, fish sauce, anchovy, anchovies, tuna, salmon, seafood',
+    peanuts: 'peanut, groundnut, peanut butter, peanut oil, peanut sauce',
+    soy: 'soy, soya, soybean, soya bean, tofu, tempeh, soy sauce, soy milk',
+    milk: 'milk, cow’s milk, dairy, dairy product, lactose, cheese, butter, cream, yoghurt, yogurt, ghee, whey, milk product',
+    tree_nuts:
+      'tree nut, almond, cashew, cashew nut, walnut, hazelnut, pistachio, pecan, macadamia, candlenut, brazil nut, pine nut, almond milk, macadamia nut, pecan nut, pistachio nut',
+    nuts: 'nut',
+    celery: 'celery, celeriac',
+    mustard: 'mustard',
+    sesame: 'sesame, sesame seed, sesame oil, tahini',
+    sulphites: 'sulphite, sulfite, sulphur, sulfur, sulphur dioxide, sulfur dioxide',
+    lupin: 'lupin, lupine',
+    molluscs:
+      'mollusc, mollusk, squid, octopus, clam, mussel, oyster, oyster sauce, scallop, shellfish, seafood',
+  },
+  otherFoods: {
+    buckwheat: 'buckwheat',
+    coconut: 'coconut',
+    mango: 'mango',
+    kiwi: 'kiwi, kiwi fruit',
+    strawberry: 'strawberry',
+    garlic: 'garlic',
+    onion: 'onion',
+    mushroom: 'mushroom',
+    corn: 'corn, maize, sweetcorn',
+    pineapple: 'pineapple',
+    papaya: 'papaya, pawpaw',
+    banana: 'banana',
+    avocado: 'avocado',
+    tomato: 'tomato',
+    chilli: 'chilli, chili, chilli pepper, chili pepper',
+  },
+  products: {
+    buckwheat: 'soba, kasha',
+    coconut: 'coconut milk, coconut cream, coco, colada',
+    strawberry: 'berry',
+    garlic: 'garlicky, aioli, aglio',
+    onion: 'shallot, scallion',
+    mushroom:
+      'oyster mushroom, shiitake, shitake, porcini, portobello, enoki, shimeji, champignon, chanterelle, funghi',
+    corn: 'popcorn, cornflake, cornbread, cornflour, cornstarch, cornmeal, polenta, nacho',
+    pineapple: 'piña, ananas',
+    banana: 'plantain, banoffee',
+    avocado: 'guacamole, avo',
+    tomato: 'ketchup, marinara, pomodoro, passata',
+    chilli: 'chile, jalapeño, habanero, chipotle, cayenne, sriracha, tabasco, harissa',
+  },
+};

@@ -1,0 +1,48 @@
+export const fr = {
+  allergens: {
+    gluten: 'gluten, blé, froment, seigle, orge, avoine, épeautre, semoule, sauce soja',
+    crustaceans:
+      'crustacé, crevette, crabe, homard, langouste, langoustine, écrevisse, gambas, fruits de mer',
+    eggs: 'œuf, blanc d’œuf, jaune d’œuf',
+    fish: 'poisson, saumon, thon, anchois, cabillaud, maquereau, fruits de mer',
+    peanuts: 'arachide, cacahuète, cacahouète, beurre de cacahuète',
+    soy: 'soja, sauce soja, lait de soja',
+    milk: 'lait, lait de vache, produits laitiers, laitage, fromage, beurre, crème, yaourt',
+    tree_nuts:
+      'fruits à coque, amande, noisette, noix de cajou, cajou, noix de pécan, noix du Brésil, noix de macadamia, pistache, pignon',
+    nuts: 'noix, fruits secs',
+    celery: 'céleri, céleri-rave',
+    mustard: 'moutarde',
+    sesame: 'sésame',
+    sulphites: 'sulfite, anhydride sulfureux',
+    lupin: 'lupin',
+    molluscs:
+      'mollusque, coquillage, calamar, calmar, encornet, seiche, poulpe, huître, moule, palourde, pétoncle, escargot, saint-jacques, noix de saint-jacques, fruits de mer',
+  },
+  otherFoods: {
+    buckwheat: 'sarrasin, blé noir',
+    coconut: 'noix de coco',
+    mango: 'mangue',
+    kiwi: 'kiwi',
+    strawberry: 'fraise',
+    garlic: 'ail',
+    onion: 'oignon',
+    mushroom: 'champignon',
+    corn: 'maïs',
+    pineapple: 'ananas',
+    papaya: 'papaye',
+    banana: 'banane',
+    avocado: 'avocat',
+    tomato: 'tomate',
+    chilli: 'piment',
+  },
+  products: {
+    coconut: 'lait de coco, crème de coco',
+    strawberry: 'fruits rouges',
+    garlic: 'aillé',
+    onion: 'échalote',
+    mushroom: 'cèpe, girolle',
+    chilli: 'pimenté',
+  },
+  lookalikes: 'noix de muscade',
+};
