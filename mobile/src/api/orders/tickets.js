@@ -2,18 +2,52 @@ import { isOpen } from '@concierge/rules/orders/status';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { api } from '../client';
 import { MENU } from '../menu';
-import { refetch, updateCached } from '../queryClient';
+import { queryClient, refetch } from '../queryClient';
+import { useRefreshWhenDue } from './later';
 
-const TICKETS = ['tickets'];
+const BOARD = ['board'];
+const DONE_TODAY = ['doneToday'];
 const RETRY_MS = 3000;
 
-export const useTickets = () =>
+/** `board`, with any of `cards` that is newer than its own copy. */
+function withNewer(board, cards) {
+  const byId = new Map(cards.map((card) => [card.id, card]));
+  const newest = (held) =>
+    byId.get(held.id)?.orderVersion > held.orderVersion ? byId.get(held.id) : held;
+  const [tickets, later] = [board.tickets.map(newest), board.later.map(newest)];
+  return {
+    tickets: tickets.filter(isOpen),
+    later: later.filter(isOpen),
+    finished: [...board.finished, ...[...tickets, ...later].filter((card) => !isOpen(card))],
+  };
+}
+
+// On a slow link a tap may be answered while this is on its way, and must not be undone by it.
+async function fetchBoard() {
+  const { data } = await api.get('/staff/tickets');
+  return withNewer(data, Object.values(queryClient.getQueryData(BOARD) ?? {}).flat());
+}
+
+const boardQuery = {
+  queryKey: BOARD,
+  queryFn: fetchBoard,
+  refetchOnMount: 'always',
+  // The event that asked for a failed fetch won't come again.
+  refetchInterval: ({ state }) => state.status === 'error' && RETRY_MS,
+};
+
+/** `{tickets, later, finished}`: the last are those that have only just left. */
+export function useBoard() {
+  const query = useQuery(boardQuery);
+  useRefreshWhenDue(query.data?.later, refreshTickets);
+  return query;
+}
+
+export const useDoneToday = () =>
   useQuery({
-    queryKey: TICKETS,
-    queryFn: async () => (await api.get('/staff/tickets')).data.tickets,
-    refetchOnMount: 'always',
-    // The event that asked for a failed fetch won't come again.
-    refetchInterval: ({ state }) => state.status === 'error' && RETRY_MS,
+    queryKey: DONE_TODAY,
+    queryFn: async () => (await api.get('/staff/tickets/done')).data.tickets,
+    gcTime: 0,
   });
 
 let refreshing = false;
@@ -26,24 +60,16 @@ export async function refreshTickets() {
   refreshing = true;
   while (outOfDate) {
     outOfDate = false;
-    await refetch(TICKETS);
+    await Promise.all([refetch(BOARD), refetch(DONE_TODAY)]);
   }
   refreshing = false;
 }
 
-const showTicket = (ticket) =>
-  updateCached(TICKETS, (tickets) =>
-    tickets
-      .map((held) =>
-        held.id === ticket.id && held.orderVersion < ticket.orderVersion ? ticket : held,
-      )
-      .filter(isOpen),
-  );
-
 const useTicketChange = (send) =>
   useMutation({
     mutationFn: async (input) => (await send(input)).data,
-    onSuccess: showTicket,
+    onSuccess: (card) =>
+      queryClient.setQueryData(BOARD, (board) => board && withNewer(board, [card])),
     // A refusal means that this board is behind.
     onError: () => void refreshTickets(),
   });
@@ -54,7 +80,7 @@ export const useAdvanceTicket = (id) =>
 export const useAcknowledgeAlert = (id) =>
   useTicketChange((version) => api.post(`/staff/tickets/${id}/acknowledge`, { version }));
 
-/** Takes `{ reason, lineId? }`, or `reasonCode` in place of `reason`. */
+/** Takes `{ clientId, reason, lineId?, qty?, seenQty? }`, or `reasonCode` in place of `reason`. */
 export const useVoidTicket = (id) =>
   useTicketChange((body) => api.post(`/staff/tickets/${id}/void`, body));
 

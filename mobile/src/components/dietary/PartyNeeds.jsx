@@ -37,7 +37,7 @@ function toneFor(party) {
 }
 
 /** A party's needs on a kitchen card: everyone's allergies, then reports, notes and diets. */
-export function PartyNeeds({ party }) {
+export function PartyNeeds({ party, style }) {
   const { t } = useTranslation();
   if (!party.some(hasNeeds)) return null;
 
@@ -55,7 +55,7 @@ export function PartyNeeds({ party }) {
     });
 
   return (
-    <CardBox tone={tone}>
+    <CardBox tone={tone} style={style}>
       {lines((person) => needList(t, allergiesOf(person)), { icon: 'alert-outline', strong: true })}
       {lines(({ unconfirmed }) => markedReports(t, unconfirmed), {
         icon: 'help-circle-outline',

@@ -1,67 +1,42 @@
 import { isOverdue, OPEN_STATUSES } from '@concierge/rules/orders/status';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { EmptyState, Text } from '../../../components';
+import { StyleSheet, View } from 'react-native';
 import { minutesSince } from '../../../components/staff/AgeBadge';
 import { useLayout } from '../../../hooks/useLayout';
 import { useNow } from '../../../hooks/useNow';
-import { colors, radii, spacing } from '../../../theme';
+import { spacing } from '../../../theme';
+import { shareLanes } from './arrangement';
+import { Column, FoldedColumn, GUTTER } from './Column';
 import { StatusTabs } from './StatusTabs';
 import { TicketCard } from './TicketCard';
+import { useArrangement } from './useArrangement';
 
 const CLOCK_TICK_MS = 5000;
-const GUTTER = 6;
-
-function Column({ status, tickets, renderCard, isWide }) {
-  const { t } = useTranslation();
-  const name = t(`orders.board.status.${status}`);
-  const nothing = t(`orders.board.empty.${status}`);
-  const empty = isWide ? (
-    <View style={styles.vacant}>
-      <Text variant="small" center>
-        {nothing}
-      </Text>
-    </View>
-  ) : (
-    <EmptyState
-      icon="room-service-outline"
-      title={nothing}
-      message={t('orders.board.empty.hint')}
-    />
-  );
-
-  return (
-    <View role="region" aria-label={name} style={styles.fill}>
-      {isWide && (
-        <Text variant="eyebrow" role="heading" aria-level={2} style={styles.heading}>
-          {name} · {tickets.length}
-        </Text>
-      )}
-      <ScrollView tabIndex={0} contentContainerStyle={styles.cards}>
-        {tickets.length > 0 ? tickets.map(renderCard) : empty}
-      </ScrollView>
-    </View>
-  );
-}
+const MARGIN = spacing.xl - GUTTER;
 
 /** A column for each status, side by side on a tablet and behind tabs on a phone. */
-export function BoardColumns({ tickets, department, onVoid }) {
-  const { isWide } = useLayout();
+export function BoardColumns({ work, department, onVoid }) {
+  const { width, isWide } = useLayout();
   const now = useNow(CLOCK_TICK_MS);
   const [tab, setTab] = useState(OPEN_STATUSES[0]);
+  const { slots, counts, noteHand, tidyNow } = useArrangement(work);
+  const lanes = shareLanes(counts, width - 2 * MARGIN);
 
-  const columns = OPEN_STATUSES.map((status) => {
-    const own = tickets.filter((ticket) => ticket.status === status);
-    const urgent = own.some((ticket) => ticket.dietaryAlert || isOverdue(ticket, now));
-    return { status, tickets: own, urgent };
+  const columns = OPEN_STATUSES.map((status, index) => {
+    const tickets = work.tickets.filter((ticket) => ticket.status === status);
+    return {
+      status,
+      tickets,
+      slots: slots.filter((slot) => slot.status === status),
+      lanes: isWide ? lanes[index] : 1,
+      urgent: tickets.some((ticket) => ticket.dietaryAlert || isOverdue(ticket, now)),
+    };
   });
 
   const renderCard = (ticket) => (
     <TicketCard
-      key={ticket.id}
       ticket={ticket}
-      minutesOld={minutesSince(ticket.createdAt, now)}
+      minutesOld={minutesSince(ticket.dueAt, now)}
       overdue={isOverdue(ticket, now)}
       readOnly={ticket.department !== department}
       onVoid={onVoid}
@@ -71,27 +46,26 @@ export function BoardColumns({ tickets, department, onVoid }) {
   return (
     <>
       {!isWide && <StatusTabs columns={columns} value={tab} onChange={setTab} />}
-      <View style={styles.columns}>
+      <View
+        style={styles.columns}
+        onTouchStart={noteHand}
+        onTouchMove={noteHand}
+        onPointerDown={noteHand}
+      >
         {columns
           .filter(({ status }) => isWide || status === tab)
-          .map((column) => (
-            <Column key={column.status} {...column} renderCard={renderCard} isWide={isWide} />
-          ))}
+          .map((column) =>
+            column.lanes > 0 ? (
+              <Column key={column.status} {...column} renderCard={renderCard} isWide={isWide} />
+            ) : (
+              <FoldedColumn key={column.status} {...column} onUnfold={tidyNow} />
+            ),
+          )}
       </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  columns: { flex: 1, flexDirection: 'row', paddingHorizontal: spacing.xl - GUTTER },
-  heading: { flexShrink: 0, margin: GUTTER },
-  cards: { gap: 10, padding: GUTTER, paddingBottom: spacing.lg },
-  vacant: {
-    padding: spacing.xxl,
-    borderRadius: radii.card,
-    borderWidth: 1,
-    borderStyle: 'dashed',
-    borderColor: colors.line,
-  },
+  columns: { flex: 1, flexDirection: 'row', paddingHorizontal: MARGIN },
 });

@@ -1,18 +1,22 @@
-import { useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useMenu } from '../../../api/menu';
-import { useTickets } from '../../../api/orders/tickets';
-import { Inline, QueryState, Stack, StaffScreen } from '../../../components';
+import { useBoard } from '../../../api/orders/tickets';
+import { QueryState, Stack, StaffScreen } from '../../../components';
 import { WaitingWork } from '../../../components/staff/WaitingWork';
 import { useLayout } from '../../../hooks/useLayout';
 import { useChosenOutlets } from '../../../stores/boardFilter';
 import { usePerson } from '../../../stores/session';
-import { spacing } from '../../../theme';
+import { LaterSheet } from '../later/LaterSheet';
 import { BoardColumns } from './BoardColumns';
+import { BoardTools } from './BoardTools';
 import { BoardWarnings } from './BoardWarnings';
-import { OutletChip, OutletSheet } from './OutletFilter';
-import { SoldOutChip, SoldOutSheet } from './SoldOut';
+import { DoneTodaySheet } from './DoneToday';
+import { OutletSheet } from './OutletFilter';
+import { PaceSheet } from './Pace';
+import { SoldOutSheet } from './SoldOut';
+import { TicketCard } from './TicketCard';
+import { ToMake } from './ToMake';
 import { useStayAwake } from './useStayAwake';
 import { VoidSheet } from './VoidSheet';
 
@@ -21,7 +25,7 @@ export function BoardScreen() {
   const { isWide } = useLayout();
   const department = usePerson()?.department;
   const menu = useMenu().data;
-  const query = useTickets();
+  const query = useBoard();
   const [voidingId, setVoidingId] = useState(null);
   // Held here, because turning a tablet moves the chips, and must not close their sheets.
   const [sheet, setSheet] = useState(null);
@@ -31,23 +35,22 @@ export function BoardScreen() {
   const isOwn = (outletOrTicket) => outletOrTicket.department === department;
   const outlets = (menu?.outlets ?? []).filter((outlet) => department === 'front' || isOwn(outlet));
   const chosen = useChosenOutlets(outlets);
-  const tickets = (query.data ?? []).filter(
-    ({ outletId }) => chosen.length === 0 || chosen.some(({ id }) => id === outletId),
-  );
+  const filter = chosen.map(({ id }) => id).join();
+  const isShown = useCallback(({ outletId }) => !filter || filter.includes(outletId), [filter]);
+  const work = useMemo(() => {
+    const shown = (list) => query.data?.[list].filter(isShown) ?? [];
+    return { tickets: shown('tickets'), later: shown('later'), finished: shown('finished') };
+  }, [query.data, isShown]);
+  const { tickets, later } = work;
   const ownOutlets = (chosen.length > 0 ? chosen : outlets).filter(isOwn);
   const ownItems = menu?.items.filter(({ outletId }) =>
     ownOutlets.some(({ id }) => id === outletId),
   );
   const readOnly = department === 'front' && ownOutlets.length === 0;
-  const voiding = tickets.find(({ id }) => id === voidingId);
+  const voiding = [...tickets, ...later].find(({ id }) => id === voidingId);
 
   const tools = (
-    <Inline wrap={!isWide} style={!isWide && styles.tools}>
-      {outlets.length > 1 && <OutletChip chosen={chosen} onPress={() => setSheet('outlets')} />}
-      {ownOutlets.length > 0 && (
-        <SoldOutChip items={ownItems} onPress={() => setSheet('soldOut')} />
-      )}
-    </Inline>
+    <BoardTools {...{ outlets, chosen, ownOutlets, ownItems, later }} onOpen={setSheet} />
   );
 
   return (
@@ -67,7 +70,17 @@ export function BoardScreen() {
       {!isWide && tools}
       <Stack gap="none" grow>
         <QueryState query={query}>
-          {() => <BoardColumns tickets={tickets} department={department} onVoid={setVoidingId} />}
+          {() => (
+            <>
+              <ToMake tickets={tickets} />
+              <BoardColumns
+                key={filter}
+                work={work}
+                department={department}
+                onVoid={setVoidingId}
+              />
+            </>
+          )}
         </QueryState>
       </Stack>
       {/* Below the cards, so that a warning that comes or goes never moves one under a finger. */}
@@ -86,11 +99,18 @@ export function BoardScreen() {
           onClose={closeSheet}
         />
       )}
+      {sheet === 'pace' && <PaceSheet outlets={ownOutlets} onClose={closeSheet} />}
+      {sheet === 'done' && <DoneTodaySheet isShown={isShown} onClose={closeSheet} />}
+      {sheet === 'later' && (
+        <LaterSheet
+          tickets={later}
+          onClose={closeSheet}
+          renderTicket={(ticket) => (
+            <TicketCard later ticket={ticket} readOnly={!isOwn(ticket)} onVoid={setVoidingId} />
+          )}
+        />
+      )}
       {voiding && <VoidSheet ticket={voiding} onClose={() => setVoidingId(null)} />}
     </StaffScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  tools: { paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
-});

@@ -66,7 +66,6 @@ export function SoldOutChip({ items, onPress }) {
   const lacking = items.filter(lacksSomething).length;
   return (
     <ToolChip
-      icon="food-off-outline"
       label={[t('orders.board.soldOut.label'), lacking].filter(Boolean).join(' · ')}
       onPress={onPress}
     />

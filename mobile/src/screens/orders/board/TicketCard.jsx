@@ -20,18 +20,30 @@ import { haptics } from '../../../services/haptics';
 import { radii, spacing } from '../../../theme';
 import { placeLabel } from '../wording';
 import { TicketLine } from './TicketLine';
+import { takenOutLabel, titleOf } from './ticketWords';
 
-export const titleOf = (ticket) => `${ticket.orderNumber} · ${ticket.outletName}`;
-
-function Destination({ ticket: { destination, guest, movedAt, formerDestination } }) {
+function Head({ ticket, children }) {
   const { t } = useTranslation();
   const { time } = useFormat();
+  const { destination, guest, deliverAt, movedAt, formerDestination } = ticket;
 
   return (
     <>
       <Stack gap="none">
-        <Text variant="section">{placeLabel(t, destination)}</Text>
-        <Text variant="small">{[guest.name, destination.area].filter(Boolean).join(' · ')}</Text>
+        <Inline spread wrap gap="xxs">
+          <Text variant="heading" role="heading" aria-level={3}>
+            {placeLabel(t, destination)}
+          </Text>
+          {children}
+        </Inline>
+        <Text variant="small">
+          {[guest.name, destination.area, ticket.outletName].filter(Boolean).join(' · ')}
+        </Text>
+        {deliverAt ? (
+          <Text variant="strong" color="orangeText">
+            {t('orders.board.deliverAt', { time: time(deliverAt) })}
+          </Text>
+        ) : null}
       </Stack>
       {formerDestination ? (
         <CardBox tone="warning">
@@ -47,17 +59,34 @@ function Destination({ ticket: { destination, guest, movedAt, formerDestination 
   );
 }
 
+/** Who else has a hand in the order. */
+function Others({ ticket }) {
+  const { t } = useTranslation();
+  const outlets = ticket.otherTickets.map(({ outletName, status }) =>
+    t('orders.board.alsoFrom', { outlet: outletName, status: t(`orders.status.${status}`) }),
+  );
+  const takenBy = ticket.takenBy && t('orders.board.takenBy', { name: ticket.takenBy });
+
+  return [...outlets, takenBy, takenOutLabel(t, ticket)].filter(Boolean).map((words) => (
+    <Text key={words} variant="small">
+      {words}
+    </Text>
+  ));
+}
+
+/** A ticket that waits for `later` has no age, and can only be voided. */
 export const TicketCard = memo(function TicketCard({
   ticket,
   minutesOld,
   overdue,
   readOnly,
+  later,
   onVoid,
 }) {
   const { t } = useTranslation();
   const advance = useAdvanceTicket(ticket.id);
   const acknowledge = useAcknowledgeAlert(ticket.id);
-  const { dietaryAlert, party } = ticket;
+  const { dietaryAlert, party, orderNumber } = ticket;
   const title = titleOf(ticket);
   const busy = advance.isPending || acknowledge.isPending;
 
@@ -70,42 +99,53 @@ export const TicketCard = memo(function TicketCard({
   }
 
   // The whole card advances, for a cook with full hands. An alert takes its own button.
-  const pressable = !readOnly && !busy && !dietaryAlert;
+  const pressable = !readOnly && !later && !busy && !dietaryAlert;
 
   return (
-    <Touchable role="none" accessible={false} tabIndex={-1} onPress={pressable ? act : undefined}>
+    <Touchable
+      role="none"
+      accessible={false}
+      tabIndex={-1}
+      meaning={dietaryAlert?.version}
+      onPress={pressable ? act : undefined}
+    >
       <Card
         role="group"
         aria-label={title}
         tone={overdue || dietaryAlert ? 'alert' : undefined}
         style={styles.card}
       >
-        <Inline spread wrap gap="xs">
-          <Text variant="strong" role="heading" aria-level={3}>
-            {title}
-          </Text>
-          <AgeBadge minutes={minutesOld} overdue={overdue} />
-        </Inline>
-        <Destination ticket={ticket} />
+        <Head ticket={ticket}>
+          {later ? (
+            <Text variant="smallStrong">{orderNumber}</Text>
+          ) : (
+            <AgeBadge number={orderNumber} minutes={minutesOld} overdue={overdue} />
+          )}
+        </Head>
         {dietaryAlert && <DietaryAlert alert={dietaryAlert} party={party} />}
-        <PartyNeeds party={party} />
-        {ticket.lines.map((line) => (
-          <TicketLine key={line.id} line={line} party={party} />
-        ))}
+        <PartyNeeds party={party} style={styles.needs} />
+        <Stack gap="none">
+          {ticket.lines.map((line) => (
+            <TicketLine key={line.id} line={line} party={party} />
+          ))}
+        </Stack>
+        <Others ticket={ticket} />
         {!readOnly && (
-          <Inline gap="xs">
-            <Button
-              compact
-              variant={dietaryAlert || ticket.status === 'placed' ? 'primary' : 'secondary'}
-              label={t(
-                dietaryAlert
-                  ? 'orders.board.acknowledge'
-                  : `orders.board.advance.${nextStatus(ticket)}`,
-              )}
-              loading={busy}
-              onPress={act}
-              style={styles.action}
-            />
+          <Inline gap="xs" style={styles.actions}>
+            {!later && (
+              <Button
+                compact
+                variant={dietaryAlert || ticket.status === 'placed' ? 'primary' : 'secondary'}
+                label={t(
+                  dietaryAlert
+                    ? 'orders.board.acknowledge'
+                    : `orders.board.advance.${nextStatus(ticket)}`,
+                )}
+                loading={busy}
+                onPress={act}
+                style={styles.action}
+              />
+            )}
             <IconButton
               icon="playlist-remove"
               label={t('orders.board.void.open', { ticket: title })}
@@ -120,7 +160,14 @@ export const TicketCard = memo(function TicketCard({
 });
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.md },
+  card: { gap: spacing.xs, padding: spacing.sm, borderRadius: radii.lg },
+  needs: {
+    gap: 0,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xxs,
+    borderRadius: radii.sm,
+  },
+  actions: { justifyContent: 'flex-end' },
   action: { flex: 1, paddingHorizontal: spacing.xs },
   void: { borderRadius: radii.md },
 });

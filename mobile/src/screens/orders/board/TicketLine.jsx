@@ -5,8 +5,7 @@ import { CardBox, LineFlags } from '../../../components/dietary';
 import { quoted } from '../../../components/dietary/words';
 import { spacing } from '../../../theme';
 import { voidReasonLabel } from '../wording';
-
-export const choicesOf = (line) => line.modifiers.map(({ name }) => name).join(', ');
+import { choicesOf } from './ticketWords';
 
 export function TicketLine({ line, party }) {
   const { t } = useTranslation();

@@ -4,12 +4,36 @@ import { unvoided } from '@concierge/rules/orders/status';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useVoidTicket } from '../../../api/orders/tickets';
-import { Button, Chip, ChipRow, ChoiceRow, Sheet, Stack, toast } from '../../../components';
+import {
+  Button,
+  Chip,
+  ChipRow,
+  ChoiceRow,
+  Inline,
+  Sheet,
+  Stack,
+  Stepper,
+  Text,
+  toast,
+} from '../../../components';
+import { quoted } from '../../../components/dietary/words';
 import { FormError, showServerError, TextField, useZodForm } from '../../../components/form';
 import { useFormat } from '../../../hooks/useFormat';
+import { newId } from '../../../services/ids';
 import { voidReasonLabel } from '../wording';
-import { titleOf } from './TicketCard';
-import { choicesOf } from './TicketLine';
+import { choicesOf, titleOf } from './ticketWords';
+
+/** All that tells two lines of one dish apart. */
+function detailsOf(t, line, party) {
+  const diner = party.find(({ id }) => id === line.forGuestId);
+  return [
+    choicesOf(line),
+    diner && t('orders.board.forGuest', { name: diner.name }),
+    line.note && quoted(line.note),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
 
 export function VoidSheet({ ticket, onClose }) {
   const { t } = useTranslation();
@@ -24,14 +48,27 @@ export function VoidSheet({ ticket, onClose }) {
   };
   const singleLines = lines.map((line) => ({
     key: line.id,
-    lineId: line.id,
+    line,
     label: `${line.qty} × ${line.name}`,
-    hint: choicesOf(line),
+    hint: detailsOf(t, line, ticket.party),
     amountIdr: totalOf([line]),
   }));
   const choices = lines.length > 1 ? [...singleLines, wholeTicket] : singleLines;
-  const [chosenKey, setChosenKey] = useState(choices.length === 1 ? choices[0].key : null);
-  const chosen = choices.find(({ key }) => key === chosenKey);
+  // One `clientId` for each choice, so that sending it again after a lost reply voids nothing more.
+  const choiceOf = ({ key, line }, qty = line?.qty) => ({
+    key,
+    qty,
+    seenQty: line?.qty,
+    clientId: newId(),
+  });
+  const [choice, setChoice] = useState(() => (choices.length === 1 ? choiceOf(choices[0]) : {}));
+  // A line that has shrunk since it was chosen must be chosen again.
+  const chosen = choices.find(
+    ({ key, line }) => key === choice.key && line?.qty === choice.seenQty,
+  );
+  const refundIdr = chosen?.line
+    ? totalOf([{ ...chosen.line, qty: choice.qty }])
+    : chosen?.amountIdr;
   const offeredReasons = new Map(
     VOID_CODES.map((voidCode) => [voidReasonLabel(t, { voidCode }), voidCode]),
   );
@@ -41,8 +78,9 @@ export function VoidSheet({ ticket, onClose }) {
       ? { reasonCode: offeredReasons.get(reason) }
       : { reason };
     try {
-      await voidTicket.mutateAsync({ ...why, lineId: chosen.lineId });
-      toast(t('orders.board.void.done', { amount: money(chosen.amountIdr) }));
+      const { clientId, qty, seenQty } = choice;
+      await voidTicket.mutateAsync({ ...why, clientId, lineId: chosen.line?.id, qty, seenQty });
+      toast(t('orders.board.void.done', { amount: money(refundIdr) }));
       onClose();
     } catch (error) {
       showServerError(form, error);
@@ -60,7 +98,7 @@ export function VoidSheet({ ticket, onClose }) {
           <Button
             variant="danger"
             label={t('orders.board.void.confirm')}
-            detail={chosen && money(-chosen.amountIdr)}
+            detail={chosen && money(-refundIdr)}
             disabled={!chosen}
             loading={voidTicket.isPending}
             onPress={submit}
@@ -69,18 +107,29 @@ export function VoidSheet({ ticket, onClose }) {
       }
     >
       <Stack gap="none" role="radiogroup" aria-label={t('orders.board.void.what')}>
-        {choices.map(({ key, label, hint, amountIdr }) => (
+        {choices.map((each) => (
           <ChoiceRow
-            key={key}
+            key={each.key}
             kind="radio"
-            label={label}
-            hint={hint}
-            trailing={money(amountIdr)}
-            checked={key === chosenKey}
-            onPress={() => setChosenKey(key)}
+            label={each.label}
+            hint={each.hint}
+            trailing={money(each.amountIdr)}
+            checked={each === chosen}
+            onPress={() => setChoice(choiceOf(each))}
           />
         ))}
       </Stack>
+      {chosen?.line?.qty > 1 && (
+        <Inline spread>
+          <Text variant="strong">{t('orders.board.void.howMany', { qty: chosen.line.qty })}</Text>
+          <Stepper
+            label={chosen.line.name}
+            value={choice.qty}
+            max={chosen.line.qty}
+            onChange={(qty) => setChoice(choiceOf(chosen, qty))}
+          />
+        </Inline>
+      )}
       <TextField
         control={form.control}
         name="reason"
