@@ -77,8 +77,8 @@ test('the board calls out what is late, moved or changed, and front of house onl
 
   for (const page of [board, front]) {
     await expect(column(page, 'Placed').getByRole('group')).toHaveText([
-      /^1 · Kitchen.*Waiting 6 min/,
-      /^4 · Beach Club Bar/,
+      /^Villa 71 · Waiting 6 min.*Kitchen/,
+      /^Sun bed 34 · .*Beach Club Bar/,
     ]);
     await expect(card(page, '2 · Kitchen')).toContainText(
       /Sun bed 14.*Beach Club.*Moved 12:06.*Was Sun bed 3/,
@@ -134,7 +134,7 @@ test('the outlet filter is remembered', async ({ startResort }) => {
   await button(board, 'Done').click();
   await board.reload();
 
-  await expect(board.getByRole('group')).toHaveText([/^3 · Juice Bar/, /^2 · Juice Bar/]);
+  await expect(board.getByRole('group')).toHaveText([/^Villa 73 · .*Juice Bar/, /^Sun bed 142 · .*Juice Bar/]);
 });
 
 test('staff void a line with a reason, and mark a dish and an option sold out', async ({
