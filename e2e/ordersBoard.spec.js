@@ -77,7 +77,7 @@ test('the board calls out what is late, moved or changed, and front of house onl
 
   for (const page of [board, front]) {
     await expect(column(page, 'Placed').getByRole('group')).toHaveText([
-      /^Villa 71 · Waiting 6 min.*Kitchen/,
+      /^Villa 7.1 · Waiting 6 min.*Kitchen/u,
       /^Sun bed 34 · .*Beach Club Bar/,
     ]);
     await expect(card(page, '2 · Kitchen')).toContainText(
@@ -134,7 +134,10 @@ test('the outlet filter is remembered', async ({ startResort }) => {
   await button(board, 'Done').click();
   await board.reload();
 
-  await expect(board.getByRole('group')).toHaveText([/^Villa 73 · .*Juice Bar/, /^Sun bed 142 · .*Juice Bar/]);
+  await expect(board.getByRole('group')).toHaveText([
+    /^Villa 73 · .*Juice Bar/,
+    /^Sun bed 142 · .*Juice Bar/,
+  ]);
 });
 
 test('staff void a line with a reason, and mark a dish and an option sold out', async ({

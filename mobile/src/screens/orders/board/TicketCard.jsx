@@ -124,7 +124,7 @@ export const TicketCard = memo(function TicketCard({
         </Head>
         {dietaryAlert && <DietaryAlert alert={dietaryAlert} party={party} />}
         <PartyNeeds party={party} style={styles.needs} />
-        <Stack gap="none">
+        <Stack gap="xs">
           {ticket.lines.map((line) => (
             <TicketLine key={line.id} line={line} party={party} />
           ))}

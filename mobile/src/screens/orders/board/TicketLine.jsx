@@ -24,7 +24,7 @@ export function TicketLine({ line, party }) {
     );
   }
   return (
-    <Stack gap="xxs">
+    <Stack gap="none">
       <Text>
         <Text variant="strong">{line.qty} ×</Text> {line.name}
       </Text>
