@@ -106,7 +106,8 @@ test('a voided order stays on Home, with the kitchen’s reason', async ({ start
   await expect(buttonWith(anna, 'Your order is placed')).toBeVisible();
 
   await voidTicket(await resort.as('kitchen'), order.tickets[0], { reason: 'No ripe mangoes' });
-  await buttonWith(anna, 'Your order was cancelled').click();
+  await buttonWith(anna, 'Take a look').click();
+  await expect(heading(anna, 'Order cancelled')).toBeVisible();
   await expect(shown(anna, 'Not charged: No ripe mangoes')).toBeVisible();
   await look(anna, 'order-voided');
 });

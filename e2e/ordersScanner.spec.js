@@ -64,10 +64,12 @@ test('a tag’s link chooses the spot, also across signing in', async ({ startRe
   await expect(shown(anna, /^Sun bed 14/)).toBeVisible();
 
   const ren = await resort.open(null, { path: '/spot/TAG3HM92' });
+  await expect(ren.getByLabel('Reservation code')).toBeVisible();
+  await ren.reload();
   await ren.getByLabel('Reservation code').fill('R4TN9WC6');
   await ren.getByLabel('Last name').fill('Tanaka');
   await buttonWith(ren, /^Sign in/).click();
-  await ren.getByRole('tab', { name: 'Order' }).click();
+  await buttonWith(ren, 'Ordering to Sun bed 3').click();
   await fillCart(ren, 'Young coconut');
   await expect(shown(ren, /^Sun bed 3/)).toBeVisible();
 });

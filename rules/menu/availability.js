@@ -7,6 +7,10 @@ export const isSoldOut = (item) =>
   !item.available ||
   item.modifiers.some(({ min, options }) => options.filter((each) => each.available).length < min);
 
+/** Whether another time would cure what `whyUnavailable` found. */
+export const isMatterOfTime = (problem) =>
+  ['outlet_closed', 'outlet_paused'].includes(problem?.reason);
+
 function optionFault(item, optionIds) {
   const options = optionsOf(item);
   for (const optionId of optionIds) {

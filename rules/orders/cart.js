@@ -1,5 +1,5 @@
-// A cart's line is {itemId, name, optionIds, note, forGuestId, qty}. It holds no price: the cart is
-// always priced from the menu as it is now.
+// A cart's line is {itemId, name, optionIds, note, forGuestId, qty, seenPriceIdr}. The cart is always
+// priced from the menu as it is now; `seenPriceIdr`, which 1.1.0 did not save, shows what changed.
 
 import { whyUnavailable } from '../menu/availability.js';
 import { distinctName } from '../menu/dishNames.js';
@@ -17,7 +17,10 @@ export const lineKey = ({ itemId, optionIds, note, forGuestId }) =>
 export function withLine(lines, line, replacing) {
   const key = lineKey(line);
   const twin = lines.find((each) => lineKey(each) === key && key !== replacing);
+  // Changing how many is not accepting a new price.
+  const { seenPriceIdr } = lines.find((each) => lineKey(each) === key) ?? {};
   const merged = { ...line, qty: line.qty + (twin?.qty ?? 0) };
+  if (seenPriceIdr !== undefined) merged.seenPriceIdr = seenPriceIdr;
   if (merged.qty > MOST_QTY) return { limit: 'qty' };
 
   const isTaken = (each) => [key, replacing].includes(lineKey(each));
@@ -33,7 +36,7 @@ const choicesFault = (item, optionIds) =>
   groupsOutOfLimits(item, optionIds).length > 0 ? { reason: 'choices_changed' } : null;
 
 /** Each line with its `item`, `outlet`, price, and the `problem` that keeps it from being ordered. */
-export const priceLines = (lines, menu, time) =>
+export const priceLines = (lines, menu, time, at) =>
   lines.map((line) => {
     const { itemId, optionIds } = line;
     const item = menu.items.find(({ id }) => id === itemId);
@@ -46,16 +49,31 @@ export const priceLines = (lines, menu, time) =>
       name: item ? distinctName(item, menu.items) : line.name,
       modifiers: item ? chosenOptions(item, optionIds) : [],
       unitPriceIdr: item ? unitPriceOf(item, optionIds) : 0,
-      problem: whyUnavailable({ item, outlet, optionIds }, time) ?? choicesFault(item, optionIds),
+      problem:
+        whyUnavailable({ item, outlet, optionIds }, time, at) ?? choicesFault(item, optionIds),
     };
   });
 
+/** The priced lines that can be ordered, but not at the price that the guest saw. */
+export const repricedLines = (lines) =>
+  lines.filter(
+    ({ problem, unitPriceIdr, seenPriceIdr = unitPriceIdr }) =>
+      !problem && seenPriceIdr !== unitPriceIdr,
+  );
+
+/** Why a voided line must not come back unasked. A typed reason may be an allergy too. */
+export function doubtAbout({ voidReason, voidCode }) {
+  if (voidCode === 'allergy') return { reason: 'unsafe' };
+  return voidReason && !voidCode ? { reason: 'voided', said: voidReason } : null;
+}
+
 /** The cart's line for a line of an order, placed or unsent. */
-export const toCartLine = ({ itemId, name, modifiers, note, forGuestId, qty }) => ({
+export const toCartLine = ({ itemId, name, modifiers, note, forGuestId, qty, unitPriceIdr }) => ({
   itemId,
   name,
   optionIds: modifiers.map(({ id }) => id),
   note,
   forGuestId,
   qty,
+  seenPriceIdr: unitPriceIdr,
 });

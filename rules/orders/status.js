@@ -34,6 +34,8 @@ export const linesOf = (order, ticket) =>
 
 export const unvoided = (lines) => lines.filter((line) => !line.voidReason);
 
+export const voided = (lines) => lines.filter((line) => line.voidReason);
+
 /** The lines that the room pays for. */
 export const liveLines = (order) => (order.status === 'cancelled' ? [] : unvoided(order.lines));
 

@@ -26,6 +26,12 @@ import { ScanScreen } from '../screens/orders/cart/ScanScreen';
 import { MenuScreen } from '../screens/orders/menu/MenuScreen';
 import { OrderScreen } from '../screens/orders/OrderScreen';
 import { OrdersScreen } from '../screens/orders/OrdersScreen';
+import { NewOrderScreen } from '../screens/orders/staff/NewOrderScreen';
+import {
+  StaffCartScreen,
+  StaffMenuScreen,
+  StaffSpotScreen,
+} from '../screens/orders/staff/screensForGuest';
 import { RestockScreen } from '../screens/requests/RestockScreen';
 import { SpecialRequestScreen } from '../screens/requests/SpecialRequestScreen';
 import { HomeScreen } from '../screens/shell/home/HomeScreen';
@@ -86,6 +92,10 @@ export const STAFF_ROUTES = {
   '/staff/inbox': InboxScreen,
   '/staff/needs': NeedsListScreen,
   '/staff/needs/:guestId': GuestNeedsScreen,
+  '/staff/order': NewOrderScreen,
+  '/staff/order/:guestId': StaffMenuScreen,
+  '/staff/order/:guestId/cart': StaffCartScreen,
+  '/staff/order/:guestId/spot': StaffSpotScreen,
   '/staff/rooms': RoomBoardScreen,
   '/staff/thread/:id': StaffThreadScreen,
 };

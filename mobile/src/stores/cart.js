@@ -6,15 +6,23 @@ import { haptics } from '../services/haptics';
 import { newId } from '../services/ids';
 import { toast } from './feedback';
 import { createPersonalStore } from './personalStore';
+import { takeKeptTag } from './scannedTag';
 import { onSessionChange } from './session';
 
 const LIMITS = { qty: MOST_QTY, lines: MOST_LINES };
 
 /**
  * `spot` is null for the villa, and has only a `tagCode` until the server has been asked about it.
- * `leftOut` names the dishes that a refill could not bring back.
+ * `deliverAt` is null for now. `leftOut` names the dishes that a refill could not bring back.
  */
-const emptyCart = () => ({ lines: [], clientId: null, spot: null, lastSpot: null, leftOut: [] });
+const emptyCart = () => ({
+  lines: [],
+  clientId: null,
+  spot: null,
+  lastSpot: null,
+  deliverAt: null,
+  leftOut: [],
+});
 
 function createCart(store) {
   // The id is kept with the lines, so placing them twice, even across a crash, makes one order.
@@ -35,8 +43,11 @@ function createCart(store) {
       return true;
     },
 
-    remove: (keys) =>
-      setLines(store.getState().lines.filter((line) => !keys.includes(lineKey(line)))),
+    remove(keys) {
+      const lines = store.getState().lines.filter((line) => !keys.includes(lineKey(line)));
+      // An empty cart shows no time, so it could not be put back to now.
+      setLines(lines, lines.length === 0 && { deliverAt: null });
+    },
 
     refill(added, notOnOffer = []) {
       const leftOut = [...notOnOffer];
@@ -49,12 +60,24 @@ function createCart(store) {
       setLines(lines, { leftOut });
     },
 
+    /** Takes the priced lines that the guest was shown. */
+    acceptPrices(shown) {
+      const prices = new Map(shown.map(({ key, unitPriceIdr }) => [key, unitPriceIdr]));
+      const lines = store.getState().lines.map((line) => ({
+        ...line,
+        seenPriceIdr: prices.get(lineKey(line)) ?? line.seenPriceIdr,
+      }));
+      store.setState({ lines });
+    },
+
     deliverTo: (spot) => store.setState({ spot }),
+
+    deliverAt: (deliverAt) => store.setState({ deliverAt }),
 
     /** The next order starts from the villa again: a guest seldom stays on one sun bed for long. */
     startAfresh() {
       const { spot, lastSpot } = store.getState();
-      setLines([], { spot: null, lastSpot: spot?.id ? spot : lastSpot });
+      setLines([], { spot: null, deliverAt: null, lastSpot: spot?.id ? spot : lastSpot });
     },
   };
 }
@@ -69,18 +92,10 @@ export function cartFor(guestId) {
   return cartsByGuest.get(guestId);
 }
 
-let tagAwaitingSignIn = null;
-
-/** For a tag scanned with the phone's own camera while signed out. */
-export function deliverAfterSignIn(tagCode) {
-  tagAwaitingSignIn = tagCode;
-}
-
 onSessionChange({
-  async open() {
-    const tagCode = tagAwaitingSignIn;
-    tagAwaitingSignIn = null;
-    if (!tagCode) return;
+  async open({ role }) {
+    const tagCode = await takeKeptTag();
+    if (!tagCode || role !== 'guest') return;
     await ownCart.store.persist.rehydrate();
     ownCart.deliverTo({ tagCode });
   },

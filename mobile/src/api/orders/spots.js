@@ -21,11 +21,11 @@ export async function readTag(text) {
 export const checkedSpot = async (spot) => (spot && !spot.id ? fetchSpot(spot.tagCode) : spot);
 
 /** Looks up a tag that was read with no signal, as soon as there is one. */
-export const useSpotLookup = ({ id, tagCode }) =>
+export const useSpotLookup = (spot) =>
   useQuery({
-    queryKey: ['spots', tagCode],
-    queryFn: () => fetchSpot(tagCode),
-    enabled: !id,
+    queryKey: ['spots', spot?.tagCode],
+    queryFn: () => fetchSpot(spot.tagCode),
+    enabled: Boolean(spot) && !spot.id,
     meta: { persist: false },
   });
 

@@ -3,6 +3,7 @@ import { resortText } from '../../stores/glossary';
 import { createFormat } from '../../utils/format';
 import { messageText } from '../../utils/messageText';
 import { currentResort } from '../resort';
+import { orderBanner } from './orderBanner';
 
 const threadPath = (department) => `/thread/${department}`;
 
@@ -11,7 +12,8 @@ const dateTime = (instant) =>
 
 /**
  * What each event is worth telling a guest, if anything. `path` opens on a tap, and `alsoShownOn`
- * matches the other paths whose screens show the change by themselves.
+ * matches the other paths whose screens show the change by themselves. A record is told
+ * again only once its status, its start or the given `gist` has changed.
  */
 export const bannerFor = {
   'message.new': ({ senderType, threadId, department, ...message }) =>
@@ -32,14 +34,7 @@ export const bannerFor = {
       alsoShownOn: kind === 'special' ? /^\/special-request$/ : null,
     },
 
-  'order.status': ({ id, number, status }) =>
-    ['on_the_way', 'delivered', 'cancelled'].includes(status) && {
-      id,
-      title: i18n.t('shell.banners.order.title', { number }),
-      body: i18n.t(`shell.banners.order.${status}`),
-      path: `/orders/${id}`,
-      alsoShownOn: /^\/orders$/,
-    },
+  'order.status': orderBanner,
 
   'booking.update': ({ id, resourceName, status, start }) =>
     status !== 'completed' && {

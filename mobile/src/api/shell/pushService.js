@@ -17,7 +17,7 @@ const saveToken = (pushToken) => api.patch('/guest/push-token', { pushToken }).c
 
 async function raise(notice, event, isOnScreen) {
   // An order is announced again for changes that leave its status as it was.
-  const gist = `${event.id} ${event.status} ${event.start}`;
+  const gist = notice.gist ?? `${event.id} ${event.status} ${event.start}`;
   if (lastSaid.get(notice.id) === gist) return;
   lastSaid.set(notice.id, gist);
 

@@ -9,7 +9,7 @@ import { noticeKinds } from './noticeKinds';
 
 const Answer = (props) => <Button compact variant="secondary" style={styles.answer} {...props} />;
 
-function UnseenNotice({ notice: { id, kind, details, createdAt } }) {
+export function UnseenNotice({ notice: { id, kind, details, createdAt } }) {
   const { t } = useTranslation();
   const format = useFormat();
   const markSeen = useMarkNoticeSeen(id);

@@ -1,4 +1,4 @@
-import { priceLines, toCartLine } from '@concierge/rules/orders/cart';
+import { doubtAbout, priceLines, toCartLine } from '@concierge/rules/orders/cart';
 import { useTranslation } from 'react-i18next';
 import { useMenu } from '../../api/menu';
 import { Button } from '../../components';
@@ -16,7 +16,9 @@ export function OrderAgain({ order, ...props }) {
   if (useStayEnded()) return null;
 
   function refill() {
-    const lines = priceLines(order.lines.map(toCartLine), menu, format.time(now()));
+    const lines = priceLines(order.lines.map(toCartLine), menu, format.time(now())).map(
+      (line, index) => ({ ...line, problem: doubtAbout(order.lines[index]) ?? line.problem }),
+    );
     ownCart.refill(
       lines.filter(({ problem }) => !problem).map(toCartLine),
       lines.filter(({ problem }) => problem).map(({ name, problem }) => ({ name, ...problem })),

@@ -5,11 +5,12 @@ import { useParty } from '../../api/dietary/guest';
 import { useUnansweredConflicts } from '../../api/orders/orders';
 import { Card, Icon, Inline, Notice, Text } from '../../components';
 import { describeConflicts } from '../../components/dietary/confirmConflicts';
+import { useFormat } from '../../hooks/useFormat';
 import { router } from '../../navigation';
 import { colors, radii, tones } from '../../theme';
 import { unsentState } from './unsentState';
 import { useDestinationName } from './useDestinationName';
-import { countOf, spotLabel } from './wording';
+import { countOf, spotLabel, takenByLabel } from './wording';
 
 function OrderCard({ id, title, icon, tone, children }) {
   return (
@@ -41,25 +42,26 @@ export function UnsentOrderCard({ entry }) {
 
 export function OpenOrderCard({ order, children }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const nameOf = useDestinationName();
   const party = useParty();
   const conflicts = useUnansweredConflicts(order);
   const reached = ORDER_STEPS.indexOf(order.status);
   const count = countOf(liveLines(order));
-  const voided = order.lines.filter((line) => line.voidReason).map((line) => line.name);
+  const about = [
+    t('orders.itemsTo', { count, place: nameOf(order) }),
+    order.deliverAt && format.relativeTime(order.deliverAt),
+    takenByLabel(t, order),
+  ].filter(Boolean);
 
   return (
     <OrderCard id={order.id} title={t(`orders.news.${order.status}`)}>
-      {count > 0 && (
-        <>
-          <Inline gap="xs">
-            {ORDER_STEPS.map((step, index) => (
-              <View key={step} style={[styles.step, index <= reached && styles.reached]} />
-            ))}
-          </Inline>
-          <Text variant="small">{t('orders.itemsTo', { count, place: nameOf(order) })}</Text>
-        </>
-      )}
+      <Inline gap="xs">
+        {ORDER_STEPS.map((step, index) => (
+          <View key={step} style={[styles.step, index <= reached && styles.reached]} />
+        ))}
+      </Inline>
+      <Text variant="small">{about.join(' · ')}</Text>
       {conflicts.length > 0 && (
         <Notice
           tone="danger"
@@ -69,11 +71,6 @@ export function OpenOrderCard({ order, children }) {
         />
       )}
       {children}
-      {voided.length > 0 && (
-        <Text variant="smallStrong" color="red">
-          {t('orders.news.voided', { names: [...new Set(voided)].join(', ') })}
-        </Text>
-      )}
     </OrderCard>
   );
 }

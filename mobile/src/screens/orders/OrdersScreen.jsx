@@ -1,4 +1,4 @@
-import { isOpen, liveLines } from '@concierge/rules/orders/status';
+import { isOpen, unvoided, voided } from '@concierge/rules/orders/status';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useOrders, useUnsentOrders } from '../../api/orders/orders';
@@ -24,23 +24,34 @@ import { StatusBadge } from './StatusBadge';
 import { dishList } from './wording';
 
 function Dishes({ lines }) {
+  const { t } = useTranslation();
+  const [kept, lost] = [unvoided(lines), voided(lines)];
   return (
-    <Text variant="small" color="ink" numberOfLines={3}>
-      {dishList(lines)}
-    </Text>
+    <>
+      {kept.length > 0 && (
+        <Text variant="small" color="ink" numberOfLines={3}>
+          {dishList(kept)}
+        </Text>
+      )}
+      {lost.length > 0 && (
+        <Text variant="smallStrong" color="red" numberOfLines={3}>
+          {t('orders.order.notBrought', { dishes: dishList(lost) })}
+        </Text>
+      )}
+    </>
   );
 }
 
 function PastOrder({ order }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { id, number, createdAt, status, lines } = order;
+  const { id, number, createdAt, deliverAt, status, lines } = order;
 
   return (
     <Card style={styles.past}>
       <Row
         title={t('orders.order.title', { number })}
-        subtitle={format.relativeTime(createdAt)}
+        subtitle={format.relativeTime(deliverAt ?? createdAt)}
         trailing={<StatusBadge status={status} />}
         onPress={() => router.navigate(`/orders/${id}`)}
       />
@@ -87,7 +98,7 @@ export function OrdersScreen() {
           <>
             {orders.filter(isOpen).map((order) => (
               <OpenOrderCard key={order.id} order={order}>
-                <Dishes lines={liveLines(order)} />
+                <Dishes lines={order.lines} />
               </OpenOrderCard>
             ))}
             {orders.map((order) => !isOpen(order) && <PastOrder key={order.id} order={order} />)}

@@ -1,7 +1,7 @@
-import { canCancel, isOpen, linesOf } from '@concierge/rules/orders/status';
+import { canCancel, isOpen, linesOf, voided } from '@concierge/rules/orders/status';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Card, Inline, Screen, Text } from '../../components';
+import { Button, Card, Inline, Notice, Screen, Text } from '../../components';
 import { UnsentNeeds } from '../../components/dietary';
 import { useFormat } from '../../hooks/useFormat';
 import { router } from '../../navigation';
@@ -13,6 +13,7 @@ import { OrderSummary } from './OrderSummary';
 import { Timeline } from './Timeline';
 import { useAskToCancel } from './useAskToCancel';
 import { useDestinationName } from './useDestinationName';
+import { takenByLabel } from './wording';
 
 function Actions({ order }) {
   const { t } = useTranslation();
@@ -45,6 +46,22 @@ function Actions({ order }) {
   );
 }
 
+const headlineOf = ({ status, lines }) =>
+  status === 'delivered' && voided(lines).length > 0 ? 'partly' : status;
+
+function ForLater({ order: { deliverAt, cancelCode } }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  if (!deliverAt) return null;
+  return (
+    <Notice
+      icon="clock-outline"
+      title={format.relativeTime(deliverAt)}
+      message={cancelCode === 'stayEnded' && t('orders.later.stayEnded')}
+    />
+  );
+}
+
 export function PlacedOrder({ order, onRefresh }) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -55,7 +72,9 @@ export function PlacedOrder({ order, onRefresh }) {
   return (
     <Screen
       title={t('orders.order.title', { number: order.number })}
-      subtitle={[nameOf(order), order.destination.area].filter(Boolean).join(' · ')}
+      subtitle={[nameOf(order), order.destination.area, takenByLabel(t, order)]
+        .filter(Boolean)
+        .join(' · ')}
       onRefresh={onRefresh}
     >
       <AllergyQuestion order={order} />
@@ -63,10 +82,11 @@ export function PlacedOrder({ order, onRefresh }) {
       <Card style={styles.progress}>
         <Inline spread wrap>
           <Text variant="title" role="heading" aria-level={2} aria-live="polite">
-            {t(`orders.headline.${order.status}`)}
+            {t(`orders.headline.${headlineOf(order)}`)}
           </Text>
           {!isOpen(order) && <Text variant="small">{format.relativeDay(order.createdAt)}</Text>}
         </Inline>
+        <ForLater order={order} />
         <Timeline order={order} />
       </Card>
       <OrderSummary

@@ -5,9 +5,9 @@ import { UnsentNeeds } from '../../components/dietary';
 import { useFormat } from '../../hooks/useFormat';
 import { spacing, tones } from '../../theme';
 import { OrderSummary } from './OrderSummary';
+import { unsentPayload } from './unsentPayload';
 import { unsentState } from './unsentState';
 import { useUnsentAdvice } from './useUnsentAdvice';
-import { useUnsentPayload } from './useUnsentPayload';
 import { spotLabel } from './wording';
 
 const partsOf = (lines) =>
@@ -20,14 +20,15 @@ export function UnsentOrder({ entry }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { name, icon, tone } = unsentState(entry);
-  const payload = useUnsentPayload(entry);
+  const payload = unsentPayload(entry);
   const { message, actions } = useUnsentAdvice(entry, payload);
-  const { lines, spot, totalIdr } = payload;
+  const { lines, spot, deliverAt, totalIdr } = payload;
+  const place = spot ? spotLabel(t, spot) : t('orders.myVilla');
 
   return (
     <Screen
       title={t('orders.unsent.title')}
-      subtitle={spot ? spotLabel(t, spot) : t('orders.myVilla')}
+      subtitle={deliverAt ? `${place} · ${format.relativeTime(deliverAt)}` : place}
     >
       <Card style={styles.state}>
         <Inline>

@@ -1,3 +1,4 @@
+import { repricedLines } from '@concierge/rules/orders/cart';
 import { useTranslation } from 'react-i18next';
 import { describeError } from '../../api/describeError';
 import { useDietaryEntries, useParty } from '../../api/dietary/guest';
@@ -8,7 +9,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { router } from '../../navigation';
 import { outbox } from '../../stores/outbox';
 import { unsentState } from './unsentState';
-import { problemList } from './wording';
+import { priceChangeList, problemList } from './wording';
 
 /** What to tell the guest of an order in the outbox: `{ message, actions }`, the main action first. */
 export function useUnsentAdvice(entry, payload) {
@@ -41,10 +42,15 @@ export function useUnsentAdvice(entry, payload) {
     }),
 
     price_changed: () => ({
-      message: t('orders.unsent.priceChanged', {
-        was: format.money(entry.payload.totalIdr),
-        now: format.money(error.totalIdr),
-      }),
+      message: [
+        priceChangeList(repricedLines(payload.lines), { t, format }),
+        t('orders.unsent.priceChanged', {
+          was: format.money(entry.payload.totalIdr),
+          now: format.money(error.totalIdr),
+        }),
+      ]
+        .filter(Boolean)
+        .join('\n'),
       actions: [
         action('acceptTotal', () => resend(), {
           detail: format.money(error.totalIdr),

@@ -9,8 +9,8 @@ export function hoursLabel(t, outlet, time) {
   return t(isOpen ? 'menu.hours.until' : 'menu.hours.opensAt', { time: changesAt });
 }
 
-export const problemLabel = (t, { reason, optionName }) =>
-  t(`menu.problem.${reason}`, { option: resortText(optionName) });
+export const problemLabel = (t, { reason, optionName, said }) =>
+  t(`menu.problem.${reason}`, { option: resortText(optionName), said });
 
 /** One line for each dish: "Mango lassi · Sold out". */
 export const problemList = (t, problems) =>
@@ -19,6 +19,18 @@ export const problemList = (t, problems) =>
       problems.map((each) => `${resortText(each.name) ?? '?'} · ${problemLabel(t, each)}`),
     ),
   ].join('\n');
+
+/** One line for each dish, with the price that the guest saw and today's. */
+export function priceChangeList(lines, { t, format }) {
+  const changes = lines.map(({ name, seenPriceIdr, unitPriceIdr }) =>
+    t('orders.prices.line', {
+      name,
+      was: format.money(seenPriceIdr),
+      now: format.money(unitPriceIdr),
+    }),
+  );
+  return [...new Set(changes)].join('\n');
+}
 
 /** What sets a line apart from the plain dish: its options, who it is for and its note. */
 export function lineDetails(t, { modifiers, forGuestId, note }, party) {
@@ -43,3 +55,6 @@ export const voidReasonLabel = (t, { voidCode, voidReason }) =>
 
 export const placeLabel = (t, { villaNumber, label }) =>
   villaNumber ? t('common.villa', { number: villaNumber }) : label;
+
+export const takenByLabel = (t, { takenBy }) =>
+  takenBy && t('orders.takenBy', { name: givenName(takenBy) });

@@ -1,4 +1,5 @@
 import { otherAllergiesIn } from '@concierge/rules/dietary/verdict';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMenuForParty } from '../../../api/dietary/guest';
 import { Button, EmptyState, QueryState, Screen, Stack, Text } from '../../../components';
@@ -6,7 +7,10 @@ import { KitchenWillSee } from '../../../components/dietary';
 import { OtherAllergyNotice } from '../../../components/dietary/OtherAllergyNotice';
 import { useFormat } from '../../../hooks/useFormat';
 import { useGuest } from '../../../stores/guest';
+import { TimeSheet } from '../later/TimeSheet';
+import { When } from '../later/When';
 import { useDishSheet } from '../menu/useDishSheet';
+import { useForWhom } from '../staff/useForWhom';
 import { CartLines } from './CartLines';
 import { CartNotices } from './CartNotices';
 import { Destination } from './Destination';
@@ -16,10 +20,14 @@ export function CartScreen() {
   const { t } = useTranslation();
   const format = useFormat();
   const menu = useMenuForParty();
-  const { party, stay, showMenu } = useGuest();
+  const { party, stay, isSelf, showMenu } = useGuest();
   const villa = stay?.villaNumber;
-  const { lines, totalIdr, needsSpot, canPlace, isPlacing, place } = useCheckout(menu.data);
+  const { lines, totalIdr, needsSpot, timeFault, canPlace, isPlacing, place } = useCheckout(
+    menu.data,
+  );
   const { sheet, openDish } = useDishSheet(menu.data);
+  const [isChoosingTime, setChoosingTime] = useState(false);
+  const chooseTime = () => setChoosingTime(true);
   const isEmpty = lines.length === 0;
 
   const footer = menu.data && (
@@ -43,11 +51,15 @@ export function CartScreen() {
   );
 
   return (
-    <Screen title={t('orders.cart.title')} footer={footer}>
+    <Screen
+      title={t(isSelf ? 'orders.cart.title' : 'orders.take.cart')}
+      subtitle={useForWhom()}
+      footer={footer}
+    >
       <QueryState query={menu}>
         {() => (
           <>
-            <CartNotices lines={lines} />
+            <CartNotices lines={lines} onChooseTime={chooseTime} />
             {isEmpty ? (
               <EmptyState
                 icon="cart-outline"
@@ -60,6 +72,7 @@ export function CartScreen() {
                 <CartLines lines={lines} onEdit={openDish} />
                 <OtherAllergyNotice needs={otherAllergiesIn(party)} />
                 <Destination needsSpot={needsSpot} />
+                <When fault={timeFault} onChooseTime={chooseTime} />
                 <KitchenWillSee />
               </>
             )}
@@ -67,6 +80,7 @@ export function CartScreen() {
         )}
       </QueryState>
       {sheet}
+      {isChoosingTime && <TimeSheet lines={lines} onClose={() => setChoosingTime(false)} />}
     </Screen>
   );
 }

@@ -1,21 +1,14 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSpotLookup } from '../../../api/orders/spots';
 import { Button, Notice, Row, RowGroup, SectionHeading, Segmented } from '../../../components';
-import { useCart, useGuest } from '../../../stores/guest';
+import { useGuest } from '../../../stores/guest';
 import { spotLabel } from '../wording';
+import { useCartSpot } from './useCartSpot';
 
-function ChosenSpot({ spot }) {
+function ChosenSpot({ spot, isUnchecked, isUnknown }) {
   const { t } = useTranslation();
-  const { cart, chooseSpot } = useGuest();
-  const { data: found, error } = useSpotLookup(spot);
-  const isUnchecked = !spot.id;
+  const { chooseSpot } = useGuest();
 
-  useEffect(() => {
-    if (isUnchecked && found) cart.deliverTo(found);
-  }, [cart, isUnchecked, found]);
-
-  if (isUnchecked && error?.error === 'tag_not_recognised') {
+  if (isUnknown) {
     return (
       <Notice
         role="alert"
@@ -42,8 +35,10 @@ function ChosenSpot({ spot }) {
 
 export function Destination({ needsSpot }) {
   const { t } = useTranslation();
-  const { cart, chooseSpot } = useGuest();
-  const spot = useCart((state) => state.spot);
+  const { cart, stay, isSelf, chooseSpot } = useGuest();
+  const { spot, ...lookUp } = useCartSpot();
+  const villa = isSelf ? t('orders.myVilla') : t('common.villa', { number: stay.villaNumber });
+  const spotIcon = isSelf ? 'qrcode-scan' : 'umbrella-beach-outline';
 
   return (
     <>
@@ -51,18 +46,18 @@ export function Destination({ needsSpot }) {
       <Segmented
         label={t('orders.cart.deliverTo')}
         options={[
-          { value: 'villa', label: t('orders.myVilla'), icon: 'home-variant-outline' },
-          { value: 'spot', label: t('orders.cart.aSpot'), icon: 'qrcode-scan' },
+          { value: 'villa', label: villa, icon: 'home-variant-outline' },
+          { value: 'spot', label: t('orders.cart.aSpot'), icon: spotIcon },
         ]}
         value={spot ? 'spot' : 'villa'}
         onChange={(type) => (type === 'spot' ? chooseSpot() : cart.deliverTo(null))}
       />
-      {spot && <ChosenSpot spot={spot} />}
+      {spot && <ChosenSpot spot={spot} {...lookUp} />}
       {needsSpot && (
         <Notice
           tone="warning"
           icon="home-variant-outline"
-          message={t('orders.cart.villaNotHeld')}
+          message={t(isSelf ? 'orders.cart.villaNotHeld' : 'orders.take.villaNotHeld')}
         />
       )}
     </>

@@ -4,14 +4,15 @@ import { readTag } from '../../../api/orders/spots';
 import { Loading, toast, toastError } from '../../../components';
 import { i18n } from '../../../locales';
 import { router, useParams } from '../../../navigation';
-import { deliverAfterSignIn, ownCart } from '../../../stores/cart';
+import { ownCart } from '../../../stores/cart';
+import { keepTagForSignIn } from '../../../stores/scannedTag';
 import { currentPerson } from '../../../stores/session';
 import { spotLabel } from '../wording';
 
 /** Resolves with where to go next. */
 async function followTag(code) {
   const role = currentPerson()?.role;
-  if (!role) deliverAfterSignIn(tagCodeIn(code));
+  if (!role) await keepTagForSignIn(tagCodeIn(code));
   if (role !== 'guest') return '/';
 
   await readTag(code).then((spot) => {

@@ -1,12 +1,12 @@
 import { allergyConflicts } from '@concierge/rules/dietary/verdict';
 import { totalOf } from '@concierge/rules/menu/pricing';
-import { priceLines } from '@concierge/rules/orders/cart';
+import { priceLines, repricedLines } from '@concierge/rules/orders/cart';
 import { useMutation } from '@tanstack/react-query';
 import { toastError } from '../../../components';
 import { confirmConflicts } from '../../../components/dietary';
 import { haptics } from '../../../services/haptics';
 import { useCart, useGuest } from '../../../stores/guest';
-import { useResortTime } from '../useResortTime';
+import { useOrderMoment, useOrderTime, useTimeFault } from '../later/useOrderTime';
 
 const NO_MENU = { outlets: [], items: [] };
 
@@ -22,38 +22,47 @@ const queuedLine = ({ itemId, name, qty, modifiers, note, forGuestId, ...line },
   forGuestId: party.find(({ id }) => id === forGuestId)?.id,
 });
 
-/** The cart priced from today's menu, and the one way to turn it into an order. */
-export function useCheckout(menu) {
-  const { lines: saved, clientId, spot } = useCart();
-  const { party, stay, cart, sendOrder, onOrdered } = useGuest();
-  const lines = priceLines(saved, menu ?? NO_MENU, useResortTime());
-  const totalIdr = totalOf(lines);
-  const needsSpot = stay?.villaHeld === false && !spot;
-
-  const placing = useMutation({
-    async mutationFn({ order, id }) {
-      await sendOrder(order, id);
+/** Takes `{ order, clientId }`, and leaves the cart empty once that is sent or queued. */
+export function useSendCart() {
+  const { cart, sendOrder, onOrdered } = useGuest();
+  return useMutation({
+    async mutationFn({ order, clientId }) {
+      await sendOrder(order, clientId);
       haptics.success();
-      onOrdered(id);
+      onOrdered(clientId);
       cart.startAfresh();
     },
     onError: toastError,
   });
+}
+
+/** The cart priced from today's menu, and the one way to turn it into an order. */
+export function useCheckout(menu) {
+  const { lines: saved, clientId, spot, deliverAt } = useCart();
+  const { party, stay } = useGuest();
+  const lines = priceLines(saved, menu ?? NO_MENU, useOrderTime(), useOrderMoment());
+  const totalIdr = totalOf(lines);
+  const needsSpot = stay?.villaHeld === false && !spot;
+
+  const timeFault = useTimeFault();
+  const placing = useSendCart();
 
   // The order is fixed before the allergy question, so that what is sent is what the guest saw.
   async function place() {
     const acceptedConflicts = allergyConflicts(party, lines);
     const queued = lines.map((line) => queuedLine(line, party));
-    const order = { lines: queued, spot, totalIdr, acceptedConflicts };
+    const order = { lines: queued, spot, deliverAt, totalIdr, acceptedConflicts };
     if (await confirmConflicts(acceptedConflicts, { party, lines }))
-      placing.mutate({ order, id: clientId });
+      placing.mutate({ order, clientId });
   }
 
+  const areLinesReady = !lines.some((line) => line.problem) && repricedLines(lines).length === 0;
   return {
     lines,
     totalIdr,
     needsSpot,
-    canPlace: lines.length > 0 && !needsSpot && !lines.some((line) => line.problem),
+    timeFault,
+    canPlace: lines.length > 0 && areLinesReady && !needsSpot && !timeFault,
     isPlacing: placing.isPending,
     place,
   };

@@ -6,14 +6,14 @@ import { Button } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
 import { useCart, useGuest } from '../../../stores/guest';
 import { colors, shadows, spacing } from '../../../theme';
-import { useResortTime } from '../useResortTime';
+import { useOrderTime } from '../later/useOrderTime';
 import { countOf } from '../wording';
 
 /** Floats over the foot of the menu, so that the first dish added moves nothing under the thumb. */
 export function CartBar({ menu }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const time = useResortTime();
+  const time = useOrderTime();
   const { showCart } = useGuest();
   const lines = useCart((cart) => cart.lines);
   if (lines.length === 0) return null;

@@ -14,7 +14,14 @@ function AddButton({ item, optionIds, onOpen, t }) {
 
   function add() {
     if (groupsOutOfLimits(item, optionIds).length > 0) onOpen(item.id);
-    else cart.put({ itemId: item.id, name: item.name, optionIds, qty: 1 });
+    else
+      cart.put({
+        itemId: item.id,
+        name: item.name,
+        optionIds,
+        qty: 1,
+        seenPriceIdr: unitPriceOf(item, optionIds),
+      });
   }
 
   return (

@@ -1,6 +1,6 @@
 import { isAllergy } from '@concierge/rules/dietary/needs';
 import { flagsFor, serving } from '@concierge/rules/dietary/verdict';
-import { whyUnavailable } from '@concierge/rules/menu/availability';
+import { isMatterOfTime, isSoldOut, whyUnavailable } from '@concierge/rules/menu/availability';
 import {
   chosenOptions,
   defaultOptionIds,
@@ -17,7 +17,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useGuest } from '../../../stores/guest';
 import { spacing } from '../../../theme';
 import { AskAboutDish } from '../../messages/Phrases';
-import { useResortTime } from '../useResortTime';
+import { useLaterTimes, useOrderMoment, useOrderTime } from '../later/useOrderTime';
 import { hoursLabel, problemLabel } from '../wording';
 import { DishPicture } from './DishPicture';
 import { limitsLabel, OptionGroup } from './OptionGroup';
@@ -40,7 +40,7 @@ export function DishSheet({ item, outlet, line, visible, onClose, onDone }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { party, cart, isSelf } = useGuest();
-  const time = useResortTime();
+  const time = useOrderTime();
   const [draft, setDraft] = useState(line ?? { optionIds: defaultOptionIds(item), qty: 1 });
   const [hasTried, setHasTried] = useState(false);
   const change = (field) => (value) => setDraft({ ...draft, [field]: value });
@@ -52,37 +52,43 @@ export function DishSheet({ item, outlet, line, visible, onClose, onDone }) {
   const { qty, forGuestId } = draft;
   const dish = { optionIds, forGuestId, party };
   const [unmet] = groupsOutOfLimits(item, optionIds);
-  const problem = whyUnavailable({ item, outlet }, time);
   const isInDoubt = flagsFor(party, serving(item, optionIds), forGuestId).some(
     ({ need, status }) => status === 'unknown' && isAllergy(need),
   );
+  const problem = whyUnavailable({ item, outlet }, time, useOrderMoment());
+  const laterTimes = useLaterTimes([outlet]);
+  const isForLater = isMatterOfTime(problem) && !isSoldOut(item) && laterTimes.length > 0;
+  const canAdd = !problem || isForLater;
+  const price = unitPriceOf(item, optionIds);
+  const addLabel = isForLater ? 'orders.later.add' : 'menu.sheet.add';
 
   function save() {
     setHasTried(true);
     const note = draft.note?.trim();
     const saved = { itemId: item.id, name: item.name, optionIds, note, forGuestId, qty };
-    if (!unmet && cart.put(saved, line?.key)) onDone();
+    if (!unmet && cart.put({ ...saved, seenPriceIdr: price }, line?.key)) onDone();
   }
 
-  const footer = problem ? (
-    <NotOnOffer problem={problem} outlet={outlet} time={time} />
-  ) : (
+  const footer = (
     <>
+      {problem && <NotOnOffer problem={problem} outlet={outlet} time={time} />}
       {hasTried && unmet && (
         <Text variant="smallStrong" color="red" role="alert">
           {unmet.name} · {limitsLabel(t, unmet)}
         </Text>
       )}
-      <Inline>
-        <Stepper label={item.name} value={qty} max={MOST_QTY} onChange={change('qty')} />
-        <Button
-          label={t(line ? 'menu.sheet.update' : 'menu.sheet.add', {
-            price: format.money(qty * unitPriceOf(item, optionIds)),
-          })}
-          onPress={save}
-          style={styles.save}
-        />
-      </Inline>
+      {canAdd && (
+        <Inline>
+          <Stepper label={item.name} value={qty} max={MOST_QTY} onChange={change('qty')} />
+          <Button
+            label={t(line ? 'menu.sheet.update' : addLabel, {
+              price: format.money(qty * price),
+            })}
+            onPress={save}
+            style={styles.save}
+          />
+        </Inline>
+      )}
     </>
   );
 
@@ -102,7 +108,7 @@ export function DishSheet({ item, outlet, line, visible, onClose, onDone }) {
       {item.modifiers.map((group) => (
         <OptionGroup key={group.id} group={group} onChange={change('optionIds')} {...dish} />
       ))}
-      {!problem && (
+      {canAdd && (
         <>
           <ForWhom party={party} value={forGuestId} onChange={change('forGuestId')} />
           <Input

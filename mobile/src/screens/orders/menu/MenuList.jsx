@@ -10,7 +10,7 @@ import { router } from '../../../navigation';
 import { useGuest } from '../../../stores/guest';
 import { useStayEnded } from '../../../stores/session';
 import { sizes, spacing } from '../../../theme';
-import { useResortTime } from '../useResortTime';
+import { useOrderTime } from '../later/useOrderTime';
 import { hoursLabel } from '../wording';
 import { DishRow } from './DishRow';
 import { clearFilters, useFilters } from './filters';
@@ -50,7 +50,7 @@ export const MenuList = memo(function MenuList({ menu, party, onOpen }) {
   const { t } = useTranslation();
   const format = useFormat();
   const list = useRef(null);
-  const time = useResortTime();
+  const time = useOrderTime();
   const stayEnded = useStayEnded();
   const filters = useFilters();
   const pictureSize = useLayout().isCramped ? 56 : 72;

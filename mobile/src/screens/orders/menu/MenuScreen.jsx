@@ -9,7 +9,9 @@ import { CartBar } from './CartBar';
 import { clearFilters, setFilters } from './filters';
 import { HideConflictsChip, MenuFilters } from './MenuFilters';
 import { MenuList } from './MenuList';
+import { MenuNews } from './MenuNews';
 import { useDishSheet } from './useDishSheet';
+import { useMenuSubtitle } from './useMenuSubtitle';
 
 export function MenuScreen() {
   const { t } = useTranslation();
@@ -36,7 +38,13 @@ export function MenuScreen() {
   );
 
   return (
-    <Screen title={t('common.tabs.order')} action={actions} scroll={false}>
+    <Screen
+      title={t('common.tabs.order')}
+      subtitle={useMenuSubtitle()}
+      action={actions}
+      scroll={false}
+    >
+      {isSelf && <MenuNews />}
       <QueryState
         query={query}
         isEmpty={({ items }) => items.length === 0}

@@ -6,6 +6,8 @@ import { Card, IconButton, IconPlate, Inline, Stack, Text, Touchable } from '../
 import { shadows, sizes, spacing } from '../../../theme';
 
 const SHOWN_MS = 8000;
+// Clear of Back, on a header of two lines too.
+const BELOW_HEADER = spacing.lg + sizes.touch + spacing.xl;
 
 /** A notification inside the app, for a browser or a phone that does not allow the system's. */
 export function NoticeBanner({ notice, onOpen, onClose }) {
@@ -18,7 +20,7 @@ export function NoticeBanner({ notice, onOpen, onClose }) {
   }, [notice, onClose]);
 
   return (
-    <View role="alert" style={[styles.place, { top: top + spacing.sm }]}>
+    <View role="alert" style={[styles.place, { top: top + BELOW_HEADER }]}>
       <Card style={styles.banner}>
         <Touchable onPress={onOpen} style={styles.opener}>
           <Inline gap="md">

@@ -1,0 +1,73 @@
+import { fetchCharges } from '../server/test/support/orders.js';
+import { ids } from '../server/test/support/sampleResort.js';
+import { buttonWith, expect, heading, look, press, shown, test } from './support/index.js';
+import { kitchenCard, openBoard, ordersOf } from './support/orders.js';
+
+test('one dish reaches a villa in five taps from the board', async ({ startResort }) => {
+  const resort = await startResort();
+  const anna = await resort.open('anna', { path: '/home', untilLive: true });
+  const board = await openBoard(resort);
+
+  for (const tap of ['New order', 'Anna Müller', 'Add Nasi goreng', 'View cart', 'Place order'])
+    await buttonWith(board, tap).click();
+
+  await expect(shown(board, 'Order 1 is placed for Anna Müller')).toBeVisible();
+  await expect(kitchenCard(board)).toContainText('Villa 12');
+  await expect(buttonWith(anna, 'Your order is placed')).toContainText('Taken by Made');
+});
+
+test('staff meet the party’s flags, pick a spot, and keep drafts apart', async ({
+  startResort,
+}) => {
+  const resort = await startResort();
+  const desk = await resort.open('front', { path: '/staff/order' });
+  await expect(buttonWith(desk, 'Ren Tanaka')).toBeVisible();
+  await look(desk, 'take-who');
+  await buttonWith(desk, 'Ren Tanaka').click();
+  await press(desk, 'Add Nasi goreng');
+  await press(desk, 'Back');
+
+  await desk.getByRole('searchbox').or(desk.getByRole('textbox')).fill('12');
+  await buttonWith(desk, 'Anna Müller').click();
+  await expect(shown(desk, 'For Anna Müller · Villa 12')).toBeVisible();
+  await expect(buttonWith(desk, 'View cart')).toBeHidden();
+  await press(desk, 'Add Chicken satay');
+  await desk.getByRole('radio', { name: 'Peanut sauce' }).click();
+  await buttonWith(desk, 'Add · 95,000').click();
+  await buttonWith(desk, 'View cart').click();
+  await expect(desk.getByRole('radio', { name: 'Villa 12' })).toBeChecked();
+  await desk.getByRole('radio', { name: 'A spot' }).click();
+  await buttonWith(desk, 'Sun bed 3').click();
+  await expect(heading(desk, 'Guest’s cart')).toBeVisible();
+  await look(desk, 'take-cart');
+
+  await buttonWith(desk, 'Place order').click();
+  await expect(desk.getByRole('dialog')).toContainText(/Chicken satay.*Mia/);
+  await desk.getByRole('dialog').getByRole('button').first().click();
+  await expect(shown(desk, 'Order 1 is placed')).toBeVisible();
+  expect(await ordersOf(resort, 'anna')).toMatchObject([
+    { spotId: ids.sunBed3, lines: [{ name: 'Chicken satay' }] },
+  ]);
+  expect(await ordersOf(resort, 'ren')).toEqual([]);
+});
+
+test('an order whose reply is lost can’t be changed, and counts once', async ({ startResort }) => {
+  const resort = await startResort();
+  const path = `/staff/order?stay=${ids.tanakaStay}`;
+  const desk = await resort.open('front', { path });
+  await buttonWith(desk, 'Ren Tanaka').click();
+  await press(desk, 'Add Nasi goreng');
+  await buttonWith(desk, 'View cart').click();
+  const loseReply = (route) => route.fetch().then(() => route.abort());
+  await desk.route('**/staff/orders', loseReply, { times: 1 });
+  await buttonWith(desk, 'Place order').click();
+
+  await expect(shown(desk, 'This order may have gone through')).toBeVisible();
+  await press(desk, 'Back');
+  await expect(buttonWith(desk, 'Add Nasi goreng')).toBeHidden();
+  await press(desk, 'Send again');
+  await expect(desk).toHaveURL(new RegExp(`/staff/desk/${ids.tanakaStay}$`));
+  expect(await fetchCharges(await resort.as('ren'))).toMatchObject({
+    charges: [{ amountIdr: 85_000 }],
+  });
+});
