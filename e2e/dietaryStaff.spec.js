@@ -76,7 +76,7 @@ test('a review never covers an option that was added while it was open', async (
   const modifiers = [{ ...sauce, options: [...sauce.options, { name: 'Cashew cream' }] }];
   await admin.patch(`/staff/menu-items/${ids.satay}`, { modifiers }).expect(200);
   await button(cook, 'Save as reviewed').click();
-  await expect(cook.getByText(/options changed while you were reviewing/)).toBeVisible();
+  await expect(cook.getByText(/dish changed while you were reviewing/)).toBeVisible();
   expect((await fetchDish(admin, ids.satay)).allergensReviewed).toBe(false);
 
   const cream = cook.getByRole('group', { name: 'Sauce: Cashew cream' });
