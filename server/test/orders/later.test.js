@@ -5,14 +5,16 @@ import { isOverdue } from '@concierge/rules/orders/status';
 import { MINUTE } from '@concierge/rules/resortTime';
 
 import {
+  advanceTo,
   fetchCharges,
+  fetchOrder,
   line,
   orderBody,
   placeOrder,
   setStatus,
   twoOutlets,
 } from '../support/orders.js';
-import { at, ids } from '../support/sampleResort.js';
+import { at, day, ids } from '../support/sampleResort.js';
 import { resortFor } from '../support/startResort.js';
 
 const BREAKFAST = at(1, '08:00');
@@ -93,4 +95,38 @@ test('an allergy added overnight stops the ticket in the morning', async (t) => 
   const [ticket] = (await boardAt(at(1, '07:30'))).tickets;
   assert.deepEqual(ticket.dietaryAlert.people[0].added, ['allergy_soy']);
   await setStatus(kitchen, order.tickets[0], 'accepted').expect(409);
+});
+
+const changeStay = async (resort, changes) =>
+  (await resort.as('front')).patch(`/staff/reservations/${ids.mullerStay}`, changes).expect(200);
+
+test('it follows the stay to another villa', async (t) => {
+  const { resort, anna, order, boardAt } = await orderBreakfast(t);
+  await changeStay(resort, { villaId: ids.villa9 });
+  assert.equal((await fetchOrder(anna, order)).destination.label, 'Villa 9');
+  assert.equal((await boardAt(at(1, '07:30'))).tickets[0].destination.label, 'Villa 9');
+});
+
+for (const ending of [{ status: 'checked_out' }, { checkOut: day(0) }]) {
+  test(`${JSON.stringify(ending)} refunds it once, and leaves an order for now`, async (t) => {
+    const { resort, anna, order, boardAt } = await orderBreakfast(t);
+    const drink = await placeOrder(anna, [line('coconut')]);
+    await changeStay(resort, ending);
+    await changeStay(resort, { lastName: 'Mueller' });
+
+    const { status, cancelCode } = await fetchOrder(anna, order);
+    assert.deepEqual([status, cancelCode], ['cancelled', 'stayEnded']);
+    assert.equal((await fetchCharges(anna)).totalIdr, drink.totalIdr);
+    const { notices } = (await anna.get('/notices').expect(200)).body;
+    assert.equal(notices.filter(({ kind }) => kind === 'order_cancelled').length, 1);
+    const { tickets, later } = await boardAt(at(1, '07:00'));
+    assert.deepEqual([tickets.map(({ orderId }) => orderId), later], [[drink.id], []]);
+  });
+}
+
+test('one that the kitchen has begun outlasts a check-out', async (t) => {
+  const { resort, anna, kitchen, order } = await orderBreakfast(t);
+  await advanceTo(kitchen, order.tickets[0], 'preparing');
+  await changeStay(resort, { status: 'checked_out' });
+  assert.equal((await fetchOrder(anna, order)).status, 'preparing');
 });
