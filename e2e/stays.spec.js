@@ -95,7 +95,7 @@ test('extending and moving a stay reaches the guest’s Home, and a new code sig
   await buttonWith(page, 'New code').click();
   await buttonWith(page, 'Issue new code').click();
   await expect(field(anna, 'Reservation code')).toBeVisible();
-  await expect(shown(page, 'Nobody has signed in yet.')).toBeVisible();
+  await expect(shown(page, 'No device is signed in.')).toBeVisible();
   await expect(shown(page, 'K7MP 4XQ2')).toHaveCount(0);
 });
 

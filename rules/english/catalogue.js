@@ -6,6 +6,7 @@ export const catalogue = {
   unknown_photo: 'That photo was not found. Please add it again',
   dish_name_taken: 'This section of the outlet already has a dish with this name',
   outlet_name_taken: 'Another outlet has this name',
+  spot_label_taken: 'This area already has a spot with this name',
   tag_code_taken: 'Another spot has this tag code',
   username_taken: 'Someone else has this username',
   villa_number_taken: 'Another villa has this number',

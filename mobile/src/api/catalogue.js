@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { api } from './client';
+import { api, createOrCorrect } from './client';
 import { useFreshOnScreen } from './onScreen';
 import { refetch } from './queryClient';
 
@@ -39,7 +39,13 @@ async function change(request, queryKey = ['catalogue']) {
   return data;
 }
 
-export const createRecord = (list, fields) => change(api.post(PATHS[list], fields));
+export async function createRecord(list, fields) {
+  const record = await createOrCorrect(PATHS[list], fields, (first) =>
+    editRecord(list, first.id, { ...fields, sameRecipe: true }),
+  );
+  await refetch(['catalogue']);
+  return record;
+}
 
 export const editRecord = (list, id, changes) => change(api.patch(`${PATHS[list]}/${id}`, changes));
 

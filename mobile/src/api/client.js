@@ -18,3 +18,12 @@ export const api = createHttp({
   getToken: currentToken,
   onRefusal: ({ error }, token) => token && token === currentToken() && heedSessionEnd(error),
 });
+
+/**
+ * Creates a record once per `clientId`. A 200 means that an earlier try got through and its reply
+ * was lost, so `correct(record)` gives that record the values which the form holds now.
+ */
+export async function createOrCorrect(path, fields, correct) {
+  const { status, data } = await api.post(path, fields);
+  return status === 200 ? correct(data) : data;
+}

@@ -4,7 +4,7 @@ import { api } from './client';
 import { refetch, updateCached } from './queryClient';
 
 export const meKey = ['me'];
-const devicesKey = ['devices'];
+export const devicesKey = ['devices'];
 
 async function fetchMe() {
   const me = (await api.get('/me')).data;

@@ -44,7 +44,9 @@ export function openSocketFor(person, eventTables) {
     },
     onHello({ serverTime }) {
       correctClock(serverTime);
-      setStayEnded(false); // The desk may have extended the stay.
+      // The desk has extended the stay, and what was refused meanwhile can be had again.
+      if (hasStayEnded()) refetch([]);
+      setStayEnded(false);
       outbox.wake();
       if (person.role === 'staff') checkSession(); // Their department may have changed.
     },

@@ -22,13 +22,7 @@ const messagesQuery = (threadId) =>
     getNextPageParam: (page) => (page.at(-1)?.position > 1 ? page.at(-1).id : null),
   });
 
-async function fetchGuestThreads() {
-  const { threads } = (await api.get('/threads')).data;
-  // So that a thread reads offline even if it was never opened on this phone.
-  for (const { id } of threads)
-    queryClient.prefetchInfiniteQuery({ ...messagesQuery(id), staleTime: Infinity });
-  return threads;
-}
+const fetchGuestThreads = async () => (await api.get('/threads')).data.threads;
 
 const fetchStaffThreads = async () => (await api.get('/staff/threads')).data.threads;
 

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { api } from './client';
+import { api, createOrCorrect } from './client';
 import { queryClient, refetch } from './queryClient';
 
 const STAYS = '/staff/reservations';
@@ -24,7 +24,7 @@ export const useStays = (params = {}) =>
     select: listOf,
   });
 
-// No event announces a sign-in or a throttle, so a stay is read afresh each time it is opened.
+// No event announces a throttle, so a stay is read afresh each time it is opened.
 export const useStay = (id) => useDeskQuery(stayKey(id), `${STAYS}/${id}`, { staleTime: 0 });
 
 export const useVillaChoices = () =>
@@ -34,21 +34,35 @@ export const useVillaChoices = () =>
   });
 
 /** Every change answers with the stay as it then is. */
-async function change(method, path, data) {
-  const stay = (await api.request({ method, url: STAYS + path, data })).data;
+function keep(stay) {
   queryClient.setQueryData(stayKey(stay.id), stay);
   refetch(staysKey);
   return stay;
 }
 
-export const createStay = (stay) => change('post', '', stay);
+const change = async (method, path, data) =>
+  keep((await api.request({ method, url: STAYS + path, data })).data);
+
 export const updateStay = (id, changes) => change('patch', `/${id}`, changes);
 export const reissueCode = (id) => change('post', `/${id}/code`);
+export const reportLostPhone = (id) => change('post', `/${id}/lost-phone`);
 export const unlockStay = (id) => change('post', `/${id}/unlock`);
-export const addGuest = (id, guest) => change('post', `/${id}/guests`, guest);
 export const updateGuest = (id, guestId, changes) =>
   change('patch', `/${id}/guests/${guestId}`, changes);
-export const removeGuest = (id, guestId) => change('delete', `/${id}/guests/${guestId}`);
+export const removeGuest = (id, guestId, accepted) =>
+  change('delete', `/${id}/guests/${guestId}`, accepted);
+
+export const createStay = (stay, lead) =>
+  createOrCorrect(STAYS, { ...stay, guests: [lead] }, async ({ id, guests }) => {
+    await updateStay(id, stay);
+    return updateGuest(id, guests[0].id, lead);
+  }).then(keep);
+
+export const addGuest = (id, guest) =>
+  createOrCorrect(`${STAYS}/${id}/guests`, guest, ({ addedGuestId }) =>
+    updateGuest(id, addedGuestId, guest),
+  ).then(keep);
+
 export const revokeDevice = (id, deviceId) => change('delete', `/${id}/devices/${deviceId}`);
 
 export const fetchWelcomeCard = async (id) => (await api.get(`${STAYS}/${id}/card`)).data;

@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { signOut } from '../api/signIn/signOut';
 import { useOnline } from '../stores/connection';
@@ -8,6 +9,9 @@ import { Button } from './Button';
 import { Stack } from './Layout';
 import { Notice } from './Notice';
 
+/** What the shell says of a guest's saved record, while that is all that they can see. */
+export const SavedCopyContext = createContext(null);
+
 /** What is true of the whole app just now, shown under every screen's header. */
 export function Banners({ style }) {
   const { t } = useTranslation();
@@ -15,6 +19,7 @@ export function Banners({ style }) {
   const offline = !useOnline() && !stayEnded;
   const saveFailed = useOutboxSaveFailed();
   const installRelease = useInstallRelease();
+  const savedCopy = useContext(SavedCopyContext);
   if (!stayEnded && !offline && !saveFailed && !installRelease) return null;
 
   return (
@@ -25,9 +30,15 @@ export function Banners({ style }) {
           title={t('common.stayEnded.title')}
           message={t('common.stayEnded.message')}
           action={{ label: t('common.stayEnded.newStay'), onPress: signOut }}
-        />
+        >
+          {savedCopy}
+        </Notice>
       )}
-      {offline && <Notice tone="warning" icon="wifi-off" message={t('common.offline.banner')} />}
+      {offline && (
+        <Notice tone="warning" icon="wifi-off" message={t('common.offline.banner')}>
+          {savedCopy}
+        </Notice>
+      )}
       {saveFailed && <Notice tone="danger" icon="alert-outline" message={t('common.saveFailed')} />}
       {installRelease && (
         <Button

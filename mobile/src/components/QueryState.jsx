@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { describeError } from '../api/describeError';
 import { refetch } from '../api/queryClient';
+import { useStayEnded } from '../stores/session';
 import { colors, spacing } from '../theme';
 import { EmptyState } from './EmptyState';
 
@@ -20,8 +21,18 @@ export function Loading() {
 /** Saved data wins over a failed refresh, so screens stay readable offline and after the stay. */
 export function QueryState({ query, isEmpty, empty, children }) {
   const { t } = useTranslation();
+  const stayEnded = useStayEnded();
 
   if (query.data !== undefined) return isEmpty?.(query.data) ? empty : children(query.data);
+  if (stayEnded) {
+    return (
+      <EmptyState
+        icon="cellphone-off"
+        title={t('stays.saved.missing.title')}
+        message={t('stays.saved.missing.message')}
+      />
+    );
+  }
   if (query.isPaused) {
     return (
       <EmptyState

@@ -1,10 +1,14 @@
 // All that the navigator needs once someone is signed in. On the web it arrives with the second part.
 import { useGlossaryRefresh } from '../api/translations';
+import { SavedCopyContext } from '../components/Banners';
 import { WaitingWorkContext } from '../components/staff/WaitingWork';
 import { InboxButton } from '../screens/inbox/InboxButton';
 import { ForOwnStay } from '../screens/shell/ForOwnStay';
+import { KeptRecord } from '../screens/shell/KeptRecord';
 import { Notifications } from '../screens/shell/notifications/Notifications';
 import { OnceResortIsKnown } from '../screens/shell/OnceResortIsKnown';
+import { PrivacyCover } from '../screens/shell/PrivacyCover';
+import { SavedCopy } from '../screens/shell/SavedCopy';
 import { useKeptFocus } from '../screens/shell/useKeptFocus';
 import { usePerson } from '../stores/session';
 import { layerLayout } from './layers';
@@ -13,9 +17,10 @@ export { GuestTabs } from './GuestTabs';
 export * from './routes';
 
 const waitingWork = <InboxButton />;
+const savedCopy = <SavedCopy />;
 
 /** Screens below may count on a person: they are gone in the render that signs one out. */
-function SignedInScreen({ children }) {
+function SignedInScreen({ route, children }) {
   const person = usePerson();
   if (!person) return null;
   const screen = (
@@ -23,15 +28,28 @@ function SignedInScreen({ children }) {
       <WaitingWorkContext value={waitingWork}>{children}</WaitingWorkContext>
     </OnceResortIsKnown>
   );
-  return person.role === 'guest' ? <ForOwnStay id={person.id}>{screen}</ForOwnStay> : screen;
+  if (person.role !== 'guest') return screen;
+  return (
+    <ForOwnStay id={person.id}>
+      <SavedCopyContext value={savedCopy}>
+        <PrivacyCover route={route}>{screen}</PrivacyCover>
+      </SavedCopyContext>
+    </ForOwnStay>
+  );
 }
 
-export const screenLayout = ({ children }) =>
-  layerLayout({ children: <SignedInScreen>{children}</SignedInScreen> });
+export const screenLayout = ({ route, children }) =>
+  layerLayout({ children: <SignedInScreen route={route}>{children}</SignedInScreen> });
 
 /** Mounted once, over whichever screen is open. */
 export function Overlay() {
   useKeptFocus();
   useGlossaryRefresh();
-  return <Notifications />;
+  const person = usePerson();
+  return (
+    <>
+      <Notifications />
+      {person?.role === 'guest' && <KeptRecord key={person.id} />}
+    </>
+  );
 }

@@ -9,6 +9,7 @@ import { menuItemSchema } from '@concierge/rules/catalogue/records';
 import { optionsOf } from '@concierge/rules/menu/pricing';
 
 import { allRows } from '../../models/catalogue.js';
+import { groupBy } from '../../models/groupBy.js';
 import { findRow } from '../../models/rows.js';
 import { forbidden, found, invalid, Refusal } from '../../refusal.js';
 import { announceMenuChange } from '../menu.js';
@@ -24,6 +25,19 @@ export const withModifierIds = (dish) => ({
   })),
 });
 
+/** Gives `spell(dish)`: its section as the outlet's other dishes write it, so that "mains" is "Mains". */
+async function sectionSpellings(db) {
+  const keyOf = ({ outletId, section }) => `${outletId} ${section.toLowerCase()}`;
+  const sections = groupBy(
+    (await allRows(db, 'menuItems')).filter((dish) => dish.section && !dish.archived),
+    keyOf,
+  );
+  return (dish) => {
+    if (!sections.has(keyOf(dish))) sections.set(keyOf(dish), [dish]);
+    return (sections.get(keyOf(dish)).find(({ id }) => id !== dish.id) ?? dish).section;
+  };
+}
+
 export const saveMenuItems = recordSaver({
   table: 'menuItems',
   schema: menuItemSchema,
@@ -36,11 +50,16 @@ export const saveMenuItems = recordSaver({
       within: ['outletId', 'section'],
       code: 'dish_name_taken',
     });
+    let spell;
     return async (row, before, { sameRecipe }) => {
       if (!outletIds.has(row.outletId)) throw invalid('outletId', 'unknown_outlet');
       await claimName(row, before);
       await checkPhoto(db, row, before);
       const dish = withModifierIds(row);
+      if (dish.section && (dish.section !== before?.section || dish.outletId !== before.outletId)) {
+        spell ??= await sectionSpellings(db);
+        dish.section = spell(dish);
+      }
       const needsReview = before && outdatesReview(dish, before, { sameRecipe });
       return needsReview ? { ...dish, allergensReviewed: false } : dish;
     };

@@ -83,16 +83,24 @@ export function recordSaver({ table, schema, isOrdered, prepare, afterwards }) {
 
 /**
  * Gives `claim(row, before)`, which refuses a row whose `field` another has, in any letter case.
- * With `within`, only rows that agree in those fields count.
+ * With `within`, only rows that agree in those fields count, and with `among` only those that it
+ * accepts. `plain` takes from a value whatever else makes no difference.
  */
-export function uniqueField(db, table, { field, within = [], code }) {
+export function uniqueField(
+  db,
+  table,
+  { field, within = [], among = () => true, plain = (value) => value, code },
+) {
   const keyOf = (row) =>
-    row && JSON.stringify([...within, field].map((each) => row[each]?.toUpperCase()));
+    row &&
+    among(row) &&
+    JSON.stringify([...within, field].map((each) => row[each] && plain(row[each].toUpperCase())));
   let taken;
   return async (row, before) => {
     if (keyOf(row) === keyOf(before)) return;
     taken ??= new Set((await allRows(db, table)).map(keyOf));
-    if (taken.has(keyOf(row))) throw invalid(field, code, { reason: 'taken' });
+    taken.delete(keyOf(before));
+    if (among(row) && taken.has(keyOf(row))) throw invalid(field, code, { reason: 'taken' });
     taken.add(keyOf(row));
   };
 }

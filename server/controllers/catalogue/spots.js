@@ -19,9 +19,18 @@ export const saveSpots = recordSaver({
       field: 'tagCode',
       code: 'tag_code_taken',
     });
+    // A retired spot's name is free, for the tag that replaces it.
+    const claimLabel = uniqueField(db, 'spots', {
+      field: 'label',
+      within: ['area'],
+      among: ({ active }) => active,
+      plain: (name) => name.replace(/\s+/g, ''),
+      code: 'spot_label_taken',
+    });
     return async (row, before) => {
       const spot = withTagCode(row);
       await claimCode(spot, before);
+      await claimLabel(spot, before);
       return spot;
     };
   },

@@ -6,6 +6,7 @@ import { findGuestsOfStays } from '../guests/guests.js';
 import { findStaysBy, selectStaysBefore } from '../guests/stays.js';
 import { insertRows } from '../rows.js';
 
+const COMMON = 2000;
 const LAST_CHARACTER = '\u{10FFFF}';
 
 /** Files these stays under their names and codes as they now are. Call it after changing any. */
@@ -20,34 +21,42 @@ export async function indexStays(db, stayIds) {
   }
 }
 
-const termsStarting = (db, start, alias) =>
+const termsStarting = (db, start) =>
   db
-    .selectFrom(`stayTerms as ${alias}`)
-    .select(`${alias}.reservationId`)
-    .where(`${alias}.term`, '>=', start)
-    .where(`${alias}.term`, '<', start + LAST_CHARACTER);
+    .selectFrom('stayTerms')
+    .select('reservationId')
+    .where('term', '>=', start)
+    .where('term', '<', start + LAST_CHARACTER);
 
-const staysWithAll = (db, [first, ...others]) =>
-  others.reduce(
-    (query, start) =>
-      query.where(({ exists }) =>
-        exists(
-          termsStarting(db, start, 'also').whereRef('also.reservationId', '=', 'hit.reservationId'),
-        ),
-      ),
-    termsStarting(db, first, 'hit'),
+/**
+ * Starts from the rarest term's stays. Where every term is common, the latest stays soon fill the
+ * list, so it reads those instead.
+ */
+async function findWithAll(db, stays, terms) {
+  const hits = await Promise.all(
+    terms.map((start) => termsStarting(db, start).limit(COMMON).execute()),
   );
+  const [rarest] = hits.sort((a, b) => a.length - b.length);
+  if (rarest.length === 0) return [];
+
+  const ids = rarest.map(({ reservationId }) => reservationId);
+  let query = ids.length < COMMON ? stays.where('reservations.id', 'in', ids) : stays;
+  for (const start of terms) {
+    const own = termsStarting(db, start).whereRef('reservationId', '=', 'reservations.id');
+    query = query.where(({ exists }) => exists(own));
+  }
+  return query.execute();
+}
 
 /** The latest past stays in one of these villas or with one of these lists of terms. */
 export async function searchStaysBefore(db, day, { villaIds, termLists }, limit) {
   const past = selectStaysBefore(db, day, limit);
   // One query each, because joined by "or" they would read every stay.
-  const queries = [
-    ...villaIds.map((id) => past.where('villaId', '=', id)),
-    ...termLists.map((terms) => past.where('reservations.id', 'in', staysWithAll(db, terms))),
-  ];
-  const stays = (await Promise.all(queries.map((query) => query.execute()))).flat();
-  return [...new Map(stays.map((stay) => [stay.id, stay])).values()]
+  const lists = await Promise.all([
+    ...villaIds.map((id) => past.where('villaId', '=', id).execute()),
+    ...termLists.map((terms) => findWithAll(db, past, terms)),
+  ]);
+  return [...new Map(lists.flat().map((stay) => [stay.id, stay])).values()]
     .sort((a, b) => Date.parse(b.checkOut) - Date.parse(a.checkOut))
     .slice(0, limit);
 }

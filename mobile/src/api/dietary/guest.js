@@ -6,7 +6,7 @@ import { now } from '../../services/clock';
 import { withUnsent } from '../../services/dietaryOutbox';
 import { useGuest } from '../../stores/guest';
 import { outbox, useOutboxEntries } from '../../stores/outbox';
-import { api } from '../client';
+import { api, createOrCorrect } from '../client';
 import { meKey, useMe } from '../guests';
 import { useMenu } from '../menu';
 import { refetch, updateCached } from '../queryClient';
@@ -52,11 +52,15 @@ export async function leaveOut({ id, state, payload }, person) {
   outbox.withdraw(id);
 }
 
+const editCompanion = async (id, changes) => (await api.patch(`/party/${id}`, changes)).data;
+
 /** Adds a companion, or changes the one with this `id`. */
 export const useSaveCompanion = (id) =>
   useMutation({
-    mutationFn: async (companion) =>
-      (await (id ? api.patch(`/party/${id}`, companion) : api.post('/party', companion))).data,
+    mutationFn: (companion) =>
+      id
+        ? editCompanion(id, companion)
+        : createOrCorrect('/party', companion, (first) => editCompanion(first.id, companion)),
     // A refusal may point to someone of whom this phone hasn't heard yet.
     onSettled: (saved, error) => (saved || error.guestId) && refetch(meKey),
   });

@@ -3,16 +3,25 @@ import { AppState } from 'react-native';
 import { isKnownOnline, useConnection } from '../../stores/connection';
 import { closeOutbox, openOutbox, outbox } from '../../stores/outbox';
 import '../../stores/personalStore';
-import { onSessionChange } from '../../stores/session';
+import { currentPerson, onSessionChange } from '../../stores/session';
 import { eventTables } from '../events';
 import { closeSocket, openSocketFor, wakeSocket } from '../live';
 import { outboxKinds } from '../outbox';
 import { forgetQueries, restoreQueries } from '../savedQueries';
+import { doubtSession, forgetDoubt, settleDoubt } from './sessionDoubt';
 
 // The cache opens first, because the other two write into it.
 onSessionChange({ open: restoreQueries, close: forgetQueries });
 onSessionChange({ open: (person) => openOutbox(person, outboxKinds), close: closeOutbox });
 onSessionChange({ open: (person) => openSocketFor(person, eventTables), close: closeSocket });
+onSessionChange({
+  open({ role }) {
+    if (role !== 'guest') return;
+    doubtSession();
+    settleDoubt();
+  },
+  close: forgetDoubt,
+});
 
 function catchUp() {
   wakeSocket();
@@ -20,4 +29,10 @@ function catchUp() {
 }
 
 useConnection.subscribe((now, before) => isKnownOnline(now) && !isKnownOnline(before) && catchUp());
-AppState.addEventListener('change', (state) => state === 'active' && catchUp());
+AppState.addEventListener('change', (state) => {
+  const isGuest = currentPerson()?.role === 'guest';
+  // Covered on leaving, since the first frame on return is drawn before any code runs.
+  if (isGuest && state === 'background') doubtSession();
+  if (isGuest && state === 'active') settleDoubt();
+  if (state === 'active') catchUp();
+});

@@ -6,7 +6,11 @@ const bearing = ({ token }) => ({ headers: { Authorization: `Bearer ${token}` } 
 
 export const requestSession = async (details) => (await api.post('/auth/session', details)).data;
 
-export const requestEmailCode = (email) => api.post('/auth/otp', { email });
+/** Resolves with 0, or with the minutes to wait if the address has had all its codes for now. */
+export async function requestEmailCode(email) {
+  const { headers } = await api.post('/auth/otp', { email });
+  return Math.ceil((headers['retry-after'] ?? 0) / 60);
+}
 
 export async function chooseGuest(reply, guestId) {
   const { guest } = (await api.post('/auth/choice', { guestId }, bearing(reply))).data;
@@ -20,5 +24,12 @@ export const abandonSession = (reply) =>
 /** Asks the server, since a phone that was last opened during its stay has not heard that it ended. */
 export const isStayOver = () =>
   api.get('/me').then(({ data }) => data.stay.status === 'checked_out', hasStayEnded);
+
+/** With no answer, the card is taken to be the guest's own. */
+export const isOwnCard = (code) =>
+  api.post('/auth/card', { code }).then(
+    ({ data }) => data.isOwn,
+    () => true,
+  );
 
 export const changePassword = (passwords) => api.post('/staff/password', passwords);

@@ -1,3 +1,5 @@
+import { timeOfDayOf, wholeNumberOf } from '@concierge/rules/typed';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Input } from '../Input';
 import { useField } from './useField';
@@ -21,26 +23,57 @@ export function TextField({ control, name, parse = asTyped, ...props }) {
 
 export const digitsOf = (text) => text.replace(/\D/g, '');
 
-const toWholeNumber = (text) => (digitsOf(text) ? Number(digitsOf(text).slice(0, 15)) : null);
+/**
+ * Keeps what was typed on screen, and gives the form what `read` makes of it. Text that can't be
+ * read goes to the form as it is, to be refused.
+ */
+function ReadField({ control, name, read, mask = asTyped, blank, ...props }) {
+  const { value, onChange, onBlur, ref, error } = useField(control, name);
+  const [typed, setTyped] = useState(null);
 
-/** A whole number, or null while empty. */
-export function NumberField(props) {
-  return <TextField inputMode="numeric" parse={toWholeNumber} {...props} />;
+  function enter(raw) {
+    const text = mask(raw);
+    const next = text.trim() ? (read(text) ?? text) : blank;
+    setTyped({ text, value: next });
+    onChange(next);
+  }
+
+  function leave() {
+    setTyped(null);
+    onBlur();
+  }
+
+  return (
+    <Input
+      ref={ref}
+      inputMode="numeric"
+      value={typed && typed.value === value ? typed.text : String(value ?? '')}
+      onChangeText={enter}
+      onBlur={leave}
+      error={error}
+      {...props}
+    />
+  );
 }
 
-// "930" and "9:30" both mean 09:30, since no hour starts with a digit above 2.
-const toClockTime = (text) =>
-  digitsOf(text.replace(/^([3-9]|\d(?=\D))/, '0$1'))
-    .slice(0, 4)
-    .replace(/^(\d\d)(?=\d)/, '$1:');
+/** A whole number, or null while empty. `numberOf` gives NaN for text that it can't read. */
+export function NumberField({ numberOf = wholeNumberOf, ...props }) {
+  const read = (text) => (Number.isNaN(numberOf(text)) ? undefined : numberOf(text));
+  return <ReadField read={read} blank={null} {...props} />;
+}
+
+// A number pad has no colon. "930" means 09:30, since no hour starts with a digit above 2.
+const withColon = (text) =>
+  /^\d+$/.test(text) ? text.replace(/^[3-9]/, '0$&').replace(/^(\d\d)(?=\d)/, '$1:') : text;
 
 export function TimeField(props) {
   const { t } = useTranslation();
   return (
-    <TextField
-      inputMode="numeric"
+    <ReadField
       placeholder={t('common.form.timePlaceholder')}
-      parse={toClockTime}
+      read={timeOfDayOf}
+      mask={withColon}
+      blank=""
       {...props}
     />
   );

@@ -41,7 +41,7 @@ export function useRecordForm(kind, context, home) {
   function showRefusal(error) {
     const sentence = describeError(error);
     const message = error.reason === 'taken' ? t('catalogue.faults.taken', { sentence }) : sentence;
-    const isOnForm = kind.fields.some((field) => field.name === error.field);
+    const isOnForm = error.field && kind.fields.some((field) => field.name === error.field);
     if (isOnForm) form.setError(error.field, { message }, { shouldFocus: true });
     else form.setError('root.server', { message });
   }

@@ -4,6 +4,7 @@ import { useMarkNoticeSeen, useNotices } from '../../api/notices';
 import { Button, Inline, Notice, toastError } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { router } from '../../navigation';
+import { useSessionInDoubt } from '../../stores/connection';
 import { useStayEnded } from '../../stores/session';
 import { noticeKinds } from './noticeKinds';
 
@@ -43,7 +44,8 @@ export function UnseenNotice({ notice: { id, kind, details, createdAt } }) {
 /** What others changed for the guest. A kind from a newer server stays unseen until the app knows it. */
 export function UnseenNotices() {
   const { data: notices = [] } = useNotices();
-  if (useStayEnded()) return null;
+  const isInDoubt = useSessionInDoubt();
+  if (useStayEnded() || isInDoubt) return null;
   return notices
     .filter(({ kind }) => kind in noticeKinds)
     .map((notice) => <UnseenNotice key={notice.id} notice={notice} />);

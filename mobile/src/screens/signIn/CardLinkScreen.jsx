@@ -1,20 +1,26 @@
 import { useEffect, useState } from 'react';
-import { isStayOver } from '../../api/signIn/signIn';
+import { isOwnCard, isStayOver } from '../../api/signIn/signIn';
 import { signOut } from '../../api/signIn/signOut';
 import { confirm, Loading } from '../../components';
 import { i18n } from '../../locales';
 import { Redirect, useFragment } from '../../navigation';
-import { usePerson } from '../../stores/session';
+import { currentPerson, usePerson } from '../../stores/session';
 import { SignInScreen } from './SignInScreen';
 
+async function questionFor(code) {
+  if (await isStayOver()) return 'returning';
+  return (await isOwnCard(code)) ? null : 'otherCard';
+}
+
 // It asks, because the card may be the old one, and signing out wipes what that stay saved.
-async function offerNewStay() {
-  if (!(await isStayOver())) return;
+async function offerNewStay(code) {
+  const question = await questionFor(code);
+  if (!question || !currentPerson()) return;
   const isWanted = await confirm({
-    title: i18n.t('signIn.returning.title'),
-    message: i18n.t('signIn.returning.message'),
-    confirmLabel: i18n.t('signIn.returning.confirm'),
-    cancelLabel: i18n.t('signIn.returning.keep'),
+    title: i18n.t(`signIn.${question}.title`),
+    message: i18n.t(`signIn.${question}.message`, { name: currentPerson().name }),
+    confirmLabel: i18n.t(`signIn.${question}.confirm`),
+    cancelLabel: i18n.t(`signIn.${question}.keep`),
   });
   if (isWanted) await signOut();
 }
@@ -31,8 +37,8 @@ export function CardLinkScreen() {
   );
 
   useEffect(() => {
-    if (mayBeReturning) offerNewStay().finally(() => setMayBeReturning(false));
-  }, [mayBeReturning]);
+    if (mayBeReturning) offerNewStay(scanned).finally(() => setMayBeReturning(false));
+  }, [mayBeReturning, scanned]);
 
   if (!person) return <SignInScreen scanned={scanned} />;
   return mayBeReturning ? <Loading /> : <Redirect href="/" />;

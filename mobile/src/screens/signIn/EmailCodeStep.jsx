@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { requestEmailCode } from '../../api/signIn/signIn';
-import { Button, Text, toast, toastError } from '../../components';
+import { Button, Notice, Text, toast, toastError } from '../../components';
 import { FormError, TextField, useZodForm } from '../../components/form';
 import { type } from '../../theme';
 import { PartyChooser } from './PartyChooser';
@@ -14,16 +14,19 @@ import { useSignIn } from './useSignIn';
 // A pasted "123 456", or the mail's whole first line, gives just the code.
 const toCode = (text) => text.replace(/\D/g, '').slice(0, EMAIL_CODE.digits);
 
-export function EmailCodeStep({ email, onBack }) {
+export function EmailCodeStep({ email, waitMinutes, onBack }) {
   const { t } = useTranslation();
   const [sends, setSends] = useState(1);
+  const [wait, setWait] = useState(waitMinutes);
   const form = useZodForm(signInForms.otp, { otp: '' });
   const { submit, isSubmitting, undecided, startOver } = useSignIn(form, { email });
 
   const resend = useMutation({
     mutationFn: () => requestEmailCode(email),
     onError: toastError,
-    onSuccess() {
+    onSuccess(minutes) {
+      setWait(minutes);
+      if (minutes > 0) return;
       setSends(sends + 1);
       form.reset();
       toast(t('signIn.email.resent'));
@@ -47,10 +50,18 @@ export function EmailCodeStep({ email, onBack }) {
   return (
     <SignInFrame
       title={t('signIn.email.checkTitle')}
-      subtitle={t('signIn.email.checkSubtitle', { email })}
+      subtitle={wait > 0 ? email : t('signIn.email.checkSubtitle', { email })}
       backLabel={t('signIn.email.otherAddress')}
       onBack={onBack}
     >
+      {wait > 0 && (
+        <Notice
+          role="alert"
+          tone="warning"
+          icon="clock-outline"
+          message={t('signIn.email.notSent', { count: wait })}
+        />
+      )}
       <TextField
         control={form.control}
         name="otp"
@@ -64,6 +75,9 @@ export function EmailCodeStep({ email, onBack }) {
         inputStyle={styles.code}
       />
       <FormError form={form} />
+      {form.formState.errors.root?.server?.type === 'no_active_stay' && (
+        <Text variant="small">{t('signIn.email.wrongCode')}</Text>
+      )}
       <Button label={t('signIn.guest.submit')} loading={isSubmitting} onPress={submit} />
       {sends < EMAIL_CODE.sends ? (
         <Button

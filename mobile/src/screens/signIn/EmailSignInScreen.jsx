@@ -10,18 +10,18 @@ import { SignInFrame } from './SignInFrame';
 
 export function EmailSignInScreen() {
   const { t } = useTranslation();
-  const [sentTo, setSentTo] = useState(null);
+  const [asked, setAsked] = useState(null);
   const form = useZodForm(signInForms.email, { email: '' });
   const { isSubmitting } = form.formState;
 
   const submit = form.handleSubmit(({ email }) =>
     requestEmailCode(email).then(
-      () => setSentTo(email),
+      (waitMinutes) => setAsked({ email, waitMinutes }),
       (error) => showServerError(form, error),
     ),
   );
 
-  if (sentTo) return <EmailCodeStep email={sentTo} onBack={() => setSentTo(null)} />;
+  if (asked) return <EmailCodeStep {...asked} onBack={() => setAsked(null)} />;
 
   return (
     <SignInFrame

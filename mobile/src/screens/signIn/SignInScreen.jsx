@@ -2,12 +2,13 @@ import { spaceCode } from '@concierge/rules/codes';
 import { signInForms } from '@concierge/rules/signIn';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useResort } from '../../api/resort';
-import { Button, toastError } from '../../components';
+import { Button } from '../../components';
 import { FormError, TextField, useZodForm } from '../../components/form';
 import { router } from '../../navigation';
 import { fonts } from '../../theme';
+import { CallDeskButton } from './CallDeskButton';
 import { OtherLanguageLink } from './LanguageChoice';
 import { PartyChooser } from './PartyChooser';
 import { SignInFrame } from './SignInFrame';
@@ -16,7 +17,7 @@ import { useSignIn } from './useSignIn';
 /** `scanned` is the code from a welcome card's link. */
 export function SignInScreen({ scanned }) {
   const { t } = useTranslation();
-  const { emailSignIn, frontDeskPhone } = useResort();
+  const { emailSignIn } = useResort();
   const form = useZodForm(signInForms.code, { code: '', lastName: '' });
   const { submit, isSubmitting, undecided, startOver } = useSignIn(form);
   const { control, setValue, setFocus } = form;
@@ -78,16 +79,7 @@ export function SignInScreen({ scanned }) {
           onPress={() => router.push('/email-sign-in')}
         />
       )}
-      {wasRefused && frontDeskPhone ? (
-        <Button
-          variant="link"
-          icon="phone-outline"
-          label={t('signIn.guest.callDesk')}
-          onPress={() =>
-            Linking.openURL(`tel:${frontDeskPhone.replace(/[^\d+]/g, '')}`).catch(toastError)
-          }
-        />
-      ) : null}
+      {wasRefused && <CallDeskButton />}
     </SignInFrame>
   );
 }

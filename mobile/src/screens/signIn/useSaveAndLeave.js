@@ -4,7 +4,8 @@ import { i18n } from '../../locales';
 
 /**
  * The props of a form's save button. `save(values, changed)` is also given just the fields that were
- * edited, so that it need not undo what someone else changed meanwhile.
+ * edited, so that it need not undo what someone else changed meanwhile. It resolves with null to
+ * say that the person thought better of it.
  */
 export function useSaveAndLeave(form, { save, leave = () => goBack(), onError = showServerError }) {
   const { isDirty, isSubmitting, dirtyFields } = form.formState;
@@ -14,6 +15,7 @@ export function useSaveAndLeave(form, { save, leave = () => goBack(), onError = 
     const changed = Object.entries(values).filter(([name]) => dirtyFields[name]);
     try {
       const saved = await save(values, Object.fromEntries(changed));
+      if (saved === null) return;
       allowLeaving();
       toast(i18n.t('common.saved'));
       leave(saved);

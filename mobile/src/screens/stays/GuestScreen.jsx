@@ -2,7 +2,7 @@ import { guestForm } from '@concierge/rules/stays/forms';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { addGuest, removeGuest, updateGuest, useStay } from '../../api/stays';
+import { addGuest, updateGuest, useStay } from '../../api/stays';
 import { Button, goBack, Notice, QueryState, StaffScreen } from '../../components';
 import { FormError, ToggleField, useZodForm } from '../../components/form';
 import { useParams } from '../../navigation';
@@ -12,11 +12,22 @@ import { ContactFields } from '../signIn/ContactFields';
 import { useSaveAndLeave } from '../signIn/useSaveAndLeave';
 import { ActionButton } from './ActionButton';
 import { LastNameField, NameField } from './StayFields';
+import { useStayChanges } from './useStayChanges';
 
-const NEW_GUEST = { name: '', lastName: '', email: '', phone: '', isChild: false, maySignIn: true };
+const NEW_GUEST = {
+  name: '',
+  lastName: '',
+  otherSpelling: '',
+  mayUseEmail: true,
+  email: '',
+  phone: '',
+  isChild: false,
+  maySignIn: true,
+};
 
 function RemoveGuest({ stay, guest }) {
   const { t } = useTranslation();
+  const { remove } = useStayChanges(stay);
   return (
     <ActionButton
       variant="danger"
@@ -27,7 +38,7 @@ function RemoveGuest({ stay, guest }) {
         confirmLabel: t('stays.form.removeConfirm'),
         destructive: true,
       }}
-      action={() => removeGuest(stay.id, guest.id).then(() => goBack())}
+      action={() => remove(guest.id).then((saved) => saved && goBack())}
     />
   );
 }
@@ -69,7 +80,21 @@ function GuestForm({ stay, guest }) {
             label={t('stays.form.maySignIn')}
             hint={t('stays.form.maySignInHint')}
           />
+          <NameField
+            control={control}
+            name="otherSpelling"
+            label={t('stays.form.otherSpelling')}
+            hint={t('stays.form.otherSpellingHint')}
+          />
           <ContactFields control={control} emailHint={t('stays.form.emailHint')} />
+          {guest?.mayUseEmail === false && (
+            <ToggleField
+              control={control}
+              name="mayUseEmail"
+              label={t('stays.form.mayUseEmail')}
+              hint={t('stays.form.mayUseEmailHint')}
+            />
+          )}
         </>
       )}
       {guest?.contactEmail && guest.contactEmail !== guest.email ? (

@@ -26,7 +26,7 @@ export function NewStayScreen() {
 
   const saveButton = useSaveAndLeave(form, {
     save: ({ name, email, phone, ...stay }) =>
-      createStay({ ...stay, clientId, guests: [{ name, email, phone }] }),
+      createStay({ ...stay, clientId }, { name, email, phone }),
     leave: ({ id }) => router.replace(`/staff/desk/${id}`),
     onError: showStayError(format),
   });

@@ -1,6 +1,6 @@
 import { isLive } from '@concierge/rules/guests/stay';
 import { useTranslation } from 'react-i18next';
-import { updateStay, useStay } from '../../api/stays';
+import { useStay } from '../../api/stays';
 import { QueryState, Row, RowGroup, StaffScreen } from '../../components';
 import { router, useParams } from '../../navigation';
 import { guestLabel } from '../../utils/guestLabel';
@@ -10,6 +10,7 @@ import { StayDevices } from './StayDevices';
 import { StayGuests } from './StayGuests';
 import { StaySummary } from './StaySummary';
 import { TwoColumns } from './TwoColumns';
+import { useStayChanges } from './useStayChanges';
 import { WelcomeCardSection } from './WelcomeCardSection';
 
 function StayLinks({ id }) {
@@ -33,6 +34,7 @@ function StayLinks({ id }) {
 
 function CancelStay({ stay }) {
   const { t } = useTranslation();
+  const { update } = useStayChanges(stay);
   return (
     <ActionButton
       variant="danger"
@@ -44,7 +46,7 @@ function CancelStay({ stay }) {
         cancelLabel: t('stays.stay.cancel.keep'),
         destructive: true,
       }}
-      action={() => updateStay(stay.id, { status: 'cancelled' })}
+      action={() => update({ status: 'cancelled' })}
     />
   );
 }

@@ -2,21 +2,22 @@ import { isLive, lastDay } from '@concierge/rules/guests/stay';
 import { DAY } from '@concierge/rules/resortTime';
 import { useTranslation } from 'react-i18next';
 import { useResort } from '../../api/resort';
-import { updateStay } from '../../api/stays';
 import { Card, Inline, Notice, Stack, Text } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { router } from '../../navigation';
 import { confirmCheckOut } from '../charges/confirmCheckOut';
 import { ActionButton } from './ActionButton';
 import { StandingBadge } from './StandingBadge';
-import { datesOf } from './stayViews';
+import { datesOf, standingOf } from './stayViews';
+import { useStayChanges } from './useStayChanges';
 
 /** The one thing that the desk does next with a stay in this status. */
 function NextStep({ stay }) {
   const { t } = useTranslation();
   const format = useFormat();
   const today = format.today();
-  const setStatus = (status, dates) => updateStay(stay.id, { status, ...dates });
+  const { update } = useStayChanges(stay);
+  const setStatus = (status) => update({ status });
 
   const isEarly = today < stay.checkIn;
   const leavesEarly = !isEarly && today < stay.checkOut;
@@ -29,7 +30,7 @@ function NextStep({ stay }) {
         message: t('stays.stay.early.message', { day: format.day(stay.checkIn) }),
         confirmLabel: t('stays.stay.checkIn'),
       },
-      action: () => setStatus('in_house', isEarly && { checkIn: today }),
+      action: () => setStatus('in_house'),
     },
     in_house: {
       label: t('stays.stay.checkOut'),
@@ -60,7 +61,8 @@ function NextStep({ stay }) {
   };
   // Putting a stay of the past in house would take the villa from whoever has it now.
   const isHistory = stay.status !== 'in_house' && stay.checkOut < today;
-  return isHistory ? null : <ActionButton {...steps[stay.status]} />;
+  const step = standingOf(stay, today) === 'leaving' ? steps.in_house : steps[stay.status];
+  return isHistory ? null : <ActionButton {...step} />;
 }
 
 function StillOccupied({ occupant }) {

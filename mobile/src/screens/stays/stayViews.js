@@ -2,6 +2,8 @@ import { byText } from '@concierge/rules/sorting';
 
 /** A stay's status as the desk thinks of it today. */
 export function standingOf({ status, checkIn, checkOut }, today) {
+  // Guests can sign in and stay without anyone having checked them in.
+  if (status === 'booked' && checkIn < today && checkOut === today) return 'leaving';
   if (status === 'booked' && checkIn <= today && today <= checkOut) return 'arriving';
   if (status === 'in_house' && checkOut === today) return 'leaving';
   if (status === 'in_house' && checkOut < today) return 'overdue';

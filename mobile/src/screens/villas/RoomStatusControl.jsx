@@ -3,18 +3,31 @@ import { useTranslation } from 'react-i18next';
 import { describeError } from '../../api/describeError';
 import { useMe } from '../../api/guests';
 import { useSetRoomStatus } from '../../api/villas';
-import { Segmented, toast } from '../../components';
+import { Segmented, Text, toast } from '../../components';
+import { useFormat } from '../../hooks/useFormat';
 import { haptics } from '../../services/haptics';
 import { useStayEnded } from '../../stores/session';
 import { ROOM_LOOKS } from './roomLooks';
 
+/** A stay that does not hold its villa has no status to see or set. */
+function NotInVilla({ stay: { status, checkIn, checkOut, villaNumber } }) {
+  const { t } = useTranslation();
+  const today = useFormat().today();
+  const hasLeft = status === 'checked_out' || (checkIn < today && checkOut <= today);
+  return (
+    <Text variant="small" color="onNavyMuted">
+      {t(hasLeft ? 'villas.room.left' : 'villas.room.notReady', { number: villaNumber })}
+    </Text>
+  );
+}
+
 export function RoomStatusControl() {
   const { t } = useTranslation();
-  const roomStatus = useMe().data?.stay.roomStatus;
+  const stay = useMe().data?.stay;
   const change = useSetRoomStatus();
   const stayEnded = useStayEnded();
-  // A stay that does not hold its villa has no status to see or set.
-  if (!roomStatus || stayEnded) return null;
+  if (!stay || stayEnded) return null;
+  if (!stay.roomStatus) return <NotInVilla stay={stay} />;
 
   function choose(status) {
     haptics.tap();
@@ -27,7 +40,7 @@ export function RoomStatusControl() {
     <Segmented
       onNavy
       label={t('villas.room.label')}
-      value={change.isPending ? change.variables : roomStatus}
+      value={change.isPending ? change.variables : stay.roomStatus}
       onChange={choose}
       options={ROOM_STATUSES.map((value) => ({
         value,

@@ -1,3 +1,4 @@
+import { priceOf } from '@concierge/rules/typed';
 import { useWatch } from 'react-hook-form';
 import { NumberField } from '../../../components/form';
 import { useFormat } from '../../../hooks/useFormat';
@@ -7,5 +8,6 @@ import { joined } from '../kinds/shared';
 export function PriceField({ hint, ...props }) {
   const format = useFormat();
   const price = useWatch({ control: props.control, name: props.name });
-  return <NumberField hint={joined(price && format.money(price), hint)} {...props} />;
+  const echo = price > 0 && Number.isInteger(price) && format.money(price);
+  return <NumberField numberOf={priceOf} hint={joined(echo, hint)} {...props} />;
 }

@@ -11,7 +11,7 @@ const conflictsWith = (party, item) =>
 function arrange(outlet, items, party) {
   const dishesBySection = new Map([['', []]]);
   for (const item of items.filter(({ outletId }) => outletId === outlet.id)) {
-    const section = item.section ?? '';
+    const section = item.section?.toLowerCase() ?? '';
     if (!dishesBySection.has(section)) dishesBySection.set(section, []);
     dishesBySection.get(section).push({
       type: 'dish',
@@ -25,8 +25,8 @@ function arrange(outlet, items, party) {
   return {
     outlet,
     heading: { type: 'outlet', key: outlet.id, outlet },
-    sections: [...dishesBySection].map(([title, dishes]) => ({
-      heading: title && { type: 'section', key: outlet.id + title, title },
+    sections: [...dishesBySection].map(([key, dishes]) => ({
+      heading: key && { type: 'section', key: outlet.id + key, title: dishes[0].item.section },
       dishes,
     })),
   };
