@@ -33,8 +33,10 @@ const TIME = /^(\d{1,2})(?:[:.]?(\d\d))? ?(?:([ap])\.?(?:m\.?)?)?$/;
 
 /** "22:00" from that, "2200", "22.00" or "10 pm"; undefined if it is no time of day. */
 export function timeOfDayOf(text) {
-  const [, hours, minutes = '00', half] = tidy(text).match(TIME) ?? [];
-  if (!hours || minutes > 59) return undefined;
+  const [, hours, typedMinutes, half] = tidy(text).match(TIME) ?? [];
+  const minutes = typedMinutes ?? '00';
+  // A bare "10" may be half typed, or mean the evening.
+  if (!(typedMinutes || half) || minutes > 59) return undefined;
   if (half ? hours < 1 || hours > 12 : Number(hours + minutes) > 2400) return undefined;
   const hour = half ? (hours % 12) + (half === 'p' ? 12 : 0) : hours % 24;
   return `${String(hour).padStart(2, '0')}:${minutes}`;

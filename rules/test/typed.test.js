@@ -23,6 +23,6 @@ test('a time of day is read on either clock, or not at all', () => {
     '24:00': '00:00',
   };
   for (const [typed, time] of Object.entries(times)) assert.equal(timeOfDayOf(typed), time, typed);
-  for (const typed of ['13:0', '25:00', '10:60', '13 pm', '10:00 sharp'])
+  for (const typed of ['10', '13:0', '25:00', '10:60', '13 pm', '10:00 sharp'])
     assert.equal(timeOfDayOf(typed), undefined, typed);
 });

@@ -1,13 +1,14 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Loading } from '../../components';
+import { Loading, Screen } from '../../components';
 import { useSessionInDoubt } from '../../stores/connection';
-import { colors } from '../../theme';
 
 const PRIVATE_ROUTE =
   /^\/(bookings|charges|contact|dietary|messages|orders|profile|special-request|thread)\b/;
 
 /** Hides a private screen while the session is in doubt, keeping its place and what was typed. */
 export function PrivacyCover({ route, children }) {
+  const { t } = useTranslation();
   const isCovered = useSessionInDoubt();
   if (!PRIVATE_ROUTE.test(route.name)) return children;
 
@@ -17,8 +18,10 @@ export function PrivacyCover({ route, children }) {
         {children}
       </View>
       {isCovered && (
-        <View style={[StyleSheet.absoluteFill, styles.cover]}>
-          <Loading />
+        <View style={StyleSheet.absoluteFill}>
+          <Screen title={t('signIn.checking')}>
+            <Loading />
+          </Screen>
         </View>
       )}
     </View>
@@ -29,5 +32,4 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   // Phones go by the first; a browser needs the second to keep the keyboard and Find out too.
   hidden: { opacity: 0, visibility: 'hidden' },
-  cover: { justifyContent: 'center', backgroundColor: colors.ground },
 });

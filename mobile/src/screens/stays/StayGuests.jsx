@@ -35,7 +35,12 @@ function StayGuest({ stay, guest }) {
     guest === stay.guests[0] && t('stays.stay.lead'),
     guest.isChild ? t('stays.party.child') : !guest.maySignIn && t('stays.stay.noSignIn'),
   ];
-  const facts = [standing.filter(Boolean).join(' · '), guest.email, guest.phone].filter(Boolean);
+  const facts = [
+    standing.filter(Boolean).join(' · '),
+    guest.email,
+    !guest.mayUseEmail && t('stays.stay.noEmailSignIn'),
+    guest.phone,
+  ].filter(Boolean);
 
   return (
     <Stack gap="sm">
