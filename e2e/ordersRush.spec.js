@@ -8,8 +8,8 @@ import {
   toSpot,
 } from '../server/test/support/orders.js';
 import { ids } from '../server/test/support/sampleResort.js';
-import { button, buttonWith, expect, look, test } from './support/index.js';
-import { kitchenCard, openBoard } from './support/orders.js';
+import { button, buttonWith, expect, look, shown, test } from './support/index.js';
+import { fillCart, kitchenCard, openBoard, placeCart } from './support/orders.js';
 
 test('twelve new two-line tickets fit a tablet, with their allergies', async ({
   startResort,
@@ -80,4 +80,29 @@ test('two of four are voided, from the right person’s line', async ({ startRes
     /4 × Nasi gorengFor Anna.*2 × Nasi gorengFor Mia.*2 × Nasi gorengVoided/,
   );
   expect((await fetchCharges(anna)).totalIdr).toBe(6 * 85_000);
+});
+
+test('guests see an outlet’s wait, its pause, and when to expect their order', async ({
+  startResort,
+}) => {
+  const resort = await startResort();
+  const ren = await resort.open('ren', { path: '/order', untilLive: true });
+  const board = await openBoard(resort);
+  const kitchen = board.getByRole('dialog').getByRole('group', { name: 'Kitchen' });
+
+  await button(board, 'Set wait').click();
+  await button(kitchen, '25 min').click();
+  await expect(shown(ren, 'about 25 min')).toBeVisible();
+  await fillCart(ren, 'Green papaya salad');
+  await expect(shown(ren, 'With you in about 25 min')).toBeVisible();
+
+  await button(kitchen, 'Pause 15 min').click();
+  await expect(shown(ren, /Paused until 12:1\d/).first()).toBeVisible();
+  await expect(buttonWith(ren, 'Place order')).toBeDisabled();
+  await look(board, 'board-pace');
+  await button(kitchen, 'Take orders again').click();
+
+  await placeCart(ren);
+  await expect(shown(ren, /Expected at about 12:2\d/)).toBeVisible();
+  await look(ren, 'order-expected');
 });

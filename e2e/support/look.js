@@ -18,6 +18,8 @@ const VIEWS = [
 /** Fails on any serious or critical finding of axe-core. */
 export async function checkAccess(page) {
   await page.evaluate(axe.source);
+  // axe-core skips the contrast of a disabled control, as one that has just arrived is.
+  await page.waitForFunction(() => !document.querySelector('[data-arriving]'));
   // react-native-web leaves a dialog that another one covers with no role; nobody can reach it.
   const { violations } = await page.evaluate(() =>
     window.axe.run({ exclude: '[aria-modal]:not([role])' }, { resultTypes: ['violations'] }),

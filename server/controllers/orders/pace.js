@@ -6,6 +6,9 @@ import { announceMenuChange, currentMenu } from '../menu.js';
 import { recordAction } from '../staffActions.js';
 import { once } from '../transaction.js';
 
+// On the minute, as hours do, so that it ends when the screens say.
+const endOfPause = (now, minutes) => toInstant((Math.floor(now / MINUTE) + minutes) * MINUTE);
+
 async function showPace(tx, id) {
   const { waitMin, pausedUntil } = (await currentMenu(tx)).outlets.get(id);
   return { id, waitMin, pausedUntil };
@@ -20,7 +23,7 @@ export const setPace = once('outlet.pace', {
     const pace = { waitMin: outlet.waitMin, pausedUntil: outlet.pausedUntil };
     if (waitMin !== undefined) pace.waitMin = waitMin;
     if (pauseMin !== undefined)
-      pace.pausedUntil = pauseMin > 0 ? toInstant(tx.now() + pauseMin * MINUTE) : null;
+      pace.pausedUntil = pauseMin > 0 ? endOfPause(tx.now(), pauseMin) : null;
 
     await updateRow(tx.db, 'outlets', id, pace);
     await recordAction(tx, 'outlet.pace', [id], pace);

@@ -10,6 +10,7 @@ import { router } from '../../navigation';
 import { colors, radii, tones } from '../../theme';
 import { unsentState } from './unsentState';
 import { useDestinationName } from './useDestinationName';
+import { ExpectedTime } from './Waits';
 import { countOf, spotLabel, takenByLabel } from './wording';
 
 function OrderCard({ id, title, icon, tone, children }) {
@@ -62,6 +63,7 @@ export function OpenOrderCard({ order, children }) {
         ))}
       </Inline>
       <Text variant="small">{about.join(' · ')}</Text>
+      <ExpectedTime order={order} />
       {conflicts.length > 0 && (
         <Notice
           tone="danger"

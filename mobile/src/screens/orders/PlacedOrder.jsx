@@ -13,6 +13,7 @@ import { OrderSummary } from './OrderSummary';
 import { Timeline } from './Timeline';
 import { useAskToCancel } from './useAskToCancel';
 import { useDestinationName } from './useDestinationName';
+import { ExpectedTime } from './Waits';
 import { takenByLabel } from './wording';
 
 function Actions({ order }) {
@@ -87,6 +88,7 @@ export function PlacedOrder({ order, onRefresh }) {
           {!isOpen(order) && <Text variant="small">{format.relativeDay(order.createdAt)}</Text>}
         </Inline>
         <ForLater order={order} />
+        <ExpectedTime order={order} />
         <Timeline order={order} />
       </Card>
       <OrderSummary

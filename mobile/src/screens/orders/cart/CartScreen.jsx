@@ -11,6 +11,7 @@ import { TimeSheet } from '../later/TimeSheet';
 import { When } from '../later/When';
 import { useDishSheet } from '../menu/useDishSheet';
 import { useForWhom } from '../staff/useForWhom';
+import { CartWait } from '../Waits';
 import { CartLines } from './CartLines';
 import { CartNotices } from './CartNotices';
 import { Destination } from './Destination';
@@ -73,6 +74,7 @@ export function CartScreen() {
                 <OtherAllergyNotice needs={otherAllergiesIn(party)} />
                 <Destination needsSpot={needsSpot} />
                 <When fault={timeFault} onChooseTime={chooseTime} />
+                <CartWait lines={lines} />
                 <KitchenWillSee />
               </>
             )}

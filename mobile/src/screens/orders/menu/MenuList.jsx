@@ -1,8 +1,10 @@
 import { isOpenAt } from '@concierge/rules/menu/hours';
+import { isPausedAt } from '@concierge/rules/menu/pace';
+import { MINUTE } from '@concierge/rules/resortTime';
 import { memo, useCallback, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Badge, Button, EmptyState, listPadding, SectionHeading, Text } from '../../../components';
+import { Button, EmptyState, listPadding, SectionHeading, Text } from '../../../components';
 import { LongList } from '../../../components/LongList';
 import { useFormat } from '../../../hooks/useFormat';
 import { useLayout } from '../../../hooks/useLayout';
@@ -10,8 +12,8 @@ import { router } from '../../../navigation';
 import { useGuest } from '../../../stores/guest';
 import { useStayEnded } from '../../../stores/session';
 import { sizes, spacing } from '../../../theme';
-import { useOrderTime } from '../later/useOrderTime';
-import { hoursLabel } from '../wording';
+import { useOrderMoment, useOrderTime } from '../later/useOrderTime';
+import { OutletWait } from '../Waits';
 import { DishRow } from './DishRow';
 import { clearFilters, useFilters } from './filters';
 import { useMenuRows } from './useMenuRows';
@@ -51,6 +53,8 @@ export const MenuList = memo(function MenuList({ menu, party, onOpen }) {
   const format = useFormat();
   const list = useRef(null);
   const time = useOrderTime();
+  // Whole minutes, so that the rows are not drawn again for each millisecond.
+  const minute = Math.floor(useOrderMoment() / MINUTE) * MINUTE;
   const stayEnded = useStayEnded();
   const filters = useFilters();
   const pictureSize = useLayout().isCramped ? 56 : 72;
@@ -63,9 +67,7 @@ export const MenuList = memo(function MenuList({ menu, party, onOpen }) {
   const renderRow = useCallback(
     ({ item: { type, outlet, title, item } }) => {
       if (type === 'outlet') {
-        const hours = hoursLabel(t, outlet, time);
-        const isOpen = isOpenAt(outlet, time);
-        const detail = isOpen ? hours : <Badge tone="warning" icon="clock-outline" label={hours} />;
+        const detail = <OutletWait outlet={outlet} />;
         return <SectionHeading title={outlet.name} detail={detail} style={styles.outlet} />;
       }
       if (type === 'section') {
@@ -75,10 +77,10 @@ export const MenuList = memo(function MenuList({ menu, party, onOpen }) {
           </Text>
         );
       }
-      const canOrder = isOpenAt(outlet, time) && !stayEnded;
+      const canOrder = isOpenAt(outlet, time) && !isPausedAt(outlet, minute) && !stayEnded;
       return <DishRow {...{ item, party, canOrder, pictureSize, onOpen, t, format }} />;
     },
-    [format, onOpen, party, pictureSize, stayEnded, t, time],
+    [format, onOpen, party, pictureSize, stayEnded, t, time, minute],
   );
 
   return (
