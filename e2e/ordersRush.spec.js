@@ -97,11 +97,14 @@ test('guests see an outlet’s wait, its pause, and when to expect their order',
   await expect(shown(ren, 'With you in about 25 min')).toBeVisible();
 
   await button(kitchen, 'Pause 15 min').click();
-  await expect(shown(ren, /Paused until 12:1\d/).first()).toBeVisible();
+  await expect(shown(ren, 'Paused for a short while').first()).toBeVisible();
   await expect(buttonWith(ren, 'Place order')).toBeDisabled();
+  await button(ren, 'Back').click();
+  await expect(shown(ren, /Paused until 12:1\d/)).toBeVisible();
   await look(board, 'board-pace');
   await button(kitchen, 'Take orders again').click();
 
+  await fillCart(ren);
   await placeCart(ren);
   await expect(shown(ren, /Expected at about 12:2\d/)).toBeVisible();
   await look(ren, 'order-expected');
