@@ -59,6 +59,7 @@ test('an emailed code signs in when pasted, through the chooser', async ({ start
   await expect(box).toHaveAttribute('autocomplete', 'one-time-code');
   await box.fill(code === '000000' ? '111111' : '000000');
   await expect(page.getByRole('alert')).toContainText(NO_STAY);
+  await expect(page.getByText('or ask for a new one')).toBeVisible();
   await look(page, 'sign-in-email-code');
 
   await box.fill(`Your sign-in code is ${code}`);

@@ -28,8 +28,7 @@ export function Banners({ style }) {
         <Notice
           icon="hand-wave-outline"
           title={t('common.stayEnded.title')}
-          message={t('common.stayEnded.message')}
-          action={{ label: t('common.stayEnded.newStay'), onPress: signOut }}
+          action={{ label: t('common.stayEnded.newStay'), variant: 'link', onPress: signOut }}
         >
           {savedCopy}
         </Notice>

@@ -9,23 +9,18 @@ import { CallDeskButton } from '../signIn/CallDeskButton';
 export function SavedCopy() {
   const { t } = useTranslation();
   const format = useFormat();
+  const stayEnded = useStayEnded();
   const asOf = useSavedAsOf();
   const age = asOf
     ? t('stays.saved.asOf', { time: format.dateTime(asOf) })
     : t('stays.saved.mayBeOld');
 
-  if (!useStayEnded())
-    return (
-      <Text variant="small" color="ink">
-        {age}
-      </Text>
-    );
   return (
     <>
       <Text variant="small" color="ink">
-        {age} {t('stays.saved.askDesk')}
+        {age}
       </Text>
-      <CallDeskButton variant="navy" compact />
+      {stayEnded && <CallDeskButton variant="secondary" compact />}
     </>
   );
 }
