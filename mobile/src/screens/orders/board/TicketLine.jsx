@@ -48,6 +48,6 @@ export function TicketLine({ line, party }) {
 }
 
 const styles = StyleSheet.create({
-  note: { paddingVertical: spacing.xs },
+  note: { marginVertical: spacing.xxs, paddingVertical: spacing.xs },
   voided: { textDecorationLine: 'line-through' },
 });
