@@ -1,4 +1,6 @@
-import { day } from '../server/test/support/sampleResort.js';
+import { randomUUID } from 'node:crypto';
+
+import { day, ids } from '../server/test/support/sampleResort.js';
 import { button, buttonWith, expect, look, test } from './support/index.js';
 import { reach, reachAndPress } from './support/keyboard.js';
 import { LONG_NAME, withLongNames } from './support/longNames.js';
@@ -141,4 +143,34 @@ test('refusals and problems are worded in Indonesian', async ({ startResort }) =
   await chooseFile(admin, arrival(9));
   await expect(admin.getByText('1 baru')).toBeVisible();
   await look(admin, 'import-id-preview');
+});
+
+test('the preview asks who is who, and names what is lost and left out', async ({
+  startResort,
+}) => {
+  const resort = await startResort();
+  const massage = { clientId: randomUUID(), slotId: ids.massageTomorrow, partySize: 1 };
+  const anna = await resort.as('anna');
+  await anna.post('/bookings', massage).expect(201);
+  const admin = await resort.open('admin', { path: '/staff/import?kind=reservations' });
+  await chooseFile(admin, [
+    'Reference;Name;Villa;Arrival;Departure;Allergies',
+    `M1;Müller, Anna;12;${day(-1)};${day(0)};`,
+    `M1;Müller, Jona;12;${day(-1)};${day(0)};coeliac, strawberries`,
+    `A2;Lind, Eva;;${day(4)};${day(6)};`,
+  ]);
+
+  await expect(admin.getByText('Is Jona Müller the same person as Jonas')).toBeVisible();
+  await expect(importButton(admin)).toBeDisabled();
+  await look(admin, 'import-question');
+  await reachAndPress(buttonWith(admin, 'Same person'));
+  await expect(admin.getByText('These would be cancelled')).toBeVisible();
+  await expect(admin.getByText('It has no villa yet.')).toBeVisible();
+  await look(admin, 'import-answered');
+  await reachAndPress(button(admin, 'Import and cancel 1'));
+
+  await expect(admin.getByText('These were cancelled')).toBeVisible();
+  const { party } = (await anna.get('/me')).body;
+  expect(party).toHaveLength(3);
+  expect(party[1]).toMatchObject({ name: 'Jona Müller', otherAllergies: ['strawberry'] });
 });

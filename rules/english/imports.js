@@ -25,7 +25,6 @@ export const imports = {
   import_dates_reversed: 'The check-out is before the check-in.',
   import_bad_email: '“{{value}}” is not an email address.',
   import_not_yes_or_no: '“{{value}}” is neither yes nor no.',
-  import_unknown_food: '“{{value}}” is not a known allergen or diet.',
   import_unknown_status: '“{{value}}” is not booked, in house, checked out or cancelled.',
   import_unknown_villa:
     'There is no villa “{{value}}”. If it is new, add it in the catalogue first.',
@@ -42,8 +41,35 @@ export const imports = {
     '“{{value}}” is not on the menu. Correct its name, or give its outlet and price to add it.',
   import_ambiguous_dish:
     '“{{value}}” is on the menu more than once ({{places}}). Give its outlet and section.',
+  import_more_consequences: 'What this would cancel has changed since the preview.',
+
+  // Its questions.
+  import_same_guest: 'Is {{name}} the same person as {{known}}, who is already on this stay?',
+  import_moved_guest:
+    'Is {{name}} the same person as {{known}} of Villa {{villa}}? They would change stay with their needs, and sign in again.',
+  import_same_stay:
+    'Is the booking of {{name}} the same stay as that of {{known}} in Villa {{villa}}, {{checkIn}} to {{checkOut}}?',
+  import_same_party:
+    'Does {{name}} share Villa {{villa}} with {{known}}, {{checkIn}} to {{checkOut}}? They would be one party, with one sign-in code and one bill.',
+  import_several_people: 'Is “{{name}}” {{count}} people?',
+  import_file_is_newer:
+    'The stay of {{name}} differs from the file, and the desk may have changed it. Should the file replace it?',
+
+  // Why it leaves a row out.
+  import_no_villa: 'It has no villa yet.',
+  import_no_reference: 'It has no reference yet.',
+  import_waitlisted: 'It is not booked yet.',
+  import_villa_not_free: 'Another party has its villa on those dates.',
+  import_no_longer_shares:
+    'It shares a stay, and now has another villa. Move or separate the party at the Front desk.',
 
   // Its notes.
+  import_several_emails:
+    'Rows with several email addresses, of which none is kept: {{names}}. The Front desk can record the one that signs in.',
+  import_needs_shared: 'Rows that name several guests, who each get the row’s needs: {{names}}.',
+  import_still_removed: 'Removed from their stay earlier, and not brought back: {{names}}.',
+  import_sharers_gone:
+    'The booking of {{names}} has ended, but the stay that they share goes on. Remove them at the Front desk.',
   import_outlet_restored: '{{name}} was archived, and returns to the menu.',
   import_unread_allergens:
     'The column “{{heading}}” seems to be about allergens or diets, and is not read.',

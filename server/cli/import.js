@@ -1,5 +1,6 @@
 import { readFile, stat } from 'node:fs/promises';
 
+import { resortDate, resortTimeOfDay } from '@concierge/rules/resortTime';
 import { Argument, Option } from 'commander';
 
 import { groupBy } from '../models/groupBy.js';
@@ -26,13 +27,36 @@ function show(value) {
   return String((Array.isArray(value) ? value.map(inWords).join(', ') : value) ?? '') || 'none';
 }
 
-const describeStep = (verb, describeChange) => (step) =>
-  `${verb} ${step.title}: ${step.changes.map(describeChange).join('; ')}`;
+const describeStep = (verb, describe) => (step) =>
+  `${verb} ${step.title}: ${step.changes.map(describe).join('; ')}`;
 
-function describeProblem({ row, column, code, message }) {
+const describeChange = ({ guest, field, from, to }) =>
+  `${guest ? `${guest}’s ` : ''}${inWords(field)} ${show(from)} → ${show(to)}`;
+
+function howToAnswer({ code, questionId: id, changes = [] }) {
+  if (code === 'ambiguous_dates') return ['Say which with --dates dmy or --dates mdy.'];
+  const listed = changes.map((change) => `(${describeChange(change)})`);
+  return id ? [...listed, `Answer with --yes ${id} or --no ${id}.`] : [];
+}
+
+function describeProblem(problem) {
+  const { row, column, message } = problem;
   const place = [row && `Row ${row}`, column && `column “${column}”`].filter(Boolean).join(', ');
-  const hint = code === 'ambiguous_dates' ? ' Say which with --dates dmy or --dates mdy.' : '';
-  return `${place || 'The file'}: ${message}${hint}`;
+  return [`${place || 'The file'}:`, message, ...howToAnswer(problem)].join(' ');
+}
+
+function describeLoss({ kind, name, guestName, at }, utcOffset) {
+  const when =
+    at && [resortDate, resortTimeOfDay].map((part) => part(Date.parse(at), utcOffset)).join(' ');
+  return `Cancels ${kind}: ${[name, when, guestName].filter(Boolean).join(', ')}`;
+}
+
+function describeLeftOut({ leftOut, leftOutCount }) {
+  const unlisted = leftOutCount - leftOut.length;
+  return [
+    ...leftOut.map(({ row, title, message }) => `Row ${row} is left out (${title}): ${message}`),
+    unlisted > 0 && `And ${unlisted} more are left out.`,
+  ];
 }
 
 /** Each reason once, and under it the dishes that it leaves unreviewed. */
@@ -52,7 +76,7 @@ function describeFailure(report) {
   ];
 }
 
-function describeSuccess(report) {
+function describeSuccess(report, utcOffset) {
   const { added, changed, unchanged } = report.counts;
   const counts = `${added} added, ${changed} changed, ${unchanged} unchanged.`;
   return [
@@ -61,12 +85,9 @@ function describeSuccess(report) {
     ...(report.imported ? [] : report.added).map(
       describeStep('Add', ({ field, to }) => `${inWords(field)} ${show(to)}`),
     ),
-    ...report.changed.map(
-      describeStep(
-        'Change',
-        ({ field, from, to }) => `${inWords(field)} ${show(from)} → ${show(to)}`,
-      ),
-    ),
+    ...report.changed.map(describeStep('Change', describeChange)),
+    ...report.consequences.map((each) => describeLoss(each, utcOffset)),
+    ...describeLeftOut(report),
     ...report.removals.map(({ title, tags }) => `Removed from ${title}: ${show(tags)}`),
     ...describeUnreviewed(report.unreviewed),
     ...report.notes.map(({ message }) => message),
@@ -82,7 +103,7 @@ const asText = (lines) =>
     .join('\n');
 
 export function addImportCommand(program) {
-  resortCommand(program, 'import', 'import a CSV, TSV or xlsx file: all of it or nothing')
+  resortCommand(program, 'import', 'import a CSV, TSV or xlsx file')
     .addArgument(new Argument('<kind>').choices(IMPORT_KINDS))
     .argument('<file>')
     .option('--dry-run', 'show what would be added and changed, and save nothing')
@@ -92,10 +113,14 @@ export function addImportCommand(program) {
         'mdy',
       ]),
     )
-    .action(async (kind, path, { data, dryRun, dates }) => {
+    .option('--yes <ids...>', 'answer yes to these questions of an earlier run')
+    .option('--no <ids...>', 'answer no to these')
+    .action(async (kind, path, { data, dryRun, dates, yes, no }) => {
       const bytes = await readWithinLimit(path);
-      const report = await onResort(data, (ctx) => importFile(ctx, { kind, bytes, dryRun, dates }));
-      if (report.problemCount > 0) throw new Error(asText(describeFailure(report)));
-      console.log(asText(describeSuccess(report)));
+      await onResort(data, async (ctx) => {
+        const report = await importFile(ctx, { kind, bytes, dryRun, dates, yes, no });
+        if (report.problemCount > 0) throw new Error(asText(describeFailure(report)));
+        console.log(asText(describeSuccess(report, ctx.resort.utcOffset)));
+      });
     });
 }

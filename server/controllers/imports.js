@@ -16,14 +16,14 @@ import { invalid } from '../refusal.js';
 const KINDS = { menu, reservations, spots };
 export const IMPORT_KINDS = Object.keys(KINDS);
 
-async function readTable(ctx, kind, { bytes, columns: chosen, dates: asked }) {
+async function readTable(ctx, kind, { bytes, columns: chosen, dates: asked, ...answers }) {
   const { fields, dateFields = [] } = kind;
   // A misspelt field would leave its column unread, and that may be the allergens.
   if (chosen?.some((field) => field && !Object.hasOwn(fields, field)))
     throw invalid('columns', 'unknown_column', { names: Object.keys(fields).join(', ') });
   const sheet = await readSheet(bytes, kind, chosen);
   const { headerRow, columns, rows } = sheet;
-  const findings = new Findings(columns);
+  const findings = new Findings(columns, answers);
   const read = { headerRow, columns, findings };
 
   checkLayout(sheet, fields, findings);
@@ -40,7 +40,9 @@ async function readTable(ctx, kind, { bytes, columns: chosen, dates: asked }) {
   return { ...read, dates, records: await readRecords(rows, fields, options, findings) };
 }
 
-/** Imports all of a file or none of it, and reports how it was read and what it does. */
+const byRow = (list) => list.sort((a, b) => (a.row ?? 0) - (b.row ?? 0));
+
+/** Imports all of a file's usable rows or none, and reports how it was read and what it does. */
 export async function importFile(ctx, { kind: kindName, dryRun, ...file }) {
   const kind = KINDS[kindName];
   const { records, findings, ...reading } = await readTable(ctx, kind, file);
@@ -52,7 +54,12 @@ export async function importFile(ctx, { kind: kindName, dryRun, ...file }) {
     ...reading,
     ...summary,
     notes: findings.notes,
-    problems: findings.problems.sort((a, b) => (a.row ?? 0) - (b.row ?? 0)),
+    questions: byRow(findings.questions),
+    leftOut: byRow(findings.leftOut),
+    leftOutCount: findings.leftOutCount,
+    consequences: findings.consequences,
+    consequencesId: findings.consequencesId,
+    problems: byRow(findings.problems),
     problemCount: findings.problemCount,
   };
 }

@@ -1,6 +1,9 @@
+import { createHash } from 'node:crypto';
+
 import { inEnglish } from '@concierge/rules/faults';
 
 const MOST_PROBLEMS_LISTED = 100;
+const MOST_LEFT_OUT_LISTED = 500;
 const MOST_NAMES_NOTED = 20;
 const LONGEST_QUOTE = 80;
 
@@ -33,14 +36,61 @@ export class BadCell {
   }
 }
 
-/** What an import has to say: `problems` stop it, and `notes` don't. */
+const digest = (value) =>
+  createHash('sha256').update(JSON.stringify(value)).digest('hex').slice(0, 8);
+
+/** What an import has to say: `problems` and unanswered `questions` stop it, and the rest doesn't. */
 export class Findings {
   problems = [];
   problemCount = 0;
   notes = [];
+  questions = [];
+  leftOut = [];
+  leftOutCount = 0;
+  consequences = [];
+  #asked = new Set();
 
-  constructor(columns) {
+  /** `yes` and `no` are the ids of answered questions. `accepted` is a preview's `consequencesId`. */
+  constructor(columns, { yes = [], no = [], accepted } = {}) {
     this.columns = columns;
+    this.answers = new Map([...yes.map((id) => [id, true]), ...no.map((id) => [id, false])]);
+    this.accepted = accepted;
+  }
+
+  /**
+   * The answer, or undefined until there is one. The id stands for the question's words and the
+   * record that it is `about`, so an answer holds only for what was read, in whichever row.
+   */
+  ask(code, { row, about, ...details }) {
+    const id = digest([code, about, details]);
+    const answer = this.answers.get(id);
+    if (this.#asked.has(id)) return answer;
+    this.#asked.add(id);
+    if (answer === undefined) this.problem(code, { row, questionId: id, ...details });
+    if (answer !== undefined || this.problemCount <= MOST_PROBLEMS_LISTED)
+      this.questions.push(withMessage({ id, row, code, ...details, answer }));
+    return answer;
+  }
+
+  get awaitsAnswer() {
+    return this.questions.some(({ answer }) => answer === undefined);
+  }
+
+  /** A row that can't be used yet. */
+  leaveOut(code, row, title) {
+    if (++this.leftOutCount <= MOST_LEFT_OUT_LISTED)
+      this.leftOut.push(withMessage({ row, title, code }));
+  }
+
+  /** What the import cancels or closes, which must be what the preview showed. */
+  lose(consequences) {
+    this.consequences = consequences;
+    if (this.accepted && consequences.length > 0 && this.accepted !== this.consequencesId)
+      this.problem('more_consequences');
+  }
+
+  get consequencesId() {
+    return digest(this.consequences.map(({ id }) => id).sort());
   }
 
   columnOf(field) {

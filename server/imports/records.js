@@ -27,10 +27,9 @@ export function checkLayout(sheet, fields, findings) {
 }
 
 function readCell(cell, field, options) {
-  const { read, isRequired, unless, mayBeEmpty, mustBeFilled, keepsCells } = field;
+  const { read, isRequired, unless, mayBeEmpty, keepsCells } = field;
   if (keepsCells) return cell;
-  if (cell === '' && (mustBeFilled || (isRequired && !unless && !mayBeEmpty)))
-    throw new BadCell('empty');
+  if (cell === '' && isRequired && !unless && !mayBeEmpty) throw new BadCell('empty');
   if (SPREADSHEET_ERROR.test(cell)) throw new BadCell('spreadsheet_error');
   return cell ? read(cell, options) : undefined;
 }

@@ -11,16 +11,21 @@ import { admins } from './roles.js';
 
 const byKind = z.object({ kind: z.enum(IMPORT_KINDS) });
 
+const list = z
+  .string()
+  .transform((items) => items.split(','))
+  .optional();
+
 const fileToImport = {
   allow: admins,
   readBody: upload('file'),
   input: byKind.extend({
     file: z.object({ buffer: z.instanceof(Buffer) }),
     dates: z.enum(['dmy', 'mdy']).optional(),
-    columns: z
-      .string()
-      .transform((fields) => fields.split(','))
-      .optional(),
+    columns: list,
+    yes: list,
+    no: list,
+    accepted: z.string().optional(),
   }),
 };
 

@@ -1,8 +1,16 @@
 import { isTitle } from '@concierge/rules/guests/person';
 
-import { nameKey } from './text.js';
+const PARTICLES = 'Van|Von|Der|Den|De|Del|Della|Di|Da|Dos|La|Le|Bin|Binti';
+const PARTICLE = new RegExp(`(?<= )(${PARTICLES})(?= )`, 'g');
+const OPENS_WITH_PARTICLE = new RegExp(`^(${PARTICLES}) `, 'i');
+// "Jr.", "PhD", and dotted degrees such as "S.E." and "M.Kom".
+const SUFFIX =
+  /^((jr|sr|ii|iii|iv|esq|phd|md|mba)\.?|(\p{L}{1,3}\. ?)+\p{L}{1,4}\.|\p{L}{1,2}\.\p{L}{1,4})$/iu;
+const AND = /\s(?:&|and|dan)\s/i;
 
-const PARTICLE = /(?<= )(Van|Von|Der|Den|De|Del|Della|Di|Da|Dos|La|Le|Bin|Binti)(?= )/g;
+// Georgian has capitals, but never to begin a word.
+const capital = (letter) =>
+  /\p{Script=Georgian}/u.test(letter) ? letter.toLowerCase() : letter.toUpperCase();
 
 /** Hotel systems shout. A name in mixed case was typed with care, and is left alone. */
 function recase(name) {
@@ -10,7 +18,7 @@ function recase(name) {
   return name
     .replace(
       /(\p{L})([\p{L}\p{M}]*)/gu,
-      (_, first, rest) => first.toUpperCase() + rest.replaceAll('İ', 'i').toLowerCase(),
+      (_, first, rest) => capital(first) + rest.replaceAll('İ', 'i').toLowerCase(),
     )
     .replace(PARTICLE, (particle) => particle.toLowerCase());
 }
@@ -22,47 +30,66 @@ function withoutTitle(name = '') {
   return recase(parts.join(' '));
 }
 
+const isSuffix = (part) => SUFFIX.test(part) && !isTitle(part.split(/[ .]/)[0]);
+
+/** The parts between commas, each as `[name, ...suffixes]`. */
+function partsOf(fullName) {
+  const parts = [];
+  for (const part of fullName.split(',').map((each) => each.trim())) {
+    if (parts.length > 0 && isSuffix(part)) parts.at(-1).push(part);
+    else parts.push([part]);
+  }
+  return parts;
+}
+
 /**
  * `{name, lastName}` from whichever name columns a row has. A full name with no comma doesn't say
  * which part is the family's (Li Na, José Núñez García), so all of it serves as the last name.
  */
 export function toPerson({ fullName = '', firstName, lastName }) {
-  const [beforeComma, afterComma] = fullName.split(',');
+  const parts = partsOf(fullName);
+  const [beforeComma, afterComma] = parts.map(([name]) => name);
+  const withSuffixes = (name) => [name, ...parts.flatMap((part) => part.slice(1))].join(', ');
   if (afterComma === undefined && !lastName) {
-    const name = withoutTitle(fullName || firstName);
-    return { name, lastName: name };
+    const name = withoutTitle(beforeComma || firstName);
+    return { name: withSuffixes(name), lastName: name };
   }
 
-  const family = recase(lastName ?? beforeComma.trim());
-  const given = withoutTitle(firstName ?? afterComma ?? fullName);
+  const family = recase(lastName ?? beforeComma);
+  const given = withoutTitle(firstName ?? afterComma ?? beforeComma);
   // Beside a column of last names, "Name" may hold the whole name or just the first.
   const isWhole =
     given === family ||
     (!firstName && ` ${given} `.toLowerCase().includes(` ${family} `.toLowerCase()));
   const name = isWhole ? given : `${given} ${family}`.trim();
-  return { name, lastName: family || name };
+  return { name: withSuffixes(name), lastName: family || name };
 }
 
-/** The same for one person, whichever way round their name is written. */
-export const personKey = (name) => name.split(/[\s-]/).map(nameKey).sort().join(' ');
+const hasSeveralWords = (name) => withoutTitle(name.split(',')[0]).includes(' ');
 
-const MOST_LETTERS_MISTYPED = 2;
+/**
+ * The ways to read a row's name: as `one` person, as `several`, or as either. "Ana Reyes, Bo Holm"
+ * is written just as "Núñez García, José Luis" is.
+ */
+export function readingsOf(record) {
+  const { fullName = '', firstName, lastName } = record;
+  const one = [toPerson(record)];
+  if (firstName || lastName) return { one };
+  const people = (names) => names.map((name) => toPerson({ fullName: name.trim() }));
 
-/** What is left of `items` once each of `others` has taken its like. */
-function leftOver(items, others) {
-  const left = [...items];
-  for (const other of others) if (left.includes(other)) left.splice(left.indexOf(other), 1);
-  return left;
-}
+  const listed = fullName.split(';').filter((name) => name.trim());
+  if (listed.length > 1) return { several: people(listed) };
 
-/** Whether two `personKey`s differ by no more than a slip of the keys, or by added names. */
-export function isRespelling(one, other) {
-  const [words, otherWords] = [one.split(' '), other.split(' ')];
-  const [own, others] = [
-    leftOver(words, otherWords).join(''),
-    leftOver(otherWords, words).join(''),
-  ];
-  if (!own || !others) return true;
-  const mistyped = leftOver(own, others).length + leftOver(others, own).length;
-  return mistyped <= MOST_LETTERS_MISTYPED && mistyped < Math.min(own.length, others.length);
+  const names = fullName
+    .split(AND)
+    .flatMap(partsOf)
+    .map((part) => part.join(', '))
+    .filter(Boolean);
+  if (names.length < 2 || names.some(isTitle)) return { one };
+  const areFull = names.every(hasSeveralWords);
+  if (areFull && (names.length > 2 || AND.test(fullName))) return { several: people(names) };
+
+  const isListLike = fullName.includes(', ') && !AND.test(fullName);
+  const mayBeSeveral = names.length > 2 || (areFull && !OPENS_WITH_PARTICLE.test(fullName));
+  return isListLike && mayBeSeveral ? { one, several: people(names) } : { one };
 }

@@ -69,15 +69,23 @@ export const asTyped = (cell) =>
       rest.length === Number(exponent) ? first + rest : written,
     );
 
+/** What systems write where an identifier is yet to be given. */
+export const isPlaceholder = (cell) =>
+  /^(nan|null|inf|infinity|tb[acd]|unassigned|not assigned|belum ada|)$/i.test(asTyped(cell));
+
 export function readCode(cell) {
   const code = asTyped(cell);
   if (/^\d[.,]?\d*e\+\d+$|^\d[.,]\d+e\d+$/i.test(code)) throw new BadCell('lost_digits');
-  if (/^(nan|null|inf|infinity|tba|)$/i.test(code)) throw new BadCell('empty');
+  if (isPlaceholder(cell)) throw new BadCell('empty');
   return /^[1-9]\d{0,2}([., ]\d{3})+$/.test(code) ? code.replace(/\D/g, '') : code;
 }
 
-export function readEmail(cell) {
-  const { success, data } = email.safeParse(readText(cell).replace(/^mailto:/i, ''));
-  if (!success) throw new BadCell('bad_email');
-  return data;
+/** Each address in a cell, once. */
+export function readEmails(cell) {
+  const written = readText(cell)
+    .split(/[;,\s]+/)
+    .filter(Boolean);
+  const addresses = written.map((each) => email.safeParse(each.replace(/^mailto:/i, '')).data);
+  if (!addresses.every(Boolean)) throw new BadCell('bad_email');
+  return [...new Set(addresses)];
 }

@@ -1,15 +1,14 @@
 import { readDate } from '../cells/dates.js';
-import { readNeeds } from '../cells/foods.js';
-import { readStatus } from '../cells/stayWords.js';
-import { readCode, readEmail, readParagraphs, readText, words } from '../cells/text.js';
+import { readNeeds } from '../cells/needs.js';
+import { readReference, readStatus, readVilla } from '../cells/stayWords.js';
+import { readEmails, readParagraphs, readText, words } from '../cells/text.js';
 
 export const reservationFields = {
   reference: {
     headings: words(
       'reference, confirmation no, confirmation number, conf no, reservation number, reservation no, booking reference, booking ref, booking number, booking no, book number, confirmation code, reservation code, booking code, reservation id, booking id, res no, res id, confirmation, conf, ref, ref no, reference no, reference number, nomor reservasi, no reservasi, kode reservasi, nomor konfirmasi, no konfirmasi, kode booking, no booking, nomor pemesanan, kode pemesanan, referensi, no referensi, reservation, booking, code, kode',
     ),
-    read: readCode,
-    mustBeFilled: true,
+    read: readReference,
   },
   fullName: {
     headings: words(
@@ -35,7 +34,7 @@ export const reservationFields = {
     headings: words(
       'villa number, villa no, room number, room no, disp room no, nomor villa, nomor vila, no villa, no vila, nomor kamar, no kamar, villa, vila, room, kamar, space number, unit number, unit',
     ),
-    read: readText,
+    read: readVilla,
     isRequired: true,
     mayBeEmpty: true,
   },
@@ -55,13 +54,13 @@ export const reservationFields = {
   },
   status: {
     headings: words(
-      'reservation status, booking status, resv status, res status, short resv status, status reservasi, status',
+      'reservation status, booking status, resv status, res status, short resv status, status reservasi, reservation state, booking state, stay status, status pemesanan, status booking, status',
     ),
     read: readStatus,
   },
   email: {
     headings: words('guest email, email, email address, alamat email, surel'),
-    read: readEmail,
+    read: readEmails,
   },
   phone: {
     headings: words(

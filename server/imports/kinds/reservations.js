@@ -1,140 +1,92 @@
-import { isLive, STAY_STATUSES } from '@concierge/rules/guests/stay';
 import { resortDate } from '@concierge/rules/resortTime';
 import { newStaySchema, stayChangesSchema } from '@concierge/rules/stays/forms';
 
-import { setNeeds } from '../../controllers/dietary/needs.js';
-import { groupBy } from '../../models/groupBy.js';
-import { saveStays } from '../../controllers/stays/saveStays.js';
-import { checkPlans } from '../../controllers/stays/stayChecks.js';
-import { planStay } from '../../controllers/stays/stayPlans.js';
-import { findStaysBy } from '../../models/guests/stays.js';
-import { batchesOf, mapInBatches } from '../../models/batches.js';
+import { previewStays, saveStays } from '../../controllers/stays/saveStays.js';
+import { mapInBatches } from '../../models/batches.js';
 import { allRows } from '../../models/catalogue.js';
-import { findGuestsOfStays } from '../../models/guests/guests.js';
+import { putListings } from '../../models/imports.js';
 import { parse, Refusal } from '../../refusal.js';
-import { toPerson } from '../cells/people.js';
-import { villaKey } from '../cells/stayWords.js';
-import { asEdit, differences, groupRecords } from '../records.js';
-import { stayFinder, stayKey } from './knownStays.js';
-import { planParty } from './party.js';
+import { bookingsIn } from '../arrivals/bookings.js';
+import { findMoves, gatherHouseholds } from '../arrivals/households.js';
+import { loadKnownStays } from '../arrivals/knownStays.js';
+import { matchBookings } from '../arrivals/matching.js';
+import { stepsFor } from '../arrivals/steps.js';
+import { isStatus, readStatus } from '../cells/stayWords.js';
+import { readText } from '../cells/text.js';
 import { reservationFields } from './reservationFields.js';
 
-function villaFinder(villas) {
-  const inUse = villas.filter((villa) => !villa.archived);
-  const exactly = new Map(inUse.map((villa) => [villa.number, villa]));
-  const loosely = groupBy(
-    inUse.map((villa) => ({ key: villaKey(villa.number), villa })),
-    'key',
-  );
-  return (written) => {
-    const alike = loosely.get(villaKey(written));
-    return exactly.get(written) ?? (alike?.length === 1 ? alike[0].villa : undefined);
-  };
-}
-
-function problemWith({ person, villa, villaId, status, checkIn, checkOut, ...cells }) {
-  if (!person.name) return ['empty', { field: 'lastName' in cells ? 'lastName' : 'fullName' }];
-  if (checkOut < checkIn) return ['dates_reversed', { field: 'checkOut' }];
-  // Hotel systems free the villa of a cancelled stay.
-  if (!villa) return status === 'cancelled' ? undefined : ['empty', { field: 'villa' }];
-  return villaId ? undefined : ['unknown_villa', { field: 'villa', value: villa }];
-}
-
-async function withPersonAndVilla(records, villas, findings) {
-  const findVilla = villaFinder(villas);
-  const completed = await mapInBatches(records, (record) => {
-    const villa = record.villa && findVilla(record.villa);
-    Object.assign(record, {
-      person: toPerson(record),
-      villaId: villa?.id,
-      villa: villa?.number ?? record.villa,
-    });
-    const [code, details] = problemWith(record) ?? [];
-    if (code) findings.problem(code, { row: record.row, ...details });
-    return code ? undefined : record;
-  });
-  return completed.filter(Boolean);
-}
-
-const isBehind = (status, stay) =>
-  status !== stay.status &&
-  (!isLive(stay) || STAY_STATUSES.indexOf(status) < STAY_STATUSES.indexOf(stay.status));
-
-function stepFor(rows, stay, party) {
-  const [{ row, reference, person, villa, villaId, checkIn, checkOut, status = 'booked' }] = rows;
-  const title = [person.name, reference].filter(Boolean).join(' · ');
-  const keepsStatus = stay && isBehind(status, stay);
-  const isOver = stay && !isLive(stay);
-  if (isOver && keepsStatus) return { row, title, changes: [], keepsStatus };
-
-  const own = differences(stay, {
-    reference: stay?.reference ? undefined : reference,
-    villa,
-    checkIn,
-    checkOut,
-    status: keepsStatus ? undefined : status,
-  });
-  const keepsParty = isOver || stay?.isErased;
-  const {
-    changes = [],
-    needs = [],
-    unnamedLead,
-    ...people
-  } = keepsParty ? {} : planParty(party, rows);
+/** Under whatever heading, an unread column of statuses would bring cancelled stays in as booked. */
+function judgeColumns(columns) {
+  const hasStatus = columns.some(({ field }) => field === 'status');
+  const unread = new Set(hasStatus ? [] : columns.filter(({ field }) => !field));
+  const cancelling = new Set();
   return {
-    row,
-    title,
-    isNew: !stay,
-    unnamedLead,
-    inHouseUntil: (keepsStatus ? stay.status : status) === 'in_house' ? checkOut : undefined,
-    keepsStatus: keepsStatus && rows[0].status,
-    changes: [...own.filter(({ field }) => stay || field !== 'reference'), ...changes],
-    edit: { stay: { id: stay?.id, ...asEdit(own), villaId, ...people }, needs },
+    see(cells) {
+      columns.forEach((column, index) => {
+        const cell = unread.has(column) && readText(cells[index] ?? '');
+        if (!cell) return;
+        if (!isStatus(cell)) unread.delete(column);
+        else if (readStatus(cell) === 'cancelled') cancelling.add(column);
+      });
+    },
+    settle() {
+      const column = [...cancelling].find((each) => unread.has(each));
+      if (column) column.field = 'status';
+    },
   };
 }
 
-/** Reads the stored guests a batch at a time, since all of them at once would fill the memory. */
-async function stepsFor(db, matches) {
-  const steps = [];
-  for await (const batch of batchesOf(matches)) {
-    const stayIds = batch.flatMap(({ stay }) => stay?.id ?? []);
-    const parties = groupBy(await findGuestsOfStays(db, stayIds), 'reservationId');
-    for (const { rows, stay } of batch)
-      steps.push(stepFor(rows, stay, parties.get(stay?.id) ?? []));
-  }
-  return steps;
-}
-
-function checked({ stay }, index) {
+function toInput({ isNew, stay }, index) {
   try {
-    return parse(stay.id ? stayChangesSchema : newStaySchema, stay);
+    return parse(isNew ? newStaySchema : stayChangesSchema, stay);
   } catch (error) {
     if (error instanceof Refusal) error.details.index = index;
     throw error;
   }
 }
 
-async function check(ctx, edits) {
-  const inputs = await mapInBatches(edits, checked);
-  const ids = inputs.flatMap(({ id }) => id ?? []);
-  const stored = new Map((await findStaysBy(ctx.db, 'id', ids)).map((stay) => [stay.id, stay]));
-  const parties = groupBy(await findGuestsOfStays(ctx.db, ids), 'reservationId');
-  await checkPlans(
-    ctx,
-    await mapInBatches(inputs, (input) =>
-      planStay(input, stored.get(input.id), parties.get(input.id)),
-    ),
-  );
+function noteSteps({ now, resort }, steps, findings) {
+  const today = resortDate(now(), resort.utcOffset);
+  const namesIn = (key) => steps.flatMap((step) => step[key] ?? []);
+  findings.noteCount('status_kept', steps.filter((step) => step.keepsStatus).length);
+  findings.noteCount('overdue', steps.filter((step) => step.inHouseUntil < today).length);
+  findings.noteList('unnamed_leads', namesIn('unnamedLead'));
+  findings.noteList('still_removed', namesIn('stillRemoved'));
+  findings.noteList('sharers_gone', namesIn('sharersGone'));
 }
 
-async function save(tx, edits) {
-  await saveStays(tx, await mapInBatches(edits, checked));
-  for (const [guestId, needs] of edits.flatMap((edit) => edit.needs))
-    await setNeeds(tx, guestId, needs);
+async function planSteps(ctx, records, findings) {
+  const villas = await allRows(ctx.db, 'villas');
+  const known = await loadKnownStays(ctx.db, villas);
+  const isKnown = (person) => known.withName(person).length > 0;
+  const bookings = await bookingsIn(records.splice(0), { villas, isKnown }, findings);
+  await matchBookings(ctx, bookings, known, findings);
+  const households = await gatherHouseholds(bookings, known, findings);
+  await findMoves(households, known, findings);
+
+  const inUse = [...households.values()].filter((each) => each.bookings.length || each.leaving);
+  findings.noteCount('erased', inUse.filter(({ stay }) => stay?.isErased).length);
+  return stepsFor(ctx.db, inUse, known, findings);
+}
+
+/** The `check` and `save` of a file's edits. Each reports what they would cancel or close. */
+function writers(listings, findings) {
+  async function check(ctx, edits) {
+    const inputs = await mapInBatches(edits, toInput);
+    // Until it is known who is who, a villa may only seem to be taken.
+    if (!findings.awaitsAnswer) findings.lose(await previewStays(ctx, inputs));
+    return inputs;
+  }
+  async function save(tx, edits) {
+    await saveStays(tx, await check(tx, edits));
+    await putListings(tx.db, listings);
+  }
+  return { check, save };
 }
 
 export const reservations = {
   fields: reservationFields,
+  judgeColumns,
   dateFields: ['checkIn', 'checkOut'],
 
   template: [
@@ -164,38 +116,17 @@ export const reservations = {
     ],
   ],
 
-  async plan({ db, now, resort }, records, findings) {
-    const villas = await allRows(db, 'villas');
-    const numbers = new Map(villas.map(({ id, number }) => [id, number]));
-    const stays = await allRows(db, 'reservations');
-    for (const stay of stays) stay.villa = numbers.get(stay.villaId);
-    const findStay = stayFinder(stays, now(), resort.utcOffset);
-
-    const mustAgree = ['villa', 'checkIn', 'checkOut', 'status'];
-    const matched = groupRecords(
-      await withPersonAndVilla(records, villas, findings),
-      stayKey,
-      mustAgree,
-      findings,
-    ).map((rows) => ({ rows, stay: findStay(rows[0]) }));
-    const usable = matched.filter(({ rows, stay }) => stay || rows[0].villaId);
-    const steps = await stepsFor(db, usable);
-
-    findings.noteCount('cancelled_skipped', matched.length - usable.length);
-    findings.noteCount('erased', usable.filter(({ stay }) => stay?.isErased).length);
-    findings.noteCount('status_kept', steps.filter((step) => step.keepsStatus).length);
-    const today = resortDate(now(), resort.utcOffset);
-    findings.noteCount('overdue', steps.filter((step) => step.inHouseUntil < today).length);
-    findings.noteList(
-      'unnamed_leads',
-      steps.flatMap((step) => step.unnamedLead ?? []),
-    );
+  async plan(ctx, records, findings) {
+    const steps = await planSteps(ctx, records, findings);
+    noteSteps(ctx, steps, findings);
     const nameColumn = (...fields) => fields.find((field) => findings.columnOf(field));
     const columnsOf = {
       villaId: 'villa',
       name: nameColumn('fullName', 'firstName', 'lastName'),
       lastName: nameColumn('lastName', 'fullName'),
+      dietaryNote: nameColumn('dietaryNote', 'dietary'),
     };
-    return [{ steps, save, check, columnsOf }];
+    const listings = steps.flatMap((step) => step.listing ?? []);
+    return [{ steps, columnsOf, ...writers(listings, findings) }];
   },
 };

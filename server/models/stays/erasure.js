@@ -7,6 +7,11 @@ export const guestsEverOn = (db, reservationId) =>
 /** The rows stay, since orders and bookings point to them, but say nothing of anyone. */
 export async function blankParty(db, reservationId) {
   await db
+    .updateTable('listings')
+    .set({ people: '[]' })
+    .where('reservationId', '=', reservationId)
+    .execute();
+  await db
     .updateTable('reservations')
     .set({ lastName: ERASED_NAME, isErased: true })
     .where('id', '=', reservationId)

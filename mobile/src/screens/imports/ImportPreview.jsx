@@ -14,6 +14,7 @@ import {
   Text,
 } from '../../components';
 import { ImportColumns } from './ImportColumns';
+import { ImportQuestions } from './ImportQuestions';
 import { namesCounted, useImportWords } from './useImportWords';
 
 const SHOWN_AT_FIRST = 8;
@@ -47,14 +48,29 @@ function ReportList({ title, entries, total, describe }) {
   );
 }
 
-export function ImportNotes({ report: { notes, unreviewed } }) {
+export function ImportNotes({ report }) {
+  const { imported, consequences, leftOut, leftOutCount, notes, unreviewed } = report;
   const { t } = useTranslation();
   const words = useImportWords();
   return (
     <>
+      {consequences.length > 0 && (
+        <Notice
+          tone="warning"
+          icon="alert-outline"
+          title={t(imported ? 'imports.cancelled' : 'imports.wouldCancel')}
+          message={consequences.map(words.consequence).join('\n')}
+        />
+      )}
       {notes.map((note) => (
         <Notice key={note.message} icon="information-outline" message={words.sentence(note)} />
       ))}
+      <ReportList
+        title={t('imports.leftOut')}
+        entries={leftOut}
+        total={leftOutCount}
+        describe={words.leftOut}
+      />
       <ReportList
         title={t('imports.leftUnreviewed')}
         entries={unreviewed}
@@ -91,15 +107,21 @@ function DateOrder({ value, doubt, onChange }) {
   );
 }
 
-export function ImportPreview({ report, chosenDates, isBusy, onCorrect }) {
+export function ImportPreview({ report, chosenDates, answers, isBusy, onCorrect }) {
   const { t } = useTranslation();
   const words = useImportWords();
-  const { counts, problems, problemCount, removals } = report;
+  const { counts, problemCount, questions, removals } = report;
+  const problems = report.problems.filter(({ questionId }) => !questionId);
   const doubt = problems.find(({ code }) => code === 'ambiguous_dates');
   const isSound = problemCount === 0;
 
   return (
     <>
+      <ImportQuestions
+        questions={questions}
+        answers={answers}
+        onAnswer={(id, answer) => onCorrect({ answers: { ...answers, [id]: answer } })}
+      />
       {isSound && (
         <Inline wrap role="status">
           {namesCounted(counts).map((name) => (
@@ -111,7 +133,7 @@ export function ImportPreview({ report, chosenDates, isBusy, onCorrect }) {
           ))}
         </Inline>
       )}
-      {!isSound && !doubt && (
+      {problems.length > 0 && !doubt && (
         <>
           <Notice
             role="alert"
@@ -123,7 +145,7 @@ export function ImportPreview({ report, chosenDates, isBusy, onCorrect }) {
           <ReportList
             title={t('imports.problemsTitle')}
             entries={problems}
-            total={problemCount}
+            total={problemCount - (report.problems.length - problems.length)}
             describe={words.problem}
           />
         </>

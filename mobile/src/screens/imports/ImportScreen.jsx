@@ -14,6 +14,7 @@ import {
   RowGroup,
   StaffScreen,
   Text,
+  toast,
   toastError,
 } from '../../components';
 import { useParams } from '../../navigation';
@@ -94,20 +95,33 @@ function ImportOfKind({ kind, kindChooser }) {
     const file = await pickSpreadsheet().catch(toastError);
     if (!file?.part) return;
     setReport(null);
+    // Answers stay: each holds only for its own question, which a mended file asks again.
     showPreview({ kind, file, columns: undefined, dates: undefined });
   }
 
   const save = () =>
-    saving.mutate(request, {
-      onError: (failure) => failure.report && setReport(failure.report),
-    });
+    saving.mutate(
+      { ...request, accepted: report.consequencesId },
+      {
+        onError({ report: refused }) {
+          if (!refused) return;
+          const isOvertaken = refused.problems.some(({ code }) => code === 'more_consequences');
+          setReport(refused);
+          if (!isOvertaken) return;
+          toast(t('errors.import_more_consequences'));
+          showPreview();
+        },
+      },
+    );
 
   function nextStep() {
     if (saving.data) return { label: t('imports.done'), onPress: () => goBack('/staff') };
     if (!report)
       return { label: t('imports.choose'), loading: preview.isPending, onPress: chooseFile };
     const disabled = report.problemCount > 0 || preview.isPending;
-    return { label: t('imports.import'), disabled, loading: saving.isPending, onPress: save };
+    const total = report.consequences.length;
+    const label = t(total > 0 ? 'imports.importAndCancel' : 'imports.import', { total });
+    return { label, disabled, loading: saving.isPending, onPress: save };
   }
 
   return (
@@ -136,6 +150,7 @@ function ImportOfKind({ kind, kindChooser }) {
           <ImportPreview
             report={report}
             chosenDates={request.dates}
+            answers={request.answers}
             isBusy={preview.isPending}
             onCorrect={showPreview}
           />

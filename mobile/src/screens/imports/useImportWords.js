@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { describeError } from '../../api/describeError';
 import { foodName, needList, otherFoodName, tagName } from '../../components/dietary/words';
+import { describeConsequence } from '../../components/staff/consequences';
 import { useFormat } from '../../hooks/useFormat';
 
 export const namesCounted = (counts) => Object.keys(counts).filter((name) => counts[name] > 0);
@@ -11,12 +12,14 @@ export function useImportWords() {
   const format = useFormat();
   const fieldName = (field) => t(`imports.fields.${field}`);
   const tagList = (tags) => tags.map((tag) => tagName(t, tag)).join(', ');
+  const otherFoods = (entries) => entries.map((entry) => otherFoodName(t, entry)).join(', ');
   const formats = {
     priceIdr: format.money,
     checkIn: format.date,
     checkOut: format.date,
     tags: tagList,
-    otherIngredients: (entries) => entries.map((entry) => otherFoodName(t, entry)).join(', '),
+    otherIngredients: otherFoods,
+    otherAllergies: otherFoods,
     dietary: (needs) => needList(t, needs),
     status: (status) => t(`imports.statuses.${status}`),
   };
@@ -45,6 +48,12 @@ export function useImportWords() {
     return `${changeName(field)}: ${show(field, from)} → ${show(field, to)}`;
   }
 
+  const changeLines = (changes) =>
+    changes.flatMap((change) => {
+      const whose = change.guest && change.field !== 'name' ? `${change.guest} · ` : '';
+      return [changed(change)].flat().map((line) => whose + line);
+    });
+
   const datesIn = ({ checkIn, checkOut }) =>
     checkIn && checkOut && { checkIn: format.date(checkIn), checkOut: format.date(checkOut) };
 
@@ -71,7 +80,13 @@ export function useImportWords() {
       const others = changes.filter(({ to }) => to !== named);
       return { title, subtitle: others.map(stated).join('\n') };
     },
-    change: ({ title, changes }) => ({ title, subtitle: changes.flatMap(changed).join('\n') }),
+    change: ({ title, changes }) => ({ title, subtitle: changeLines(changes).join('\n') }),
+    changeLines,
+    consequence: (each) => describeConsequence(each, { t, format }),
+    leftOut: (entry) => ({
+      title: `${t('imports.row', { row: entry.row })} · ${entry.title}`,
+      subtitle: sentence(entry),
+    }),
     removal: ({ title, tags }) => `${title}: ${tagList(tags)}`,
     unreviewed: (dish) => ({ title: dish.title, subtitle: sentence(dish) }),
     problem: (problem) => ({

@@ -1,0 +1,79 @@
+// A stay's listing is what files last said of it:
+// {bookings: [{reference, villaId, checkIn, checkOut, status}],
+//  people: [{guestId, booking, name, email, needs, note}]}
+// Parties that share a villa have a booking each, and a person's `booking` is an index of those.
+
+import { mapInBatches } from '../../models/batches.js';
+import { allRows } from '../../models/catalogue.js';
+import { groupBy } from '../../models/groupBy.js';
+import { allGuestNames, allListings } from '../../models/imports.js';
+import { referenceKey } from './bookings.js';
+import { fullNameOf, personKey } from './names.js';
+
+export const termsOf = ({ reference, villaId, checkIn, checkOut, status }) => ({
+  reference: reference ?? null,
+  villaId,
+  checkIn,
+  checkOut,
+  status,
+});
+
+/** A stay that no file has listed is one booking, on its own terms. */
+export const bookingsOf = (stay) =>
+  stay.listing?.bookings.length > 0 ? stay.listing.bookings : [termsOf(stay)];
+
+/** Each of a stay's bookings, with its people under the names that the desk and the file use. */
+function entriesOf(stay, guests) {
+  const listed = stay.listing?.people ?? [];
+  return bookingsOf(stay).map((said, index) => {
+    const people = guests.flatMap((guest) => {
+      const { booking = 0, name = guest.name } =
+        listed.find(({ guestId }) => guestId === guest.id) ?? {};
+      if (booking !== index) return [];
+      return name === guest.name ? guest : [guest, { ...guest, name, lastName: name }];
+    });
+    return { stay, index, said, people };
+  });
+}
+
+/** As `groupBy`, for items with several keys or none. */
+function indexBy(items, keysOf) {
+  const pairs = items.flatMap((item) =>
+    [...new Set(keysOf(item))].filter(Boolean).map((key) => ({ key, item })),
+  );
+  const groups = groupBy(pairs, 'key');
+  return (key) => groups.get(key)?.map(({ item }) => item) ?? [];
+}
+
+/** The stored `stays`, and ways to look up their entries, each `{stay, index, said, people}`. */
+export async function loadKnownStays(db, villas) {
+  const numbers = new Map(villas.map(({ id, number }) => [id, number]));
+  const listings = new Map((await allListings(db)).map((each) => [each.reservationId, each]));
+  const parties = groupBy(await allGuestNames(db), 'reservationId');
+  const stays = await allRows(db, 'reservations');
+
+  const ofEachStay = await mapInBatches(stays, (stay) => {
+    const guests = parties.get(stay.id) ?? [];
+    Object.assign(stay, {
+      villa: numbers.get(stay.villaId),
+      listing: listings.get(stay.id),
+      guests,
+    });
+    return entriesOf(stay, guests).map((entry) =>
+      Object.assign(entry, { names: entry.people.map((each) => personKey(fullNameOf(each))) }),
+    );
+  });
+  const entries = ofEachStay.flat();
+  const byName = indexBy(entries, ({ names }) => names);
+  return {
+    stays,
+    villaNumber: (id) => numbers.get(id),
+    withName: ({ name }) => byName(personKey(name)),
+    withReference: indexBy(entries, ({ stay, index, said }) => [
+      referenceKey(said),
+      index === 0 && referenceKey(stay),
+    ]),
+    inVilla: indexBy(entries, ({ stay, said }) => [stay.villaId, said.villaId]),
+    arrivingOn: indexBy(entries, ({ stay, said }) => [stay.checkIn, said.checkIn]),
+  };
+}
