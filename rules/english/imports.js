@@ -34,7 +34,7 @@ export const imports = {
   import_large_party: 'A stay can have at most {{most}} guests.',
   import_bad_tag_code:
     '“{{value}}” is not a tag code, which has up to 40 letters, digits and dashes.',
-  import_contradiction: 'A dish can’t be marked both “{{claim, tag}}” and “{{tag, tag}}”.',
+  import_contradiction: 'A dish can’t be marked both “{{claim}}” and “{{tag}}”.',
   import_about_every_dish:
     '“{{value}}” may change what every row means. Say it in the columns, and remove this line.',
   import_unknown_dish:

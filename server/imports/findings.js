@@ -18,10 +18,11 @@ export const inWords = (key) =>
 
 /** A finding with its English, which is in `rules/english/imports.js`. */
 export function withMessage(finding) {
-  const { code, field, foods, most } = finding;
+  const { code, field, claim, tag, foods, most } = finding;
   const message = inEnglish(`import_${code}`, {
     ...finding,
     field: field && inWords(field),
+    ...(claim && { claim: inWords(claim), tag: inWords(tag) }),
     foods: foods?.map(inWords).join(', '),
     most: most?.toLocaleString('en'),
   });

@@ -27,12 +27,13 @@ const lettersApart = (one, other) => leftOver(one, other).length + leftOver(othe
 
 /** A parent adds just "Mia", who has the party's last name. */
 export const isNamedInFull = ({ name, lastName }) =>
-  wordsOf(lastName).some((word) => wordsOf(name).includes(word));
+  name.endsWith(` ${lastName}`) || wordsOf(lastName).some((word) => wordsOf(name).includes(word));
 
 export const fullNameOf = (person) =>
   isNamedInFull(person) ? person.name : `${person.name} ${person.lastName}`;
 
 export const hasSameName = (person, known) =>
+  person.name === known.name ||
   [known.name, fullNameOf(known)].some(
     (name) => personKey(name) === personKey(person.name) || isSameFullName(person.name, name),
   );

@@ -93,8 +93,8 @@ function changeGuest(guest, person, keepsStored) {
   // Left unsaid, a last name follows the lead guest's.
   const lastName = isNamedInFull(guest) ? guest.lastName : undefined;
   return {
-    edit: { id: guest.id, lastName, ...details, ...added },
-    changes: changes.map((change) => ({ ...change, guest: guest.name })),
+    edit: { id: guest.id, lastName, ...(changes.length > 0 && { ...details, ...added }) },
+    changes: changes.map((change) => ({ guest: guest.name, ...change })),
     isRenamed,
   };
 }
@@ -107,9 +107,10 @@ function addGuest({ name, lastName, email, phone, needs, note }, earlier) {
     ...splitNeeds(sortNeeds([...needs, ...(earlier ? needsOf(earlier) : [])])),
     dietaryNote: keepBoth(earlier?.dietaryNote, note) ?? undefined,
   };
-  const { isChild, maySignIn } = earlier ?? {};
+  const { isChild, maySignIn, mayUseEmail, otherSpelling } = earlier ?? {};
+  const waysIn = earlier && { isChild, maySignIn, mayUseEmail, otherSpelling };
   return {
-    edit: { id: randomUUID(), name, lastName, isChild, maySignIn, ...said },
+    edit: { id: randomUUID(), name, lastName, ...waysIn, ...said },
     changes: differences({ dietary: [], otherAllergies: [] }, { guest: name, ...said }),
   };
 }

@@ -3,6 +3,9 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 
+import { sortNeeds } from '@concierge/rules/dietary/needs';
+import { keepBoth } from '@concierge/rules/dietary/notes';
+import { without } from '@concierge/rules/dietary/sync';
 import { isLive, STAY_STATUSES } from '@concierge/rules/guests/stay';
 
 import { batchesOf } from '../../models/batches.js';
@@ -45,11 +48,12 @@ function peopleOf({ bookings, terms }) {
   const all = counted.flatMap(({ people, index }) =>
     people.map((person) => Object.assign(person, { booking: index })),
   );
-  return [...groupBy(all, ({ name }) => personKey(name)).values()].map((same) => ({
-    ...same[0],
-    needs: same.flatMap(({ needs }) => needs),
-    note: same.flatMap(({ note }) => note ?? []).join('\n') || undefined,
-  }));
+  return [...groupBy(all, ({ name }) => personKey(name)).values()].map((same) =>
+    Object.assign(same[0], {
+      needs: sortNeeds(same.flatMap(({ needs }) => needs)),
+      note: same.map(({ note }) => note).reduce(keepBoth),
+    }),
+  );
 }
 
 function changesToStay(household, { keepsStored, villaNumber }) {
@@ -59,7 +63,7 @@ function changesToStay(household, { keepsStored, villaNumber }) {
     ...(!keepsStored && { villa: villaNumber(villaId), checkIn, checkOut }),
     status: stay && status && isBehind(status, stay) ? undefined : status,
   });
-  return { changes, edit: { ...asEdit(changes), villaId: keepsStored ? undefined : villaId } };
+  return { changes, edit: { villaId: keepsStored ? undefined : villaId, ...asEdit(changes) } };
 }
 
 function planChanges(household, { guests, isInDoubt, findings, ...options }) {
@@ -91,12 +95,12 @@ function planChanges(household, { guests, isInDoubt, findings, ...options }) {
 }
 
 /** Those whose booking has just ended, in a stay that goes on without them. */
-const sharersGone = ({ bookings, terms }, isNamed) =>
-  bookings
-    .filter((booking) => !isLive(booking) && isLive(together(terms)))
-    .filter(({ entry }) => entry && isLive(entry.said))
-    .flatMap(({ people }) => people.map(({ name }) => name))
-    .filter((name) => !isNamed(name));
+function sharersGone({ bookings, terms }) {
+  const ended = bookings.filter((each) => !isLive(each) && each.entry && isLive(each.entry.said));
+  if (ended.length === 0 || !isLive(together(terms))) return [];
+  const namesIn = (some) => some.flatMap(({ people }) => people.map(({ name }) => name));
+  return without(namesIn(ended), namesIn(bookings.filter(isLive)));
+}
 
 function stepFor(household, { giveReference, ...options }) {
   const { stay, bookings, terms, leaving } = household;
@@ -117,24 +121,27 @@ function stepFor(household, { giveReference, ...options }) {
     bookings: terms,
     people: party.listed ?? stay.listing?.people ?? [],
   };
-  const after = { ...stay, ...own.edit };
-  const isNamed = (name) =>
-    peopleOf(household).some((each) => personKey(each.name) === personKey(name));
+  const isInHouse = (own.edit.status ?? stay?.status) === 'in_house';
+  const changes = [
+    ...(stay ? differences(stay, { reference }) : []),
+    ...own.changes,
+    ...party.changes,
+  ];
   return {
     row,
     title,
     isNew: !stay,
-    changes: [...(stay ? differences(stay, { reference }) : []), ...own.changes, ...party.changes],
-    edit: {
+    changes,
+    edit: changes.length > 0 && {
       isNew: !stay,
       stay: { id, ...own.edit, reference, lastName: party.lastName, guests: party.guests },
     },
     listing: bookings.length > 0 && !isSameJson(listing, stay?.listing) ? listing : undefined,
-    inHouseUntil: after.status === 'in_house' ? after.checkOut : undefined,
+    inHouseUntil: isInHouse ? (own.edit.checkOut ?? stay.checkOut) : undefined,
     keepsStatus: keepsStatus && Boolean(options.findings.columnOf('status')),
     unnamedLead: party.unnamedLead,
     stillRemoved: party.stillRemoved,
-    sharersGone: sharersGone(household, isNamed),
+    sharersGone: sharersGone(household),
   };
 }
 

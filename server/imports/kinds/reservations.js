@@ -71,14 +71,19 @@ async function planSteps(ctx, records, findings) {
 
 /** The `check` and `save` of a file's edits. Each reports what they would cancel or close. */
 function writers(listings, findings) {
+  const inputsFor = (edits) => mapInBatches(edits.splice(0), toInput);
+
   async function check(ctx, edits) {
-    const inputs = await mapInBatches(edits, toInput);
+    const inputs = await inputsFor(edits);
     // Until it is known who is who, a villa may only seem to be taken.
     if (!findings.awaitsAnswer) findings.lose(await previewStays(ctx, inputs));
-    return inputs;
   }
+
   async function save(tx, edits) {
-    await saveStays(tx, await check(tx, edits));
+    const changesStays = edits.some(({ isNew }) => !isNew);
+    const inputs = await inputsFor(edits);
+    if (changesStays) findings.lose(await previewStays(tx, inputs));
+    await saveStays(tx, inputs);
     await putListings(tx.db, listings);
   }
   return { check, save };

@@ -58,8 +58,10 @@ export function ImportNotes({ report }) {
         <Notice
           tone="warning"
           icon="alert-outline"
-          title={t(imported ? 'imports.cancelled' : 'imports.wouldCancel')}
-          message={consequences.map(words.consequence).join('\n')}
+          title={t(imported ? 'imports.cancelled' : 'imports.beforeImport', {
+            total: consequences.length,
+          })}
+          message={!imported && consequences.map(words.consequence).join('\n')}
         />
       )}
       {notes.map((note) => (

@@ -57,13 +57,14 @@ export function useImportWords() {
   const datesIn = ({ checkIn, checkOut }) =>
     checkIn && checkOut && { checkIn: format.date(checkIn), checkOut: format.date(checkOut) };
 
-  function sentence({ code, field, foods, most, fault, ...details }) {
+  function sentence({ code, field, claim, tag, foods, most, fault, ...details }) {
     if (fault) return describeError({ ...fault, ...datesIn(fault) });
     return describeError({
       ...details,
       ...datesIn(details),
       code: `import_${code}`,
       field: field && fieldName(field),
+      ...(claim && { claim: tagName(t, claim), tag: tagName(t, tag) }),
       foods: foods?.map((food) => foodName(t, food).toLowerCase()).join(', '),
       most: most?.toLocaleString(i18n.language),
     });
