@@ -3,7 +3,7 @@
 
 import { isLive, shareANight } from '@concierge/rules/guests/stay';
 
-import { batchesOf } from '../../models/batches.js';
+import { mapInBatches } from '../../models/batches.js';
 import { referenceKey, titleOf } from './bookings.js';
 import { bookingsOf, termsOf } from './knownStays.js';
 import { askIfSameStay, hasPerson } from './matching.js';
@@ -67,19 +67,25 @@ function shares(booking, host, findings) {
 /** Every household that the file has a booking of, by stay or, for a new one, by its booking. */
 export async function gatherHouseholds(bookings, known, findings) {
   const households = new Map();
-  for (const booking of bookings.filter(({ entry }) => entry)) {
-    const { stay, index } = booking.entry;
-    if (!households.has(stay)) households.set(stay, householdOf(stay));
-    join(households.get(stay), booking, index);
+  function householdFor(key, stay) {
+    if (!households.has(key)) households.set(key, householdOf(stay));
+    return households.get(key);
   }
-  for (const household of households.values()) leaveOutThoseParting(household, findings);
+  const matched = bookings.filter(({ entry }) => entry);
+  await mapInBatches(matched, (booking) => {
+    const { stay, index } = booking.entry;
+    join(householdFor(stay, stay), booking, index);
+  });
+  await mapInBatches([...households.values()], (each) => leaveOutThoseParting(each, findings));
 
   const hosts = new Map();
   function addHost(terms, key) {
     if (isLive(terms) && terms.checkIn < terms.checkOut) hosts.set(placeKey(terms), key);
   }
-  for (const stay of known.stays.filter((each) => isLive(each) && !each.isErased))
-    addHost(households.has(stay) ? together(households.get(stay).terms) : stay, stay);
+  const live = known.stays.filter((stay) => isLive(stay) && !stay.isErased);
+  await mapInBatches(live, (stay) =>
+    addHost(households.has(stay) ? together(households.get(stay).terms) : stay, stay),
+  );
 
   // Hotel systems rebook by cancelling, which would sign the party out and leave their needs behind.
   const cancelledFor = (booking) =>
@@ -89,6 +95,7 @@ export async function gatherHouseholds(bookings, known, findings) {
       .filter((stay) => isLive(stay) && households.has(stay))
       .find((stay) => together(households.get(stay).terms).status === 'cancelled');
 
+  /** The key of a new booking's household. There is none if it is left out, or awaits an answer. */
   function place(booking) {
     const cancelled = isLive(booking) && cancelledFor(booking);
     const isRebooked = Boolean(cancelled) && askIfSameStay(booking, cancelled, findings);
@@ -100,15 +107,12 @@ export async function gatherHouseholds(bookings, known, findings) {
   }
 
   const unmatched = bookings.filter(({ entry, isInDoubt }) => !entry && !isInDoubt);
-  for await (const batch of batchesOf(unmatched.filter(({ villaId }) => villaId))) {
-    for (const booking of batch) {
-      const key = place(booking);
-      if (!key) continue;
-      if (!households.has(key)) households.set(key, householdOf(key === booking ? undefined : key));
-      join(households.get(key), booking);
-      addHost(booking, key);
-    }
-  }
+  await mapInBatches(unmatched, (booking) => {
+    const key = booking.villaId && place(booking);
+    if (!key) return;
+    join(householdFor(key, key === booking ? undefined : key), booking);
+    addHost(booking, key);
+  });
 
   const homeless = unmatched.filter(({ villaId }) => !villaId);
   // Hotel systems free the villa of a cancelled stay.
@@ -124,10 +128,10 @@ const isNamedIn = (household, guest) =>
 /** The guests of other stays on the same nights who have this name, and are not listed there. */
 function namesakesOf(person, booking, known, households) {
   const stays = new Set(known.withName(person).map(({ stay }) => stay));
+  // Whoever is alone on a stay was already asked about, with the stay.
+  const isRuledOut = (stay) => stay.guests.length === 1 && booking.otherStays?.includes(stay);
   return [...stays]
-    .filter(
-      (stay) => isLive(stay) && shareANight(stay, booking) && !booking.otherStays?.includes(stay),
-    )
+    .filter((stay) => isLive(stay) && shareANight(stay, booking) && !isRuledOut(stay))
     .flatMap((stay) => stay.guests.map((guest) => ({ stay, guest })))
     .filter(
       ({ stay, guest }) => hasSameName(person, guest) && !isNamedIn(households.get(stay), guest),
@@ -150,9 +154,8 @@ export async function findMoves(households, known, findings) {
     (households.get(stay).leaving ??= []).push({ row, id: guest.id });
   }
 
-  for await (const batch of batchesOf([...households.values()])) {
-    for (const { stay, bookings } of batch)
-      for (const booking of bookings.filter(isLive))
-        for (const person of booking.people) askAbout(person, booking, stay);
-  }
+  await mapInBatches([...households.values()], ({ stay, bookings }) => {
+    for (const booking of bookings.filter(isLive))
+      for (const person of booking.people) askAbout(person, booking, stay);
+  });
 }

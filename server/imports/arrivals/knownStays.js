@@ -3,6 +3,8 @@
 //  people: [{guestId, booking, name, email, needs, note}]}
 // Parties that share a villa have a booking each, and a person's `booking` is an index of those.
 
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
 import { mapInBatches } from '../../models/batches.js';
 import { allRows } from '../../models/catalogue.js';
 import { groupBy } from '../../models/groupBy.js';
@@ -37,19 +39,25 @@ function entriesOf(stay, guests) {
 }
 
 /** As `groupBy`, for items with several keys or none. */
-function indexBy(items, keysOf) {
-  const pairs = items.flatMap((item) =>
-    [...new Set(keysOf(item))].filter(Boolean).map((key) => ({ key, item })),
-  );
-  const groups = groupBy(pairs, 'key');
-  return (key) => groups.get(key)?.map(({ item }) => item) ?? [];
+async function indexBy(items, keysOf) {
+  const groups = new Map();
+  await mapInBatches(items, (item) => {
+    for (const key of new Set(keysOf(item).filter(Boolean))) {
+      if (!groups.has(key)) groups.set(key, []);
+      groups.get(key).push(item);
+    }
+  });
+  return (key) => groups.get(key) ?? [];
 }
 
 /** The stored `stays`, and ways to look up their entries, each `{stay, index, said, people}`. */
 export async function loadKnownStays(db, villas) {
   const numbers = new Map(villas.map(({ id, number }) => [id, number]));
+  // Other calls get a turn between the long reads.
   const listings = new Map((await allListings(db)).map((each) => [each.reservationId, each]));
+  await nextTurn();
   const parties = groupBy(await allGuestNames(db), 'reservationId');
+  await nextTurn();
   const stays = await allRows(db, 'reservations');
 
   const ofEachStay = await mapInBatches(stays, (stay) => {
@@ -64,16 +72,16 @@ export async function loadKnownStays(db, villas) {
     );
   });
   const entries = ofEachStay.flat();
-  const byName = indexBy(entries, ({ names }) => names);
+  const byName = await indexBy(entries, ({ names }) => names);
   return {
     stays,
     villaNumber: (id) => numbers.get(id),
     withName: ({ name }) => byName(personKey(name)),
-    withReference: indexBy(entries, ({ stay, index, said }) => [
+    withReference: await indexBy(entries, ({ stay, index, said }) => [
       referenceKey(said),
       index === 0 && referenceKey(stay),
     ]),
-    inVilla: indexBy(entries, ({ stay, said }) => [stay.villaId, said.villaId]),
-    arrivingOn: indexBy(entries, ({ stay, said }) => [stay.checkIn, said.checkIn]),
+    inVilla: await indexBy(entries, ({ stay, said }) => [stay.villaId, said.villaId]),
+    arrivingOn: await indexBy(entries, ({ stay, said }) => [stay.checkIn, said.checkIn]),
   };
 }

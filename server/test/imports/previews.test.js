@@ -28,6 +28,13 @@ test('a preview needs no write lock, and foretells the import', async (t) => {
   }
 });
 
+test('a preview answers while a write is under way', async (t) => {
+  const resort = await resortFor(t);
+  const { preview } = await importer(resort, 'reservations');
+  const { counts } = await resort.ctx.database.write(() => preview(FILES.reservations));
+  assert.equal(counts.added, 1);
+});
+
 test('a preview finds what saving would refuse', async (t) => {
   const resort = await resortFor(t);
   const refused = {

@@ -146,7 +146,8 @@ test('someone who changes stay, or is rebooked, takes their needs along', async 
   await apply(list(eva, { ref: 'R1', name: 'Holm, Bo', needs: 'sesame' }));
   const apart = list(eva, { ref: 'R2', name: 'Holm, Bo', villa: 3 });
   assert.deepEqual(await asked(apart), [[3, 'moved_guest']]);
-  await answering(apart, yes);
+  await answering([apart[0], apart[2]], ({ code }) => code === 'moved_guest');
+  await apply(apart);
   assert.deepEqual(await parties(), ['3: Bo Holm allergy_sesame', '9: Eva Lind']);
 
   const rebooked = list({ ...eva, status: 'cancelled' }, { ...eva, ref: 'R3', until: 26 });
