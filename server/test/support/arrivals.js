@@ -1,4 +1,4 @@
-import { needsOf } from '@concierge/rules/dietary/needs';
+import { needsOf, sortNeeds } from '@concierge/rules/dietary/needs';
 
 import { importer } from './importFiles.js';
 import { day } from './sampleResort.js';
@@ -53,7 +53,7 @@ export async function arrivalsDesk(t, sample) {
     }
   }
 
-  const describeGuest = (guest) => [guest.name, ...needsOf(guest)].join(' ');
+  const describeGuest = (guest) => [guest.name, ...sortNeeds(needsOf(guest))].join(' ');
   return {
     ...imports,
     resort,
