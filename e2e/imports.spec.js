@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { day, ids } from '../server/test/support/sampleResort.js';
 import { button, buttonWith, expect, look, test } from './support/index.js';
 import { reach, reachAndPress } from './support/keyboard.js';
-import { LONG_NAME, withLongNames } from './support/longNames.js';
+import { withLongNames } from './support/longNames.js';
 import { openWithSlowApi, SERVER_ERROR } from './support/slowApi.js';
 
 const importButton = (page) => button(page, 'Import');
@@ -136,7 +136,7 @@ test('refusals and problems are worded in Indonesian', async ({ startResort }) =
   await buttonWith(admin, /^Reservasi$/).click();
   const arrival = (villa) => [
     'Nama tamu;Vila;Check-in;Check-out;Alergi',
-    `${LONG_NAME};${villa};${day(1)};${day(2)};kacang tanah`,
+    `Maximiliane Hohenzollern-Wirjodiningrat van Amerongen;${villa};${day(1)};${day(2)};kacang tanah`,
   ];
   await chooseFile(admin, arrival(7));
   await expect(admin.getByText('Vila 7 dipakai Tanaka')).toBeVisible();
