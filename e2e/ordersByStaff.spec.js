@@ -1,6 +1,6 @@
 import { fetchCharges } from '../server/test/support/orders.js';
 import { ids } from '../server/test/support/sampleResort.js';
-import { buttonWith, expect, heading, look, press, shown, test } from './support/index.js';
+import { buttonWith, expect, field, heading, look, press, shown, test } from './support/index.js';
 import { kitchenCard, openBoard, ordersOf } from './support/orders.js';
 
 test('one dish reaches a villa in five taps from the board', async ({ startResort }) => {
@@ -27,7 +27,7 @@ test('staff meet the party’s flags, pick a spot, and keep drafts apart', async
   await press(desk, 'Add Nasi goreng');
   await press(desk, 'Back');
 
-  await desk.getByRole('searchbox').or(desk.getByRole('textbox')).fill('12');
+  await field(desk, 'Villa or name').fill('12');
   await buttonWith(desk, 'Anna Müller').click();
   await expect(shown(desk, 'For Anna Müller · Villa 12')).toBeVisible();
   await expect(buttonWith(desk, 'View cart')).toBeHidden();
@@ -53,9 +53,9 @@ test('staff meet the party’s flags, pick a spot, and keep drafts apart', async
 
 test('an order whose reply is lost can’t be changed, and counts once', async ({ startResort }) => {
   const resort = await startResort();
-  const path = `/staff/order?stay=${ids.tanakaStay}`;
+  const path = `/staff/desk/${ids.tanakaStay}`;
   const desk = await resort.open('front', { path });
-  await buttonWith(desk, 'Ren Tanaka').click();
+  await buttonWith(desk, 'New order').click();
   await press(desk, 'Add Nasi goreng');
   await buttonWith(desk, 'View cart').click();
   const loseReply = (route) => route.fetch().then(() => route.abort());
@@ -66,7 +66,7 @@ test('an order whose reply is lost can’t be changed, and counts once', async (
   await press(desk, 'Back');
   await expect(buttonWith(desk, 'Add Nasi goreng')).toBeHidden();
   await press(desk, 'Send again');
-  await expect(desk).toHaveURL(new RegExp(`/staff/desk/${ids.tanakaStay}$`));
+  await expect(desk).toHaveURL(`${resort.url}/app${path}`);
   expect(await fetchCharges(await resort.as('ren'))).toMatchObject({
     charges: [{ amountIdr: 85_000 }],
   });

@@ -34,7 +34,7 @@ test('tomorrow’s breakfast is chosen from a closed outlet tonight', async ({ s
 test('a ticket waits under Later, then joins the board by itself', async ({ startResort }) => {
   const resort = await startResort();
   await orderBreakfast(resort);
-  resort.clock.set(at(1, '07:29'));
+  resort.clock.set(at(1, '07:00'));
   const board = await openBoard(resort);
   await expect(buttonWith(board, /^Later/)).toContainText('1');
   await expect(kitchenCard(board)).toBeHidden();

@@ -4,6 +4,7 @@ import { useStay } from '../../api/stays';
 import { QueryState, Row, RowGroup, StaffScreen } from '../../components';
 import { router, useParams } from '../../navigation';
 import { guestLabel } from '../../utils/guestLabel';
+import { NewOrderRows } from '../orders/staff/NewOrderRows';
 import { ActionButton } from './ActionButton';
 import { EraseGuests } from './EraseGuests';
 import { StayDevices } from './StayDevices';
@@ -69,6 +70,7 @@ export function StayScreen() {
               <>
                 <StaySummary stay={stay} />
                 <StayLinks id={id} />
+                <NewOrderRows stay={stay} />
                 {isLive(stay) && <WelcomeCardSection stay={stay} />}
               </>
             }
