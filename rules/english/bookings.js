@@ -10,4 +10,13 @@ export const bookings = {
   booking_completed: 'This booking is completed',
   booking_not_started: 'This booking has not started yet',
   slot_of_another_resource: 'Choose another time for {{name}}',
+  slot_not_alongside: 'Side by side means the same treatment at the same time',
+  attendee_not_in_party: 'Someone chosen is no longer on this stay. Please choose again',
+  more_attendees_than_places: 'More people are named than places are booked',
+  booking_price_changed: 'The price has just changed',
+  cutoff_changed: 'The time for cancelling has just changed',
+  booking_clash: 'Someone is already booked at that time',
+  against_preference: 'The guest asked for another therapist',
+  departure_changed: 'Someone else has just booked. Please check the list again',
+  slot_exists: 'There is already a slot at this time',
 };

@@ -69,6 +69,23 @@ export const slotsStartingIn = (db, from, before) =>
     .orderBy('start')
     .execute();
 
+export const slotsToCome = (db, now, where = {}) =>
+  db
+    .selectFrom('slots')
+    .select(['id', 'resourceId', 'start', 'end', 'staffId', 'archived'])
+    .where('start', '>', now)
+    .where((eb) => eb.and(where))
+    .execute();
+
+export const archiveSlotsOfHost = (db, now, { staffId, type }) =>
+  db
+    .updateTable('slots')
+    .set({ archived: true })
+    .where('staffId', '=', staffId)
+    .where('end', '>', now)
+    .where('resourceId', 'in', db.selectFrom('resources').select('id').where('type', '=', type))
+    .execute();
+
 /** Of the slots that match `where` and have not ended: all booked places, and the most in one. */
 export async function bookedToCome(db, now, where) {
   const { places, fullest } = await db

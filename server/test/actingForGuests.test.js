@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
-import { bookSlot } from '../controllers/bookings/guestBookings.js';
+import { bookSlot } from '../controllers/bookings/newBooking.js';
 import { withResort } from '../controllers/resort.js';
 import { day, ids, sampleResort } from './support/sampleResort.js';
 import { book, spaResort } from './support/spaResort.js';

@@ -43,6 +43,7 @@ const SOURCES = {
   ],
   'stay.update': (data) => (data.id ? [['/me', data.id]] : nothingPrivate(data)),
   'menu.update': () => [['/menu']],
+  'itinerary.update': nothingPrivate,
   'calendar.update': nothingPrivate,
   'translations.update': nothingPrivate,
   'notice.update': () => [['/notices']],

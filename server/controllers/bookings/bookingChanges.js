@@ -1,12 +1,22 @@
 // The steps that guests' and staff's changes to a booking share.
 
-import { BOOKING_DEPARTMENTS, isOpen, stayCovers } from '@concierge/rules/bookings';
+import {
+  BOOKING_DEPARTMENTS,
+  clashes,
+  concerns,
+  isOpen,
+  stayCovers,
+  typesRunBy,
+} from '@concierge/rules/bookings';
+import { canSignIn } from '@concierge/rules/guests/stay';
 
-import { findBooking, findStayOfGuest } from '../../models/bookings/bookings.js';
+import { bookingsOfStay, findBooking, findStayOfGuest } from '../../models/bookings/bookings.js';
 import { findSlotOnOffer, givePlacesBack, takePlaces } from '../../models/bookings/slots.js';
+import { findGuests } from '../../models/guests/guests.js';
 import { findRow, updateRow } from '../../models/rows.js';
-import { found, Refusal, wrongStatus } from '../../refusal.js';
+import { forbidden, found, Refusal, wrongStatus } from '../../refusal.js';
 import { to } from '../audiences.js';
+import { notifyGuests } from '../notices/notices.js';
 import { recordAction } from '../staffActions.js';
 
 export const notBookable = (reason, code) =>
@@ -14,6 +24,30 @@ export const notBookable = (reason, code) =>
 
 export function requireOpen({ status }) {
   if (!isOpen({ status })) throw wrongStatus(`booking_${status}`);
+}
+
+/** Passes a booking or slot through, if this member of staff keeps its calendar. */
+export function requireKeeperOf({ actor }, record) {
+  if (!typesRunBy(actor).includes(found(record).type)) throw forbidden();
+  return record;
+}
+
+/** Refuses a clash that the person has not accepted. A caller with no list is not asked. */
+export async function requireNoClash({ db }, stayId, wanted, acceptedClashes) {
+  if (!acceptedClashes) return;
+  const clashing = (await bookingsOfStay(db, { stayId })).filter(
+    (held) => isOpen(held) && wanted.some((each) => each.id !== held.id && clashes(each, held)),
+  );
+  if (clashing.every(({ id }) => acceptedClashes.includes(id))) return;
+  throw new Refusal(409, 'booking_clash', 'booking_clash', {
+    clashes: clashing.map(({ id, resourceName, start, attendees, partySize }) => ({
+      id,
+      resourceName,
+      start,
+      attendees,
+      partySize,
+    })),
+  });
 }
 
 /** The slot, if it is still offered and falls within the guest's stay. */
@@ -40,20 +74,40 @@ export async function announceBooking(tx, id) {
   tx.announce('booking.update', booking, [
     to.guest(booking.guestId),
     to.department(BOOKING_DEPARTMENTS[booking.type]),
+    to.department('front'),
     to.admins,
   ]);
+  // It has no data, because the note is not for the rest of the villa.
+  tx.announce('itinerary.update', {}, [to.stay(booking.reservationId)]);
   return booking;
 }
 
-export async function changeBooking(tx, { id }, changes) {
-  await updateRow(tx.db, 'bookings', id, changes);
-  await recordAction(tx, 'booking.change', [id], changes);
+/** Every change to a booking's status or time passes through here. */
+export async function changeBooking(tx, { id }, { cancelReason, ...codes }) {
+  await updateRow(tx.db, 'bookings', id, { cancelReason, ...codes });
+  await recordAction(tx, 'booking.change', [id], codes);
   return announceBooking(tx, id);
 }
 
-export async function releaseBooking(tx, booking) {
+/** Leaves a notice for whoever made the booking, and for those who are going. */
+export async function tellGuests(tx, booking, kind, more) {
+  const { id: bookingId, resourceName, start, reservationId } = booking;
+  const readerIds = (await findGuests(tx.db, { reservationId }))
+    .filter((guest) => canSignIn(guest) && concerns(booking, guest.id))
+    .map(({ id }) => id);
+  const names = booking.attendees.map(({ name }) => name);
+  const details = { bookingId, resourceName, start, names, ...more };
+  await notifyGuests(tx, readerIds, { kind, details });
+}
+
+/** `reason` is in staff's own words, and `cause` is a code for when nobody gave one. */
+export async function releaseBooking(tx, booking, { reason, cause, isNoShow } = {}) {
   await givePlacesBack(tx.db, booking);
-  return changeBooking(tx, booking, { status: 'cancelled' });
+  await tellGuests(tx, booking, isNoShow ? 'booking_missed' : 'booking_cancelled', {
+    reason,
+    cause,
+  });
+  return changeBooking(tx, booking, { status: 'cancelled', cancelReason: reason, isNoShow });
 }
 
 /** Tells open calendars and time pickers that what is offered, when or by whom has changed. */

@@ -1,30 +1,27 @@
-import { randomUUID } from 'node:crypto';
-
 import {
+  concerns,
   DAYS_ON_OFFER,
-  givesEnoughNotice,
+  hasEnded,
   isPastCutoff,
   NOTICE_NEEDED,
   stayCovers,
+  typesRunBy,
 } from '@concierge/rules/bookings';
-import { isLive } from '@concierge/rules/guests/stay';
+import { checkOutTime, isLive } from '@concierge/rules/guests/stay';
 import { DAY, toInstant } from '@concierge/rules/resortTime';
 
-import { bookingsOfGuest, findBooking, insertBooking } from '../../models/bookings/bookings.js';
-import { freeSlotsOfResource, resourcesOfType } from '../../models/bookings/slots.js';
+import { bookingsOfStay, findBooking } from '../../models/bookings/bookings.js';
+import {
+  freeSlotsForStaff,
+  freeSlotsOfResource,
+  resourcesOfType,
+} from '../../models/bookings/slots.js';
+import { findGuests } from '../../models/guests/guests.js';
 import { notFound, Refusal } from '../../refusal.js';
 import { forGuest } from '../guests/forGuest.js';
-import { recordAction } from '../staffActions.js';
-import { Created, once, transaction } from '../transaction.js';
+import { transaction } from '../transaction.js';
 import { withTranslations } from '../translations/texts.js';
-import {
-  announceBooking,
-  holdPlaces,
-  notBookable,
-  releaseBooking,
-  requireOpen,
-  requireSlotFor,
-} from './bookingChanges.js';
+import { releaseBooking, requireOpen } from './bookingChanges.js';
 
 const resourcesOffered = async (db, type) =>
   withTranslations(db, 'resources', await resourcesOfType(db, { type }));
@@ -37,57 +34,60 @@ export const listTreatments = async ({ db }) => ({
   treatments: await resourcesOffered(db, 'treatment'),
 });
 
-export const listBookableSlots = forGuest(async (ctx, { resourceId }) => {
-  if (!isLive(ctx.guest.stay)) return { slots: [] };
-
-  const now = ctx.now();
-  const slots = await freeSlotsOfResource(ctx.db, {
+const slotsForGuests = ({ db, now }, resourceId) =>
+  freeSlotsOfResource(db, {
     resourceId,
-    from: toInstant(now + NOTICE_NEEDED),
-    until: toInstant(now + DAYS_ON_OFFER * DAY),
+    from: toInstant(now() + NOTICE_NEEDED),
+    until: toInstant(now() + DAYS_ON_OFFER * DAY),
   });
+
+/** Staff can book the whole stay, and let a walk-in join what has begun. */
+async function slotsForStaff({ db, now, actor, guest, resort }, resourceId) {
+  const slots = await freeSlotsForStaff(db, {
+    resourceId,
+    from: toInstant(now() - DAY),
+    until: toInstant(checkOutTime(guest.stay, resort.utcOffset)),
+  });
+  return slots.filter((slot) => !hasEnded(slot, now()) && typesRunBy(actor).includes(slot.type));
+}
+
+export const listBookableSlots = forGuest(async (ctx, { resourceId }) => {
+  const { actor, guest, resort } = ctx;
+  if (!isLive(guest.stay)) return { slots: [] };
+
+  const slots = await (actor.type === 'staff' ? slotsForStaff : slotsForGuests)(ctx, resourceId);
   return {
-    slots: slots.filter((slot) => stayCovers(ctx.guest.stay, slot, now, ctx.resort.utcOffset)),
+    slots: slots.filter((slot) => stayCovers(guest.stay, slot, ctx.now(), resort.utcOffset)),
   };
 });
 
-export const listOwnBookings = async ({ db, guest }) => ({
-  bookings: await bookingsOfGuest(db, { guestId: guest.id }),
+/** Whom staff can name on a guest's booking. */
+export const listParty = forGuest(async ({ db, guest }) => {
+  const party = await findGuests(db, { reservationId: guest.stay.id });
+  return { party: party.map(({ id, name }) => ({ id, name })) };
 });
 
-export const bookSlot = once('booking.create', {
-  work: forGuest(async (tx, { slotId, partySize, note }) => {
-    if (!isLive(tx.guest.stay)) {
-      throw notBookable('checked_out', 'booking_after_check_out');
-    }
+const asSeenBy = (guest, booking) =>
+  booking.guestId === guest.id ? booking : { ...booking, note: null };
 
-    const booking = { id: randomUUID(), guestId: tx.guest.id, slotId, partySize, note };
-    const slot = await requireSlotFor(tx, booking);
-    if (!givesEnoughNotice(slot, tx.now())) {
-      throw notBookable('too_soon', 'slot_too_soon');
-    }
+export async function listOwnBookings({ db, guest }, { party }) {
+  const bookings = await bookingsOfStay(db, { stayId: guest.stay.id });
+  return {
+    bookings: bookings
+      .filter(({ guestId }) => party || guestId === guest.id)
+      .map((booking) => asSeenBy(guest, booking)),
+  };
+}
 
-    await holdPlaces(tx, booking);
-    await insertBooking(tx.db, {
-      ...booking,
-      unitPriceIdr: slot.priceIdr,
-      status: slot.needsApproval ? 'requested' : 'confirmed',
-      createdAt: toInstant(tx.now()),
-    });
-    await recordAction(tx, 'booking.create', [booking.id]);
-    return new Created(await announceBooking(tx, booking.id));
-  }),
-  reload: (tx, id) => findBooking(tx.db, { id }),
-});
-
+/** By whoever made it, or by someone who is named on it. */
 export const cancelOwnBooking = transaction(async (tx, { id }) => {
   const booking = await findBooking(tx.db, { id });
-  if (booking?.guestId !== tx.guest.id) throw notFound();
-  if (booking.status === 'cancelled') return booking;
+  if (!booking || !concerns(booking, tx.guest.id)) throw notFound();
+  if (booking.status === 'cancelled') return asSeenBy(tx.guest, booking);
 
   requireOpen(booking);
   if (isPastCutoff(booking, tx.now())) {
     throw new Refusal(409, 'cutoff_passed');
   }
-  return releaseBooking(tx, booking);
+  return asSeenBy(tx.guest, await releaseBooking(tx, booking));
 });

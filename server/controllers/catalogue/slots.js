@@ -1,9 +1,9 @@
-import { hasTherapist } from '@concierge/rules/bookings';
+import { hasStarted, hasTherapist } from '@concierge/rules/bookings';
 import { slotSchema } from '@concierge/rules/catalogue/records';
 import { weeklySlots } from '@concierge/rules/catalogue/weeklySlots';
 import { DAY, resortMoment, toInstant } from '@concierge/rules/resortTime';
 
-import { allRows, slotsStartingIn } from '../../models/catalogue.js';
+import { allRows, slotsStartingIn, slotsToCome } from '../../models/catalogue.js';
 import { findRow } from '../../models/rows.js';
 import { invalid } from '../../refusal.js';
 import { announceCalendarChange } from '../bookings/bookingChanges.js';
@@ -32,13 +32,31 @@ function checkBookedSlot(slot, before) {
   }
 }
 
+const timeKeyOf = (slot) =>
+  slot && !slot.archived ? `${slot.resourceId} ${slot.start} ${slot.staffId ?? null}` : undefined;
+
+/** Gives `claim(slot, before)`, which refuses a new time that has passed or is there already. */
+async function newTimeClaimer({ db, now }) {
+  const taken = new Set((await slotsToCome(db, toInstant(now()))).map(timeKeyOf));
+  return (slot, before) => {
+    if (slot.start !== before?.start && hasStarted(slot, now()))
+      throw invalid('start', 'slot_passed');
+
+    const key = timeKeyOf(slot);
+    if (!key || key === timeKeyOf(before)) return;
+    if (taken.has(key)) throw invalid('start', 'slot_exists');
+    taken.add(key);
+  };
+}
+
 export const saveSlots = recordSaver({
   table: 'slots',
   schema: slotSchema,
   afterwards: announceCalendarChange,
-  async prepare({ db }) {
-    const resources = await allRows(db, 'resources');
-    const staff = await allRows(db, 'staff');
+  async prepare(tx) {
+    const resources = await allRows(tx.db, 'resources');
+    const staff = await allRows(tx.db, 'staff');
+    const claimTime = await newTimeClaimer(tx);
     return async (slot, before) => {
       const resource = resources.find((each) => each.id === slot.resourceId);
       if (!resource) throw noSuchResource();
@@ -52,6 +70,7 @@ export const saveSlots = recordSaver({
         });
 
       if (before?.booked > 0) checkBookedSlot(slot, before);
+      claimTime(slot, before);
       return slot;
     };
   },

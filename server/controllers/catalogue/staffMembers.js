@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
+import { BOOKING_DEPARTMENTS } from '@concierge/rules/bookings';
 import { toInstant } from '@concierge/rules/resortTime';
 
-import { allRows, bookedToCome } from '../../models/catalogue.js';
+import { allRows, archiveSlotsOfHost, bookedToCome } from '../../models/catalogue.js';
 import { findRow, insertRows, updateRow } from '../../models/rows.js';
 import { found } from '../../refusal.js';
 import { announceCalendarChange } from '../bookings/bookingChanges.js';
@@ -12,7 +13,7 @@ import { clearCounters, per } from '../signIn/throttles.js';
 import { Created, once, transaction } from '../transaction.js';
 import { inTheWay, uniqueField } from './saveRecords.js';
 
-const SHOWN_IN_CALENDAR = ['name', 'gender', 'active'];
+const SHOWN_IN_CALENDAR = ['name', 'gender', 'active', 'department'];
 
 const withoutPassword = ({ passwordHash, ...member }) => member;
 
@@ -45,11 +46,16 @@ export const createStaffMember = hashingFirst(
   }),
 );
 
+/** What they no longer host, having left the spa or the activities desk. */
+const typeLeftBehind = (member, before) =>
+  member.department !== before.department &&
+  Object.keys(BOOKING_DEPARTMENTS).find((type) => BOOKING_DEPARTMENTS[type] === before.department);
+
 async function requireNothingStranded({ db, now }, member, before) {
   if (isWorkingAdmin(before) && !(await allRows(db, 'staff')).some(isWorkingAdmin))
     throw inTheWay('last_admin');
 
-  if (before.active && !member.active) {
+  if ((before.active && !member.active) || typeLeftBehind(member, before)) {
     const { places } = await bookedToCome(db, toInstant(now()), { staffId: member.id });
     if (places === 0) return;
     throw inTheWay('therapist_booked', { count: places });
@@ -62,6 +68,8 @@ export const editStaffMember = hashingFirst(
     if (changes.username) await claimUsername(tx.db, changes, before);
     const member = await updateRow(tx.db, 'staff', id, changes);
     await requireNothingStranded(tx, member, before);
+    const type = typeLeftBehind(member, before);
+    if (type) await archiveSlotsOfHost(tx.db, toInstant(tx.now()), { staffId: id, type });
 
     const changesRole =
       member.department !== before.department || member.isAdmin !== before.isAdmin;

@@ -1,7 +1,7 @@
 // A consequence is something that a change to a stay would cancel or close:
 // {kind, id, stayId, guestName?, name?, at?}
 
-import { stayCovers } from '@concierge/rules/bookings';
+import { attendeeIdsOf, stayCovers } from '@concierge/rules/bookings';
 import { isLive } from '@concierge/rules/guests/stay';
 import { isUnfinished } from '@concierge/rules/requests';
 import { toInstant } from '@concierge/rules/resortTime';
@@ -24,8 +24,11 @@ async function bookingsLost(ctx, plan) {
   if (!coversLess && removedIds.length === 0) return [];
 
   const now = ctx.now();
+  const isRemoved = (id) => removedIds.includes(id);
   const isLost = (booking) =>
-    !stayCovers(after, booking, now, ctx.resort.utcOffset) || removedIds.includes(booking.guestId);
+    !stayCovers(after, booking, now, ctx.resort.utcOffset) ||
+    isRemoved(booking.guestId) ||
+    attendeeIdsOf(booking).filter(isRemoved).length === booking.partySize;
   return (await bookingsToComeOfStay(ctx.db, { stayId: after.id, now: toInstant(now) }))
     .filter(isLost)
     .map(({ id, guestName, resourceName, start }) => ({
@@ -73,7 +76,8 @@ const KINDS = {
   booking: {
     table: 'bookings',
     find: bookingsLost,
-    end: async (tx, { id }) => releaseBooking(tx, await findBooking(tx.db, { id })),
+    end: async (tx, { id }) =>
+      releaseBooking(tx, await findBooking(tx.db, { id }), { cause: 'stay_changed' }),
   },
   // `followStay` cancels these, as it sends the stay's other orders to its villa.
   order: { table: 'orders', find: ordersLost },

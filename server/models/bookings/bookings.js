@@ -1,4 +1,7 @@
-import { OPEN_STATUSES } from '@concierge/rules/bookings';
+import { attendeeIdsOf, OPEN_STATUSES } from '@concierge/rules/bookings';
+
+import { executeAmong } from '../batches.js';
+import { hostIsOff } from './timeOff.js';
 
 export const insertBooking = (db, booking) => db.insertInto('bookings').values(booking).execute();
 
@@ -14,40 +17,64 @@ const bookings = (db) =>
     .selectAll('bookings')
     .select(['slots.start', 'slots.end', 'slots.staffId', 'staff.name as staffName'])
     .select(['resourceId', 'resources.type', 'resources.name as resourceName'])
-    .select(['resources.photoId', 'cancelCutoffHours'])
+    .select(['resources.photoId', 'staff.gender as staffGender', 'guests.reservationId'])
     .select([
       'guests.name as guestName',
       'guests.isErased as isGuestErased',
       'villas.number as villaNumber',
     ]);
 
-export const findBooking = (db, { id }) =>
-  bookings(db).where('bookings.id', '=', id).executeTakeFirst();
+/** Runs a query for bookings, and names on each those who are going and are still on the stay. */
+async function withAttendees(db, query) {
+  const rows = await query.execute();
+  const people = await executeAmong(
+    db.selectFrom('guests').select(['id', 'name', 'isErased']).where('removed', '=', false),
+    'id',
+    [...new Set(rows.flatMap(attendeeIdsOf))],
+  );
+  const byId = new Map(people.map((person) => [person.id, person]));
+  return rows.map((row) => ({
+    ...row,
+    attendees: attendeeIdsOf(row).flatMap((id) => byId.get(id) ?? []),
+  }));
+}
 
-export const bookingsOfGuest = (db, { guestId }) =>
-  bookings(db)
-    .where('bookings.guestId', '=', guestId)
-    .orderBy('bookings.createdAt', 'desc')
-    .execute();
+export const findBooking = async (db, { id }) =>
+  (await withAttendees(db, bookings(db).where('bookings.id', '=', id)))[0];
+
+export const bookingsOfStay = (db, { stayId }) =>
+  withAttendees(
+    db,
+    bookings(db).where('guests.reservationId', '=', stayId).orderBy('bookings.createdAt', 'desc'),
+  );
+
+const inStartOrder = (db) => bookings(db).orderBy('start').orderBy('bookings.createdAt');
+
+const openBookings = (db) => inStartOrder(db).where('bookings.status', 'in', OPEN_STATUSES);
 
 export const bookingsToComeOfStay = (db, { stayId, now }) =>
-  bookings(db)
-    .where('guests.reservationId', '=', stayId)
-    .where('bookings.status', 'in', OPEN_STATUSES)
-    .where('slots.start', '>', now)
-    .execute();
-
-const inStartOrder = (db, types) =>
-  bookings(db).where('resources.type', 'in', types).orderBy('start').orderBy('bookings.createdAt');
+  openBookings(db).where('guests.reservationId', '=', stayId).where('start', '>', now).execute();
 
 export const bookingsBetween = (db, { types, from, until }) =>
-  inStartOrder(db, types).where('start', '>=', from).where('start', '<', until).execute();
+  withAttendees(
+    db,
+    inStartOrder(db)
+      .where('type', 'in', types)
+      .where('start', '>=', from)
+      .where('start', '<', until),
+  );
 
-export const bookingsAwaitingApproval = (db, { types, now }) =>
-  inStartOrder(db, types)
-    .where('bookings.status', '=', 'requested')
-    .where('end', '>', now)
-    .execute();
+const bookingsToCome = (db, { types, now }) =>
+  openBookings(db).where('type', 'in', types).where('end', '>', now);
+
+export const bookingsAwaitingApproval = (db, scope) =>
+  withAttendees(db, bookingsToCome(db, scope).where('bookings.status', '=', 'requested'));
+
+export const bookingsWithoutHost = (db, scope) =>
+  withAttendees(db, bookingsToCome(db, scope).where(hostIsOff));
+
+export const openBookingsInSlots = (db, slotIds) =>
+  withAttendees(db, openBookings(db).where('bookings.slotId', 'in', slotIds));
 
 export const findStayOfGuest = (db, { guestId }) =>
   db

@@ -1,5 +1,7 @@
 import { sql } from 'kysely';
 
+import { hostIsOff } from './timeOff.js';
+
 export const resourcesOfType = (db, { type }) =>
   db
     .selectFrom('resources')
@@ -37,7 +39,9 @@ const overlapping = (db) =>
 const staffIsFree = (exceptBookingId) => (eb) =>
   eb.not(eb.exists(overlapping(eb).where('bookings.id', '!=', exceptBookingId)));
 
-const slotsOnOffer = (db) =>
+const isOnSale = (eb) => eb.and([eb('slots.closedReason', 'is', null), eb.not(hostIsOff(eb))]);
+
+const slotsInUse = (db) =>
   db
     .selectFrom('slots')
     .innerJoin('resources', 'resources.id', 'slots.resourceId')
@@ -48,9 +52,13 @@ const slotsOnOffer = (db) =>
     .where('resources.archived', '=', false)
     .where((eb) => eb('slots.staffId', 'is', null).or('staff.active', '=', true));
 
+const slotsOnOffer = (db) => slotsInUse(db).where(isOnSale);
+
+const NAMES = ['resources.type', 'resources.name as resourceName', 'staff.name as staffName'];
+
 export const findSlotOnOffer = (db, { id }) =>
   slotsOnOffer(db)
-    .select(['priceIdr', 'needsApproval'])
+    .select(['type', 'priceIdr', 'needsApproval', 'cancelCutoffHours'])
     .where('slots.id', '=', id)
     .executeTakeFirst();
 
@@ -69,9 +77,30 @@ export const freeSlotsOfResource = (db, { resourceId, from, until }) =>
 /** Free slots as staff see them, by `types` of resource or for one `resourceId`. */
 export const freeSlotsForStaff = (db, { types, resourceId, ...range }) =>
   freeSlots(db, range)
-    .select(['resources.name as resourceName', 'staff.name as staffName'])
+    .select(NAMES)
     .where((eb) => (resourceId ? eb('resourceId', '=', resourceId) : eb('type', 'in', types)))
     .execute();
+
+export const closedSlotsBetween = (db, { types, from, until }) =>
+  slotsInUse(db)
+    .select([...NAMES, 'closedReason'])
+    .where('closedReason', 'is not', null)
+    .where('type', 'in', types)
+    .where('slots.start', '>=', from)
+    .where('slots.start', '<', until)
+    .execute();
+
+export const slotsWithType = (db, ids) =>
+  db
+    .selectFrom('slots')
+    .innerJoin('resources', 'resources.id', 'slots.resourceId')
+    .selectAll('slots')
+    .select('resources.type')
+    .where('slots.id', 'in', ids)
+    .execute();
+
+export const setClosedReason = (db, ids, closedReason) =>
+  db.updateTable('slots').set({ closedReason }).where('id', 'in', ids).execute();
 
 /** The one conditional write that prevents double booking. Gives nothing if there is no room. */
 export const takePlaces = (db, { slotId, partySize, bookingId }) =>
@@ -81,6 +110,7 @@ export const takePlaces = (db, { slotId, partySize, bookingId }) =>
     .where('id', '=', slotId)
     .where(sql`booked + ${partySize} <= capacity`)
     .where(staffIsFree(bookingId))
+    .where(isOnSale)
     .returning('id')
     .executeTakeFirst();
 

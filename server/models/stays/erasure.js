@@ -51,7 +51,11 @@ export async function deleteWordsAndPhotos(db, guestIds) {
   for (const table of ['requests', 'threads', 'dietaryChanges', 'notices'])
     await db.deleteFrom(table).where('guestId', 'in', guestIds).execute();
   await db.deleteFrom('receipts').where('actorId', 'in', guestIds).execute();
-  await db.updateTable('bookings').set({ note: null }).where('guestId', 'in', guestIds).execute();
+  await db
+    .updateTable('bookings')
+    .set({ note: null, cancelReason: null })
+    .where('guestId', 'in', guestIds)
+    .execute();
 
   await db.deleteFrom('photos').where('uploadedBy', 'in', guestIds).execute();
   // Staff may have sent one photo to several guests; it goes with the last thread that holds it.

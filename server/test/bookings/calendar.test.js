@@ -28,9 +28,8 @@ test('each department sees and changes only its own day', async (t) => {
   const { body } = await staff.get(`/staff/calendar?date=${day(1)}`).expect(200);
   assert.deepEqual(body.bookings, [massage]);
   assert.deepEqual(idsOf(body.freeSlots), [ids.facial1500Gede, ids.facial1530, ids.facial1600]);
-  await staff
-    .get(`/staff/calendar?date=${day(2)}`)
-    .expect(200, { bookings: [], freeSlots: [], requests: [] });
+  const { body: next } = await staff.get(`/staff/calendar?date=${day(2)}`).expect(200);
+  assert.deepEqual([next.bookings, next.freeSlots, next.requests], [[], [], []]);
   await mark(snorkel, 'cancelled').expect(403);
   await move(snorkel, 'snorkelToNoon').expect(403);
 });

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { findRow } from '../../models/rows.js';
 import { at, ids, sampleResort } from './sampleResort.js';
+import { resortFor } from './startResort.js';
 
 const slot = (key, resource, days, from, until, capacity, therapist) => ({
   id: ids[key],
@@ -42,3 +43,24 @@ export async function offered(guest, resourceKey) {
 
 export const placesTaken = async (resort, slotKey) =>
   (await findRow(resort.db, 'slots', ids[slotKey])).booked;
+
+export const bookFor = (staff, guestKey, slotKey, more) =>
+  staff.post('/staff/bookings', {
+    clientId: randomUUID(),
+    guestId: ids[guestKey],
+    slotId: ids[slotKey],
+    partySize: 1,
+    ...more,
+  });
+
+export const noticesOf = async (guest) =>
+  (await guest.get('/notices')).body.notices.map(({ kind, details }) => [kind, details.reason]);
+
+/** The spa resort, with everyone who books signed in. */
+export async function openSpa(t) {
+  const resort = await resortFor(t, spaResort());
+  const callers = { resort };
+  for (const key of ['anna', 'jonas', 'ren', 'spa', 'activities', 'front', 'admin'])
+    callers[key] = await resort.as(key);
+  return callers;
+}
