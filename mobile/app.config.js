@@ -1,6 +1,12 @@
+const { languagesFor } = require('@concierge/rules/languages');
 const readBuildSettings = require('./buildSettings');
 const { version } = require('./package.json');
 const privacyManifests = require('./privacyManifest');
+
+// iOS knows Chinese only by its script.
+const supportedLocales = languagesFor('guest').map(({ code }) =>
+  code === 'zh' ? 'zh-Hans' : code,
+);
 
 const NAVY = '#173B6C';
 const MARK = './assets/images/mark.png';
@@ -62,7 +68,7 @@ module.exports = {
     ],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-notifications', { icon: MARK, color: NAVY }],
-    ['expo-localization', { supportedLocales: ['en', 'id'] }],
+    ['expo-localization', { supportedLocales }],
     './plugins/withoutVendorReporting',
   ],
   experiments: process.env.WEB_EXPORT ? { baseUrl: '/app' } : {},

@@ -1,16 +1,17 @@
 /**
  * Every language that a guest may have, each named in itself. The app offers one unless it
- * `isDraft`, and staff only those `forStaff`. docs/languages.md says how to add one.
+ * `isDraft`, and staff only those `forStaff`. `thousand` shows how it writes rupiah.
+ * docs/languages.md says how to add one.
  */
 export const LANGUAGES = [
-  { code: 'en', name: 'English', inEnglish: 'English', forStaff: true },
-  { code: 'id', name: 'Indonesia', inEnglish: 'Indonesian', forStaff: true },
-  { code: 'zh', name: '简体中文', inEnglish: 'Chinese', isDraft: true },
-  { code: 'ja', name: '日本語', inEnglish: 'Japanese', isDraft: true },
-  { code: 'ko', name: '한국어', inEnglish: 'Korean', isDraft: true },
-  { code: 'ru', name: 'Русский', inEnglish: 'Russian', isDraft: true },
-  { code: 'de', name: 'Deutsch', inEnglish: 'German', isDraft: true },
-  { code: 'fr', name: 'Français', inEnglish: 'French', isDraft: true },
+  { code: 'en', name: 'English', inEnglish: 'English', thousand: '1,000 IDR', forStaff: true },
+  { code: 'id', name: 'Indonesia', inEnglish: 'Indonesian', thousand: 'Rp1.000', forStaff: true },
+  { code: 'zh', name: '简体中文', inEnglish: 'Chinese', thousand: '1,000印尼盾', isDraft: true },
+  { code: 'ja', name: '日本語', inEnglish: 'Japanese', thousand: '1,000ルピア', isDraft: true },
+  { code: 'ko', name: '한국어', inEnglish: 'Korean', thousand: '1,000루피아', isDraft: true },
+  { code: 'ru', name: 'Русский', inEnglish: 'Russian', thousand: '1 000 IDR', isDraft: true },
+  { code: 'de', name: 'Deutsch', inEnglish: 'German', thousand: '1.000 IDR', isDraft: true },
+  { code: 'fr', name: 'Français', inEnglish: 'French', thousand: '1 000 IDR', isDraft: true },
 ];
 
 export const LANGUAGE_CODES = LANGUAGES.map(({ code }) => code);

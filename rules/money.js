@@ -1,10 +1,9 @@
-const groupThousands = (amount, separator) =>
-  String(Math.abs(amount)).replace(/\B(?=(\d{3})+$)/g, separator);
+import { LANGUAGES } from './languages.js';
 
 /** Whole rupiah, written by the app's language and never by the device's locale, on one line. */
 export function formatIdr(amount, language) {
-  const sign = amount < 0 ? '−' : '';
-  return language === 'id'
-    ? `${sign}Rp${groupThousands(amount, '.')}`
-    : `${sign}${groupThousands(amount, ',')}\u00A0IDR`;
+  const { thousand } = LANGUAGES.find(({ code }) => code === language) ?? LANGUAGES[0];
+  const digits = (sample, separator) =>
+    String(Math.abs(amount)).replace(/\B(?=(\d{3})+$)/g, separator);
+  return (amount < 0 ? '−' : '') + thousand.replace(/1(.)000/, digits).replaceAll(' ', '\u00A0');
 }

@@ -15,6 +15,7 @@ const INPUT_FILES = [
   'mobile/entry.js',
   'mobile/metro.config.js',
   'mobile/package.json',
+  'mobile/readStrings.js',
   'mobile/webTrims.js',
   'scripts/buildWeb.js',
 ];
@@ -37,12 +38,14 @@ async function build(stamp) {
   const { writeIconSubset, writeTextFonts } = await import('./web/fonts.js');
   const { compress } = await import('./web/compress.js');
   const { writeServiceWorker } = await import('./web/serviceWorker.js');
+  const { writeStrings } = await import('./web/strings.js');
   const draft = path.join(mobile, 'dist/web');
 
   console.log('Building the web app. The first time takes a minute or two…');
   await writeIconSubset();
   expoExport(['--platform', 'web', '--output-dir', draft], { WEB_EXPORT: '1' });
   nameBundles(draft);
+  writeStrings(draft);
   await writeTextFonts(path.join(draft, 'fonts'));
   // The scanner would otherwise fetch its QR decoder from a CDN.
   const decoder = 'zxing_reader.wasm';

@@ -19,7 +19,35 @@
       @font-face {
         font-family: PlusJakartaSans-Bold;
         src: url(/app/fonts/bold.woff2);
+        font-weight: 700;
         font-display: swap;
+      }
+      /* Letters that the typeface lacks fall to the device's own font for the page's language. */
+      html {
+        --font-medium: PlusJakartaSans-Medium, system-ui, sans-serif;
+        --font-bold: PlusJakartaSans-Bold, system-ui, sans-serif;
+      }
+      /* sans-serif follows the language. system-ui would give Japanese a Chinese phone's shapes. */
+      html:is(:lang(ja), :lang(zh), :lang(ko)) {
+        --font-medium: PlusJakartaSans-Medium, sans-serif;
+        --font-bold: PlusJakartaSans-Bold, sans-serif;
+        line-break: strict;
+      }
+      html:lang(ja) {
+        word-break: auto-phrase;
+      }
+      html:lang(ko) {
+        word-break: keep-all;
+      }
+      /* Two typefaces in one Russian word would show. */
+      html:lang(ru) {
+        --font-medium: system-ui, sans-serif;
+        --font-bold: system-ui, sans-serif;
+      }
+      html:is(:lang(de), :lang(ru)) {
+        -webkit-hyphens: auto;
+        hyphens: auto;
+        hyphenate-limit-chars: 13 4 4;
       }
       html,
       body,

@@ -8,6 +8,9 @@ export const imports = {
   file_has_problems: 'Nothing was imported, because the file has problems',
 
   // A report's problems.
+  import_no_language: 'No column is read as a language.',
+  import_lost_letters:
+    '“{{value}}” has lost its letters. Save the sheet as CSV UTF-8 or as an .xlsx workbook.',
   import_no_rows: 'There are no rows to import.',
   import_missing_column: 'No column is read as “{{field}}”.',
   import_repeated_column: 'More than one column is read as “{{field}}”. Keep one.',
@@ -86,6 +89,8 @@ export const imports = {
   import_overdue:
     'Stays that are in house past their check-out, and hold their villa until checked out: {{count}}.',
   import_erased: 'Stays whose guests were erased, and are not brought back: {{count}}.',
+  import_texts_changed:
+    'Left out, because the original has changed or gone since the sheet was downloaded: rows {{names}}.',
   import_totals: 'Rows of totals, left out: {{names}}.',
 
   // Why it leaves a dish unreviewed.

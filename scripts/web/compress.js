@@ -9,7 +9,7 @@ const gzip = promisify(zlib.gzip);
 /** Writes `.br` and `.gz` beside each file that gains from it, for the server to choose from. */
 export async function compress(folder, { smallest }) {
   const params = { [zlib.constants.BROTLI_PARAM_QUALITY]: smallest ? 11 : 4 };
-  const files = filesUnder(folder).filter((file) => /\.(js|css|html|ttf|wasm)$/.test(file));
+  const files = filesUnder(folder).filter((file) => /\.(js|json|css|html|ttf|wasm)$/.test(file));
   await Promise.all(
     files.map(async (file) => {
       const bytes = await readFile(file);

@@ -7,7 +7,8 @@ export async function writeServiceWorker(folder) {
     swDest: path.join(folder, 'sw.js'),
     globDirectory: folder,
     globPatterns: ['**/*'],
-    globIgnores: ['metadata.json'],
+    // The app keeps the one language that it uses.
+    globIgnores: ['metadata.json', 'strings/*'],
     maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
     navigateFallback: 'index.html',

@@ -5,6 +5,7 @@ import { Findings } from '../imports/findings.js';
 import { menu } from '../imports/kinds/menu.js';
 import { reservations } from '../imports/kinds/reservations.js';
 import { spots } from '../imports/kinds/spots.js';
+import { translations } from '../imports/kinds/translations.js';
 import { planAndCheck, planAndSave, summarise } from '../imports/planAndSave.js';
 import { checkLayout, readRecords } from '../imports/records.js';
 import { readSheet } from '../imports/sheet.js';
@@ -13,7 +14,7 @@ import { invalid } from '../refusal.js';
 // A kind has `fields`, a `template`, and `plan`, which gives the `{steps, save, check}` to write, in
 // order. The last are the file's own rows; any before them are what those need, such as new outlets.
 // `check` refuses what `save` would, and writes nothing.
-const KINDS = { menu, reservations, spots };
+const KINDS = { menu, reservations, spots, translations };
 export const IMPORT_KINDS = Object.keys(KINDS);
 
 async function readTable(ctx, kind, { bytes, columns: chosen, dates: asked, ...answers }) {
@@ -74,4 +75,8 @@ export async function importUpload(ctx, { file, ...options }) {
 }
 
 // Without the byte-order mark, Excel opens UTF-8 as its own older encoding.
-export const importTemplate = (ctx, { kind }) => stringify(KINDS[kind].template, { bom: true });
+export const importTemplate = async (ctx, { kind }) => {
+  const { template } = KINDS[kind];
+  const rows = Array.isArray(template) ? template : await template(ctx);
+  return stringify(rows, { bom: true, escape_formulas: !Array.isArray(template) });
+};

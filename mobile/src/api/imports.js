@@ -23,5 +23,6 @@ export const usePreviewImport = () => useMutation({ mutationFn: uploadTo('/previ
 export const useImport = () =>
   useMutation({ mutationFn: uploadTo(''), onSuccess: () => void refetch([]) });
 
+// Reading a reply drops its byte-order mark, without which Excel garbles every script but Latin.
 export const fetchTemplate = async (kind) =>
-  (await api.get(`/staff/imports/${kind}/template`)).data;
+  (await api.get(`/staff/imports/${kind}/template`)).data.replace(/^\uFEFF?/, '\uFEFF');

@@ -1,15 +1,18 @@
 import { Text as NativeText, StyleSheet } from 'react-native';
 import { type, typeScaleLimits } from '../theme';
 import { inks } from '../theme/paint';
+import { useScript } from '../theme/useScript';
 
 const USUAL_COLORS = { small: 'muted', eyebrow: 'orangeText' };
 
 export function Text({ variant = 'body', color, center, style, ...props }) {
+  const { faces = styles, lineBreaks } = useScript() ?? {};
   const ink = inks[color ?? USUAL_COLORS[variant] ?? 'ink'];
   return (
     <NativeText
       maxFontSizeMultiplier={typeScaleLimits[variant] ?? typeScaleLimits.usual}
-      style={[styles[variant], styles.base, ink, center && styles.center, style]}
+      style={[faces[variant], styles.base, ink, center && styles.center, style]}
+      {...lineBreaks}
       {...props}
     />
   );

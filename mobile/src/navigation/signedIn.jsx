@@ -9,6 +9,7 @@ import { Notifications } from '../screens/shell/notifications/Notifications';
 import { OnceResortIsKnown } from '../screens/shell/OnceResortIsKnown';
 import { PrivacyCover } from '../screens/shell/PrivacyCover';
 import { SavedCopy } from '../screens/shell/SavedCopy';
+import { OwnLanguage } from '../screens/shell/OwnLanguage';
 import { useKeptFocus } from '../screens/shell/useKeptFocus';
 import { usePerson } from '../stores/session';
 import { layerLayout } from './layers';
@@ -43,12 +44,14 @@ export const screenLayout = ({ route, children }) =>
 
 /** Mounted once, over whichever screen is open. */
 export function Overlay() {
+  const isGuest = usePerson()?.role === 'guest';
   useKeptFocus();
   useGlossaryRefresh();
   const person = usePerson();
   return (
     <>
       <Notifications />
+      {isGuest && <OwnLanguage />}
       {person?.role === 'guest' && <KeptRecord key={person.id} />}
     </>
   );

@@ -1,6 +1,5 @@
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
-import { i18n } from '../locales';
 import { setClockCorrection } from '../services/clock';
 import { storage } from '../services/storage';
 
@@ -16,15 +15,9 @@ export const useDevice = create(
   }),
 );
 
-useDevice.subscribe(({ language, clockCorrectionMs }) => {
-  setClockCorrection(clockCorrectionMs);
-  if (language && language !== i18n.language) i18n.changeLanguage(language);
-});
+useDevice.subscribe(({ clockCorrectionMs }) => setClockCorrection(clockCorrectionMs));
 
 storage.watch('device', () => useDevice.persist.rehydrate());
-
-export const useLanguage = () => useDevice((device) => device.language ?? i18n.language);
-export const setLanguage = (language) => useDevice.setState({ language });
 
 export const correctClock = (serverTime) =>
   useDevice.setState({ clockCorrectionMs: Date.parse(serverTime) - Date.now() });

@@ -53,10 +53,17 @@ export const sizes = {
 
 export const fonts = { medium: 'PlusJakartaSans-Medium', bold: 'PlusJakartaSans-Bold' };
 
-// Letters that the typeface lacks, as in a Chinese name, fall to the system's.
-const family = (name) => (Platform.OS === 'web' ? `${name}, system-ui, sans-serif` : name);
+// public/index.html names these by language. The weight is for letters that fall to another font.
+const WEB_FONTS = {
+  [fonts.medium]: { fontFamily: 'var(--font-medium)', fontWeight: '400' },
+  [fonts.bold]: { fontFamily: 'var(--font-bold)', fontWeight: '700' },
+};
 
-const face = (font, fontSize, lineHeight) => ({ fontFamily: family(font), fontSize, lineHeight });
+const face = (font, fontSize, lineHeight) => ({
+  ...(Platform.OS === 'web' ? WEB_FONTS[font] : { fontFamily: font }),
+  fontSize,
+  lineHeight,
+});
 
 export const type = {
   title: face(fonts.bold, 28, 35),

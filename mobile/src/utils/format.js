@@ -1,24 +1,30 @@
 import { formatIdr } from '@concierge/rules/money';
 import { DAY, resortDate, resortTimeOfDay } from '@concierge/rules/resortTime';
 import { format } from 'date-fns/format';
-import { enUS } from 'date-fns/locale/en-US';
-import { id } from 'date-fns/locale/id';
 import { now } from '../services/clock';
 
-const LOCALES = { en: enUS, id };
 const NEAR_DAYS = { '-1': 'common.yesterday', 0: 'common.today', 1: 'common.tomorrow' };
 
 const timeOf = (instant) => new Date(instant).getTime();
 const isDate = (value) => typeof value === 'string' && value.length === 10;
 
+/** A date-fns locale made of a language's strings, so that it comes and goes with them. */
+const localeOf = (t) => ({
+  localize: {
+    day: (day) => t('format.weekdays').split(' ')[day],
+    month: (month, { width }) =>
+      t(width === 'wide' ? 'format.months' : 'format.shortMonths').split(' ')[month],
+  },
+});
+
 /** Formatters for instants and `YYYY-MM-DD` dates, in resort time whatever the device's zone. */
 export function createFormat({ utcOffset, language, t }) {
   const dateOf = (value) => (isDate(value) ? value : resortDate(timeOf(value), utcOffset));
   // Noon on the device's own clock is that same calendar day in every zone.
-  const calendar = (pattern) => (value) =>
-    format(new Date(`${dateOf(value)}T12:00:00`), pattern, { locale: LOCALES[language] });
+  const calendar = (patternKey) => (value) =>
+    format(new Date(`${dateOf(value)}T12:00:00`), t(patternKey), { locale: localeOf(t) });
 
-  const day = calendar('EEE d\u00A0MMM');
+  const day = calendar('format.day');
   const time = (instant) => resortTimeOfDay(timeOf(instant), utcOffset);
 
   function relativeDay(value) {
@@ -31,10 +37,10 @@ export function createFormat({ utcOffset, language, t }) {
     today: () => dateOf(now()),
     time,
     day,
-    date: calendar('d\u00A0MMM yyyy'),
-    month: calendar('MMMM yyyy'),
-    weekday: calendar('EEE'),
-    dateTime: (instant) => `${day(instant)}, ${time(instant)}`,
+    date: calendar('format.date'),
+    month: calendar('format.month'),
+    weekday: calendar('format.weekday'),
+    dateTime: (instant) => t('format.dateTime', { day: day(instant), time: time(instant) }),
     relativeDay,
     relativeTime: (instant) => `${relativeDay(instant)} ${time(instant)}`,
     duration(totalMinutes) {

@@ -11,6 +11,8 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+// Only Metro has `require.context`.
+jest.mock('../../src/locales/bundled', () => ({ bundled: require('../../readStrings')() }));
 jest.mock('expo-audio', () => ({}));
 jest.mock('expo-linking', () => ({ getLinkingURL: jest.fn() }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));

@@ -5,6 +5,7 @@ import { canSignIn, isOpenForSignIn } from '@concierge/rules/guests/stay';
 import { MINUTE, toInstant } from '@concierge/rules/resortTime';
 import { EMAIL_CODE } from '@concierge/rules/signIn';
 
+import { mailWords } from '../../mailWords.js';
 import { findGuestsByEmail } from '../../models/guests/guests.js';
 import { deleteEmailCode, findEmailCode, saveEmailCode } from '../../models/signIn/emailCodes.js';
 import { transaction } from '../transaction.js';
@@ -39,20 +40,20 @@ const issueCode = transaction(async (tx, email) => {
   return (await adultsWithEmail(tx, email)).length > 0 ? { code } : {};
 });
 
-const codeMail = (resortName, code) => ({
-  fromName: resortName,
-  subject: `Your sign-in code for ${resortName}`,
-  text: [
-    `Your sign-in code is ${code}`,
-    `It works once, for ${EMAIL_CODE.validMinutes} minutes. If you did not ask for it, you can ignore this email.`,
-    `Kode masuk Anda tertera di atas dan berlaku satu kali selama ${EMAIL_CODE.validMinutes} menit. Abaikan email ini jika Anda tidak memintanya.`,
-  ].join('\n\n'),
-});
+function codeMail(resort, code, language) {
+  const say = (key) => mailWords(language)(key, { resort, code, minutes: EMAIL_CODE.validMinutes });
+  return {
+    fromName: resort,
+    subject: say('mail.code.subject'),
+    text: `${say('mail.code.yours')}\n\n${say('mail.code.terms')}`,
+  };
+}
 
-async function mailAfterReply(ctx, email, code) {
+async function mailAfterReply(ctx, { email, language }, code) {
   await nextTurn();
   try {
-    await ctx.sendMail({ to: email, ...codeMail(ctx.resort.name, code) });
+    const known = language ?? (await adultsWithEmail(ctx, email))[0]?.language;
+    await ctx.sendMail({ to: email, ...codeMail(ctx.resort.name, code, known) });
   } catch (error) {
     // The error's own words can quote the guest's address.
     ctx.log.error(
@@ -66,9 +67,9 @@ async function mailAfterReply(ctx, email, code) {
  * Answers the same whatever the address, and never waits for the mail server. `waitMs` says that
  * no code was sent, and how soon one can be.
  */
-export async function requestEmailCode(ctx, { email }) {
+export async function requestEmailCode(ctx, { email, language }) {
   const { code, waitMs } = ctx.sendMail ? await issueCode(ctx, email) : {};
-  if (code) mailAfterReply(ctx, email, code);
+  if (code) mailAfterReply(ctx, { email, language }, code);
   return { waitMs };
 }
 

@@ -33,7 +33,7 @@ export const rows = [
   }),
   ...recordRows('outlets', {
     fresh: { name: 'Grill', open: '18:00', close: '23:00' },
-    change: { id: ids.juiceBar, close: '19:00' },
+    change: { id: ids.juiceBar, close: '19:00', translations: { ja: { name: 'ジュースバー' } } },
   }),
   ...recordRows('menu-items', {
     fresh: { outletId: ids.juiceBar, name: 'Es teh', priceIdr: 25_000 },

@@ -1,3 +1,4 @@
+import { i18n } from '../../locales';
 import { hasStayEnded } from '../../stores/session';
 import { api } from '../client';
 
@@ -8,7 +9,7 @@ export const requestSession = async (details) => (await api.post('/auth/session'
 
 /** Resolves with 0, or with the minutes to wait if the address has had all its codes for now. */
 export async function requestEmailCode(email) {
-  const { headers } = await api.post('/auth/otp', { email });
+  const { headers } = await api.post('/auth/otp', { email, language: i18n.language });
   return Math.ceil((headers['retry-after'] ?? 0) / 60);
 }
 

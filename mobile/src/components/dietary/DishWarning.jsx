@@ -1,6 +1,7 @@
 import { CLAIMS, isAllergy, isTrace } from '@concierge/rules/dietary/needs';
 import { claimsOf, flagsFor, serving } from '@concierge/rules/dietary/verdict';
 import { useTranslation } from 'react-i18next';
+import { midSentence } from '../../locales';
 import { Stack } from '../Layout';
 import { Notice } from '../Notice';
 import { Text } from '../Text';
@@ -33,7 +34,7 @@ function Conflicts({ flags, party }) {
   const why = (flag) =>
     t(reasonKey(flag), {
       source: flag.optionName ?? t('dietary.dish.itself'),
-      food: conflictFood(t, flag).toLowerCase(),
+      food: midSentence(conflictFood(t, flag)),
     });
   return (
     <Notice
@@ -50,7 +51,7 @@ function Contents({ dish, otherIngredients }) {
   const { t } = useTranslation();
   const foods = dish.tags.filter((tag) => !CLAIMS.includes(tag));
   const named = (tags) => tags.map((tag) => foodName(t, tag));
-  const list = (key, names) => names.length > 0 && t(key, { food: names.join(', ').toLowerCase() });
+  const list = (key, names) => names.length > 0 && t(key, { food: midSentence(names.join(', ')) });
   const parts = [
     list('dietary.contains', [
       ...named(foods.filter((tag) => !isTrace(tag))),

@@ -1,6 +1,7 @@
 // The words and tone of each badge that a dish can carry.
 import { otherEntryOf } from '@concierge/rules/dietary/needs';
 import { isTraceFlag, needsConfirming } from '@concierge/rules/dietary/verdict';
+import { midSentence } from '../../locales';
 import {
   allergenOf,
   foodName,
@@ -48,7 +49,7 @@ export const flagBadges = (t, flags, party) =>
 
 /** A choice that the guest still has to make can hide a conflict, such as a peanut sauce. */
 export const choiceBadges = (t, flags, party) =>
-  groupBy(flags, (flag) => conflictFood(t, flag).toLowerCase()).map(([food, group]) => ({
+  groupBy(flags, (flag) => midSentence(conflictFood(t, flag))).map(([food, group]) => ({
     tone: 'warning',
     icon: 'alert-outline',
     label: joined(t('dietary.inOption', { food }), namesOf(group, party)),

@@ -8,9 +8,10 @@ import {
   otherEntryOf,
   sortNeeds,
 } from '@concierge/rules/dietary/needs';
-import { COMMON_OTHER_ALLERGIES } from '@concierge/rules/dietary/otherAllergies';
+import { COMMON_OTHER_ALLERGIES, foodsNamedIn } from '@concierge/rules/dietary/otherAllergies';
 import { isTitle } from '@concierge/rules/guests/person';
-import { i18n } from '../../locales';
+import { i18n, midSentence } from '../../locales';
+import { currentPerson } from '../../stores/session';
 
 const firstWord = (name) => name.trim().split(/\s+/)[0];
 
@@ -27,16 +28,28 @@ export const namesOf = (people, party) =>
 
 export const foodName = (t, tag) => t(`dietary.foods.${foodOf(tag)}`);
 
+/** Staff may not be able to read "落花生", so the foods that are known in it are named beside it. */
+function withKnownFoods(t, typed) {
+  const isForeign = currentPerson()?.role === 'staff' && /[^ -\u024f\u2000-\u206f]/.test(typed);
+  const names = (isForeign ? foodsNamedIn(typed) : []).map((food) =>
+    COMMON_OTHER_ALLERGIES.includes(food) ? t(`dietary.otherFoods.${food}`) : foodName(t, food),
+  );
+  return names.length > 0 ? `${typed} (${names.join(', ')})` : typed;
+}
+
 /** An entry of `otherAllergies`: a key in the reader's language, anything else as it was typed. */
 export const otherFoodName = (t, entry) =>
-  COMMON_OTHER_ALLERGIES.includes(entry) ? t(`dietary.otherFoods.${entry}`) : entry;
+  COMMON_OTHER_ALLERGIES.includes(entry)
+    ? t(`dietary.otherFoods.${entry}`)
+    : withKnownFoods(t, entry);
 
 /** For the middle of a sentence: "peanuts". */
 export const allergenOf = (t, need) =>
-  (isOtherAllergy(need)
-    ? otherFoodName(t, otherEntryOf(need))
-    : foodName(t, need.replace('allergy_', ''))
-  ).toLowerCase();
+  midSentence(
+    isOtherAllergy(need)
+      ? otherFoodName(t, otherEntryOf(need))
+      : foodName(t, need.replace('allergy_', '')),
+  );
 
 export const needName = (t, need) =>
   isOtherAllergy(need)
@@ -46,12 +59,12 @@ export const needName = (t, need) =>
 /** For the middle of a sentence, allergies first: "peanut allergy, vegan". */
 export const needList = (t, needs) =>
   sortNeeds(needs)
-    .map((need) => needName(t, need).toLowerCase())
+    .map((need) => midSentence(needName(t, need)))
     .join(', ');
 
 export function tagName(t, tag) {
   if (CLAIMS.includes(tag)) return needName(t, tag);
-  const food = foodName(t, tag).toLowerCase();
+  const food = midSentence(foodName(t, tag));
   return t(isTrace(tag) ? 'dietary.mayContain' : 'dietary.contains', { food });
 }
 
@@ -77,7 +90,7 @@ export const recordLine = (t, person) =>
 /** For a kitchen card: "soy allergy (reported, unconfirmed)", or nothing. */
 export function markedReports(t, unconfirmed) {
   const reports = reportList(t, unconfirmed);
-  return reports && `${reports} (${t('dietary.reported').toLowerCase()})`;
+  return reports && `${reports} (${midSentence(t('dietary.reported'))})`;
 }
 
 /** Whether the kitchen's allergen review is what would settle an unknown need. */

@@ -3,6 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useInHouseGuests } from '../../api/stays';
 import { useFormat } from '../../hooks/useFormat';
+import { languageName } from '../../utils/languageName';
+import { Badge } from '../Badge';
 import { EmptyState } from '../EmptyState';
 import { SearchInput } from '../SearchInput';
 import { Stack } from '../Layout';
@@ -33,6 +35,7 @@ export function GuestPicker({ onPick }) {
               <Row
                 key={guest.id}
                 title={guest.name}
+                trailing={guest.language && <Badge label={languageName(t, guest.language)} />}
                 subtitle={t('stays.picker.stay', {
                   number: guest.villaNumber,
                   date: format.date(guest.checkOut),

@@ -2,13 +2,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, ChoiceRow, Row, RowGroup, SectionHeading, Sheet } from '../../components';
+import { languageName } from '../../utils/languageName';
 
 /** How each column was read. Tapping one reads it as something else. */
 export function ImportColumns({ report: { columns, fields, headerRow }, disabled, onChange }) {
   const { t } = useTranslation();
   const [chosen, setChosen] = useState(null);
   const titleOf = ({ heading, letter }) => heading || t('imports.column', { letter });
-  const labelOf = (field) => t(field ? `imports.fields.${field}` : 'imports.notRead');
+  const labelOf = (field) =>
+    languageName(t, field) ?? t(field ? `imports.fields.${field}` : 'imports.notRead');
   const shown = columns.filter(({ heading, sample }) => heading || sample);
   if (shown.length === 0) return null;
 

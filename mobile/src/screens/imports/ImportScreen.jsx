@@ -21,9 +21,10 @@ import { useParams } from '../../navigation';
 import { saveFile } from '../../services/download';
 import { pickSpreadsheet } from '../../services/spreadsheets';
 import { ImportNotes, ImportPreview } from './ImportPreview';
+import { TranslationProgress } from './TranslationProgress';
 import { useImportWords } from './useImportWords';
 
-const KINDS = ['menu', 'reservations', 'spots'];
+const KINDS = ['menu', 'reservations', 'spots', 'translations'];
 
 async function saveTemplate(kind) {
   await saveFile({ name: `${kind}.csv`, mimeType: 'text/csv', text: await fetchTemplate(kind) });
@@ -46,13 +47,14 @@ function Introduction({ kind }) {
         message={t(`imports.about.${kind}`)}
         action={{
           icon: 'download-outline',
-          label: t('imports.template'),
+          label: t(kind === 'translations' ? 'translations.download' : 'imports.template'),
           onPress: () => saveTemplate(kind).catch(toastError),
         }}
       />
       <Text variant="small" center>
         {t('imports.formats')}
       </Text>
+      {kind === 'translations' && <TranslationProgress />}
     </>
   );
 }

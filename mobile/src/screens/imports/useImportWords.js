@@ -3,6 +3,7 @@ import { describeError } from '../../api/describeError';
 import { foodName, needList, otherFoodName, tagName } from '../../components/dietary/words';
 import { describeConsequence } from '../../components/staff/consequences';
 import { useFormat } from '../../hooks/useFormat';
+import { languageName } from '../../utils/languageName';
 
 export const namesCounted = (counts) => Object.keys(counts).filter((name) => counts[name] > 0);
 
@@ -10,7 +11,7 @@ export const namesCounted = (counts) => Object.keys(counts).filter((name) => cou
 export function useImportWords() {
   const { t, i18n } = useTranslation();
   const format = useFormat();
-  const fieldName = (field) => t(`imports.fields.${field}`);
+  const fieldName = (field) => languageName(t, field) ?? t(`imports.fields.${field}`);
   const tagList = (tags) => tags.map((tag) => tagName(t, tag)).join(', ');
   const otherFoods = (entries) => entries.map((entry) => otherFoodName(t, entry)).join(', ');
   const formats = {

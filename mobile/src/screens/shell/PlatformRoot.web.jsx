@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useResort } from '../../api/resort';
-import { useLanguage } from '../../stores/device';
+import { useLanguage } from '../../stores/language';
 
 /** On the web, fonts come from public/index.html and sheets need no provider. */
 export function PlatformRoot({ children }) {

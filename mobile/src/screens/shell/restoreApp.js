@@ -1,5 +1,6 @@
 import { createContext, useContext, useEffect, useState } from 'react';
 import { useDevice } from '../../stores/device';
+import { startLanguage } from '../../stores/language';
 import { restoreSession } from '../../stores/session';
 
 /** True in the web build, whose entry restores the app before anything is drawn. */
@@ -9,7 +10,8 @@ export const AlreadyRestored = createContext(false);
 export const restoreApp = () =>
   Promise.resolve(useDevice.persist.rehydrate())
     .then(restoreSession)
-    .catch(() => {});
+    .catch(() => {})
+    .then(() => startLanguage());
 
 export function useRestored() {
   const [restored, setRestored] = useState(useContext(AlreadyRestored));

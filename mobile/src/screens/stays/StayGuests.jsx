@@ -7,6 +7,7 @@ import { router } from '../../navigation';
 import { usePerson } from '../../stores/session';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { guestLabel } from '../../utils/guestLabel';
+import { languageName } from '../../utils/languageName';
 import { BadgedRow } from '../dietary/BadgedRow';
 
 /** An admin from another department reads these, but can't change them. */
@@ -34,6 +35,7 @@ function StayGuest({ stay, guest }) {
   const standing = [
     guest === stay.guests[0] && t('stays.stay.lead'),
     guest.isChild ? t('stays.party.child') : !guest.maySignIn && t('stays.stay.noSignIn'),
+    languageName(t, guest.language),
   ];
   const facts = [
     standing.filter(Boolean).join(' · '),

@@ -1,20 +1,29 @@
 import { spaceCode } from '@concierge/rules/codes';
+import { chooseLanguage, languagesFor } from '@concierge/rules/languages';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useResort } from '../../api/resort';
 import { fetchWelcomeCard, reissueCode, unlockStay } from '../../api/stays';
-import { Card, Inline, Notice, SectionHeading, Stack, Text } from '../../components';
+import { Card, ChipRow, Inline, Notice, SectionHeading, Stack, Text } from '../../components';
 import { printHtml } from '../../services/print';
+import { languageName } from '../../utils/languageName';
 import { ActionButton } from './ActionButton';
 import { welcomeCardHtml } from './welcomeCardHtml';
 
 export function WelcomeCardSection({ stay }) {
   const { t } = useTranslation();
   const resort = useResort();
+  const [chosen, choose] = useState();
+  const language = chooseLanguage([chosen, ...stay.guests.map((guest) => guest.language)]);
+  const languages = languagesFor('guest').map(({ code }) => ({
+    value: code,
+    label: languageName(t, code),
+  }));
 
   async function print() {
     const card = await fetchWelcomeCard(stay.id);
-    await printHtml(welcomeCardHtml({ card, stay, resort }));
+    await printHtml(await welcomeCardHtml({ card, stay, resort, language }));
   }
 
   return (
@@ -35,6 +44,7 @@ export function WelcomeCardSection({ stay }) {
               />
             </Notice>
           )}
+          <ChipRow wrap options={languages} value={language} onChange={choose} />
           <Inline wrap>
             <ActionButton
               compact

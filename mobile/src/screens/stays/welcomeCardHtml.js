@@ -1,5 +1,5 @@
 import { spaceCode } from '@concierge/rules/codes';
-import { i18n } from '../../locales';
+import { i18n, loadLanguage } from '../../locales';
 import { colors } from '../../theme';
 import { escapeHtml } from '../../utils/escapeHtml';
 import { createFormat } from '../../utils/format';
@@ -20,13 +20,14 @@ const STYLE = `
 /**
  * An A6 card. `card` is the server’s reply, with its QR code as SVG. It names nobody: the last name
  * is the other half of the sign-in, so a card left on a sun bed is not enough to get in. It is for
- * the guest, so its languages don't follow the desk's.
+ * the guest, so its language doesn't follow the desk's.
  */
-export function welcomeCardHtml({ card, stay, resort }) {
-  const t = i18n.getFixedT('en');
-  const format = createFormat({ utcOffset: resort.utcOffset, language: 'en', t });
+export async function welcomeCardHtml({ card, stay, resort, language }) {
+  await loadLanguage(language);
+  const t = i18n.getFixedT(language);
+  const format = createFormat({ utcOffset: resort.utcOffset, language, t });
   const say = (key, values) => escapeHtml(t(key, values));
-  return `<!doctype html><html lang="en"><meta charset="utf-8"><title>${say('stays.stay.card.heading')}</title>
+  return `<!doctype html><html lang="${language}"><meta charset="utf-8"><title>${say('stays.card.welcome')}</title>
     <style>${STYLE}</style>
     <main>
       <p class="resort">${escapeHtml(resort.name)}</p>
@@ -34,7 +35,6 @@ export function welcomeCardHtml({ card, stay, resort }) {
       <p>${say('common.home.stay', { villa: stay.villaNumber, day: format.day(stay.checkOut) })}</p>
       ${card.qrSvg}
       <p>${say('stays.card.scan')}</p>
-      <p class="small" lang="id">${say('stays.card.scan', { lng: 'id' })}</p>
       <p class="code">${escapeHtml(spaceCode(card.code))}</p>
       <p class="small">${say('stays.card.orType', { address: card.address })}</p>
       <p class="small">${say('stays.card.keepSafe')}</p>

@@ -1,2 +1,2 @@
 // expo-localization would also load the browser's number formats, which is slow on a phone.
-export const [deviceLanguage] = navigator.language.split('-');
+export const phoneLanguages = navigator.languages;
