@@ -76,7 +76,8 @@ test('a throttled guest is told how long to wait, in their language', async ({ s
   await signIn(page, 'K7MP4XQ2', 'Müller');
   await expect(page.getByRole('alert')).toContainText('try again in 15 minutes');
 
-  await press(page, 'Indonesia');
+  await press(page, 'English');
+  await page.getByRole('radio', { name: 'Indonesia' }).click();
   await press(page, 'Masuk');
   await expect(page.getByRole('alert')).toContainText('Coba lagi dalam 15 menit');
   await look(page, 'sign-in-throttled-id');

@@ -225,7 +225,7 @@ test('the desk’s screens hold long names in Indonesian, and say when they are 
   await expect(shown(page, 'K7MP 4XQ2')).toBeVisible();
   await look(page, 'desk-stay-id');
   await buttonWith(page, 'Cetak kartu').click();
-  await expect(paperOf(page).locator('main')).toContainText(/Sat 13\sMar.*Pindai/s);
+  await expect(paperOf(page).locator('main')).toContainText(/Sat 13\sMar.*Scan/s);
   await buttonWith(page, LONG_NAME).click();
   await expect(field(page, 'Nama lengkap')).toHaveValue(LONG_NAME);
 

@@ -23,6 +23,16 @@ test.each([
   expect([formatIn('en')[name](value), formatIn('id')[name](value)]).toEqual([english, indonesian]);
 });
 
+test.each([
+  ['ja', '3月10日(水) 07:30', '2027年5月1日', '1,500,000ルピア'],
+  ['ru', 'ср, 10 марта, 07:30', '1 мая 2027', '1 500 000 IDR'],
+  ['de', 'Mi., 10. März, 07:30', '1. Mai 2027', '1.500.000 IDR'],
+])('dates and rupiah follow %s', (language, ...expected) => {
+  const { dateTime, date, money } = formatIn(language);
+  const written = [dateTime('2027-03-09T23:30:00Z'), date('2027-05-01'), money(1_500_000)];
+  expect(written.map((text) => text.replaceAll('\u00A0', ' '))).toEqual(expected);
+});
+
 test('people are called by their given name', () => {
   const names = [
     'Anna Müller',

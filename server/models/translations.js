@@ -15,8 +15,7 @@ export const translationsIn = (db, table) =>
 export const glossaryRows = (db, language) =>
   db
     .selectFrom('translations')
-    .select(['original', 'text'])
-    .distinct()
+    .select(['partId', 'original', 'text'])
     .where('language', '=', language)
     .where('field', '!=', 'description')
     .execute();

@@ -43,7 +43,10 @@ export function useSlots(resourceId) {
 }
 
 const translateBookings = (bookings, resortText) =>
-  bookings.map((booking) => ({ ...booking, resourceName: resortText(booking.resourceName) }));
+  bookings.map((booking) => ({
+    ...booking,
+    resourceName: resortText(booking.resourceName, booking.resourceId),
+  }));
 
 export const useBookings = (options) =>
   useQuery({

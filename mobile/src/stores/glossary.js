@@ -13,15 +13,19 @@ export function setGlossary(pairs) {
   // An order tells a dish from its namesake by its section: "Latte (Iced)".
   const inParts = (text) =>
     text?.replace(/^(.+) \((.+)\)$/, (all, name, section) => `${whole(name)} (${whole(section)})`);
-  const translate = (text) => orOriginal(texts.get(text), inParts(text));
+  const translate = (text, id) =>
+    orOriginal(texts.get(text) ?? texts.get(`${id} ${text}`), inParts(text));
   useGlossary.setState({ translate: texts.size > 0 ? translate : inResortWords });
 }
 
 /** Gives `resortText`, and draws again when the translations change. */
 export const useResortText = () => useGlossary((glossary) => glossary.translate);
 
-/** A name or text that the resort wrote, in a guest's language. Staff get it as it is. */
-export const resortText = (text) => useGlossary.getState().translate(text);
+/**
+ * A name or text that the resort wrote, in a guest's language. Staff get it as it is.
+ * Its record's `id` decides between translations of the same words.
+ */
+export const resortText = (text, id) => useGlossary.getState().translate(text, id);
 
 /** A query's `select`, made of `translate(data, resortText)`. */
 export function useTranslating(translate) {

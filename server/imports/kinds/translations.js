@@ -10,20 +10,31 @@ import { BadCell, inWords, shortened } from '../findings.js';
 import { groupRecords } from '../records.js';
 
 const OUTDATED = '[out of date]';
-// What is left of letters that were saved, or opened, in an encoding that lacks them.
-const LOST_LETTERS = /\?{3}|\uFFFD|^\?\?|[ÃÐÑ][\u0080-¿]|[ã-í][\u0080-¿€‚ƒ„…†‡ˆ‰Š‹Œ][\u0080-¿‚ƒ]/;
 // The mark with which the sheet keeps a cell from being run as a formula.
 const FORMULA_GUARD = /^'(?=[=+\-@])/;
 
-function readTranslation(cell) {
+const OTHER_SCRIPT = /(?=\p{L})[^ -\u02ff]/u;
+
+/** Whether a cell was saved in an encoding that lacks its letters, or one that is misread here. */
+function hasLostLetters(text, { name }) {
+  if (/\?{3}|^\?\?|\uFFFD|Ã[¡-¿]/.test(text)) return true;
+  const unusual = text.replace(/[ -~]/g, '').length;
+  const isMostlyAccents = unusual > 1 && unusual > 0.4 * text.length;
+  return OTHER_SCRIPT.test(name) && !OTHER_SCRIPT.test(text) && isMostlyAccents;
+}
+
+function readTranslation(cell, language) {
   const text = readParagraphs(cell).replace(FORMULA_GUARD, '');
-  if (LOST_LETTERS.test(text)) throw new BadCell('lost_letters');
+  if (hasLostLetters(text, language)) throw new BadCell('lost_letters');
   return text.toLowerCase().startsWith(OUTDATED) ? undefined : text;
 }
 
-const languageField = ({ code, name, inEnglish }) => ({
-  headings: words(`${inEnglish} (${code}), ${inEnglish}, ${name}, ${code}`),
-  read: readTranslation,
+const headingsOf = ({ code, name, inEnglish }) =>
+  words(`${inEnglish} (${code}), ${inEnglish}, ${name}, ${code}`);
+
+const languageField = (language) => ({
+  headings: headingsOf(language),
+  read: (cell) => readTranslation(cell, language),
 });
 
 const whereIs = ({ kind, field, context }) =>
@@ -70,6 +81,14 @@ function stepFor(wording, record, findings) {
   };
 }
 
+function checkColumns(findings) {
+  const columns = LANGUAGE_CODES.flatMap((language) => findings.columnOf(language) ?? []);
+  if (columns.length === 0) findings.problem('no_language');
+  // A cell of nothing but question marks is read as empty, and shows only here.
+  for (const { field, sample } of columns.filter((column) => /^\?{2,}$/.test(column.sample)))
+    findings.problem('lost_letters', { field, value: sample });
+}
+
 async function save(tx, edits) {
   if (edits.length === 0) return;
   await putTranslations(tx.db, edits.flat());
@@ -113,8 +132,7 @@ export const translations = {
 
   /** An empty cell changes nothing, so a sheet may come back with one language filled in. */
   async plan({ db }, records, findings) {
-    if (!LANGUAGE_CODES.some((language) => findings.columnOf(language)))
-      findings.problem('no_language');
+    checkColumns(findings);
     const wordings = new Map((await allWordings(db)).map((wording) => [wording.id, wording]));
     const rows = groupRecords(records, ({ textId }) => textId, LANGUAGE_CODES, findings).map(
       ([first]) => first,

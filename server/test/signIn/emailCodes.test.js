@@ -190,3 +190,12 @@ test('Lost phone shuts the session, the card and the mailbox, until the desk all
   await enter(ANNA, waiting).expect(401);
   await enter(ANNA, await codeFor(ANNA)).expect(200);
 });
+
+test('the mail is in the language that it was asked in, or else in the guest’s', async (t) => {
+  const { resort, mail, ask } = await resortWithMail(t);
+  await (await resort.as('anna')).patch('/guest/contact', { language: 'de' }).expect(200);
+  await ask(ANNA);
+  assert.match(JSON.stringify(await mail.next()), /Ihr Anmeldecode lautet/);
+  await resort.nobody.post('/auth/otp', { email: ANNA, language: 'id' }).expect(202);
+  assert.match(JSON.stringify(await mail.next()), /Kode masuk Anda adalah/);
+});

@@ -30,8 +30,11 @@ const translateOrder = (order, resortText) => ({
   tickets: order.tickets.map((each) => ({ ...each, outletName: resortText(each.outletName) })),
   lines: order.lines.map((line) => ({
     ...line,
-    name: resortText(line.name),
-    modifiers: line.modifiers.map((option) => ({ ...option, name: resortText(option.name) })),
+    name: resortText(line.name, line.itemId),
+    modifiers: line.modifiers.map((option) => ({
+      ...option,
+      name: resortText(option.name, option.id),
+    })),
   })),
 });
 
