@@ -173,7 +173,7 @@ export function ImportScreen() {
     <ImportOfKind
       key={kind}
       kind={kind}
-      kindChooser={<ChipRow options={options} value={kind} onChange={setKind} />}
+      kindChooser={<ChipRow wrap options={options} value={kind} onChange={setKind} />}
     />
   );
 }

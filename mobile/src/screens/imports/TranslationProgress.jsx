@@ -4,7 +4,6 @@ import { QueryState, Row, RowGroup } from '../../components';
 import { languageName } from '../../utils/languageName';
 
 function describe(t, counts) {
-  if (counts.translated + counts.outdated === 0) return t('translations.progress.none');
   return ['translated', 'outdated', 'missing']
     .filter((state) => counts[state] > 0)
     .map((state) => t(`translations.progress.${state}`, { number: counts[state] }))
@@ -14,11 +13,14 @@ function describe(t, counts) {
 export function TranslationProgress() {
   const { t } = useTranslation();
   const query = useTranslationProgress();
+  const begun = query.data?.filter(({ translated, outdated }) => translated + outdated > 0);
+  if (begun?.length === 0) return null;
+
   return (
     <QueryState query={query}>
       {() => (
         <RowGroup>
-          {query.data.map(({ language, ...counts }) => (
+          {begun.map(({ language, ...counts }) => (
             <Row key={language} title={languageName(t, language)} subtitle={describe(t, counts)} />
           ))}
         </RowGroup>

@@ -2,7 +2,7 @@ import { ANSWERS, DISH_PHRASE, PHRASES } from '@concierge/rules/phrases';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { queue } from '../../api/outbox/messages';
-import { Button, ChipRow, Row, RowGroup, Sheet, toast, toastError } from '../../components';
+import { Button, ChipRow, Notice, Row, RowGroup, Sheet, toastError } from '../../components';
 import { i18n } from '../../locales';
 import { useStayEnded } from '../../stores/session';
 import { messageText } from '../../utils/messageText';
@@ -56,20 +56,19 @@ export function AskAboutDish({ item }) {
     setAsked(true);
     try {
       await sendPhrase('kitchen', { code: DISH_PHRASE, dish: (item.original ?? item).name });
-      toast(t('messages.phrase.asked'), 'info');
     } catch (error) {
       setAsked(false);
       toastError(error);
     }
   }
 
+  if (isAsked) return <Notice role="status" icon="check" message={t('messages.phrase.asked')} />;
   return (
     <Button
       compact
       variant="secondary"
       icon="chat-question-outline"
-      label={t(isAsked ? 'messages.phrase.asked' : 'messages.phrase.askAboutDish')}
-      disabled={isAsked}
+      label={t('messages.phrase.askAboutDish')}
       onPress={ask}
     />
   );
