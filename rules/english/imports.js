@@ -8,6 +8,7 @@ export const imports = {
   file_has_problems: 'Nothing was imported, because the file has problems',
 
   // A report's problems.
+  import_bad_text_id: '“{{value}}” is not a text ID. Keep that column as it was downloaded.',
   import_no_language: 'No column is read as a language.',
   import_lost_letters:
     '“{{value}}” has lost its letters. Save the sheet as CSV UTF-8 or as an .xlsx workbook.',

@@ -45,7 +45,7 @@ export function useSlots(resourceId) {
 const translateBookings = (bookings, resortText) =>
   bookings.map((booking) => ({
     ...booking,
-    resourceName: resortText(booking.resourceName, booking.resourceId),
+    resourceName: resortText(booking.resourceName),
   }));
 
 export const useBookings = (options) =>

@@ -29,6 +29,12 @@ function readTranslation(cell, language) {
   return text.toLowerCase().startsWith(OUTDATED) ? undefined : text;
 }
 
+function readTextId(cell) {
+  const id = readText(cell).toUpperCase();
+  if (!/^T[0-9A-F]{12}$/.test(id)) throw new BadCell('bad_text_id');
+  return id;
+}
+
 const headingsOf = ({ code, name, inEnglish }) =>
   words(`${inEnglish} (${code}), ${inEnglish}, ${name}, ${code}`);
 
@@ -100,7 +106,7 @@ export const translations = {
   fields: {
     textId: {
       headings: words('text id, id'),
-      read: (cell) => readText(cell).toUpperCase(),
+      read: readTextId,
       isRequired: true,
     },
     ...Object.fromEntries(LANGUAGES.map((language) => [language.code, languageField(language)])),

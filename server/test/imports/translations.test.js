@@ -75,5 +75,6 @@ test('a sheet that has lost its letters, or its languages, is refused whole', as
     await problemOf([{ 'Text ID': rows[0]['Text ID'], Klingon: 'Qapla' }]),
     'no_language',
   );
+  assert.equal(await problemOf([{ ...rows[0], 'Text ID': 'テキスト' }]), 'bad_text_id');
   assert.ok((await download()).every((row) => row[JAPANESE] === ''));
 });
