@@ -43,10 +43,7 @@ export function useSlots(resourceId) {
 }
 
 const translateBookings = (bookings, resortText) =>
-  bookings.map((booking) => ({
-    ...booking,
-    resourceName: resortText(booking.resourceName),
-  }));
+  bookings.map((booking) => ({ ...booking, resourceName: resortText(booking.resourceName) }));
 
 export const useBookings = (options) =>
   useQuery({
