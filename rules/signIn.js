@@ -38,6 +38,10 @@ export const unlockSchema = z.object({ who: optionalText(254) });
 export const contactSchema = z.object({
   email: optionalText(254).pipe(email.nullish()),
   phone: optionalText(40),
+});
+
+/** The language is the guest's own to set, so the desk's forms have none. */
+export const ownDetailsSchema = contactSchema.extend({
   language: z.enum(LANGUAGE_CODES).optional(),
 });
 

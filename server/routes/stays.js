@@ -1,5 +1,5 @@
 import { byId, id } from '@concierge/rules/fields';
-import { contactSchema, unlockSchema } from '@concierge/rules/signIn';
+import { ownDetailsSchema, unlockSchema } from '@concierge/rules/signIn';
 import {
   acceptedConsequences,
   guestChangesSchema,
@@ -69,7 +69,7 @@ const deskRoutes = [
 
 export const routes = [
   { route: 'GET /me', allow: guests, run: describeMe },
-  { route: 'PATCH /guest/contact', allow: guests, input: contactSchema, run: updateContact },
+  { route: 'PATCH /guest/contact', allow: guests, input: ownDetailsSchema, run: updateContact },
   { route: 'GET /guest/devices', allow: guests, run: listOwnDevices },
   { route: 'DELETE /guest/devices/:id', allow: guests, input: byId, run: signOutOwnDevice },
   {

@@ -4,6 +4,7 @@ import { test } from 'node:test';
 
 import { LANGUAGE_CODES } from '@concierge/rules/languages';
 import { matcherFor, searchTextOf } from '@concierge/rules/menu/search';
+import { contactSchema } from '@concierge/rules/signIn';
 import { inLanguage } from '@concierge/rules/translations';
 
 import { ids, sampleResort } from './support/sampleResort.js';
@@ -107,6 +108,13 @@ test('an allergy typed in Japanese is found in the translation, and the kitchen 
   await anna.post('/orders', { ...order, acceptedConflicts: body.conflicts }).expect(201);
   const { tickets } = (await kitchen.get('/staff/tickets')).body;
   assert.equal(tickets[0].lines[0].name, dish.name);
+});
+
+test('the desk’s form takes a guest whose language is not known', async (t) => {
+  const resort = await resortFor(t);
+  const { guest } = (await (await resort.as('anna')).get('/me')).body;
+  assert.equal(guest.language, null);
+  assert.ok(contactSchema.safeParse(guest).success);
 });
 
 test('the server keeps a guest’s language, and staff get it with a phrase', async (t) => {
