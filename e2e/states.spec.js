@@ -89,6 +89,10 @@ test('every route says that it is loading, says when that fails, and recovers in
   await book(await resort.as('ren'), 'facial1600').expect(201);
   await post(resort, 'ren', '/requests', { kind: 'special', body: 'Two more pillows' });
   const { threadId } = await write(resort, 'ren', 'When is the boat?');
+  // Read now, or the ticks from the desk's visit would mend Ren's failed screen before his tap.
+  const desk = await (await resort.as('front')).socket();
+  desk.send('message.read', { threadId });
+  await desk.next('message.status');
 
   // Side by side, because each route waits a second for the app's own retry.
   await Promise.all(
