@@ -17,6 +17,7 @@ export const TRANSLATABLE = {
     parts: { modifiers: CHOICE },
   },
   resources: { kind: 'activity', fields: ['name', 'description'] },
+  guideSections: { kind: 'guide', fields: ['title', 'text'] },
 };
 
 export const longestTranslation = (field) => (['name', 'section'].includes(field) ? 240 : 4000);

@@ -18,6 +18,7 @@ export const AREAS = [
   'villas',
   'orders',
   'bookings',
+  'guide',
   'catalogue',
   'stays',
   'inbox',

@@ -26,6 +26,19 @@ export const resortSchema = z.object({
   name,
   utcOffset: z.string().check(matching(/^[+-](0\d|1[0-4]):[0-5]\d$/, 'utc_offset_format')),
   frontDeskPhone: optionalText(40),
+  logoId: id.nullish(),
+  coverId: id.nullish(),
+});
+
+export const GUIDE_TOPICS = ['wifi', 'boats', 'emergency', 'other'];
+
+export const guideSectionSchema = z.object({
+  id: id.optional(),
+  topic: z.enum(GUIDE_TOPICS).default('other'),
+  title: name,
+  text: text(2000),
+  translations: translationsOf('title', 'text'),
+  archived,
 });
 
 export const staffSchema = z.object({
@@ -70,6 +83,7 @@ export const outletSchema = z.object({
     .default([]),
   department: z.enum(DEPARTMENTS).default('kitchen'),
   leadMin: z.int().min(0).max(720).default(30),
+  photoId: id.nullish(),
   archived,
 });
 

@@ -23,6 +23,7 @@ const UNIQUE_FIELDS = {
   reservations: ['id', 'code', 'reference'],
   resources: ['id'],
   slots: ['id'],
+  guideSections: ['id'],
 };
 
 // Each of these yields `[path, code, details]` for whatever is wrong between the file's records.
@@ -86,5 +87,6 @@ export const resortFileSchema = z
     reservations: listOf(records.reservationSchema),
     resources: listOf(records.resourceSchema),
     slots: listOf(records.slotSchema),
+    guideSections: listOf(records.guideSectionSchema),
   })
   .superRefine(checkRecords);

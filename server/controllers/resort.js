@@ -6,11 +6,13 @@ import { findResort } from '../models/resort.js';
 export const withResort = async (ctx) => ({ ...ctx, resort: await findResort(ctx.db) });
 
 export function describeResort({ resort, sendMail, now }) {
-  const { name, utcOffset, frontDeskPhone } = resort;
+  const { name, utcOffset, frontDeskPhone, logoId, coverId } = resort;
   return {
     name,
     utcOffset,
     frontDeskPhone,
+    logoId,
+    coverId,
     emailSignIn: Boolean(sendMail),
     serverTime: toInstant(now()),
   };

@@ -15,6 +15,7 @@ export const allOutlets = (db) =>
     'leadMin',
     'waitMin',
     'pausedUntil',
+    'photoId',
   ]);
 
 export const allMenuItems = (db) =>

@@ -5,6 +5,18 @@ export const findPhotoOwner = (db, id) =>
     .where('id', '=', id)
     .executeTakeFirst();
 
+/** The narrowest stored copy that is at least this wide. */
+export const findPhotoCopy = (db, id, width) =>
+  db
+    .selectFrom('photoSizes')
+    .innerJoin('photos', 'photos.id', 'photoSizes.photoId')
+    .select(['isPublic', 'contentType', 'photoSizes.bytes'])
+    .where('photoId', '=', id)
+    .where('width', '>=', width)
+    .orderBy('width')
+    .limit(1)
+    .executeTakeFirst();
+
 /** The guest and department of each message and request that holds this photo. */
 export const photoHolders = (db, id) =>
   db

@@ -1,5 +1,7 @@
 import { preparedOne } from './database/prepared.js';
 
 export const findResort = preparedOne((db) =>
-  db.selectFrom('resort').select(['name', 'utcOffset', 'frontDeskPhone', 'menuVersion']),
+  db
+    .selectFrom('resort')
+    .select(['name', 'utcOffset', 'frontDeskPhone', 'logoId', 'coverId', 'menuVersion']),
 );

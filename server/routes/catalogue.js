@@ -5,6 +5,7 @@ import * as records from '@concierge/rules/catalogue/records';
 import { weeklyPatternSchema } from '@concierge/rules/catalogue/weeklySlots';
 import { byId, date, id } from '@concierge/rules/fields';
 
+import { saveGuideSections } from '../controllers/catalogue/guideSections.js';
 import { editMenuItem, saveMenuItems } from '../controllers/catalogue/menuItems.js';
 import { createIn, editIn, listOf } from '../controllers/catalogue/oneRecord.js';
 import { saveOutlets } from '../controllers/catalogue/outlets.js';
@@ -56,6 +57,10 @@ export const routes = [
     table: 'slots',
     save: saveSlots,
     list: { input: z.object({ date }), run: listSlots },
+  }),
+  ...recordRoutes('/staff/guide-sections', records.guideSectionSchema, {
+    table: 'guideSections',
+    save: saveGuideSections,
   }),
   ...recordRoutes('/staff/members', records.staffSchema, {
     list: { run: listStaff },

@@ -2,6 +2,7 @@ import { routes as bookings } from './bookings.js';
 import { routes as catalogue } from './catalogue.js';
 import { routes as charges } from './charges.js';
 import { routes as dietary } from './dietary.js';
+import { routes as guide } from './guide.js';
 import { routes as imports } from './imports.js';
 import { routes as menu } from './menu.js';
 import { routes as messages } from './messages.js';
@@ -31,6 +32,7 @@ export const routes = [
   ...villas,
   ...orders,
   ...bookings,
+  ...guide,
   ...catalogue,
   ...stays,
   ...imports,

@@ -1,6 +1,7 @@
 import { byId } from '@concierge/rules/fields';
 import { z } from 'zod';
 
+import { describeWebApp, getAppIcon } from '../controllers/photos/appIcon.js';
 import { getPhoto, uploadCataloguePicture, uploadPhoto } from '../controllers/photos/photos.js';
 import { upload } from '../middleware/upload.js';
 import { admins, signedIn } from './roles.js';
@@ -13,14 +14,19 @@ function sendPhoto(res, { isPublic, contentType, bytes }) {
   res.type(contentType).send(bytes);
 }
 
+const sendIcon = (res, png) =>
+  png ? res.type('png').send(png) : res.redirect('/app/icon-512.png');
+
 export const routes = [
   { route: 'POST /photos', allow: signedIn, ...onePhoto, run: uploadPhoto },
   { route: 'POST /staff/photos', allow: admins, ...onePhoto, run: uploadCataloguePicture },
   {
     route: 'GET /photos/:id',
     auth: 'optional',
-    input: byId,
+    input: byId.extend({ width: z.coerce.number().int().min(1).max(10_000).optional() }),
     run: getPhoto,
     send: sendPhoto,
   },
+  { route: 'GET /resort/manifest', auth: 'none', run: describeWebApp },
+  { route: 'GET /resort/icon', auth: 'none', run: getAppIcon, send: sendIcon },
 ];

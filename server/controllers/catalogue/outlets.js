@@ -2,7 +2,7 @@ import { outletSchema } from '@concierge/rules/catalogue/records';
 
 import { countOpenTickets } from '../../models/catalogue.js';
 import { announceMenuChange } from '../menu.js';
-import { inTheWay, isBeingArchived, recordSaver, uniqueField } from './saveRecords.js';
+import { checkPhoto, inTheWay, isBeingArchived, recordSaver, uniqueField } from './saveRecords.js';
 
 async function requireNoOpenOrders(db, outlet) {
   const count = await countOpenTickets(db, outlet.id);
@@ -23,6 +23,7 @@ export const saveOutlets = recordSaver({
     });
     return async (outlet, before) => {
       await claimName(outlet, before);
+      await checkPhoto(db, outlet, before);
       const changesHands = before && outlet.department !== before.department;
       if (changesHands || isBeingArchived(outlet, before)) await requireNoOpenOrders(db, outlet);
       return outlet;

@@ -4,10 +4,11 @@ import { bookedToCome, countSetUp, updateResort } from '../../models/catalogue.j
 import { to } from '../audiences.js';
 import { describeResort, withResort } from '../resort.js';
 import { transaction } from '../transaction.js';
-import { inTheWay } from './saveRecords.js';
+import { checkPhoto, inTheWay } from './saveRecords.js';
 
 export const editResort = transaction(async (tx, changes) => {
-  const { name, utcOffset, frontDeskPhone } = { ...tx.resort, ...changes };
+  const { name, utcOffset, frontDeskPhone, logoId, coverId } = { ...tx.resort, ...changes };
+  for (const field of ['logoId', 'coverId']) await checkPhoto(tx.db, changes, tx.resort, field);
   if (utcOffset !== tx.resort.utcOffset) {
     const { places } = await bookedToCome(tx.db, toInstant(tx.now()), {});
     if (places > 0) {
@@ -16,7 +17,7 @@ export const editResort = transaction(async (tx, changes) => {
       });
     }
   }
-  await updateResort(tx.db, { name, utcOffset, frontDeskPhone });
+  await updateResort(tx.db, { name, utcOffset, frontDeskPhone, logoId, coverId });
   tx.announce('resort.update', {}, [to.everyone]);
   return describeResort(await withResort(tx));
 });

@@ -106,9 +106,9 @@ export function uniqueField(
 }
 
 /** A guest's photo must never become a catalogue picture. */
-export async function checkPhoto(db, row, before) {
-  if (row.photoId && row.photoId !== before?.photoId && !(await findPublicPhoto(db, row.photoId)))
-    throw invalid('photoId', 'unknown_photo');
+export async function checkPhoto(db, row, before, field = 'photoId') {
+  if (row[field] && row[field] !== before?.[field] && !(await findPublicPhoto(db, row[field])))
+    throw invalid(field, 'unknown_photo');
 }
 
 const camelCase = (code) => code.replace(/_(.)/g, (match, letter) => letter.toUpperCase());

@@ -57,8 +57,8 @@ export async function createResort(ctx, resortFile, photos = []) {
   });
 
   await fillEmptyDatabase(ctx, {
-    resort: [{ id: 1, ...file.resort }],
     photos,
+    resort: [{ id: 1, ...file.resort }],
     staff: await Promise.all(file.staff.map(toStaff)),
     villas: file.villas.map(withId),
     spots: file.spots.map(withId).map(withTagCode),
@@ -71,5 +71,6 @@ export async function createResort(ctx, resortFile, photos = []) {
     guests: stays.flatMap(guestsOf),
     resources: inOrder(file.resources),
     slots: file.slots.map(withId),
+    guideSections: inOrder(file.guideSections),
   });
 }

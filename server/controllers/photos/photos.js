@@ -1,28 +1,37 @@
 import { randomUUID } from 'node:crypto';
 
-import { CATALOGUE_PICTURE_PIXELS } from '@concierge/rules/photos';
+import { CATALOGUE_PICTURE_PIXELS, PICTURE_WIDTHS } from '@concierge/rules/photos';
 import { toInstant } from '@concierge/rules/resortTime';
 
-import { findPhotoOwner, photoHolders } from '../../models/photos.js';
+import { findPhotoCopy, findPhotoOwner, photoHolders } from '../../models/photos.js';
 import { findRow, insertRows } from '../../models/rows.js';
 import { found, notFound } from '../../refusal.js';
 import { concerns, notTheirs } from '../guests/concerned.js';
 import { Created, transaction } from '../transaction.js';
-import { reencode } from './reencode.js';
+import { narrowerCopies, reencode } from './reencode.js';
 
-const insertPhoto = transaction((tx, photo) => insertRows(tx.db, 'photos', [photo]));
+const insertPhoto = transaction(async ({ db }, { copies, ...photo }) => {
+  await insertRows(db, 'photos', [photo]);
+  await insertRows(
+    db,
+    'photoSizes',
+    copies.map((copy) => ({ photoId: photo.id, ...copy })),
+  );
+});
 
 const uploadAs =
-  ({ isPublic, ...encoding }) =>
+  ({ isPublic, widths = [], ...encoding }) =>
   async (ctx, { file }) => {
     const id = randomUUID();
+    const bytes = await reencode(file.buffer, encoding);
     await insertPhoto(ctx, {
       id,
       uploadedBy: ctx.actor.id,
       isPublic,
       contentType: `image/${encoding.format}`,
       createdAt: toInstant(ctx.now()),
-      bytes: await reencode(file.buffer, encoding),
+      bytes,
+      copies: await narrowerCopies(bytes, widths),
     });
     return new Created({ id });
   };
@@ -34,6 +43,7 @@ export const uploadCataloguePicture = uploadAs({
   isPublic: true,
   format: 'webp',
   longestSide: CATALOGUE_PICTURE_PIXELS,
+  widths: PICTURE_WIDTHS,
 });
 
 async function maySee({ db, actor }, id, { uploadedBy }) {
@@ -41,13 +51,14 @@ async function maySee({ db, actor }, id, { uploadedBy }) {
   return (await photoHolders(db, id)).some((holder) => concerns(actor, holder));
 }
 
-export async function getPhoto(ctx, { id }) {
+export async function getPhoto(ctx, { id, width }) {
   const owner = found(await findPhotoOwner(ctx.db, id));
   if (!owner.isPublic) {
     if (!ctx.actor) throw ctx.signInRefusal;
     if (!(await maySee(ctx, id, owner))) throw notTheirs(ctx.actor);
   }
-  return found(await findRow(ctx.db, 'photos', id));
+  const copy = width && (await findPhotoCopy(ctx.db, id, width));
+  return copy ?? found(await findRow(ctx.db, 'photos', id));
 }
 
 /** Attaching a photo shows it to others, so only whoever uploaded it may. */

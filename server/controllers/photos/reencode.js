@@ -37,3 +37,26 @@ export async function reencode(bytes, { longestSide, format }) {
     throw notAPhoto();
   });
 }
+
+/** `{ width, bytes }` for each of `widths` that a picture from `reencode` is wider than. */
+export async function narrowerCopies(bytes, widths) {
+  const sharp = await loadSharp();
+  const whole = await sharp(bytes).metadata();
+  const copyAt = async (width) => ({
+    width,
+    bytes: await oneAtATime(() => sharp(bytes).resize({ width }).toBuffer()),
+  });
+  return Promise.all(widths.filter((width) => width < whole.width).map(copyAt));
+}
+
+/** A stored picture on a white square, clear of the corners that a home screen rounds off. */
+export async function squareIcon(bytes, side) {
+  const sharp = await loadSharp();
+  const margin = Math.round(side / 8);
+  const background = 'white';
+  const icon = sharp(bytes)
+    .flatten({ background })
+    .resize(side - 2 * margin, side - 2 * margin, { fit: 'contain', background })
+    .extend({ top: margin, right: margin, bottom: margin, left: margin, background });
+  return oneAtATime(() => icon.png().toBuffer());
+}

@@ -1,0 +1,37 @@
+import { findRow } from '../../models/rows.js';
+import { squareIcon } from './reencode.js';
+
+export const ICON_PIXELS = 512;
+
+const latestByDatabase = new WeakMap();
+
+/** The logo as a home screen's icon, drawn once for each logo. Null if there is none. */
+export async function getAppIcon({ database, resort: { logoId } }) {
+  if (!logoId) return null;
+  if (latestByDatabase.get(database)?.logoId !== logoId) {
+    const icon = findRow(database.reader, 'photos', logoId).then(({ bytes }) =>
+      squareIcon(bytes, ICON_PIXELS),
+    );
+    latestByDatabase.set(database, { logoId, icon });
+    icon.catch(() => latestByDatabase.delete(database));
+  }
+  return latestByDatabase.get(database).icon;
+}
+
+/** The web app manifest. A browser fetches the icon again only when its address changes. */
+export const describeWebApp = ({ resort }) => ({
+  name: resort.name,
+  short_name: resort.name,
+  start_url: '/app/',
+  scope: '/app/',
+  display: 'standalone',
+  background_color: '#F4F7FB',
+  theme_color: '#173B6C',
+  icons: [
+    {
+      src: resort.logoId ? `/resort/icon?logo=${resort.logoId}` : '/app/icon-512.png',
+      sizes: `${ICON_PIXELS}x${ICON_PIXELS}`,
+      type: 'image/png',
+    },
+  ],
+});
