@@ -30,6 +30,13 @@ export const noticeKinds = {
     path: `/orders/${orderId}`,
   }),
 
+  records_restored: ({ missingSince }, { t, format }) => ({
+    tone: 'warning',
+    title: t('notices.records_restored.title'),
+    message: t('notices.records_restored.message', { when: format.dateTime(missingSince) }),
+    path: '/dietary',
+  }),
+
   villa_moved: ({ villaNumber }, { t }) => ({
     title: t('notices.villa_moved.title', { number: villaNumber }),
   }),
