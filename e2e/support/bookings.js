@@ -1,6 +1,6 @@
 import { buttonWith } from './index.js';
 
-export const confirmButton = (page) => buttonWith(page, /^Confirm/);
+export const confirmButton = (page) => buttonWith(page, /^Book .+\d\d:\d\d/);
 
 export async function chooseTime(resort, who, path, resource, time, options) {
   const page = await resort.open(who, { path, ...options });

@@ -11,7 +11,7 @@ test('a guest books a treatment on the phone, and finds it in My bookings', asyn
   await require('../src/stores/session').startSession({ token: anna.token, guest });
   openApp('/spa');
 
-  for (const name of [/Balinese massage/, '14:00', /^Confirm/]) {
+  for (const name of [/Balinese massage/, '14:00', /^Book Thu/]) {
     const button = await screen.findByRole('button', { name });
     await act(async () => fireEvent.press(button));
   }

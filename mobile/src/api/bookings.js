@@ -6,7 +6,7 @@ import { isOnline } from '../stores/connection';
 import { useTranslating } from '../stores/glossary';
 import { useGuest } from '../stores/guest';
 import { api } from './client';
-import { onBookingChanged } from './events/bookings';
+import { onBookingChanged, onOfferChanged } from './events/bookings';
 import { refetch } from './queryClient';
 import { useReadingLanguage } from './translations';
 
@@ -33,6 +33,19 @@ export const fetchOwnSlots = (resourceId) => getList('/slots', 'slots', { resour
 
 export const sendOwnBooking = async (booking) => (await api.post('/bookings', booking)).data;
 
+export const fetchSlotsFor = (guestId, resourceId) =>
+  getList('/slots', 'slots', { resourceId, guestId });
+
+export const sendBookingFor = async (guestId, booking) =>
+  (await api.post('/staff/bookings', { ...booking, guestId })).data;
+
+export const useBookableParty = (guestId) =>
+  useQuery({
+    queryKey: ['slots', 'party', guestId],
+    queryFn: () => getList(`/staff/guests/${guestId}/party`, 'party'),
+    ...FRESH,
+  });
+
 export function useSlots(resourceId) {
   const { id, fetchSlots } = useGuest();
   return useQuery({
@@ -48,49 +61,72 @@ const translateBookings = (bookings, resortText) =>
 export const useBookings = (options) =>
   useQuery({
     queryKey: ['bookings'],
-    queryFn: () => getList('/bookings', 'bookings'),
+    queryFn: () => getList('/bookings', 'bookings', { party: true }),
     select: useTranslating(translateBookings),
     ...options,
   });
 
-/** A time is taken only when every therapist who was free for it is. */
-async function bookFirstFree(send, [slot, ...others], booking) {
+/** Sends again for as long as `ask` has an answer to the refusal. Null if the answer was no. */
+async function sendAsking(send, body, ask) {
   try {
-    return await send({ ...booking, slotId: slot.id });
+    return await send(body);
+  } catch (refusal) {
+    const answer = await ask(refusal, body);
+    return answer && sendAsking(send, { ...body, ...answer }, ask);
+  }
+}
+
+/** One slot takes the whole party. Side by side, each has one guest. */
+function seatedIn(way, { partySize, attendeeIds }) {
+  if (way.length === 1) return { slotId: way[0].id, partySize, attendeeIds };
+  const [first, ...alongside] = way.map(({ id }, at) => ({
+    slotId: id,
+    attendeeIds: attendeeIds.slice(at, at + 1),
+  }));
+  return { ...first, partySize: 1, alongside };
+}
+
+/** A time is taken only when every therapist who was free for it is. */
+async function bookFirstFree(send, [way, ...others], booking) {
+  try {
+    return await send({ ...booking, ...seatedIn(way, booking) });
   } catch (failure) {
-    if (failure.error !== 'slot_taken' || others.length === 0) throw failure;
+    const isGone = failure.error === 'slot_taken' || failure.reason === 'withdrawn';
+    if (!isGone || others.length === 0) throw failure;
     return bookFirstFree(send, others, booking);
   }
 }
 
 /** `booking` is the one made: from the reply or, if that was lost, from the guest's list. */
-export function useBookTime() {
+export function useBookTime(ask) {
   // One id for every try on a screen, so that a retry after a lost reply can't book twice.
   const [clientId] = useState(newId);
-  const { isSelf, sendBooking } = useGuest();
+  const { id: guestId, isSelf, sendBooking } = useGuest();
   const { data: bookings } = useBookings({ enabled: isSelf });
   const attempt = useMutation({
     onMutate: () => ({ before: bookings }),
-    mutationFn({ slots, ...booking }) {
-      if (!isOnline()) throw Object.assign(new Error(), { status: 0, error: 'offline' });
-      return bookFirstFree(sendBooking, slots, { ...booking, clientId });
+    mutationFn({ ways, ...booking }) {
+      if (!isOnline()) throw Object.assign(new Error(), { status: 0, isUnsent: true });
+      const send = (body) => bookFirstFree(sendBooking, ways, body);
+      return sendAsking(send, { ...booking, clientId, acceptedClashes: [] }, ask);
     },
-    onSuccess: (booking) => void onBookingChanged(booking),
+    onSuccess: (booking) => void (booking ? onBookingChanged(booking) : onOfferChanged()),
     onError: ({ status }) => void (status && refetch(['slots'])),
   });
 
   const { data, error, variables, context } = attempt;
-  const isFromAttempt = ({ id, slotId }) =>
-    variables.slots.some((slot) => slot.id === slotId) &&
-    context.before?.every((earlier) => earlier.id !== id);
+  const isFromAttempt = (booking) =>
+    booking.guestId === guestId &&
+    variables.ways.flat().some((slot) => slot.id === booking.slotId) &&
+    context.before?.every((earlier) => earlier.id !== booking.id);
   const unanswered = error?.status === 0 ? bookings?.find(isFromAttempt) : undefined;
   return { ...attempt, booking: data ?? unanswered };
 }
 
 const useBookingChange = (send) =>
   useMutation({
-    mutationFn: async (change) => (await send(change)).data,
-    onSuccess: onBookingChanged,
+    mutationFn: async (change) => (await send(change))?.data,
+    onSuccess: (booking) => booking && onBookingChanged(booking),
     onError: () => void refetch(['slots']),
   });
 
@@ -98,7 +134,7 @@ export const useCancelBooking = () => useBookingChange((id) => api.post(`/bookin
 
 export const useCalendarDay = (date) =>
   useQuery({
-    queryKey: ['calendar', date],
+    queryKey: ['calendar', 'day', date],
     queryFn: async () => (await api.get('/staff/calendar', { params: { date } })).data,
   });
 
@@ -110,7 +146,31 @@ export const useSlotsToMoveTo = (id) =>
   });
 
 export const useSetBookingStatus = (id) =>
-  useBookingChange((status) => api.patch(`/staff/bookings/${id}`, { status }));
+  useBookingChange((change) => api.patch(`/staff/bookings/${id}`, change));
 
-export const useMoveBooking = (id) =>
-  useBookingChange((slotId) => api.post(`/staff/bookings/${id}/move`, { slotId }));
+export function useMoveBooking(id, ask) {
+  const send = (body) => api.post(`/staff/bookings/${id}/move`, body);
+  return useBookingChange((move) => sendAsking(send, { ...move, acceptedClashes: [] }, ask));
+}
+
+const useCalendarChange = (send) =>
+  useMutation({
+    mutationFn: async (change) => (await send(change)).data,
+    onSettled: () => void refetch(['calendar']),
+  });
+
+/** For a form, whose retries count once. */
+function usePostOnce(path) {
+  const [clientId] = useState(newId);
+  return useCalendarChange((body) => api.post(path, { ...body, clientId }));
+}
+
+export const useCloseSlots = () => usePostOnce('/staff/slots/close');
+
+export const useAddTimeOff = () => usePostOnce('/staff/time-off');
+
+export const useReopenSlots = () =>
+  useCalendarChange((body) => api.post('/staff/slots/reopen', body));
+
+export const useReopenTimeOff = () =>
+  useCalendarChange((id) => api.delete(`/staff/time-off/${id}`));

@@ -1,6 +1,7 @@
 // Every screen behind a sign-in, by its address. openRoutes.js has the few before it.
 import { BookingScreen } from '../screens/bookings/BookingScreen';
-import { CalendarScreen } from '../screens/bookings/CalendarScreen';
+import { CalendarScreen } from '../screens/bookings/calendar/CalendarScreen';
+import { NewBookingScreen } from '../screens/bookings/calendar/NewBookingScreen';
 import { MyBookingsScreen } from '../screens/bookings/MyBookingsScreen';
 import { ExperiencesScreen, SpaScreen } from '../screens/bookings/ResourceLists';
 import { CatalogueScreen } from '../screens/catalogue/CatalogueScreen';
@@ -80,6 +81,7 @@ export const STAFF_ROUTES = {
   '/staff/allergens': ReviewListScreen,
   '/staff/allergens/:itemId': ReviewScreen,
   '/staff/board': BoardScreen,
+  '/staff/book': NewBookingScreen,
   '/staff/calendar': CalendarScreen,
   '/staff/charges': RoomChargesScreen,
   '/staff/charges/:id': StatementScreen,

@@ -8,10 +8,13 @@ export function onBookingChanged(booking) {
   return refetch(['calendar']);
 }
 
+export const onOfferChanged = () =>
+  refetchEach(['calendar', 'slots', 'experiences', 'treatments', 'bookings']);
+
 export const bookingsEvents = {
   'booking.update': onBookingChanged,
-  'calendar.update': () =>
-    refetchEach(['calendar', 'slots', 'experiences', 'treatments', 'bookings']),
+  'itinerary.update': () => refetchEach(['bookings', 'slots']),
+  'calendar.update': onOfferChanged,
   // The times offered depend on the day of check-out, and the calendar names guests and villas.
-  'stay.update': () => refetchEach(['slots', 'calendar']),
+  'stay.update': () => refetchEach(['slots', 'calendar', 'bookings']),
 };

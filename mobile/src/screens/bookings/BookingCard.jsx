@@ -1,35 +1,56 @@
-import { isPastCutoff } from '@concierge/rules/bookings';
+import { concerns, isPastCutoff } from '@concierge/rules/bookings';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useCancelBooking } from '../../api/bookings';
-import { Button, Card, Inline, Notice, Stack, Text, toast, toastError } from '../../components';
+import {
+  Button,
+  Card,
+  confirm,
+  Inline,
+  Notice,
+  Stack,
+  Text,
+  toast,
+  toastError,
+} from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { now } from '../../services/clock';
-import { useStayEnded } from '../../stores/session';
+import { usePerson, useStayEnded } from '../../stores/session';
 import { spacing } from '../../theme';
 import { BookingStatus } from './BookingStatus';
-import { confirmCancellation } from './confirmCancellation';
 import { ResourcePicture } from './ResourcePicture';
 import { useDeskAction } from './useDeskAction';
+import { companyOf, joined, preferenceOf } from './words';
 
 export function BookingCard({ booking, mayCancel }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const readerId = usePerson()?.id;
   const stayEnded = useStayEnded();
   const cancellation = useCancelBooking();
   const deskAction = useDeskAction(booking.type);
   const [isTooLate, setTooLate] = useState(false);
 
   const { resourceName: name, start, end, partySize, unitPriceIdr, staffName, note } = booking;
-  const details = [
+  const details = joined(
+    companyOf(t, booking, readerId),
     unitPriceIdr > 0 && booking.status !== 'cancelled' && format.money(unitPriceIdr * partySize),
-    partySize > 1 && t('bookings.guests', { count: partySize }),
-  ].filter(Boolean);
+  );
+  const host = joined(
+    staffName && t('bookings.with', { name: staffName }),
+    preferenceOf(t, booking),
+  );
 
   async function cancel() {
     if (isPastCutoff(booking, now())) return setTooLate(true);
-    const isSure = await confirmCancellation(booking, format.dateTime(start));
+    const isSure = await confirm({
+      title: t('bookings.cancel.question', { name }),
+      message: joined(format.dateTime(start), companyOf(t, booking, readerId)),
+      confirmLabel: t('bookings.cancel.yes'),
+      cancelLabel: t('bookings.cancel.no'),
+      destructive: true,
+    });
     if (!isSure) return;
     try {
       await cancellation.mutateAsync(booking.id);
@@ -49,16 +70,15 @@ export function BookingCard({ booking, mayCancel }) {
           <Text variant="smallStrong" color="navy">
             {format.relativeDay(start)} · {format.time(start)}–{format.time(end)}
           </Text>
-          {details.length > 0 && <Text variant="small">{details.join(' · ')}</Text>}
-          {staffName ? (
-            <Text variant="small">{t('bookings.with', { name: staffName })}</Text>
-          ) : null}
+          {details ? <Text variant="small">{details}</Text> : null}
+          {host ? <Text variant="small">{host}</Text> : null}
         </Stack>
       </Inline>
       {note ? <Text variant="small">“{note}”</Text> : null}
+      {booking.cancelReason ? <Text variant="small">{booking.cancelReason}</Text> : null}
       <Inline spread wrap gap="none">
-        <BookingStatus status={booking.status} />
-        {mayCancel && !stayEnded && !isTooLate && (
+        <BookingStatus status={booking.status} isNoShow={booking.isNoShow} />
+        {mayCancel && concerns(booking, readerId) && !stayEnded && !isTooLate && (
           <Button
             variant="link"
             label={t('bookings.cancel.label')}

@@ -1,22 +1,67 @@
-import { placesLeft } from '@concierge/rules/bookings';
+import { GENDERS, placesLeft } from '@concierge/rules/bookings';
 import { useTranslation } from 'react-i18next';
-import { ChipRow, Inline, Notice, SectionHeading, Stepper, Text } from '../../components';
+import { Chip, ChipRow, Inline, SectionHeading, Stepper, Text } from '../../components';
 import { TextField, useField } from '../../components/form';
+import { useGuest } from '../../stores/guest';
+import { givenName } from '../../utils/givenName';
 import { TimePicker } from './TimePicker';
 
-const GENDERS = ['', 'female', 'male'];
 const FEW_PLACES = 3;
 
-export function BookingChoices({ form: { control }, resource, slots, times }) {
+function WhoIsGoing({ control, goingIds, mostPlaces }) {
   const { t } = useTranslation();
-  const partySize = useField(control, 'partySize');
+  const { party } = useGuest();
+  const chosen = useField(control, 'attendeeIds');
+  const others = useField(control, 'others');
+
+  const toggle = (id) =>
+    chosen.onChange(
+      goingIds.includes(id) ? goingIds.filter((each) => each !== id) : [...goingIds, id],
+    );
+  const isShared = (name) => party.filter((each) => givenName(each.name) === name).length > 1;
+
+  return (
+    <>
+      {party.length > 1 && (
+        <>
+          <SectionHeading title={t('bookings.who')} />
+          <ChipRow wrap>
+            {party.map(({ id, name }) => (
+              <Chip
+                key={id}
+                label={isShared(givenName(name)) ? name : givenName(name)}
+                selected={goingIds.includes(id)}
+                onPress={() => toggle(id)}
+              />
+            ))}
+          </ChipRow>
+        </>
+      )}
+      {(mostPlaces > 1 || others.value > 0) && (
+        <Inline spread>
+          <Text variant="strong">{t('bookings.others')}</Text>
+          <Stepper
+            label={t('bookings.others')}
+            min={0}
+            max={mostPlaces - goingIds.length}
+            value={others.value}
+            onChange={others.onChange}
+          />
+        </Inline>
+      )}
+    </>
+  );
+}
+
+export function BookingChoices({ control, resource, slots, times, goingIds, around, onTime }) {
+  const { t } = useTranslation();
   const gender = useField(control, 'gender');
   const start = useField(control, 'start');
-  const mostPlaces = Math.max(...slots.map(placesLeft));
 
   const toOption = (time) => {
-    const left = Math.max(...time.slots.map(placesLeft));
-    const isScarce = left <= FEW_PLACES && left < time.slots[0].capacity;
+    const offered = time.ways.flat();
+    const left = Math.max(...offered.map(placesLeft));
+    const isScarce = left <= FEW_PLACES && left < offered[0].capacity;
     return {
       value: time.start,
       start: time.start,
@@ -26,36 +71,35 @@ export function BookingChoices({ form: { control }, resource, slots, times }) {
 
   return (
     <>
-      {Math.max(mostPlaces, partySize.value) > 1 && (
-        <Inline spread>
-          <Text variant="strong">{t('bookings.partySize')}</Text>
-          <Stepper
-            label={t('bookings.partySize')}
-            max={mostPlaces}
-            value={partySize.value}
-            onChange={partySize.onChange}
-          />
-        </Inline>
-      )}
-      {resource.type === 'treatment' && slots.some((slot) => slot.therapistGender) && (
-        <>
-          <SectionHeading title={t('bookings.therapist')} detail={t('bookings.optional')} />
-          <ChipRow
-            wrap
-            options={GENDERS.map((value) => ({
-              value,
-              label: t(`bookings.gender.${value || 'any'}`),
-            }))}
-            value={gender.value}
-            onChange={gender.onChange}
-          />
-        </>
-      )}
-      {times.length > 0 ? (
-        <TimePicker times={times.map(toOption)} value={start.value} onChange={start.onChange} />
-      ) : (
-        <Notice icon="information-outline" message={t('bookings.noTimesForChoice')} />
-      )}
+      <WhoIsGoing
+        control={control}
+        goingIds={goingIds}
+        mostPlaces={Math.max(...slots.map(placesLeft))}
+      />
+      {resource.type === 'treatment' &&
+        (gender.value || slots.some((slot) => slot.therapistGender)) && (
+          <>
+            <SectionHeading title={t('bookings.therapist')} />
+            <ChipRow
+              wrap
+              options={['', ...GENDERS].map((value) => ({
+                value,
+                label: t(`bookings.gender.${value || 'any'}`),
+              }))}
+              value={gender.value}
+              onChange={gender.onChange}
+            />
+          </>
+        )}
+      <TimePicker
+        times={times.map(toOption)}
+        around={around}
+        value={start.value}
+        onChange={(value) => {
+          start.onChange(value);
+          onTime();
+        }}
+      />
       <TextField control={control} name="note" label={t('bookings.note')} multiline />
     </>
   );

@@ -8,7 +8,9 @@ const TONES = {
   completed: 'info',
 };
 
-export function BookingStatus({ status }) {
+export function BookingStatus({ status, isNoShow }) {
   const { t } = useTranslation();
-  return <Badge tone={TONES[status]} label={t(`bookings.status.${status}`)} />;
+  return (
+    <Badge tone={TONES[status]} label={t(`bookings.status.${isNoShow ? 'missed' : status}`)} />
+  );
 }

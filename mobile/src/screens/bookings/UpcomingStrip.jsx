@@ -3,18 +3,21 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Card, SectionHeading, Stack, Text } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { router } from '../../navigation';
+import { usePerson } from '../../stores/session';
 import { spacing } from '../../theme';
 import { BookingStatus } from './BookingStatus';
 import { ResourcePicture } from './ResourcePicture';
 import { useUpcomingAndPast } from './useUpcomingAndPast';
+import { companyOf, joined } from './words';
 
 export function UpcomingStrip() {
   const { t } = useTranslation();
   const format = useFormat();
+  const readerId = usePerson()?.id;
   const { upcoming } = useUpcomingAndPast();
   if (upcoming.length === 0) return null;
 
-  const cards = upcoming.map(({ id, resourceName, start, partySize, status, ...booking }) => (
+  const cards = upcoming.map(({ id, resourceName, start, status, ...booking }) => (
     <Card
       key={id}
       onPress={() => router.navigate('/bookings')}
@@ -26,8 +29,7 @@ export function UpcomingStrip() {
           {resourceName}
         </Text>
         <Text variant="small">
-          {format.relativeTime(start)}
-          {partySize > 1 && ` · ${t('bookings.guests', { count: partySize })}`}
+          {joined(format.relativeTime(start), companyOf(t, booking, readerId))}
         </Text>
         {status === 'requested' && <BookingStatus status={status} />}
       </Stack>

@@ -1,11 +1,14 @@
 import { needList } from '../../components/dietary/words';
 import { dishList } from '../../utils/dishList';
+import { bookingNotices } from './bookingNotices';
 
 /**
  * Each kind of notice, from its `details` and `{ t, format }` to `{ title, message?, tone?, path? }`.
  * `details.byName` or `details.byDepartment` says who made the change.
  */
 export const noticeKinds = {
+  ...bookingNotices,
+
   allergy_removed: ({ guestId, name, needs }, { t }) => ({
     tone: 'warning',
     title: t('notices.allergy_removed.title', { name }),

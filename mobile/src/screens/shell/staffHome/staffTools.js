@@ -9,7 +9,7 @@ const TOOLS = [
   {
     name: 'calendar',
     icon: 'calendar-blank-outline',
-    departments: ['spa', 'activities'],
+    departments: ['spa', 'activities', 'front'],
     admins: true,
   },
   { name: 'desk', icon: 'key-outline', departments: ['front'], admins: true },
