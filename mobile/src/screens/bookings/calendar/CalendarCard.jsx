@@ -18,7 +18,8 @@ function nextStep(booking, now) {
   return hasStarted(booking, now) ? 'completed' : undefined;
 }
 
-export function CalendarCard({ booking, showDay }) {
+/** `inDeparture` leaves out the time and the name, which its sheet gives once for all. */
+export function CalendarCard({ booking, showDay, inDeparture }) {
   const { t } = useTranslation();
   const format = useFormat();
   const change = useSetBookingStatus(booking.id);
@@ -33,17 +34,22 @@ export function CalendarCard({ booking, showDay }) {
     <Card tabIndex={-1} role="group" aria-label={`${format.time(start)} ${guests}`}>
       {showDay && <Text variant="smallStrong">{format.relativeDay(start)}</Text>}
       <Inline spread wrap>
-        <Text variant="heading" color={isOpen(booking) ? 'navy' : 'muted'}>
-          {format.time(start)}–{format.time(end)}
+        <Text
+          variant={inDeparture ? 'strong' : 'heading'}
+          color={isOpen(booking) ? 'navy' : 'muted'}
+        >
+          {inDeparture ? guests : `${format.time(start)}–${format.time(end)}`}
         </Text>
         <BookingStatus status={booking.status} isNoShow={booking.isNoShow} />
       </Inline>
-      <Stack gap="none">
-        <Text variant="strong">{guests}</Text>
-        <Text variant="small">
-          {joined(resourceName, staffName, preferenceOf(t, booking), cancelReason)}
-        </Text>
-      </Stack>
+      {!inDeparture && (
+        <Stack gap="none">
+          <Text variant="strong">{guests}</Text>
+          <Text variant="small">
+            {joined(resourceName, staffName, preferenceOf(t, booking), cancelReason)}
+          </Text>
+        </Stack>
+      )}
       {note ? <Text>“{note}”</Text> : null}
       {isOpen(booking) && (
         <Inline wrap>

@@ -97,7 +97,7 @@ export function DepartureSheet({ departure, onBook, onClose }) {
         bookings.length === 0 && <Text color="muted">{t('bookings.departure.nobody')}</Text>
       )}
       {bookings.map((booking) => (
-        <CalendarCard key={booking.id} booking={booking} />
+        <CalendarCard key={booking.id} booking={booking} inDeparture />
       ))}
       {isClosing && (
         <ClosingSheet
