@@ -1,3 +1,6 @@
+import sharp from 'sharp';
+
+import { findRow } from '../server/models/rows.js';
 import { button, buttonWith, expect, look, press, tab, test } from './support/index.js';
 import { reach } from './support/keyboard.js';
 import {
@@ -103,10 +106,17 @@ test('history is paged, and an unopened thread reads offline', async ({ startRes
   const anna = await resort.open('anna', { path: '/messages' });
 
   await anna.getByRole('button', { name: /Front of house/ }).click();
-  await expect(async () => {
-    await bubbles(anna).evaluate((list) => (list.scrollTop = list.scrollHeight));
-    await expect(bubbles(anna).getByText('The very first')).toBeVisible({ timeout: 500 });
-  }).toPass();
+  await expect(bubbles(anna).getByText('Later')).toHaveCount(50);
+  await bubbles(anna).press('Home');
+  await expect(bubbles(anna).getByText('The very first')).toBeVisible();
+
+  const { id } = await reply(resort, first, 'One more thing');
+  await expect(button(anna, 'New message')).toBeVisible();
+  const stored = () => findRow(resort.db, 'messages', id);
+  await expect.poll(stored).toHaveProperty('deliveredAt', expect.any(String));
+  expect(await stored()).toHaveProperty('readAt', null);
+  await button(anna, 'New message').click();
+  await expect.poll(stored).toHaveProperty('readAt', expect.any(String));
 
   await button(anna, 'Back').click();
   await anna.context().setOffline(true);
@@ -227,4 +237,41 @@ test('keys scroll a thread the way they point', async ({ startResort }) => {
     for (let count = 0; count < presses; count += 1) await anna.keyboard.press(down);
     await expect(last, down).toBeInViewport();
   }
+});
+
+test('a photo that won’t upload holds up nothing, and can be deleted', async ({ startResort }) => {
+  const resort = await startResort();
+  const anna = await resort.open('anna', { path: '/thread/front' });
+  await anna.route(`${resort.url}/photos`, (route) => route.fulfill({ status: 408, json: {} }));
+  await attach(anna, await sidewaysPhoto());
+  await type(anna, 'The view');
+  await type(anna, 'Towels, please');
+
+  await expect.poll(() => storedBodies(resort)).toEqual(['Towels, please']);
+  await button(anna, 'Delete').click();
+  await expect(bubbles(anna).getByText('The view')).toBeHidden();
+});
+
+test('words wait for the photo being prepared, and a transparent one arrives on white', async ({
+  startResort,
+}) => {
+  const resort = await startResort();
+  const anna = await resort.open('anna', { path: '/thread/front' });
+  await anna.evaluate(() => {
+    const { toBlob } = HTMLCanvasElement.prototype;
+    const released = new Promise((resolve) => (window.release = resolve));
+    HTMLCanvasElement.prototype.toBlob = function held(...values) {
+      released.then(() => toBlob.apply(this, values));
+    };
+  });
+  const clear = { width: 40, height: 30, channels: 4, background: { r: 0, g: 0, b: 0, alpha: 0 } };
+  await attach(anna, await sharp({ create: clear }).png().toBuffer());
+  await composer(anna).fill('My ticket');
+  await button(anna, 'Send').click();
+  await anna.evaluate(() => window.release());
+
+  await expect.poll(() => storedBodies(resort)).toEqual(['My ticket']);
+  const { photoId } = await resort.db.selectFrom('messages').select('photoId').executeTakeFirst();
+  const { bytes } = await findRow(resort.db, 'photos', photoId);
+  expect((await sharp(bytes).stats()).channels[0].min).toBeGreaterThan(250);
 });

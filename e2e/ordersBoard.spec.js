@@ -182,13 +182,13 @@ test('the board says when it is not live, and catches up by itself', async ({ st
   await expect(board.getByText('No new orders')).toBeVisible();
 
   await board.context().setOffline(true);
-  await expect(board.getByText('This board is not live')).toBeVisible();
+  await expect(board.getByText('This screen is not live')).toBeVisible();
   await placeOrder(await resort.as('ren'), [line('coconut')]);
   await look(board, 'board-not-live');
 
   await board.context().setOffline(false);
   await expect(card(board, '1 · Juice Bar')).toBeVisible();
-  await expect(board.getByText('This board is not live')).toBeHidden();
+  await expect(board.getByText('This screen is not live')).toBeHidden();
 });
 
 test('a board that hears of an order but can’t fetch it says so, and tries again', async ({
@@ -200,7 +200,7 @@ test('a board that hears of an order but can’t fetch it says so, and tries aga
 
   await board.route('**/staff/tickets', (route) => route.fulfill({ status: 503, json: {} }));
   await placeOrder(await resort.as('ren'), [line('coconut')]);
-  await expect(board.getByText('This board is not live')).toBeVisible();
+  await expect(board.getByText('This screen is not live')).toBeVisible();
 
   await board.unroute('**/staff/tickets');
   await expect(card(board, '1 · Juice Bar')).toBeVisible();

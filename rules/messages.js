@@ -1,13 +1,11 @@
 import { z } from 'zod';
 
-import { MESSAGE_DEPARTMENTS } from './departments.js';
+import { DEPARTMENTS } from './departments.js';
 import { fault } from './faults.js';
-import { id } from './fields.js';
+import { id, text } from './fields.js';
 import { phraseSchema } from './phrases.js';
-import { MINUTE } from './resortTime.js';
 
 export const LONGEST_BODY = 2000;
-const REPLY_TARGET_MINUTES = 5;
 
 /** In characters as people count them, so that an emoji is not two. */
 export const bodyLength = (body) => Array.from(body).length;
@@ -26,8 +24,9 @@ export const NOTHING_SAID = fault('nothing_said', { field: 'body' });
 export const messageSchema = z
   .object({
     clientId: id,
-    department: z.enum(MESSAGE_DEPARTMENTS).optional(),
+    department: z.enum(DEPARTMENTS).optional(),
     threadId: id.optional(),
+    guestId: id.optional(),
     body: bodyText.nullish(),
     photoId: id.nullish(),
     phrase: phraseSchema.nullish(),
@@ -37,5 +36,8 @@ export const messageSchema = z
 /** `upTo` is the `position` of the last message seen; without it, all of them. */
 export const receiptSchema = z.object({ threadId: id, upTo: z.int32().min(1).optional() });
 
-export const isOverdue = (waitingSince, now) =>
-  now - Date.parse(waitingSince) > REPLY_TARGET_MINUTES * MINUTE;
+export const savedReplySchema = z.object({
+  clientId: id.optional(),
+  department: z.enum(DEPARTMENTS),
+  text: text(500),
+});

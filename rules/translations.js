@@ -18,6 +18,8 @@ export const TRANSLATABLE = {
   },
   resources: { kind: 'activity', fields: ['name', 'description'] },
   guideSections: { kind: 'guide', fields: ['title', 'text'] },
+  savedReplies: { kind: 'reply', fields: ['text'] },
+  announcements: { kind: 'notice', fields: ['text'] },
 };
 
 export const longestTranslation = (field) => (['name', 'section'].includes(field) ? 240 : 4000);

@@ -3,6 +3,13 @@ const SMTP_TIMEOUT_MS = 15_000;
 const printMail = async ({ to, subject, text }) =>
   console.log(`\nMail to ${to}: ${subject}\n\n${text}\n`);
 
+/** Leaves out the error's own words, which can quote the guest's address. */
+export const logMailFailure = (log, error, what) =>
+  log.error(
+    { cause: error.code, during: error.command, smtpStatus: error.responseCode },
+    `${what} was not sent: check that the mail server in SMTP_URL is up and accepts MAIL_FROM`,
+  );
+
 /** `sendMail({fromName, to, subject, text})`, or undefined when there is no way to send any. */
 export function createMailer(settings) {
   if (!settings.smtpUrl) return settings.printMail ? printMail : undefined;

@@ -1,6 +1,8 @@
 import { HOUR, MINUTE } from '@concierge/rules/resortTime';
 import pLimit from 'p-limit';
 
+import { watchOverdueWork } from './controllers/inbox/waiting.js';
+import { mailUnseenNotices } from './controllers/notices/reminders.js';
 import { backUpDaily } from './controllers/operations/backups.js';
 import { prune } from './controllers/operations/prune.js';
 import { withResort } from './controllers/resort.js';
@@ -8,6 +10,8 @@ import { handOverVillas } from './controllers/villas/handOver.js';
 
 const CHORES = [
   { name: 'hand over villas', run: handOverVillas, everyMs: MINUTE },
+  { name: 'watch overdue work', run: watchOverdueWork, everyMs: MINUTE / 4 },
+  { name: 'mail unseen notices', run: mailUnseenNotices, everyMs: MINUTE },
   { name: 'prune', run: prune, everyMs: HOUR },
   { name: 'daily backup', run: backUpDaily, everyMs: HOUR },
 ];

@@ -1,6 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as system from 'expo-notifications';
-import { setItemAsync } from 'expo-secure-store';
 import { randomUUID } from 'node:crypto';
 import { openApp, startResort } from './support/phone';
 
@@ -29,9 +28,8 @@ test('a reply raises the phone’s notification, whose tap opens the thread to a
   const { threadId } = (await post(anna, { department: 'spa', body: 'Hello' })).data;
   const history = async () => (await spa.get(`/threads/${threadId}/messages`)).data.messages;
 
-  const { id, name } = (await anna.get('/me')).data.guest;
-  const session = { token: anna.token, person: { role: 'guest', id, name } };
-  await setItemAsync('concierge.session', JSON.stringify(session));
+  const { guest } = (await anna.get('/me')).data;
+  await require('../src/stores/session').startSession({ token: anna.token, guest });
   openApp();
   await screen.findByText('Do Not Disturb');
   await waitFor(() =>

@@ -17,15 +17,15 @@ export const findPhotoCopy = (db, id, width) =>
     .limit(1)
     .executeTakeFirst();
 
-/** The guest and department of each message and request that holds this photo. */
-export const photoHolders = (db, id) =>
-  db
-    .selectFrom('messages')
-    .innerJoin('threads', 'threads.id', 'messages.threadId')
-    .select(['guestId', 'department'])
-    .where('photoId', '=', id)
-    .union(db.selectFrom('requests').select(['guestId', 'department']).where('photoId', '=', id))
-    .execute();
+/** Each thread and request that holds this photo. */
+export async function photoHolders(db, id) {
+  const holding = (table) => db.selectFrom(table).where('photoId', '=', id);
+  const threads = holding('messages').innerJoin('threads', 'threads.id', 'threadId');
+  return [
+    ...(await threads.selectAll('threads').execute()),
+    ...(await holding('requests').select(['guestId', 'department']).execute()),
+  ];
+}
 
 const heldBy = (db, table) =>
   db.selectFrom(table).select('photoId').where('photoId', 'is not', null);

@@ -26,9 +26,9 @@ export const findRequest = (db, id) =>
 export const findOpenRestock = (db, villaId) =>
   selectRequests(db).where('requests.villaId', '=', villaId).where(UNFINISHED).executeTakeFirst();
 
-export const unfinishedRequests = (db, department) =>
+export const unfinishedRequests = (db, ...departments) =>
   selectRequests(db)
-    .where('requests.department', '=', department)
+    .where('requests.department', 'in', departments)
     .where('requests.status', 'in', ['open', 'in_progress'])
     .where('requests.closedAt', 'is', null)
     .orderBy('requests.createdAt')

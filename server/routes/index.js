@@ -4,6 +4,7 @@ import { routes as charges } from './charges.js';
 import { routes as dietary } from './dietary.js';
 import { routes as guide } from './guide.js';
 import { routes as imports } from './imports.js';
+import { routes as inbox } from './inbox.js';
 import { routes as menu } from './menu.js';
 import { routes as messages } from './messages.js';
 import { routes as notices } from './notices.js';
@@ -35,6 +36,7 @@ export const routes = [
   ...guide,
   ...catalogue,
   ...stays,
+  ...inbox,
   ...imports,
   ...operations,
 ].map((entry) => {

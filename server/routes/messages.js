@@ -1,7 +1,13 @@
 import { byId, id } from '@concierge/rules/fields';
-import { messageSchema, receiptSchema } from '@concierge/rules/messages';
+import { messageSchema, receiptSchema, savedReplySchema } from '@concierge/rules/messages';
 import { z } from 'zod';
 
+import {
+  addSavedReply,
+  editSavedReply,
+  listSavedReplies,
+  removeSavedReply,
+} from '../controllers/messages/savedReplies.js';
 import { sendMessage } from '../controllers/messages/send.js';
 import {
   listDepartmentThreads,
@@ -12,7 +18,7 @@ import {
   settleThread,
   showTyping,
 } from '../controllers/messages/threads.js';
-import { guests, signedIn, staff } from './roles.js';
+import { admins, guests, signedIn, staff } from './roles.js';
 
 // The app sends these by itself, so they must not use up a busy desk's writes.
 const aboutAThread = { allow: signedIn, input: receiptSchema, noWriteLimit: true };
@@ -37,4 +43,19 @@ export const routes = [
   { route: 'WS message.delivered', ...aboutAThread, run: markDelivered },
   { route: 'WS message.read', ...aboutAThread, run: markRead },
   { route: 'WS typing', ...aboutAThread, run: showTyping },
+
+  { route: 'GET /staff/saved-replies', allow: staff, run: listSavedReplies },
+  {
+    route: 'POST /staff/saved-replies',
+    allow: admins,
+    input: savedReplySchema,
+    run: addSavedReply,
+  },
+  {
+    route: 'PATCH /staff/saved-replies/:id',
+    allow: admins,
+    input: byId.extend({ text: savedReplySchema.shape.text }),
+    run: editSavedReply,
+  },
+  { route: 'DELETE /staff/saved-replies/:id', allow: admins, input: byId, run: removeSavedReply },
 ];

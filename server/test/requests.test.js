@@ -112,7 +112,8 @@ test('each room status replaces the other, live, and done resets it', async (t) 
   await setRoom(anna, 'dnd').expect(200);
   const { body: set } = await setRoom(anna, 'clean_requested').expect(200);
   await setRoom(jonas, 'clean_requested').expect(200, set);
-  assert.deepEqual(await room(), set);
+  const today = { isOccupied: true, isLeaving: false, isArriving: false };
+  assert.deepEqual(await room(), { ...set, ...today, reservationId: ids.mullerStay });
   await markDone(housekeeping, set).expect(200);
 
   for (const roomStatus of ['dnd', 'clean_requested', 'none'])
@@ -175,4 +176,25 @@ test('when a villa changes stay, its status resets and its restock closes', asyn
   const chidi = await resort.as('chidi');
   assert.deepEqual([await requestsOf(anna), await requestsOf(chidi)], [[], []]);
   await ask(chidi, 'minibar').expect(201);
+});
+
+test('the room board says who leaves and who arrives today', async (t) => {
+  const file = sampleResort();
+  const [muller, tanaka] = file.reservations;
+  muller.checkOut = day(0);
+  Object.assign(tanaka, { villaId: muller.villaId, checkIn: day(0), status: 'booked' });
+  const resort = await resortFor(t, file);
+  const { villas } = (await (await resort.as('housekeeping')).get('/staff/rooms')).body;
+
+  const today = (number) => {
+    const { isOccupied, isLeaving, isArriving } = villas.find((villa) => villa.number === number);
+    return [isOccupied, isLeaving, isArriving];
+  };
+  assert.deepEqual(
+    [today('12'), today('7')],
+    [
+      [true, true, true],
+      [false, false, false],
+    ],
+  );
 });

@@ -23,6 +23,10 @@ const SOURCES = {
   'message.new': thread,
   'message.status': thread,
   'thread.settled': thread,
+  'thread.passed': thread,
+  'overdue.update': (data) => nothingPrivate(data).map(() => ['/staff/threads', '"overdue"']),
+  'savedReply.update': (data) => nothingPrivate(data).map(() => ['/staff/saved-replies']),
+  'announcement.update': nothingPrivate,
   typing: thread,
   'request.update': ({ id }) => [
     ['/requests', id],

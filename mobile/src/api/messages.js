@@ -11,7 +11,7 @@ import { queryClient, refetch, updateCached, upsert } from './queryClient';
 
 export const THREADS = ['threads'];
 export const MESSAGES = ['messages'];
-const messagesKey = (threadId) => [...MESSAGES, threadId];
+export const messagesKey = (threadId) => [...MESSAGES, threadId];
 
 const messagesQuery = (threadId) =>
   infiniteQueryOptions({
@@ -24,9 +24,12 @@ const messagesQuery = (threadId) =>
 
 const fetchGuestThreads = async () => (await api.get('/threads')).data.threads;
 
-const fetchStaffThreads = async () => (await api.get('/staff/threads')).data.threads;
+async function fetchStaffThreads() {
+  const { threads, overdue = [], covered = [] } = (await api.get('/staff/threads')).data;
+  return [...threads, ...overdue.map((thread) => ({ ...thread, isOverdue: true })), ...covered];
+}
 
-/** A guest's own threads, or a staff member's department's. */
+/** A guest's own threads, or a department's. The desk also gets those that it may step into. */
 export function useThreads() {
   const isStaff = usePerson()?.role === 'staff';
   return useQuery({ queryKey: THREADS, queryFn: isStaff ? fetchStaffThreads : fetchGuestThreads });
@@ -39,6 +42,27 @@ export const useSettleThread = () =>
     onError: toastError,
     onSettled: () => void refetch(THREADS),
   });
+
+export const SAVED_REPLIES = ['savedReplies'];
+
+/** The department's own, or for an admin every department's. */
+export const useSavedReplies = () =>
+  useQuery({
+    queryKey: SAVED_REPLIES,
+    queryFn: async () => (await api.get('/staff/saved-replies')).data.replies,
+  });
+
+const useSavedReplyChange = (mutationFn) =>
+  useMutation({ mutationFn, onSuccess: () => refetch(SAVED_REPLIES) });
+
+/** Takes `{ id, text }`, or `{ clientId, department, text }` for a new one. */
+export const useSaveReply = () =>
+  useSavedReplyChange(({ id, ...reply }) =>
+    id ? api.patch(`/staff/saved-replies/${id}`, reply) : api.post('/staff/saved-replies', reply),
+  );
+
+export const useRemoveReply = () =>
+  useSavedReplyChange((id) => api.delete(`/staff/saved-replies/${id}`));
 
 const joinPages = ({ pages }) => pages.flat();
 

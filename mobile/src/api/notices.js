@@ -1,6 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { api } from './client';
-import { updateCached } from './queryClient';
+import { refetch, updateCached } from './queryClient';
 
 export const noticesKey = ['notices'];
 
@@ -14,3 +14,24 @@ export const useMarkNoticeSeen = (id) =>
     onSuccess: () =>
       updateCached(noticesKey, (notices) => notices.filter((each) => each.id !== id)),
   });
+
+export const announcementKey = ['announcement'];
+
+/** The notice for all guests, or null. */
+export const useAnnouncement = () =>
+  useQuery({
+    queryKey: announcementKey,
+    queryFn: async () => (await api.get('/announcement')).data.announcement,
+  });
+
+const useAnnouncementChange = (mutationFn) =>
+  useMutation({ mutationFn, onSuccess: () => refetch(announcementKey) });
+
+export const usePostAnnouncement = () =>
+  useAnnouncementChange((announcement) => api.post('/staff/announcements', announcement));
+
+export const useEndAnnouncement = () =>
+  useAnnouncementChange((id) => api.delete(`/staff/announcements/${id}`));
+
+export const useDismissAnnouncement = () =>
+  useAnnouncementChange((id) => api.post(`/announcements/${id}/dismiss`));

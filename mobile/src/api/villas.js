@@ -4,14 +4,20 @@ import { api } from './client';
 import { meKey } from './guests';
 import { refetch, updateCached } from './queryClient';
 
-const ROOMS = ['rooms'];
+export const ROOMS = ['rooms'];
 
-export const useRooms = () =>
-  useQuery({ queryKey: ROOMS, queryFn: async () => (await api.get('/staff/rooms')).data.villas });
+export const useRooms = (options) =>
+  useQuery({
+    queryKey: ROOMS,
+    queryFn: async () => (await api.get('/staff/rooms')).data.villas,
+    ...options,
+  });
 
 export function receiveRoom(room) {
   const isNewer = (villa) => villa.id === room.id && !(villa.roomStatusAt > room.roomStatusAt);
-  updateCached(ROOMS, (villas) => villas.map((villa) => (isNewer(villa) ? room : villa)));
+  updateCached(ROOMS, (villas) =>
+    villas.map((villa) => (isNewer(villa) ? { ...villa, ...room } : villa)),
+  );
   updateCached(meKey, (me) =>
     me.stay.villaNumber === room.number
       ? { ...me, stay: { ...me.stay, roomStatus: room.roomStatus } }

@@ -8,6 +8,8 @@ import { BackButton } from './BackButton';
 import { Badge } from './Badge';
 import { Inline, Stack } from './Layout';
 import { ScreenFrame } from './ScreenFrame';
+import { useStaffWarnings } from './staff/useStaffWarnings';
+import { WaitingWork } from './staff/WaitingWork';
 import { Text } from './Text';
 
 function LiveBadge() {
@@ -23,10 +25,24 @@ function LiveBadge() {
   );
 }
 
-/** `watched`: staff wait here for new work, so it says whether that can arrive. */
-export function StaffScreen({ title, subtitle, action, back = true, wide, watched, ...props }) {
+/**
+ * `watched`: staff wait here for new work, so it says whether that can arrive.
+ * `behind`: it has heard of a change that it could not fetch.
+ */
+export function StaffScreen({
+  title,
+  subtitle,
+  action,
+  back = true,
+  wide,
+  watched,
+  behind,
+  footer,
+  ...props
+}) {
   const { top } = useSafeAreaInsets();
   const { isWide } = useLayout();
+  const warnings = useStaffWarnings(behind);
   const maxWidth = wide ? undefined : sizes.staffColumn;
 
   return (
@@ -56,10 +72,20 @@ export function StaffScreen({ title, subtitle, action, back = true, wide, watche
                 ) : null}
               </Inline>
             </Stack>
+            {back && <WaitingWork />}
             {action}
             {watched && isWide && <LiveBadge />}
           </Inline>
         </View>
+      }
+      // Below the content, so that a warning that comes or goes moves no card.
+      footer={
+        (warnings || footer) && (
+          <>
+            {warnings}
+            {footer}
+          </>
+        )
       }
       {...props}
     />

@@ -18,9 +18,12 @@ import { GuestNeedsScreen } from '../screens/dietary/staff/GuestNeedsScreen';
 import { NeedsListScreen } from '../screens/dietary/staff/NeedsListScreen';
 import { ImportScreen } from '../screens/imports/ImportScreen';
 import { InboxScreen } from '../screens/inbox/InboxScreen';
-import { StaffThreadScreen } from '../screens/inbox/StaffThreadScreen';
+import { NewMessageScreen } from '../screens/inbox/NewMessageScreen';
+import { MessageGuestScreen, StaffThreadScreen } from '../screens/inbox/StaffThreadScreen';
 import { ThreadScreen } from '../screens/inbox/ThreadScreen';
 import { MessagesScreen } from '../screens/messages/MessagesScreen';
+import { SavedRepliesScreen } from '../screens/messages/SavedRepliesScreen';
+import { AnnouncementScreen } from '../screens/notices/AnnouncementScreen';
 import { BoardScreen } from '../screens/orders/board/BoardScreen';
 import { CartScreen } from '../screens/orders/cart/CartScreen';
 import { ScanScreen } from '../screens/orders/cart/ScanScreen';
@@ -80,6 +83,7 @@ export const STAFF_ROUTES = {
   '/staff/admin/:kind/:id': RecordScreen,
   '/staff/allergens': ReviewListScreen,
   '/staff/allergens/:itemId': ReviewScreen,
+  '/staff/announcement': AnnouncementScreen,
   '/staff/board': BoardScreen,
   '/staff/book': NewBookingScreen,
   '/staff/calendar': CalendarScreen,
@@ -92,12 +96,15 @@ export const STAFF_ROUTES = {
   '/staff/desk/new': NewStayScreen,
   '/staff/import': ImportScreen,
   '/staff/inbox': InboxScreen,
+  '/staff/message': NewMessageScreen,
+  '/staff/message/:guestId': MessageGuestScreen,
   '/staff/needs': NeedsListScreen,
   '/staff/needs/:guestId': GuestNeedsScreen,
   '/staff/order': NewOrderScreen,
   '/staff/order/:guestId': StaffMenuScreen,
   '/staff/order/:guestId/cart': StaffCartScreen,
   '/staff/order/:guestId/spot': StaffSpotScreen,
+  '/staff/replies': SavedRepliesScreen,
   '/staff/rooms': RoomBoardScreen,
   '/staff/thread/:id': StaffThreadScreen,
 };

@@ -1,8 +1,6 @@
 // All that the navigator needs once someone is signed in. On the web it arrives with the second part.
 import { useGlossaryRefresh } from '../api/translations';
 import { SavedCopyContext } from '../components/Banners';
-import { WaitingWorkContext } from '../components/staff/WaitingWork';
-import { InboxButton } from '../screens/inbox/InboxButton';
 import { ForOwnStay } from '../screens/shell/ForOwnStay';
 import { KeptRecord } from '../screens/shell/KeptRecord';
 import { Notifications } from '../screens/shell/notifications/Notifications';
@@ -17,18 +15,13 @@ import { layerLayout } from './layers';
 export { GuestTabs } from './GuestTabs';
 export * from './routes';
 
-const waitingWork = <InboxButton />;
 const savedCopy = <SavedCopy />;
 
 /** Screens below may count on a person: they are gone in the render that signs one out. */
 function SignedInScreen({ route, children }) {
   const person = usePerson();
   if (!person) return null;
-  const screen = (
-    <OnceResortIsKnown>
-      <WaitingWorkContext value={waitingWork}>{children}</WaitingWorkContext>
-    </OnceResortIsKnown>
-  );
+  const screen = <OnceResortIsKnown>{children}</OnceResortIsKnown>;
   if (person.role !== 'guest') return screen;
   return (
     <ForOwnStay id={person.id}>

@@ -11,11 +11,12 @@ const TAKE_OVER_AFTER_MS = 3_000;
 const isPassing = ({ status }) => [0, 401, 408, 429].includes(status) || status >= 500;
 
 const isWaiting = ({ state }) => state === 'waiting';
-const mayHaveArrived = (entry) => isWaiting(entry) && entry.attempted;
 
 // While an entry was on its way, another tab may have settled it, and its guest sent it afresh.
 const isStill = (entry) => (other) =>
   other?.id === entry.id && other.queuedAt === entry.queuedAt && isWaiting(other);
+
+const beside = (lane) => `beside ${lane}`;
 
 const append = (entries, entry) => [...entries, entry];
 const changeWhere = (matches, changes) => (entries) =>
@@ -28,16 +29,24 @@ const removeWhere = (matches) => (entries) => entries.filter((entry) => !matches
  */
 export function createOutbox({ kinds, storage, key, now, newId, isOnline, retry = RETRY }) {
   const queue = createOutboxQueue({ storage, key });
-  const lanes = Object.values(kinds).map((kind) => kind.lane);
+  const lanes = Object.values(kinds).flatMap(({ lane }) => [lane, beside(lane)]);
   const workers = [...new Set(lanes)].map((lane) => ({ lane, failures: 0, serverErrors: 0 }));
   const sentIds = new Set();
   let open = false;
   let stopWatching;
   let takeOver;
 
+  function laneOf(entry) {
+    const { lane, standsAside } = kinds[entry.kind];
+    return standsAside?.(entry) ? beside(lane) : lane;
+  }
+
+  const mayHaveArrived = (entry) =>
+    isWaiting(entry) && entry.attempted && !kinds[entry.kind].isSurelyUnsent?.(entry);
+
   function nextIn(lane, entries = queue.entries()) {
     const awaitingGuest = [];
-    for (const entry of entries.filter(({ kind }) => kinds[kind].lane === lane)) {
+    for (const entry of entries.filter((each) => laneOf(each) === lane)) {
       if (!isWaiting(entry)) awaitingGuest.push(entry);
       else if (!awaitingGuest.some((held) => kinds[held.kind].holds?.(held, entry))) return entry;
     }
@@ -82,10 +91,14 @@ export function createOutbox({ kinds, storage, key, now, newId, isOnline, retry 
       return whileOpen(changeWhere(isAsRead, { state: 'stale' }));
     }
 
-    const claimed = await claim(entry, kind.lane);
+    const claimed = await claim(entry, laneOf(entry));
     if (!claimed) return;
     let { payload } = claimed;
-    const remember = (patch) => record(entry, { payload: (payload = { ...payload, ...patch }) });
+    async function remember(patch) {
+      payload = { ...payload, ...patch };
+      await record(entry, { payload });
+      if (!queue.entries().some(isStill(entry))) throw new Error('The entry was withdrawn');
+    }
     return finish(claimed, await kind.send(claimed, { remember }));
   }
 
@@ -119,7 +132,8 @@ export function createOutbox({ kinds, storage, key, now, newId, isOnline, retry 
   function resume(worker) {
     clearTimeout(worker.timer);
     worker.timer = null;
-    work(worker);
+    // Its entry may have moved to the lane beside it.
+    workers.forEach(work);
   }
 
   function followOtherTab() {

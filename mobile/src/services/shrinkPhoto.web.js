@@ -11,6 +11,11 @@ export async function shrinkPhoto({ uri }, { longestSide, format, compress }) {
   canvas.width = Math.max(1, Math.round(image.width * scale));
   canvas.height = Math.max(1, Math.round(image.height * scale));
   const context = canvas.getContext('2d');
+  if (format === 'jpeg') {
+    // JPEG has no transparency, and would turn it black.
+    context.fillStyle = 'white';
+    context.fillRect(0, 0, canvas.width, canvas.height);
+  }
   context.imageSmoothingQuality = 'high';
   context.drawImage(image, 0, 0, canvas.width, canvas.height);
   URL.revokeObjectURL(uri);

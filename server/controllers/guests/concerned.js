@@ -1,3 +1,5 @@
+import { coversForOthers, isOpenToCover } from '@concierge/rules/waiting';
+
 import { forbidden, notFound } from '../../refusal.js';
 import { to } from '../audiences.js';
 
@@ -5,6 +7,10 @@ import { to } from '../audiences.js';
 
 export const concerns = (actor, { guestId, department }) =>
   actor.type === 'guest' ? actor.id === guestId : actor.department === department;
+
+/** Whether the actor may step into this thread because its own department has left it waiting. */
+export const mayCover = ({ actor, now }, thread) =>
+  coversForOthers(actor) && isOpenToCover(thread, now());
 
 export const audienceOf = ({ guestId, department }) => [
   to.guest(guestId),

@@ -1,5 +1,6 @@
 import { canSignIn, hasAccessEnded } from '@concierge/rules/guests/stay';
 import { DAY, toInstant } from '@concierge/rules/resortTime';
+import { coversForOthers, isOpenToCover, isOverdue } from '@concierge/rules/waiting';
 
 import { findMessage, messagesOfThread, stampMessages } from '../../models/messages/messages.js';
 import {
@@ -8,24 +9,30 @@ import {
   stopWaiting,
   threadsOfDepartment,
   threadsOfGuest,
+  threadsWaitingOrCovered,
 } from '../../models/messages/threads.js';
 import { invalid, wrongStatus } from '../../refusal.js';
 import { to, whisper } from '../audiences.js';
-import { audienceOf, requireConcerned } from '../guests/concerned.js';
+import { audienceOf, mayCover, requireConcerned } from '../guests/concerned.js';
+import { markTopicSeen } from '../notices/notices.js';
 import { captioned, withPhotoUrl } from '../photos/photos.js';
 import { recordAction } from '../staffActions.js';
 import { transaction } from '../transaction.js';
+import { tellCover } from './waiting.js';
 
 const MESSAGES_PER_PAGE = 50;
 const ANSWERED_THREADS_LISTED_MS = 14 * DAY;
 
-export const requireThread = async ({ db, actor }, id) =>
-  requireConcerned(actor, await findThread(db, { id }));
+export async function requireThread(ctx, id) {
+  const thread = await findThread(ctx.db, { id });
+  return thread && mayCover(ctx, thread) ? thread : requireConcerned(ctx.actor, thread);
+}
 
-const withLastMessage = ({ body, phrase, senderType, deliveredAt, requestId, ...thread }) => ({
-  ...thread,
-  lastMessage: { ...captioned(body), phrase, senderType, deliveredAt, requestId },
-});
+function withLastMessage({ body, phrase, senderType, deliveredAt, requestId, ...row }) {
+  const { passedTo, isSavedReply, ...thread } = row;
+  const marks = { deliveredAt, requestId, passedTo, isSavedReply };
+  return { ...thread, lastMessage: { ...captioned(body), phrase, senderType, ...marks } };
+}
 
 export async function listGuestThreads({ db, guest }) {
   return { threads: (await threadsOfGuest(db, guest.id)).map(withLastMessage) };
@@ -43,11 +50,27 @@ function withReach(
   return { ...thread, canGuestRead };
 }
 
+export async function threadsToCover({ db, now }) {
+  const threads = await threadsWaitingOrCovered(db, toInstant(now()));
+  return threads.filter((thread) => isOpenToCover(thread, now()));
+}
+
 export async function listDepartmentThreads(ctx) {
   const { db, actor, now } = ctx;
+  const present = (threads) => threads.map((thread) => withLastMessage(withReach(thread, ctx)));
   const activeSince = toInstant(now() - ANSWERED_THREADS_LISTED_MS);
-  const threads = await threadsOfDepartment(db, actor.department, activeSince);
-  return { threads: threads.map((thread) => withLastMessage(withReach(thread, ctx))) };
+  const threads = present(await threadsOfDepartment(db, actor.department, activeSince));
+  if (!coversForOthers(actor)) return { threads };
+
+  const others = present(await threadsToCover(ctx)).filter(
+    ({ department }) => department !== actor.department,
+  );
+  const isLate = ({ waitingSince }) => isOverdue(waitingSince, now());
+  return {
+    threads,
+    overdue: others.filter(isLate),
+    covered: others.filter((thread) => !isLate(thread)),
+  };
 }
 
 async function positionOf(db, threadId, messageId) {
@@ -75,8 +98,12 @@ const markAs = (status) =>
     const messageIds = await stampMessages(tx.db, { threadId, senderType, upTo, status, at });
     if (messageIds.length === 0) return;
 
-    if (status === 'read') await countAsRead(tx.db, threadId, tx.actor.type, messageIds.length);
     tx.announce('message.status', { threadId, status, at, messageIds }, audienceOf(thread));
+    tellCover(tx, thread);
+    if (status !== 'read') return;
+
+    const { unread } = await countAsRead(tx.db, threadId, tx.actor.type, messageIds.length);
+    if (senderType === 'staff' && unread === 0) await markTopicSeen(tx, thread.guestId, threadId);
   });
 
 export const markDelivered = markAs('delivered');
@@ -85,10 +112,11 @@ export const markRead = markAs('read');
 
 /** Ends the wait with no reply, as after a guest's thanks, but never for a message not yet seen. */
 export const settleThread = transaction(async (tx, input) => {
-  const { id, department } = await requireThread(tx, input.id);
+  const thread = await requireThread(tx, input.id);
   if (!(await stopWaiting(tx.db, input))) throw wrongStatus('unread_message');
-  await recordAction(tx, 'thread.settle', [id]);
-  tx.announce('thread.settled', { threadId: id }, [to.department(department)]);
+  await recordAction(tx, 'thread.settle', [thread.id]);
+  tx.announce('thread.settled', { threadId: thread.id }, audienceOf(thread));
+  tellCover(tx, thread);
 });
 
 export async function showTyping(ctx, { threadId }) {

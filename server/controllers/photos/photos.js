@@ -6,7 +6,7 @@ import { toInstant } from '@concierge/rules/resortTime';
 import { findPhotoCopy, findPhotoOwner, photoHolders } from '../../models/photos.js';
 import { findRow, insertRows } from '../../models/rows.js';
 import { found, notFound } from '../../refusal.js';
-import { concerns, notTheirs } from '../guests/concerned.js';
+import { concerns, mayCover, notTheirs } from '../guests/concerned.js';
 import { Created, transaction } from '../transaction.js';
 import { narrowerCopies, reencode } from './reencode.js';
 
@@ -46,9 +46,10 @@ export const uploadCataloguePicture = uploadAs({
   widths: PICTURE_WIDTHS,
 });
 
-async function maySee({ db, actor }, id, { uploadedBy }) {
-  if (uploadedBy === actor.id) return true;
-  return (await photoHolders(db, id)).some((holder) => concerns(actor, holder));
+async function maySee(ctx, id, { uploadedBy }) {
+  if (uploadedBy === ctx.actor.id) return true;
+  const holders = await photoHolders(ctx.db, id);
+  return holders.some((holder) => concerns(ctx.actor, holder) || mayCover(ctx, holder));
 }
 
 export async function getPhoto(ctx, { id, width }) {

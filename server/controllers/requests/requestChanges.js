@@ -1,15 +1,29 @@
 // The steps that guests, staff and a villa's change of stay share in changing a request.
 
+import { randomUUID } from 'node:crypto';
+
 import { toInstant } from '@concierge/rules/resortTime';
 
 import { findRequest } from '../../models/requests.js';
-import { updateRow } from '../../models/rows.js';
+import { insertRows, updateRow } from '../../models/rows.js';
 import { to } from '../audiences.js';
 import { audienceOf } from '../guests/concerned.js';
 import { stayHolding } from '../guests/villaHolder.js';
 import { withPhotoUrl } from '../photos/photos.js';
+import { recordAction } from '../staffActions.js';
 
 export const loadRequest = async (tx, id) => withPhotoUrl(await findRequest(tx.db, id));
+
+/** Returns its id. The caller announces it. */
+export async function insertRequest(tx, fields) {
+  const id = randomUUID();
+  const now = toInstant(tx.now());
+  await insertRows(tx.db, 'requests', [
+    { id, status: 'open', createdAt: now, updatedAt: now, ...fields },
+  ]);
+  await recordAction(tx, 'request.create', [id]);
+  return id;
+}
 
 /** A restock is the whole party's, for as long as they hold the villa. */
 async function audienceOfRestock(tx, { villaId, reservationId, department }) {

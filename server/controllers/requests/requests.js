@@ -1,5 +1,4 @@
-import { randomUUID } from 'node:crypto';
-
+import { bodyLength, LONGEST_BODY } from '@concierge/rules/messages';
 import { nextRequestStatus } from '@concierge/rules/requests';
 import { toInstant } from '@concierge/rules/resortTime';
 
@@ -9,51 +8,53 @@ import {
   requestsOfStay,
   unfinishedRequests,
 } from '../../models/requests.js';
-import { insertRows, updateRow } from '../../models/rows.js';
-import { wrongStatus } from '../../refusal.js';
-import { requireConcerned } from '../guests/concerned.js';
+import { updateRow } from '../../models/rows.js';
+import { invalid, wrongStatus } from '../../refusal.js';
+import { audienceOf, requireConcerned } from '../guests/concerned.js';
 import { holdsVilla, requireVillaHeld } from '../guests/villaHolder.js';
 import { appendMessage } from '../messages/send.js';
+import { recountWait } from '../messages/waiting.js';
 import { requireOwnPhoto, withPhotoUrl } from '../photos/photos.js';
 import { recordAction } from '../staffActions.js';
 import { Created, once, transaction } from '../transaction.js';
-import { announceRequest, loadRequest, moveRequest } from './requestChanges.js';
+import { announceRequest, insertRequest, loadRequest, moveRequest } from './requestChanges.js';
 
-async function insertRequest(tx, { clientId, kind, body, photoId }, place) {
-  await requireOwnPhoto(tx, photoId);
-  const id = randomUUID();
-  const createdAt = toInstant(tx.now());
-  await insertRows(tx.db, 'requests', [
-    {
-      id,
-      guestId: tx.guest.id,
-      clientId,
-      kind,
-      body: body?.trim() ? body : null,
-      photoId,
-      ...place,
-      status: 'open',
-      createdAt,
-      updatedAt: createdAt,
-    },
-  ]);
-  await recordAction(tx, 'request.create', [id]);
-  return id;
+const LONGEST_RESTOCK_NOTES = 3 * LONGEST_BODY;
+
+const insertGuestRequest = (tx, { clientId, kind, body, photoId }, place) =>
+  insertRequest(tx, {
+    ...{ guestId: tx.guest.id, clientId, kind, photoId, ...place },
+    body: body?.trim() ? body : null,
+  });
+
+/** A villa has one restock at a time, so a second adult's note joins the first's. */
+async function addToRestock(tx, restock, input) {
+  const note = input.body?.trim();
+  const isNew = note && !`\n${restock.body ?? ''}\n`.includes(`\n${note}\n`);
+  const body = isNew ? [restock.body, note].filter(Boolean).join('\n') : restock.body;
+  const photoId = restock.photoId ?? input.photoId ?? null;
+  if (!isNew && photoId === restock.photoId) return withPhotoUrl(restock);
+  if (bodyLength(body ?? '') > LONGEST_RESTOCK_NOTES) throw invalid('body', 'restock_notes_full');
+
+  await updateRow(tx.db, 'requests', restock.id, { body, photoId, updatedAt: toInstant(tx.now()) });
+  return announceRequest(tx, restock.id);
 }
 
 async function requestRestock(tx, input) {
   await requireVillaHeld(tx);
+  await requireOwnPhoto(tx, input.photoId);
   const { villaId } = tx.guest.stay;
   const open = await findOpenRestock(tx.db, villaId);
-  if (open) return withPhotoUrl(open);
+  if (open) return addToRestock(tx, open, input);
 
-  const id = await insertRequest(tx, input, { department: 'housekeeping', villaId });
+  const id = await insertGuestRequest(tx, input, { department: 'housekeeping', villaId });
   return new Created(await announceRequest(tx, id));
 }
 
 async function requestSpecial(tx, input) {
   const department = 'front';
-  const id = await insertRequest(tx, input, { department });
+  await requireOwnPhoto(tx, input.photoId);
+  const id = await insertGuestRequest(tx, input, { department });
   const { threadId, body, isPhotoOnly } = await appendMessage(tx, { ...input, department }, id);
   await updateRow(tx.db, 'requests', id, { threadId, body: isPhotoOnly ? '' : body });
   return new Created(await announceRequest(tx, id));
@@ -69,7 +70,12 @@ export const advanceRequest = transaction(async (tx, { id, status }) => {
   if (status === request.status) return withPhotoUrl(request);
   if (status !== nextRequestStatus(request.status)) throw wrongStatus('request_changed');
   await recordAction(tx, 'request.change', [id], { status });
-  return moveRequest(tx, id, status);
+  const moved = await moveRequest(tx, id, status);
+  if (request.threadId) {
+    await recountWait(tx, request.threadId);
+    tx.announce('thread.settled', { threadId: request.threadId }, audienceOf(request));
+  }
+  return moved;
 });
 
 export async function listGuestRequests(ctx) {

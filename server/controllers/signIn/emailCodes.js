@@ -5,6 +5,7 @@ import { canSignIn, isOpenForSignIn } from '@concierge/rules/guests/stay';
 import { MINUTE, toInstant } from '@concierge/rules/resortTime';
 import { EMAIL_CODE } from '@concierge/rules/signIn';
 
+import { logMailFailure } from '../../mail.js';
 import { mailWords } from '../../mailWords.js';
 import { findGuestsByEmail } from '../../models/guests/guests.js';
 import { deleteEmailCode, findEmailCode, saveEmailCode } from '../../models/signIn/emailCodes.js';
@@ -55,11 +56,7 @@ async function mailAfterReply(ctx, { email, language }, code) {
     const known = language ?? (await adultsWithEmail(ctx, email))[0]?.language;
     await ctx.sendMail({ to: email, ...codeMail(ctx.resort.name, code, known) });
   } catch (error) {
-    // The error's own words can quote the guest's address.
-    ctx.log.error(
-      { cause: error.code, during: error.command, smtpStatus: error.responseCode },
-      'a sign-in code was not sent: check that the mail server in SMTP_URL is up and accepts MAIL_FROM',
-    );
+    logMailFailure(ctx.log, error, 'a sign-in code');
   }
 }
 

@@ -1,24 +1,12 @@
-import { MESSAGE_DEPARTMENTS } from '@concierge/rules/departments';
 import { canSignIn, hasAccessEnded, isLive } from '@concierge/rules/guests/stay';
 import { resortDate } from '@concierge/rules/resortTime';
 import { byText } from '@concierge/rules/sorting';
 
 import { listStaysOnIsland } from '../../models/dietary.js';
 import { findGuestsOfStays } from '../../models/guests/guests.js';
-import { forbidden } from '../../refusal.js';
-import { showMenu } from '../menu.js';
-
-/** Whoever can write to a guest, book for one or take an order. */
-async function mayActForGuests(ctx) {
-  const { isAdmin, department } = ctx.actor;
-  if (isAdmin || MESSAGE_DEPARTMENTS.includes(department)) return true;
-  return (await showMenu(ctx)).outlets.some((outlet) => outlet.department === department);
-}
 
 /** The guests whom staff can act for, by villa: those who can sign in, and so will see it. */
 export async function listInHouseGuests(ctx) {
-  if (!(await mayActForGuests(ctx))) throw forbidden();
-
   const [now, { utcOffset }] = [ctx.now(), ctx.resort];
   const stays = await listStaysOnIsland(ctx.db, resortDate(now, utcOffset));
   const present = stays.filter((stay) => isLive(stay) && !hasAccessEnded(stay, now, utcOffset));

@@ -1,9 +1,11 @@
 import { byText } from '@concierge/rules/sorting';
 
+import { groupBy } from '../../models/groupBy.js';
+import { findClaims } from '../../models/guests/villaHolds.js';
 import { unfinishedRequests } from '../../models/requests.js';
 import { allRooms, findRoom } from '../../models/villas.js';
 import { found, wrongStatus } from '../../refusal.js';
-import { requireVillaHeld } from '../guests/villaHolder.js';
+import { claimDates, holderAmong, requireVillaHeld } from '../guests/villaHolder.js';
 import { withPhotoUrl } from '../photos/photos.js';
 import { recordAction } from '../staffActions.js';
 import { once, transaction } from '../transaction.js';
@@ -36,13 +38,30 @@ export const markRoomDone = transaction(async (tx, { id, roomStatusAt }) => {
   return changeRoomStatus(tx, room, 'none');
 });
 
+/** Who is in a villa today, without their names. */
+function occupancyOf(ctx, stays = []) {
+  const { today } = claimDates(ctx);
+  const holder = holderAmong(ctx, stays);
+  const isArriving = (stay) => stay.status === 'booked' && stay.checkIn === today;
+  const isLeaving = (stay) => stay.checkOut === today && stay.status !== 'cancelled';
+  return {
+    reservationId: holder?.id ?? null,
+    isOccupied: Boolean(holder) && !isArriving(holder),
+    isLeaving: stays.some(isLeaving),
+    isArriving: stays.some(isArriving),
+  };
+}
+
 export async function listRooms(ctx) {
   const { db } = ctx;
   // A stay can end by the clock alone, and its Do Not Disturb must not outlast it.
   await handOverVillas(ctx);
   const villas = await allRooms(db);
+  const stays = groupBy(await findClaims(db, claimDates(ctx)), 'villaId');
   return {
-    villas: villas.sort(byText('number')),
+    villas: villas
+      .sort(byText('number'))
+      .map((villa) => ({ ...villa, ...occupancyOf(ctx, stays.get(villa.id)) })),
     requests: (await unfinishedRequests(db, 'housekeeping')).map(withPhotoUrl),
   };
 }

@@ -11,16 +11,18 @@ export const insertMessage = preparedInsert('messages', [
   'photoId',
   'phrase',
   'requestId',
+  'passedFrom',
+  'isSavedReply',
   'sentAt',
 ]);
 
 const selectMessages = (db) =>
   db
     .selectFrom('messages')
-    .innerJoin('threads', 'threads.id', 'threadId')
+    .innerJoin('threads', 'threads.id', 'messages.threadId')
     .leftJoin('staff', 'staff.id', 'senderId')
     .selectAll('messages')
-    .select(['guestId', 'threads.department', 'staff.name as staffName']);
+    .select(['threads.guestId', 'threads.department', 'staff.name as staffName']);
 
 export const findMessage = (db, id) =>
   selectMessages(db).where('messages.id', '=', id).executeTakeFirst();
@@ -32,6 +34,17 @@ export const messagesOfThread = (db, { threadId, before, limit }) =>
     .$if(before !== undefined, (query) => query.where('position', '<', before))
     .orderBy('position', 'desc')
     .limit(limit)
+    .execute();
+
+/** In order. A message whose request has been started, or closed, needs no answer. */
+export const unansweredMessages = (db, { id, answeredUpTo }) =>
+  selectMessages(db)
+    .leftJoin('requests', 'requests.id', 'requestId')
+    .where('messages.threadId', '=', id)
+    .where('messages.position', '>', answeredUpTo)
+    .where((eb) => eb('requestId', 'is', null).or('requests.status', '=', 'open'))
+    .where('requests.closedAt', 'is', null)
+    .orderBy('messages.position')
     .execute();
 
 /** Stamps one side's messages that lack this status, and returns their ids. */

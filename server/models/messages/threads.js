@@ -2,15 +2,25 @@ import { sql } from 'kysely';
 
 import { preparedOne } from '../database/prepared.js';
 
-export const findThread = (db, { id }) =>
+export const findThread = (db, fields) =>
   db
     .selectFrom('threads')
-    .select(['id', 'guestId', 'department'])
-    .where('id', '=', id)
+    .selectAll()
+    .where((eb) => eb.and(fields))
     .executeTakeFirst();
 
+export const startThread = (db, thread) =>
+  db
+    .insertInto('threads')
+    .values({ ...thread, messageCount: 0 })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+
 const plusOne = (column) => sql`${sql.ref(`threads.${column}`)} + 1`;
-const AS_COUNTED = ['id as threadId', 'guestId', 'department', 'messageCount as position'];
+const AS_COUNTED = [
+  ...['id as threadId', 'guestId', 'department', 'messageCount as position'],
+  ...['waitingSince', 'coveredUntil'],
+];
 
 /** Counts a guest's message, starting the thread if it is their first. */
 export const countGuestMessage = preparedOne((db, { id, guestId, department, sentAt }) =>
@@ -36,7 +46,7 @@ export const countGuestMessage = preparedOne((db, { id, guestId, department, sen
     .returning(AS_COUNTED),
 );
 
-export const countStaffReply = (db, { id, sentAt }) =>
+export const countStaffReply = (db, { id, sentAt, coveredUntil }) =>
   db
     .updateTable('threads')
     .set({
@@ -44,6 +54,8 @@ export const countStaffReply = (db, { id, sentAt }) =>
       unreadGuest: plusOne('unreadGuest'),
       lastMessageAt: sentAt,
       waitingSince: null,
+      answeredUpTo: plusOne('messageCount'),
+      coveredUntil,
     })
     .where('id', '=', id)
     .returning(AS_COUNTED)
@@ -53,19 +65,21 @@ export const countStaffReply = (db, { id, sentAt }) =>
 export const stopWaiting = (db, { id, messageCount }) =>
   db
     .updateTable('threads')
-    .set({ waitingSince: null })
+    .set({ waitingSince: null, answeredUpTo: messageCount })
     .where('id', '=', id)
     .where('messageCount', '=', messageCount)
     .returning('id')
     .executeTakeFirst();
 
+/** Resolves with how many are still `unread`. */
 export function countAsRead(db, id, readerType, count) {
   const column = readerType === 'guest' ? 'unreadGuest' : 'unreadStaff';
   return db
     .updateTable('threads')
     .set((eb) => ({ [column]: eb(column, '-', count) }))
     .where('id', '=', id)
-    .execute();
+    .returning(`${column} as unread`)
+    .executeTakeFirst();
 }
 
 const selectThreads = (db) =>
@@ -76,13 +90,22 @@ const selectThreads = (db) =>
     )
     .selectAll('threads')
     .select(['body', 'phrase', 'senderType', 'deliveredAt', 'requestId'])
+    .select(['passedTo', 'isSavedReply'])
     .orderBy('lastMessageAt', 'desc');
 
 export const threadsOfGuest = (db, guestId) =>
   selectThreads(db).where('guestId', '=', guestId).execute();
 
-/** Every thread that waits for an answer, longest first, then those used since `activeSince`. */
-export const threadsOfDepartment = (db, department, activeSince) =>
+const unansweredWords = (eb) =>
+  eb
+    .selectFrom('messages as waiting')
+    .select((inner) => inner.fn.min('waiting.sentAt').as('sentAt'))
+    .whereRef('waiting.threadId', '=', 'threads.id')
+    .whereRef('waiting.position', '>', 'threads.answeredUpTo')
+    .where('waiting.requestId', 'is', null);
+
+/** Longest waiting first. `askedAt` is like `waitingSince`, but leaves out what made a request. */
+const selectForStaff = (db) =>
   selectThreads(db)
     .innerJoin('guests', 'guests.id', 'guestId')
     .innerJoin('reservations', 'reservations.id', 'reservationId')
@@ -93,9 +116,19 @@ export const threadsOfDepartment = (db, department, activeSince) =>
       'villas.number as villaNumber',
     ])
     .select(['status', 'checkOut', 'checkedOutAt', 'removed', 'isChild', 'maySignIn'])
-    .where('department', '=', department)
-    .where((eb) => eb('waitingSince', 'is not', null).or('lastMessageAt', '>=', activeSince))
+    .select((eb) => unansweredWords(eb).as('askedAt'))
     .clearOrderBy()
     .orderBy('waitingSince', (order) => order.asc().nullsLast())
-    .orderBy('lastMessageAt', 'desc')
+    .orderBy('lastMessageAt', 'desc');
+
+/** Every thread that waits for an answer, then those used since `activeSince`. */
+export const threadsOfDepartment = (db, department, activeSince) =>
+  selectForStaff(db)
+    .where('department', '=', department)
+    .where((eb) => eb('waitingSince', 'is not', null).or('lastMessageAt', '>=', activeSince))
+    .execute();
+
+export const threadsWaitingOrCovered = (db, now) =>
+  selectForStaff(db)
+    .where((eb) => eb('waitingSince', 'is not', null).or('coveredUntil', '>', now))
     .execute();

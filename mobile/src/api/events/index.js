@@ -2,6 +2,7 @@ import { bookingsEvents } from './bookings';
 import { catalogueEvents } from './catalogue';
 import { chargesEvents } from './charges';
 import { dietaryEvents } from './dietary';
+import { inboxEvents } from './inbox';
 import { menuEvents } from './menu';
 import { messagesEvents } from './messages';
 import { noticesEvents } from './notices';
@@ -27,4 +28,5 @@ export const eventTables = [
   bookingsEvents,
   catalogueEvents,
   staysEvents,
+  inboxEvents,
 ];

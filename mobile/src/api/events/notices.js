@@ -1,4 +1,7 @@
-import { noticesKey } from '../notices';
+import { announcementKey, noticesKey } from '../notices';
 import { refetch } from '../queryClient';
 
-export const noticesEvents = { 'notice.update': () => refetch(noticesKey) };
+export const noticesEvents = {
+  'notice.update': () => refetch(noticesKey),
+  'announcement.update': () => refetch(announcementKey),
+};

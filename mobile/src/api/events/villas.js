@@ -1,3 +1,4 @@
-import { receiveRoom } from '../villas';
+import { refetch } from '../queryClient';
+import { receiveRoom, ROOMS } from '../villas';
 
-export const villasEvents = { 'room.status': receiveRoom };
+export const villasEvents = { 'room.status': receiveRoom, 'stay.update': () => refetch(ROOMS) };

@@ -37,8 +37,8 @@ const boardQuery = {
 };
 
 /** `{tickets, later, finished}`: the last are those that have only just left. */
-export function useBoard() {
-  const query = useQuery(boardQuery);
+export function useBoard(options) {
+  const query = useQuery({ ...boardQuery, ...options });
   useRefreshWhenDue(query.data?.later, refreshTickets);
   return query;
 }

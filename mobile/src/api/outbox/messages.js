@@ -23,9 +23,15 @@ async function uploadKeptPhoto(id) {
 
 export const postedTo = (path) => ({
   lane: 'messages',
-  async send({ id, payload: { hasPhoto, ...fields } }, { remember }) {
+  // A photo that won't upload stands aside for the rest, and until it has, nothing has been posted.
+  standsAside: ({ payload }) => Boolean(payload.uploadFailed),
+  isSurelyUnsent: ({ payload }) => Boolean(payload.hasPhoto) && !payload.photoId,
+  async send({ id, payload: { hasPhoto, uploadFailed, ...fields } }, { remember }) {
     if (hasPhoto && !fields.photoId) {
-      fields.photoId = await uploadKeptPhoto(id);
+      fields.photoId = await uploadKeptPhoto(id).catch(async (error) => {
+        await remember({ uploadFailed: true });
+        throw error;
+      });
       await remember({ photoId: fields.photoId });
     }
     return (await api.post(path, { ...fields, clientId: id })).data;

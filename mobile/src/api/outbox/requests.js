@@ -11,7 +11,8 @@ export const requestsKinds = {
     onSent(request, entry) {
       receiveRequest(request);
       if (request.threadId) [THREADS, MESSAGES].forEach(refetch);
-      if (request.clientId !== entry.id) toast(i18n.t('requests.restock.already'), 'info');
+      if (request.clientId !== entry.id)
+        toast(i18n.t(`requests.restock.${entry.payload.body ? 'noteAdded' : 'already'}`), 'info');
     },
   },
 };

@@ -11,13 +11,15 @@ import { Stack } from '../Layout';
 import { QueryState } from '../QueryState';
 import { Row, RowGroup } from '../Row';
 
-/** Finds an in-house guest by villa or name. It belongs in a screen or sheet that scrolls. */
-export function GuestPicker({ onPick }) {
+/** Finds an in-house guest by villa or name, or on one stay. It belongs in a screen or sheet that scrolls. */
+export function GuestPicker({ onPick, reservationId }) {
   const { t } = useTranslation();
   const format = useFormat();
   const query = useInHouseGuests();
   const [search, setSearch] = useState('');
-  const matching = query.data?.filter(guestMatcherFor(search));
+  const matching = query.data
+    ?.filter((guest) => !reservationId || guest.reservationId === reservationId)
+    .filter(guestMatcherFor(search));
 
   return (
     <Stack>

@@ -1,6 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet } from 'react-native';
-import { EmptyState, listPadding, QueryState, SectionHeading, StaffScreen } from '../../components';
+import {
+  EmptyState,
+  IconButton,
+  listPadding,
+  QueryState,
+  SectionHeading,
+  StaffScreen,
+} from '../../components';
 import { useNow } from '../../hooks/useNow';
 import { router } from '../../navigation';
 import { usePerson } from '../../stores/session';
@@ -8,6 +15,7 @@ import { spacing } from '../../theme';
 import { ThreadCard } from '../messages/ThreadCard';
 import { WaitingBadge, waitingTone } from '../messages/WaitingBadge';
 import { StaffRequestCard } from '../requests/StaffRequestCard';
+import { DepartmentBadge, OverdueCard } from './OverdueCard';
 import { useInbox } from './useInbox';
 
 const CLOCK_TICK_MS = 10_000;
@@ -24,6 +32,7 @@ function InboxThread({ thread, now }) {
       unread={unreadStaff}
       onPress={() => router.push(`/staff/thread/${id}`)}
     >
+      <DepartmentBadge department={thread.department} />
       {waitingSince && <WaitingBadge since={waitingSince} now={now} />}
     </ThreadCard>
   );
@@ -41,7 +50,7 @@ function InboxList({ inbox }) {
       stickySectionHeadersEnabled={false}
       contentContainerStyle={[listPadding, styles.list]}
       ListHeaderComponent={
-        inbox.waiting.length + inbox.inProgress.length === 0 ? (
+        inbox.overdue.length + inbox.waiting.length + inbox.inProgress.length === 0 ? (
           <EmptyState
             icon="inbox-outline"
             title={t('inbox.empty')}
@@ -52,13 +61,11 @@ function InboxList({ inbox }) {
       renderSectionHeader={({ section: { key, data } }) => (
         <SectionHeading title={`${t(`inbox.${key}`)} · ${data.length}`} />
       )}
-      renderItem={({ item: { thread, request } }) =>
-        thread ? (
-          <InboxThread thread={thread} now={now} />
-        ) : (
-          <StaffRequestCard request={request} now={now} />
-        )
-      }
+      renderItem={({ item: { thread, request, work } }) => {
+        if (thread) return <InboxThread thread={thread} now={now} />;
+        if (request) return <StaffRequestCard request={request} now={now} />;
+        return <OverdueCard work={work} now={now} />;
+      }}
     />
   );
 }
@@ -72,6 +79,14 @@ export function InboxScreen() {
       scroll={false}
       title={t('common.staff.tools.inbox')}
       subtitle={t(`common.departments.${department}`)}
+      action={
+        <IconButton
+          variant="onNavy"
+          icon="message-plus-outline"
+          label={t('inbox.messageGuest')}
+          onPress={() => router.push('/staff/message')}
+        />
+      }
     >
       <QueryState query={useInbox()}>{(inbox) => <InboxList inbox={inbox} />}</QueryState>
     </StaffScreen>

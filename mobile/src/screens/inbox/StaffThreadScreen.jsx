@@ -1,26 +1,69 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { useSettleThread, useThreads } from '../../api/messages';
-import { Button, StaffScreen } from '../../components';
+import { useMessages, useThreads } from '../../api/messages';
+import { useInHouseGuests } from '../../api/stays';
+import { EmptyState, StaffScreen } from '../../components';
 import { useParams } from '../../navigation';
+import { usePerson } from '../../stores/session';
 import { languageName } from '../../utils/languageName';
 import { Composer } from '../messages/Composer';
+import { SavedReplyChips } from '../messages/SavedReplyChips';
 import { useOtherIsTyping } from '../messages/useTyping';
+import { AboutGuest } from './AboutGuest';
 import { CannotReadNotice } from './CannotReadNotice';
 import { ConversationWithRequests } from './ConversationWithRequests';
+import { WaitingActions } from './WaitingActions';
 
-function NoReplyNeeded({ thread }) {
+function Thread({ address, listed, title, villaNumber }) {
   const { t } = useTranslation();
-  const settle = useSettleThread();
+  const threadId = address.threadId ?? listed?.id;
+  const typing = useOtherIsTyping(threadId);
+  const { department } = usePerson();
+  const isOthers = Boolean(listed) && listed.department !== department;
+  const isOutOfReach = useMessages(threadId).error?.status === 403;
+  const about = [
+    villaNumber && t('common.villa', { number: villaNumber }),
+    languageName(t, listed?.guestLanguage),
+    isOthers && t(`common.departments.${listed.department}`),
+  ];
+
+  if (isOutOfReach) {
+    return (
+      <StaffScreen title={title}>
+        <EmptyState icon="check" title={t('inbox.withItsDepartment')} />
+      </StaffScreen>
+    );
+  }
   return (
-    <Button
-      compact
-      variant="secondary"
-      style={styles.centred}
-      label={t('messages.thread.settle')}
-      loading={settle.isPending}
-      onPress={() => settle.mutate(thread)}
-    />
+    <StaffScreen
+      scroll={false}
+      title={title}
+      subtitle={typing ? t('messages.thread.typing') : about.filter(Boolean).join(' · ')}
+      action={listed && <AboutGuest thread={listed} />}
+      footer={
+        <>
+          {listed?.waitingSince && <WaitingActions thread={listed} />}
+          <CannotReadNotice thread={listed} />
+          <Composer
+            address={address}
+            threadId={threadId}
+            renderTools={(draft) => <SavedReplyChips draft={draft} />}
+          />
+        </>
+      }
+    >
+      <ConversationWithRequests
+        address={address}
+        threadId={threadId}
+        guestId={isOthers ? undefined : (address.guestId ?? listed?.guestId)}
+        placeholder={
+          <EmptyState
+            icon="message-outline"
+            title={t('inbox.messageGuest')}
+            message={t('inbox.firstMessage')}
+          />
+        }
+      />
+    </StaffScreen>
   );
 }
 
@@ -28,30 +71,33 @@ export function StaffThreadScreen() {
   const { t } = useTranslation();
   const { id: threadId } = useParams();
   const listed = useThreads().data?.find(({ id }) => id === threadId);
-  const villa = listed && t('common.villa', { number: listed.villaNumber });
-  const about = [villa, languageName(t, listed?.guestLanguage)].filter(Boolean).join(' · ');
-  const typing = useOtherIsTyping(threadId);
-  const thread = { address: { threadId }, threadId };
-
   return (
-    <StaffScreen
+    <Thread
       key={threadId}
-      scroll={false}
+      address={{ threadId }}
+      listed={listed}
       title={listed?.guestName ?? t('messages.list.title')}
-      subtitle={typing ? t('messages.thread.typing') : about}
-      footer={
-        <>
-          {listed?.waitingSince && <NoReplyNeeded thread={listed} />}
-          <CannotReadNotice thread={listed} />
-          <Composer {...thread} />
-        </>
-      }
-    >
-      <ConversationWithRequests {...thread} />
-    </StaffScreen>
+      villaNumber={listed?.villaNumber}
+    />
   );
 }
 
-const styles = StyleSheet.create({
-  centred: { alignSelf: 'center' },
-});
+/** The department's thread with one guest, which their first message may have yet to start. */
+export function MessageGuestScreen() {
+  const { t } = useTranslation();
+  const { guestId } = useParams();
+  const { department } = usePerson();
+  const guest = useInHouseGuests().data?.find(({ id }) => id === guestId);
+  const listed = useThreads().data?.find(
+    (thread) => thread.guestId === guestId && thread.department === department,
+  );
+  return (
+    <Thread
+      key={guestId}
+      address={{ guestId }}
+      listed={listed}
+      title={listed?.guestName ?? guest?.name ?? t('inbox.messageGuest')}
+      villaNumber={(listed ?? guest)?.villaNumber}
+    />
+  );
+}

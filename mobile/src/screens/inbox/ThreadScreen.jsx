@@ -1,4 +1,4 @@
-import { MESSAGE_DEPARTMENTS } from '@concierge/rules/departments';
+import { DEPARTMENTS, MESSAGE_DEPARTMENTS } from '@concierge/rules/departments';
 import { useTranslation } from 'react-i18next';
 import { useThreads } from '../../api/messages';
 import { EmptyState, QueryState, Screen } from '../../components';
@@ -7,14 +7,18 @@ import { Composer } from '../messages/Composer';
 import { DEPARTMENT_ICONS } from '../messages/departmentIcons';
 import { Phrases } from '../messages/Phrases';
 import { useOtherIsTyping } from '../messages/useTyping';
+import { CallOffer } from './CallOffer';
 import { ConversationWithRequests } from './ConversationWithRequests';
 
 function Thread({ department }) {
   const { t } = useTranslation();
   const threads = useThreads();
-  const threadId = threads.data?.find((thread) => thread.department === department)?.id;
+  const listed = threads.data?.find((thread) => thread.department === department);
+  const threadId = listed?.id;
   const typing = useOtherIsTyping(threadId);
   const thread = { address: { department }, threadId };
+  const isClosed = !listed && !MESSAGE_DEPARTMENTS.includes(department);
+  if (isClosed && threads.data && !threads.isFetching) return <Redirect href="/messages" />;
 
   return (
     <Screen
@@ -23,6 +27,7 @@ function Thread({ department }) {
       subtitle={t(typing ? 'messages.thread.typing' : 'messages.replyHint')}
       footer={
         <>
+          <CallOffer thread={listed} />
           <Phrases department={department} />
           <Composer {...thread} />
         </>
@@ -48,6 +53,6 @@ function Thread({ department }) {
 
 export function ThreadScreen() {
   const { department } = useParams();
-  if (!MESSAGE_DEPARTMENTS.includes(department)) return <Redirect href="/messages" />;
+  if (!DEPARTMENTS.includes(department)) return <Redirect href="/messages" />;
   return <Thread key={department} department={department} />;
 }

@@ -5,6 +5,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { colors, radii, spacing } from '../../theme';
 import { givenName } from '../../utils/givenName';
 import { messageText } from '../../utils/messageText';
+import { passing } from './passing';
 import { QueuedPhoto, SentPhoto } from './SentPhoto';
 import { UnsentActions, useUnsentStatus } from './Unsent';
 
@@ -50,6 +51,7 @@ export function SentBubble({ message, badge, isOurs }) {
   const format = useFormat();
   const { photoId, requestId, staffName, sentAt, deliveredAt, readAt } = message;
   const tick = (readAt && 'read') || (deliveredAt && 'delivered') || 'sent';
+  const passed = passing(t, message);
   const byline = [staffName && givenName(staffName), format.time(sentAt)]
     .filter(Boolean)
     .join(' · ');
@@ -63,8 +65,11 @@ export function SentBubble({ message, badge, isOurs }) {
     >
       <Inline wrap style={[styles.footnote, isOurs && styles.ourFootnote]}>
         {badge}
+        {passed && <Mark icon="share-outline" label={passed} color="navy" />}
         <Text variant="small">{byline}</Text>
-        {isOurs && <Mark {...TICKS[tick]} label={t(`messages.ticks.${tick}`)} />}
+        {isOurs && !message.passedTo && (
+          <Mark {...TICKS[tick]} label={t(`messages.ticks.${tick}`)} />
+        )}
       </Inline>
     </Bubble>
   );

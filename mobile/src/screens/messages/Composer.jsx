@@ -8,8 +8,8 @@ import { useDraft } from './useDraft';
 import { useMessageField } from './useMessageField';
 import { useTellTyping } from './useTyping';
 
-/** `address` is `{ department }` for a guest and `{ threadId }` for staff. */
-export function Composer({ address, threadId }) {
+/** `address` is `{ department }` for a guest and `{ threadId }` or `{ guestId }` for staff. `renderTools(draft)` goes above the field. */
+export function Composer({ address, threadId, renderTools }) {
   const { t } = useTranslation();
   const draft = useDraft('message', address);
   const tellTyping = useTellTyping(threadId);
@@ -19,6 +19,7 @@ export function Composer({ address, threadId }) {
 
   return (
     <>
+      {renderTools?.(draft)}
       {draft.photo && <AttachedPhoto photo={draft.photo} onRemove={() => draft.setPhoto(null)} />}
       {draft.error && (
         <Text variant="smallStrong" color="red" role="alert" center>
@@ -27,9 +28,9 @@ export function Composer({ address, threadId }) {
       )}
       <Inline style={styles.bar}>
         <View style={styles.beside}>
-          <PhotoPicker onPick={draft.setPhoto}>
-            {({ open, busy }) =>
-              busy ? (
+          <PhotoPicker onPick={draft.attach}>
+            {(open) =>
+              draft.isPreparing ? (
                 <ActivityIndicator color={colors.navy} aria-label={t('common.loading')} />
               ) : (
                 <IconButton icon="camera-outline" label={t('messages.photo.add')} onPress={open} />

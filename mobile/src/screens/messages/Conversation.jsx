@@ -8,17 +8,19 @@ import { usePerson } from '../../stores/session';
 import { spacing } from '../../theme';
 import { SentBubble, UnsentBubble } from './Bubble';
 import { invertedScrolling } from './invertedScrolling';
+import { useNewestInView } from './useNewestInView';
 import { useReadReceipts } from './useReceipts';
 
-const isFor = ({ department, threadId }, { kind, payload }) =>
-  kind === 'request'
-    ? payload.kind === 'special' && department === 'front'
-    : payload.department === department && payload.threadId === threadId;
+function isFor({ department, threadId, guestId }, { kind, payload }) {
+  if (kind === 'request') return payload.kind === 'special' && department === 'front';
+  if (payload.department) return payload.department === department;
+  return payload.threadId ? payload.threadId === threadId : payload.guestId === guestId;
+}
 
 /** What waits in the outbox for this thread, newest first, less what the socket has confirmed. */
-function useUnsent(address, messages) {
+function useUnsent(thread, messages) {
   return useOutboxEntries('message', 'request')
-    .filter((entry) => isFor(address, entry))
+    .filter((entry) => isFor(thread, entry))
     .filter((entry) => !messages.some(({ clientId }) => clientId === entry.id))
     .reverse();
 }
@@ -38,16 +40,18 @@ function Earlier({ history }) {
 
 /**
  * A thread's messages. `placeholder` is shown for a thread that has not begun, and
- * `renderBadge(message)` under a message.
+ * `renderBadge(message)` under a message. `guestId` finds what staff have queued by that name.
  */
-export function Conversation({ address, threadId, placeholder, renderBadge }) {
+export function Conversation({ address, threadId, guestId, placeholder, renderBadge }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { role } = usePerson();
   const history = useMessages(threadId);
   const messages = history.data ?? [];
-  const unsent = useUnsent(address, messages);
-  useReadReceipts(threadId, messages);
+  const unsent = useUnsent({ ...address, threadId, guestId }, messages);
+  const { listProps, isAtNewest, showNewest } = useNewestInView(unsent[0]?.id);
+  const unread = messages.find(({ senderType, readAt }) => senderType !== role && !readAt);
+  useReadReceipts(threadId, isAtNewest && unread?.position);
 
   if (unsent.length + messages.length === 0) {
     return (
@@ -74,26 +78,41 @@ export function Conversation({ address, threadId, placeholder, renderBadge }) {
   }
 
   return (
-    <FlatList
-      inverted
-      {...invertedScrolling}
-      role="log"
-      aria-label={t('messages.list.title')}
-      tabIndex={0}
-      data={[...unsent, ...messages]}
-      keyExtractor={(item) => item.id}
-      renderItem={renderRow}
-      initialNumToRender={20}
-      keyboardShouldPersistTaps="handled"
-      onEndReached={() => history.hasNextPage && !history.isFetching && history.fetchNextPage()}
-      ListFooterComponent={<Earlier history={history} />}
-      contentContainerStyle={styles.list}
-    />
+    <>
+      <FlatList
+        inverted
+        {...listProps}
+        {...invertedScrolling}
+        role="log"
+        aria-label={t('messages.list.title')}
+        tabIndex={0}
+        data={[...unsent, ...messages]}
+        keyExtractor={(item) => item.id}
+        renderItem={renderRow}
+        initialNumToRender={20}
+        keyboardShouldPersistTaps="handled"
+        onEndReached={() => history.hasNextPage && !history.isFetching && history.fetchNextPage()}
+        onEndReachedThreshold={0.5}
+        ListFooterComponent={<Earlier history={history} />}
+        contentContainerStyle={styles.list}
+      />
+      {unread && !isAtNewest && (
+        <Button
+          compact
+          variant="navy"
+          icon="arrow-down"
+          label={t('messages.thread.newMessage')}
+          onPress={showNewest}
+          style={styles.cue}
+        />
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   middle: { flex: 1, justifyContent: 'center', overflow: 'hidden' },
   list: { paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
+  cue: { position: 'absolute', bottom: spacing.sm, alignSelf: 'center' },
   day: { marginTop: spacing.lg },
 });

@@ -36,6 +36,11 @@ function DepartmentCard({ department, thread }) {
   );
 }
 
+/** Housekeeping is listed once it has written, or has been passed a message. */
+const departmentsWith = (threads) => [
+  ...new Set([...MESSAGE_DEPARTMENTS, ...threads.map(({ department }) => department)]),
+];
+
 export function MessagesScreen() {
   const { t } = useTranslation();
   const threads = useThreads();
@@ -52,7 +57,7 @@ export function MessagesScreen() {
         {(started) => (
           <>
             {started.length === 0 && <SectionHeading title={t('messages.sayHello')} />}
-            {MESSAGE_DEPARTMENTS.map((department) => (
+            {departmentsWith(started).map((department) => (
               <DepartmentCard
                 key={department}
                 department={department}

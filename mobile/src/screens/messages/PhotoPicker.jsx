@@ -1,34 +1,21 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  IconButton,
-  Inline,
-  Picture,
-  Row,
-  RowGroup,
-  Sheet,
-  Text,
-  toastError,
-} from '../../components';
+import { IconButton, Inline, Picture, Row, RowGroup, Sheet, Text } from '../../components';
 import { pickPhoto } from '../../services/photos';
 
-/** `children({ open, busy })` draws the button that opens it. */
+/** `children(open)` draws the button that opens it. `onPick` gets the promise of a photo. */
 export function PhotoPicker({ onPick, children }) {
   const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
-  const [busy, setBusy] = useState(false);
 
-  async function pick(options) {
+  function pick(options) {
     setAsking(false);
-    setBusy(true);
-    const photo = await pickPhoto(options).catch(toastError);
-    setBusy(false);
-    if (photo) onPick(photo);
+    onPick(pickPhoto(options));
   }
 
   return (
     <>
-      {children({ open: () => setAsking(true), busy })}
+      {children(() => setAsking(true))}
       <Sheet visible={asking} onClose={() => setAsking(false)} title={t('messages.photo.add')}>
         <RowGroup>
           <Row

@@ -5,6 +5,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { usePerson } from '../../stores/session';
 import { spacing } from '../../theme';
 import { messageText } from '../../utils/messageText';
+import { passing } from './passing';
 
 function LastMessageTime({ at }) {
   const format = useFormat();
@@ -21,7 +22,8 @@ export function ThreadCard({ icon, title, at, lastMessage, hint, unread, childre
   const { t } = useTranslation();
   const isOurs = lastMessage?.senderType === usePerson().role;
   const body = messageText(t, lastMessage);
-  const preview = isOurs ? t('messages.list.you', { body }) : (body ?? hint);
+  const said = isOurs ? t('messages.list.you', { body }) : (body ?? hint);
+  const preview = lastMessage?.passedTo ? passing(t, lastMessage) : said;
 
   return (
     <Card {...props}>

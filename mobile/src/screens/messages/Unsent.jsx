@@ -20,8 +20,11 @@ export function UnsentActions({ entry }) {
   const online = useOnline();
   const remove = { label: t('messages.unsent.remove'), onPress: () => outbox.withdraw(entry.id) };
 
+  const isUploading = entry.payload.hasPhoto && !entry.payload.photoId;
   if (entry.state !== 'refused')
-    return online || entry.attempted ? null : <Button variant="link" {...remove} />;
+    return isUploading || !(online || entry.attempted) ? (
+      <Button variant="link" {...remove} />
+    ) : null;
   return (
     <Notice tone="danger" role="alert" message={describeError(entry.error)}>
       <Inline wrap>

@@ -3,4 +3,5 @@ export const DEPARTMENT_ICONS = {
   kitchen: 'chef-hat',
   spa: 'spa-outline',
   activities: 'diving-snorkel',
+  housekeeping: 'broom',
 };

@@ -17,31 +17,46 @@ export function useDraft(kind, fields) {
   const text = useDraftText(place);
   const setText = (typed) => setDraftText(place, typed);
   const [photo, setPhoto] = useState(null);
+  const [comingPhoto, setComingPhoto] = useState(null);
   const isQueueing = useRef(false);
 
-  const body = text.trim();
-  const isEmpty = !body && !photo;
-  const excess = bodyLength(body) - LONGEST_BODY;
+  const isEmpty = !text.trim() && !photo;
+  const excess = bodyLength(text.trim()) - LONGEST_BODY;
   useLeaveGuard(Boolean(photo));
 
-  async function send() {
-    if (isQueueing.current) return;
-    isQueueing.current = true;
+  async function attach(picking) {
+    const coming = picking.catch((error) => void toastError(error));
+    setComingPhoto(coming);
+    const picked = await coming;
+    setComingPhoto(null);
+    if (picked) setPhoto(picked);
+  }
+
+  async function queueWith(attached) {
+    const typed = draftText(place);
     // Cleared first, so that nothing typed in the meantime is wiped with it.
     setText('');
     setPhoto(null);
     try {
-      await queue(kind, { ...fields, body, photo });
+      await queue(kind, { ...fields, body: typed.trim(), photo: attached });
       haptics.tap();
     } catch (error) {
-      setText(text + draftText(place));
-      setPhoto(photo);
+      setText(typed + draftText(place));
+      setPhoto(attached);
       toastError(error);
-    } finally {
-      isQueueing.current = false;
     }
   }
 
+  /** Waits for a photo that is being prepared. If that comes to nothing, the words stay unsent. */
+  async function send() {
+    if (isQueueing.current) return;
+    isQueueing.current = true;
+    const attached = comingPhoto ? await comingPhoto : photo;
+    if (attached || !comingPhoto) await queueWith(attached);
+    isQueueing.current = false;
+  }
+
   const error = excess > 0 ? t('messages.tooLong', { count: excess }) : undefined;
-  return { text, setText, photo, setPhoto, isEmpty, error, send };
+  const isPreparing = Boolean(comingPhoto);
+  return { text, setText, photo, setPhoto, attach, isPreparing, isEmpty, error, send };
 }

@@ -24,10 +24,8 @@ export function useDeliveryReceipts() {
   }, [threads, live, role]);
 }
 
-/** Marks the other side's messages as read, while someone can be looking at them. */
-export function useReadReceipts(threadId, messages) {
-  const { role } = usePerson();
-  const upTo = messages.find(({ senderType, readAt }) => senderType !== role && !readAt)?.position;
+/** Marks the other side's messages as read up to a position, while someone can be looking at them. */
+export function useReadReceipts(threadId, upTo) {
   const isWatched = [useLive(), useIsFocused(), useInForeground()].every(Boolean);
 
   useEffect(() => {

@@ -40,6 +40,11 @@ export const noticeKinds = {
     path: '/dietary',
   }),
 
+  staff_message: ({ department }, { t }) => ({
+    title: t('notices.staff_message.title'),
+    path: `/thread/${department}`,
+  }),
+
   villa_moved: ({ villaNumber }, { t }) => ({
     title: t('notices.villa_moved.title', { number: villaNumber }),
   }),

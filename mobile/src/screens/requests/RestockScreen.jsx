@@ -8,6 +8,20 @@ import { useDraft } from '../messages/useDraft';
 import { GuestRequestCard, UnsentRequestCard } from './GuestRequestCard';
 import { useRequestsOfKind } from './useRequestsOfKind';
 
+function Note({ draft, label }) {
+  const { t } = useTranslation();
+  return (
+    <Input
+      multiline
+      label={label}
+      placeholder={t('requests.restock.notePlaceholder')}
+      value={draft.text}
+      onChangeText={draft.setText}
+      error={draft.error}
+    />
+  );
+}
+
 export function RestockScreen() {
   const { t } = useTranslation();
   const stay = useMe().data?.stay;
@@ -25,7 +39,18 @@ export function RestockScreen() {
     const isSending = online && unsent[0]?.state === 'waiting';
     const stage = open?.status ?? (isSending ? 'sending' : 'unsent');
     return (
-      <Screen {...frame}>
+      <Screen
+        {...frame}
+        footer={
+          !draft.isEmpty && (
+            <Button
+              label={t('requests.restock.addNote')}
+              disabled={Boolean(draft.error)}
+              onPress={draft.send}
+            />
+          )
+        }
+      >
         <EmptyState
           icon="fridge-outline"
           title={t(`requests.restock.${stage}.title`)}
@@ -35,6 +60,7 @@ export function RestockScreen() {
         {unsent.map((entry) => (
           <UnsentRequestCard key={entry.id} entry={entry} />
         ))}
+        {open && <Note draft={draft} label={t('requests.restock.anythingElse')} />}
       </Screen>
     );
   }
@@ -78,14 +104,7 @@ export function RestockScreen() {
         title={t('requests.restock.title')}
         message={t('requests.restock.message')}
       />
-      <Input
-        multiline
-        label={t('requests.restock.note')}
-        placeholder={t('requests.restock.notePlaceholder')}
-        value={draft.text}
-        onChangeText={draft.setText}
-        error={draft.error}
-      />
+      <Note draft={draft} label={t('requests.restock.note')} />
       {requests.length > 0 && (
         <>
           <SectionHeading title={t('requests.restock.last')} />

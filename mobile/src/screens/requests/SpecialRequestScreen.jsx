@@ -40,8 +40,8 @@ export function SpecialRequestScreen() {
         onChangeText={draft.setText}
         error={draft.error}
       />
-      <PhotoPicker onPick={draft.setPhoto}>
-        {({ open, busy }) =>
+      <PhotoPicker onPick={draft.attach}>
+        {(open) =>
           draft.photo ? (
             <AttachedPhoto photo={draft.photo} onRemove={() => draft.setPhoto(null)} />
           ) : (
@@ -49,7 +49,7 @@ export function SpecialRequestScreen() {
               variant="secondary"
               icon="camera-outline"
               label={t('messages.photo.add')}
-              loading={busy}
+              loading={draft.isPreparing}
               onPress={open}
             />
           )
@@ -68,7 +68,7 @@ export function SpecialRequestScreen() {
             <GuestRequestCard
               key={request.id}
               request={request}
-              onPress={() => router.push('/thread/front')}
+              onPress={() => router.push(`/thread/${request.department}`)}
             />
           ))
         }

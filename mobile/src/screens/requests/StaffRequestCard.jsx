@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAdvanceRequest } from '../../api/requests';
 import { Button, Card, Inline, Stack, Text } from '../../components';
+import { MessageGuestButton } from '../../components/staff/MessageGuestButton';
 import { router } from '../../navigation';
 import { messageText } from '../../utils/messageText';
 import { SentPhoto } from '../messages/SentPhoto';
@@ -27,7 +28,7 @@ export function StaffRequestCard({ request, now, children }) {
       {photoId && <SentPhoto photoId={photoId} />}
       {children}
       <Inline wrap>
-        {threadId && (
+        {threadId ? (
           <Button
             compact
             variant="secondary"
@@ -36,6 +37,8 @@ export function StaffRequestCard({ request, now, children }) {
             onPress={() => router.push(`/staff/thread/${threadId}`)}
             style={styles.action}
           />
+        ) : (
+          <MessageGuestButton iconOnly guestId={request.guestId} />
         )}
         <Button
           compact

@@ -12,7 +12,6 @@ import {
   StaffScreen,
 } from '../../components';
 import { LongList } from '../../components/LongList';
-import { WaitingWork } from '../../components/staff/WaitingWork';
 import { router } from '../../navigation';
 import { spacing } from '../../theme';
 import { StayRow } from './StayRow';
@@ -33,15 +32,12 @@ export function DeskScreen() {
       title={t('common.staff.tools.desk')}
       scroll={false}
       action={
-        <>
-          <WaitingWork />
-          <IconButton
-            variant="onNavy"
-            icon="lock-open-variant-outline"
-            label={t('stays.desk.unlock.title')}
-            onPress={() => setUnlocking(true)}
-          />
-        </>
+        <IconButton
+          variant="onNavy"
+          icon="lock-open-variant-outline"
+          label={t('stays.desk.unlock.title')}
+          onPress={() => setUnlocking(true)}
+        />
       }
       footer={
         <Button

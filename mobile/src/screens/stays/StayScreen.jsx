@@ -2,6 +2,7 @@ import { isLive } from '@concierge/rules/guests/stay';
 import { useTranslation } from 'react-i18next';
 import { useStay } from '../../api/stays';
 import { QueryState, Row, RowGroup, StaffScreen } from '../../components';
+import { MessageGuestButton } from '../../components/staff/MessageGuestButton';
 import { router, useParams } from '../../navigation';
 import { guestLabel } from '../../utils/guestLabel';
 import { NewOrderRows } from '../orders/staff/NewOrderRows';
@@ -61,6 +62,10 @@ export function StayScreen() {
     <StaffScreen
       title={guestLabel(t, query.data) ?? t('stays.stay.title')}
       subtitle={query.data?.reference}
+      action={
+        query.data &&
+        isLive(query.data) && <MessageGuestButton iconOnly variant="onNavy" reservationId={id} />
+      }
       onRefresh={query.refetch}
     >
       <QueryState query={query}>

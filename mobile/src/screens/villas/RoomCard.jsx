@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useMarkRoomDone } from '../../api/villas';
-import { Badge, Button, Card, confirm, Stack, Text } from '../../components';
+import { Badge, Button, Card, confirm, Inline, Stack, Text } from '../../components';
+import { MessageGuestButton } from '../../components/staff/MessageGuestButton';
 import { useFormat } from '../../hooks/useFormat';
 import { useLayout } from '../../hooks/useLayout';
 import { colors, spacing } from '../../theme';
@@ -16,11 +17,18 @@ export function RoomBadge({ roomStatus }) {
   return <Badge tone={tone} icon={iconFits && icon} label={t(`villas.room.${roomStatus}`)} />;
 }
 
+function occupancyOf({ isOccupied, isLeaving, isArriving }) {
+  const now = isOccupied ? 'occupied' : 'empty';
+  return [now, isLeaving && (isOccupied ? 'leaving' : 'left'), isArriving && 'arriving'].filter(
+    Boolean,
+  );
+}
+
 export function RoomCard({ villa }) {
   const { t } = useTranslation();
   const format = useFormat();
   const markDone = useMarkRoomDone();
-  const { number, roomStatus, roomStatusAt } = villa;
+  const { number, roomStatus, roomStatusAt, reservationId } = villa;
   const name = t('common.villa', { number });
   const isSet = roomStatus !== 'none';
 
@@ -43,7 +51,18 @@ export function RoomCard({ villa }) {
       style={[styles.card, !isSet && styles.quiet]}
     >
       <Stack gap="xs" style={styles.details}>
-        <Text variant="heading">{name}</Text>
+        <Inline spread wrap gap="xs">
+          <Text variant="heading">{name}</Text>
+          {reservationId && <MessageGuestButton iconOnly reservationId={reservationId} />}
+        </Inline>
+        <Text
+          variant="smallStrong"
+          color={villa.isLeaving || villa.isArriving ? 'orangeText' : 'muted'}
+        >
+          {occupancyOf(villa)
+            .map((state) => t(`villas.board.occupancy.${state}`))
+            .join(' · ')}
+        </Text>
         {isSet && <RoomBadge roomStatus={roomStatus} />}
         {roomStatusAt && <Text variant="small">{format.relativeTime(roomStatusAt)}</Text>}
       </Stack>

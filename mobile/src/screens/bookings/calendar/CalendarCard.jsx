@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSetBookingStatus } from '../../../api/bookings';
 import { Button, Card, Inline, Stack, Text, toastError } from '../../../components';
+import { MessageGuestButton } from '../../../components/staff/MessageGuestButton';
 import { useFormat } from '../../../hooks/useFormat';
 import { useNow } from '../../../hooks/useNow';
 import { BookingStatus } from '../BookingStatus';
@@ -72,6 +73,7 @@ export function CalendarCard({ booking, showDay, inDeparture }) {
               style={styles.action}
             />
           ))}
+          <MessageGuestButton guestId={booking.guestId} style={styles.action} />
         </Inline>
       )}
       {ActionSheet && (

@@ -7,7 +7,6 @@ import { useCalendarDay } from '../../../api/bookings';
 import { useResort } from '../../../api/resort';
 import { Button, ChipRow, Inline, QueryState, StaffScreen } from '../../../components';
 import { DayPicker } from '../../../components/DayPicker';
-import { WaitingWork } from '../../../components/staff/WaitingWork';
 import { useNow } from '../../../hooks/useNow';
 import { router } from '../../../navigation';
 import { usePerson } from '../../../stores/session';
@@ -30,13 +29,7 @@ export function CalendarScreen() {
   const hosts = query.data?.hosts.filter((host) => isHostOf(type, host)) ?? [];
 
   return (
-    <StaffScreen
-      watched
-      wide
-      action={<WaitingWork />}
-      title={t('common.staff.tools.calendar')}
-      onRefresh={query.refetch}
-    >
+    <StaffScreen watched wide title={t('common.staff.tools.calendar')} onRefresh={query.refetch}>
       <Inline spread wrap gap="md">
         <View style={styles.day}>
           <DayPicker date={date} onChange={(picked) => setDate(picked === today ? null : picked)} />

@@ -3,21 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { useMenu } from '../../../api/menu';
 import { useBoard } from '../../../api/orders/tickets';
 import { QueryState, Stack, StaffScreen } from '../../../components';
-import { WaitingWork } from '../../../components/staff/WaitingWork';
 import { useLayout } from '../../../hooks/useLayout';
 import { useChosenOutlets } from '../../../stores/boardFilter';
 import { usePerson } from '../../../stores/session';
 import { LaterSheet } from '../later/LaterSheet';
 import { BoardColumns } from './BoardColumns';
 import { BoardTools } from './BoardTools';
-import { BoardWarnings } from './BoardWarnings';
 import { DoneTodaySheet } from './DoneToday';
 import { OutletSheet } from './OutletFilter';
 import { PaceSheet } from './Pace';
 import { SoldOutSheet } from './SoldOut';
 import { TicketCard } from './TicketCard';
 import { ToMake } from './ToMake';
-import { useStayAwake } from './useStayAwake';
 import { VoidSheet } from './VoidSheet';
 
 export function BoardScreen() {
@@ -30,7 +27,6 @@ export function BoardScreen() {
   // Held here, because turning a tablet moves the chips, and must not close their sheets.
   const [sheet, setSheet] = useState(null);
   const closeSheet = () => setSheet(null);
-  useStayAwake();
 
   const isOwn = (outletOrTicket) => outletOrTicket.department === department;
   const outlets = (menu?.outlets ?? []).filter((outlet) => department === 'front' || isOwn(outlet));
@@ -60,12 +56,8 @@ export function BoardScreen() {
       scroll={false}
       title={t('orders.board.title')}
       subtitle={readOnly ? t('orders.board.readOnly') : undefined}
-      action={
-        <>
-          <WaitingWork />
-          {isWide && tools}
-        </>
-      }
+      action={isWide && tools}
+      behind={query.isRefetchError}
     >
       {!isWide && tools}
       <Stack gap="none" grow>
@@ -83,11 +75,6 @@ export function BoardScreen() {
           )}
         </QueryState>
       </Stack>
-      {/* Below the cards, so that a warning that comes or goes never moves one under a finger. */}
-      <BoardWarnings
-        fetchFailed={query.isRefetchError}
-        chimeFor={readOnly ? null : tickets.filter(isOwn)}
-      />
       {sheet === 'outlets' && (
         <OutletSheet outlets={outlets} chosen={chosen} onClose={closeSheet} />
       )}

@@ -15,6 +15,7 @@ import {
 } from '../../../components';
 import { CardBox, DietaryAlert, PartyNeeds } from '../../../components/dietary';
 import { AgeBadge } from '../../../components/staff/AgeBadge';
+import { MessageGuestButton } from '../../../components/staff/MessageGuestButton';
 import { useFormat } from '../../../hooks/useFormat';
 import { haptics } from '../../../services/haptics';
 import { radii, spacing } from '../../../theme';
@@ -146,11 +147,12 @@ export const TicketCard = memo(function TicketCard({
                 style={styles.action}
               />
             )}
+            <MessageGuestButton iconOnly guestId={ticket.guest.id} style={styles.tool} />
             <IconButton
               icon="playlist-remove"
               label={t('orders.board.void.open', { ticket: title })}
               onPress={() => onVoid(ticket.id)}
-              style={styles.void}
+              style={styles.tool}
             />
           </Inline>
         )}
@@ -169,5 +171,5 @@ const styles = StyleSheet.create({
   },
   actions: { justifyContent: 'flex-end' },
   action: { flex: 1, paddingHorizontal: spacing.xs },
-  void: { borderRadius: radii.md },
+  tool: { borderRadius: radii.md },
 });

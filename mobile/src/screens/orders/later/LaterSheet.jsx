@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { SectionHeading, Sheet, Stack, Text } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
+import { useCloseOnLeave } from '../../../navigation/useCloseOnLeave';
 
 /** The tickets that have yet to join the board. `renderTicket` draws each as the board would. */
 export function LaterSheet({ tickets, renderTicket, onClose }) {
+  useCloseOnLeave(onClose);
   const { t } = useTranslation();
   const format = useFormat();
 

@@ -7,6 +7,7 @@ import { router } from '../../../navigation';
 import { UpcomingStrip } from '../../bookings/UpcomingStrip';
 import { DietaryPrompt } from '../../dietary/DietaryPrompt';
 import { useUnreadCount } from '../../messages/useUnreadCount';
+import { Announcement } from '../../notices/Announcement';
 import { UnseenNotices } from '../../notices/UnseenNotices';
 import { OpenOrders } from '../../orders/OpenOrders';
 import { Welcome } from './Welcome';
@@ -43,6 +44,7 @@ export function HomeScreen() {
   return (
     <Screen hero={<Welcome />} onRefresh={() => refetch([])}>
       <StayNotLoaded />
+      <Announcement />
       <UnseenNotices />
       <OpenOrders />
       <DietaryPrompt />

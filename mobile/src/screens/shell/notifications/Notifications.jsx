@@ -5,6 +5,7 @@ import { router, usePathname } from '../../../navigation';
 import { useNotificationsEnabled } from '../../../stores/notifications';
 import { usePerson } from '../../../stores/session';
 import { useDeliveryReceipts } from '../../messages/useReceipts';
+import { StaffAlerts } from '../staffAlerts/StaffAlerts';
 import { NoticeBanner } from './NoticeBanner';
 
 const isShownAt = (pathname, { path, alsoShownOn }) =>
@@ -42,5 +43,5 @@ function GuestNotifications() {
 /** Mounted once, for whoever is signed in. */
 export function Notifications() {
   useDeliveryReceipts();
-  return usePerson().role === 'guest' ? <GuestNotifications /> : null;
+  return usePerson().role === 'guest' ? <GuestNotifications /> : <StaffAlerts />;
 }

@@ -6,8 +6,8 @@ import { Button, SectionHeading, StaffScreen, Tile, TileGrid } from '../../../co
 import { useLayout } from '../../../hooks/useLayout';
 import { router } from '../../../navigation';
 import { usePerson } from '../../../stores/session';
+import { useStaffAlerts } from '../../../stores/staffAlerts';
 import { SetUpSteps } from '../../catalogue/SetUpSteps';
-import { useInbox } from '../../inbox/useInbox';
 import { toolsFor } from './staffTools';
 
 export function StaffHomeScreen() {
@@ -15,7 +15,7 @@ export function StaffHomeScreen() {
   const person = usePerson();
   const resort = useResort();
   const outlets = useMenu().data?.outlets;
-  const counts = { inbox: useInbox().data?.waiting.length };
+  const places = useStaffAlerts((alerts) => alerts.places);
   const { isWide } = useLayout();
   const department = t(`common.departments.${person.department}`);
 
@@ -41,7 +41,7 @@ export function StaffHomeScreen() {
             key={name}
             icon={icon}
             label={t(`common.staff.tools.${name}`)}
-            count={counts[name]}
+            count={places.filter((place) => place === name).length}
             onPress={() => router.push(`/staff/${name}`)}
           />
         ))}

@@ -1,0 +1,9 @@
+import { z } from 'zod';
+
+import { id, instant, text } from './fields.js';
+
+export const announcementSchema = z.object({
+  clientId: id.optional(),
+  text: text(200),
+  endsAt: instant,
+});

@@ -1,0 +1,23 @@
+import { DEPARTMENTS } from '@concierge/rules/departments';
+import { byId, id } from '@concierge/rules/fields';
+import { z } from 'zod';
+
+import { describeThreadGuest } from '../controllers/inbox/aboutGuest.js';
+import { passThread } from '../controllers/inbox/pass.js';
+import { listWaitingWork } from '../controllers/inbox/waiting.js';
+import { staff } from './roles.js';
+
+export const routes = [
+  { route: 'GET /staff/waiting', allow: staff, run: listWaitingWork },
+  { route: 'GET /staff/threads/:id/guest', allow: staff, input: byId, run: describeThreadGuest },
+  {
+    route: 'POST /staff/threads/:id/pass',
+    allow: staff,
+    input: byId.extend({
+      clientId: id.optional(),
+      department: z.enum(DEPARTMENTS),
+      messageCount: z.int32().optional(),
+    }),
+    run: passThread,
+  },
+];
