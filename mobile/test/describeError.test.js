@@ -1,7 +1,6 @@
-import { allergenReviewSchema } from '@concierge/rules/dietary/schemas';
+import { menuItemSchema } from '@concierge/rules/catalogue/records';
 import { faultOf } from '@concierge/rules/faults';
 import { describeError } from '../src/api/describeError';
-import '../src/components/dietary/words';
 import { i18n } from '../src/locales';
 
 const inEachLanguage = (failure) =>
@@ -27,10 +26,7 @@ test.each([undefined, 'from_a_later_release'])('a refusal with the code %s still
 });
 
 test('a schema’s fault names tags in the reader’s language', () => {
-  const { error } = allergenReviewSchema.safeParse({
-    tags: ['vegan', 'contains_milk'],
-    options: [],
-  });
+  const { error } = menuItemSchema.shape.tags.safeParse(['vegan', 'contains_milk']);
   const [english, indonesian] = inEachLanguage(faultOf(error.issues[0]));
   expect(english).toMatch(/“Vegan” and “.*milk.*”/);
   expect(indonesian).toMatch(/“Vegan” sekaligus “.*susu.*”/);

@@ -2,14 +2,7 @@ import { z } from 'zod';
 
 import { fault } from '../faults.js';
 import { id, instant, text } from '../fields.js';
-import {
-  ALLERGIES,
-  DISH_TAGS,
-  isOtherAllergy,
-  NEEDS,
-  otherEntryOf,
-  refuseContradiction,
-} from './needs.js';
+import { ALLERGIES, isOtherAllergy, NEEDS, otherEntryOf } from './needs.js';
 import { toOtherAllergy } from './otherAllergies.js';
 
 const LONGEST_NOTE = 2000;
@@ -112,7 +105,3 @@ export const companionChangesSchema = companionSchema.extend({
   id: z.string(),
   isChild: z.boolean().optional(),
 });
-
-const tags = z.array(z.enum(DISH_TAGS)).superRefine(refuseContradiction);
-
-export const allergenReviewSchema = z.object({ tags, options: z.array(z.object({ id, tags })) });

@@ -1,11 +1,7 @@
 import { createInterface } from 'node:readline';
 import { Writable } from 'node:stream';
 
-function describeLength({ code, minimum, maximum }) {
-  if (code === 'too_big') return `Use at most ${maximum} characters`;
-  if (code !== 'too_small') return undefined;
-  return minimum > 1 ? `Use at least ${minimum} characters` : 'This can’t be empty';
-}
+import { faultOf, inEnglish } from '@concierge/rules/faults';
 
 /** Runs `interview(ask)`. `ask(question, schema, {secret})` repeats until the schema takes the answer. */
 export async function withQuestions(interview) {
@@ -28,9 +24,10 @@ export async function withQuestions(interview) {
     if (secret) console.log();
     if (done) throw new Error(`No answer was given for “${question}”, so nothing was changed.`);
 
-    const answer = schema.safeParse(value, { error: describeLength });
+    const answer = schema.safeParse(value, { reportInput: true });
     if (answer.success) return value;
-    console.log(answer.error.issues[0].message);
+    const { code, ...details } = faultOf(answer.error.issues[0]);
+    console.log(inEnglish(code, details));
     return ask(question, schema, { secret });
   }
 

@@ -6,17 +6,8 @@ import { bookSlot } from '../controllers/bookings/newBooking.js';
 import { withResort } from '../controllers/resort.js';
 import { day, ids, sampleResort } from './support/sampleResort.js';
 import { book, spaResort } from './support/spaResort.js';
+import { actionsOn } from './support/staffActions.js';
 import { resortFor } from './support/startResort.js';
-
-const actionsOn = async ({ db }, recordId) =>
-  (
-    await db
-      .selectFrom('staffActions')
-      .selectAll()
-      .where('recordId', '=', recordId)
-      .orderBy('position')
-      .execute()
-  ).map(({ staffId, action, details }) => [staffId, action, details]);
 
 async function spaDesk(t) {
   const resort = await resortFor(t, spaResort());
@@ -53,8 +44,8 @@ test('staff must name a guest who is still on a stay', async (t) => {
 
 test('each change by staff names who made it, once, and a guest’s names nobody', async (t) => {
   const resort = await resortFor(t, spaResort());
-  const [anna, spa, cleaner, desk, admin] = await Promise.all(
-    ['anna', 'spa', 'housekeeping', 'front', 'admin'].map(resort.as),
+  const [anna, spa, cleaner, cook, desk, admin] = await Promise.all(
+    ['anna', 'spa', 'housekeeping', 'kitchen', 'front', 'admin'].map(resort.as),
   );
   const { stay } = (await anna.get('/me')).body;
   const { body: booking } = await book(anna, 'massageTomorrow').expect(201);
@@ -68,6 +59,9 @@ test('each change by staff names who made it, once, and a guest’s names nobody
     await cleaner.post(`/staff/rooms/${room.id}/done`, room).expect(200);
     await desk.patch(`/staff/reservations/${stay.id}`, { lastName: 'Meier' }).expect(200);
     await admin.patch(`/staff/spots/${ids.sunBed3}`, { label: 'Day bed' }).expect(200);
+    await admin.patch('/staff/resort', { name: 'Gili Baru' }).expect(200);
+    await admin.patch(`/staff/members/${ids.kitchen}`, { name: 'Wayan Adi' }).expect(200);
+    await cook.patch(`/staff/menu-items/${ids.coconut}`, { available: false }).expect(200);
   }
 
   const expected = {
@@ -76,6 +70,9 @@ test('each change by staff names who made it, once, and a guest’s names nobody
     [room.id]: [ids.housekeeping, 'room.done', { was: 'dnd' }],
     [stay.id]: [ids.front, 'stay.change', { fields: ['lastName', 'guests'] }],
     [ids.sunBed3]: [ids.admin, 'spots.save', {}],
+    resort: [ids.admin, 'resort.change', { fields: ['name'] }],
+    [ids.kitchen]: [ids.admin, 'staff.change', { fields: ['name'] }],
+    [ids.coconut]: [ids.kitchen, 'menuItems.save', {}],
   };
   for (const [id, action] of Object.entries(expected))
     assert.deepEqual(await actionsOn(resort, id), [action]);

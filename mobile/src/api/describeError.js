@@ -1,4 +1,6 @@
 import { i18n } from '../locales';
+// Metro loads a module only when one of its names is used, and any fault may need its formatter.
+import '../locales/tagNames';
 
 /**
  * A failure or a field's fault in the reader's language. One that has no code (the app's own, or a

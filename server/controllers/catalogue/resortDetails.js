@@ -3,6 +3,7 @@ import { toInstant } from '@concierge/rules/resortTime';
 import { bookedToCome, countSetUp, updateResort } from '../../models/catalogue.js';
 import { to } from '../audiences.js';
 import { describeResort, withResort } from '../resort.js';
+import { recordAction } from '../staffActions.js';
 import { transaction } from '../transaction.js';
 import { checkPhoto, inTheWay } from './saveRecords.js';
 
@@ -18,6 +19,8 @@ export const editResort = transaction(async (tx, changes) => {
     }
   }
   await updateResort(tx.db, { name, utcOffset, frontDeskPhone, logoId, coverId });
+  const fields = Object.keys(changes).filter((field) => changes[field] !== tx.resort[field]);
+  if (fields.length > 0) await recordAction(tx, 'resort.change', ['resort'], { fields });
   tx.announce('resort.update', {}, [to.everyone]);
   return describeResort(await withResort(tx));
 });

@@ -10,6 +10,7 @@ import { announceCalendarChange } from '../bookings/bookingChanges.js';
 import { hashPassword } from '../signIn/passwords.js';
 import { endSessions } from '../signIn/sessions.js';
 import { clearCounters, per } from '../signIn/throttles.js';
+import { recordAction } from '../staffActions.js';
 import { Created, once, transaction } from '../transaction.js';
 import { inTheWay, uniqueField } from './saveRecords.js';
 
@@ -40,6 +41,7 @@ export const createStaffMember = hashingFirst(
       const member = { ...fields, id: randomUUID() };
       await claimUsername(tx.db, member);
       await insertRows(tx.db, 'staff', [member]);
+      await recordAction(tx, 'staff.create', [member.id]);
       return new Created(await loadMember(tx, member.id));
     },
     reload: loadMember,
@@ -68,6 +70,8 @@ export const editStaffMember = hashingFirst(
     if (changes.username) await claimUsername(tx.db, changes, before);
     const member = await updateRow(tx.db, 'staff', id, changes);
     await requireNothingStranded(tx, member, before);
+    const fields = Object.keys(member).filter((field) => member[field] !== before[field]);
+    if (fields.length > 0) await recordAction(tx, 'staff.change', [id], { fields });
     const type = typeLeftBehind(member, before);
     if (type) await archiveSlotsOfHost(tx.db, toInstant(tx.now()), { staffId: id, type });
 

@@ -5,6 +5,7 @@ import { findTicket } from '../../models/orders/tickets.js';
 import { updateRow } from '../../models/rows.js';
 import { forbidden, found, invalid, Refusal, wrongStatus } from '../../refusal.js';
 import { currentMenu } from '../menu.js';
+import { recordAction } from '../staffActions.js';
 import { once } from '../transaction.js';
 import { describeTicket, toCard } from './board.js';
 import { requireNoAlert, seenAtAcknowledgement } from './dietaryCard.js';
@@ -49,6 +50,7 @@ export const acknowledgeAlert = changeTicket(async (loaded, { version }, tx) => 
   await updateRow(tx.db, 'tickets', id, {
     dietarySeen: seenAtAcknowledgement(party, dishes, dietarySeen, version),
   });
+  await recordAction(tx, 'ticket.acknowledge', [id]);
   return { kind: 'dietary' };
 });
 

@@ -15,6 +15,7 @@ import {
   voidTicket,
 } from '../support/orders.js';
 import { at, ids, sampleResort } from '../support/sampleResort.js';
+import { actionsOn } from '../support/staffActions.js';
 import { resortFor } from '../support/startResort.js';
 
 const peanutSatay = (more) => line('satay', 1, ['peanutSauce'], more);
@@ -99,7 +100,7 @@ test('diets and unknowns are marked on the card, and do not block', async (t) =>
 });
 
 test('a change stops the ticket until the version on screen is acknowledged', async (t) => {
-  const { anna, cook, card, acknowledge, setNeeds } = await setUp(t);
+  const { resort, anna, cook, card, acknowledge, setNeeds } = await setUp(t);
   const inAdvance = { itemId: ids.nasiGoreng, guestId: ids.anna, need: 'allergy_soy' };
   await placeOrder(anna, [line('nasiGoreng')], { acceptedConflicts: [inAdvance] });
   await advanceTo(cook, await card(), 'preparing');
@@ -117,6 +118,7 @@ test('a change stops the ticket until the version on screen is acknowledged', as
 
   await acknowledge(await card()).expect(200);
   await setStatus(cook, onScreen, 'on_the_way').expect(200);
+  assert.deepEqual(await actionsOn(resort, onScreen.id), [[ids.kitchen, 'ticket.acknowledge', {}]]);
 });
 
 test('a change to a chosen option’s allergens raises the alert; any other edit does not', async (t) => {

@@ -1,16 +1,14 @@
 import {
-  CLAIMS,
-  foodOf,
   isAllergy,
   isOtherAllergy,
-  isTrace,
   needsOf,
   otherEntryOf,
   sortNeeds,
 } from '@concierge/rules/dietary/needs';
 import { COMMON_OTHER_ALLERGIES, foodsNamedIn } from '@concierge/rules/dietary/otherAllergies';
 import { isTitle } from '@concierge/rules/guests/person';
-import { i18n, midSentence } from '../../locales';
+import { midSentence } from '../../locales';
+import { foodName, tagName } from '../../locales/tagNames';
 import { currentPerson } from '../../stores/session';
 
 const firstWord = (name) => name.trim().split(/\s+/)[0];
@@ -26,7 +24,7 @@ export function shortName(name, party) {
 export const namesOf = (people, party) =>
   [...new Set(people.map(({ name }) => shortName(name, party)))].join(', ');
 
-export const foodName = (t, tag) => t(`dietary.foods.${foodOf(tag)}`);
+export { foodName, tagName };
 
 /** Staff may not be able to read "落花生", so the foods that are known in it are named beside it. */
 function withKnownFoods(t, typed) {
@@ -61,15 +59,6 @@ export const needList = (t, needs) =>
   sortNeeds(needs)
     .map((need) => midSentence(needName(t, need)))
     .join(', ');
-
-export function tagName(t, tag) {
-  if (CLAIMS.includes(tag)) return needName(t, tag);
-  const food = midSentence(foodName(t, tag));
-  return t(isTrace(tag) ? 'dietary.mayContain' : 'dietary.contains', { food });
-}
-
-// For `{{name, tag}}` in a string.
-i18n.services.formatter.add('tag', (tag) => tagName(i18n.t, tag));
 
 /** A zero-width space lets "kiwi,papaya,mango" wrap between its foods, and not inside one. */
 export const quoted = (text) => `“${text.replace(/[,;:/+&](?=[a-z])/gi, '$&\u200b')}”`;
