@@ -169,7 +169,7 @@ test('a couple book side by side, and the other is asked before booking it again
   const jonas = await chooseTime(resort, 'jonas', '/spa', 'Facial', '15:30');
   const anna = await chooseTime(resort, 'anna', '/spa', 'Facial', '15:00');
   await press(anna, 'Jonas');
-  await expect(confirmButton(anna)).toContainText(/Thu 11\sMar, 15:00.*1,200,000 IDR/);
+  await expect(confirmButton(anna)).toContainText(/Thu 11\sMar, 15:00.*1,200,000\sIDR/);
   await look(anna, 'book-couple');
   await confirmButton(anna).click();
   await expect(anna.getByText('Tomorrow · 15:00–16:00')).toHaveCount(2);

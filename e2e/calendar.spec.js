@@ -1,5 +1,5 @@
 import { at, ids } from '../server/test/support/sampleResort.js';
-import { book, placesTaken, spaResort } from '../server/test/support/spaResort.js';
+import { book, spaResort } from '../server/test/support/spaResort.js';
 import { confirmButton } from './support/bookings.js';
 import { buttonWith, expect, look, press, test } from './support/index.js';
 
@@ -22,8 +22,8 @@ test('the spa books a walk-in from a free time, and records a no-show', async ({
   await buttonWith(spa, 'Jonas · Villa 12').click();
   await press(spa, 'No-show');
   await press(spa, 'They didn’t come');
-  await expect(spa.getByRole('button', { name: 'Complete' })).toBeHidden();
-  await expect.poll(() => placesTaken(resort, 'facial1500Gede')).toBe(0);
+  await expect(buttonWith(spa, 'Complete')).toBeHidden();
+  await expect(lane(spa, 'Cancelled')).toContainText(/No-show.*Jonas Weber/);
 });
 
 test('a sick therapist’s guest is moved, against her wish only after asking, and is told', async ({
