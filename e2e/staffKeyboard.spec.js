@@ -58,7 +58,7 @@ test('a request is started, answered and finished by keyboard', async ({ startRe
   await reachAndPress(buttonWith(desk, 'Inbox'));
   await reachAndPress(button(desk, 'Start'));
   await expect(button(desk, 'Finish')).toBeVisible();
-  await expectNextStop(buttonWith(desk, 'Anna Müller'));
+  await expectNextStop(button(desk, 'Reply'));
   await desk.keyboard.press('Enter');
   await reachAndType(composer(desk), 'With pleasure\n');
   await expect.poll(() => storedBodies(resort)).toEqual(['A table on the beach', 'With pleasure']);
@@ -78,16 +78,16 @@ test('the room board is worked by keyboard', async ({ startResort }) => {
 
   await reachAndPress(button(card(board, 'Villa 7'), 'Mark done'));
   await expect(shown(board, 'To clean')).toBeHidden();
-  await expectNextStop(button(board, 'Start'));
-  await board.keyboard.press('Enter');
+  await expectNextStop(button(board, 'Message guest').first());
+  await reachAndPress(button(board, 'Start'));
   await expect(button(board, 'Finish')).toBeFocused();
   await board.keyboard.press('Enter');
   await expect(shown(board, 'Restocks')).toBeHidden();
 
-  await expectNextStop(button(board, 'Mark done'));
-  await board.keyboard.press('Enter');
+  await expectNextStop(button(card(board, 'Villa 12'), 'Message guest'));
+  await reachAndPress(button(board, 'Mark done'));
   await reachAndPress(button(board, 'Clear it'));
-  await expect(shown(board, 'No request · 4')).toBeVisible();
+  await expect(shown(board, 'No request · 2')).toBeVisible();
 });
 
 test('the focus never goes back to a button that it has left', async ({ startResort }) => {
@@ -102,7 +102,7 @@ test('the focus never goes back to a button that it has left', async ({ startRes
 
   await anna.patch('/villa/status', { roomStatus: 'none' });
 
-  await expect(shown(board, 'No request · 4')).toBeVisible();
+  await expect(shown(board, 'No request · 2')).toBeVisible();
   await expect(button(board, 'Finish')).not.toBeFocused();
 });
 

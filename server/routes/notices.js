@@ -1,4 +1,4 @@
-import { byId, text } from '@concierge/rules/fields';
+import { byId, id, text } from '@concierge/rules/fields';
 import { announcementSchema } from '@concierge/rules/notices';
 import { z } from 'zod';
 
@@ -10,6 +10,9 @@ import {
 } from '../controllers/notices/announcement.js';
 import { listNotices, markNoticeSeen, savePushToken } from '../controllers/notices/notices.js';
 import { frontDesk, guests, signedIn } from './roles.js';
+
+// One that has since been replaced is no fault, so only the id's form is checked.
+const anAnnouncement = z.object({ id });
 
 export const routes = [
   { route: 'GET /notices', allow: guests, run: listNotices },
@@ -25,7 +28,7 @@ export const routes = [
   {
     route: 'POST /announcements/:id/dismiss',
     allow: guests,
-    input: byId,
+    input: anAnnouncement,
     run: dismissAnnouncement,
   },
   {
@@ -34,5 +37,10 @@ export const routes = [
     input: announcementSchema,
     run: postAnnouncement,
   },
-  { route: 'DELETE /staff/announcements/:id', allow: frontDesk, input: byId, run: endAnnouncement },
+  {
+    route: 'DELETE /staff/announcements/:id',
+    allow: frontDesk,
+    input: anAnnouncement,
+    run: endAnnouncement,
+  },
 ];
