@@ -1,3 +1,5 @@
+import { constants } from 'node:zlib';
+
 import compression from 'compression';
 import cors from 'cors';
 import express from 'express';
@@ -12,6 +14,12 @@ import { routes } from './routes/index.js';
 
 // Expo's development server is the only other origin that has reason to call us from a browser.
 const DEVELOPMENT_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1):8081$/;
+
+// Against the defaults, these make a page of orders an eighth larger for a sixth of the work.
+const COMPRESSION = {
+  threshold: '32kb',
+  brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1, [constants.BROTLI_PARAM_LGWIN]: 18 } },
+};
 
 function trustProxies(app, setting) {
   // A count or "true" means the nearest proxies only: anything further out could be forged.
@@ -30,7 +38,7 @@ export function createApp(ctx) {
   if (ctx.settings.trustProxy) trustProxies(app, ctx.settings.trustProxy);
 
   app.use('/app', webApp);
-  app.use(dataHeaders, cors({ origin: DEVELOPMENT_ORIGIN }), compression({ threshold: '32kb' }));
+  app.use(dataHeaders, cors({ origin: DEVELOPMENT_ORIGIN }), compression(COMPRESSION));
   for (const route of routes.filter(({ method }) => method !== 'WS')) {
     app[route.method.toLowerCase()](route.path, serveRoute(ctx, route));
   }

@@ -55,6 +55,8 @@ export function openSqlite(dataDir) {
   writing.pragma('foreign_keys = ON');
   // Otherwise what an admin erases would linger in the file's free pages.
   writing.pragma('secure_delete = ON');
+  // Otherwise each write's savepoint spills into a temporary file.
+  writing.pragma('temp_store = MEMORY');
   // Readers have their own connection, so they never see a write that might still be undone.
   const reading = connectSqlite(sqliteFile(dataDir), { readonly: true });
   const writer = kyselyOver(writing);

@@ -30,7 +30,11 @@ const CHANGING = [
 ];
 const FIELDS = [...FIXED, ...CHANGING];
 
-const pick = (row, columns) => Object.fromEntries(columns.map((column) => [column, row[column]]));
+function pick(row, columns) {
+  const picked = {};
+  for (const column of columns) picked[column] = row[column];
+  return picked;
+}
 
 const insertRow = preparedInsert('orders', [...FIELDS, ...TIME_COLUMNS]);
 
