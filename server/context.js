@@ -9,7 +9,7 @@ import { openDatabase } from './models/database/index.js';
  *   database       The engine behind `db`, for transactions, backups and closing.
  *   now()          The time in milliseconds, and the only clock.
  *   settings, dataDir, log
- *   sendMail       Present when there is a way to send mail.
+ *   sendMail       Present when there is a way to send mail. `mailStatus.isFailing` says how the last one went.
  *
  * Each call, command or chore adds:
  *
@@ -34,6 +34,7 @@ export async function openContext({
   log = createLog(settings.logLevel),
 }) {
   const database = await openDatabase({ dataDir, url: settings.databaseUrl, log });
+  const mailStatus = { isFailing: false };
   return {
     database,
     db: database.reader,
@@ -41,6 +42,7 @@ export async function openContext({
     settings,
     now,
     log,
-    sendMail: createMailer(settings),
+    sendMail: createMailer(settings, mailStatus),
+    mailStatus,
   };
 }

@@ -11,7 +11,7 @@ export const logMailFailure = (log, error, what) =>
   );
 
 /** `sendMail({fromName, to, subject, text})`, or undefined when there is no way to send any. */
-export function createMailer(settings) {
+export function createMailer(settings, status = {}) {
   if (!settings.smtpUrl) return settings.printMail ? printMail : undefined;
 
   const ownAddress = `concierge@${new URL(settings.publicUrl ?? settings.smtpUrl).hostname}`;
@@ -24,10 +24,15 @@ export function createMailer(settings) {
 
   return async ({ fromName, to, ...mail }) => {
     const { createTransport } = await import('nodemailer');
-    await createTransport(transport).sendMail({
+    const sending = createTransport(transport).sendMail({
       ...mail,
       from: settings.mailFrom ?? { name: fromName, address: ownAddress },
       to: { address: to },
     });
+    status.isFailing = await sending.then(
+      () => false,
+      () => true,
+    );
+    await sending;
   };
 }

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 
 import { createApp } from './app.js';
+import { ifReady } from './controllers/operations/readiness.js';
 import { refuseOnStream } from './middleware/refuseOnStream.js';
 import { createWriteLimit } from './middleware/writeLimit.js';
 import { serveSockets } from './realtime/sockets.js';
@@ -20,6 +21,7 @@ function onUnreadableRequest({ code }, stream) {
 /** Serves HTTP and sockets for an open resort. `stop()` lets calls in progress finish. */
 export async function startServer(opened, { port, host }) {
   const ctx = { ...opened, countWrite: await createWriteLimit(opened) };
+  await ifReady(ctx);
   const http = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createApp(ctx));
   http.on('clientError', onUnreadableRequest);
   const sockets = await serveSockets(http, ctx);

@@ -30,6 +30,7 @@ const environmentSchema = z
     MAIL_FROM: z.string().includes('@', 'expected an email address').optional(),
     PUBLIC_URL: address(/^https?$/, 'https://concierge.example.com'),
     TRUST_PROXY: z.string().optional(),
+    SECOND_BACKUP_DIR: z.string().optional(),
     APP_ID: z
       .string()
       .regex(/^\w+(\.\w+)+$/, 'expected an identifier like com.myresort.concierge')
@@ -57,6 +58,7 @@ export function readSettings(environment) {
     mailFrom: values.MAIL_FROM,
     publicUrl: values.PUBLIC_URL?.replace(/\/+$/, ''),
     trustProxy: values.TRUST_PROXY,
+    secondBackupDir: values.SECOND_BACKUP_DIR,
     phoneApp: {
       id: values.APP_ID,
       appleTeamId: values.APPLE_TEAM_ID,

@@ -5,6 +5,7 @@ import { common } from './common.js';
 import { dietary } from './dietary.js';
 import { imports } from './imports.js';
 import { messages } from './messages.js';
+import { operations } from './operations.js';
 import { orders } from './orders.js';
 import { requests } from './requests.js';
 import { signIn } from './signIn.js';
@@ -20,6 +21,7 @@ export const ENGLISH = {
   ...dietary,
   ...imports,
   ...messages,
+  ...operations,
   ...orders,
   ...requests,
   ...signIn,

@@ -2,7 +2,9 @@ import { program } from 'commander';
 import dotenv from 'dotenv';
 
 import { addBackupCommands } from './backup.js';
+import { addClockCommand } from './clock.js';
 import { addDemoCommand } from './demo.js';
+import { explainFailure } from './fullDisk.js';
 import { addImportCommand } from './import.js';
 import { addInitCommand } from './init.js';
 import { addServeCommand } from './serve.js';
@@ -18,15 +20,19 @@ program
   .showHelpAfterError();
 
 addBackupCommands(program);
+addClockCommand(program);
 addDemoCommand(program);
 addImportCommand(program);
 addInitCommand(program);
 addServeCommand(program);
 addSignInCommands(program);
 
+let dataDir;
+program.hook('preAction', (_, command) => void (dataDir = command.opts().data));
+
 try {
   await program.parseAsync();
 } catch (error) {
-  console.error(error.message);
+  console.error(await explainFailure(error, dataDir));
   process.exit(1);
 }

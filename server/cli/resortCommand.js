@@ -2,6 +2,9 @@ import { existsSync } from 'node:fs';
 import { mkdir } from 'node:fs/promises';
 
 import { openContext } from '../context.js';
+import { isClockFarBehind } from '../controllers/clock.js';
+import { describeClockBehind } from '../controllers/operations/clockWatch.js';
+import { whenReady } from '../controllers/operations/readiness.js';
 import { upgradeDatabase } from '../controllers/operations/upgrade.js';
 import { withResort } from '../controllers/resort.js';
 import { appliedMigrations } from '../models/database/migrate.js';
@@ -44,7 +47,8 @@ export async function openResort(dataDir, settings = readSettings(process.env)) 
 export async function onResort(dataDir, work) {
   const ctx = await openResort(dataDir);
   try {
-    return await work(ctx);
+    if (isClockFarBehind(ctx)) throw new Error(describeClockBehind(ctx));
+    return await work(await whenReady(ctx));
   } finally {
     await ctx.database.close();
   }

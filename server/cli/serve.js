@@ -1,5 +1,7 @@
 import { InvalidArgumentError } from 'commander';
 
+import { isClockFarBehind } from '../controllers/clock.js';
+import { letSpaceReturn } from '../controllers/operations/upgrade.js';
 import { startUpkeep } from '../upkeep.js';
 import { openResort, resortCommand } from './resortCommand.js';
 
@@ -47,7 +49,9 @@ export function addServeCommand(program) {
     resortCommand(program, 'serve', 'upgrade the database if need be, then serve'),
   ).action(async ({ data, ...address }) => {
     const ctx = await openResort(data);
+    letSpaceReturn(ctx);
     const url = await serveUntilStopped(ctx, address);
-    ctx.log.info(`${ctx.resort.name} is open at ${url}/app/`);
+    const state = isClockFarBehind(ctx) ? 'waiting for the right time' : 'open';
+    ctx.log.info(`${ctx.resort.name} is ${state} at ${url}/app/`);
   });
 }

@@ -1,10 +1,10 @@
-import { withResort } from '../controllers/resort.js';
+import { whenReady } from '../controllers/operations/readiness.js';
 import { authenticate } from '../controllers/signIn/sessions.js';
 import { forbidden, Refusal } from '../refusal.js';
 
 /** The context for one call, over HTTP or the socket, once its caller is known to be allowed. */
 export async function admit(base, route, token) {
-  const ctx = await withResort(base);
+  const ctx = await whenReady(base);
   if (route.auth === 'none') return ctx;
 
   try {

@@ -1,9 +1,9 @@
 import { invalid, Refusal, tooLarge } from '../refusal.js';
 
 const DISK_FULL = /^(SQLITE_FULL|ENOSPC|53100)$/;
-// SQLite's, the network's and PostgreSQL's ways of saying "not now".
+// SQLite's, the network's and PostgreSQL's ways of saying "not now". A restore drops tables.
 const DATABASE_AWAY =
-  /^(SQLITE_(BUSY|IOERR|CANTOPEN)|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|08...$|57P0.$)|connection (terminated|error)|timeout exceeded/i;
+  /^(SQLITE_(BUSY|IOERR|CANTOPEN)|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|08...$|57P0.$|42P01$)|connection (terminated|error)|timeout exceeded/i;
 
 /** What to tell the caller about any error. Those that are not the caller's doing are logged. */
 export function toRefusal(error, log) {

@@ -1,9 +1,14 @@
 import multer from 'multer';
+import pLimit from 'p-limit';
 
 import { invalid, tooLarge } from '../refusal.js';
 
 export const LARGEST_FILE_BYTES = 10 * 1024 * 1024;
 const ENVELOPE_BYTES = 256 * 1024;
+// The app shrinks a photo to less than this, so its own never wait behind large ones.
+const SMALL_BYTES = 1.5 * 1024 * 1024;
+const AT_ONCE = { small: 16, large: 2 };
+const STALLED_MS = 20_000;
 
 /** A route's `readBody` for one multipart file, which its schema then finds as `file`. */
 export function upload(field) {
@@ -12,12 +17,28 @@ export function upload(field) {
   }).single(field);
   const overLimit = () => tooLarge('file_too_large');
 
-  return (req, res, done) => {
-    if (req.headers['content-length'] > LARGEST_FILE_BYTES + ENVELOPE_BYTES)
-      return done(overLimit());
+  const lines = { small: pLimit(AT_ONCE.small), large: pLimit(AT_ONCE.large) };
+
+  function readFile(req, res, done) {
+    const { timeout = 0 } = req.socket;
+    req.setTimeout(STALLED_MS);
     read(req, res, (error) => {
+      req.setTimeout(timeout);
       if (error?.code === 'LIMIT_FILE_SIZE') return done(overLimit());
       done(error || !req.file ? invalid(field, 'one_file') : undefined);
+    });
+  }
+
+  return (req, res, done) => {
+    const length = req.headers['content-length'];
+    if (length > LARGEST_FILE_BYTES + ENVELOPE_BYTES) return done(overLimit());
+
+    // A file is in memory until it is answered, so the others wait unread.
+    lines[length <= SMALL_BYTES ? 'small' : 'large'](async () => {
+      if (req.socket.destroyed) return done(invalid(field, 'one_file'));
+      const answered = new Promise((resolve) => res.once('close', resolve));
+      readFile(req, res, done);
+      await answered;
     });
   };
 }

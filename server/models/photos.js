@@ -39,3 +39,22 @@ export const pruneUnsentPhotos = (db, before) =>
     .where('id', 'not in', heldBy(db, 'messages'))
     .where('id', 'not in', heldBy(db, 'requests'))
     .execute();
+
+async function bytesOf(photos) {
+  const { total } = await photos
+    .select(({ fn }) => fn.sum(fn('length', ['bytes'])).as('total'))
+    .executeTakeFirst();
+  return total ?? 0;
+}
+
+const privatePhotos = (db) => db.selectFrom('photos').where('isPublic', '=', false);
+
+export const photoBytesOfStay = (db, reservationId) =>
+  bytesOf(
+    privatePhotos(db).where('uploadedBy', 'in', (eb) =>
+      eb.selectFrom('guests').select('guests.id').where('reservationId', '=', reservationId),
+    ),
+  );
+
+export const photoBytesSince = (db, uploadedBy, instant) =>
+  bytesOf(privatePhotos(db).where('uploadedBy', '=', uploadedBy).where('createdAt', '>', instant));

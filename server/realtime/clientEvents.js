@@ -19,11 +19,11 @@ function readFrame(bytes) {
 }
 
 /** Runs a frame from a client as HTTP would run a call, and returns the frame to answer with, if any. */
-export async function answerFrame(base, token, bytes) {
+export async function answerFrame(base, { token, bytes, hub }) {
   let clientId;
   try {
     const { type, data } = readFrame(bytes);
-    if (type === 'ping') return { type: 'pong' };
+    if (type === 'ping') return { type: 'pong', data: { lastId: hub.lastId() } };
     clientId = typeof data?.clientId === 'string' ? data.clientId : undefined;
 
     const route = routesByType.get(type);

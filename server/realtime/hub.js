@@ -1,18 +1,23 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
 import { toInstant } from '@concierge/rules/resortTime';
 import pLimit from 'p-limit';
 
 import { ACCESS_CHANGED, audiencesOf } from '../controllers/audiences.js';
-import { withResort } from '../controllers/resort.js';
+import { whenReady } from '../controllers/operations/readiness.js';
 import { authenticate } from '../controllers/signIn/sessions.js';
 import {
+  eventAudiences,
   EVENTS_PER_PAGE,
   eventsAfter,
-  eventsFor,
-  newestEventId,
+  eventsWithIds,
   oldestEventId,
 } from '../models/events.js';
 import { Refusal } from '../refusal.js';
 import { createListeners } from './listeners.js';
+import { createLogIndex } from './logIndex.js';
+
+const RESYNC = JSON.stringify({ type: 'resync', data: {} });
 
 // The stored JSON goes out as it is: an event is encoded once, however many hear it.
 const frameOf = ({ id, type, data }) => `{"id":${id},"type":"${type}","data":${data}}`;
@@ -20,23 +25,36 @@ const frameOf = ({ id, type, data }) => `{"id":${id},"type":"${type}","data":${d
 /** Carries the event log to clients `{token, send(frame), end(refusal)}`, in order and without gaps. */
 export async function createHub(ctx) {
   const listeners = createListeners();
-  let lastId = await newestEventId(ctx.db);
+  const index = createLogIndex();
+  let lastId = 0;
+  for (const event of await eventAudiences(ctx.db)) {
+    index.add(event);
+    lastId = event.id;
+  }
+
   const queue = pLimit(1);
   let catchUpWaiting = false;
+  // A board never waits behind a crowd of phones.
+  const replays = { guest: pLimit(1), staff: pLimit(1) };
+  const heldForReplay = new Map();
 
   // Joining, rechecking and delivering take turns, so that no event slips between them.
+  // New events go first, however many others are waiting.
   function inTurn(step) {
-    const done = queue(step);
+    const done = queue(async () => {
+      if (catchUpWaiting) await deliverNew();
+      return step();
+    });
     done.catch((err) => ctx.log.error({ err }, 'could not deliver events'));
     return done;
   }
 
-  /** Files the client under who it is now, or ends it. Returns its audiences. */
+  /** Files the client under who it is now, or ends it. Returns its actor. */
   async function identify(client) {
     try {
-      const audiences = audiencesOf(await authenticate(await withResort(ctx), client.token));
-      if (client.isOpen()) listeners.set(client, audiences);
-      return audiences;
+      const actor = await authenticate(await whenReady(ctx), client.token);
+      if (client.isOpen()) listeners.set(client, audiencesOf(actor));
+      return actor;
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       listeners.remove(client);
@@ -53,28 +71,60 @@ export async function createHub(ctx) {
         const clients = listeners.hearing(event.audience.split(' '));
         if (event.type === ACCESS_CHANGED) for (const client of clients) await identify(client);
         else send(clients, frameOf(event));
+        index.add(event);
         lastId = event.id;
       }
     } while (events.length === EVENTS_PER_PAGE);
   }
 
-  async function replay(client, audiences, since) {
-    const isKept = since <= lastId && since + 1 >= (await oldestEventId(ctx.db));
-    const missed = isKept && (await eventsFor(ctx.db, { audiences, after: since, upTo: lastId }));
-    // Past a page of events, refetching is the quicker way back.
-    if (!missed || missed.length === EVENTS_PER_PAGE)
-      return client.send(JSON.stringify({ type: 'resync', data: {} }));
-    for (const event of missed) if (event.type !== ACCESS_CHANGED) client.send(frameOf(event));
+  function send(clients, frame) {
+    for (const client of clients) {
+      if (heldForReplay.has(client)) heldForReplay.get(client).push(frame);
+      else client.send(frame);
+    }
   }
 
-  function send(clients, frame) {
-    for (const client of clients) client.send(frame);
+  async function missedFrames({ since, upTo, ids }) {
+    // Past a page of events, refetching is the quicker way back.
+    if (!(since <= upTo) || ids.length >= EVENTS_PER_PAGE) return [RESYNC];
+    const events = ids.length > 0 ? await eventsWithIds(ctx.db, ids) : [];
+    // Asked last, since the log may be pruned meanwhile.
+    if (since + 1 < (await oldestEventId(ctx.db))) return [RESYNC];
+    return events.filter(({ type }) => type !== ACCESS_CHANGED).map(frameOf);
+  }
+
+  async function replay(client, missed) {
+    try {
+      await nextTurn();
+      if (!client.isOpen()) return;
+      const frames = await missedFrames(missed);
+      for (const frame of [...frames, ...heldForReplay.get(client)]) client.send(frame);
+    } catch (error) {
+      // What was held is lost, so nothing later may reach it.
+      listeners.remove(client);
+      throw error;
+    } finally {
+      heldForReplay.delete(client);
+    }
+  }
+
+  /** Says hello, and returns what the client has missed, if it asks. */
+  async function greet(client, since) {
+    await deliverNew();
+    const actor = await identify(client);
+    if (!actor) return;
+    client.send(
+      JSON.stringify({ type: 'hello', data: { lastId, serverTime: toInstant(ctx.now()) } }),
+    );
+    if (since === undefined) return;
+    heldForReplay.set(client, []);
+    return { actor, since, upTo: lastId, ids: index.idsAfter(audiencesOf(actor), since) };
   }
 
   function catchUp() {
     if (catchUpWaiting) return;
     catchUpWaiting = true;
-    inTurn(deliverNew);
+    inTurn(() => {});
   }
 
   const relay = ({ type, data, audience }) =>
@@ -83,23 +133,22 @@ export async function createHub(ctx) {
   ctx.database.signals.on('commit', catchUp).on('broadcast', relay);
 
   return {
-    join: (client, since) =>
-      inTurn(async () => {
-        await deliverNew();
-        const audiences = await identify(client);
-        if (!audiences) return;
-        client.send(
-          JSON.stringify({ type: 'hello', data: { lastId, serverTime: toInstant(ctx.now()) } }),
-        );
-        if (since !== undefined) await replay(client, audiences, since);
-      }),
+    async join(client, since) {
+      const missed = await inTurn(() => greet(client, since));
+      if (missed) await replays[missed.actor.type](replay, client, missed);
+    },
     leave: listeners.remove,
-    /** For sessions that end with the clock, which no write announces. */
-    recheck: (client) => void inTurn(() => identify(client)),
-    catchUp,
-    close() {
+    /** Every client that has joined was sent all of its events up to this one. */
+    lastId: () => lastId,
+    /** For what no write announces: sessions that end with the clock, and a pruned log. */
+    review(clients) {
+      catchUp();
+      inTurn(async () => index.dropBefore(await oldestEventId(ctx.db)));
+      for (const client of clients) inTurn(() => identify(client));
+    },
+    async close() {
       ctx.database.signals.off('commit', catchUp).off('broadcast', relay);
-      return queue(() => {});
+      for (const line of [queue, ...Object.values(replays)]) await line(() => {});
     },
   };
 }

@@ -51,7 +51,7 @@ export async function serveSockets(http, ctx) {
       // Frames are answered in order, and no more are read meanwhile.
       socket.pause();
       const mine = (turn = turn.then(async () => {
-        const answer = client.isOpen() && (await answerFrame(ctx, token, bytes));
+        const answer = client.isOpen() && (await answerFrame(ctx, { token, bytes, hub }));
         if (answer) client.send(JSON.stringify(answer));
         if (turn === mine) socket.resume();
       }));
@@ -80,12 +80,11 @@ export async function serveSockets(http, ctx) {
   });
 
   const heartbeat = setInterval(() => {
-    hub.catchUp();
+    hub.review(clients);
     for (const client of clients) {
       if (!client.answeredPing) client.socket.terminate();
       client.answeredPing = false;
       client.socket.ping();
-      hub.recheck(client);
     }
   }, ctx.settings.heartbeatMs ?? HEARTBEAT_MS).unref();
 

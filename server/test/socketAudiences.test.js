@@ -20,6 +20,7 @@ const SOURCES = {
     ['/charges', id],
     [`/staff/reservations/${reservationId}/charges`, id],
   ],
+  'charge.settled': (data) => nothingPrivate(data).map(() => ['/staff/held-charges']),
   'message.new': thread,
   'message.status': thread,
   'thread.settled': thread,

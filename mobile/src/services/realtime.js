@@ -107,7 +107,10 @@ export function createRealtime({
       if (lastId === null || helloId < lastId) startAfresh();
     } else if (type === 'resync') {
       startAfresh();
-    } else if (type !== 'pong' && (id === undefined || id > lastId)) {
+    } else if (type === 'pong') {
+      // Keeps a quiet phone's place near the end of the log.
+      lastId = Math.max(lastId, data?.lastId ?? 0);
+    } else if (id === undefined || id > lastId) {
       lastId = id ?? lastId;
       onEvent(type, data);
     }

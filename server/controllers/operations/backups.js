@@ -7,11 +7,16 @@ import { resortDate } from '@concierge/rules/resortTime';
 import { appliedMigrations, pendingMigrations } from '../../models/database/migrate.js';
 import { copySnapshot, readSnapshot } from '../../models/database/snapshot.js';
 import { sqliteFile } from '../../models/database/sqlite.js';
+import {
+  backupFolder,
+  backupFolders,
+  backupsIn,
+  databaseBytes,
+  makeRoom,
+  removeUnfinished,
+} from './backupFolders.js';
 
 const DAILY_BACKUPS_KEPT = 14;
-const DAILY_BACKUP = /^daily-[\d-]{10}\.db$/;
-
-export const backupFolder = (dataDir) => join(dataDir, 'backups');
 
 export async function backUp(dataDir, file) {
   if (!existsSync(sqliteFile(dataDir)))
@@ -21,16 +26,30 @@ export async function backUp(dataDir, file) {
   await copySnapshot(sqliteFile(dataDir), file);
 }
 
-/** Makes today's backup if there is none yet, then drops the oldest. */
-export async function backUpDaily({ dataDir, settings, resort, now, log }) {
-  const folder = backupFolder(dataDir);
-  const file = join(folder, `daily-${resortDate(now(), resort.utcOffset)}.db`);
-  if (settings.databaseUrl || existsSync(file)) return;
+/** One of the server's own backups, for which older ones make room. */
+export async function backUpInto(ctx, folder, name) {
+  // A second folder that is missing is most likely a disk that is not mounted.
+  if (folder === backupFolder(ctx.dataDir)) await mkdir(folder, { recursive: true });
+  await removeUnfinished(folder);
+  if (existsSync(join(folder, name))) return;
+  await makeRoom(ctx, folder, await databaseBytes(ctx.dataDir));
+  await copySnapshot(sqliteFile(ctx.dataDir), join(folder, name));
+  ctx.log.debug({ folder, name }, 'made a backup');
+}
 
-  await backUp(dataDir, file);
-  log.debug({ file }, 'made the daily backup');
-  const dailies = (await readdir(folder)).filter((name) => DAILY_BACKUP.test(name)).sort();
-  for (const name of dailies.slice(0, -DAILY_BACKUPS_KEPT)) await rm(join(folder, name));
+async function keepDailies(ctx, folder) {
+  await backUpInto(ctx, folder, `daily-${resortDate(ctx.now(), ctx.resort.utcOffset)}.db`);
+  const dailies = (await backupsIn(folder)).filter(({ name }) => name.startsWith('daily'));
+  for (const { file } of dailies.slice(0, -DAILY_BACKUPS_KEPT)) await rm(file);
+}
+
+/** Makes today's backup in each folder that has none yet, then drops the oldest. */
+export async function backUpDaily(ctx) {
+  if (ctx.settings.databaseUrl) return;
+  for (const folder of backupFolders(ctx))
+    await keepDailies(ctx, folder).catch((err) =>
+      ctx.log.error({ err, folder }, 'the daily backup failed'),
+    );
 }
 
 export async function restore(file, dataDir) {

@@ -12,4 +12,5 @@ export const prune = transaction(async (tx) => {
   await pruneSignIns(tx);
   await deleteEventsBefore(tx.db, toInstant(tx.now() - EVENTS_KEPT_MS));
   await pruneUnsentPhotos(tx.db, toInstant(tx.now() - UNSENT_PHOTOS_KEPT_MS));
+  tx.database.scrub();
 });

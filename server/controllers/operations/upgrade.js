@@ -1,19 +1,28 @@
-import { join } from 'node:path';
-
 import { toInstant } from '@concierge/rules/resortTime';
 
 import { migrate, pendingMigrations } from '../../models/database/migrate.js';
-import { backUp, backupFolder } from './backups.js';
+import { backupFolder } from './backupFolders.js';
+import { backUpInto } from './backups.js';
 
 /** Brings a database to this release's format, with a backup of the embedded one first. */
-export async function upgradeDatabase({ database, db, dataDir, settings, now, log }) {
+export async function upgradeDatabase(ctx) {
+  const { database, db, dataDir, settings, now, log } = ctx;
   const pending = await pendingMigrations(db);
   if (pending.length === 0) return;
 
   if (!settings.databaseUrl) {
     const stamp = toInstant(now()).replaceAll(':', '-');
-    await backUp(dataDir, join(backupFolder(dataDir), `before-upgrade-${stamp}.db`));
+    await backUpInto(ctx, backupFolder(dataDir), `before-upgrade-${stamp}.db`);
   }
   await database.write(migrate);
   log.info({ migrations: pending }, 'upgraded the database');
+}
+
+/** Earlier releases' files never shrink until they are rewritten once, which takes room. */
+export function letSpaceReturn({ database, log }) {
+  try {
+    database.makeShrinkable();
+  } catch (err) {
+    log.warn({ err }, 'could not compact the database: the next start tries again');
+  }
 }

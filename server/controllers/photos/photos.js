@@ -8,9 +8,12 @@ import { findRow, insertRows } from '../../models/rows.js';
 import { found, notFound } from '../../refusal.js';
 import { concerns, mayCover, notTheirs } from '../guests/concerned.js';
 import { Created, transaction } from '../transaction.js';
+import { requirePhotoAllowance } from './allowance.js';
 import { narrowerCopies, reencode } from './reencode.js';
 
-const insertPhoto = transaction(async ({ db }, { copies, ...photo }) => {
+const insertPhoto = transaction(async (tx, { copies, ...photo }) => {
+  const { db } = tx;
+  if (!photo.isPublic) await requirePhotoAllowance(tx, photo.bytes.length);
   await insertRows(db, 'photos', [photo]);
   await insertRows(
     db,

@@ -64,9 +64,20 @@ export async function signOut(ctx) {
   await endSessions(ctx, { id: ctx.actor.sessionId });
 }
 
-const noteUse = transaction((tx, sessionId) =>
+const saveUse = transaction((tx, sessionId) =>
   updateRow(tx.db, 'sessions', sessionId, { lastUsedAt: toInstant(tx.now()) }),
 );
+
+const unsavedUses = new Map();
+
+/** Not waited for: neither a full disk nor a stuck write may stop staff from reading their boards. */
+function noteUse(ctx, sessionId) {
+  if (unsavedUses.has(sessionId)) return;
+  unsavedUses.set(sessionId, ctx.now());
+  saveUse(ctx, sessionId)
+    .catch((err) => ctx.log.warn({ err }, 'could not note that a session is in use'))
+    .finally(() => unsavedUses.delete(sessionId));
+}
 
 /** Who holds this token. Read afresh on every call, so that a revocation holds at once. */
 export async function authenticate(ctx, token, { evenAfterStay = false } = {}) {
@@ -82,15 +93,11 @@ export async function authenticate(ctx, token, { evenAfterStay = false } = {}) {
   }
 
   const { lastUsedAt, ...staff } = (await findStaffSession(ctx.db, { tokenHash })) ?? {};
-  const idle = lastUsedAt ? ctx.now() - Date.parse(lastUsedAt) : Infinity;
+  const usedAt = unsavedUses.get(staff.sessionId) ?? Date.parse(lastUsedAt);
+  const idle = lastUsedAt ? ctx.now() - usedAt : Infinity;
   if (idle >= STAFF_IDLE_LIMIT) throw new Refusal(401, 'signed_out');
 
-  if (idle >= NOTE_USE_EVERY) {
-    // A full disk must not stop staff from reading their boards.
-    await noteUse(ctx, staff.sessionId).catch((err) =>
-      ctx.log.warn({ err }, 'could not note that a session is in use'),
-    );
-  }
+  if (idle >= NOTE_USE_EVERY) noteUse(ctx, staff.sessionId);
   return { type: 'staff', ...staff };
 }
 

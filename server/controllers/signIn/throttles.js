@@ -55,10 +55,14 @@ export async function requireAttemptsLeft(ctx, counters) {
   if (wait > 0) throw tooManyAttempts(wait);
 }
 
+// One person's success says nothing of the others on their network.
+const isOfOneName = ({ key }) => !key.startsWith(NETWORK);
+
 const judge = transaction(async (tx, { counters, attempt }) => {
   await requireAttemptsLeft(tx, counters);
   const result = await attempt(tx);
-  if (!result) await countAttempt(tx, counters);
+  if (result) await clearCounters(tx, counters.filter(isOfOneName));
+  else await countAttempt(tx, counters);
   return result;
 });
 

@@ -40,6 +40,7 @@ export const eraseGuests = transaction(async (tx, { id }) => {
   await indexStays(tx.db, [id]);
   await deleteEventsAbout(tx.db, [id, ...guestIds]);
   await recordAction(tx, 'stay.erase', [id]);
+  tx.database.scrub();
 
   // Staff phones hold copies of threads and stays, which this makes them fetch afresh.
   tx.announce('stay.erased', {}, ALL_STAFF);

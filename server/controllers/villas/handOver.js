@@ -1,5 +1,6 @@
 import { findClaims, findHolds, recordHold } from '../../models/guests/villaHolds.js';
 import { to } from '../audiences.js';
+import { isClockFarAhead } from '../clock.js';
 import { groupBy } from '../../models/groupBy.js';
 import { forGuest } from '../guests/forGuest.js';
 import { claimDates, holderAmong, stayHolding } from '../guests/villaHolder.js';
@@ -12,6 +13,7 @@ import { settleIntoVilla, vacateVilla } from './roomChanges.js';
  * status and restock follow it to its new villa or end, and both stays are told.
  */
 export const handOverVillas = transaction(async (tx) => {
+  if (isClockFarAhead(tx)) return;
   const claims = groupBy(await findClaims(tx.db, claimDates(tx)), 'villaId');
   const holds = await findHolds(tx.db);
   const recorded = new Map(holds.map((hold) => [hold.villaId, hold.reservationId]));

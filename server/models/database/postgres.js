@@ -14,6 +14,21 @@ const STALLED_WRITER_MS = 30_000;
 const BEGIN = sql`begin; select pg_advisory_xact_lock(1)`;
 const COMMIT = sql`notify resort_commit; commit`;
 
+// A restore makes the tables afresh, so they have new ids, in this cluster or another.
+const COPY_ID = sql`
+  select concat_ws(':', system_identifier, current_database(), 'resort'::regclass::oid) as id
+  from pg_control_system()`;
+// Foreign keys come last in a dump, after every row and counter.
+const IS_BEING_RESTORED = sql`
+  select from pg_stat_activity where datname = current_database() and application_name = 'pg_restore'
+  union all
+  select where not exists
+    (select from pg_constraint where conrelid = 'sessions'::regclass and contype = 'f')`;
+
+const skipNumbers = (db, { table, key, to }) =>
+  sql`select setval(counter, greatest(nextval(counter), ${to}))
+    from pg_get_serial_sequence(quote_ident(${table}), ${key}) as counter`.execute(db);
+
 // Sums and counts come as text by default; ours all fit a JavaScript number.
 const NUMBER_TYPES = [pg.types.builtins.INT8, pg.types.builtins.NUMERIC];
 const types = {
@@ -87,6 +102,12 @@ export async function openPostgres(connectionString, log) {
     pool,
     signals,
     broadcast: (message) => sql`select pg_notify('resort_broadcast', ${message})`.execute(reader),
+    copyId: async () => (await COPY_ID.execute(reader)).rows[0].id,
+    isBeingRestored: async () => (await IS_BEING_RESTORED.execute(reader)).rows.length > 0,
+    skipNumbers,
+    // PostgreSQL's own vacuum and checkpoints see to these.
+    scrub() {},
+    makeShrinkable() {},
 
     inTransaction: (work) =>
       reader.connection().execute(async (db) => {

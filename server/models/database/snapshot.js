@@ -4,6 +4,32 @@ import { Kysely, SqliteDialect } from 'kysely';
 
 import { connectSqlite } from './sqliteDriver.js';
 
+const HEADER = { bytes: 100, pageSizeAt: 16, pageCountAt: 28 };
+
+function finishCopy(file) {
+  const copy = connectSqlite(file);
+  try {
+    // Leaves one plain file, which can be read without its folder being writable.
+    copy.pragma('journal_mode = delete');
+    // So that a server knows it for a backup, even if it is put in place by hand.
+    copy.pragma(`user_version = ${copy.pragma('user_version', { simple: true }) + 1}`);
+  } finally {
+    copy.close();
+  }
+}
+
+/** Whether a file is as long as its header says. SQLite reads zeros for a missing end, and finds no fault. */
+export async function isWholeFile(file) {
+  const handle = await open(file);
+  try {
+    const { buffer } = await handle.read(Buffer.alloc(HEADER.bytes));
+    const bytes = buffer.readUInt16BE(HEADER.pageSizeAt) * buffer.readUInt32BE(HEADER.pageCountAt);
+    return bytes > 0 && (await handle.stat()).size >= bytes;
+  } finally {
+    await handle.close();
+  }
+}
+
 /** Copies an SQLite file as it is at this moment, while others write. The copy appears whole or not at all. */
 export async function copySnapshot(from, to) {
   const source = connectSqlite(from, { readonly: true });
@@ -13,8 +39,7 @@ export async function copySnapshot(from, to) {
     source.exec('begin; select count(*) from sqlite_schema');
     await rm(partial, { force: true });
     await source.backup(partial);
-    // Leaves one plain file, which can be read without its folder being writable.
-    connectSqlite(partial).exec('pragma journal_mode = delete').close();
+    finishCopy(partial);
     const copy = await open(partial, 'r+');
     await copy.sync().finally(() => copy.close());
     await rename(partial, to);
@@ -30,6 +55,7 @@ export async function readSnapshot(file, read) {
   try {
     if (database.pragma('integrity_check', { simple: true }) !== 'ok')
       throw new Error('it is damaged');
+    if (!(await isWholeFile(file))) throw new Error('it is cut short');
     return await read(new Kysely({ dialect: new SqliteDialect({ database }) }));
   } finally {
     database.close();

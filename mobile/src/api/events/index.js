@@ -6,6 +6,7 @@ import { inboxEvents } from './inbox';
 import { menuEvents } from './menu';
 import { messagesEvents } from './messages';
 import { noticesEvents } from './notices';
+import { operationsEvents } from './operations';
 import { ordersEvents } from './orders';
 import { requestsEvents } from './requests';
 import { resortEvents } from './resort';
@@ -28,5 +29,6 @@ export const eventTables = [
   bookingsEvents,
   catalogueEvents,
   staysEvents,
+  operationsEvents,
   inboxEvents,
 ];

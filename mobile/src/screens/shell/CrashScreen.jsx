@@ -2,7 +2,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { Component, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { reportCrash } from '../../api/operations';
+import { reportCrash } from '../../api/operations/crashes';
 import { EmptyState } from '../../components/EmptyState';
 import { recoverFromCrash } from '../../services/crashes';
 import { colors } from '../../theme';

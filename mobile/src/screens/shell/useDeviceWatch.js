@@ -1,7 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { reportCrash } from '../../api/operations';
+import { reportCrash } from '../../api/operations/crashes';
 import { onUncaughtError } from '../../services/crashes';
 import { watchNetwork } from '../../services/network';
 import { watchReleases } from '../../services/releases';

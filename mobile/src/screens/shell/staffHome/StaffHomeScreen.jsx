@@ -8,6 +8,7 @@ import { router } from '../../../navigation';
 import { usePerson } from '../../../stores/session';
 import { useStaffAlerts } from '../../../stores/staffAlerts';
 import { SetUpSteps } from '../../catalogue/SetUpSteps';
+import { HealthLine } from '../../operations/HealthLine';
 import { toolsFor } from './staffTools';
 
 export function StaffHomeScreen() {
@@ -33,6 +34,7 @@ export function StaffHomeScreen() {
         />
       }
     >
+      {person.isAdmin && <HealthLine />}
       {person.isAdmin && <SetUpSteps />}
       <SectionHeading title={resort.name} />
       <TileGrid columns={isWide ? 4 : 3}>

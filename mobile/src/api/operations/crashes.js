@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
-import { serverUrl } from '../config/server';
-import { createHttp } from '../services/http';
+import { serverUrl } from '../../config/server';
+import { createHttp } from '../../services/http';
 
 // A client of its own, so that a report never carries the session's token.
 const anonymous = createHttp({ baseURL: serverUrl, getToken: () => null });

@@ -1,0 +1,7 @@
+import { healthKey } from '../operations/health';
+import { refetch } from '../queryClient';
+
+export const operationsEvents = {
+  'health.update': () => refetch(healthKey),
+  'charge.settled': () => refetch(['roomCharges']),
+};

@@ -1,0 +1,64 @@
+import fs from 'node:fs/promises';
+import { join } from 'node:path';
+
+import { isWholeFile } from '../../models/database/snapshot.js';
+import { sqliteFile } from '../../models/database/sqlite.js';
+
+const OWN_BACKUP =
+  /^(daily|before-upgrade)-(?<made>(?<date>[\d-]{10}).*)\.db(?<rest>\.partial.*)?$/;
+// A backup that only just fits would leave the resort nowhere to write.
+const ROOM_TO_SPARE = 1.25;
+
+export const backupFolder = (dataDir) => join(dataDir, 'backups');
+
+export const backupFolders = ({ dataDir, settings }) =>
+  [backupFolder(dataDir), settings.secondBackupDir].filter(Boolean);
+
+export async function freeBytes(folder) {
+  const { bavail, bsize } = await fs.statfs(folder);
+  return bavail * bsize;
+}
+
+const sizeOf = async (file) => (await fs.stat(file)).size;
+
+/** The most that a backup would take. */
+export async function databaseBytes(dataDir) {
+  const file = sqliteFile(dataDir);
+  return (await sizeOf(file)) + (await sizeOf(`${file}-wal`).catch(() => 0));
+}
+
+async function ownFiles(folder) {
+  return (await fs.readdir(folder))
+    .map((name) => ({ file: join(folder, name), ...name.match(OWN_BACKUP)?.groups, name }))
+    .filter(({ made }) => made)
+    .sort((one, other) => (one.made < other.made ? -1 : 1));
+}
+
+/** The backups that the server made here, oldest first, as `{file, name, date}`. */
+export const backupsIn = async (folder) => (await ownFiles(folder)).filter(({ rest }) => !rest);
+
+export async function lastGoodBackup(folder) {
+  for (const backup of (await backupsIn(folder)).reverse())
+    if (await isWholeFile(backup.file)) return backup;
+}
+
+export async function removeUnfinished(folder) {
+  for (const { file, rest } of await ownFiles(folder)) if (rest) await fs.rm(file);
+}
+
+/** Deletes the oldest backups until `bytes` fit, or none of them if that could not be enough. */
+export async function makeRoom({ log }, folder, bytes) {
+  const lastGood = await lastGoodBackup(folder);
+  const spare = (await backupsIn(folder)).filter(({ file }) => file !== lastGood?.file);
+  const sizes = await Promise.all(spare.map(({ file }) => sizeOf(file)));
+  let free = await freeBytes(folder);
+  if (sizes.reduce((sum, size) => sum + size, free) < bytes)
+    throw Object.assign(new Error(`${folder} has no room for a backup.`), { code: 'ENOSPC' });
+
+  for (const [place, { file }] of spare.entries()) {
+    if (free >= bytes * ROOM_TO_SPARE) return;
+    await fs.rm(file);
+    free += sizes[place];
+    log.warn({ file }, 'deleted an old backup to make room');
+  }
+}
