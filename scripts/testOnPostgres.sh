@@ -11,6 +11,7 @@ if [ -z "$(find_initdb || true)" ]; then
   DEBIAN_FRONTEND=noninteractive apt-get install -y -qq postgresql
 fi
 bin=$(dirname "$(find_initdb)")
+PATH="$bin:$PATH"
 cluster=$(mktemp -d)
 port=$(node -e "const s = net.createServer().listen(0, '127.0.0.1', () => { console.log(String(s.address().port)); s.close(); })")
 

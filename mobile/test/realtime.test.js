@@ -49,6 +49,17 @@ test('a reconnection resumes from the last event, without refetching or repeatin
   expect(onResync).toHaveBeenCalledTimes(1);
 });
 
+test('a quiet phone resumes from the place that its last pong named', () => {
+  const { sockets, hello, receive, close } = start();
+  hello(10);
+  receive({ type: 'pong', data: { lastId: 900 } });
+  receive({ type: 'pong' });
+  close();
+  jest.advanceTimersByTime(retry.firstMs);
+
+  expect(sockets.map(({ since }) => since)).toEqual([null, 900]);
+});
+
 test.each([
   ['the missed events are no longer kept', 900, [{ type: 'resync' }]],
   ['the server was restored from a backup', 4, []],

@@ -135,3 +135,41 @@ test('pruning drops events after two days, but keeps the newest as the log’s p
   resort.clock.set(at(2, '13:00'));
   assert.equal(await kept(), 1);
 });
+
+test('an event with a wrong date leaves no gap in the log', async (t) => {
+  const resort = await resortFor(t);
+  await say(resort.ctx, ['one']);
+  await say({ ...resort.ctx, now: () => 0 }, ['two']);
+  await say(resort.ctx, ['three']);
+  await prune(await withResort(resort.ctx));
+
+  const socket = await (await resort.as('anna')).socket(0);
+  await socket.next('word', ({ word }) => word === 'three');
+  assert.deepEqual(wordsHeard(socket), ['one', 'two', 'three']);
+});
+
+test('a pong names the log’s place, though none of it was for this socket', async (t) => {
+  const resort = await resortFor(t);
+  const [socket, other] = [await (await resort.as('ren')).socket(), await resort.as('anna')];
+  await say(resort.ctx, ['one']);
+  const { lastId } = (await other.socket()).hello;
+  socket.send('ping');
+
+  assert.ok(lastId > socket.hello.lastId);
+  assert.deepEqual((await socket.next('pong')).data, { lastId });
+});
+
+test('a crowd that reconnects during writes hears each event once and in order', async (t) => {
+  const resort = await resortFor(t);
+  const words = Array.from({ length: 40 }, (_, index) => String(index));
+  const phones = await Promise.all(words.map(() => resort.as('anna')));
+  const joining = [];
+  for (const [index, word] of words.entries()) {
+    joining.push(phones[index].socket(0));
+    await say(resort.ctx, [word]);
+  }
+  for (const socket of await Promise.all(joining)) {
+    await socket.next('word', ({ word }) => word === '39');
+    assert.deepEqual(wordsHeard(socket), words);
+  }
+});

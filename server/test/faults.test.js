@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
+import { HOUR } from '@concierge/rules/resortTime';
 import { sql } from 'kysely';
 
 import { ids, PASSWORD } from './support/sampleResort.js';
@@ -49,5 +50,22 @@ test('the log is JSON, and holds no token, code, password, message or dietary da
       line,
       new RegExp([token, 'K7MP4XQ2', 'TAG9DEAD', PASSWORD, 'secret', 'lupin'].join('|')),
     );
+  }
+});
+
+test('staff read their board while a write is stuck, even when their session’s use is due to be noted', async (t) => {
+  const resort = await resortFor(t);
+  const kitchen = await resort.as('kitchen');
+  let release;
+  await new Promise((started) =>
+    resort.ctx.database.write(() => new Promise((resolve) => started((release = resolve)))),
+  );
+  resort.clock.advance(HOUR);
+
+  try {
+    await kitchen.get('/staff/tickets').timeout(10_000).expect(200);
+    await kitchen.socket();
+  } finally {
+    release();
   }
 });

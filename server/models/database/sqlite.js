@@ -84,6 +84,8 @@ function connectWriter(file) {
   writing.pragma('foreign_keys = ON');
   // Otherwise what an admin erases would linger in the file's free pages.
   writing.pragma('secure_delete = ON');
+  // Otherwise each write's savepoint spills into a temporary file.
+  writing.pragma('temp_store = MEMORY');
   return writing;
 }
 
@@ -145,7 +147,13 @@ export function openSqlite(dataDir, log) {
 
     makeShrinkable() {
       if (writing.pragma('auto_vacuum', { simple: true })) return;
-      writing.exec('pragma auto_vacuum = FULL; vacuum');
+      // A connection of its own, whose temporary copy of everything goes to disk and not memory.
+      const compacting = connectSqlite(file);
+      try {
+        compacting.exec('pragma auto_vacuum = FULL; vacuum');
+      } finally {
+        compacting.close();
+      }
       emptyWriteAheadLog(writing);
     },
 

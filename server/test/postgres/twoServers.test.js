@@ -1,11 +1,13 @@
 import assert from 'node:assert/strict';
-import { exec } from 'node:child_process';
+import { exec, execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
+import { join } from 'node:path';
 import { after, before, test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { promisify } from 'node:util';
 
 import { HOUR, toInstant } from '@concierge/rules/resortTime';
+import pg from 'pg';
 
 import { createClient } from '../support/clients.js';
 import { initFrom, spawnServer } from '../support/commands.js';
@@ -36,6 +38,7 @@ file.slots = times(20, (index) => {
 const random = seededRandom(1);
 const newOrder = (index) => generateOrder(random, file, file.reservations[index], randomUUID());
 const statusesOf = async (calls) => (await Promise.all(calls)).map(({ status }) => status).sort();
+const run = promisify(execFile);
 const pgCtl = (command) => promisify(exec)(`${process.env.TEST_PG_CTL} ${command}`);
 
 let place;
@@ -157,4 +160,41 @@ test('while PostgreSQL restarts calls get a clear error, and both servers then r
     assert.deepEqual([status, body.error], [503, 'unavailable']);
   const { body } = await via(0, guests[6]).post('/orders', order).expect(201);
   assert.equal((await board.next('order.status')).data.id, body.id);
+});
+
+test('staff read their board on one server while the other is frozen with the write lock', async () => {
+  const client = new pg.Client(place.databaseUrl);
+  await client.connect();
+  try {
+    await client.query('update sessions set "lastUsedAt" = $1', [toInstant(Date.now() - HOUR)]);
+    await client.query('begin; select pg_advisory_xact_lock(1)');
+    await via(1, kitchen).get('/staff/tickets').timeout(10_000).expect(200);
+  } finally {
+    await client.end();
+  }
+});
+
+// Last, since it signs everyone out.
+test('a pg_restore under running servers closes their sockets, and new orders reach the board', async () => {
+  const dump = join(place.dataDir, 'resort.dump');
+  const order = async (turn, guest) =>
+    (await via(turn, guest).post('/orders', newOrder(7)).expect(201)).body;
+  await run('pg_dump', ['--format=custom', '--file', dump, place.databaseUrl]);
+  const boards = await Promise.all(times(2, (turn) => via(turn, kitchen).socket()));
+  await order(0, guests[7]);
+  const { id: since } = await boards[1].next('order.status');
+
+  await run('pg_restore', ['--clean', '--dbname', place.databaseUrl, dump]);
+  await Promise.all(boards.map(({ closed }) => closed));
+  await via(0, kitchen).get('/staff/tickets').expect(401);
+
+  const board = await (await signInStaff(servers[1].url, 'kitchen')).socket(since);
+  await board.next('resync');
+  const { id } = await order(0, await signInGuest(servers[0].url, file.reservations[7]));
+  assert.equal((await board.next('order.status')).data.id, id);
+
+  const desk = await signInStaff(servers[0].url, 'front');
+  await desk.post('/staff/postings', { clientId: randomUUID() }).expect(({ body }) => {
+    assert.deepEqual([body.chargeCount, body.number > 1e8], [1, true]);
+  });
 });

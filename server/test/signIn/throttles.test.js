@@ -103,3 +103,16 @@ test('a command in another process lifts a throttle', async (t) => {
   assert.equal(code, 0, output);
   await signIn(resort, MULLER).expect(200);
 });
+
+for (const [who, right, wrong] of [
+  ['a username', COOK, { ...COOK, password: 'a wrong password' }],
+  ['a code', MULLER, { ...MULLER, lastName: 'Guess' }],
+]) {
+  test(`signing in clears the count of ${who}`, async (t) => {
+    const resort = await resortFor(t);
+    await attempts(resort, 9, () => wrong);
+    await signIn(resort, right).expect(200);
+    assert.deepEqual(await attempts(resort, 9, () => wrong), { 401: 9 });
+    await signIn(resort, right).expect(200);
+  });
+}

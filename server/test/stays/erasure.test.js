@@ -9,6 +9,7 @@ import sharp from 'sharp';
 import { toInstant } from '@concierge/rules/resortTime';
 
 import { backUp } from '../../controllers/operations/backups.js';
+import { connectSqlite } from '../../models/database/sqliteDriver.js';
 import { line, placeOrder } from '../support/orders.js';
 import { ids } from '../support/sampleResort.js';
 import { resortFor } from '../support/startResort.js';
@@ -17,6 +18,7 @@ const STAY = `/staff/reservations/${ids.mullerStay}`;
 
 // The party's names and needs, and a word put in everything that they or staff write about them.
 const PERSONAL = /Müller|Weber|Anna|Jonas|\bMia\b|anna@example|allergy_(peanuts|lupin)|private/i;
+const WORDS = /Müller|anna@example|private/;
 
 const create = async (client, path, fields) =>
   (await client.post(path, { clientId: randomUUID(), ...fields }).expect(201)).body;
@@ -146,7 +148,28 @@ test('a backup made afterwards holds nothing of them, even in its free pages', a
   const copy = join(resort.dataDir, 'copy.db');
   await backUp(resort.dataDir, copy);
 
-  assert.equal((await readFile(copy, 'utf8')).match(/Müller|anna@example|private/)?.[0], undefined);
+  assert.equal((await readFile(copy, 'utf8')).match(WORDS)?.[0], undefined);
+});
+
+test('the live files hold nothing of them, at once or when a backup has finished reading', async (t) => {
+  for (const isBackingUp of [false, true]) {
+    const resort = await resortFor(t, undefined, { embedded: true });
+    const file = join(resort.dataDir, 'resort.db');
+    const traces = async () =>
+      ((await readFile(file, 'utf8')) + (await readFile(`${file}-wal`, 'utf8'))).match(WORDS)?.[0];
+    await leaveTraces(resort);
+    const admin = await resort.as('admin');
+    await admin.patch(STAY, { status: 'checked_out' }).expect(200);
+    const reader = isBackingUp && connectSqlite(file).exec('begin; select * from guests');
+    await admin.post(`${STAY}/erase`).expect(204);
+
+    if (reader) {
+      assert.ok(await traces());
+      reader.close();
+      await resort.as('ren');
+    }
+    assert.equal(await traces(), undefined);
+  }
 });
 
 test('the old code signs nobody in afterwards', async (t) => {

@@ -18,12 +18,12 @@ function createClock(start) {
   };
 }
 
-/** The real server on a real, empty database, filled from a resort file. */
+/** The real server on a real, empty database, filled from a resort file; or on what a scratch `place` holds. */
 export async function startResort(
   file = sampleResort(),
-  { start = START, photos, embedded, ...overrides } = {},
+  { start = START, photos, embedded, place, ...overrides } = {},
 ) {
-  const scratch = await createScratch({ embedded });
+  const scratch = place ?? (await createScratch({ embedded }));
   const clock = createClock(start);
   const settings = {
     ...readSettings({ DATABASE_URL: scratch.databaseUrl }),
@@ -39,7 +39,7 @@ export async function startResort(
   });
 
   const ctx = await openContext({ dataDir: scratch.dataDir, settings, now: clock.now, log });
-  await createResort(ctx, file, photos);
+  if (!place) await createResort(ctx, file, photos);
   const server = await startServer(ctx, { port: 0, host: '127.0.0.1' });
 
   return {
