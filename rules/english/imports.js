@@ -64,6 +64,8 @@ export const imports = {
   import_no_reference: 'It has no reference yet.',
   import_waitlisted: 'It is not booked yet.',
   import_villa_not_free: 'Another party has its villa on those dates.',
+  import_villa_taken:
+    'Villa {{villaNumber}} is taken by {{lastName}}, {{checkIn}} to {{checkOut}}.',
   import_no_longer_shares:
     'It shares a stay, and now has another villa. Move or separate the party at the Front desk.',
 

@@ -78,9 +78,9 @@ export class Findings {
   }
 
   /** A row that can't be used yet. */
-  leaveOut(code, row, title) {
+  leaveOut(code, row, title, details) {
     if (++this.leftOutCount <= MOST_LEFT_OUT_LISTED)
-      this.leftOut.push(withMessage({ row, title, code }));
+      this.leftOut.push(withMessage({ row, title, code, ...details }));
   }
 
   /** What the import cancels or closes, which must be what the preview showed. */

@@ -16,6 +16,10 @@ export const claimsOn = (ctx, villaId) =>
 export const holderAmong = (ctx, claims = []) =>
   villaHolder(claims, ctx.now(), ctx.resort.utcOffset);
 
+/** Whether a stay has gone from this villa to another, which it holds or waits for. */
+export const hasMovedFrom = (ctx, villaId, stay) =>
+  stay.villaId !== villaId && Boolean(holderAmong(ctx, [stay]));
+
 /** The stay that holds this villa now, if any. */
 export const stayHolding = async (ctx, villaId) => holderAmong(ctx, await claimsOn(ctx, villaId));
 

@@ -10,7 +10,7 @@ import { bookingsToComeOfStay, findBooking } from '../../models/bookings/booking
 import { requestsOfStay } from '../../models/requests.js';
 import { Refusal } from '../../refusal.js';
 import { releaseBooking } from '../bookings/bookingChanges.js';
-import { claimsOn, holderAmong } from '../guests/villaHolder.js';
+import { claimsOn, hasMovedFrom, holderAmong } from '../guests/villaHolder.js';
 import { ordersBeyondStay } from '../orders/stayChanges.js';
 import { announceRequest, closeRequest } from '../requests/requestChanges.js';
 import { afterWrite, plansWithRowsIn } from './stayPlans.js';
@@ -49,13 +49,14 @@ async function willHoldVilla(ctx, { id, villaId }, plans) {
   );
 }
 
-/** A restock is the party's while they hold a villa, and a special request is one guest's. */
+/** A restock is the party's while they hold a villa or move, and a special request is one guest's. */
 async function requestsLost(ctx, plan, plans) {
   const lost = [];
   for (const request of (await requestsOfStay(ctx.db, plan.after.id)).filter(isUnfinished)) {
     const { id, guestId, guestName, kind: requestKind, body } = request;
     const isLost = request.villaId
-      ? !(await willHoldVilla(ctx, plan.after, plans))
+      ? !hasMovedFrom(ctx, request.villaId, plan.after) &&
+        !(await willHoldVilla(ctx, plan.after, plans))
       : endsStay(plan) || plan.removedIds.includes(guestId);
     // What a guest wrote with a restock is for housekeeping alone.
     const isReadable = body && request.department === ctx.actor?.department;

@@ -6,7 +6,7 @@ import { findTakenGuestIds } from '../../models/guests/guests.js';
 import { findLiveStays, findStaysBy, findVillas } from '../../models/guests/stays.js';
 import { Refusal } from '../../refusal.js';
 import { groupBy } from '../../models/groupBy.js';
-import { afterWrite } from './stayPlans.js';
+import { afterWrite, planTerms } from './stayPlans.js';
 
 const takesNewNights = ({ before, after }) =>
   isLive(after) &&
@@ -115,16 +115,39 @@ async function checkOccupants(db, plans, villas, today) {
   }
 }
 
+const todayOf = ({ now, resort }) => resortDate(now(), resort.utcOffset);
+
+const villasById = async (db) => new Map((await findVillas(db)).map((villa) => [villa.id, villa]));
+
+async function checkVillas(db, plans, villas, today) {
+  await checkNights(db, plans, villas, today);
+  await checkOccupants(db, plans, villas, today);
+}
+
+/** Those of `saveStays`' inputs that it would refuse for a taken villa, as `{id, inTheWay}`. */
+export async function findVillaClashes(ctx, inputs) {
+  const { db } = ctx;
+  const ids = inputs.map(({ id }) => id);
+  const stored = new Map((await findStaysBy(db, 'id', ids)).map((stay) => [stay.id, stay]));
+  const plans = inputs.map((input) => ({
+    problems: [],
+    ...planTerms(input, stored.get(input.id)),
+  }));
+  await checkVillas(db, plans, await villasById(db), todayOf(ctx));
+  return plans.flatMap(({ after: { id }, problems }) =>
+    problems.map(({ inTheWay }) => ({ id, inTheWay })),
+  );
+}
+
 /** Refuses with the first problem, and lists all in `problems`, each with its plan's `index`. */
 export async function checkPlans(ctx, plans) {
   const { db } = ctx;
-  const today = resortDate(ctx.now(), ctx.resort.utcOffset);
-  const villas = new Map((await findVillas(db)).map((villa) => [villa.id, villa]));
+  const today = todayOf(ctx);
+  const villas = await villasById(db);
   for (const plan of plans) checkFields(plan, villas.get(plan.after.villaId), today);
   for (const field of ['id', 'code', 'reference']) await checkUnique(db, plans, field);
   await checkGuestIds(db, plans);
-  await checkNights(db, plans, villas, today);
-  await checkOccupants(db, plans, villas, today);
+  await checkVillas(db, plans, villas, today);
 
   const problems = plans.flatMap((plan, index) =>
     plan.problems.map((each) => ({ index, ...each, message: inEnglish(each.code, each) })),

@@ -88,8 +88,8 @@ function planParty(stay, party, wanted) {
   return plan;
 }
 
-/** `before` is the stay as stored, with its `party`; there is none for a new stay. */
-export function planStay(input, before, party = []) {
+/** The part of a plan that leaves the party aside. */
+export function planTerms(input, before) {
   const start = before ?? {
     id: input.id ?? randomUUID(),
     code: randomCode(randomInt),
@@ -100,6 +100,12 @@ export function planStay(input, before, party = []) {
   if (start.isErased && changes.lastName) changes.isErased = false;
   // An object that opens with a spread gets a hidden class of its own: 30 MB in the largest import.
   const after = { id: start.id, ...start, ...changes };
+  return { before, after, changes };
+}
+
+/** `before` is the stay as stored, with its `party`; there is none for a new stay. */
+export function planStay(input, before, party = []) {
+  const { after, changes } = planTerms(input, before);
   const wanted = input.guests ?? party.map(({ id }) => ({ id }));
   return { before, after, changes, ...planParty({ before, after }, party, wanted) };
 }

@@ -1,20 +1,27 @@
-import { findClaims, findHolds, recordHold } from '../../models/guests/villaHolds.js';
+import {
+  endWait,
+  findClaims,
+  findHolds,
+  recordHold,
+  recordWait,
+} from '../../models/guests/villaHolds.js';
 import { to } from '../audiences.js';
 import { isClockFarAhead } from '../clock.js';
 import { groupBy } from '../../models/groupBy.js';
 import { forGuest } from '../guests/forGuest.js';
-import { claimDates, holderAmong, stayHolding } from '../guests/villaHolder.js';
+import { claimDates, hasMovedFrom, holderAmong, stayHolding } from '../guests/villaHolder.js';
 import { announceRequest } from '../requests/requestChanges.js';
 import { transaction } from '../transaction.js';
 import { settleIntoVilla, vacateVilla } from './roomChanges.js';
 
 /**
  * Hands over each villa whose stay has changed, by an edit or with the clock: the last stay's room
- * status and restock follow it to its new villa or end, and both stays are told.
+ * status and restock follow it to its new villa, once that is free, or end, and both stays are told.
  */
 export const handOverVillas = transaction(async (tx) => {
   if (isClockFarAhead(tx)) return;
-  const claims = groupBy(await findClaims(tx.db, claimDates(tx)), 'villaId');
+  const stays = await findClaims(tx.db, claimDates(tx));
+  const claims = groupBy(stays, 'villaId');
   const holds = await findHolds(tx.db);
   const recorded = new Map(holds.map((hold) => [hold.villaId, hold.reservationId]));
 
@@ -27,15 +34,23 @@ export const handOverVillas = transaction(async (tx) => {
     .filter(({ from, next }) => from !== next);
 
   // Every villa is vacated before any is settled into, so that two parties can swap.
-  const leftBy = new Map();
+  const restockIds = new Set();
   for (const { villaId, from, next } of handOvers) {
     await recordHold(tx.db, villaId, next);
-    if (from) leftBy.set(from, await vacateVilla(tx, villaId));
+    if (!from) continue;
+    const left = await vacateVilla(tx, villaId);
+    restockIds.add(left.restockId);
+    if (stays.some((stay) => stay.id === from && hasMovedFrom(tx, villaId, stay)))
+      await recordWait(tx.db, from, left);
   }
-  for (const { villaId, next } of handOvers)
-    if (leftBy.has(next)) await settleIntoVilla(tx, villaId, leftBy.get(next));
+  for (const { villaId, next } of handOvers) {
+    const brought = next && (await endWait(tx.db, next));
+    if (!brought) continue;
+    await settleIntoVilla(tx, villaId, brought);
+    restockIds.add(brought.restockId);
+  }
 
-  for (const { restockId } of leftBy.values()) if (restockId) await announceRequest(tx, restockId);
+  for (const id of restockIds) if (id) await announceRequest(tx, id);
   for (const id of new Set(handOvers.flatMap(({ from, next }) => [from, next])))
     if (id) tx.announce('stay.update', { id }, [to.stay(id)]);
 });

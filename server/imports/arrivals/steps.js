@@ -102,6 +102,8 @@ function sharersGone({ bookings, terms }) {
   return without(namesIn(ended), namesIn(bookings.filter(isLive)));
 }
 
+const isMoving = ({ movesFrom }) => Boolean(movesFrom);
+
 function stepFor(household, { giveReference, ...options }) {
   const { stay, bookings, terms, leaving } = household;
   const { row } = bookings[0] ?? leaving[0];
@@ -137,6 +139,7 @@ function stepFor(household, { giveReference, ...options }) {
       stay: { id, ...own.edit, reference, lastName: party.lastName, guests: party.guests },
     },
     listing: bookings.length > 0 && !isSameJson(listing, stay?.listing) ? listing : undefined,
+    movesGuest: Boolean(leaving) || bookings.some(({ people }) => people.some(isMoving)),
     inHouseUntil: isInHouse ? (own.edit.checkOut ?? stay.checkOut) : undefined,
     keepsStatus: keepsStatus && Boolean(options.findings.columnOf('status')),
     unnamedLead: party.unnamedLead,

@@ -11,6 +11,7 @@ import { findMoves, gatherHouseholds } from '../arrivals/households.js';
 import { loadKnownStays } from '../arrivals/knownStays.js';
 import { matchBookings } from '../arrivals/matching.js';
 import { stepsFor } from '../arrivals/steps.js';
+import { withoutTakenVillas } from '../arrivals/takenVillas.js';
 import { isStatus, readStatus } from '../cells/stayWords.js';
 import { readText } from '../cells/text.js';
 import { reservationFields } from './reservationFields.js';
@@ -122,7 +123,8 @@ export const reservations = {
   ],
 
   async plan(ctx, records, findings) {
-    const steps = await planSteps(ctx, records, findings);
+    const all = await planSteps(ctx, records, findings);
+    const steps = findings.awaitsAnswer ? all : await withoutTakenVillas(ctx, all, findings);
     noteSteps(ctx, steps, findings);
     const nameColumn = (...fields) => fields.find((field) => findings.columnOf(field));
     const columnsOf = {

@@ -22,3 +22,14 @@ export async function recordHold(db, villaId, reservationId) {
   await db.deleteFrom('villaHolds').where('villaId', '=', villaId).execute();
   if (reservationId) await db.insertInto('villaHolds').values({ villaId, reservationId }).execute();
 }
+
+export const recordWait = (db, reservationId, { roomStatus, restockId = null }) =>
+  db.insertInto('villaWaits').values({ reservationId, roomStatus, restockId }).execute();
+
+/** What `recordWait` kept for this stay, if anything. */
+export const endWait = (db, reservationId) =>
+  db
+    .deleteFrom('villaWaits')
+    .where('reservationId', '=', reservationId)
+    .returning(['roomStatus', 'restockId'])
+    .executeTakeFirst();

@@ -39,7 +39,7 @@ test('a preview finds what saving would refuse', async (t) => {
   const resort = await resortFor(t);
   const refused = {
     menu: ['Outlet,Name,Price', 'Pool Bar,Lobster,2.000.000.000'],
-    reservations: ['Name,Villa,Arrival,Departure', `Eva Lind,12,${day(1)},${day(22)}`],
+    reservations: ['Name,Villa,Arrival,Departure', `Eva ${'x'.repeat(200)},9,${day(1)},${day(22)}`],
     spots: ['Label,Area', `${'x'.repeat(200)},Pool`],
   };
   for (const [kind, lines] of Object.entries(refused)) {

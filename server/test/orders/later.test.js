@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { isOverdue } from '@concierge/rules/orders/status';
 import { MINUTE } from '@concierge/rules/resortTime';
 
+import { initFrom } from '../support/commands.js';
 import {
   advanceTo,
   fetchCharges,
@@ -14,8 +15,9 @@ import {
   setStatus,
   twoOutlets,
 } from '../support/orders.js';
-import { at, day, ids } from '../support/sampleResort.js';
-import { resortFor } from '../support/startResort.js';
+import { at, day, ids, sampleResort } from '../support/sampleResort.js';
+import { scratchFor } from '../support/scratch.js';
+import { resortFor, startResort } from '../support/startResort.js';
 
 const BREAKFAST = at(1, '08:00');
 
@@ -49,6 +51,25 @@ test('each ticket waits until its outlet’s lead time, and is late only from th
   assert.equal(isOverdue(tickets[0], resort.clock.now()), false);
   assert.equal(isOverdue(tickets[0], resort.clock.now() + 6 * MINUTE), true);
   assert.deepEqual((await boardAt(at(1, '07:50'))).later, []);
+});
+
+test('a ticket waits through one restart, and falls due during another', async (t) => {
+  const place = { ...(await scratchFor(t)), remove() {} };
+  await initFrom(place, sampleResort());
+  async function onNewServer(instant, who, work) {
+    const resort = await startResort(undefined, { place, start: Date.parse(instant) });
+    return work(await resort.as(who)).finally(resort.stop);
+  }
+  async function ordersOnBoard(kitchen) {
+    const { tickets, later } = (await kitchen.get('/staff/tickets').expect(200)).body;
+    return [tickets, later].map((cards) => cards.map(({ orderId }) => orderId));
+  }
+
+  const { id } = await onNewServer(at(0, '21:00'), 'anna', (anna) =>
+    placeOrder(anna, [line('nasiGoreng')], { deliverAt: BREAKFAST }),
+  );
+  assert.deepEqual(await onNewServer(at(1, '07:28'), 'kitchen', ordersOnBoard), [[], [id]]);
+  assert.deepEqual(await onNewServer(at(1, '07:31'), 'kitchen', ordersOnBoard), [[id], []]);
 });
 
 test('hours are checked for the time asked for', async (t) => {
@@ -123,6 +144,20 @@ for (const ending of [{ status: 'checked_out' }, { checkOut: day(0) }]) {
     assert.deepEqual([tickets.map(({ orderId }) => orderId), later], [[drink.id], []]);
   });
 }
+
+test('the desk is shown it before a shorter stay cancels it', async (t) => {
+  const { resort, anna, order } = await orderBreakfast(t);
+  const front = await resort.as('front');
+  const shorter = { checkOut: day(0), acceptedConsequences: [] };
+  const { body } = await front.patch(`/staff/reservations/${ids.mullerStay}`, shorter).expect(409);
+  assert.deepEqual(body.consequences, [
+    { kind: 'order', id: order.id, stayId: ids.mullerStay, name: '1 × Nasi goreng', at: BREAKFAST },
+  ]);
+  assert.equal((await fetchOrder(anna, order)).status, 'placed');
+
+  await changeStay(resort, { ...shorter, acceptedConsequences: [order.id] });
+  assert.equal((await fetchOrder(anna, order)).status, 'cancelled');
+});
 
 test('one that the kitchen has begun outlasts a check-out', async (t) => {
   const { resort, anna, kitchen, order } = await orderBreakfast(t);

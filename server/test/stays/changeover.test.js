@@ -70,6 +70,27 @@ test('two parties swap in one step, once, with their room status and restocks, a
   }
 });
 
+test('a party that waits for its new villa has its status and restock once it is free', async (t) => {
+  const { resort, front, housekeeping, ren } = await island(t);
+  await front.patch(TANAKAS, { checkOut: day(6) }).expect(200);
+  resort.clock.set(at(3, '09:00'));
+  await ren.patch('/villa/status', { roomStatus: 'dnd' }).expect(200);
+  const { id } = await restock(ren);
+  async function board() {
+    const { villas, requests } = (await housekeeping.get('/staff/rooms')).body;
+    const quiet = villas.filter(({ roomStatus }) => roomStatus === 'dnd');
+    return [quiet.map(({ number }) => number), requests.map((each) => [each.id, each.villaNumber])];
+  }
+
+  await front.patch(TANAKAS, { villaId: ids.villa12, acceptedConsequences: [] }).expect(200);
+  assert.deepEqual(await board(), [[], []]);
+  await front.patch(MULLERS, { status: 'checked_out' }).expect(200);
+  assert.deepEqual(await board(), [['12'], [[id, '12']]]);
+  await front.patch(TANAKAS, { status: 'checked_out' }).expect(200);
+  await front.patch(TANAKAS, { status: 'in_house' }).expect(200);
+  assert.deepEqual(await board(), [[], []]);
+});
+
 test('a change lists what it would cancel, and cancels only what was seen', async (t) => {
   const { resort, front, anna } = await island(t);
   const massage = await bookMassage(anna);
