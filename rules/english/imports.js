@@ -1,5 +1,6 @@
 export const imports = {
   too_many_rows: 'A file can have at most 20,000 rows',
+  too_many_arrivals: 'An arrivals list can have at most 5,000 rows. Import it in parts',
   too_many_columns: 'A file can have at most 500 columns',
   long_cell: 'A cell can have at most 32,767 characters',
   large_workbook: 'This workbook is too large once it is unpacked. Save the sheet as CSV',

@@ -14,6 +14,7 @@ import { stepsFor } from '../arrivals/steps.js';
 import { withoutTakenVillas } from '../arrivals/takenVillas.js';
 import { isStatus, readStatus } from '../cells/stayWords.js';
 import { readText } from '../cells/text.js';
+import { MOST_ARRIVALS, refuseArrivals } from '../limits.js';
 import { reservationFields } from './reservationFields.js';
 
 /** Under whatever heading, an unread column of statuses would bring cancelled stays in as booked. */
@@ -123,6 +124,7 @@ export const reservations = {
   ],
 
   async plan(ctx, records, findings) {
+    if (records.length > MOST_ARRIVALS) throw refuseArrivals();
     const all = await planSteps(ctx, records, findings);
     const steps = findings.awaitsAnswer ? all : await withoutTakenVillas(ctx, all, findings);
     noteSteps(ctx, steps, findings);

@@ -149,3 +149,10 @@ test('erasure takes what the list said of a party', async (t) => {
   const listings = await resort.db.selectFrom('listings').selectAll().execute();
   assert.doesNotMatch(JSON.stringify(listings), /smyth|john|egg/i);
 });
+
+test('a list of over 5,000 rows is refused', async (t) => {
+  const { send } = await arrivalsDesk(t);
+  const rows = Array.from({ length: 5001 }, (_, n) => ({ ref: `R${n}`, name: 'Eva Lind' }));
+  const { body } = await send(list(...rows)).expect(413);
+  assert.deepEqual([body.code, body.reason], ['too_many_arrivals', 'too_many_rows']);
+});
