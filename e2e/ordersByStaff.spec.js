@@ -1,5 +1,5 @@
 import { fetchCharges } from '../server/test/support/orders.js';
-import { ids } from '../server/test/support/sampleResort.js';
+import { at, ids } from '../server/test/support/sampleResort.js';
 import { buttonWith, expect, field, heading, look, press, shown, test } from './support/index.js';
 import { kitchenCard, openBoard, ordersOf } from './support/orders.js';
 
@@ -65,9 +65,36 @@ test('an order whose reply is lost can’t be changed, and counts once', async (
   await expect(shown(desk, 'This order may have gone through')).toBeVisible();
   await press(desk, 'Back');
   await expect(buttonWith(desk, 'Add Nasi goreng')).toBeHidden();
+  await desk.reload();
+  await expect(shown(desk, 'For Ren Tanaka')).toBeVisible();
+  await look(desk, 'take-unanswered');
   await press(desk, 'Send again');
   await expect(desk).toHaveURL(`${resort.url}/app${path}`);
   expect(await fetchCharges(await resort.as('ren'))).toMatchObject({
     charges: [{ amountIdr: 85_000 }],
   });
+});
+
+test('an unanswered order can be given up, and the next is for later', async ({ startResort }) => {
+  const resort = await startResort();
+  const board = await openBoard(resort);
+  await board.route('**/staff/orders', (route) => route.abort(), { times: 1 });
+  for (const tap of ['New order', 'Ren Tanaka', 'Add Nasi goreng', 'View cart', 'Place order'])
+    await buttonWith(board, tap).click();
+  await press(board, 'Stop trying');
+  await press(board.getByRole('dialog'), 'Stop trying');
+
+  await press(board, 'Back');
+  await press(board, 'Add Nasi goreng');
+  await buttonWith(board, 'View cart').click();
+  await board.getByRole('radio', { name: 'Later' }).click();
+  await press(board, 'Tomorrow');
+  await press(board, '08:00');
+  await buttonWith(board, 'Place order').click();
+
+  await expect(buttonWith(board, /^Later/)).toContainText('1');
+  await expect(kitchenCard(board)).toBeHidden();
+  expect(await ordersOf(resort, 'ren')).toMatchObject([
+    { deliverAt: at(1, '08:00'), lines: [{ qty: 1 }] },
+  ]);
 });

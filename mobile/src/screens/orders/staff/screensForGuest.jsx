@@ -3,8 +3,15 @@ import { sendStaffOrder, useDiner } from '../../../api/orders/staffOrders';
 import { toast } from '../../../components';
 import { i18n } from '../../../locales';
 import { router, useParams } from '../../../navigation';
+import { now } from '../../../services/clock';
 import { cartFor } from '../../../stores/cart';
 import { GuestContext } from '../../../stores/guest';
+import {
+  forgetUnanswered,
+  isUnanswered,
+  keepUnanswered,
+  useUnansweredOrder,
+} from '../../../stores/unansweredOrders';
 import { CartScreen } from '../cart/CartScreen';
 import { MenuScreen } from '../menu/MenuScreen';
 import { SpotListScreen } from './SpotListScreen';
@@ -13,19 +20,24 @@ import { UnansweredOrder } from './UnansweredOrder';
 const NOBODY = [];
 
 const mayHaveArrived = ({ status }) => status === 0 || status >= 500;
-const TOO_MANY_CALLS = 429;
+// Being told to sign in or to wait says nothing of an earlier try.
+const UNREAD = [401, 429];
 
 async function sendFor({ id: guestId, name }, order, clientId) {
   const { store } = cartFor(guestId);
+  const isFirstTry = !isUnanswered(guestId);
+  store.setState({ isOnFirstTry: isFirstTry });
+  keepUnanswered(guestId, { order, clientId, sentAt: now() });
   try {
     const { number } = await sendStaffOrder(order, { guestId, clientId });
-    store.setState({ unanswered: null });
+    forgetUnanswered(guestId);
     toast(i18n.t('orders.take.placed', { number, name }));
   } catch (error) {
-    // Being told to wait says nothing of an earlier try.
-    if (error.status !== TOO_MANY_CALLS)
-      store.setState({ unanswered: mayHaveArrived(error) ? { order, clientId } : null });
+    const isInDoubt = mayHaveArrived(error) || (!isFirstTry && UNREAD.includes(error.status));
+    if (!isInDoubt) forgetUnanswered(guestId);
     throw error;
+  } finally {
+    store.setState({ isOnFirstTry: false });
   }
 }
 
@@ -33,20 +45,22 @@ async function sendFor({ id: guestId, name }, order, clientId) {
 function ForPickedGuest({ children }) {
   const { guestId: id, stay: stayId } = useParams();
   const query = useDiner(id);
+  const name = query.data?.guest.name;
   const cart = cartFor(id);
-  const unanswered = useStore(cart.store, (state) => state.unanswered);
+  const unanswered = useUnansweredOrder(id);
+  const isOnFirstTry = useStore(cart.store, (state) => state.isOnFirstTry);
   const path = `/staff/order/${id}`;
   const params = stayId && { stay: stayId };
 
   const guest = {
     id,
-    name: query.data?.guest.name,
+    name,
     party: query.data?.party ?? NOBODY,
     stay: query.data?.stay,
     isSelf: false,
     query,
     cart,
-    sendOrder: (order, clientId) => sendFor(query.data.guest, order, clientId),
+    sendOrder: (order, clientId) => sendFor({ id, name }, order, clientId),
     showMenu: () => router.dismissTo(path, params),
     showCart: () => router.navigate(`${path}/cart`, params),
     chooseSpot: () => router.navigate(`${path}/spot`),
@@ -55,7 +69,7 @@ function ForPickedGuest({ children }) {
 
   return (
     <GuestContext key={id} value={guest}>
-      {unanswered ? <UnansweredOrder {...unanswered} /> : children}
+      {unanswered && !isOnFirstTry ? <UnansweredOrder {...unanswered} /> : children}
     </GuestContext>
   );
 }
