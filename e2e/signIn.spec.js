@@ -147,6 +147,41 @@ test('the next person on a phone finds nothing of the last', async ({ startResor
   expect(await savedOn(page)).not.toMatch(/anna|Müller/i);
 });
 
+test('a phone that signs out offline leaves the device list when it is back', async ({
+  startResort,
+}) => {
+  const resort = await startResort();
+  const page = await resort.open('anna', { path: '/profile', untilLive: true });
+  const sessions = () => resort.db.selectFrom('sessions').select('guestId').execute();
+  await page.route('**/auth/session', (route) => route.abort(), { times: 1 });
+  const failure = page.waitForEvent('requestfailed', (call) => call.method() === 'DELETE');
+  await press(page, 'Sign out');
+  await failure;
+  await signIn(page, 'R4TN9WC6', 'Tanaka');
+  await expect(greeting(page, 'Ren')).toBeVisible();
+  expect(await sessions()).toHaveLength(2);
+
+  await page.reload();
+  await expect.poll(sessions).toEqual([{ guestId: ids.ren }]);
+  await expect.poll(() => savedOn(page)).not.toContain('concierge.signedOut');
+});
+
+test('a fourth request for a code says that none was sent', async ({ startResort }) => {
+  const mail = await startMailServer();
+  const resort = await startResort(sampleResort(), { smtpUrl: mail.url });
+  const page = await resort.open(null);
+  await press(page, 'Email me a code');
+  await field(page, 'Email').fill('anna@example.com');
+  for (let sent = 0; sent < 3; sent++) {
+    await resort.nobody.post('/auth/otp', { email: 'anna@example.com' });
+    await mail.next();
+  }
+  await mail.stop();
+  await press(page, 'Send the code');
+  await expect(page.getByRole('alert')).toContainText(/minutes/);
+  await look(page, 'sign-in-email-not-sent');
+});
+
 /** Leaves a message on the page's device that can't reach the server. Returns how to let it. */
 async function leaveUnsent(resort, page) {
   await page.route(`${resort.url}/messages`, (route) => route.abort());

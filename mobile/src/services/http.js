@@ -22,13 +22,16 @@ function refuseCaptivePortal(response) {
   return response;
 }
 
-/** `onRefusal(error, token)` is told which token was sent, since the session may have changed. */
+/**
+ * A call may give its own `token`. `onRefusal(error, token)` is told which was sent, since the
+ * session may have changed.
+ */
 export function createHttp({ baseURL, getToken, onRefusal, timeout = TIMEOUT_MS }) {
   const http = create({ baseURL, timeout, transitional: { clarifyTimeoutError: true } });
 
   http.interceptors.request.use(
     (request) => {
-      request.token = getToken();
+      request.token ??= getToken();
       if (request.token) request.headers.Authorization = `Bearer ${request.token}`;
       return request;
     },

@@ -1,9 +1,7 @@
 import { i18n } from '../../locales';
 import { hasStayEnded } from '../../stores/session';
 import { api } from '../client';
-
-// Until the guest has said who they are, the token is not the app's session and is sent by hand.
-const bearing = ({ token }) => ({ headers: { Authorization: `Bearer ${token}` } });
+import { revoke } from './revoke';
 
 export const requestSession = async (details) => (await api.post('/auth/session', details)).data;
 
@@ -13,14 +11,13 @@ export async function requestEmailCode(email) {
   return Math.ceil((headers['retry-after'] ?? 0) / 60);
 }
 
-export async function chooseGuest(reply, guestId) {
-  const { guest } = (await api.post('/auth/choice', { guestId }, bearing(reply))).data;
-  return { token: reply.token, guest };
+/** Until the guest has said who they are, the token is not the app's session. */
+export async function chooseGuest({ token }, guestId) {
+  const { guest } = (await api.post('/auth/choice', { guestId }, { token })).data;
+  return { token, guest };
 }
 
-/** If the server can't be told, the token is forgotten here and nobody else has it. */
-export const abandonSession = (reply) =>
-  api.delete('/auth/session', bearing(reply)).catch(() => {});
+export const abandonSession = ({ token }) => revoke(token);
 
 /** Asks the server, since a phone that was last opened during its stay has not heard that it ended. */
 export const isStayOver = () =>

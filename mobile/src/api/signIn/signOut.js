@@ -2,7 +2,7 @@ import { i18n } from '../../locales';
 import { confirm } from '../../stores/feedback';
 import { outbox } from '../../stores/outbox';
 import { currentToken, endSession } from '../../stores/session';
-import { api } from '../client';
+import { revoke } from './revoke';
 
 export async function signOut() {
   const count = outbox.unsentCount();
@@ -17,8 +17,7 @@ export async function signOut() {
     if (!discard) return;
   }
 
-  const headers = { Authorization: `Bearer ${currentToken()}` };
+  const token = currentToken();
   await endSession({ wipe: true });
-  // Offline the server is not told, but this device held the only copy of the token.
-  await api.delete('/auth/session', { headers }).catch(() => {});
+  await revoke(token);
 }

@@ -2,6 +2,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { reportCrash } from '../../api/operations/crashes';
+import { revokeWaiting } from '../../api/signIn/revoke';
 import { onUncaughtError } from '../../services/crashes';
 import { watchNetwork } from '../../services/network';
 import { watchReleases } from '../../services/releases';
@@ -11,6 +12,7 @@ import { offerRelease } from '../../stores/feedback';
 function setOnline(online) {
   useConnection.setState({ online, checked: true });
   onlineManager.setOnline(online);
+  if (online) revokeWaiting();
 }
 
 function watchForeground() {
