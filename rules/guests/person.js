@@ -1,6 +1,7 @@
 import { hasAccessEnded } from './stay.js';
 
-const TITLE = /^(mr|mrs|ms|miss|mx|mstr|dr|prof|sir|bapak|bpk|ibu)\.?$/i;
+const TITLE =
+  /^(mr|mrs|ms|miss|mx|mstr|dr|prof|sir|bapak|bpk|ibu|herr|frau|mme|madame|monsieur)\.?$/i;
 
 /** Whether a word before a name is a form of address, such as "Mrs." or "Bapak". */
 export const isTitle = (word) => TITLE.test(word);

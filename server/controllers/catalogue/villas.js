@@ -18,7 +18,7 @@ export const saveVillas = recordSaver({
   prepare(tx) {
     const claimNumber = uniqueField(tx.db, 'villas', {
       field: 'number',
-      plain: (number) => number.replace(/(?<!\d)0+(?=\d)/g, ''),
+      plain: (number) => number.replace(/^vill?a\s*(?=\d)|(?<!\d)0+(?=\d)/gi, ''),
       code: 'villa_number_taken',
     });
     return async (villa, before) => {

@@ -7,6 +7,7 @@ import { resortFor } from '../support/startResort.js';
 test('a villa, spot or section is not made twice by another way of writing it', async (t) => {
   const admin = await (await resortFor(t)).as('admin');
   await admin.post('/staff/villas', { number: '07' }).expect(400);
+  await admin.post('/staff/villas', { number: 'Villa 07' }).expect(400);
   await admin.post('/staff/villas', { number: '70' }).expect(201);
 
   await admin.post('/staff/spots', { label: 'sunbed 3', area: 'pool' }).expect(400);

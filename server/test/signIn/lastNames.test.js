@@ -84,6 +84,8 @@ test('a title or the full name signs in, and a first name or someone else’s do
     assert.ok(namesGuest(typed, siobhan), typed);
   for (const typed of ['Siobhan', 'Mrs', 'Mrs Siobhan', "Liam O'Brien", 'Siobhan Mary', ''])
     assert.ok(!namesGuest(typed, siobhan), typed);
+  assert.ok(namesGuest('Frau Müller', { name: 'Anna Müller', lastName: 'Müller' }));
+  assert.ok(namesGuest('Herr', { name: 'Uwe Herr', lastName: 'Herr' }));
   assert.ok(namesGuest('박지성', { name: '박지성', lastName: '박' }));
   assert.ok(!namesGuest('Lena', { name: 'Lena', lastName: 'Müller' }));
 });
