@@ -29,6 +29,12 @@ export function priceOf(text) {
 /** A count from digits alone, or else NaN: "1.5" is never 15. */
 export const wholeNumberOf = (text) => (/^\d{1,15}$/.test(tidy(text)) ? Number(tidy(text)) : NaN);
 
+/** 5.5 from that, "5,5" or "5.5%"; otherwise NaN. */
+export function percentOf(text) {
+  const [, digits] = tidy(text).match(/^(\d{1,3}(?:[.,]\d{1,2})?) ?%?$/) ?? [];
+  return Number(digits?.replace(',', '.'));
+}
+
 const TIME = /^(\d{1,2})(?:[:.]?(\d\d))? ?(?:([ap])\.?(?:m\.?)?)?$/;
 
 /** "22:00" from that, "2200", "22.00" or "10 pm"; undefined if it is no time of day. */

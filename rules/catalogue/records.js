@@ -22,12 +22,17 @@ const tags = z
 const archived = z.boolean().default(false);
 const capacity = z.int().min(1).max(1000);
 
+const percent = z.number().min(0).max(100).nullish();
+
 export const resortSchema = z.object({
   name,
   utcOffset: z.string().check(matching(/^[+-](0\d|1[0-4]):[0-5]\d$/, 'utc_offset_format')),
   frontDeskPhone: optionalText(40),
   logoId: id.nullish(),
   coverId: id.nullish(),
+  servicePercent: percent,
+  taxPercent: percent,
+  chargeBookings: z.boolean().default(true),
 });
 
 export const GUIDE_TOPICS = ['wifi', 'boats', 'emergency', 'other'];

@@ -1,18 +1,16 @@
 import { toInstant } from '@concierge/rules/resortTime';
 
-import { findResort } from '../models/resort.js';
+import { findResort, RESORT_DETAILS } from '../models/resort.js';
 
 /** The context with the resort's details as they are now. */
 export const withResort = async (ctx) => ({ ...ctx, resort: await findResort(ctx.db) });
 
+export const detailsOf = (resort) =>
+  Object.fromEntries(RESORT_DETAILS.map((field) => [field, resort[field]]));
+
 export function describeResort({ resort, sendMail, now }) {
-  const { name, utcOffset, frontDeskPhone, logoId, coverId } = resort;
   return {
-    name,
-    utcOffset,
-    frontDeskPhone,
-    logoId,
-    coverId,
+    ...detailsOf(resort),
     emailSignIn: Boolean(sendMail),
     serverTime: toInstant(now()),
   };

@@ -1,8 +1,14 @@
 import { preparedOne } from './database/prepared.js';
 
+/** What an admin sets and anyone may read. The server keeps the other columns for itself. */
+export const RESORT_DETAILS = [
+  ...['name', 'utcOffset', 'frontDeskPhone', 'logoId', 'coverId'],
+  ...['servicePercent', 'taxPercent', 'chargeBookings'],
+];
+
 export const findResort = preparedOne((db) =>
   db
     .selectFrom('resort')
-    .select(['name', 'utcOffset', 'frontDeskPhone', 'logoId', 'coverId', 'menuVersion'])
-    .select(['copyId', 'missingSince', 'clockTrustedAt']),
+    .select(RESORT_DETAILS)
+    .select(['menuVersion', 'copyId', 'missingSince', 'clockTrustedAt']),
 );

@@ -71,6 +71,7 @@ export const routes = [
       status: z.enum(['confirmed', 'completed', 'cancelled']),
       reason,
       isNoShow: z.boolean().optional(),
+      charge: z.boolean().optional(),
     }),
     run: setBookingStatus,
   },

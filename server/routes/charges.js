@@ -1,19 +1,23 @@
 import { z } from 'zod';
 
+import { adjustmentSchema } from '@concierge/rules/charges';
 import { byId, id } from '@concierge/rules/fields';
 
+import { addCharge } from '../controllers/charges/adjustments.js';
 import { listCharges } from '../controllers/charges/ledger.js';
-import {
-  listPostings,
-  listUnpostedStays,
-  postCharges,
-  writePostingCsv,
-} from '../controllers/charges/postings.js';
+import { writePostingCsv } from '../controllers/charges/postingFile.js';
+import { listPostings, listUnpostedStays, postCharges } from '../controllers/charges/postings.js';
 import { frontDesk, guests } from './roles.js';
 
 export const routes = [
   { route: 'GET /charges', allow: guests, run: listCharges },
   { route: 'GET /staff/charges', allow: frontDesk, run: listUnpostedStays },
+  {
+    route: 'POST /staff/reservations/:id/charges',
+    allow: frontDesk,
+    input: adjustmentSchema.extend(byId.shape),
+    run: addCharge,
+  },
   {
     route: 'POST /staff/postings',
     allow: frontDesk,

@@ -11,6 +11,7 @@ import { routes as notices } from './notices.js';
 import { routes as operations } from './operations.js';
 import { routes as orders } from './orders.js';
 import { routes as photos } from './photos.js';
+import { routes as reports } from './reports.js';
 import { routes as requests } from './requests.js';
 import { routes as resort } from './resort.js';
 import { routes as signIn } from './signIn.js';
@@ -38,6 +39,7 @@ export const routes = [
   ...stays,
   ...inbox,
   ...imports,
+  ...reports,
   ...operations,
 ].map((entry) => {
   const [method, path] = entry.route.split(' ');

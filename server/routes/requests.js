@@ -1,4 +1,5 @@
-import { byId } from '@concierge/rules/fields';
+import { typedChargeSchema } from '@concierge/rules/charges';
+import { byId, id } from '@concierge/rules/fields';
 import { REQUEST_STATUSES, requestSchema } from '@concierge/rules/requests';
 import { z } from 'zod';
 
@@ -23,7 +24,11 @@ export const routes = [
   {
     route: 'PATCH /staff/requests/:id',
     allow: staff,
-    input: byId.extend({ status: z.enum(REQUEST_STATUSES) }),
+    input: byId.extend({
+      status: z.enum(REQUEST_STATUSES),
+      clientId: id.optional(),
+      charge: typedChargeSchema.optional(),
+    }),
     run: advanceRequest,
   },
 ];

@@ -4,6 +4,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { fetchFile, rowsIn } from './support/bills.js';
 import { signInGuest, signInStaff } from './support/generatedResort.js';
 import { serveFixture } from './support/releasedData.js';
 import { START } from './support/sampleResort.js';
@@ -28,7 +29,14 @@ for (const release of ['1.0.0', '1.1.0']) {
       2,
     );
     const desk = await signInStaff(url, 'front');
-    assert.equal((await read('/staff/postings', desk)).postings.length, 1);
+    const { postings } = await read('/staff/postings', desk);
+    assert.equal(postings.length, 1);
+    const exported = rowsIn(await fetchFile(desk, postings[0]));
+    assert.deepEqual(
+      exported.map((row) => [row.Villa, row['Amount IDR'], 'Outlet' in row]),
+      [['12', 210_000, false]],
+    );
+    assert.equal((await read('/resort')).chargeBookings, false);
     assert.deepEqual((await read('/staff/charges', desk)).stays, []);
 
     const thread = (await read('/threads')).threads.find(

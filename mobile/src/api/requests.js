@@ -22,6 +22,11 @@ export const receiveRequest = (request) =>
     return known?.updatedAt > request.updatedAt ? requests : upsert(requests, request);
   });
 
+export const finishRestock = async (id, { clientId, charge }) =>
+  receiveRequest(
+    (await api.patch(`/staff/requests/${id}`, { status: 'done', clientId, charge })).data,
+  );
+
 export const useAdvanceRequest = ({ id, status }) =>
   useMutation({
     mutationFn: async () =>

@@ -36,6 +36,7 @@ import {
   StaffMenuScreen,
   StaffSpotScreen,
 } from '../screens/orders/staff/screensForGuest';
+import { ReportScreen } from '../screens/reports/ReportScreen';
 import { RestockScreen } from '../screens/requests/RestockScreen';
 import { SpecialRequestScreen } from '../screens/requests/SpecialRequestScreen';
 import { HomeScreen } from '../screens/shell/home/HomeScreen';
@@ -89,6 +90,7 @@ export const STAFF_ROUTES = {
   '/staff/calendar': CalendarScreen,
   '/staff/charges': RoomChargesScreen,
   '/staff/charges/:id': StatementScreen,
+  '/staff/report': ReportScreen,
   '/staff/desk': DeskScreen,
   '/staff/desk/:id': StayScreen,
   '/staff/desk/:id/edit': EditStayScreen,

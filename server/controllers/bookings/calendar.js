@@ -34,6 +34,7 @@ import {
   requireSlotFor,
   tellGuests,
 } from './bookingChanges.js';
+import { settleBooking } from './settle.js';
 
 const requireDepartmentsBooking = async (ctx, id) =>
   requireKeeperOf(ctx, await findBooking(ctx.db, { id }));
@@ -77,7 +78,8 @@ export async function listSlotsToMoveTo(ctx, { id }) {
 }
 
 /** Confirms, completes or cancels, perhaps as a no-show. Staff are not bound by the cutoff. */
-export const setBookingStatus = transaction(async (tx, { id, status, reason, isNoShow }) => {
+export const setBookingStatus = transaction(async (tx, change) => {
+  const { id, status, reason, isNoShow } = change;
   const booking = await requireDepartmentsBooking(tx, id);
   if (booking.status === status) return booking;
 
@@ -85,6 +87,7 @@ export const setBookingStatus = transaction(async (tx, { id, status, reason, isN
   if ((status === 'completed' || isNoShow) && !hasStarted(booking, tx.now())) {
     throw wrongStatus('booking_not_started');
   }
+  await settleBooking(tx, booking, change);
   if (status === 'cancelled') return releaseBooking(tx, booking, { reason, isNoShow });
   return changeBooking(tx, booking, { status });
 });

@@ -2,15 +2,15 @@ import { toInstant } from '@concierge/rules/resortTime';
 
 import { bookedToCome, countSetUp, updateResort } from '../../models/catalogue.js';
 import { to } from '../audiences.js';
-import { describeResort, withResort } from '../resort.js';
+import { describeResort, detailsOf, withResort } from '../resort.js';
 import { recordAction } from '../staffActions.js';
 import { transaction } from '../transaction.js';
 import { checkPhoto, inTheWay } from './saveRecords.js';
 
 export const editResort = transaction(async (tx, changes) => {
-  const { name, utcOffset, frontDeskPhone, logoId, coverId } = { ...tx.resort, ...changes };
+  const details = detailsOf({ ...tx.resort, ...changes });
   for (const field of ['logoId', 'coverId']) await checkPhoto(tx.db, changes, tx.resort, field);
-  if (utcOffset !== tx.resort.utcOffset) {
+  if (details.utcOffset !== tx.resort.utcOffset) {
     const { places } = await bookedToCome(tx.db, toInstant(tx.now()), {});
     if (places > 0) {
       throw inTheWay('bookings_would_shift', {
@@ -18,7 +18,7 @@ export const editResort = transaction(async (tx, changes) => {
       });
     }
   }
-  await updateResort(tx.db, { name, utcOffset, frontDeskPhone, logoId, coverId });
+  await updateResort(tx.db, details);
   const fields = Object.keys(changes).filter((field) => changes[field] !== tx.resort[field]);
   if (fields.length > 0) await recordAction(tx, 'resort.change', ['resort'], { fields });
   tx.announce('resort.update', {}, [to.everyone]);

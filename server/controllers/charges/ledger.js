@@ -1,19 +1,30 @@
 import { randomUUID } from 'node:crypto';
 
+import { sumOf } from '@concierge/rules/charges';
 import { toInstant } from '@concierge/rules/resortTime';
 
-import { chargesOfStay, insertCharge, insertChargePart } from '../../models/charges/ledger.js';
+import {
+  chargesOfStay,
+  insertCharge,
+  insertChargePart,
+  partsOfStay,
+} from '../../models/charges/ledger.js';
 import { to } from '../audiences.js';
 import { staffIdOf } from '../guests/forGuest.js';
 
-const sumOf = (rows) => rows.reduce((total, { amountIdr }) => total + amountIdr, 0);
-
 const DEBITS = ['order', 'booking', 'extra'];
-const UNATTACHED = { guestId: null, orderId: null, orderNumber: null, bookingId: null };
+const UNATTACHED = {
+  guestId: null,
+  orderId: null,
+  orderNumber: null,
+  bookingId: null,
+  reversesId: null,
+};
 
 /**
  * The one way onto a bill; models/charges/ledger.js describes a charge. Each of `parts` is
- * `{outletId?, description, amountIdr}` with a positive amount, and `kind` gives the sign.
+ * `{outletId?, description, amountIdr}` with a positive amount, and `kind` gives the sign. Resolves
+ * with the charge's id, unless there was nothing to pay.
  */
 export async function enterInLedger(tx, { parts, reason = null, ...charge }) {
   const paid = parts.filter(({ amountIdr }) => amountIdr > 0);
@@ -38,15 +49,48 @@ export async function enterInLedger(tx, { parts, reason = null, ...charge }) {
   const { reservationId } = charge;
   const audience = [to.stay(reservationId), to.department('front'), to.admins];
   tx.announce('charge.new', { id, reservationId }, audience);
+  return id;
+}
+
+/** The parts of a charge, each less what has been taken back, from among all of its stay's. */
+export const partsLeftOf = (chargeId, stayParts) =>
+  stayParts
+    .filter((part) => part.chargeId === chargeId)
+    .map(({ outletId, outletName, amountIdr }) => {
+      const reversals = stayParts.filter(
+        (part) => part.reversesId === chargeId && part.outletId === outletId,
+      );
+      return { outletId, outletName, amountIdr: amountIdr + sumOf(reversals) };
+    });
+
+export const loadPartsLeft = async (db, { id, reservationId }) =>
+  partsLeftOf(id, await partsOfStay(db, reservationId));
+
+/** Takes back some of `charge`, but never more than is left: a credited dish may then be voided. */
+export async function reverseInLedger(tx, charge, { parts, ...reversal }) {
+  const { id: reversesId, reservationId, guestId, orderId, orderNumber, bookingId } = charge;
+  const left = await loadPartsLeft(tx.db, charge);
+  const leftAt = (outletId) => sumOf(left.filter((part) => part.outletId === outletId));
+  return enterInLedger(tx, {
+    ...{ reversesId, reservationId, guestId, orderId, orderNumber, bookingId },
+    ...reversal,
+    parts: parts.map((part) => ({
+      ...part,
+      amountIdr: Math.min(part.amountIdr, leftAt(part.outletId)),
+    })),
+  });
 }
 
 /** The whole stay shares the bill, but what was in an order is for its own guest to see. */
 export async function listCharges({ db, guest }) {
   const charges = await chargesOfStay(db, guest.stay.id);
+  const toLine = ({ reason, ...charge }) => ({
+    ...charge,
+    description: [guest.id, null].includes(charge.guestId) ? charge.description : null,
+    reasonCode: charge.amountIdr > 0 ? (reason?.code ?? null) : null,
+  });
   return {
-    charges: charges.map((charge) =>
-      [guest.id, null].includes(charge.guestId) ? charge : { ...charge, description: null },
-    ),
+    charges: charges.map(toLine),
     totalIdr: sumOf(charges),
   };
 }

@@ -1,14 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { stringify } from 'csv-stringify/sync';
-
-import { checkOutTime } from '@concierge/rules/guests/stay';
-import { resortDate, resortTimeOfDay, toInstant } from '@concierge/rules/resortTime';
+import { sumOf } from '@concierge/rules/charges';
+import { toInstant } from '@concierge/rules/resortTime';
 
 import {
-  chargesOfPosting,
-  chargesWithPostings,
-  findChargedStay,
   findPosting,
   markPosted,
   POSTINGS_PER_PAGE,
@@ -16,17 +11,10 @@ import {
   unpostedStays,
 } from '../../models/charges/postings.js';
 import { insertRows } from '../../models/rows.js';
-import { found, Refusal } from '../../refusal.js';
+import { Refusal } from '../../refusal.js';
 import { Created, once } from '../transaction.js';
-
-const sumOf = (rows, field) => rows.reduce((sum, row) => sum + row[field], 0);
-
-/** A stay that arrived already checked out has no stamp. */
-function isAfterCheckOut(instant, stay, { utcOffset }) {
-  if (stay.status !== 'checked_out') return false;
-  const left = stay.checkedOutAt ? Date.parse(stay.checkedOutAt) : checkOutTime(stay, utcOffset);
-  return Date.parse(instant) > left;
-}
+import { keepPostingLines } from './postingFile.js';
+import { isAfterCheckOut } from './statement.js';
 
 export async function listUnpostedStays({ db, resort }) {
   const toEntry = ({ lastChargedAt, ...stay }) => ({
@@ -34,33 +22,6 @@ export async function listUnpostedStays({ db, resort }) {
     afterCheckOut: isAfterCheckOut(lastChargedAt, stay, resort),
   });
   return { stays: (await unpostedStays(db)).map(toEntry) };
-}
-
-export async function describeStatement({ db, resort }, { id }) {
-  const stay = found(await findChargedStay(db, id));
-  const charges = await chargesWithPostings(db, id);
-  const unposted = charges.filter((charge) => !charge.postingNumber);
-  const toLine = (charge) => {
-    const { id, orderNumber, kind, description, amountIdr, createdAt, postingNumber } = charge;
-    const afterCheckOut = isAfterCheckOut(createdAt, stay, resort);
-    return {
-      id,
-      orderNumber,
-      kind,
-      description,
-      amountIdr,
-      createdAt,
-      postingNumber,
-      afterCheckOut,
-    };
-  };
-  return {
-    stay,
-    charges: charges.map(toLine),
-    totalIdr: sumOf(charges, 'amountIdr'),
-    unpostedCount: unposted.length,
-    unpostedIdr: sumOf(unposted, 'amountIdr'),
-  };
 }
 
 /** Marks as posted every charge that is not yet, of one stay or of all. */
@@ -76,10 +37,12 @@ export const postCharges = once('charges.post', {
         staffId: tx.actor.id,
         chargeCount: sumOf(stays, 'unpostedCount'),
         totalIdr: sumOf(stays, 'unpostedIdr'),
+        hasSplitColumns: true,
         createdAt: toInstant(tx.now()),
       },
     ]);
     await markPosted(tx.db, id, reservationId);
+    await keepPostingLines(tx, id);
     return new Created(await findPosting(tx.db, id));
   },
   reload: (tx, id) => findPosting(tx.db, id),
@@ -91,29 +54,4 @@ export async function listPostings({ db }, { before }) {
     postings: postings.slice(0, POSTINGS_PER_PAGE),
     hasMore: postings.length > POSTINGS_PER_PAGE,
   };
-}
-
-/** A posting's file. Reading it changes nothing, so a lost one can be fetched again. */
-export async function writePostingCsv({ db, resort }, { id }) {
-  const posting = found(await findPosting(db, id));
-  const toRow = (charge) => ({
-    Export: posting.number,
-    Date: resortDate(Date.parse(charge.createdAt), resort.utcOffset),
-    Time: resortTimeOfDay(Date.parse(charge.createdAt), resort.utcOffset),
-    Villa: charge.villaNumber,
-    Guest: charge.lastName,
-    Reference: charge.reference,
-    Order: charge.orderNumber,
-    Type: charge.kind,
-    Description: charge.description,
-    'Amount IDR': charge.amountIdr,
-    Note: isAfterCheckOut(charge.createdAt, charge, resort) ? 'After check-out' : '',
-  });
-  return stringify((await chargesOfPosting(db, id)).map(toRow), {
-    header: true,
-    bom: true,
-    record_delimiter: 'windows',
-    quoted_string: true,
-    escape_formulas: true,
-  });
 }

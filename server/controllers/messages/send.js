@@ -21,6 +21,7 @@ import { requireOwnPhoto, withPhotoUrl } from '../photos/photos.js';
 import { Created, once } from '../transaction.js';
 import { requireThread } from './threads.js';
 import { tellCover } from './waiting.js';
+import { endWait } from './waits.js';
 
 const COVERED_FOR = 30 * MINUTE;
 
@@ -51,6 +52,7 @@ async function placeOfStaff(tx, { threadId, guestId }, sentAt) {
   const { id, department } = thread;
 
   tellCover(tx, thread);
+  await endWait(tx, thread, { startedAt: thread.waitingSince, isAnswered: true });
   await notifyOnTopic(tx, thread.guestId, id, { kind: 'staff_message', details: { department } });
   const isOwn = department === tx.actor.department;
   const coveredUntil = isOwn ? null : toInstant(tx.now() + COVERED_FOR);

@@ -17,7 +17,7 @@ import { requireConflictsAccepted, seenAtPlacement } from './acceptance.js';
 import { resolveDestination } from './destination.js';
 import { priceLines, withDishes } from './priceLines.js';
 import { toReply } from './reply.js';
-import { announceOrder, enterLines } from './revise.js';
+import { announceOrder, chargeOrder } from './revise.js';
 
 export const PLACING = 'order.place';
 
@@ -105,7 +105,7 @@ export const placeOrder = once(PLACING, {
         ...ticket,
       });
     }
-    await enterLines(tx, order, { kind: 'order', lines: order.lines });
+    await chargeOrder(tx, order);
     return new Created(announceOrder(tx, menu, order));
   }),
   reload: reloadOrder,

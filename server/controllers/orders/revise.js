@@ -4,11 +4,12 @@ import { totalOf } from '@concierge/rules/menu/pricing';
 import { liveLines, settleOrder } from '@concierge/rules/orders/status';
 import { toInstant } from '@concierge/rules/resortTime';
 
+import { findCharge } from '../../models/charges/ledger.js';
 import { groupBy } from '../../models/groupBy.js';
 import { updateOrder } from '../../models/orders/orders.js';
 import { recordStep } from '../../models/orders/tickets.js';
 import { to } from '../audiences.js';
-import { enterInLedger } from '../charges/ledger.js';
+import { enterInLedger, reverseInLedger } from '../charges/ledger.js';
 import { staffIdOf } from '../guests/forGuest.js';
 import { currentMenu } from '../menu.js';
 import { toReply } from './reply.js';
@@ -29,21 +30,26 @@ export function announceOrder(tx, menu, order) {
 
 const listDishes = (lines) => lines.map(({ qty, name }) => `${qty} × ${name}`).join(', ');
 
-export const enterLines = (tx, order, { kind, reason, lines }) =>
+const asCharge = (lines) => ({
+  description: listDishes(lines),
+  parts: [...groupBy(lines, 'outletId')].map(([outletId, sold]) => ({
+    outletId,
+    description: listDishes(sold),
+    amountIdr: totalOf(sold),
+  })),
+});
+
+export const chargeOrder = (tx, { id, number, reservationId, guestId, lines }) =>
   enterInLedger(tx, {
-    kind,
-    reason,
-    reservationId: order.reservationId,
-    guestId: order.guestId,
-    orderId: order.id,
-    orderNumber: order.number,
-    description: listDishes(lines),
-    parts: [...groupBy(lines, 'outletId')].map(([outletId, sold]) => ({
-      outletId,
-      description: listDishes(sold),
-      amountIdr: totalOf(sold),
-    })),
+    ...{ kind: 'order', reservationId, guestId, orderId: id, orderNumber: number },
+    ...asCharge(lines),
   });
+
+async function refundLines(tx, { id: orderId, reservationId }, { kind, reason }, lines) {
+  if (totalOf(lines) === 0) return;
+  const charge = await findCharge(tx.db, { reservationId, orderId, kind: 'order' });
+  await reverseInLedger(tx, charge, { kind, reason, ...asCharge(lines) });
+}
 
 /** A part that is voided becomes a line of its own, and what is left keeps the id. */
 function voidLine(line, qty = line.qty, voiding) {
@@ -93,7 +99,7 @@ export async function reviseOrder(tx, order, change) {
 
   const alreadyOff = new Set(unpaidLines(order).map(({ id }) => id));
   const lines = unpaidLines(revised).filter(({ id }) => !alreadyOff.has(id));
-  await enterLines(tx, order, { kind: change.kind, reason: change.reason, lines });
+  await refundLines(tx, order, change, lines);
   await tellGuest(tx, revised, change, lines);
 
   return announceOrder(tx, await currentMenu(tx), revised);

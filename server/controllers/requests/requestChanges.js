@@ -9,6 +9,7 @@ import { insertRows, updateRow } from '../../models/rows.js';
 import { to } from '../audiences.js';
 import { audienceOf } from '../guests/concerned.js';
 import { stayHolding } from '../guests/villaHolder.js';
+import { endWait } from '../messages/waits.js';
 import { withPhotoUrl } from '../photos/photos.js';
 import { recordAction } from '../staffActions.js';
 
@@ -44,7 +45,9 @@ export async function moveRequest(tx, id, status) {
 }
 
 /** Takes a request off the boards without calling it done. The caller announces it. */
-export function closeRequest(tx, id) {
+export async function closeRequest(tx, id) {
   const closedAt = toInstant(tx.now());
-  return updateRow(tx.db, 'requests', id, { closedAt, updatedAt: closedAt });
+  const request = await updateRow(tx.db, 'requests', id, { closedAt, updatedAt: closedAt });
+  if (request.status === 'open' && !request.threadId)
+    await endWait(tx, request, { startedAt: request.createdAt, isAnswered: false });
 }

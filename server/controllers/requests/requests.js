@@ -8,15 +8,17 @@ import {
   requestsOfStay,
   unfinishedRequests,
 } from '../../models/requests.js';
-import { updateRow } from '../../models/rows.js';
+import { findRow, updateRow } from '../../models/rows.js';
 import { invalid, wrongStatus } from '../../refusal.js';
+import { enterInLedger } from '../charges/ledger.js';
 import { audienceOf, requireConcerned } from '../guests/concerned.js';
 import { holdsVilla, requireVillaHeld } from '../guests/villaHolder.js';
 import { appendMessage } from '../messages/send.js';
 import { recountWait } from '../messages/waiting.js';
+import { endWait } from '../messages/waits.js';
 import { requireOwnPhoto, withPhotoUrl } from '../photos/photos.js';
 import { recordAction } from '../staffActions.js';
-import { Created, once, transaction } from '../transaction.js';
+import { Created, once } from '../transaction.js';
 import { announceRequest, insertRequest, loadRequest, moveRequest } from './requestChanges.js';
 
 const LONGEST_RESTOCK_NOTES = 3 * LONGEST_BODY;
@@ -65,17 +67,47 @@ export const createRequest = once('request', {
   reload: loadRequest,
 });
 
-export const advanceRequest = transaction(async (tx, { id, status }) => {
-  const request = requireConcerned(tx.actor, await findRequest(tx.db, id));
-  if (status === request.status) return withPhotoUrl(request);
-  if (status !== nextRequestStatus(request.status)) throw wrongStatus('request_changed');
-  await recordAction(tx, 'request.change', [id], { status });
-  const moved = await moveRequest(tx, id, status);
-  if (request.threadId) {
-    await recountWait(tx, request.threadId);
-    tx.announce('thread.settled', { threadId: request.threadId }, audienceOf(request));
+function chargeRestock(tx, request, { status, charge }) {
+  if (request.kind !== 'minibar' || status !== 'done')
+    throw invalid('charge', 'restock_not_chargeable');
+  if (request.status === 'done') throw wrongStatus('restock_already_done');
+  return enterInLedger(tx, {
+    kind: 'extra',
+    reservationId: request.reservationId,
+    description: charge.description,
+    reason: { code: 'restock' },
+    parts: [charge],
+  });
+}
+
+/** Acting on a request answers it. One with a thread may have had its reply there already. */
+async function answerWait(tx, request) {
+  const { threadId, status, createdAt } = request;
+  if (!threadId) {
+    if (status === 'open') await endWait(tx, request, { startedAt: createdAt, isAnswered: true });
+    return;
   }
-  return moved;
+  const waitingSince = async () => (await findRow(tx.db, 'threads', threadId)).waitingSince;
+  const startedAt = await waitingSince();
+  await recountWait(tx, threadId);
+  if (startedAt !== (await waitingSince()))
+    await endWait(tx, request, { startedAt, isAnswered: true });
+  tx.announce('thread.settled', { threadId }, audienceOf(request));
+}
+
+/** Finishing a restock may `charge` the room for what was used. */
+export const advanceRequest = once('request.advance', {
+  async work(tx, { id, status, charge }) {
+    const request = requireConcerned(tx.actor, await findRequest(tx.db, id));
+    if (charge) await chargeRestock(tx, request, { status, charge });
+    if (status === request.status) return withPhotoUrl(request);
+    if (status !== nextRequestStatus(request.status)) throw wrongStatus('request_changed');
+    await recordAction(tx, 'request.change', [id], { status });
+    const moved = await moveRequest(tx, id, status);
+    await answerWait(tx, request);
+    return moved;
+  },
+  reload: loadRequest,
 });
 
 export async function listGuestRequests(ctx) {

@@ -1,6 +1,6 @@
 import { hasDeparted } from '@concierge/rules/guests/person';
 
-import { eraseReasons } from '../../models/charges/ledger.js';
+import { eraseChargeDetails } from '../../models/charges/ledger.js';
 import { openOrdersOfStay } from '../../models/orders/orders.js';
 import { findRow } from '../../models/rows.js';
 import {
@@ -13,6 +13,7 @@ import { indexStays } from '../../models/stays/search.js';
 import { found } from '../../refusal.js';
 import { ALL_STAFF } from '../audiences.js';
 import { inTheWay } from '../catalogue/saveRecords.js';
+import { giveUpWaits } from '../messages/waits.js';
 import { eraseOrderDetails } from '../orders/erase.js';
 import { endSessions } from '../signIn/sessions.js';
 import { recordAction } from '../staffActions.js';
@@ -34,9 +35,10 @@ export const eraseGuests = transaction(async (tx, { id }) => {
   const guestIds = (await guestsEverOn(tx.db, id)).map((guest) => guest.id);
   for (const guestId of guestIds) await endSessions(tx, { guestId });
   await eraseOrderDetails(tx, { guestIds });
-  await eraseReasons(tx.db, id);
+  await giveUpWaits(tx, guestIds);
   await deleteWordsAndPhotos(tx.db, guestIds);
   await blankParty(tx.db, id);
+  await eraseChargeDetails(tx.db, await findRow(tx.db, 'reservations', id));
   await indexStays(tx.db, [id]);
   await deleteEventsAbout(tx.db, [id, ...guestIds]);
   await recordAction(tx, 'stay.erase', [id]);

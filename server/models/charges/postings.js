@@ -16,7 +16,9 @@ const selectCharges = (db) =>
     .innerJoin('reservations', 'reservations.id', 'charges.reservationId')
     .innerJoin('villas', 'villas.id', 'reservations.villaId')
     .leftJoin('postings', 'postings.id', 'charges.postingId')
+    .leftJoin('staff', 'staff.id', 'charges.staffId')
     .select(['charges.id', 'reservationId', 'orderNumber', 'kind', 'description', 'amountIdr'])
+    .select(['bookingId', 'reversesId', 'reason', 'staff.name as staffName'])
     .select(['charges.createdAt', 'postings.number as postingNumber', ...STAY_COLUMNS])
     .orderBy('charges.sequence');
 
@@ -57,11 +59,44 @@ export const markPosted = (db, postingId, reservationId) =>
 export const chargesOfPosting = (db, postingId) =>
   selectCharges(db).where('postingId', '=', postingId).execute();
 
+/** The rows of a posting's file, as they were when it was made. */
+export const linesOfPosting = (db, postingId) =>
+  db
+    .selectFrom('charges')
+    .innerJoin('postingLines', 'chargeId', 'charges.id')
+    .selectAll('postingLines')
+    .select(['orderNumber', 'kind'])
+    .where('postingId', '=', postingId)
+    .orderBy('sequence')
+    .orderBy('position')
+    .execute();
+
+/** By charge, the rates at which it was exported: null if it went unsplit. */
+export async function exportedRatesOfStay(db, reservationId) {
+  const lines = await db
+    .selectFrom('charges')
+    .innerJoin('postingLines', 'chargeId', 'charges.id')
+    .select(['chargeId', 'rates'])
+    .where('reservationId', '=', reservationId)
+    .execute();
+  return new Map(lines.map(({ chargeId, rates }) => [chargeId, rates]));
+}
+
 export const findChargedStay = (db, id) =>
   db
     .selectFrom('reservations')
     .innerJoin('villas', 'villas.id', 'reservations.villaId')
     .select(['reservations.id', 'checkIn', ...STAY_COLUMNS])
+    .select((eb) =>
+      eb
+        .selectFrom('guests')
+        .select('language')
+        .where('reservationId', '=', id)
+        .where('language', 'is not', null)
+        .orderBy('position')
+        .limit(1)
+        .as('language'),
+    )
     .where('reservations.id', '=', id)
     .executeTakeFirst();
 

@@ -75,6 +75,13 @@ export const rows = [
 
   forDesk('GET /staff/charges'),
   forDesk('GET /staff/reservations/:id/charges', { id: ids.mullerStay }),
+  forDesk('POST /staff/reservations/:id/charges', {
+    id: ids.mullerStay,
+    amountIdr: 50_000,
+    description: 'Laundry',
+  }),
+  forAdmins('GET /staff/report'),
+  forAdmins('GET /staff/report/csv'),
   forDesk('POST /staff/postings', withCharge),
   forDesk('GET /staff/postings'),
   forDesk('GET /staff/postings/:id/csv', withPosting),

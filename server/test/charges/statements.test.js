@@ -43,6 +43,10 @@ test('each charge is exported once, and a later reversal goes in the next export
       Description: '2 × Young coconut',
       'Amount IDR': '80000',
       Note: '',
+      Outlet: 'Juice Bar',
+      'Net IDR': '',
+      'Service IDR': '',
+      'Tax IDR': '',
     },
   ]);
   assert.equal((await post(desk).expect(409)).body.error, 'nothing_to_post');

@@ -1,6 +1,6 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { saveFile } from '../../services/download';
 import { api } from '../client';
+import { downloadCsv } from '../downloadCsv';
 import { useFreshOnScreen } from '../onScreen';
 import { refetch } from '../queryClient';
 
@@ -32,16 +32,17 @@ export const usePostings = () =>
     select: ({ pages }) => pages.flatMap((page) => page.postings),
   });
 
-/** Refetches after a failure too: the posting may have been made and only its reply lost. */
-export const postCharges = ({ clientId, reservationId }) =>
+/** Refetches after a failure too: the change may have been made and only its reply lost. */
+const change = (path, body) =>
   api
-    .post('/staff/postings', { clientId, reservationId })
+    .post(path, body)
     .then((reply) => reply.data)
     .finally(() => void refetch(['roomCharges']));
 
-export async function downloadPosting({ id, number }) {
-  const { data } = await api.get(`/staff/postings/${id}/csv`, { responseType: 'text' });
-  // Decoding the reply drops the byte-order mark, without which Excel garbles accented names.
-  const text = data.replace(/^\uFEFF?/, '\uFEFF');
-  await saveFile({ name: `room-charges-${number}.csv`, mimeType: 'text/csv', text });
-}
+export const postCharges = (posting) => change('/staff/postings', posting);
+
+export const addCharge = (stayId, charge) =>
+  change(`/staff/reservations/${stayId}/charges`, charge);
+
+export const downloadPosting = ({ id, number }) =>
+  downloadCsv(`/staff/postings/${id}/csv`, `room-charges-${number}.csv`);

@@ -26,6 +26,7 @@ import { useNow } from '../../hooks/useNow';
 import { haptics } from '../../services/haptics';
 import { useOnline } from '../../stores/connection';
 import { useGuest } from '../../stores/guest';
+import { BillingTerms } from './BillingTerms';
 import { BookingChoices } from './BookingChoices';
 import { CancellationTerms } from './CancellationTerms';
 import { ResourceSummary } from './ResourceSummary';
@@ -137,6 +138,7 @@ export function BookingForm({ resource, tapped = {}, ...frameProps }) {
         {resource.needsApproval && isSelf && (
           <Text variant="small">{t('bookings.needsApproval')}</Text>
         )}
+        <BillingTerms resource={resource} />
       </Card>
       {query.isPaused && !query.data ? (
         <EmptyState icon="wifi-off" title={t('bookings.needsConnection')} />

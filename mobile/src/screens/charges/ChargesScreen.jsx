@@ -17,27 +17,28 @@ import { router } from '../../navigation';
 import { usePerson } from '../../stores/session';
 import { spacing } from '../../theme';
 import { withQuantitiesUnbroken } from '../../utils/format';
+import { guestLineTitle } from './lineTitles';
 
 function ChargeRow({ charge }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { kind, orderId, orderNumber, amountIdr } = charge;
-  // A companion's order shares the bill, but what was in it is theirs alone.
-  const isOwn = charge.guestId === usePerson().id;
-  const about = isOwn ? withQuantitiesUnbroken(charge.description) : charge.guestName;
+  const { orderId, amountIdr, description } = charge;
+  const isOwnOrder = charge.guestId === usePerson().id && Boolean(orderId);
+  // A companion's line shares the bill, but what was in it is theirs alone.
+  const about = description ? withQuantitiesUnbroken(description) : charge.guestName;
 
   return (
     <Row
-      title={t(`charges.guest.kind.${kind}`, { number: orderNumber })}
+      title={guestLineTitle(t, charge)}
       subtitle={`${format.time(charge.createdAt)} · ${about}`}
-      lines={2}
-      style={!isOwn && styles.noChevron}
+      lines={isOwnOrder ? 2 : undefined}
+      style={!isOwnOrder && styles.noChevron}
       trailing={
         <Text variant="smallStrong" color={amountIdr < 0 ? 'green' : 'ink'} style={styles.amount}>
           {format.money(amountIdr)}
         </Text>
       }
-      onPress={isOwn ? () => router.navigate(`/orders/${orderId}`) : undefined}
+      onPress={isOwnOrder ? () => router.navigate(`/orders/${orderId}`) : undefined}
     />
   );
 }

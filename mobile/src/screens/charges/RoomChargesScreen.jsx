@@ -1,3 +1,4 @@
+import { sumOf } from '@concierge/rules/charges';
 import { useTranslation } from 'react-i18next';
 import { useUnpostedStays } from '../../api/charges/staff';
 import {
@@ -16,8 +17,6 @@ import { router } from '../../navigation';
 import { AfterCheckOutBadge, AmountLine, stayTitle } from './chargeParts';
 import { EarlierExports } from './EarlierExports';
 import { ExportButton } from './ExportButton';
-
-const sumOf = (stays, field) => stays.reduce((sum, stay) => sum + stay[field], 0);
 
 const soonestLeaving = (a, b) =>
   b.afterCheckOut - a.afterCheckOut || a.checkOut.localeCompare(b.checkOut);

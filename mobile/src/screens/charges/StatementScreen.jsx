@@ -1,7 +1,10 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useStatement } from '../../api/charges/staff';
 import {
   Badge,
+  Button,
   EmptyState,
   Inline,
   Notice,
@@ -14,20 +17,24 @@ import {
 } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { useParams } from '../../navigation';
-import { AfterCheckOutBadge, AmountLine, stayTitle } from './chargeParts';
-import { describeOpenOrders } from './confirmCheckOut';
+import { AdjustSheet } from './AdjustSheet';
+import { AfterCheckOutBadge, AmountLine, reasonOf, staffLineTitle, stayTitle } from './chargeParts';
+import { describeUnsettled } from './confirmCheckOut';
 import { ExportButton } from './ExportButton';
+import { PrintStatementButton } from './PrintStatementButton';
 
-function ChargeRow({ charge }) {
+const joined = (...parts) => parts.filter(Boolean).join(' · ');
+
+function ChargeRow({ charge, onCredit }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const title = staffLineTitle(t, charge);
   return (
     <Stack gap="xs">
-      <AmountLine
-        label={t(`charges.staff.kinds.${charge.kind}`, { number: charge.orderNumber })}
-        value={charge.amountIdr}
-      />
-      <Text variant="small">{`${charge.description}\n${format.dateTime(charge.createdAt)}`}</Text>
+      <AmountLine label={title} value={charge.amountIdr} />
+      <Text variant="small">
+        {`${joined(charge.description, reasonOf(t, charge))}\n${joined(format.dateTime(charge.createdAt), charge.staffName)}`}
+      </Text>
       <Inline wrap gap="xs">
         {charge.postingNumber ? (
           <Badge
@@ -39,6 +46,17 @@ function ChargeRow({ charge }) {
           <Badge tone="warning" label={t('charges.staff.notPosted')} />
         )}
         {charge.afterCheckOut && <AfterCheckOutBadge />}
+        {charge.creditable.length > 0 && (
+          <Button
+            compact
+            flush
+            variant="link"
+            label={t('charges.staff.credit')}
+            aria-label={t('charges.staff.creditLine', { line: title })}
+            onPress={onCredit}
+            style={styles.credit}
+          />
+        )}
       </Inline>
     </Stack>
   );
@@ -50,6 +68,8 @@ export function StatementScreen() {
   const { id } = useParams();
   const query = useStatement(id);
   const { stay, unpostedCount, unpostedIdr } = query.data ?? {};
+  const [adjusting, setAdjusting] = useState(null);
+  const unsettled = stay ? describeUnsettled(query.data, format) : [];
 
   return (
     <StaffScreen
@@ -60,25 +80,41 @@ export function StatementScreen() {
         stay && <ExportButton reservationId={id} count={unpostedCount} amountIdr={unpostedIdr} />
       }
     >
+      {unsettled.length > 0 && (
+        <Notice tone="warning" icon="clock-outline" message={unsettled.join('\n')} />
+      )}
+      {stay && (
+        <Inline wrap>
+          {[false, true].map((isCredit) => (
+            <Button
+              key={isCredit}
+              compact
+              variant="secondary"
+              label={t(isCredit ? 'charges.staff.addCredit' : 'charges.staff.addCharge')}
+              onPress={() => setAdjusting({ isCredit })}
+              style={styles.action}
+            />
+          ))}
+          <PrintStatementButton stayId={id} style={styles.action} />
+        </Inline>
+      )}
+      {adjusting && <AdjustSheet stayId={id} {...adjusting} onClose={() => setAdjusting(null)} />}
       <QueryState
         query={query}
         isEmpty={({ charges }) => charges.length === 0}
         empty={<EmptyState icon="receipt-text-outline" title={t('charges.staff.none')} />}
       >
-        {({ charges, totalIdr, openOrders }) => (
+        {({ charges, totalIdr }) => (
           <>
-            {openOrders.length > 0 && (
-              <Notice
-                tone="warning"
-                icon="clock-outline"
-                message={describeOpenOrders(openOrders)}
-              />
-            )}
             <SectionHeading title={`${format.day(stay.checkIn)} – ${format.day(stay.checkOut)}`} />
             <RowGroup>
               <AmountLine variant="heading" label={t('charges.staff.total')} value={totalIdr} />
               {charges.map((charge) => (
-                <ChargeRow key={charge.id} charge={charge} />
+                <ChargeRow
+                  key={charge.id}
+                  charge={charge}
+                  onCredit={() => setAdjusting({ isCredit: true, line: charge })}
+                />
               ))}
             </RowGroup>
           </>
@@ -87,3 +123,8 @@ export function StatementScreen() {
     </StaffScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  action: { flexGrow: 1 },
+  credit: { marginLeft: 'auto' },
+});

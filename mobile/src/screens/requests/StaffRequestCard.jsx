@@ -7,6 +7,7 @@ import { router } from '../../navigation';
 import { messageText } from '../../utils/messageText';
 import { SentPhoto } from '../messages/SentPhoto';
 import { WaitingBadge, waitingTone } from '../messages/WaitingBadge';
+import { ChargeRestockButton } from './ChargeRestockButton';
 import { RequestStatus } from './RequestStatus';
 
 export function StaffRequestCard({ request, now, children }) {
@@ -49,6 +50,7 @@ export function StaffRequestCard({ request, now, children }) {
           style={styles.action}
         />
       </Inline>
+      {kind === 'minibar' && !isOpen && <ChargeRestockButton request={request} />}
     </Card>
   );
 }

@@ -41,7 +41,7 @@ function NextStep({ stay }) {
         confirmLabel: t('stays.stay.checkOut'),
       },
       // The dates stay as they are, so that undoing a slip gives the whole stay back.
-      action: async () => (await confirmCheckOut(stay)) && setStatus('checked_out'),
+      action: async () => (await confirmCheckOut(stay, format)) && setStatus('checked_out'),
     },
     checked_out: {
       label: t('stays.stay.reopen'),

@@ -1,7 +1,11 @@
+import { isPastCutoff } from '@concierge/rules/bookings';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSetBookingStatus } from '../../../api/bookings';
-import { Button, Sheet } from '../../../components';
+import { useResort } from '../../../api/resort';
+import { Button, Sheet, Toggle } from '../../../components';
+import { useFormat } from '../../../hooks/useFormat';
+import { useNow } from '../../../hooks/useNow';
 import { ReasonInput, Refused, WhichBooking } from './sheetParts';
 
 /** Cancels a booking, or records that the guest did not come. */
@@ -9,6 +13,12 @@ export function CancelSheet({ booking, isNoShow, onClose }) {
   const { t } = useTranslation();
   const change = useSetBookingStatus(booking.id);
   const [reason, setReason] = useState('');
+  const [charge, setCharge] = useState(false);
+  const { chargeBookings } = useResort();
+  const priceIdr = booking.unitPriceIdr * booking.partySize;
+  const price = useFormat().money(priceIdr);
+  const isLate = isPastCutoff(booking, useNow());
+  const mayCharge = chargeBookings && priceIdr > 0 && (isNoShow || isLate);
   const words = isNoShow ? 'bookings.noShow' : 'bookings.cancel';
 
   const footer = (
@@ -17,9 +27,10 @@ export function CancelSheet({ booking, isNoShow, onClose }) {
       <Button
         variant="danger"
         label={t(`${words}.yes`)}
+        detail={charge ? price : undefined}
         loading={change.isPending}
         onPress={() =>
-          change.mutate({ status: 'cancelled', reason, isNoShow }, { onSuccess: onClose })
+          change.mutate({ status: 'cancelled', reason, isNoShow, charge }, { onSuccess: onClose })
         }
       />
     </>
@@ -34,6 +45,13 @@ export function CancelSheet({ booking, isNoShow, onClose }) {
     >
       <WhichBooking booking={booking} />
       {!isNoShow && <ReasonInput value={reason} onChangeText={setReason} />}
+      {mayCharge && (
+        <Toggle
+          label={t('charges.staff.chargeBooking', { amount: price })}
+          value={charge}
+          onChange={setCharge}
+        />
+      )}
     </Sheet>
   );
 }

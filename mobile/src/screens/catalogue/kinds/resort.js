@@ -1,9 +1,10 @@
 import { resortSchema, staffSchema } from '@concierge/rules/catalogue/records';
 import { resortTimeOfDay } from '@concierge/rules/resortTime';
 import { byText } from '@concierge/rules/sorting';
+import { percentOf } from '@concierge/rules/typed';
 import { z } from 'zod';
 import { editResort } from '../../../api/catalogue';
-import { SelectField, TextField, ToggleField } from '../../../components/form';
+import { NumberField, SelectField, TextField, ToggleField } from '../../../components/form';
 import { now } from '../../../services/clock';
 import { departmentField, joined, nameField } from './shared';
 
@@ -63,6 +64,8 @@ const OFFSETS = `-11:00 -10:00 -09:30 -09:00 -08:00 -07:00 -06:00 -05:00 -04:00 
   +00:00 +01:00 +02:00 +03:00 +04:00 +05:00 +05:30 +06:00 +06:30 +07:00 +08:00 +09:00 +09:30 +10:00
   +10:30 +11:00 +12:00 +13:00 +14:00`.split(/\s+/);
 
+const percentField = { Field: NumberField, numberOf: percentOf, inputMode: 'decimal', half: true };
+
 export const resort = {
   icon: 'island',
   schema: resortSchema,
@@ -74,6 +77,10 @@ export const resort = {
   fields: [
     { ...nameField, label: 'resortName' },
     { name: 'frontDeskPhone', Field: TextField, inputMode: 'tel' },
+    { name: 'servicePercent', ...percentField },
+    { name: 'taxPercent', ...percentField },
+    { note: 'rates' },
+    { name: 'chargeBookings', Field: ToggleField },
     {
       name: 'utcOffset',
       Field: SelectField,

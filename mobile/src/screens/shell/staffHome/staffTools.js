@@ -24,6 +24,7 @@ const TOOLS = [
   { name: 'charges', icon: 'receipt-text-outline', departments: ['front'], admins: true },
   { name: 'announcement', icon: 'bullhorn-outline', departments: ['front'], admins: true },
   { name: 'replies', icon: 'message-flash-outline', departments: [], admins: true },
+  { name: 'report', icon: 'chart-bar', departments: [], admins: true },
   { name: 'admin', icon: 'book-open-outline', departments: [], admins: true },
   { name: 'import', icon: 'file-upload-outline', departments: [], admins: true },
   { name: 'account', icon: 'account-circle-outline', departments: DEPARTMENTS },

@@ -1,0 +1,53 @@
+import { sumOf } from '@concierge/rules/charges';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { addCharge } from '../../api/charges/staff';
+import { ChipRow, Text } from '../../components';
+import { useFormat } from '../../hooks/useFormat';
+import { newId } from '../../services/ids';
+import { AmountSheet, useAmountForm } from './AmountSheet';
+import { staffLineTitle } from './chargeParts';
+
+const WHOLE_LINE = 'whole';
+
+/** A charge or a credit on a stay. A credit may start from a `line` of its statement. */
+export function AdjustSheet({ stayId, isCredit, line, onClose }) {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  const [clientId] = useState(newId);
+  const [chosen, setChosen] = useState(WHOLE_LINE);
+  const parts = line?.creditable ?? [];
+  const leftAt = (choice) =>
+    sumOf(parts.filter(({ outletId }) => [WHOLE_LINE, outletId].includes(choice)));
+  const form = useAmountForm(line && leftAt(WHOLE_LINE));
+  const outletId = chosen === WHOLE_LINE ? undefined : chosen;
+
+  function choose(choice) {
+    setChosen(choice);
+    form.setValue('amountIdr', leftAt(choice));
+  }
+
+  return (
+    <AmountSheet
+      form={form}
+      isCredit={isCredit}
+      title={t(isCredit ? 'charges.staff.addCredit' : 'charges.staff.addCharge')}
+      amountHint={line && t('charges.staff.leftToCredit', { amount: money(leftAt(chosen)) })}
+      send={(typed) => addCharge(stayId, { ...typed, clientId, reversesId: line?.id, outletId })}
+      onClose={onClose}
+    >
+      {line && <Text>{`${staffLineTitle(t, line)} · ${line.description}`}</Text>}
+      {parts.length > 1 && (
+        <ChipRow
+          wrap
+          options={[
+            { value: WHOLE_LINE, label: t('charges.staff.wholeOrder') },
+            ...parts.map((part) => ({ value: part.outletId, label: part.outletName })),
+          ]}
+          value={chosen}
+          onChange={choose}
+        />
+      )}
+    </AmountSheet>
+  );
+}

@@ -1,0 +1,27 @@
+import { isPastCutoff } from '@concierge/rules/bookings';
+
+import { invalid } from '../../refusal.js';
+import { enterInLedger } from '../charges/ledger.js';
+
+function chargeBooking(tx, booking, reason) {
+  const { id: bookingId, reservationId, guestId, resourceName, partySize, unitPriceIdr } = booking;
+  const description = `${partySize} × ${resourceName}`;
+  return enterInLedger(tx, {
+    ...{ kind: 'booking', bookingId, reservationId, guestId, description, reason },
+    parts: [{ description, amountIdr: unitPriceIdr * partySize }],
+  });
+}
+
+/**
+ * Charges an open booking, at the price agreed, as staff close it: always when it is completed, and
+ * for a no-show or a late cancellation if they choose to `charge`.
+ */
+export async function settleBooking(tx, booking, { status, isNoShow, charge }) {
+  const { chargeBookings } = tx.resort;
+  if (status === 'completed' && chargeBookings) await chargeBooking(tx, booking);
+  if (status !== 'cancelled' || !charge) return;
+
+  const isOwed = isNoShow || isPastCutoff(booking, tx.now());
+  if (!chargeBookings || !isOwed) throw invalid('charge', 'booking_not_chargeable');
+  await chargeBooking(tx, booking, { code: isNoShow ? 'noShow' : 'lateCancellation' });
+}
