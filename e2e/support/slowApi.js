@@ -9,7 +9,7 @@ export const SERVER_ERROR = {
 
 /** A device that has saved nothing, whose `slow` calls wait for `answer(reply)`, or `answer()` for the real one. */
 export async function openWithSlowApi(resort, who, slow = EVERY_SCREENS_DATA) {
-  const page = await resort.open(who, { path: '/manifest.json' });
+  const page = await resort.open(who, { path: '/icon-192.png' });
   await page.addInitScript(() => indexedDB.deleteDatabase('keyval-store'));
   let held, release, reply;
   await page.route(

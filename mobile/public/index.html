@@ -7,9 +7,9 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <title>%WEB_TITLE%</title>
-    <link rel="icon" href="/app/icon-192.png" />
-    <link rel="apple-touch-icon" href="/app/icon-192.png" />
-    <link rel="manifest" href="/app/manifest.json" />
+    <link rel="icon" href="/resort/icon" />
+    <link rel="apple-touch-icon" href="/resort/icon" />
+    <link rel="manifest" href="/resort/manifest" />
     <style>
       @font-face {
         font-family: PlusJakartaSans-Medium;

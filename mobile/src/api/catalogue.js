@@ -4,6 +4,7 @@ import { useFreshOnScreen } from './onScreen';
 import { refetch } from './queryClient';
 
 const PATHS = {
+  guideSections: '/staff/guide-sections',
   menuItems: '/staff/menu-items',
   outlets: '/staff/outlets',
   resources: '/staff/resources',

@@ -12,6 +12,7 @@ const VARIANTS = {
   navy: { ground: 'navy', border: 'navy', text: 'onNavy' },
   danger: { ground: 'redTint', border: 'redTint', text: 'red' },
   link: { ground: 'clear', border: 'clear', text: 'navy' },
+  quiet: { ground: 'clear', border: 'clear', text: 'muted' },
 };
 
 // New words make it a new button, as when Check out becomes Undo. A new count does not.
@@ -22,7 +23,7 @@ export function Button({
   detail,
   icon,
   variant = 'primary',
-  compact = variant === 'link',
+  compact = variant === 'link' || variant === 'quiet',
   flush,
   loading,
   disabled,
@@ -31,7 +32,8 @@ export function Button({
 }) {
   const readOnly = useStayEnded() && variant === 'primary';
   const { ground, border, text } = VARIANTS[variant];
-  const textVariant = compact ? 'strong' : 'button';
+  const usualText = compact ? 'strong' : 'button';
+  const textVariant = variant === 'quiet' ? 'small' : usualText;
 
   return (
     <Touchable

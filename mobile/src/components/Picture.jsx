@@ -1,23 +1,32 @@
+import { BLUR_WIDTH, pictureWidthFor } from '@concierge/rules/photos';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { serverUrl } from '../config/server';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { useOnline } from '../stores/connection';
 import { currentToken } from '../stores/session';
 import { colors, radii } from '../theme';
+import { photoAddress } from '../utils/photoAddress';
 import { Icon } from './Icon';
 import { PictureImage } from './PictureImage';
 
+// In a photograph the eye gains little beyond this, and a weak signal loses much.
+const MOST_PIXELS_A_POINT = 2;
+// A square is cut from the middle of a wider picture.
+const WIDER_THAN_SQUARE = 1.5;
+
+/** `size` makes it a square. With any other shape, `width` is the points that it must fill. */
 export function Picture({
   photoId,
   uri,
   secured,
   size,
+  width = size && size * WIDER_THAN_SQUARE,
   fit = 'cover',
   icon = 'image-outline',
   label = '',
   style,
 }) {
-  const address = uri ?? (photoId && `${serverUrl}/photos/${photoId}`);
+  const pixels = width && pictureWidthFor(width * Math.min(PixelRatio.get(), MOST_PIXELS_A_POINT));
+  const address = uri ?? (photoId && photoAddress(photoId, pixels));
   // A picture that failed offline gets another try when the connection returns.
   const attempt = `${address} ${useOnline()}`;
   const [failedAttempt, setFailedAttempt] = useState(null);
@@ -27,13 +36,14 @@ export function Picture({
       {address && attempt !== failedAttempt ? (
         <PictureImage
           uri={address}
+          blurUri={photoId && width && !size ? photoAddress(photoId, BLUR_WIDTH) : undefined}
           token={secured && !uri ? currentToken() : null}
           fit={fit}
           label={label}
           onError={() => setFailedAttempt(attempt)}
         />
       ) : (
-        <Icon name={icon} size={size ? Math.round(size * 0.42) : 40} color="orangeText" />
+        icon && <Icon name={icon} size={size ? Math.round(size * 0.42) : 40} />
       )}
     </View>
   );
@@ -45,6 +55,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radii.lg,
-    backgroundColor: colors.orangeTint,
+    backgroundColor: colors.tint,
   },
 });

@@ -1,10 +1,12 @@
 import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
 
-export function PictureImage({ uri, token, fit, label, onError }) {
+export function PictureImage({ uri, blurUri, token, fit, label, onError }) {
   return (
     <Image
       source={token ? { uri, headers: { Authorization: `Bearer ${token}` } } : { uri }}
+      placeholder={blurUri && { uri: blurUri }}
+      placeholderContentFit={fit}
       recyclingKey={uri}
       contentFit={fit}
       // A guest's own photo must not outlive their session on the phone's disk.

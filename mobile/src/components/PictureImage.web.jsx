@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 const FILL = { position: 'absolute', width: '100%', height: '100%' };
+const BLURRED = { ...FILL, objectFit: 'cover', filter: 'blur(12px)' };
 
 /** An <img> cannot send a header, so a photo that needs the token is fetched first. */
 function useFetchedPhoto(uri, token, onError) {
@@ -24,18 +25,23 @@ function useFetchedPhoto(uri, token, onError) {
   return fetched?.uri === uri ? fetched.blobUrl : null;
 }
 
-export function PictureImage({ uri, token, fit, label, onError }) {
+export function PictureImage({ uri, blurUri, token, fit, label, onError }) {
   const fetched = useFetchedPhoto(uri, token, onError);
   const src = token ? fetched : uri;
+  const [loaded, setLoaded] = useState(null);
   if (!src) return null;
   return (
-    <img
-      key={src}
-      src={src}
-      alt={label}
-      loading="lazy"
-      onError={onError}
-      style={{ ...FILL, objectFit: fit }}
-    />
+    <>
+      {blurUri && loaded !== src && <img src={blurUri} alt="" loading="lazy" style={BLURRED} />}
+      <img
+        key={src}
+        src={src}
+        alt={label}
+        loading="lazy"
+        onLoad={() => setLoaded(src)}
+        onError={onError}
+        style={{ ...FILL, objectFit: fit }}
+      />
+    </>
   );
 }

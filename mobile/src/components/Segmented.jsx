@@ -1,12 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../hooks/useLayout';
 import { colors, radii, sizes, spacing, typeScaleLimits } from '../theme';
+import { glass } from '../theme/pictures';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const NARROWEST_WITH_ICONS = 375;
 
+/** An option that `isQuiet` stands for nothing asked, so it is only outlined when chosen. */
 export function Segmented({ label, options, value, onChange, onNavy, disabled }) {
   const { width, isCramped } = useLayout();
   const showIcons = (width >= NARROWEST_WITH_ICONS && !isCramped) || options.length < 3;
@@ -18,7 +20,8 @@ export function Segmented({ label, options, value, onChange, onNavy, disabled })
     <View role="radiogroup" aria-label={label} style={[styles.group, look.group]}>
       {options.map((option) => {
         const checked = option.value === value;
-        const ink = checked ? look.checkedInk : look.ink;
+        const isBright = checked && !option.isQuiet;
+        const ink = isBright ? look.checkedInk : look.ink;
         return (
           <Touchable
             key={option.value}
@@ -26,7 +29,12 @@ export function Segmented({ label, options, value, onChange, onNavy, disabled })
             aria-checked={checked}
             disabled={disabled}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, look.segment, share, checked && look.checked]}
+            style={[
+              styles.segment,
+              look.segment,
+              share,
+              checked && (isBright ? look.checked : styles.quietlyChecked),
+            ]}
           >
             {option.icon && showIcons ? (
               <Icon name={option.icon} size={look.iconSize} color={ink} />
@@ -49,7 +57,7 @@ export function Segmented({ label, options, value, onChange, onNavy, disabled })
 const styles = StyleSheet.create({
   group: { flexDirection: 'row' },
   segment: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
-  track: { padding: spacing.xs, borderRadius: radii.lg, backgroundColor: colors.navyRaised },
+  track: { padding: spacing.xs, borderRadius: radii.lg, backgroundColor: glass.faint },
   inTrack: {
     flexGrow: 1,
     flexShrink: 1,
@@ -60,6 +68,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
   },
   inTrackChecked: { backgroundColor: colors.surface },
+  quietlyChecked: { boxShadow: `inset 0 0 0 1px ${glass.edge}` },
   apart: { flexWrap: 'wrap', gap: 10 },
   button: {
     flexGrow: 1,

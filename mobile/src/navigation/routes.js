@@ -16,6 +16,7 @@ import { NeedsScreen } from '../screens/dietary/NeedsScreen';
 import { PartyScreen } from '../screens/dietary/PartyScreen';
 import { GuestNeedsScreen } from '../screens/dietary/staff/GuestNeedsScreen';
 import { NeedsListScreen } from '../screens/dietary/staff/NeedsListScreen';
+import { GuideScreen } from '../screens/guide/GuideScreen';
 import { ImportScreen } from '../screens/imports/ImportScreen';
 import { InboxScreen } from '../screens/inbox/InboxScreen';
 import { NewMessageScreen } from '../screens/inbox/NewMessageScreen';
@@ -67,6 +68,7 @@ export const GUEST_ROUTES = {
   '/dietary': PartyScreen,
   '/dietary/:guestId': NeedsScreen,
   '/experiences': ExperiencesScreen,
+  '/guide': GuideScreen,
   '/orders': OrdersScreen,
   '/orders/:id': OrderScreen,
   '/restock': RestockScreen,

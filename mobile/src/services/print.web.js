@@ -1,3 +1,5 @@
+const LONGEST_WAIT_FOR_PICTURES_MS = 3_000;
+
 const ONLY_THE_PAPER = `
   @page { margin: 10mm }
   @media screen { #paper { display: none } }
@@ -18,6 +20,11 @@ export async function printHtml(html) {
   const { documentElement } = new DOMParser().parseFromString(html, 'text/html');
   paper.attachShadow({ mode: 'open' }).append(documentElement);
   document.body.append(paper);
+  // The page is printed as it stands, with or without a picture that is still on its way.
+  await Promise.race([
+    Promise.allSettled([...documentElement.querySelectorAll('img')].map((image) => image.decode())),
+    new Promise((resolve) => setTimeout(resolve, LONGEST_WAIT_FOR_PICTURES_MS)),
+  ]);
   window.print();
 
   // Not at `afterprint`: Android draws the page again whenever the printer or paper size is changed.

@@ -1,12 +1,34 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useResources } from '../../api/bookings';
-import { Card, EmptyState, QueryState, Screen } from '../../components';
+import { Card, EmptyState, QueryState, Screen, Stack, Text } from '../../components';
+import { useLayout } from '../../hooks/useLayout';
 import { router } from '../../navigation';
 import { spacing } from '../../theme';
-import { TYPE_ICONS } from './ResourcePicture';
+import { ResourcePicture, TYPE_ICONS } from './ResourcePicture';
 import { ResourceSummary } from './ResourceSummary';
 import { useDeskAction } from './useDeskAction';
+
+function ResourceCard({ resource }) {
+  const { id, type, name, description, photoId } = resource;
+  const { columnWidth } = useLayout();
+  return (
+    <Card onPress={() => router.push(`/book/${id}?type=${type}`)} style={styles.card}>
+      {photoId ? (
+        <ResourcePicture of={resource} width={columnWidth} style={styles.picture} />
+      ) : null}
+      <Stack gap="xxs" style={styles.words}>
+        <Text variant="heading">{name}</Text>
+        {description && !photoId ? (
+          <Text color="muted" numberOfLines={3}>
+            {description}
+          </Text>
+        ) : null}
+        <ResourceSummary resource={resource} />
+      </Stack>
+    </Card>
+  );
+}
 
 function ResourceList({ type }) {
   const { t } = useTranslation();
@@ -28,15 +50,7 @@ function ResourceList({ type }) {
         }
       >
         {(resources) =>
-          resources.map((resource) => (
-            <Card
-              key={resource.id}
-              onPress={() => router.push(`/book/${resource.id}?type=${type}`)}
-              style={styles.card}
-            >
-              <ResourceSummary showName resource={resource} />
-            </Card>
-          ))
+          resources.map((resource) => <ResourceCard key={resource.id} resource={resource} />)
         }
       </QueryState>
     </Screen>
@@ -47,4 +61,8 @@ export const ExperiencesScreen = () => <ResourceList type="experience" />;
 
 export const SpaScreen = () => <ResourceList type="treatment" />;
 
-const styles = StyleSheet.create({ card: { padding: spacing.md } });
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: 0, overflow: 'hidden' },
+  picture: { aspectRatio: 16 / 9, borderRadius: 0 },
+  words: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+});

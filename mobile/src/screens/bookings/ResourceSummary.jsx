@@ -1,31 +1,23 @@
 import { useTranslation } from 'react-i18next';
-import { Badge, Inline, Stack, Text } from '../../components';
+import { Inline, Text } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
-import { ResourcePicture } from './ResourcePicture';
 
-/** Without its name, which a screen's title may already give, the price leads. */
-export function ResourceSummary({ resource, showName }) {
+/** How long, for how many and for how much. */
+export function ResourceSummary({ resource: { capacity, durationMin, priceIdr } }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { capacity, durationMin, priceIdr } = resource;
   const price = format.money(priceIdr);
   const priceLine = capacity > 1 ? t('bookings.each', { price }) : price;
 
   return (
-    <Inline gap="md">
-      <ResourcePicture of={resource} size={84} />
-      <Stack gap="xs" grow>
-        {showName && <Text variant="strong">{resource.name}</Text>}
-        <Text variant={showName ? 'smallStrong' : 'heading'} color="navy">
-          {priceIdr === 0 ? t('bookings.complimentary') : priceLine}
-        </Text>
-        <Inline wrap gap="xs">
-          <Badge icon="clock-outline" label={format.duration(durationMin)} />
-          {capacity > 1 && (
-            <Badge icon="account-multiple-outline" label={t('bookings.upTo', { capacity })} />
-          )}
-        </Inline>
-      </Stack>
+    <Inline wrap spread gap="xs">
+      <Text variant="small">
+        {format.duration(durationMin)}
+        {capacity > 1 && ` · ${t('bookings.upTo', { capacity })}`}
+      </Text>
+      <Text variant="strong" color="navy">
+        {priceIdr === 0 ? t('bookings.complimentary') : priceLine}
+      </Text>
     </Inline>
   );
 }

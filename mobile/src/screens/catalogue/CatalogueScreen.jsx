@@ -16,7 +16,7 @@ const SECTIONS = {
   bookable: ['experiences', 'treatments', 'slots'].map(tileFor),
   resort: [
     { name: 'reservations', icon: 'key-outline', path: '/staff/desk' },
-    ...['villas', 'staff', 'resort'].map(tileFor),
+    ...['villas', 'staff', 'resort', 'guideSections'].map(tileFor),
   ],
 };
 

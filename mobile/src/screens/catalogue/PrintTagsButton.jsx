@@ -13,9 +13,7 @@ export function PrintTagsButton({ record, group, style }) {
   const print = useMutation({
     async mutationFn() {
       const tags = await fetchSpotTags({ id: record?.id, area: group });
-      await printHtml(
-        tagSheetHtml(tags, { resortName: resort.name, caption: t('catalogue.tags.caption') }),
-      );
+      await printHtml(tagSheetHtml(tags, { resort, caption: t('catalogue.tags.caption') }));
     },
     onError: toastError,
   });

@@ -1,3 +1,5 @@
+import { isAllergy } from '@concierge/rules/dietary/needs';
+import { possibleNeedsOf } from '@concierge/rules/dietary/verdict';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useParty } from '../../api/dietary/guest';
@@ -12,7 +14,9 @@ const usePrompt = createPersonalStore('dietaryPrompt', () => ({ answered: false 
 
 const markAnswered = () => usePrompt.setState({ answered: true });
 
-/** Asks once, and not at all if the guest's needs have been recorded since they arrived. */
+const hasAllergy = (person) => possibleNeedsOf(person).some(isAllergy);
+
+/** Asks once, and not at all if the guest has answered or the party has an allergy on record. */
 function FirstQuestion() {
   const { t } = useTranslation();
   const { id } = usePerson();
@@ -20,7 +24,8 @@ function FirstQuestion() {
   const { answered } = usePrompt();
   const stayEnded = useStayEnded();
   const guest = party.find((person) => person.id === id);
-  if (!guest || guest.dietaryUpdatedAt || answered || stayEnded) return null;
+  if (!guest || guest.dietaryUpdatedAt || party.some(hasAllergy) || answered || stayEnded)
+    return null;
 
   const open = () => {
     markAnswered();

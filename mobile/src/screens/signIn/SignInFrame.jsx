@@ -1,7 +1,7 @@
 import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import mark from '../../../assets/images/mark-small.png';
 import { useResort } from '../../api/resort';
-import { Button, Screen, Stack, Text } from '../../components';
+import { Button, CoverScreen, ResortLogo, Stack, Text } from '../../components';
 import { router } from '../../navigation';
 import { spacing } from '../../theme';
 
@@ -10,7 +10,13 @@ const TALL_SCREEN = 700;
 
 const toFirstScreen = () => router.dismissTo('/sign-in');
 
-/** The navy welcome above a sign-in form. At its foot is a way back, or else other `links`. */
+/** A resort with no picture of its own gets the app's. */
+function Mark({ logoId, isOnPhoto }) {
+  if (logoId || isOnPhoto) return <ResortLogo logoId={logoId} size={64} />;
+  return <Image source={mark} aria-hidden resizeMode="contain" style={styles.mark} />;
+}
+
+/** The welcome above a sign-in form. At its foot is a way back, or else other `links`. */
 export function SignInFrame({
   title,
   subtitle,
@@ -19,23 +25,22 @@ export function SignInFrame({
   links,
   children,
 }) {
-  const { name } = useResort();
+  const { name, coverId, logoId } = useResort();
   const { height } = useWindowDimensions();
 
   return (
-    <Screen
-      hero={
+    <CoverScreen
+      photoId={coverId}
+      top={height >= TALL_SCREEN && <Mark logoId={logoId} isOnPhoto={Boolean(coverId)} />}
+      words={
         <>
-          {height >= TALL_SCREEN && (
-            <Image source={mark} aria-hidden resizeMode="contain" style={styles.mark} />
-          )}
-          <Text variant="eyebrow" color="gold" style={styles.resort}>
+          <Text variant="eyebrow" color="onNavy" style={styles.resort}>
             {name}
           </Text>
           <Text variant="title" color="onNavy" role="heading">
             {title}
           </Text>
-          <Text color="onNavyMuted">{subtitle}</Text>
+          <Text color="onNavy">{subtitle}</Text>
         </>
       }
     >
@@ -45,12 +50,12 @@ export function SignInFrame({
       <View style={styles.links}>
         {links ?? <Button variant="link" label={backLabel} onPress={onBack} />}
       </View>
-    </Screen>
+    </CoverScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  mark: { width: 84, height: 88, marginTop: spacing.xxl, marginBottom: spacing.lg },
+  mark: { width: 84, height: 88, marginTop: spacing.xxxl, marginBottom: spacing.lg },
   resort: { minHeight: spacing.lg },
   form: { marginTop: spacing.xs },
   links: { marginTop: 'auto', flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },

@@ -38,7 +38,7 @@ export function SignInScreen({ scanned }) {
       links={
         <>
           <Button
-            variant="link"
+            variant="quiet"
             label={t('signIn.staff.title')}
             onPress={() => router.push('/staff-sign-in')}
           />

@@ -3,6 +3,7 @@ import { i18n, loadLanguage } from '../../locales';
 import { colors } from '../../theme';
 import { escapeHtml } from '../../utils/escapeHtml';
 import { createFormat } from '../../utils/format';
+import { logoHtml } from '../../utils/logoHtml';
 
 const STYLE = `
   @page { margin: 10mm }
@@ -30,6 +31,7 @@ export async function welcomeCardHtml({ card, stay, resort, language }) {
   return `<!doctype html><html lang="${language}"><meta charset="utf-8"><title>${say('stays.card.welcome')}</title>
     <style>${STYLE}</style>
     <main>
+      ${logoHtml(resort, 14)}
       <p class="resort">${escapeHtml(resort.name)}</p>
       <h1>${say('stays.card.welcome')}</h1>
       <p>${say('common.home.stay', { villa: stay.villaNumber, day: format.day(stay.checkOut) })}</p>

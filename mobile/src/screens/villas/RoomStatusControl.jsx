@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { describeError } from '../../api/describeError';
 import { useMe } from '../../api/guests';
 import { useSetRoomStatus } from '../../api/villas';
-import { Segmented, Text, toast } from '../../components';
+import { Segmented, Stack, Text, toast } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { haptics } from '../../services/haptics';
 import { useStayEnded } from '../../stores/session';
@@ -15,7 +15,7 @@ function NotInVilla({ stay: { status, checkIn, checkOut, villaNumber } }) {
   const today = useFormat().today();
   const hasLeft = status === 'checked_out' || (checkIn < today && checkOut <= today);
   return (
-    <Text variant="small" color="onNavyMuted">
+    <Text variant="small" color="onNavy">
       {t(hasLeft ? 'villas.room.left' : 'villas.room.notReady', { number: villaNumber })}
     </Text>
   );
@@ -37,16 +37,22 @@ export function RoomStatusControl() {
   }
 
   return (
-    <Segmented
-      onNavy
-      label={t('villas.room.label')}
-      value={change.isPending ? change.variables : stay.roomStatus}
-      onChange={choose}
-      options={ROOM_STATUSES.map((value) => ({
-        value,
-        label: t(`villas.room.${value}`),
-        icon: ROOM_LOOKS[value].icon,
-      }))}
-    />
+    <Stack gap="xs">
+      <Text variant="caption" color="onNavy" aria-hidden>
+        {t('villas.room.label')}
+      </Text>
+      <Segmented
+        onNavy
+        label={t('villas.room.label')}
+        value={change.isPending ? change.variables : stay.roomStatus}
+        onChange={choose}
+        options={ROOM_STATUSES.map((value) => ({
+          value,
+          label: t(`villas.room.${value}`),
+          icon: ROOM_LOOKS[value].icon,
+          isQuiet: value === 'none',
+        }))}
+      />
+    </Stack>
   );
 }

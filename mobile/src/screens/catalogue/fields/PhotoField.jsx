@@ -8,7 +8,7 @@ import { pickPhoto } from '../../../services/photos';
 /** The form holds Save back while a mutation with this key runs. */
 export const UPLOAD_KEY = ['cataloguePicture'];
 
-export function PhotoField({ control, name, label }) {
+export function PhotoField({ control, name, label, hint, fit }) {
   const { t } = useTranslation();
   const { value, onChange, error } = useField(control, name);
   const upload = useMutation({
@@ -18,12 +18,12 @@ export function PhotoField({ control, name, label }) {
     onError: toastError,
   });
   const choose = () =>
-    pickPhoto({ transparent: true }).then((photo) => photo && upload.mutate(photo), toastError);
+    pickPhoto({ forCatalogue: true }).then((photo) => photo && upload.mutate(photo), toastError);
 
   return (
-    <FieldFrame label={label} error={error}>
+    <FieldFrame label={label} hint={hint} error={error}>
       <Inline gap="md">
-        <Picture photoId={value} size={72} label={value ? label : ''} />
+        <Picture photoId={value} size={72} fit={fit} label={value ? label : ''} />
         <Button
           compact
           variant="secondary"

@@ -1,6 +1,6 @@
 import { menuItems, outlets } from './menu';
 import { spots, villaRange, villas } from './places';
-import { resort, staff } from './resort';
+import { guideSections, resort, staff } from './resort';
 import { experiences, slots, treatments, weeklySlots } from './services';
 
 /**
@@ -19,4 +19,5 @@ export const KINDS = {
   villaRange,
   staff,
   resort,
+  guideSections,
 };

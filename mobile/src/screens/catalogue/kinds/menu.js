@@ -136,8 +136,9 @@ export const outlets = {
   list: 'outlets',
   schema: outletSchema,
   sort: inOrder,
-  describe: ({ name, open, close, breaks }, { t }) => ({
+  describe: ({ name, open, close, breaks, photoId }, { t }) => ({
     title: name,
+    picture: { photoId, icon: 'storefront-outline' },
     subtitle: joined(
       open === close ? t('catalogue.alwaysOpen') : `${open}–${close}`,
       ...breaks.map((pause) => t('catalogue.closedFor', pause)),
@@ -150,6 +151,7 @@ export const outlets = {
     breaks: [],
     department: 'kitchen',
     leadMin: 30,
+    photoId: null,
   }),
   fields: [
     nameField,
@@ -166,6 +168,7 @@ export const outlets = {
         { name: 'to', label: 'breakTo', Field: TimeField, half: true },
       ],
     },
+    { name: 'photoId', Field: PhotoField },
     { name: 'leadMin', Field: NumberField },
   ],
 };

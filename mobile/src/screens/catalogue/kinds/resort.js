@@ -1,4 +1,9 @@
-import { resortSchema, staffSchema } from '@concierge/rules/catalogue/records';
+import {
+  GUIDE_TOPICS,
+  guideSectionSchema,
+  resortSchema,
+  staffSchema,
+} from '@concierge/rules/catalogue/records';
 import { resortTimeOfDay } from '@concierge/rules/resortTime';
 import { byText } from '@concierge/rules/sorting';
 import { percentOf } from '@concierge/rules/typed';
@@ -6,7 +11,9 @@ import { z } from 'zod';
 import { editResort } from '../../../api/catalogue';
 import { NumberField, SelectField, TextField, ToggleField } from '../../../components/form';
 import { now } from '../../../services/clock';
-import { departmentField, joined, nameField } from './shared';
+import { TOPIC_ICONS } from '../../guide/topics';
+import { PhotoField } from '../fields/PhotoField';
+import { departmentField, inOrder, joined, nameField } from './shared';
 
 const blankAsAbsent = (schema) => z.preprocess((typed) => typed || undefined, schema.optional());
 
@@ -90,5 +97,30 @@ export const resort = {
           label: t('catalogue.offset', { offset, time: resortTimeOfDay(now(), offset) }),
         })),
     },
+    { name: 'logoId', Field: PhotoField, fit: 'contain' },
+    { name: 'coverId', Field: PhotoField },
+  ],
+};
+
+export const guideSections = {
+  icon: 'map-marker-outline',
+  list: 'guideSections',
+  schema: guideSectionSchema,
+  sort: inOrder,
+  describe: ({ topic, title, text }) => ({
+    title,
+    subtitle: text.split('\n')[0],
+    picture: { icon: TOPIC_ICONS[topic] },
+  }),
+  blank: () => ({ topic: 'other', title: '', text: '' }),
+  fields: [
+    {
+      name: 'topic',
+      Field: SelectField,
+      options: ({ t }) =>
+        GUIDE_TOPICS.map((value) => ({ value, label: t(`catalogue.guideTopics.${value}`) })),
+    },
+    { name: 'title', label: 'guideTitle', Field: TextField },
+    { name: 'text', label: 'guideText', Field: TextField, multiline: true },
   ],
 };

@@ -1,12 +1,11 @@
 import { isSoldOut } from '@concierge/rules/menu/availability';
 import { defaultOptionIds, groupsOutOfLimits, unitPriceOf } from '@concierge/rules/menu/pricing';
 import { StyleSheet, View } from 'react-native';
-import { Card, IconButton, Text, Touchable } from '../../../components';
+import { IconButton, Picture, Text, Touchable } from '../../../components';
 import { Badges, dishBadges } from '../../../components/dietary';
 import { useCart, useGuest } from '../../../stores/guest';
-import { spacing } from '../../../theme';
+import { colors, sizes, spacing } from '../../../theme';
 import { countOf } from '../wording';
-import { DishPicture } from './DishPicture';
 
 function AddButton({ item, optionIds, onOpen, t }) {
   const { cart } = useGuest();
@@ -47,30 +46,62 @@ export function DishRow({ item, party, canOrder, pictureSize, onOpen, t, format 
     : dishBadges(t, { item, optionIds, party });
 
   return (
-    <Card style={styles.card}>
+    <View style={styles.line}>
       <Touchable onPress={() => onOpen(item.id)} dataSet={{ unframed: true }} style={styles.dish}>
-        <DishPicture photoId={item.photoId} size={pictureSize} style={soldOut && styles.faded} />
         <View style={styles.words}>
-          <Text variant="strong">{item.name}</Text>
-          <Text variant="small">{format.money(unitPriceOf(item, optionIds))}</Text>
-          <Badges badges={badges} style={styles.flags} />
+          <Text variant="strong" color={soldOut ? 'muted' : 'ink'}>
+            {item.name}
+          </Text>
+          {item.description ? (
+            <Text variant="small" numberOfLines={1}>
+              {item.description}
+            </Text>
+          ) : null}
+          <View style={styles.facts}>
+            <Text variant="smallStrong" color="navy">
+              {format.money(unitPriceOf(item, optionIds))}
+            </Text>
+            <Badges badges={badges} style={styles.flags} />
+          </View>
         </View>
+        {item.photoId ? (
+          <Picture
+            photoId={item.photoId}
+            size={pictureSize}
+            icon="silverware-variant"
+            style={soldOut && styles.faded}
+          />
+        ) : null}
       </Touchable>
       {canOrder && !soldOut && <AddButton {...{ item, optionIds, onOpen, t }} />}
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
+  line: {
     flexDirection: 'row',
     alignItems: 'center',
-    marginBottom: spacing.sm,
-    padding: 10,
-    paddingRight: spacing.md,
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+    borderBottomWidth: 1,
+    borderColor: colors.line,
   },
-  dish: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  words: { flex: 1 },
-  flags: { marginTop: spacing.xs },
+  dish: {
+    flex: 1,
+    minHeight: sizes.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  words: { flex: 1, gap: spacing.xxs },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  flags: { flexShrink: 1 },
   faded: { opacity: 0.5 },
 });

@@ -11,15 +11,25 @@ import { LONGEST_LINE_NOTE, MOST_QTY } from '@concierge/rules/orders/schemas';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Inline, Input, Notice, Sheet, Stack, Stepper, Text } from '../../../components';
+import {
+  Button,
+  Inline,
+  Input,
+  Notice,
+  Picture,
+  Sheet,
+  Stack,
+  Stepper,
+  Text,
+} from '../../../components';
 import { DishWarning, ForWhom } from '../../../components/dietary';
 import { useFormat } from '../../../hooks/useFormat';
+import { useLayout } from '../../../hooks/useLayout';
 import { useGuest } from '../../../stores/guest';
 import { spacing } from '../../../theme';
 import { AskAboutDish } from '../../messages/Phrases';
 import { useLaterTimes, useOrderMoment, useOrderTime } from '../later/useOrderTime';
 import { hoursLabel, problemLabel } from '../wording';
-import { DishPicture } from './DishPicture';
 import { limitsLabel, OptionGroup } from './OptionGroup';
 
 function NotOnOffer({ problem, outlet, time }) {
@@ -40,6 +50,7 @@ export function DishSheet({ item, outlet, line, visible, onClose, onDone }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { party, cart, isSelf } = useGuest();
+  const { columnWidth } = useLayout();
   const time = useOrderTime();
   const [draft, setDraft] = useState(line ?? { optionIds: defaultOptionIds(item), qty: 1 });
   const [hasTried, setHasTried] = useState(false);
@@ -94,15 +105,20 @@ export function DishSheet({ item, outlet, line, visible, onClose, onDone }) {
 
   return (
     <Sheet visible={visible} label={item.name} footer={footer} onClose={onClose}>
-      <Inline gap="md">
-        <DishPicture photoId={item.photoId} size={92} />
-        <Stack gap="xxs" grow>
-          <Text variant="section" role="heading" aria-level={2}>
-            {item.name}
-          </Text>
-          {item.description ? <Text variant="small">{item.description}</Text> : null}
-        </Stack>
-      </Inline>
+      {item.photoId ? (
+        <Picture
+          photoId={item.photoId}
+          width={columnWidth}
+          icon="silverware-variant"
+          style={styles.picture}
+        />
+      ) : null}
+      <Stack gap="xxs">
+        <Text variant="section" role="heading" aria-level={2}>
+          {item.name}
+        </Text>
+        {item.description ? <Text color="muted">{item.description}</Text> : null}
+      </Stack>
       <DishWarning item={item} {...dish} />
       {isSelf && isInDoubt && <AskAboutDish key={item.id} item={item} />}
       {item.modifiers.map((group) => (
@@ -127,5 +143,6 @@ export function DishSheet({ item, outlet, line, visible, onClose, onDone }) {
 }
 
 const styles = StyleSheet.create({
+  picture: { aspectRatio: 2 },
   save: { flex: 1, paddingHorizontal: spacing.xs },
 });

@@ -4,7 +4,7 @@ import { MINUTE } from '@concierge/rules/resortTime';
 import { memo, useCallback, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, EmptyState, listPadding, SectionHeading, Text } from '../../../components';
+import { Button, EmptyState, listPadding, Text } from '../../../components';
 import { LongList } from '../../../components/LongList';
 import { useFormat } from '../../../hooks/useFormat';
 import { useLayout } from '../../../hooks/useLayout';
@@ -13,9 +13,9 @@ import { useGuest } from '../../../stores/guest';
 import { useStayEnded } from '../../../stores/session';
 import { sizes, spacing } from '../../../theme';
 import { useOrderMoment, useOrderTime } from '../later/useOrderTime';
-import { OutletWait } from '../Waits';
 import { DishRow } from './DishRow';
 import { clearFilters, useFilters } from './filters';
+import { OutletHead } from './OutletHead';
 import { useMenuRows } from './useMenuRows';
 
 const DRAW_BEYOND_SCREEN = 150;
@@ -57,7 +57,7 @@ export const MenuList = memo(function MenuList({ menu, party, onOpen }) {
   const minute = Math.floor(useOrderMoment() / MINUTE) * MINUTE;
   const stayEnded = useStayEnded();
   const filters = useFilters();
-  const pictureSize = useLayout().isCramped ? 56 : 72;
+  const pictureSize = useLayout().isCramped ? 48 : 64;
   const rows = useMenuRows({ menu, party, time, filters });
 
   useLayoutEffect(() => {
@@ -66,13 +66,10 @@ export const MenuList = memo(function MenuList({ menu, party, onOpen }) {
 
   const renderRow = useCallback(
     ({ item: { type, outlet, title, item } }) => {
-      if (type === 'outlet') {
-        const detail = <OutletWait outlet={outlet} />;
-        return <SectionHeading title={outlet.name} detail={detail} style={styles.outlet} />;
-      }
+      if (type === 'outlet') return <OutletHead outlet={outlet} />;
       if (type === 'section') {
         return (
-          <Text variant="heading" role="heading" aria-level={3} style={styles.section}>
+          <Text variant="eyebrow" role="heading" aria-level={3} style={styles.section}>
             {title}
           </Text>
         );
@@ -100,6 +97,5 @@ export const MenuList = memo(function MenuList({ menu, party, onOpen }) {
 
 const styles = StyleSheet.create({
   content: { ...listPadding, paddingBottom: sizes.button + spacing.xl },
-  outlet: { marginTop: spacing.md, marginBottom: spacing.xs },
-  section: { marginTop: spacing.xs, marginBottom: spacing.sm },
+  section: { marginTop: spacing.lg },
 });

@@ -27,13 +27,13 @@ export function Welcome() {
 
   return (
     <>
-      <Text variant="eyebrow" color="gold">
+      <Text variant="eyebrow" color="onNavy">
         {resort.name}
       </Text>
       <Text variant="title" color="onNavy" role="heading">
         {t(greeting, { name: guest && givenName(guest.name) })}
       </Text>
-      <Text color="onNavyMuted" style={styles.stay}>
+      <Text color="onNavy" style={styles.stay}>
         {stay && t('common.home.stay', { villa: stay.villaNumber, day: format.day(stay.checkOut) })}
       </Text>
       <View style={styles.roomStatus}>

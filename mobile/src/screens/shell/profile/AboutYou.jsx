@@ -3,18 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { useMe } from '../../../api/guests';
 import { Row, RowGroup, SectionHeading, Sheet } from '../../../components';
 import { router } from '../../../navigation';
-import { OwnDevices } from './OwnDevices';
 import { PartyMembers } from './PartyMembers';
 
 export function AboutYou() {
   const { t } = useTranslation();
   const { guest, party } = useMe().data ?? {};
-  const [sheet, setSheet] = useState(null);
-  const sheetProps = (name) => ({
-    title: t(`shell.profile.${name}`),
-    visible: sheet === name,
-    onClose: () => setSheet(null),
-  });
+  const [showsParty, setShowsParty] = useState(false);
 
   return (
     <>
@@ -31,20 +25,16 @@ export function AboutYou() {
           icon="account-multiple-outline"
           title={t('shell.profile.party')}
           subtitle={party && t('stays.guestCount', { count: party.length })}
-          onPress={() => setSheet('party')}
-        />
-        <Row
-          icon="cellphone"
-          title={t('shell.profile.devices')}
-          onPress={() => setSheet('devices')}
+          onPress={() => setShowsParty(true)}
         />
       </RowGroup>
 
-      <Sheet {...sheetProps('party')}>
+      <Sheet
+        title={t('shell.profile.party')}
+        visible={showsParty}
+        onClose={() => setShowsParty(false)}
+      >
         <PartyMembers />
-      </Sheet>
-      <Sheet {...sheetProps('devices')}>
-        <OwnDevices onLeave={() => setSheet(null)} />
       </Sheet>
     </>
   );

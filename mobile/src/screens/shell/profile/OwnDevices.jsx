@@ -1,10 +1,11 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevices, useSignOutDevice } from '../../../api/guests';
 import { signOut } from '../../../api/signIn/signOut';
-import { QueryState, toastError } from '../../../components';
+import { Button, QueryState, Sheet, toastError } from '../../../components';
 import { DeviceRow } from '../../signIn/DeviceRow';
 
-export function OwnDevices({ onLeave }) {
+function DeviceList({ onLeave }) {
   const { t } = useTranslation();
   const other = useSignOutDevice();
 
@@ -28,5 +29,19 @@ export function OwnDevices({ onLeave }) {
         ))
       }
     </QueryState>
+  );
+}
+
+export function OwnDevices() {
+  const { t } = useTranslation();
+  const [isOpen, setOpen] = useState(false);
+  const close = () => setOpen(false);
+  return (
+    <>
+      <Button variant="quiet" label={t('shell.profile.devices')} onPress={() => setOpen(true)} />
+      <Sheet title={t('shell.profile.devices')} visible={isOpen} onClose={close}>
+        <DeviceList onLeave={close} />
+      </Sheet>
+    </>
   );
 }

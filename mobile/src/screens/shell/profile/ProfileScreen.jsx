@@ -7,6 +7,7 @@ import { NeedsOfParty } from '../../dietary/NeedsOfParty';
 import { LanguageChoice } from '../../signIn/LanguageChoice';
 import { NotificationToggle } from '../notifications/NotificationToggle';
 import { AboutYou } from './AboutYou';
+import { OwnDevices } from './OwnDevices';
 
 export function ProfileScreen() {
   const { t } = useTranslation();
@@ -39,6 +40,7 @@ export function ProfileScreen() {
         label={t('common.signOut.label')}
         onPress={signOut}
       />
+      <OwnDevices />
     </Screen>
   );
 }

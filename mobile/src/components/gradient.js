@@ -1,0 +1,1 @@
+export const gradient = (image) => ({ experimental_backgroundImage: image });
