@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Card, SectionHeading, Stack, Text } from '../../components';
+import { Card, Icon, Stack, Text } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { router } from '../../navigation';
 import { usePerson } from '../../stores/session';
@@ -33,25 +33,22 @@ export function UpcomingStrip() {
         </Text>
         {status === 'requested' && <BookingStatus status={status} />}
       </Stack>
+      <Icon name="chevron-right" size={20} color="muted" />
     </Card>
   ));
 
+  if (upcoming.length === 1) return cards;
   return (
-    <>
-      <SectionHeading title={t('bookings.comingUp')} />
-      {upcoming.length === 1 ? (
-        cards
-      ) : (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          style={styles.scroller}
-          contentContainerStyle={styles.strip}
-        >
-          {cards}
-        </ScrollView>
-      )}
-    </>
+    <ScrollView
+      horizontal
+      aria-label={t('bookings.comingUp')}
+      role="group"
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+      contentContainerStyle={styles.strip}
+    >
+      {cards}
+    </ScrollView>
   );
 }
 
@@ -60,5 +57,5 @@ const styles = StyleSheet.create({
   scroller: { flexGrow: 0, marginHorizontal: -spacing.xl, marginBottom: -spacing.lg },
   strip: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: spacing.lg },
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
-  oneOfSeveral: { width: 272 },
+  oneOfSeveral: { width: 300 },
 });
