@@ -9,27 +9,16 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useBookTime, useSlots } from '../../api/bookings';
 import { describeError } from '../../api/describeError';
-import {
-  Button,
-  Card,
-  EmptyState,
-  Notice,
-  QueryState,
-  Screen,
-  StaffScreen,
-  Text,
-  toast,
-} from '../../components';
+import { Button, EmptyState, Notice, QueryState, Text, toast } from '../../components';
 import { useLeaveGuard, useZodForm } from '../../components/form';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import { haptics } from '../../services/haptics';
 import { useOnline } from '../../stores/connection';
 import { useGuest } from '../../stores/guest';
-import { BillingTerms } from './BillingTerms';
 import { BookingChoices } from './BookingChoices';
 import { CancellationTerms } from './CancellationTerms';
-import { ResourceSummary } from './ResourceSummary';
+import { ResourceScreen } from './ResourceScreen';
 import { useDeskAction } from './useDeskAction';
 import { useSecondThoughts } from './useSecondThoughts';
 
@@ -129,17 +118,8 @@ export function BookingForm({ resource, tapped = {}, ...frameProps }) {
     </>
   );
 
-  const Frame = isSelf ? Screen : StaffScreen;
   return (
-    <Frame title={resource.name} footer={footer} onRefresh={query.refetch} {...frameProps}>
-      <Card>
-        <ResourceSummary resource={resource} />
-        {resource.description ? <Text color="muted">{resource.description}</Text> : null}
-        {resource.needsApproval && isSelf && (
-          <Text variant="small">{t('bookings.needsApproval')}</Text>
-        )}
-        <BillingTerms resource={resource} />
-      </Card>
+    <ResourceScreen resource={resource} footer={footer} onRefresh={query.refetch} {...frameProps}>
       {query.isPaused && !query.data ? (
         <EmptyState icon="wifi-off" title={t('bookings.needsConnection')} />
       ) : (
@@ -168,6 +148,6 @@ export function BookingForm({ resource, tapped = {}, ...frameProps }) {
           )}
         </QueryState>
       )}
-    </Frame>
+    </ResourceScreen>
   );
 }

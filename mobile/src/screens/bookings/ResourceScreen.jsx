@@ -1,18 +1,25 @@
 import { useTranslation } from 'react-i18next';
-import { PictureScreen, Stack, Text } from '../../components';
+import { PictureScreen, Stack, StaffScreen, Text } from '../../components';
+import { useGuest } from '../../stores/guest';
+import { BillingTerms } from './BillingTerms';
 import { ResourceSummary } from './ResourceSummary';
 
 /** An experience or a treatment, above the form that books it. */
 export function ResourceScreen({ resource, children, ...props }) {
   const { t } = useTranslation();
+  const { isSelf } = useGuest();
+  const Frame = isSelf ? PictureScreen : StaffScreen;
   return (
-    <PictureScreen photoId={resource.photoId} title={resource.name} {...props}>
+    <Frame photoId={resource.photoId} title={resource.name} {...props}>
       <Stack gap="xs">
         <ResourceSummary resource={resource} />
         {resource.description ? <Text color="muted">{resource.description}</Text> : null}
-        {resource.needsApproval && <Text variant="small">{t('bookings.needsApproval')}</Text>}
+        {resource.needsApproval && isSelf && (
+          <Text variant="small">{t('bookings.needsApproval')}</Text>
+        )}
+        <BillingTerms resource={resource} />
       </Stack>
       {children}
-    </PictureScreen>
+    </Frame>
   );
 }
