@@ -43,7 +43,7 @@ export function CoverScreen({ photoId, top, words, ...props }) {
           photoId={photoId}
           // On a phone it is about square, and is cut from a wider picture.
           width={width * 1.5}
-          fade={64}
+          fade={88}
           style={[styles.cover, growth, { paddingTop: insets.top }]}
           wordsStyle={[styles.column, styles.words]}
           top={
@@ -80,7 +80,11 @@ export function PictureScreen({ photoId, title, subtitle, back, ...props }) {
             <Text variant="title" role="heading">
               {title}
             </Text>
-            {subtitle ? <Text variant="small">{subtitle}</Text> : null}
+            {subtitle ? (
+              <Text color="muted" style={styles.subtitle}>
+                {subtitle}
+              </Text>
+            ) : null}
           </View>
         </View>
       }
@@ -109,6 +113,7 @@ const styles = StyleSheet.create({
   words: { gap: spacing.xxs, paddingTop: spacing.sm, paddingBottom: spacing.lg },
   pictureColumn: { width: '100%', maxWidth: sizes.column, alignSelf: 'center' },
   picture: { borderRadius: 0 },
+  subtitle: { marginBottom: spacing.md },
   heading: {
     marginTop: -radii.sheet,
     paddingTop: spacing.xl,

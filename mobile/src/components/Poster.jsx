@@ -6,7 +6,7 @@ import { Picture } from './Picture';
 
 /**
  * White words at the foot of a photograph, or of plain navy if there is none. The scrim grows with
- * the words, and fades out over the `fade` points above them. `top` is drawn on the bare picture.
+ * the words, and fades out over up to `fade` points above them. `top` is drawn on the bare picture.
  */
 export function Poster({ photoId, width, fade = 48, top, style, wordsStyle, children }) {
   return (
@@ -14,7 +14,7 @@ export function Poster({ photoId, width, fade = 48, top, style, wordsStyle, chil
       {photoId ? <Picture photoId={photoId} width={width} icon={null} style={styles.fill} /> : null}
       {top}
       <View style={styles.space} />
-      {photoId ? <View style={[styles.fade, { height: fade }]} /> : null}
+      {photoId ? <View style={[styles.fade, { maxHeight: fade }]} /> : null}
       <View style={photoId ? styles.scrim : null}>
         <View style={[styles.words, wordsStyle]}>{children}</View>
       </View>
@@ -30,14 +30,12 @@ const styles = StyleSheet.create({
     ...gradient(washes.noPicture),
   },
   fill: {
-    position: 'absolute',
-    width: '100%',
-    height: '100%',
+    ...StyleSheet.absoluteFill,
     borderRadius: 0,
     backgroundColor: colors.clear,
   },
   space: { flexGrow: 1 },
-  fade: gradient(washes.aboveWords),
+  fade: { flexGrow: 100, minHeight: spacing.xxl, ...gradient(washes.aboveWords) },
   scrim: gradient(washes.underWords),
   words: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });
