@@ -1,5 +1,5 @@
 /** The longest side that is kept of a catalogue picture. */
-export const CATALOGUE_PICTURE_PIXELS = 1800;
+export const CATALOGUE_PICTURE_PIXELS = 1600;
 
 /** So small that it arrives at once, and is shown blurred until the picture does. */
 export const BLUR_WIDTH = 24;
