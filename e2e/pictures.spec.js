@@ -7,16 +7,18 @@ import { button, expect, look, test } from './support/index.js';
 
 const TILES = ['Order', 'Experiences', 'Spa', 'Messages', 'Mini bar restock', 'Special request'];
 
-async function openHome(startResort) {
+async function openAsAnna(startResort) {
   const { file, photos } = demoResort({ now: START, password: PASSWORD });
   const resort = await startResort(file, { photos });
   await liveIn(await withResort(resort.ctx));
-  return resort.open(demoId('guest', 'Anna Müller'), { path: '/home' });
+  const anna = await resort.open(demoId('guest', 'Anna Müller'), { path: '/icon-192.png' });
+  return { anna, home: `${resort.url}/app/home` };
 }
 
 test('Home and the menu fit a phone, and wait for no picture', async ({ startResort }) => {
-  const anna = await openHome(startResort);
+  const { anna, home } = await openAsAnna(startResort);
   await anna.route('**/photos/*', () => {});
+  await anna.goto(home, { waitUntil: 'domcontentloaded' });
 
   await expect(button(anna, /Snorkelling at Turtle Reef/)).toBeInViewport();
   for (const tile of TILES)
@@ -29,8 +31,9 @@ test('Home and the menu fit a phone, and wait for no picture', async ({ startRes
 });
 
 test('the island guide reads offline, without having been opened', async ({ startResort }) => {
-  const anna = await openHome(startResort);
-  await anna.waitForLoadState('networkidle');
+  const { anna, home } = await openAsAnna(startResort);
+  const fetched = async (path) => (await anna.waitForResponse(`**${path}`)).finished();
+  await Promise.all([fetched('/guide'), fetched('/menu'), anna.goto(home)]);
   await anna.context().setOffline(true);
 
   await button(anna, 'Island guide').click();

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useParty } from '../../api/dietary/guest';
 import { Card, Row } from '../../components';
-import { Answers, needsPath, UnsentNeeds } from '../../components/dietary';
+import { Answers, needsPath } from '../../components/dietary';
 import { router } from '../../navigation';
 import { createPersonalStore } from '../../stores/personalStore';
 import { usePerson, useStayEnded } from '../../stores/session';
@@ -17,7 +17,7 @@ const markAnswered = () => usePrompt.setState({ answered: true });
 const hasAllergy = (person) => possibleNeedsOf(person).some(isAllergy);
 
 /** Asks once, and not at all if the guest has answered or the party has an allergy on record. */
-function FirstQuestion() {
+export function DietaryPrompt() {
   const { t } = useTranslation();
   const { id } = usePerson();
   const party = useParty();
@@ -43,15 +43,6 @@ function FirstQuestion() {
         no={{ label: t('dietary.prompt.no'), onPress: markAnswered }}
       />
     </Card>
-  );
-}
-
-export function DietaryPrompt() {
-  return (
-    <>
-      <UnsentNeeds />
-      <FirstQuestion />
-    </>
   );
 }
 

@@ -4,6 +4,7 @@ import { useMe } from '../../../api/guests';
 import { refetch } from '../../../api/queryClient';
 import { useResort } from '../../../api/resort';
 import { CoverScreen, Notice, ResortLogo } from '../../../components';
+import { UnsentNeeds } from '../../../components/dietary';
 import { sizes } from '../../../theme';
 import { UpcomingStrip } from '../../bookings/UpcomingStrip';
 import { DietaryPrompt } from '../../dietary/DietaryPrompt';
@@ -49,9 +50,10 @@ export function HomeScreen() {
       <Announcement />
       <UnseenNotices />
       <OpenOrders />
+      <UnsentNeeds />
       <UpcomingStrip />
-      <DietaryPrompt />
       <HomeTiles />
+      <DietaryPrompt />
     </CoverScreen>
   );
 }
