@@ -10,8 +10,8 @@ export async function up(db) {
     .execute();
 
   for (const [table, column] of [
-    ['resort', 'logoId'],
-    ['resort', 'coverId'],
+    ['resort', 'logoPhotoId'],
+    ['resort', 'coverPhotoId'],
     ['outlets', 'photoId'],
   ])
     await db.schema.alterTable(table).addColumn(column, 'text', mayPointTo('photos')).execute();

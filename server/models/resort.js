@@ -2,7 +2,7 @@ import { preparedOne } from './database/prepared.js';
 
 /** What an admin sets and anyone may read. The server keeps the other columns for itself. */
 export const RESORT_DETAILS = [
-  ...['name', 'utcOffset', 'frontDeskPhone', 'logoId', 'coverId'],
+  ...['name', 'utcOffset', 'frontDeskPhone', 'logoPhotoId', 'coverPhotoId'],
   ...['servicePercent', 'taxPercent', 'chargeBookings'],
 ];
 

@@ -127,8 +127,8 @@ test('the resort and its outlets take an adminâ€™s pictures, and never a guestâ€
   await resort.nobody.get('/resort/icon').expect('Location', '/app/icon-512.png');
 
   for (const [path, field] of [
-    ['/staff/resort', 'logoId'],
-    ['/staff/resort', 'coverId'],
+    ['/staff/resort', 'logoPhotoId'],
+    ['/staff/resort', 'coverPhotoId'],
     [`/staff/outlets/${ids.juiceBar}`, 'photoId'],
   ]) {
     assert.equal((await admin.patch(path, { [field]: guests }).expect(400)).body.field, field);

@@ -3,13 +3,13 @@ import { colors, radii, shadows } from '../theme';
 import { Picture } from './Picture';
 
 /** On white, since a logo is drawn for paper and would be lost on a photograph. */
-export function ResortLogo({ logoId, size }) {
-  if (!logoId) return null;
+export function ResortLogo({ logoPhotoId, size }) {
+  if (!logoPhotoId) return null;
   const padding = Math.round(size / 10);
   return (
     <View style={[styles.plate, { padding }]}>
       <Picture
-        photoId={logoId}
+        photoId={logoPhotoId}
         size={size - 2 * padding}
         fit="contain"
         icon="island"

@@ -9,7 +9,8 @@ import { checkPhoto, inTheWay } from './saveRecords.js';
 
 export const editResort = transaction(async (tx, changes) => {
   const details = detailsOf({ ...tx.resort, ...changes });
-  for (const field of ['logoId', 'coverId']) await checkPhoto(tx.db, changes, tx.resort, field);
+  for (const field of ['logoPhotoId', 'coverPhotoId'])
+    await checkPhoto(tx.db, changes, tx.resort, field);
   if (details.utcOffset !== tx.resort.utcOffset) {
     const { places } = await bookedToCome(tx.db, toInstant(tx.now()), {});
     if (places > 0) {

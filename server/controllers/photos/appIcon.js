@@ -6,13 +6,13 @@ export const ICON_PIXELS = 512;
 const latestByDatabase = new WeakMap();
 
 /** The logo as a home screen's icon, drawn once for each logo. Null if there is none. */
-export async function getAppIcon({ database, resort: { logoId } }) {
-  if (!logoId) return null;
-  if (latestByDatabase.get(database)?.logoId !== logoId) {
-    const icon = findRow(database.reader, 'photos', logoId).then(({ bytes }) =>
+export async function getAppIcon({ database, resort: { logoPhotoId } }) {
+  if (!logoPhotoId) return null;
+  if (latestByDatabase.get(database)?.logoPhotoId !== logoPhotoId) {
+    const icon = findRow(database.reader, 'photos', logoPhotoId).then(({ bytes }) =>
       squareIcon(bytes, ICON_PIXELS),
     );
-    latestByDatabase.set(database, { logoId, icon });
+    latestByDatabase.set(database, { logoPhotoId, icon });
     icon.catch(() => latestByDatabase.delete(database));
   }
   return latestByDatabase.get(database).icon;
@@ -29,7 +29,7 @@ export const describeWebApp = ({ resort }) => ({
   theme_color: '#173B6C',
   icons: [
     {
-      src: resort.logoId ? `/resort/icon?logo=${resort.logoId}` : '/app/icon-512.png',
+      src: resort.logoPhotoId ? `/resort/icon?logo=${resort.logoPhotoId}` : '/app/icon-512.png',
       sizes: `${ICON_PIXELS}x${ICON_PIXELS}`,
       type: 'image/png',
     },

@@ -11,7 +11,7 @@ async function withSection(resort) {
 async function withLogo(resort) {
   const admin = await resort.as('admin');
   const { body } = await postPhoto(admin, await picture(40, 30).png().toBuffer(), '/staff/photos');
-  await admin.patch('/staff/resort', { logoId: body.id });
+  await admin.patch('/staff/resort', { logoPhotoId: body.id });
 }
 
 export const rows = [

@@ -49,7 +49,7 @@ test('no dish contradicts itself, and a few await review', () => {
 test('the resort, its outlets and all that can be booked have a scene of their own', () => {
   const used = [...outlets, ...resources].map((record) => record.photoId);
   assert.deepEqual(
-    [...used, file.resort.logoId, file.resort.coverId].sort(),
+    [...used, file.resort.logoPhotoId, file.resort.coverPhotoId].sort(),
     photos.map((photo) => photo.id).sort(),
   );
 });

@@ -54,12 +54,12 @@ function OpeningHours() {
 
 export function GuideScreen() {
   const { t } = useTranslation();
-  const { name, coverId } = useResort();
+  const { name, coverPhotoId } = useResort();
   const query = useGuide();
 
   return (
     <PictureScreen
-      photoId={coverId}
+      photoId={coverPhotoId}
       title={t('guide.title')}
       subtitle={name}
       footer={<CallDeskButton variant="navy" />}

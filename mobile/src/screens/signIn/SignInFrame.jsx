@@ -11,8 +11,8 @@ const TALL_SCREEN = 700;
 const toFirstScreen = () => router.dismissTo('/sign-in');
 
 /** A resort with no picture of its own gets the app's. */
-function Mark({ logoId, isOnPhoto }) {
-  if (logoId || isOnPhoto) return <ResortLogo logoId={logoId} size={64} />;
+function Mark({ logoPhotoId, isOnPhoto }) {
+  if (logoPhotoId || isOnPhoto) return <ResortLogo logoPhotoId={logoPhotoId} size={64} />;
   return <Image source={mark} aria-hidden resizeMode="contain" style={styles.mark} />;
 }
 
@@ -25,13 +25,17 @@ export function SignInFrame({
   links,
   children,
 }) {
-  const { name, coverId, logoId } = useResort();
+  const { name, coverPhotoId, logoPhotoId } = useResort();
   const { height } = useWindowDimensions();
 
   return (
     <CoverScreen
-      photoId={coverId}
-      top={height >= TALL_SCREEN && <Mark logoId={logoId} isOnPhoto={Boolean(coverId)} />}
+      photoId={coverPhotoId}
+      top={
+        height >= TALL_SCREEN && (
+          <Mark logoPhotoId={logoPhotoId} isOnPhoto={Boolean(coverPhotoId)} />
+        )
+      }
       words={
         <>
           <Text variant="eyebrow" color="onNavy" style={styles.resort}>

@@ -97,8 +97,8 @@ export const resort = {
           label: t('catalogue.offset', { offset, time: resortTimeOfDay(now(), offset) }),
         })),
     },
-    { name: 'logoId', Field: PhotoField, fit: 'contain' },
-    { name: 'coverId', Field: PhotoField },
+    { name: 'logoPhotoId', Field: PhotoField, fit: 'contain' },
+    { name: 'coverPhotoId', Field: PhotoField },
   ],
 };
 

@@ -32,14 +32,14 @@ function StayNotLoaded() {
 }
 
 export function HomeScreen() {
-  const { coverId, logoId } = useResort();
+  const { coverPhotoId, logoPhotoId } = useResort();
 
   return (
     <CoverScreen
-      photoId={coverId}
+      photoId={coverPhotoId}
       top={
         <>
-          <ResortLogo logoId={logoId} size={sizes.touch} />
+          <ResortLogo logoPhotoId={logoPhotoId} size={sizes.touch} />
           <GuideButton />
         </>
       }
