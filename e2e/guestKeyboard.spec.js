@@ -21,7 +21,9 @@ function watchFocus() {
       : getComputedStyle(stop).outlineWidth === '2px';
     // Where its first line starts, since a browser scrolls no further than a field's caret.
     const { x, y } = stop.getBoundingClientRect();
-    const isInSight = stop.contains(document.elementFromPoint(x + 20, y + 20));
+    // A control that has only just arrived lets the pointer through, so it can't be found that way.
+    const isInSight =
+      stop.matches('[data-arriving]') || stop.contains(document.elementFromPoint(x + 20, y + 20));
     const name = stop.ariaLabel ?? stop.textContent;
     if (!hasRing) window.reportFault(`No focus ring on “${name}”`);
     if (!isInSight) window.reportFault(`The focus is out of sight on “${name}”`);

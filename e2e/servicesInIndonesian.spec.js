@@ -76,11 +76,11 @@ test('the spa, experiences, bookings and the calendar fit', async ({ startResort
   await buttonWith(guest, 'Pesan aktivitas').click();
   await expect(shown(guest, 'Jet ski')).toBeVisible();
   await look(guest, 'id-experiences');
-  await buttonWith(guest, 'Diving at Manta Point').click();
+  await buttonWith(guest, 'Menyelam di Manta Point').click();
   await buttonWith(guest, '07:30').click();
   await look(guest, 'id-book-experience');
   await guest.goto(`${resort.url}/app/spa`);
-  await buttonWith(guest, 'Balinese massage').click();
+  await buttonWith(guest, 'Pijat Bali').click();
   await buttonWith(guest, '18:00').click();
   await look(guest, 'id-book-treatment');
 

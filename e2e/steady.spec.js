@@ -189,6 +189,7 @@ test('a double tap on the calendar’s Confirm confirms one guest', async ({ sta
 
   await doubleTap(confirm.first());
 
+  await expect(confirm).toHaveCount(1);
   await expect(confirm).toBeEnabled();
   const bookings = await Promise.all(
     guests.map(async (guest) => (await guest.get('/bookings')).body.bookings),
