@@ -49,7 +49,7 @@ test('only the desk is told, once, of requests and tickets that turn overdue', a
   const { resort, anna, front, spa } = await scene(t);
   const [deskSocket, spaSocket] = [await front.socket(), await spa.socket()];
   await post(anna, '/requests', { kind: 'minibar' }).expect(201);
-  await placeOrder(anna, [line('coconut')]);
+  const order = await placeOrder(anna, [line('coconut')]);
   assert.deepEqual((await get(front, '/staff/waiting')).overdue, []);
 
   resort.clock.advance(6 * MINUTE);
@@ -67,6 +67,11 @@ test('only the desk is told, once, of requests and tickets that turn overdue', a
     overdue.map(({ kind, department }) => `${department} ${kind}`),
     ['housekeeping minibar', 'kitchen ticket'],
   );
+  assert.deepEqual(overdue[1], {
+    ...{ id: order.tickets[0].id, kind: 'ticket', department: 'kitchen', number: order.number },
+    ...{ guestId: order.guestId, guestName: 'Anna Müller', villaNumber: '12' },
+    ...{ name: order.tickets[0].outletName, since: order.createdAt },
+  });
   assert.deepEqual((await get(spa, '/staff/waiting')).overdue, []);
 });
 

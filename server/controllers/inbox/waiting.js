@@ -7,12 +7,10 @@ import { toInstant } from '@concierge/rules/resortTime';
 import { coversForOthers, isOverdue } from '@concierge/rules/waiting';
 
 import { bookingsAwaitingApproval } from '../../models/bookings/bookings.js';
-import { openTickets } from '../../models/orders/tickets.js';
+import { ticketsToAccept } from '../../models/orders/tickets.js';
 import { unfinishedRequests } from '../../models/requests.js';
-import { currentMenu } from '../menu.js';
 import { threadsToCover } from '../messages/threads.js';
 import { announceOverdue } from '../messages/waiting.js';
-import { toReply } from '../orders/reply.js';
 import { captioned } from '../photos/photos.js';
 import { transaction } from '../transaction.js';
 
@@ -44,21 +42,10 @@ async function openRequests({ db }) {
     );
 }
 
-async function unacceptedTickets(ctx) {
-  const rows = await openTickets(ctx.db);
-  const { outlets } = await currentMenu(ctx);
-  return rows.flatMap(({ order, ...row }) => {
-    const { status, outletId, outletName } = order.tickets.find(({ id }) => id === row.id);
-    if (status !== 'placed') return [];
-    return workOf(row, {
-      kind: 'ticket',
-      guestId: order.guestId,
-      since: dueAt(toReply(order), outlets.get(outletId)),
-      name: outletName,
-      number: order.number,
-    });
-  });
-}
+const unacceptedTickets = async ({ db }) =>
+  (await ticketsToAccept(db)).map(({ outletName, number, ...ticket }) =>
+    workOf(ticket, { kind: 'ticket', since: dueAt(ticket, ticket), name: outletName, number }),
+  );
 
 async function overdueWork(ctx) {
   const lists = [bookingRequests, openRequests, unacceptedTickets].map((list) => list(ctx));

@@ -19,15 +19,20 @@ export const recordStep = (db, ticket, step) =>
     ...(!isOpen(ticket) && { isOpen: false, dietarySeen: null }),
   });
 
-const withOrderAndStay = (tickets) =>
-  withWholeOrder(tickets.innerJoin('orders', 'orders.id', 'tickets.orderId'))
+const withStay = (tickets) =>
+  tickets
+    .innerJoin('orders', 'orders.id', 'tickets.orderId')
     .innerJoin('outlets', 'outlets.id', 'tickets.outletId')
     .innerJoin('guests', 'guests.id', 'orders.guestId')
     .innerJoin('reservations', 'reservations.id', 'orders.reservationId')
     .innerJoin('villas', 'villas.id', 'reservations.villaId')
-    .select(['tickets.id as cardId', 'tickets.dietarySeen', 'sequence', 'outlets.department'])
+    .select(['sequence', 'outlets.department'])
     .select(['outlets.position as outletPosition', 'guests.name as guestName'])
-    .select('villas.number as villaNumber')
+    .select('villas.number as villaNumber');
+
+const withOrderAndStay = (tickets) =>
+  withWholeOrder(withStay(tickets))
+    .select(['tickets.id as cardId', 'tickets.dietarySeen'])
     .leftJoin('staff as runner', 'runner.id', 'tickets.onTheWayBy')
     .select(['runner.name as takenOutBy', 'tickets.deliveredAt as handedAt'])
     .select('tickets.cancelledAt as calledOffAt');
@@ -48,11 +53,10 @@ function toTicket(rows) {
   };
 }
 
-/** Oldest first. Sorted here, so that no query planner is tempted to walk every past order. */
-function toTickets(rows) {
-  rows.sort((a, b) => a.sequence - b.sequence || a.outletPosition - b.outletPosition);
-  return [...groupBy(rows, 'cardId').values()].map(toTicket);
-}
+// Sorted here, so that no query planner is tempted to walk every past order.
+const oldestFirst = (a, b) => a.sequence - b.sequence || a.outletPosition - b.outletPosition;
+
+const toTickets = (rows) => [...groupBy(rows.sort(oldestFirst), 'cardId').values()].map(toTicket);
 
 export const findTicket = async (db, id) =>
   toTickets(
@@ -61,6 +65,16 @@ export const findTicket = async (db, id) =>
 
 export const openTickets = async (db) =>
   toTickets(await withOrderAndStay(selectOpenTickets(db)).execute());
+
+/** Oldest first. A chore asks several times a minute, so it leaves out the orders' lines. */
+export async function ticketsToAccept(db) {
+  const rows = await withStay(selectOpenTickets(db))
+    .where('tickets.status', '=', 'placed')
+    .select(['tickets.id', 'tickets.outletName', 'tickets.placedAt as createdAt'])
+    .select(['orders.number', 'orders.guestId', 'orders.deliverAt', 'outlets.leadMin'])
+    .execute();
+  return rows.sort(oldestFirst);
+}
 
 export async function ticketsFinishedSince(db, instant) {
   const since = (column) => db.selectFrom('tickets').select('id').where(column, '>=', instant);
