@@ -91,6 +91,7 @@ test('staff find who is in house, with no code, contact details or needs', async
     id: guest.id,
     name: guest.name,
     lastName: guest.lastName,
+    language: null,
     reservationId: stay.id,
     villaNumber: '12',
     checkIn: stay.checkIn,

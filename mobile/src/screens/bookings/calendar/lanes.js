@@ -19,7 +19,9 @@ export function departuresOf({ bookings, freeSlots, closedSlots }, now) {
     ...bookings
       .filter(isKept)
       .map((booking) => [booking.slotId, { ...booking, id: booking.slotId }]),
-    ...freeSlots.map((slot) => [slot.id, { ...slot, hasRoom: !hasEnded(slot, now) }]),
+    ...freeSlots
+      .filter((slot) => !hasEnded(slot, now))
+      .map((slot) => [slot.id, { ...slot, hasRoom: true }]),
     ...closedSlots.map((slot) => [slot.id, slot]),
   ]);
   return [...slots.values()]
