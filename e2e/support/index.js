@@ -1,4 +1,6 @@
 import { test as base, expect } from '@playwright/test';
+import { backUpDaily } from '../../server/controllers/operations/backups.js';
+import { withResort } from '../../server/controllers/resort.js';
 import { startResort } from '../../server/test/support/startResort.js';
 import { openPage } from './pages.js';
 
@@ -22,6 +24,8 @@ export const test = base.extend({
     await use(async (...options) => {
       const resort = await startResort(...options);
       resorts.push(resort);
+      // As `serve` does at its start; an admin would otherwise be warned.
+      await backUpDaily(await withResort(resort.ctx));
       return {
         ...resort,
         async open(who, pageOptions) {
