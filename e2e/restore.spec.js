@@ -19,7 +19,9 @@ async function restore(resort) {
   await resort.nobody.get('/health').expect(200);
 }
 
-test('after a restore a guest signs in again, and their unsent order goes', async ({ startResort }) => {
+test('after a restore a guest signs in again, and their unsent order goes', async ({
+  startResort,
+}) => {
   const resort = await startResort();
   const anna = await resort.open('anna', { path: '/order', untilLive: true });
   await fillCart(anna, 'Young coconut');
@@ -37,7 +39,9 @@ test('after a restore a guest signs in again, and their unsent order goes', asyn
   await expect.poll(() => ordersOf(resort, 'anna')).toHaveLength(1);
 });
 
-test('after a restore an admin is told, and answers for the held charges', async ({ startResort }) => {
+test('after a restore an admin is told, and answers for the held charges', async ({
+  startResort,
+}) => {
   const resort = await startResort();
   await placeOrder(await resort.as('anna'));
   await restore(resort);

@@ -6,7 +6,13 @@ import { byId, id } from '@concierge/rules/fields';
 import { addCharge } from '../controllers/charges/adjustments.js';
 import { listCharges } from '../controllers/charges/ledger.js';
 import { writePostingCsv } from '../controllers/charges/postingFile.js';
-import { listPostings, listUnpostedStays, postCharges } from '../controllers/charges/postings.js';
+import {
+  listHeldStays,
+  listPostings,
+  listUnpostedStays,
+  postCharges,
+  settleHeldCharges,
+} from '../controllers/charges/postings.js';
 import { frontDesk, guests } from './roles.js';
 
 export const routes = [
@@ -17,6 +23,13 @@ export const routes = [
     allow: frontDesk,
     input: adjustmentSchema.extend(byId.shape),
     run: addCharge,
+  },
+  { route: 'GET /staff/held-charges', allow: frontDesk, run: listHeldStays },
+  {
+    route: 'POST /staff/held-charges/:id',
+    allow: frontDesk,
+    input: byId.extend({ isPosted: z.boolean() }),
+    run: settleHeldCharges,
   },
   {
     route: 'POST /staff/postings',

@@ -1,12 +1,9 @@
 import { z } from 'zod';
 
-import { byId } from '@concierge/rules/fields';
-
 import { confirmClock } from '../controllers/operations/clockWatch.js';
 import { recordCrash } from '../controllers/operations/diagnostics.js';
 import { describeHealth, markRestoreSeen } from '../controllers/operations/health.js';
-import { listHeldCharges, settleHeldCharges } from '../controllers/operations/heldCharges.js';
-import { admins, frontDesk } from './roles.js';
+import { admins } from './roles.js';
 
 const crashSchema = z.object({
   name: z.string().max(100).optional(),
@@ -29,12 +26,5 @@ export const routes = [
     allow: admins,
     input: z.object({ time: z.iso.datetime() }),
     run: confirmClock,
-  },
-  { route: 'GET /staff/held-charges', allow: frontDesk, run: listHeldCharges },
-  {
-    route: 'POST /staff/held-charges/:id',
-    allow: frontDesk,
-    input: byId.extend({ isPosted: z.boolean() }),
-    run: settleHeldCharges,
   },
 ];

@@ -1,10 +1,10 @@
 import { canSignIn } from '@concierge/rules/guests/stay';
 import { resortDate, toInstant } from '@concierge/rules/resortTime';
 
+import { holdUnpostedCharges } from '../../models/charges/postings.js';
 import {
   forgetSignInsAndEvents,
   guestsStayingOn,
-  holdUnpostedCharges,
   newestEventTime,
 } from '../../models/operations/restores.js';
 import { findResort } from '../../models/resort.js';

@@ -25,14 +25,18 @@ const selectCharges = (db) =>
 export const chargesWithPostings = (db, reservationId) =>
   selectCharges(db).where('reservationId', '=', reservationId).execute();
 
-const isUnposted = (reservationId) => (eb) =>
-  eb.and([
-    eb('postingId', 'is', null),
-    ...(reservationId ? [eb('reservationId', '=', reservationId)] : []),
-  ]);
+/** A held charge is one that may have been posted after the backup that the resort was restored from. */
+const isUnposted =
+  ({ reservationId, isHeld = false }) =>
+  (eb) =>
+    eb.and([
+      eb('postingId', 'is', null),
+      eb('mayBePosted', '=', isHeld),
+      ...(reservationId ? [eb('reservationId', '=', reservationId)] : []),
+    ]);
 
 /** Each stay with unposted charges, or that one: how many, how much, and when the last was made. */
-export const unpostedStays = (db, reservationId) =>
+export const unpostedStays = (db, which = {}) =>
   db
     .selectFrom((eb) =>
       eb
@@ -43,7 +47,7 @@ export const unpostedStays = (db, reservationId) =>
           fn.sum('amountIdr').as('unpostedIdr'),
           fn.max('createdAt').as('lastChargedAt'),
         ])
-        .where(isUnposted(reservationId))
+        .where(isUnposted(which))
         .groupBy('reservationId')
         .as('unposted'),
     )
@@ -53,8 +57,22 @@ export const unpostedStays = (db, reservationId) =>
     .orderBy('lastChargedAt')
     .execute();
 
-export const markPosted = (db, postingId, reservationId) =>
-  db.updateTable('charges').set({ postingId }).where(isUnposted(reservationId)).execute();
+export const markPosted = (db, postingId, which) =>
+  db
+    .updateTable('charges')
+    .set({ postingId, mayBePosted: false })
+    .where(isUnposted(which))
+    .execute();
+
+export const holdUnpostedCharges = (db) =>
+  db.updateTable('charges').set({ mayBePosted: true }).where(isUnposted({})).execute();
+
+export const releaseHeldCharges = (db, reservationId) =>
+  db
+    .updateTable('charges')
+    .set({ mayBePosted: false })
+    .where(isUnposted({ reservationId, isHeld: true }))
+    .execute();
 
 export const chargesOfPosting = (db, postingId) =>
   selectCharges(db).where('postingId', '=', postingId).execute();

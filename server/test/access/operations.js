@@ -1,4 +1,4 @@
-import { holdUnpostedCharges } from '../../models/operations/restores.js';
+import { holdUnpostedCharges } from '../../models/charges/postings.js';
 import { DESK, EVERYONE } from '../support/callers.js';
 import { placeOrder } from '../support/orders.js';
 import { at, ids } from '../support/sampleResort.js';

@@ -42,11 +42,13 @@ test('charges that may be posted wait for the desk, and no export’s number com
     await exportAll(desk).expect(409);
     const { stays } = (await desk.get('/staff/held-charges')).body;
     assert.deepEqual(
-      stays.map(({ totalIdr }) => totalIdr),
+      stays.map(({ unpostedIdr }) => unpostedIdr),
       [210_000, 210_000],
     );
 
     await placeOrder(await after.as('anna'));
+    const ofStay = { clientId: randomUUID(), reservationId: ids.mullerStay };
+    assert.equal((await desk.post('/staff/postings', ofStay)).body.code, 'charges_held');
     const { body: fresh } = await exportAll(desk).expect(201);
     await settle('mullerStay', true).expect(204);
     await settle('mullerStay', false).expect(409);

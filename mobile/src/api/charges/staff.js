@@ -1,4 +1,4 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { api } from '../client';
 import { downloadCsv } from '../downloadCsv';
 import { useFreshOnScreen } from '../onScreen';
@@ -9,6 +9,19 @@ export const useUnpostedStays = () =>
     ...useFreshOnScreen(),
     queryKey: ['roomCharges', 'unposted'],
     queryFn: async () => (await api.get('/staff/charges')).data.stays,
+  });
+
+export const useHeldStays = () =>
+  useQuery({
+    ...useFreshOnScreen(),
+    queryKey: ['roomCharges', 'held'],
+    queryFn: async () => (await api.get('/staff/held-charges')).data.stays,
+  });
+
+export const useSettleHeldCharges = (stayId) =>
+  useMutation({
+    mutationFn: (isPosted) => api.post(`/staff/held-charges/${stayId}`, { isPosted }),
+    onSettled: () => void refetch(['roomCharges']),
   });
 
 export const fetchStatement = async (stayId) =>

@@ -6,6 +6,7 @@ export const chargesEvents = {
     refetch(CHARGES);
     refetch(['roomCharges']);
   },
+  'charge.settled': () => refetch(['roomCharges']),
   // A statement names the orders and bookings that are still open.
   'order.status': () => refetch(['roomCharges', 'statement']),
   'booking.update': () => refetch(['roomCharges', 'statement']),

@@ -3,5 +3,4 @@ import { refetch } from '../queryClient';
 
 export const operationsEvents = {
   'health.update': () => refetch(healthKey),
-  'charge.settled': () => refetch(['roomCharges']),
 };

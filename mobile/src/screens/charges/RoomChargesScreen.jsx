@@ -1,6 +1,6 @@
 import { sumOf } from '@concierge/rules/charges';
 import { useTranslation } from 'react-i18next';
-import { useUnpostedStays } from '../../api/charges/staff';
+import { useHeldStays, useUnpostedStays } from '../../api/charges/staff';
 import {
   Card,
   EmptyState,
@@ -17,6 +17,7 @@ import { router } from '../../navigation';
 import { AfterCheckOutBadge, AmountLine, stayTitle } from './chargeParts';
 import { EarlierExports } from './EarlierExports';
 import { ExportButton } from './ExportButton';
+import { HeldCharges } from './HeldCharges';
 
 const soonestLeaving = (a, b) =>
   b.afterCheckOut - a.afterCheckOut || a.checkOut.localeCompare(b.checkOut);
@@ -49,6 +50,7 @@ export function RoomChargesScreen() {
   const { t } = useTranslation();
   const query = useUnpostedStays();
   const stays = query.data ?? [];
+  const { data: held = [] } = useHeldStays();
 
   return (
     <StaffScreen
@@ -61,15 +63,18 @@ export function RoomChargesScreen() {
         />
       }
     >
+      {held.length > 0 && <HeldCharges stays={held} />}
       <QueryState
         query={query}
         isEmpty={() => stays.length === 0}
         empty={
-          <EmptyState
-            icon="check-all"
-            title={t('charges.staff.empty')}
-            message={t('charges.staff.emptyHint')}
-          />
+          held.length === 0 && (
+            <EmptyState
+              icon="check-all"
+              title={t('charges.staff.empty')}
+              message={t('charges.staff.emptyHint')}
+            />
+          )
         }
       >
         {() => (

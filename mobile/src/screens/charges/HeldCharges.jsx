@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useHeldCharges, useSettleHeldCharges } from '../../api/operations/heldCharges';
+import { useSettleHeldCharges } from '../../api/charges/staff';
 import { Button, Card, confirm, Inline, Notice, Stack, Text, toastError } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
-import { AmountLine, stayTitle } from '../charges/chargeParts';
-import { RoomChargesScreen } from '../charges/RoomChargesScreen';
+import { AmountLine, stayTitle } from './chargeParts';
 
 function HeldStay({ stay }) {
   const { t } = useTranslation();
@@ -14,7 +13,7 @@ function HeldStay({ stay }) {
   async function askThenSettle(answer) {
     const question = {
       title: stayTitle(t, stay),
-      message: t(`operations.held.${answer}Effect`, { amount: format.money(stay.totalIdr) }),
+      message: t(`operations.held.${answer}Effect`, { amount: format.money(stay.unpostedIdr) }),
       confirmLabel: t(`operations.held.${answer}`),
     };
     if (await confirm(question)) await settling.mutateAsync(answer === 'posted').catch(toastError);
@@ -23,8 +22,8 @@ function HeldStay({ stay }) {
   return (
     <Card>
       <Stack gap="sm">
-        <AmountLine label={stayTitle(t, stay)} value={stay.totalIdr} />
-        <Text variant="small">{t('charges.staff.count', { count: stay.chargeCount })}</Text>
+        <AmountLine label={stayTitle(t, stay)} value={stay.unpostedIdr} />
+        <Text variant="small">{t('charges.staff.count', { count: stay.unpostedCount })}</Text>
         <Inline wrap>
           {['posted', 'notPosted'].map((answer) => (
             <Button
@@ -43,29 +42,21 @@ function HeldStay({ stay }) {
   );
 }
 
-/** The room charges, headed by those that a restore has left in doubt. */
-export function ChargesWithHeldScreen() {
+/** The charges that a restore has left in doubt. */
+export function HeldCharges({ stays }) {
   const { t } = useTranslation();
-  const { data: stays = [] } = useHeldCharges();
-
   return (
-    <RoomChargesScreen
-      held={
-        stays.length > 0 && (
-          <>
-            <Notice
-              tone="warning"
-              icon="alert-outline"
-              title={t('operations.held.title')}
-              message={t('operations.held.why')}
-            />
-            {stays.map((stay) => (
-              <HeldStay key={stay.id} stay={stay} />
-            ))}
-          </>
-        )
-      }
-    />
+    <>
+      <Notice
+        tone="warning"
+        icon="alert-outline"
+        title={t('operations.held.title')}
+        message={t('operations.held.why')}
+      />
+      {stays.map((stay) => (
+        <HeldStay key={stay.id} stay={stay} />
+      ))}
+    </>
   );
 }
 
