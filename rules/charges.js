@@ -3,7 +3,7 @@
 import { z } from 'zod';
 
 import { fault } from './faults.js';
-import { id, rupiah, text } from './fields.js';
+import { id, MOST_RUPIAH, rupiah, text } from './fields.js';
 
 export const sumOf = (rows, field = 'amountIdr') => rows.reduce((sum, row) => sum + row[field], 0);
 
@@ -12,11 +12,7 @@ const description = text(200);
 /** A negative amount is a credit, which may start from the line `reversesId`, or one outlet's part. */
 export const adjustmentSchema = z.object({
   clientId: id.optional(),
-  amountIdr: z
-    .int()
-    .min(-rupiah.maxValue)
-    .max(rupiah.maxValue)
-    .refine(Boolean, fault('amount_is_zero')),
+  amountIdr: z.int().min(-MOST_RUPIAH).max(MOST_RUPIAH).refine(Boolean, fault('amount_is_zero')),
   description,
   reversesId: id.optional(),
   outletId: id.optional(),

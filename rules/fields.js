@@ -24,6 +24,7 @@ export const instant = z.iso
   .datetime({ offset: true })
   .refine(...inLivingMemory)
   .transform((value) => toInstant(Date.parse(value)));
-export const rupiah = z.int().min(0).max(1_000_000_000);
+export const MOST_RUPIAH = 1_000_000_000;
+export const rupiah = z.int().min(0).max(MOST_RUPIAH);
 
 export const byId = z.object({ id: z.string() });
