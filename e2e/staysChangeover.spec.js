@@ -119,6 +119,7 @@ test('after the stay the phone holds a bill that was never opened, and an extens
   await expect.poll(saved).toMatch(/"data\W+\d{13}/);
   await front.patch(MULLERS, { checkIn: day(-5), checkOut: day(-2) }).expect(200);
   await expect(shown(anna, 'Your stay has ended')).toBeVisible();
+  await look(anna, 'home-after-stay');
 
   await anna.getByRole('tab', { name: 'Profile' }).click();
   await buttonWith(anna, /Room charges/).click();
@@ -129,6 +130,19 @@ test('after the stay the phone holds a bill that was never opened, and an extens
 
   await front.patch(MULLERS, { checkOut: day(2) }).expect(200);
   await expect(shown(anna, 'Your stay has ended')).toHaveCount(0, { timeout: 15_000 });
+});
+
+test('staff are warned that a guest who has left can’t read a reply', async ({ startResort }) => {
+  const resort = await startResort();
+  const request = { kind: 'special', body: 'I left my hat' };
+  const { threadId } = (await post(await resort.as('anna'), '/requests', request)).body;
+  resort.clock.set(at(4, '12:00'));
+  const desk = await resort.open('front', { path: `/staff/thread/${threadId}` });
+  await expect(shown(desk, /can no longer open the app/)).toBeVisible();
+  await look(desk, 'thread-after-stay');
+  await desk.goto(`${resort.url}/app/staff/inbox`);
+  await expect(shown(desk, /Stay ended Sat 13/)).toBeVisible();
+  await look(desk, 'inbox-after-stay');
 });
 
 test('a reopened phone shows no message before the server has answered', async ({

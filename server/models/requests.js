@@ -18,6 +18,7 @@ const selectRequests = (db) =>
         'status',
       ),
     )
+    .select('reservations.checkOut')
     .select(['guests.reservationId', 'guests.name as guestName', 'villas.number as villaNumber']);
 
 export const findRequest = (db, id) =>

@@ -8,6 +8,7 @@ import { messageText } from '../../utils/messageText';
 import { SentPhoto } from '../messages/SentPhoto';
 import { WaitingBadge, waitingTone } from '../messages/WaitingBadge';
 import { ChargeRestockButton } from './ChargeRestockButton';
+import { GuestLeftBadge } from './GuestLeftBadge';
 import { RequestStatus } from './RequestStatus';
 
 export function StaffRequestCard({ request, now, children }) {
@@ -24,6 +25,7 @@ export function StaffRequestCard({ request, now, children }) {
       </Inline>
       <Stack gap="xxs">
         <Text variant="strong">{t('inbox.who', { villaNumber, guestName })}</Text>
+        <GuestLeftBadge request={request} />
         {body && <Text selectable>{messageText(t, request)}</Text>}
       </Stack>
       {photoId && <SentPhoto photoId={photoId} />}
