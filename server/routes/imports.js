@@ -11,10 +11,16 @@ import { admins } from './roles.js';
 
 const byKind = z.object({ kind: z.enum(IMPORT_KINDS) });
 
-const list = z
-  .string()
-  .transform((items) => items.split(','))
-  .optional();
+const listOf = (item) =>
+  z
+    .string()
+    .transform((items) => items.split(','))
+    .pipe(z.array(item))
+    .optional();
+
+/** The id that a preview gives a question, or its consequences. */
+const findingId = z.hex().length(8);
+const answers = listOf(findingId.or(z.literal('')));
 
 const fileToImport = {
   allow: admins,
@@ -22,10 +28,10 @@ const fileToImport = {
   input: byKind.extend({
     file: z.object({ buffer: z.instanceof(Buffer) }),
     dates: z.enum(['dmy', 'mdy']).optional(),
-    columns: list,
-    yes: list,
-    no: list,
-    accepted: z.string().optional(),
+    columns: listOf(z.string()),
+    yes: answers,
+    no: answers,
+    accepted: findingId.optional(),
   }),
 };
 
