@@ -2,6 +2,8 @@ import { HOUR, MINUTE } from '@concierge/rules/resortTime';
 import pLimit from 'p-limit';
 
 import { isClockDoubted, isClockFarAhead } from './controllers/clock.js';
+import { watchOverdueWork } from './controllers/inbox/waiting.js';
+import { mailUnseenNotices } from './controllers/notices/reminders.js';
 import { backUpDaily } from './controllers/operations/backups.js';
 import { CLOCK_WATCH_MS, createClockWatch } from './controllers/operations/clockWatch.js';
 import { createHealthWatch } from './controllers/operations/health.js';
@@ -17,6 +19,13 @@ const createChores = () => [
   { name: 'notice a restore', run: () => {}, everyMs: RESTORE_CHECK_MS },
   { name: 'watch the clock', run: createClockWatch(), everyMs: CLOCK_WATCH_MS, open: withResort },
   { name: 'hand over villas', run: handOverVillas, everyMs: MINUTE, unless: isClockDoubted },
+  {
+    name: 'watch overdue work',
+    run: watchOverdueWork,
+    everyMs: MINUTE / 4,
+    unless: isClockFarAhead,
+  },
+  { name: 'mail unseen notices', run: mailUnseenNotices, everyMs: MINUTE, unless: isClockDoubted },
   { name: 'prune', run: prune, everyMs: HOUR, unless: isClockDoubted },
   { name: 'daily backup', run: backUpDaily, everyMs: HOUR, unless: isClockFarAhead },
   { name: 'watch the health', run: createHealthWatch(), everyMs: MINUTE },

@@ -4,8 +4,7 @@ import { test } from 'node:test';
 
 import { MINUTE } from '@concierge/rules/resortTime';
 
-import { watchOverdueWork } from '../controllers/inbox/waiting.js';
-import { withResort } from '../controllers/resort.js';
+import { doChores } from './support/chores.js';
 import { line, placeOrder } from './support/orders.js';
 import { uploadSample } from './support/pictures.js';
 import { ids } from './support/sampleResort.js';
@@ -53,9 +52,8 @@ test('only the desk is told, once, of requests and tickets that turn overdue', a
   assert.deepEqual((await get(front, '/staff/waiting')).overdue, []);
 
   resort.clock.advance(6 * MINUTE);
-  const ctx = await withResort(resort.ctx);
-  await watchOverdueWork(ctx);
-  await watchOverdueWork(ctx);
+  await doChores(resort);
+  await doChores(resort);
   await send(anna, { department: 'spa', body: 'Last' });
   await Promise.all([deskSocket.next('overdue.update'), spaSocket.next('message.new')]);
 

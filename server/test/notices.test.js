@@ -6,6 +6,7 @@ import { HOUR, MINUTE } from '@concierge/rules/resortTime';
 
 import { mailUnseenNotices } from '../controllers/notices/reminders.js';
 import { withResort } from '../controllers/resort.js';
+import { doChores } from './support/chores.js';
 import { startMailServer } from './support/mailServer.js';
 import { at, ids } from './support/sampleResort.js';
 import { resortFor } from './support/startResort.js';
@@ -102,7 +103,7 @@ test('one mail, with no private text, follows what is unseen after ten minutes',
   const { resort, anna, ren, desk } = await setUp(t, { smtpUrl: mail.url });
   async function mailedAfter(minutes) {
     resort.clock.advance(minutes * MINUTE);
-    await mailUnseenNotices(await withResort(resort.ctx));
+    await doChores(resort);
     return mail.mails.splice(0);
   }
 

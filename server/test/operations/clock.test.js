@@ -7,16 +7,13 @@ import { DAY, HOUR, MINUTE, toInstant } from '@concierge/rules/resortTime';
 import { isClockDoubted } from '../../controllers/clock.js';
 import { createClockWatch, trustClock } from '../../controllers/operations/clockWatch.js';
 import { withResort } from '../../controllers/resort.js';
-import { startUpkeep } from '../../upkeep.js';
+import { doChores } from '../support/chores.js';
 import { createClient } from '../support/clients.js';
 import { concierge, spawnServer } from '../support/commands.js';
 import { dumpTables } from '../support/dumpTables.js';
 import { orderBody } from '../support/orders.js';
 import { START } from '../support/sampleResort.js';
 import { resortFor } from '../support/startResort.js';
-
-/** Each chore once, as at a start. */
-const doChores = ({ ctx }) => startUpkeep(ctx)();
 
 const isDoubted = async ({ ctx }) => isClockDoubted(await withResort(ctx));
 
@@ -77,7 +74,8 @@ test('a server that was off for days serves at once, and clears up on an adminâ€
   await resort.anna.post('/orders', orderBody()).expect(201);
   const kept = await events();
   await doChores(resort);
-  assert.equal(await events(), kept);
+  // The one more tells the desk that the restock is overdue.
+  assert.equal(await events(), kept + 1);
 
   const [{ code, time }] = (await admin.get('/staff/health')).body.problems;
   assert.equal(code, 'clock_doubted');
