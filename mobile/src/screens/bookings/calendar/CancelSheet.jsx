@@ -19,14 +19,14 @@ export function CancelSheet({ booking, isNoShow, onClose }) {
   const price = useFormat().money(priceIdr);
   const isLate = isPastCutoff(booking, useNow());
   const mayCharge = chargeBookings && priceIdr > 0 && (isNoShow || isLate);
-  const words = isNoShow ? 'bookings.noShow' : 'bookings.cancel';
+  const words = isNoShow ? 'noShow' : 'cancel';
 
   const footer = (
     <>
       <Refused error={change.error} />
       <Button
         variant="danger"
-        label={t(`${words}.yes`)}
+        label={t(`bookings.${words}.yes`)}
         detail={charge ? price : undefined}
         loading={change.isPending}
         onPress={() =>
@@ -39,7 +39,7 @@ export function CancelSheet({ booking, isNoShow, onClose }) {
   return (
     <Sheet
       visible
-      title={t(`${words}.question`, { name: booking.resourceName })}
+      title={t(`bookings.${words}.question`, { name: booking.resourceName })}
       onClose={onClose}
       footer={footer}
     >
