@@ -11,6 +11,8 @@ import { tooLarge } from './refusal.js';
 const FINISH_CALLS_MS = 5000;
 // Longer than a reverse proxy keeps an idle connection, so it never reuses one that we are closing.
 const KEEP_ALIVE_MS = 125_000;
+// When the Wi-Fi returns every phone connects at once, and one turned away tries again seconds later.
+const WAITING_CONNECTIONS = 4096;
 
 // Anything else is a broken or stalled connection, and the app retries what gets no answer.
 function onUnreadableRequest({ code }, stream) {
@@ -25,7 +27,7 @@ export async function startServer(opened, { port, host }) {
   const http = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createApp(ctx));
   http.on('clientError', onUnreadableRequest);
   const sockets = await serveSockets(http, ctx);
-  await once(http.listen(port, host), 'listening');
+  await once(http.listen({ port, host, backlog: WAITING_CONNECTIONS }), 'listening');
 
   return {
     url: `http://${host.includes(':') ? `[${host}]` : host}:${http.address().port}`,

@@ -10,9 +10,22 @@ const SMALL_BYTES = 1.5 * 1024 * 1024;
 const AT_ONCE = { small: 16, large: 2 };
 const STALLED_MS = 20_000;
 
+// multer's own keeps every chunk and then copies them all, which doubles the memory.
+const inOneBuffer = {
+  _handleFile(req, { stream }, done) {
+    const room = Math.min(req.headers['content-length'] ?? Infinity, LARGEST_FILE_BYTES);
+    const buffer = Buffer.alloc(room);
+    let size = 0;
+    stream.on('data', (chunk) => (size += chunk.copy(buffer, size)));
+    stream.on('end', () => done(null, { buffer: buffer.subarray(0, size), size }));
+  },
+  _removeFile: (req, file, done) => done(null),
+};
+
 /** A route's `readBody` for one multipart file, which its schema then finds as `file`. */
 export function upload(field) {
   const read = multer({
+    storage: inOneBuffer,
     limits: { fileSize: LARGEST_FILE_BYTES, files: 1, fields: 20, fieldSize: 64 * 1024 },
   }).single(field);
   const overLimit = () => tooLarge('file_too_large');
