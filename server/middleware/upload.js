@@ -7,7 +7,7 @@ export const LARGEST_FILE_BYTES = 10 * 1024 * 1024;
 const ENVELOPE_BYTES = 256 * 1024;
 // The app shrinks a photo to less than this, so its own never wait behind large ones.
 const SMALL_BYTES = 1.5 * 1024 * 1024;
-const AT_ONCE = { small: 16, large: 2 };
+const AT_ONCE = { small: 16, large: 1 };
 const STALLED_MS = 20_000;
 
 // multer's own keeps every chunk and then copies them all, which doubles the memory.

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { request } from 'node:http';
 import { test } from 'node:test';
 
 import { DAY, toInstant } from '@concierge/rules/resortTime';
@@ -174,4 +175,25 @@ test('a photo without words is told from a guest who types "Photo"', async (t) =
     for (const record of [request, message, lastMessage])
       assert.deepEqual([record.body, record.isPhotoOnly], ['Photo', isPhotoOnly]);
   }
+});
+
+test('a large upload that hangs holds up no small one, and gives way when it breaks', async (t) => {
+  const resort = await resortFor(t);
+  const anna = await resort.as('anna');
+  const hanging = request(`${resort.url}/photos`, {
+    method: 'POST',
+    headers: {
+      authorization: `Bearer ${anna.token}`,
+      'content-type': 'multipart/form-data; boundary=x',
+      'content-length': 9e6,
+    },
+  });
+  hanging.on('error', () => {});
+  await new Promise((resolve) => hanging.write('--x\r\n', resolve));
+  await uploadSample(anna);
+
+  const padded = Buffer.concat([await picture(40, 30).jpeg().toBuffer(), Buffer.alloc(2e6)]);
+  const large = postPhoto(anna, padded).then(({ status }) => status);
+  hanging.destroy();
+  assert.equal(await large, 201);
 });
