@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY, HOUR, MINUTE } from '../rules/resortTime.js';
 import { adjust, book } from '../server/test/support/bills.js';
-import { advanceTo, placeOrder, voidTicket } from '../server/test/support/orders.js';
+import { advanceTo, fetchCharges, placeOrder, voidTicket } from '../server/test/support/orders.js';
 import { ids } from '../server/test/support/sampleResort.js';
 import { buttonWith, expect, look, paperOf, press, test } from './support/index.js';
 
@@ -77,4 +77,25 @@ test('an admin reads yesterday on one page, and downloads it', async ({ startRes
   await press(page, 'Download as CSV');
   expect((await downloading).suggestedFilename()).toBe('report-2027-03-11.csv');
   await look(page, 'report-foot');
+});
+
+test('an admin sets the rates, and the spa charges for a no-show', async ({ startResort }) => {
+  const resort = await startResort();
+  const admin = await resort.open('admin', { path: '/staff/admin/resort' });
+  await admin.getByLabel('Service (%)').fill('5,5');
+  await admin.getByLabel('Tax (%)').fill('10');
+  await look(admin, 'rates');
+  await buttonWith(admin, 'Save').click();
+  await expect.poll(async () => (await resort.nobody.get('/resort')).body.servicePercent).toBe(5.5);
+
+  const anna = await resort.as('anna');
+  await book(anna, ids.massageTomorrow);
+  resort.clock.advance(DAY + 2 * HOUR + 20 * MINUTE);
+  const spa = await resort.open('spa', { path: '/staff/calendar' });
+  await buttonWith(spa, /Anna/).first().click();
+  await press(spa, 'No-show');
+  await spa.getByRole('switch', { name: /Charge 850,000/ }).click();
+  await look(spa, 'no-show-charge');
+  await buttonWith(spa, /850,000/).click();
+  await expect.poll(async () => (await fetchCharges(anna)).totalIdr).toBe(850_000);
 });

@@ -2,8 +2,11 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
+import { CompiledQuery } from 'kysely';
+
 import { DAY, HOUR, MINUTE } from '@concierge/rules/resortTime';
 
+import * as queries from '../models/reports.js';
 import { adjust, fetchReport as fetchExactReport, rowsIn } from './support/bills.js';
 import { placeOrder, setStatus, voidTicket } from './support/orders.js';
 import { day, ids } from './support/sampleResort.js';
@@ -142,4 +145,33 @@ test('the report holds no message text, and reads the same after an erasure', as
 
   await admin.post(`/staff/reservations/${ids.tanakaStay}/erase`).expect(204);
   assert.deepEqual(await fetchReport(admin, day(0)), before);
+});
+
+const onSqlite = { skip: Boolean(process.env.TEST_DATABASE_URL) };
+
+test('the report reads no table whole, so a long history costs it nothing', onSqlite, async (t) => {
+  const { db } = (await resortFor(t)).ctx;
+  const sent = [];
+  const watched = db.withPlugin({
+    transformQuery({ node, queryId }) {
+      sent.push(db.getExecutor().compileQuery(node, queryId));
+      return node;
+    },
+    transformResult: async ({ result }) => result,
+  });
+  for (const query of Object.values(queries))
+    await query(watched, { from: day(-7), until: day(1) });
+
+  const steps = [];
+  for (const { sql, parameters } of sent) {
+    const { rows } = await db.executeQuery(
+      CompiledQuery.raw(`explain query plan ${sql}`, parameters),
+    );
+    steps.push(...rows.map(({ detail }) => detail));
+  }
+  assert.ok(steps.some((step) => step.includes('charges_createdAt')));
+  assert.deepEqual(
+    steps.filter((step) => step.startsWith('SCAN')),
+    [],
+  );
 });

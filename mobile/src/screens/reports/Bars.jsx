@@ -5,7 +5,7 @@ import { colors, radii, spacing } from '../../theme';
 /** `bars` are `{key, label, value, text, detail?, isMuted?}`. The longest is `full`, or the largest. */
 export function Bars({ bars, full = Math.max(1, ...bars.map(({ value }) => value)) }) {
   return (
-    <Card>
+    <Card style={styles.card}>
       {bars.map(({ key, label, value, text, detail, isMuted }) => (
         <Stack key={key} gap="xs">
           <Inline wrap spread gap="xs">
@@ -29,6 +29,7 @@ export function Bars({ bars, full = Math.max(1, ...bars.map(({ value }) => value
 }
 
 const styles = StyleSheet.create({
+  card: { gap: spacing.md },
   track: { height: spacing.sm, borderRadius: radii.pill, backgroundColor: colors.tint },
   bar: { height: '100%', borderRadius: radii.pill, backgroundColor: colors.navy },
   muted: { backgroundColor: colors.outline },

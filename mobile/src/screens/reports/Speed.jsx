@@ -4,44 +4,42 @@ import { useFormat } from '../../hooks/useFormat';
 import { Bars } from './Bars';
 import { Section } from './Section';
 
-const UNKNOWN = '–';
+const joined = (parts, separator = ' · ') => parts.filter(Boolean).join(separator);
 
+/** A figure that nothing was counted for is left unsaid. */
 function useWords() {
   const { t } = useTranslation();
   const format = useFormat();
-  function timeTaken(seconds = null) {
-    if (seconds === null) return UNKNOWN;
-    if (seconds < 60) return t('reports.seconds', { seconds });
-    return format.duration(Math.round(seconds / 60));
-  }
-  const share = (percent = null) => (percent === null ? UNKNOWN : `${percent}%`);
-  return { t, format, timeTaken, share };
+  const timeTaken = (seconds) =>
+    seconds < 60 ? t('reports.seconds', { seconds }) : format.duration(Math.round(seconds / 60));
+  const timed = (key, seconds) => (seconds === null ? '' : t(key, { time: timeTaken(seconds) }));
+  const weekBefore = (figures) => figures && t('reports.before', { figures });
+  return { t, format, timeTaken, timed, weekBefore };
 }
 
-export function Replies({ report: { departments, weekBefore } }) {
-  const { t, timeTaken, share } = useWords();
-  const bars = departments.map((figures) => {
+export function Replies({ report }) {
+  const { t, timed, weekBefore } = useWords();
+  const replied = ({ replySeconds }) => timed('reports.replies.replied', replySeconds);
+  const inTime = ({ withinFiveMinutesPercent: percent }) =>
+    percent === null ? '' : t('reports.replies.inTime', { share: `${percent}%` });
+
+  const bars = report.departments.map((figures) => {
     const { department, askedCount, unansweredCount } = figures;
-    const before = weekBefore.departments.find((each) => each.department === department);
+    const before = report.weekBefore.departments.find((each) => each.department === department);
+    const onTheDay = joined([
+      replied(figures),
+      t('reports.replies.asked', { number: askedCount }),
+      unansweredCount && t('reports.replies.unanswered', { number: unansweredCount }),
+    ]);
     return {
       key: department,
       label: t(`common.departments.${department}`),
       value: figures.withinFiveMinutesPercent ?? 0,
-      text: t('reports.replies.inTime', { share: share(figures.withinFiveMinutesPercent) }),
-      detail: [
-        t('reports.replies.day', {
-          time: timeTaken(figures.replySeconds),
-          askedCount,
-          unansweredCount,
-        }),
-        before &&
-          t('reports.replies.before', {
-            time: timeTaken(before.replySeconds),
-            share: share(before.withinFiveMinutesPercent),
-          }),
-      ]
-        .filter(Boolean)
-        .join('\n'),
+      text: inTime(figures),
+      detail: joined(
+        [onTheDay, before && weekBefore(joined([replied(before), inTime(before)]))],
+        '\n',
+      ),
     };
   });
   return (
@@ -51,30 +49,37 @@ export function Replies({ report: { departments, weekBefore } }) {
   );
 }
 
+function Outlet({ outlet, before }) {
+  const { t, timed, weekBefore } = useWords();
+  const timesOf = ({ acceptSeconds, deliverSeconds }) =>
+    joined([
+      timed('reports.outlets.accepted', acceptSeconds),
+      timed('reports.outlets.delivered', deliverSeconds),
+    ]);
+  const [onTheDay, earlier] = [timesOf(outlet), before && weekBefore(timesOf(before))];
+  return (
+    <Stack gap="xxs">
+      <Inline wrap spread gap="xs">
+        <Text variant="strong">{outlet.outletName}</Text>
+        <Text variant="small">{t('reports.orders', { count: outlet.ticketCount })}</Text>
+      </Inline>
+      {onTheDay ? <Text>{onTheDay}</Text> : null}
+      {earlier ? <Text variant="small">{earlier}</Text> : null}
+    </Stack>
+  );
+}
+
 export function Outlets({ report: { outlets, weekBefore } }) {
-  const { t, timeTaken } = useWords();
-  const timesOf = ({ acceptSeconds, deliverSeconds }) => ({
-    accept: timeTaken(acceptSeconds),
-    deliver: timeTaken(deliverSeconds),
-  });
   return (
     <Section name="outlets" isEmpty={outlets.length === 0}>
       <RowGroup>
-        {outlets.map((outlet) => {
-          const before = weekBefore.outlets.find(({ outletId }) => outletId === outlet.outletId);
-          return (
-            <Stack key={outlet.outletId} gap="xxs">
-              <Inline wrap spread gap="xs">
-                <Text variant="strong">{outlet.outletName}</Text>
-                <Text variant="small">{t('reports.orders', { count: outlet.ticketCount })}</Text>
-              </Inline>
-              <Text>{t('reports.outlets.day', timesOf(outlet))}</Text>
-              {before && (
-                <Text variant="small">{t('reports.outlets.before', timesOf(before))}</Text>
-              )}
-            </Stack>
-          );
-        })}
+        {outlets.map((outlet) => (
+          <Outlet
+            key={outlet.outletId}
+            outlet={outlet}
+            before={weekBefore.outlets.find(({ outletId }) => outletId === outlet.outletId)}
+          />
+        ))}
       </RowGroup>
     </Section>
   );
