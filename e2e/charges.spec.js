@@ -81,7 +81,7 @@ test('an admin reads yesterday on one page, and downloads it', async ({ startRes
 
 test('an admin sets the rates, and the spa charges for a no-show', async ({ startResort }) => {
   const resort = await startResort();
-  const admin = await resort.open('admin', { path: '/staff/admin/resort' });
+  const admin = await resort.open('admin', { path: '/staff/admin/resort/details' });
   await admin.getByLabel('Service (%)').fill('5,5');
   await admin.getByLabel('Tax (%)').fill('10');
   await look(admin, 'rates');

@@ -75,7 +75,8 @@ function wrongInputs(row, good) {
     const values = SURELY_WRONG[type].filter(
       (value) => !(isText(row, path[0]) && Array.isArray(value)),
     );
-    return values.map((value) => replaced(good, path, value));
+    const isCredit = (value) => value === -1 && row.mayBeNegative === path[0];
+    return values.filter((value) => !isCredit(value)).map((value) => replaced(good, path, value));
   });
 }
 

@@ -79,15 +79,18 @@ export const partsOfStay = (db, reservationId) =>
     .orderBy('chargeParts.position')
     .execute();
 
-/** For erasure alone: what staff typed may speak of the guest. No amount changes. */
+/** For erasure alone: what staff typed, or an allergy, may speak of the guest. No amount changes. */
 export async function eraseChargeDetails(db, { id, lastName }) {
   const ofStay = db.selectFrom('charges').select('id').where('reservationId', '=', id);
   const typed = ofStay.where('kind', 'in', ['extra', 'credit']);
   const overwrite = (table, key, among, values) =>
     db.updateTable(table).set(values).where(key, 'in', among).execute();
 
-  const withReason = ofStay.where('reason', 'is not', null);
-  await overwrite('charges', 'id', withReason, { reason: { code: 'erased' } });
+  const personal = (await ofStay.select('reason').execute()).filter(
+    ({ reason }) => reason?.text || reason?.code === 'allergy',
+  );
+  for (const charge of personal)
+    await overwrite('charges', 'id', [charge.id], { reason: { code: 'erased' } });
   await overwrite('charges', 'id', typed, { description: ERASED_WORDS });
   for (const table of ['chargeParts', 'postingLines'])
     await overwrite(table, 'chargeId', typed, { description: ERASED_WORDS });

@@ -13,8 +13,7 @@ const STYLE = `
   p { margin: 0 }
   table { width: 100%; margin: 8mm 0 4mm; border-collapse: collapse }
   tr { break-inside: avoid }
-  th, td { padding: 2mm; border-bottom: 0.2mm solid ${colors.line}; text-align: left; vertical-align: top; overflow-wrap: anywhere }
-  tr > :first-child, tr > :last-child { white-space: nowrap }
+  th, td { padding: 2mm; border-bottom: 0.2mm solid ${colors.line}; text-align: left; vertical-align: top; overflow-wrap: break-word }
   tr > :last-child { text-align: right; font-variant-numeric: tabular-nums }
   .total th { border-top: 0.4mm solid ${colors.navy}; border-bottom: 0; color: ${colors.navy}; font-size: 12pt }
   .resort { color: ${colors.orangeText}; font-size: 8pt; font-weight: 700; letter-spacing: 0.16em; text-transform: uppercase }
