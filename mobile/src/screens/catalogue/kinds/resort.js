@@ -76,7 +76,8 @@ const percentField = { Field: NumberField, numberOf: percentOf, inputMode: 'deci
 export const resort = {
   icon: 'island',
   schema: resortSchema,
-  blank: (context) => context.resort,
+  // A copy saved before an upgrade lacks the switch, which must not come on unseen.
+  blank: (context) => ({ chargeBookings: false, ...context.resort }),
   async submit(details, { t }) {
     await editResort(details);
     return t('common.saved');
