@@ -8,6 +8,7 @@ import { doChores } from './support/chores.js';
 import { line, placeOrder } from './support/orders.js';
 import { uploadSample } from './support/pictures.js';
 import { ids } from './support/sampleResort.js';
+import { book, openSpa } from './support/spaResort.js';
 import { resortFor } from './support/startResort.js';
 
 async function scene(t) {
@@ -71,6 +72,39 @@ test('only the desk is told, once, of requests and tickets that turn overdue', a
     ...{ name: order.tickets[0].outletName, since: order.createdAt },
   });
   assert.deepEqual((await get(spa, '/staff/waiting')).overdue, []);
+});
+
+test('an overdue thread stays closed to every other department', async (t) => {
+  const { resort, anna, kitchen, housekeeping } = await scene(t);
+  const photoId = await uploadSample(anna);
+  const { threadId } = await send(anna, { department: 'spa', body: 'A rash', photoId });
+  resort.clock.advance(6 * MINUTE);
+
+  const thread = `/staff/threads/${threadId}`;
+  for (const other of [kitchen, housekeeping]) {
+    assert.deepEqual(await get(other, '/staff/threads'), { threads: [] });
+    for (const path of [`/threads/${threadId}/messages`, `${thread}/guest`, `/photos/${photoId}`])
+      await other.get(path).expect(403);
+    await post(other, '/messages', { threadId, body: 'Hello' }).expect(403);
+    await post(other, `${thread}/pass`, { department: 'kitchen' }).expect(403);
+    await post(other, `${thread}/settle`, { messageCount: 1 }).expect(403);
+  }
+});
+
+test('a booking request calls its department, and the desk too while it is overdue', async (t) => {
+  const { resort, anna, activities, spa, front } = await openSpa(t);
+  const { id } = (await book(anna, 'diveInTwoDays').expect(201)).body;
+  const calls = async (client) => {
+    const { bookingRequests, overdue } = await get(client, '/staff/waiting');
+    return [...bookingRequests, ...overdue].map((work) => work.id);
+  };
+  const everyonesCalls = () => Promise.all([activities, spa, front].map(calls));
+
+  assert.deepEqual(await everyonesCalls(), [[id], [], []]);
+  resort.clock.advance(6 * MINUTE);
+  assert.deepEqual(await everyonesCalls(), [[id], [], [id]]);
+  await front.patch(`/staff/bookings/${id}`, { status: 'confirmed' }).expect(200);
+  assert.deepEqual(await everyonesCalls(), [[], [], []]);
 });
 
 test('passing hands on only what is unanswered, once, and the wait keeps counting', async (t) => {
