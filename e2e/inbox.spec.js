@@ -1,9 +1,12 @@
 import { MINUTE } from '@concierge/rules/resortTime';
 
-import { watchOverdueWork } from '../server/controllers/inbox/waiting.js';
-import { withResort } from '../server/controllers/resort.js';
-import { button, buttonWith, expect, look, test } from './support/index.js';
+import { doChores } from '../server/test/support/chores.js';
+import { line, placeOrder } from '../server/test/support/orders.js';
+import { ids } from '../server/test/support/sampleResort.js';
+import { book, spaResort } from '../server/test/support/spaResort.js';
+import { button, buttonWith, expect, heading, look, press, test } from './support/index.js';
 import { bubbles, composer, post, type, write } from './support/messages.js';
+import { openBoard } from './support/orders.js';
 
 test('the spa is unattended, and the guest still gets an answer from the desk', async ({
   startResort,
@@ -15,7 +18,7 @@ test('the spa is unattended, and the guest still gets an answer from the desk', 
   await expect(buttonWith(desk, 'waiting')).toBeHidden();
 
   resort.clock.advance(11 * MINUTE);
-  await watchOverdueWork(await withResort(resort.ctx));
+  await doChores(resort);
   const anna = await resort.open('anna', { path: '/thread/spa', untilLive: true });
   await expect(buttonWith(anna, 'Call the front desk')).toBeVisible();
   await look(anna, 'thread-kept-waiting');
@@ -93,4 +96,66 @@ test('the desk speaks first, with a saved reply and a notice to all, and Home ke
   await expect(bubbles(desk).getByText('Read', { exact: true })).toBeVisible();
   await button(anna, 'Back').click();
   await expect(anna.getByText('You have a new message')).toBeHidden();
+});
+
+test('an overdue booking request calls the desk again and again, until it is confirmed', async ({
+  startResort,
+}) => {
+  const resort = await startResort(spaResort());
+  const { body } = await book(await resort.as('anna'), 'diveInTwoDays').expect(201);
+  resort.clock.advance(6 * MINUTE);
+  const desk = await resort.open('front', { path: '/staff/inbox' });
+  await desk.clock.install();
+  await desk.addInitScript(() => {
+    window.calls = 0;
+    navigator.vibrate = () => (window.calls += 1);
+  });
+  await desk.reload();
+  const calls = () => desk.evaluate(() => window.calls);
+  await expect(desk.getByText('Discovery dive')).toBeVisible();
+  await look(desk, 'inbox-booking-overdue');
+
+  const first = await calls();
+  await desk.clock.runFor(31_000);
+  expect(await calls()).toBeGreaterThan(first);
+
+  const activities = await resort.as('activities');
+  await activities.patch(`/staff/bookings/${body.id}`, { status: 'confirmed' }).expect(200);
+  await expect(desk.getByText('Discovery dive')).toBeHidden();
+  const last = await calls();
+  await desk.clock.runFor(31_000);
+  expect(await calls()).toBe(last);
+});
+
+test('staff message a guest from a stay, a ticket, a booking and a villa', async ({
+  startResort,
+}) => {
+  const resort = await startResort(spaResort());
+  const ren = await resort.as('ren');
+  await placeOrder(ren, [line('coconut')]);
+  await book(ren, 'facial1600').expect(201);
+  await ren.patch('/villa/status', { roomStatus: 'clean_requested' }).expect(200);
+
+  async function message(page, within = page) {
+    await press(within, 'Message guest');
+    await expect(heading(page, 'Ren Tanaka')).toBeVisible();
+    await type(page, 'Good morning');
+    await expect(bubbles(page).getByText('Sent', { exact: true })).toBeVisible();
+    await press(page, 'Back');
+  }
+
+  await message(await resort.open('front', { path: `/staff/desk/${ids.tanakaStay}` }));
+  const rooms = await resort.open('housekeeping', { path: '/staff/rooms' });
+  await message(rooms, rooms.getByRole('group', { name: 'Villa 7' }));
+  const board = await openBoard(resort);
+  await message(board);
+  await expect(button(board, 'Accept')).toBeVisible();
+  const spa = await resort.open('spa', { path: '/staff/calendar', size: 'tablet' });
+  await buttonWith(spa, 'Next day').click();
+  await buttonWith(spa, 'Ren · Villa 7').click();
+  await message(spa);
+
+  const { threads } = (await ren.get('/threads')).body;
+  const departments = threads.map(({ department }) => department);
+  expect(departments.sort()).toEqual(['front', 'housekeeping', 'kitchen', 'spa']);
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStay } from '../../api/stays';
 import { QueryState, Row, RowGroup, StaffScreen } from '../../components';
 import { MessageGuestButton } from '../../components/staff/MessageGuestButton';
+import { useFormat } from '../../hooks/useFormat';
 import { router, useParams } from '../../navigation';
 import { guestLabel } from '../../utils/guestLabel';
 import { NewOrderRows } from '../orders/staff/NewOrderRows';
@@ -57,15 +58,15 @@ export function StayScreen() {
   const { t } = useTranslation();
   const { id } = useParams();
   const query = useStay(id);
+  const today = useFormat().today();
+  // Nobody can sign in, and so read a message, before the day of arrival.
+  const isReachable = query.data && isLive(query.data) && query.data.checkIn <= today;
 
   return (
     <StaffScreen
       title={guestLabel(t, query.data) ?? t('stays.stay.title')}
       subtitle={query.data?.reference}
-      action={
-        query.data &&
-        isLive(query.data) && <MessageGuestButton iconOnly variant="onNavy" reservationId={id} />
-      }
+      action={isReachable && <MessageGuestButton iconOnly variant="onNavy" reservationId={id} />}
       onRefresh={query.refetch}
     >
       <QueryState query={query}>

@@ -4,6 +4,7 @@ import { EmptyState, Grid, RowGroup, SectionHeading, Sheet, Stack } from '../../
 import { useLayout } from '../../../hooks/useLayout';
 import { useNow } from '../../../hooks/useNow';
 import { router } from '../../../navigation';
+import { useCloseOnLeave } from '../../../navigation/useCloseOnLeave';
 import { spacing } from '../../../theme';
 import { CalendarCard } from './CalendarCard';
 import { DepartureSheet } from './DepartureSheet';
@@ -35,9 +36,9 @@ export function CalendarDay({ date, day, type }) {
   const departure = departuresOf(day, now).find(({ id }) => id === openId);
   const appointment = day.bookings.find(({ id }) => id === openId);
   const close = () => setOpenId(null);
+  useCloseOnLeave(close);
 
   function book({ start, staffId, resourceId, resourceIds = [resourceId] }) {
-    close();
     router.push('/staff/book', { type, start, staffId: staffId ?? '', among: resourceIds.join() });
   }
   const onPress = (block) => (block.kind === 'opening' ? book(block) : setOpenId(block.id));

@@ -5,7 +5,6 @@ import { useCloseSlots, useReopenSlots } from '../../../api/bookings';
 import { Button, Notice, Row, RowGroup, Sheet, Text, toast } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
 import { useNow } from '../../../hooks/useNow';
-import { useCloseOnLeave } from '../../../navigation/useCloseOnLeave';
 import { guestsOf, joined } from '../words';
 import { CalendarCard } from './CalendarCard';
 import { ReasonInput, Refused } from './sheetParts';
@@ -54,7 +53,6 @@ function ClosingSheet({ departure: { id, bookings }, when, onClose }) {
 
 /** Who is on a departure, for its guide and the desk. */
 export function DepartureSheet({ departure, onBook, onClose }) {
-  useCloseOnLeave(onClose);
   const { t } = useTranslation();
   const format = useFormat();
   const reopening = useReopenSlots();
