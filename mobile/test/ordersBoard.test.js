@@ -5,10 +5,6 @@ import { randomUUID } from 'node:crypto';
 import { openApp, startResort } from './support/phone';
 import { startSignal } from './support/signal';
 
-jest.mock('expo-audio', () => {
-  const player = { play: jest.fn(), seekTo() {}, remove() {} };
-  return { createAudioPlayer: () => player, setAudioModeAsync() {} };
-});
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
   deactivateKeepAwake: async () => {},

@@ -13,7 +13,10 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 // Only Metro has `require.context`.
 jest.mock('../../src/locales/bundled', () => ({ bundled: require('../../readStrings')() }));
-jest.mock('expo-audio', () => ({}));
+jest.mock('expo-audio', () => {
+  const player = { play: jest.fn(), seekTo() {}, remove() {} };
+  return { createAudioPlayer: () => player, setAudioModeAsync() {} };
+});
 jest.mock('expo-linking', () => ({ getLinkingURL: jest.fn() }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-secure-store', () => {
