@@ -30,13 +30,13 @@ test('after a restore a guest signs in again, and their unsent order goes', asyn
   await expect(heading(anna, 'Not sent yet')).toBeVisible();
   await restore(resort);
   await anna.context().setOffline(false);
-  await expect(field(anna, 'Last name')).toBeVisible();
 
-  await anna.goto(`${resort.url}/app/sign-in?code=K7MP4XQ2`);
+  await field(anna, 'Reservation code').fill('K7MP4XQ2');
   await field(anna, 'Last name').fill('Müller');
   await press(anna, 'Sign in');
-  await expect(shown(anna, 'Please check your allergies and dietary needs')).toBeVisible();
   await expect.poll(() => ordersOf(resort, 'anna')).toHaveLength(1);
+  await anna.goto(`${resort.url}/app/`);
+  await expect(shown(anna, 'Please check your allergies and dietary needs')).toBeVisible();
 });
 
 test('after a restore an admin is told, and answers for the held charges', async ({
