@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Badge, Card, Inline, Stack, Text } from '../../components';
+import { Badge, Button, Card, Inline, Stack, Text } from '../../components';
 import { MessageGuestButton } from '../../components/staff/MessageGuestButton';
 import { useFormat } from '../../hooks/useFormat';
+import { router } from '../../navigation';
 import { usePerson } from '../../stores/session';
 import { messageText } from '../../utils/messageText';
 import { DEPARTMENT_ICONS } from '../messages/departmentIcons';
@@ -20,7 +21,7 @@ export function DepartmentBadge({ department }) {
 export function OverdueCard({ work, now }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { kind, name, number, start } = work;
+  const { kind, department, name, number, start } = work;
   const what = name
     ? t(`inbox.work.${kind}`, { name, number, when: start && format.dateTime(start) })
     : [t(`requests.kinds.${kind}`), messageText(t, work)].filter(Boolean).join(': ');
@@ -37,9 +38,17 @@ export function OverdueCard({ work, now }) {
         <MessageGuestButton iconOnly guestId={work.guestId} />
       </Inline>
       <Inline wrap gap="xs">
-        <DepartmentBadge department={work.department} />
+        <DepartmentBadge department={department} />
         <WaitingBadge since={work.since} now={now} />
       </Inline>
+      {kind === 'booking' && (
+        <Button
+          compact
+          variant="secondary"
+          label={t('common.staff.tools.calendar')}
+          onPress={() => router.push('/staff/calendar', { department })}
+        />
+      )}
     </Card>
   );
 }

@@ -8,7 +8,7 @@ import { useResort } from '../../../api/resort';
 import { Button, ChipRow, Inline, QueryState, StaffScreen } from '../../../components';
 import { DayPicker } from '../../../components/DayPicker';
 import { useNow } from '../../../hooks/useNow';
-import { router } from '../../../navigation';
+import { router, useParams } from '../../../navigation';
 import { usePerson } from '../../../stores/session';
 import { CalendarDay } from './CalendarDay';
 import { isHostOf } from './lanes';
@@ -19,7 +19,8 @@ export function CalendarScreen() {
   const { utcOffset } = useResort();
   const person = usePerson();
   const types = typesRunBy(person);
-  const [type, setType] = useState(person.department === 'activities' ? 'experience' : 'treatment');
+  const { department = person.department } = useParams();
+  const [type, setType] = useState(department === 'activities' ? 'experience' : 'treatment');
   const [chosenDate, setDate] = useState(null);
   const [isGivingTimeOff, setGivingTimeOff] = useState(false);
   // A calendar that is left open overnight turns its own page.
