@@ -1,4 +1,5 @@
 // A tag or a welcome card scanned with the phone's own camera opens a second tab.
+import { sampleResort } from '../server/test/support/sampleResort.js';
 import { buttonWith, expect, field, heading, press, shown, test } from './support/index.js';
 import { bubbles, composer, storedBodies, type } from './support/messages.js';
 import { fillCart, ordersOf, placeCart } from './support/orders.js';
@@ -101,7 +102,10 @@ test('the tabs fill one cart, and order it once', async ({ startResort, faults }
 });
 
 test('a sleeping tab’s save leaves the other’s cart alone', async ({ startResort, faults }) => {
-  const resort = await startResort();
+  // With no allergy on record Home asks for one, and its answer is something to save.
+  const file = sampleResort();
+  for (const guest of file.reservations[0].guests) guest.dietary = [];
+  const resort = await startResort(file);
   const [first, second] = await openTabs(resort, faults, ['/order', '/home'], { deaf: true });
   await fillCart(first, 'Nasi goreng');
   await press(second, 'Not now');

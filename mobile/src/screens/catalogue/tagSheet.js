@@ -13,6 +13,7 @@ const STYLE = `
   h1 { margin-top: 1mm; font-size: 15pt }
   p { font-size: 9pt }
   svg { display: block; width: 44mm; height: 44mm; margin: 0 auto }
+  img ~ svg { width: 38mm; height: 38mm }
   .resort { font-size: 7pt; font-weight: 700; letter-spacing: 0.15em; text-transform: uppercase;
     color: ${colors.orangeText} }
   .code { margin-top: 1mm; font: 700 14pt ui-monospace, monospace; letter-spacing: 0.12em }`;

@@ -3,17 +3,20 @@ import mark from '../../../assets/images/mark-small.png';
 import { useResort } from '../../api/resort';
 import { Button, CoverScreen, ResortLogo, Stack, Text } from '../../components';
 import { router } from '../../navigation';
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 
-// On anything shorter the picture would push the form's button off the screen.
+// On anything shorter a large mark would push the form's button off the screen.
 const TALL_SCREEN = 700;
 
 const toFirstScreen = () => router.dismissTo('/sign-in');
 
 /** A resort with no picture of its own gets the app's. */
-function Mark({ logoPhotoId, isOnPhoto }) {
-  if (logoPhotoId || isOnPhoto) return <ResortLogo logoPhotoId={logoPhotoId} size={64} />;
-  return <Image source={mark} aria-hidden resizeMode="contain" style={styles.mark} />;
+function Mark() {
+  const { logoPhotoId, coverPhotoId } = useResort();
+  const isTall = useWindowDimensions().height >= TALL_SCREEN;
+  if (logoPhotoId || coverPhotoId)
+    return <ResortLogo logoPhotoId={logoPhotoId} size={isTall ? 64 : sizes.touch} />;
+  return isTall && <Image source={mark} aria-hidden resizeMode="contain" style={styles.mark} />;
 }
 
 /** The welcome above a sign-in form. At its foot is a way back, or else other `links`. */
@@ -25,17 +28,12 @@ export function SignInFrame({
   links,
   children,
 }) {
-  const { name, coverPhotoId, logoPhotoId } = useResort();
-  const { height } = useWindowDimensions();
+  const { name, coverPhotoId } = useResort();
 
   return (
     <CoverScreen
       photoId={coverPhotoId}
-      top={
-        height >= TALL_SCREEN && (
-          <Mark logoPhotoId={logoPhotoId} isOnPhoto={Boolean(coverPhotoId)} />
-        )
-      }
+      top={<Mark />}
       words={
         <>
           <Text variant="eyebrow" color="onNavy" style={styles.resort}>
