@@ -138,7 +138,9 @@ test('the profile is changed, and the guest signs out', async ({ startResort, fa
   await reachAndType(field(anna, 'Phone'), '+49 170 1234567\n');
   await expect(buttonWith(anna, 'Contact details')).toContainText('+49 170 1234567');
 
-  await reachAndPress(radio(anna, 'English'), 'ArrowRight');
+  await reachAndPress(buttonWith(anna, 'Language'));
+  await reachAndPress(radio(anna, 'English'), 'ArrowDown');
+  await anna.keyboard.press('Enter');
   await expect(heading(anna, 'Profil')).toBeVisible();
   await reachAndPress(button(anna, 'Keluar'));
   await expect(field(anna, 'Kode reservasi')).toBeVisible();

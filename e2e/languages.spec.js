@@ -1,4 +1,3 @@
-import { languagesFor } from '@concierge/rules/languages';
 import readStrings from '../mobile/readStrings.js';
 import { ids, sampleResort } from '../server/test/support/sampleResort.js';
 import { button, buttonWith, expect, look, paperOf, press, shown, test } from './support/index.js';
@@ -62,7 +61,6 @@ test('an admin downloads the sheet, imports it and sees what is left', async ({ 
 test('a guest who reads only Japanese records buckwheat and orders, and the kitchen reads it in Indonesian', async ({
   startResort,
 }) => {
-  test.skip(!languagesFor('guest').some(({ code }) => code === 'ja'), 'Japanese is a draft');
   const resort = await startResort(resortInJapanese());
   const ren = await resort.open('ren', { path: `/dietary/${ids.ren}`, language: 'ja-JP' });
 

@@ -2,7 +2,7 @@ import { DAY } from '@concierge/rules/resortTime';
 
 import { startMailServer } from '../server/test/support/mailServer.js';
 import { day, ids, PASSWORD, sampleResort } from '../server/test/support/sampleResort.js';
-import { expect, field, look, press, test } from './support/index.js';
+import { buttonWith, expect, field, look, press, test } from './support/index.js';
 import { composer, storedBodies, type } from './support/messages.js';
 import { NO_STAY, savedOn, signIn } from './support/signIn.js';
 
@@ -263,7 +263,8 @@ test('a guest edits their contact details and signs another device out', async (
   await expect(page.getByRole('button', { name: /Sign out: / })).toHaveCount(1);
   await page.keyboard.press('Escape');
 
-  await page.getByText('Indonesia').click();
+  await buttonWith(page, 'Language').click();
+  await page.getByRole('radio', { name: 'Indonesia' }).click();
   await expect(page.getByText('Detail kontak')).toBeVisible();
   await look(page, 'profile-id');
 });

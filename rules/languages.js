@@ -6,12 +6,12 @@
 export const LANGUAGES = [
   { code: 'en', name: 'English', inEnglish: 'English', thousand: '1,000 IDR', forStaff: true },
   { code: 'id', name: 'Indonesia', inEnglish: 'Indonesian', thousand: 'Rp1.000', forStaff: true },
-  { code: 'zh', name: '简体中文', inEnglish: 'Chinese', thousand: '1,000印尼盾', isDraft: true },
-  { code: 'ja', name: '日本語', inEnglish: 'Japanese', thousand: '1,000ルピア', isDraft: true },
-  { code: 'ko', name: '한국어', inEnglish: 'Korean', thousand: '1,000루피아', isDraft: true },
-  { code: 'ru', name: 'Русский', inEnglish: 'Russian', thousand: '1 000 IDR', isDraft: true },
-  { code: 'de', name: 'Deutsch', inEnglish: 'German', thousand: '1.000 IDR', isDraft: true },
-  { code: 'fr', name: 'Français', inEnglish: 'French', thousand: '1 000 IDR', isDraft: true },
+  { code: 'zh', name: '简体中文', inEnglish: 'Chinese', thousand: '1,000印尼盾' },
+  { code: 'ja', name: '日本語', inEnglish: 'Japanese', thousand: '1,000ルピア' },
+  { code: 'ko', name: '한국어', inEnglish: 'Korean', thousand: '1,000루피아' },
+  { code: 'ru', name: 'Русский', inEnglish: 'Russian', thousand: '1 000 IDR' },
+  { code: 'de', name: 'Deutsch', inEnglish: 'German', thousand: '1.000 IDR' },
+  { code: 'fr', name: 'Français', inEnglish: 'French', thousand: '1 000 IDR' },
 ];
 
 export const LANGUAGE_CODES = LANGUAGES.map(({ code }) => code);

@@ -6,7 +6,7 @@ import { openPage } from './pages.js';
 
 export { expect };
 export * from './locators.js';
-export { checkAccess, look } from './look.js';
+export { checkAccess, look, lookAtWords } from './look.js';
 
 export const test = base.extend({
   /** Uncaught errors, crashes and requests to anywhere else. Any left at the end fail the test. */

@@ -5,6 +5,9 @@ export function findLayoutFaults() {
   const LONGEST_PLAIN_WORD = 14;
   const DEVELOPERS_WORDS =
     /\b(undefined|NaN|null)\b|\[object|\{\{|^[a-z]+(\.(?!csv$|xlsx$)[a-z]\w+)+$/;
+  // Chinese, Japanese and Korean may wrap between any two letters, so each is a word.
+  const WORDS =
+    /[\p{sc=Latin}\p{sc=Cyrillic}\d]+(?:[.,]\d+)*|[\p{sc=Han}\p{scx=Kana}\p{sc=Hira}\p{sc=Hang}]/gu;
   const topLayer = [...document.querySelectorAll('[aria-modal]')].at(-1) ?? document.body;
 
   function isCutOff(box, element) {
@@ -30,7 +33,7 @@ export function findLayoutFaults() {
     const isSeen = element.checkVisibility({ opacityProperty: true, visibilityProperty: true });
     if (!isSeen || element.closest('[aria-hidden=true]')) continue;
     if (DEVELOPERS_WORDS.test(text)) faults.add(`not for a reader: ${text}`);
-    for (const { 0: word, index } of text.matchAll(/[\p{sc=Latin}\d]+(?:[.,]\d+)*/gu)) {
+    for (const { 0: word, index } of text.matchAll(WORDS)) {
       const range = new Range();
       range.setStart(texts.currentNode, index);
       range.setEnd(texts.currentNode, index + word.length);

@@ -40,8 +40,8 @@ const drawn = (page) =>
     await Promise.allSettled(ending.map(({ finished }) => finished));
   });
 
-async function takePicture(page, size) {
-  if (size === SIZES.phone) {
+async function takePicture(page, size, isWhole = size === SIZES.phone) {
+  if (isWhole) {
     const height = Math.min(size.height + (await page.evaluate(heightOutOfSight)), TALLEST_PICTURE);
     await page.setViewportSize({ ...size, height });
     await drawn(page);
@@ -81,4 +81,13 @@ export async function look(page, name) {
   }
   await page.setViewportSize(own);
   if (pictures.length) await saveSideBySide(pictures, name);
+}
+
+/** The quick part of `look`, for a page that is open on the smallest phone: only its broken text. */
+export async function lookAtWords(page, name) {
+  await drawn(page);
+  expect.soft(await page.evaluate(findLayoutFaults), name).toEqual([]);
+  if (!process.env.PICTURES) return;
+  await saveSideBySide([await takePicture(page, SIZES.small, true)], name);
+  await page.setViewportSize(SIZES.small);
 }

@@ -5,13 +5,19 @@ import path from 'node:path';
 import { mobile, root } from '../web/paths.js';
 
 const ROUTES = path.join(mobile, 'src/navigation/routes.js');
-const STARTS = ['entry.js', 'src/screens/stays/welcomeCardHtml.js'];
+// A form that both sides share imports it, but draws it only for staff.
+const STAFF_FRAME = path.join(mobile, 'src/components/StaffScreen.jsx');
+const STARTS = [
+  'entry.js',
+  'src/screens/stays/welcomeCardHtml.js',
+  'src/screens/charges/statementHtml.js',
+];
 const ENDINGS = ['', '.js', '.jsx', '.web.js', '.web.jsx', '/index.js'];
 const IMPORT =
   /(?:(?:import|export)\s+([^;']*?)\s*from\s*|import\s*\(?)'((?:\.|@concierge)[^']*)'/g;
 
 /** Refusals from these files of rules/english/ answer only staff. */
-const STAFF_REFUSALS = ['catalogue', 'imports', 'reports', 'operations'];
+const STAFF_REFUSALS = ['catalogue', 'charges', 'imports', 'reports', 'operations'];
 
 function filesNamedBy(source, importer) {
   const base = source.startsWith('.')
@@ -30,7 +36,7 @@ function guestCode() {
   const texts = new Set();
 
   function visit(file, wanted = []) {
-    if (visited.has(`${file} ${wanted}`)) return;
+    if (file === STAFF_FRAME || visited.has(`${file} ${wanted}`)) return;
     visited.add(`${file} ${wanted}`);
     const text = readFileSync(file, 'utf8');
     texts.add(text);

@@ -24,7 +24,11 @@ function LanguageSheet({ languages, children }) {
         open: () => setOpen(true),
       })}
       <Sheet visible={isOpen} title={t('signIn.language')} onClose={close}>
-        <View role="radiogroup" aria-label={t('signIn.language')}>
+        <View
+          role="radiogroup"
+          aria-label={t('signIn.language')}
+          dataSet={{ closesOnChoice: true }}
+        >
           {languages.map(({ code, name }) => (
             <ChoiceRow
               key={code}
