@@ -1,6 +1,8 @@
+import Papa from 'papaparse';
 import readStrings from '../mobile/readStrings.js';
-import { ids, sampleResort } from '../server/test/support/sampleResort.js';
+import { at, ids, sampleResort } from '../server/test/support/sampleResort.js';
 import { button, buttonWith, expect, look, paperOf, press, shown, test } from './support/index.js';
+import { bubbles, post, reply, write } from './support/messages.js';
 import { keptOn } from './support/pages.js';
 
 const { en, id, ja } = readStrings();
@@ -106,4 +108,38 @@ test('a guest who reads only Japanese records buckwheat and orders, and the kitc
   await buttonWith(desk, en.stays.stay.card.print).click();
   await expect(paperOf(desk).locator('main')).toContainText(ja.stays.card.welcome);
   await expect(paperOf(desk).locator('main')).toContainText(/3月\d+日/);
+});
+
+test('the notice, the guide and a saved reply are translated, and typed text can be selected', async ({
+  startResort,
+}) => {
+  const guideSections = [{ id: ids.boats, title: 'Boats', text: 'Every hour' }];
+  const resort = await startResort({ ...sampleResort(), guideSections });
+  await post(resort, 'admin', '/staff/announcements', { text: 'Rain', endsAt: at(1, '12:00') });
+  await post(resort, 'admin', '/staff/saved-replies', { department: 'front', text: 'At once' });
+
+  const admin = await resort.as('admin');
+  const route = '/staff/imports/translations';
+  const inJapanese = { Rain: '雨です', 'Every hour': '毎時運航', 'At once': 'すぐに伺います' };
+  const rows = Papa.parse((await admin.get(`${route}/template`)).text, { header: true })
+    .data.filter((row) => inJapanese[row.Original])
+    .map((row) => ({ ...row, 'Japanese (ja)': inJapanese[row.Original] }));
+  await admin
+    .post(route)
+    .attach('file', Buffer.from(Papa.unparse(rows)), 'sheet.csv')
+    .expect(200);
+  const question = await write(resort, 'ren', 'Towels?');
+  await reply(resort, question, 'At once');
+  await reply(resort, question, 'Handuk');
+
+  const ren = await resort.open('ren', { language: 'ja' });
+  await expect(shown(ren, inJapanese.Rain)).toBeVisible();
+  await buttonWith(ren, ja.guide.title).click();
+  await expect(shown(ren, inJapanese['Every hour'])).toBeVisible();
+  await ren.goto(`${resort.url}/app/thread/front`);
+  await expect(bubbles(ren)).toContainText(inJapanese['At once']);
+  await bubbles(ren)
+    .getByText('Handuk')
+    .dblclick({ position: { x: 10, y: 10 } });
+  expect(await ren.evaluate(() => String(getSelection()).trim())).toBe('Handuk');
 });

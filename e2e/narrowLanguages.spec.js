@@ -11,7 +11,8 @@ import { reply, write } from './support/messages.js';
 const strings = readStrings();
 
 for (const language of ['de', 'ru', 'ja']) {
-  const { bookings, charges, dietary, guide, messages, orders, requests, signIn } = strings[language];
+  const { bookings, charges, dietary, guide, messages, orders, requests, signIn } =
+    strings[language];
 
   test(`no word is cut at 320 wide in ${language}`, async ({ startResort }) => {
     const resort = await startResort(withLongNames());
@@ -56,7 +57,7 @@ for (const language of ['de', 'ru', 'ja']) {
       await check(page, name, words);
     }
 
-    await buttonWith(page, /^Nasi goreng/).click();
+    await buttonWith(page, /^Nasi goreng 85/).click();
     await page.getByRole('checkbox', { name: 'Prawns' }).click();
     await check(page, 'dish', dietary.forWhom.title);
     await page

@@ -54,5 +54,5 @@ export function OptionGroup({ group, optionIds, onChange, party, forGuestId }) {
 }
 
 const styles = StyleSheet.create({
-  trailing: { maxWidth: '50%', alignItems: 'flex-end' },
+  trailing: { maxWidth: '100%', marginLeft: 'auto', alignItems: 'flex-end' },
 });
