@@ -27,12 +27,15 @@ export const bookingNotices = {
   booking_moved(details, words) {
     const { t, format } = words;
     const { from, start, staffName: name, staffGender } = details;
+    const host = staffGender
+      ? `bookings.notices.withGender.${staffGender}`
+      : 'bookings.notices.with';
     return notice(
       from === start ? 'newHost' : 'moved',
       details,
       words,
       from !== start && t('bookings.notices.movedFrom', { when: format.dateTime(from) }),
-      name && t(`bookings.notices.${staffGender ? `withGender.${staffGender}` : 'with'}`, { name }),
+      name && t(host, { name }),
     );
   },
 };
