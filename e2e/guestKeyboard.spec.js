@@ -91,7 +91,7 @@ test('an order is moved, cancelled and ordered again', async ({ startResort, fau
 
 test('a child is added, with an allergy and a note', async ({ startResort, faults }) => {
   const anna = await openByKeyboard(await startResort(), faults, '/home');
-  await reachAndPress(button(anna, 'Tell the kitchen'));
+  await reachAndPress(tab(anna, 'Profile'));
   await reachAndPress(button(anna, 'Add a child or companion'));
   await reachAndType(field(anna, 'Full name'), 'Leo Müller\n');
   await reachAndPress(anna.getByRole('checkbox', { name: 'Sesame' }), 'Space');
