@@ -22,16 +22,20 @@ export const describeClockBehind = ({ now, resort, dataDir }) =>
 
 /**
  * A chore that believes a doubted clock once it has run steadily for an hour, or for a day if it is
- * far ahead. That time is counted in runs, since timers do not follow the clock.
+ * far ahead. That time is counted in runs, since timers do not follow the clock. It starts over
+ * whenever another server notes the time, or a spare with a wrong clock would lock that one out.
  */
 export function createClockWatch() {
   let lastRunAt;
+  let lastTrustedAt;
   let steadyMs = 0;
 
   return async function watchClock(ctx) {
     const isSteady = Math.abs(ctx.now() - lastRunAt) <= HARMLESS_STEP;
-    steadyMs = isSteady ? steadyMs + CLOCK_WATCH_MS : 0;
+    const isUnopposed = ctx.resort.clockTrustedAt === lastTrustedAt;
+    steadyMs = isSteady && isUnopposed ? steadyMs + CLOCK_WATCH_MS : 0;
     lastRunAt = ctx.now();
+    lastTrustedAt = ctx.resort.clockTrustedAt;
 
     if (isClockFarBehind(ctx)) return ctx.log.warn(`Waiting. ${describeClockBehind(ctx)}`);
     if (!isClockDoubted(ctx) || steadyMs >= (isClockFarAhead(ctx) ? DAY : HOUR))

@@ -105,6 +105,19 @@ for (const [days, steadyFor] of [
   });
 }
 
+test('a second server whose clock is days ahead never locks out the first', async (t) => {
+  const resort = await resortFor(t);
+  const ahead = { ...resort.ctx, now: () => resort.ctx.now() + 3 * DAY };
+  const [watchFirst, watchSecond] = [createClockWatch(), createClockWatch()];
+  for (let waited = 0; waited <= HOUR + MINUTE; waited += MINUTE) {
+    await watchFirst(await withResort(resort.ctx));
+    await watchSecond(await withResort(ahead));
+    resort.clock.advance(MINUTE);
+  }
+  await resort.nobody.get('/health').expect(200);
+  assert.ok(await isDoubted({ ctx: ahead }));
+});
+
 test('records made under a wrong clock hold up a start only until trust-clock', async (t) => {
   const resort = await resortFor(t, undefined, { start: Date.now() + 365 * DAY });
   await trustClock(resort.ctx);
