@@ -1,6 +1,8 @@
 import fs from 'node:fs/promises';
 import { join } from 'node:path';
 
+import { DAY, toInstant } from '@concierge/rules/resortTime';
+
 import { isWholeFile } from '../../models/database/snapshot.js';
 import { sqliteFile } from '../../models/database/sqlite.js';
 
@@ -34,11 +36,18 @@ async function ownFiles(folder) {
     .sort((one, other) => (one.made < other.made ? -1 : 1));
 }
 
-/** The backups that the server made here, oldest first, as `{file, name, date}`. */
-export const backupsIn = async (folder) => (await ownFiles(folder)).filter(({ rest }) => !rest);
+/**
+ * The backups that the server made here, oldest first, as `{file, name, date}`. One that is dated
+ * after any time zone's today was made under a wrong clock, and counts as older than the true ones.
+ */
+export async function backupsIn({ now }, folder) {
+  const isMisdated = ({ date }) => date > toInstant(now() + DAY);
+  const backups = (await ownFiles(folder)).filter(({ rest }) => !rest);
+  return backups.sort((one, other) => isMisdated(other) - isMisdated(one));
+}
 
-export async function lastGoodBackup(folder) {
-  for (const backup of (await backupsIn(folder)).reverse())
+export async function lastGoodBackup(ctx, folder) {
+  for (const backup of (await backupsIn(ctx, folder)).reverse())
     if (await isWholeFile(backup.file)) return backup;
 }
 
@@ -47,9 +56,9 @@ export async function removeUnfinished(folder) {
 }
 
 /** Deletes the oldest backups until `bytes` fit, or none of them if that could not be enough. */
-export async function makeRoom({ log }, folder, bytes) {
-  const lastGood = await lastGoodBackup(folder);
-  const spare = (await backupsIn(folder)).filter(({ file }) => file !== lastGood?.file);
+export async function makeRoom(ctx, folder, bytes) {
+  const lastGood = await lastGoodBackup(ctx, folder);
+  const spare = (await backupsIn(ctx, folder)).filter(({ file }) => file !== lastGood?.file);
   const sizes = await Promise.all(spare.map(({ file }) => sizeOf(file)));
   let free = await freeBytes(folder);
   if (sizes.reduce((sum, size) => sum + size, free) < bytes)
@@ -59,6 +68,6 @@ export async function makeRoom({ log }, folder, bytes) {
     if (free >= bytes * ROOM_TO_SPARE) return;
     await fs.rm(file);
     free += sizes[place];
-    log.warn({ file }, 'deleted an old backup to make room');
+    ctx.log.warn({ file }, 'deleted an old backup to make room');
   }
 }

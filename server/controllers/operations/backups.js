@@ -39,7 +39,7 @@ export async function backUpInto(ctx, folder, name) {
 
 async function keepDailies(ctx, folder) {
   await backUpInto(ctx, folder, `daily-${resortDate(ctx.now(), ctx.resort.utcOffset)}.db`);
-  const dailies = (await backupsIn(folder)).filter(({ name }) => name.startsWith('daily'));
+  const dailies = (await backupsIn(ctx, folder)).filter(({ name }) => name.startsWith('daily'));
   for (const { file } of dailies.slice(0, -DAILY_BACKUPS_KEPT)) await rm(file);
 }
 

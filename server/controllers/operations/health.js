@@ -13,7 +13,7 @@ async function backupProblems(ctx) {
   const yesterday = shiftDate(resortDate(ctx.now(), ctx.resort.utcOffset), -1);
   const problems = [];
   for (const folder of backupFolders(ctx)) {
-    const last = await lastGoodBackup(folder).catch(() => undefined);
+    const last = await lastGoodBackup(ctx, folder).catch(() => undefined);
     if (!(last?.date >= yesterday)) problems.push({ code: 'no_recent_backup', folder });
   }
   return problems;

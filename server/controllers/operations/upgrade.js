@@ -1,3 +1,6 @@
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
+
 import { toInstant } from '@concierge/rules/resortTime';
 
 import { migrate, pendingMigrations } from '../../models/database/migrate.js';
@@ -10,11 +13,14 @@ export async function upgradeDatabase(ctx) {
   const pending = await pendingMigrations(db);
   if (pending.length === 0) return;
 
-  if (!settings.databaseUrl) {
-    const stamp = toInstant(now()).replaceAll(':', '-');
-    await backUpInto(ctx, backupFolder(dataDir), `before-upgrade-${stamp}.db`);
-  }
-  await database.write(migrate);
+  const folder = backupFolder(dataDir);
+  const name = `before-upgrade-${toInstant(now()).replaceAll(':', '-')}.db`;
+  if (!settings.databaseUrl) await backUpInto(ctx, folder, name);
+  await database.write(migrate).catch(async (error) => {
+    // Nothing has changed, and a copy from every restart would crowd out the daily backups.
+    await rm(join(folder, name), { force: true });
+    throw error;
+  });
   log.info({ migrations: pending }, 'upgraded the database');
 }
 

@@ -104,7 +104,7 @@ test('a database from a newer release is refused untouched', async (t) => {
   );
 });
 
-test('an older database is backed up, then upgraded', async (t) => {
+async function olderResort(t) {
   const place = await scratchFor(t, embedded);
   const file = join(place.dataDir, 'resort.db');
   const db = new Kysely({ dialect: new SqliteDialect({ database: connectSqlite(file) }) });
@@ -118,7 +118,21 @@ test('an older database is backed up, then upgraded', async (t) => {
     .values({ id: 1, name: 'Old Resort', utcOffset: '+08:00' })
     .execute();
   await db.destroy();
+  return { place, file };
+}
 
+test('an upgrade that fails leaves no backup, so restarts cannot crowd out the daily ones', async (t) => {
+  const { place, file } = await olderResort(t);
+  inFile(file, (db) => db.exec('create table bookings (id text)'));
+
+  const { code, output } = await concierge(place, ['serve', '--port', '0']);
+  assert.equal(code, 1);
+  assert.match(output, /already exists/);
+  assert.deepEqual(await readdir(join(place.dataDir, 'backups')), []);
+});
+
+test('an older database is backed up, then upgraded', async (t) => {
+  const { place, file } = await olderResort(t);
   const server = await spawnServer(place);
   assert.match(server.output(), /Old Resort is open/);
   await server.stop();

@@ -70,6 +70,31 @@ test('no backup is deleted when that could not make enough room', async (t) => {
   assert.deepEqual(await fs.readdir(folder), [daily(0), daily(2)]);
 });
 
+test('backups dated by a clock that ran ahead go before the true ones', async (t) => {
+  const { backUp, folder, bytes } = await withThreeBackups(t);
+  for (let days = 365; days < 365 + 14; days += 1)
+    await fs.copyFile(join(folder, daily(0)), join(folder, daily(days)));
+  await backUp();
+  assert.deepEqual((await fs.readdir(folder)).slice(0, 5), [0, 1, 2, 3, 369].map(daily));
+
+  await fs.rm(join(folder, daily(3)));
+  leaveFree(t, -bytes * 10.5);
+  await backUp();
+  assert.deepEqual(await fs.readdir(folder), [2, 3].map(daily));
+});
+
+test('a backup dated ahead does not hide that there is no recent one', async (t) => {
+  const resort = await resortFor(t, undefined, embedded);
+  const folder = backupFolder(resort.dataDir);
+  leaveFree(t, 1e12);
+  await backUpDaily(await withResort(resort.ctx));
+  await fs.copyFile(join(folder, daily(0)), join(folder, daily(20)));
+  resort.clock.advance(2 * DAY);
+  assert.deepEqual(await problemsOf(await resort.as('admin')), [
+    { code: 'no_recent_backup', folder },
+  ]);
+});
+
 test('a second folder gets its own backups, and admins hear of a missing one or a small disk', async (t) => {
   const secondBackupDir = join((await scratchFor(t, embedded)).dataDir, 'mounted');
   const resort = await resortFor(t, undefined, { ...embedded, secondBackupDir });
