@@ -10,5 +10,5 @@ export const findResort = preparedOne((db) =>
   db
     .selectFrom('resort')
     .select(RESORT_DETAILS)
-    .select(['menuVersion', 'copyId', 'missingSince', 'clockTrustedAt']),
+    .select(['menuVersion', 'copyId', 'restoredAt', 'missingSince', 'clockTrustedAt']),
 );

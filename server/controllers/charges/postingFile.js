@@ -40,9 +40,15 @@ const SELLERS = { treatment: 'Spa', experience: 'Activities' };
 /** Empty for what the desk or housekeeping added. */
 const sellerOf = ({ outletName, bookedType }) => outletName ?? SELLERS[bookedType] ?? '';
 
-function aboutCharge(charge, resort) {
+/** A restore reopens the bookings that were settled since its backup, and perhaps exported too. */
+const mayBeSettledTwice = ({ kind, bookingStart, createdAt }, { restoredAt }) =>
+  Boolean(restoredAt) && kind === 'booking' && bookingStart < restoredAt && restoredAt <= createdAt;
+
+function aboutCharge(charge, resort, isAlreadyPosted) {
   const { id: chargeId, villaNumber, lastName, reference, createdAt, reason } = charge;
   const notes = [
+    isAlreadyPosted && 'Already posted before a restore',
+    mayBeSettledTwice(charge, resort) && 'Check: may have been posted before a restore',
     NOTES[reason?.code],
     isAfterCheckOut(createdAt, charge, resort) && 'After check-out',
   ];
@@ -74,7 +80,7 @@ function amountsOf({ id, description, amountIdr }, stayParts, rates) {
   });
 }
 
-export async function keepPostingLines({ db, resort }, postingId) {
+export async function keepPostingLines({ db, resort }, postingId, { isAlreadyPosted }) {
   const byStay = groupBy(await chargesOfPosting(db, postingId), 'reservationId');
   for (const [reservationId, charges] of byStay) {
     const stayParts = await partsOfStay(db, reservationId);
@@ -84,7 +90,7 @@ export async function keepPostingLines({ db, resort }, postingId) {
       exported.has(reversesId) ? exported.get(reversesId) : ratesOf(resort);
     const lines = charges.flatMap((charge) =>
       amountsOf(charge, stayParts, ratesFor(charge)).map((amounts, position) => ({
-        ...aboutCharge(charge, resort),
+        ...aboutCharge(charge, resort, isAlreadyPosted),
         ...amounts,
         position,
       })),

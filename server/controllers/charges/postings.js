@@ -50,7 +50,7 @@ async function makePosting(tx, which) {
     },
   ]);
   await markPosted(tx.db, id, which);
-  await keepPostingLines(tx, id);
+  await keepPostingLines(tx, id, { isAlreadyPosted: which.isHeld });
   return id;
 }
 

@@ -30,7 +30,10 @@ async function recoverFromRestore(tx) {
   await forgetSignInsAndEvents(db);
   await skipUsedNumbers(tx);
   await holdUnpostedCharges(db);
-  await updateRow(db, 'resort', 1, { missingSince: resort.missingSince ?? missingSince });
+  await updateRow(db, 'resort', 1, {
+    restoredAt: toInstant(tx.now()),
+    missingSince: resort.missingSince ?? missingSince,
+  });
 
   recheckSockets(tx, [to.everyone]);
   const guests = await guestsStayingOn(db, resortDate(tx.now(), resort.utcOffset));

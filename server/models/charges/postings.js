@@ -75,7 +75,17 @@ export const releaseHeldCharges = (db, reservationId) =>
     .execute();
 
 export const chargesOfPosting = (db, postingId) =>
-  selectCharges(db).where('postingId', '=', postingId).execute();
+  selectCharges(db)
+    .select((eb) =>
+      eb
+        .selectFrom('bookings')
+        .innerJoin('slots', 'slots.id', 'slotId')
+        .select('slots.start')
+        .whereRef('bookings.id', '=', 'charges.bookingId')
+        .as('bookingStart'),
+    )
+    .where('postingId', '=', postingId)
+    .execute();
 
 /** The rows of a posting's file, as they were when it was made. */
 export const linesOfPosting = (db, postingId) =>
