@@ -7,7 +7,7 @@ import { importsOneWay } from './scripts/areas.js';
 
 const TESTS = ['**/test/**', '**/__tests__/**', '**/*.test.{js,jsx}'];
 
-/** Imports run one way; see docs/architecture.md. */
+/** Imports run one way; see docs/develop/architecture.md. */
 const layer = (files, regex, message) => ({
   files,
   ignores: TESTS,

@@ -1,4 +1,4 @@
-// What differs between one resort's app and another's. docs/releasing.md describes each setting.
+// What differs between one resort's app and another's. docs/install/phones.md describes each setting.
 const { z } = require('zod');
 
 const expecting = (example) => ({ error: `expected ${example}` });

@@ -1,4 +1,4 @@
-// What iOS is told that the app collects. docs/privacy.md says the same in words.
+// What iOS is told that the app collects. docs/install/privacy.md says the same in words.
 
 const collected = (type, { linked }) => ({
   NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${type}`,

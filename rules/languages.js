@@ -1,7 +1,7 @@
 /**
  * Every language that a guest may have, each named in itself. The app offers one unless it
  * `isDraft`, and staff only those `forStaff`. `thousand` shows how it writes rupiah.
- * docs/languages.md says how to add one.
+ * docs/develop/adding-a-feature.md says how to add one.
  */
 export const LANGUAGES = [
   { code: 'en', name: 'English', inEnglish: 'English', thousand: '1,000 IDR', forStaff: true },

@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import { root } from './steps.js';
 
-/** Lowest first: an area imports only those before it. docs/architecture.md describes each. */
+/** Lowest first: an area imports only those before it. See docs/develop/architecture.md. */
 export const AREAS = [
   'resort',
   'translations',

@@ -6,5 +6,5 @@ runExpo(['prebuild', '--clean', '--no-install'], {
   EXPO_NO_GIT_STATUS: '1',
 });
 console.log(
-  'The projects are in mobile/ios and mobile/android. docs/releasing.md has the next steps.',
+  'The projects are in mobile/ios and mobile/android. docs/install/phones.md has the next steps.',
 );

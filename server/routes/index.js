@@ -19,7 +19,7 @@ import { routes as stays } from './stays.js';
 import { routes as translations } from './translations.js';
 import { routes as villas } from './villas.js';
 
-/** Every HTTP route and socket event. docs/architecture.md describes an entry. */
+/** Every HTTP route and socket event. docs/develop/adding-a-feature.md describes an entry. */
 export const routes = [
   ...resort,
   ...translations,

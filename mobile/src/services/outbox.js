@@ -25,7 +25,7 @@ const removeWhere = (matches) => (entries) => entries.filter((entry) => !matches
 
 /**
  * Sends one person's queued writes, one at a time and in order within each lane.
- * docs/app.md describes `kinds` and the states of an entry.
+ * docs/develop/app.md describes `kinds` and the states of an entry.
  */
 export function createOutbox({ kinds, storage, key, now, newId, isOnline, retry = RETRY }) {
   const queue = createOutboxQueue({ storage, key });

@@ -1,7 +1,7 @@
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 
-/** Whom the menu, cart and booking form are for. docs/app.md lists what a provider gives. */
+/** Whom the menu, cart and booking form are for. */
 export const GuestContext = createContext(null);
 
 export const useGuest = () => use(GuestContext);

@@ -4,8 +4,10 @@ import { guideSections, resort, staff } from './resort';
 import { experiences, slots, treatments, weeklySlots } from './services';
 
 /**
- * The descriptions that drive the one list and the one form; docs/set-up.md explains their keys.
- * Each has its words under `catalogue.kinds.<name>`.
+ * The descriptions that drive the one list and the one form.
+ * Each has its words under `catalogue.kinds.<name>`, and its fields' under `catalogue.fields`.
+ * `needs` names the other lists that it refers to, and `requires` what must exist first.
+ * `keepForNext` is what "Save and add another" keeps, and `submit` serves a form with no list.
  */
 export const KINDS = {
   menuItems,
