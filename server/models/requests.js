@@ -18,7 +18,7 @@ const selectRequests = (db) =>
         'status',
       ),
     )
-    .select('reservations.checkOut')
+    .select(['reservations.checkOut', 'guests.language as guestLanguage'])
     .select(['guests.reservationId', 'guests.name as guestName', 'villas.number as villaNumber']);
 
 export const findRequest = (db, id) =>

@@ -47,7 +47,12 @@ export function toCard(row) {
     movedAt: order.movedAt,
     movedFrom: order.movedFrom,
     formerDestination: order.formerDestination,
-    guest: { id: order.guestId, name: row.guestName, villaNumber: row.villaNumber },
+    guest: {
+      id: order.guestId,
+      name: row.guestName,
+      language: row.guestLanguage,
+      villaNumber: row.villaNumber,
+    },
     party,
     dietaryAlert: isOpen(ticket) ? dietaryAlert(party, dishes, dietarySeen) : null,
     lines: linesOf(order, ticket).map((line) => ({ flags: flags.get(line.id) ?? [], ...line })),

@@ -20,6 +20,7 @@ const bookings = (db) =>
     .select(['resources.photoId', 'staff.gender as staffGender', 'guests.reservationId'])
     .select([
       'guests.name as guestName',
+      'guests.language as guestLanguage',
       'guests.isErased as isGuestErased',
       'villas.number as villaNumber',
     ]);

@@ -28,7 +28,7 @@ const withStay = (tickets) =>
     .innerJoin('villas', 'villas.id', 'reservations.villaId')
     .select(['sequence', 'outlets.department'])
     .select(['outlets.position as outletPosition', 'guests.name as guestName'])
-    .select('villas.number as villaNumber');
+    .select(['guests.language as guestLanguage', 'villas.number as villaNumber']);
 
 const withOrderAndStay = (tickets) =>
   withWholeOrder(withStay(tickets))
@@ -39,13 +39,14 @@ const withOrderAndStay = (tickets) =>
 
 function toTicket(rows) {
   const { cardId: id, dietarySeen, department, reservationId, guestName, villaNumber } = rows[0];
-  const { takenOutBy, handedAt, calledOffAt } = rows[0];
+  const { guestLanguage, takenOutBy, handedAt, calledOffAt } = rows[0];
   return {
     id,
     dietarySeen,
     department,
     reservationId,
     guestName,
+    guestLanguage,
     villaNumber,
     takenOutBy,
     finishedAt: handedAt ?? calledOffAt,

@@ -4,6 +4,7 @@ import { useAdvanceRequest } from '../../api/requests';
 import { Button, Card, Inline, Stack, Text } from '../../components';
 import { MessageGuestButton } from '../../components/staff/MessageGuestButton';
 import { router } from '../../navigation';
+import { otherLanguageName } from '../../utils/languageName';
 import { messageText } from '../../utils/messageText';
 import { SentPhoto } from '../messages/SentPhoto';
 import { WaitingBadge, waitingTone } from '../messages/WaitingBadge';
@@ -16,6 +17,7 @@ export function StaffRequestCard({ request, now, children }) {
   const advance = useAdvanceRequest(request);
   const { kind, status, createdAt, villaNumber, guestName, body, photoId, threadId } = request;
   const isOpen = status === 'open';
+  const language = otherLanguageName(t, request.guestLanguage);
 
   return (
     <Card tone={waitingTone(isOpen && createdAt, now)}>
@@ -25,6 +27,7 @@ export function StaffRequestCard({ request, now, children }) {
       </Inline>
       <Stack gap="xxs">
         <Text variant="strong">{t('inbox.who', { villaNumber, guestName })}</Text>
+        {language && <Text variant="small">{language}</Text>}
         <GuestLeftBadge request={request} />
         {body && <Text selectable>{messageText(t, request)}</Text>}
       </Stack>

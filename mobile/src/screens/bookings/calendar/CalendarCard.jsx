@@ -8,7 +8,8 @@ import { MessageGuestButton } from '../../../components/staff/MessageGuestButton
 import { useFormat } from '../../../hooks/useFormat';
 import { useNow } from '../../../hooks/useNow';
 import { BookingStatus } from '../BookingStatus';
-import { guestsOf, joined, preferenceOf } from '../words';
+import { joined, preferenceOf } from '../words';
+import { guestsInFull } from './guestsInFull';
 import { CancelSheet } from './CancelSheet';
 import { MoveSheet } from './MoveSheet';
 
@@ -27,7 +28,7 @@ export function CalendarCard({ booking, showDay, inDeparture }) {
   const [action, setAction] = useState(null);
   const next = nextStep(booking, useNow());
   const { start, end, resourceName, staffName, note, cancelReason } = booking;
-  const guests = guestsOf(t, booking, { inFull: true });
+  const guests = guestsInFull(t, booking);
   const actions = ['move', 'cancel', ...(next === 'completed' ? ['noShow'] : [])];
   const ActionSheet = SHEETS[action];
 

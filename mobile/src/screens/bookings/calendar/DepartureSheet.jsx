@@ -5,7 +5,8 @@ import { useCloseSlots, useReopenSlots } from '../../../api/bookings';
 import { Button, Notice, Row, RowGroup, Sheet, Text, toast } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
 import { useNow } from '../../../hooks/useNow';
-import { guestsOf, joined } from '../words';
+import { joined } from '../words';
+import { guestsInFull } from './guestsInFull';
 import { CalendarCard } from './CalendarCard';
 import { ReasonInput, Refused } from './sheetParts';
 
@@ -42,7 +43,7 @@ function ClosingSheet({ departure: { id, bookings }, when, onClose }) {
       {toCancel.length > 0 && (
         <RowGroup>
           {toCancel.map((booking) => (
-            <Row key={booking.id} title={guestsOf(t, booking, { inFull: true })} />
+            <Row key={booking.id} title={guestsInFull(t, booking)} />
           ))}
         </RowGroup>
       )}

@@ -2,14 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { describeError } from '../../../api/describeError';
 import { Input, Notice, Stack, Text } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
-import { guestsOf, joined, preferenceOf } from '../words';
+import { joined, preferenceOf } from '../words';
+import { guestsInFull } from './guestsInFull';
 
 export function WhichBooking({ booking }) {
   const { t } = useTranslation();
   const format = useFormat();
   return (
     <Stack gap="none">
-      <Text variant="strong">{guestsOf(t, booking, { inFull: true })}</Text>
+      <Text variant="strong">{guestsInFull(t, booking)}</Text>
       <Text color="muted">
         {joined(booking.resourceName, format.dateTime(booking.start), preferenceOf(t, booking))}
       </Text>

@@ -19,6 +19,7 @@ import { MessageGuestButton } from '../../../components/staff/MessageGuestButton
 import { useFormat } from '../../../hooks/useFormat';
 import { haptics } from '../../../services/haptics';
 import { radii, spacing } from '../../../theme';
+import { otherLanguageName } from '../../../utils/languageName';
 import { placeLabel } from '../wording';
 import { TicketLine } from './TicketLine';
 import { takenOutLabel, titleOf } from './ticketWords';
@@ -38,7 +39,9 @@ function Head({ ticket, children }) {
           {children}
         </Inline>
         <Text variant="small">
-          {[guest.name, destination.area, ticket.outletName].filter(Boolean).join(' · ')}
+          {[guest.name, otherLanguageName(t, guest.language), destination.area, ticket.outletName]
+            .filter(Boolean)
+            .join(' · ')}
         </Text>
         {deliverAt ? (
           <Text variant="strong" color="orangeText">
