@@ -16,13 +16,16 @@ export const TRANSLATABLE = {
     fields: ['section', 'name', 'description'],
     parts: { modifiers: CHOICE },
   },
+  spots: { kind: 'spot', fields: ['label', 'area'] },
   resources: { kind: 'activity', fields: ['name', 'description'] },
   guideSections: { kind: 'guide', fields: ['title', 'text'] },
   savedReplies: { kind: 'reply', fields: ['text'] },
   announcements: { kind: 'notice', fields: ['text'] },
 };
 
-export const longestTranslation = (field) => (['name', 'section'].includes(field) ? 240 : 4000);
+const SHORT_FIELDS = ['name', 'section', 'label', 'area'];
+
+export const longestTranslation = (field) => (SHORT_FIELDS.includes(field) ? 240 : 4000);
 
 /** The schema of a record's `translations`. */
 export const translationsOf = (...fields) =>

@@ -2,6 +2,7 @@ import { menuItemSchema } from '@concierge/rules/catalogue/records';
 import { faultOf } from '@concierge/rules/faults';
 import { describeError } from '../src/api/describeError';
 import { i18n } from '../src/locales';
+import { setGlossary } from '../src/stores/glossary';
 
 const inEachLanguage = (failure) =>
   ['en', 'id'].map((language) => {
@@ -30,4 +31,17 @@ test('a schema’s fault names tags in the reader’s language', () => {
   const [english, indonesian] = inEachLanguage(faultOf(error.issues[0]));
   expect(english).toMatch(/“Vegan” and “.*milk.*”/);
   expect(indonesian).toMatch(/“Vegan” sekaligus “.*susu.*”/);
+});
+
+test('a refusal names a dish and its choice in the guest’s language, and a person as they are', () => {
+  setGlossary([
+    ['Margarita', 'マルガリータ'],
+    ['Size', 'サイズ'],
+  ]);
+  const name = 'Margarita';
+  const dish = describeError({ code: 'choose_exactly', name, group: 'Size', min: 1 });
+  const person = describeError({ code: 'already_on_stay', name });
+  setGlossary();
+  expect(dish).toMatch(/マルガリータ.*サイズ/);
+  expect(person).toContain(name);
 });

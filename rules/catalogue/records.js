@@ -73,6 +73,7 @@ export const spotSchema = z.object({
     .optional(),
   label: name,
   area: name,
+  translations: translationsOf('label', 'area'),
   active: z.boolean().default(true),
 });
 

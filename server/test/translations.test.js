@@ -110,6 +110,22 @@ test('an allergy typed in Japanese is found in the translation, and the kitchen 
   assert.equal(tickets[0].lines[0].name, dish.name);
 });
 
+test('a spot is translated for guests, and its ticket has the original and the guest’s language', async (t) => {
+  const { admin, anna, kitchen } = await translatedResort(t);
+  const [spot] = (await admin.get('/staff/spots')).body.spots.filter(({ active }) => active);
+  const translations = { ja: { label: 'サンベッド', area: 'ビーチ' } };
+  await admin.patch(`/staff/spots/${spot.id}`, { translations }).expect(200);
+  const glossary = await glossaryOf(anna);
+  assert.deepEqual([glossary.get(spot.label), glossary.get(spot.area)], ['サンベッド', 'ビーチ']);
+
+  await anna.patch('/guest/contact', { language: 'ja' }).expect(200);
+  const lines = [{ itemId: ids.coconut, qty: 1 }];
+  const order = { clientId: randomUUID(), destinationType: 'spot', spotId: spot.id, lines };
+  await anna.post('/orders', order).expect(201);
+  const [{ destination, guest }] = (await kitchen.get('/staff/tickets')).body.tickets;
+  assert.deepEqual([destination.label, guest.language], [spot.label, 'ja']);
+});
+
 test('the desk’s form takes a guest whose language is not known', async (t) => {
   const resort = await resortFor(t);
   const { guest } = (await (await resort.as('anna')).get('/me')).body;

@@ -19,7 +19,7 @@ export async function allWordings(db) {
   for (const table of Object.keys(TRANSLATABLE)) {
     const find = await translationFinder(db, table);
     const texts = (await recordsOf(db, table))
-      .filter((record) => !record.archived)
+      .filter((record) => !record.archived && record.active !== false)
       .sort((a, b) => a.position - b.position)
       .flatMap((record) => textsOf(table, record));
     for (const { text } of texts) {

@@ -27,6 +27,7 @@ export function receiveOrder(order) {
 /** An order keeps the resort's names as they were when it was placed. */
 const translateOrder = (order, resortText) => ({
   ...order,
+  destination: { ...order.destination, area: resortText(order.destination.area) },
   tickets: order.tickets.map((each) => ({ ...each, outletName: resortText(each.outletName) })),
   lines: order.lines.map((line) => ({
     ...line,

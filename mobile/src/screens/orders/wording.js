@@ -24,7 +24,7 @@ export const problemList = (t, problems) =>
 export function priceChangeList(lines, { t, format }) {
   const changes = lines.map(({ name, seenPriceIdr, unitPriceIdr }) =>
     t('orders.prices.line', {
-      name,
+      name: resortText(name),
       was: format.money(seenPriceIdr),
       now: format.money(unitPriceIdr),
     }),
@@ -47,14 +47,15 @@ export { dishList } from '../../utils/dishList';
 export const countOf = (lines) => lines.reduce((count, { qty }) => count + qty, 0);
 
 /** A tag scanned with no signal is known only by its code. */
-export const spotLabel = (t, { label, tagCode }) => label ?? t('orders.scan.tag', { tagCode });
+export const spotLabel = (t, { label, tagCode }) =>
+  resortText(label) ?? t('orders.scan.tag', { tagCode });
 
 /** One of the usual reasons in the reader's language, and any other as the cook typed it. */
 export const voidReasonLabel = (t, { voidCode, voidReason }) =>
   voidCode ? t(`orders.voidReasons.${voidCode}`) : voidReason;
 
 export const placeLabel = (t, { villaNumber, label }) =>
-  villaNumber ? t('common.villa', { number: villaNumber }) : label;
+  villaNumber ? t('common.villa', { number: villaNumber }) : resortText(label);
 
 export const takenByLabel = (t, { takenBy }) =>
   takenBy && t('orders.takenBy', { name: givenName(takenBy) });

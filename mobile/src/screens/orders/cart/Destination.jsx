@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, Row, RowGroup, SectionHeading, Segmented } from '../../../components';
+import { useResortText } from '../../../stores/glossary';
 import { useGuest } from '../../../stores/guest';
 import { spotLabel } from '../wording';
 import { useCartSpot } from './useCartSpot';
@@ -7,6 +8,7 @@ import { useCartSpot } from './useCartSpot';
 function ChosenSpot({ spot, isUnchecked, isUnknown }) {
   const { t } = useTranslation();
   const { chooseSpot } = useGuest();
+  const resortText = useResortText();
 
   if (isUnknown) {
     return (
@@ -24,7 +26,7 @@ function ChosenSpot({ spot, isUnchecked, isUnknown }) {
       <Row
         icon="umbrella-beach-outline"
         title={spotLabel(t, spot)}
-        subtitle={isUnchecked ? t('orders.scan.unchecked') : spot.area}
+        subtitle={isUnchecked ? t('orders.scan.unchecked') : resortText(spot.area)}
         trailing={
           <Button variant="link" label={t('orders.cart.change')} onPress={chooseSpot} flush />
         }

@@ -14,6 +14,7 @@ import { spacing } from '../../../theme';
 import { UnseenNotice } from '../../notices/UnseenNotices';
 import { UnsentOrderCard } from '../OrderCards';
 import { useDestinationName } from '../useDestinationName';
+import { spotLabel } from '../wording';
 
 const ORDER_NOTICES = ['dishes_voided', 'order_cancelled'];
 
@@ -21,7 +22,7 @@ function MoveOffer({ order, spot, onDecline }) {
   const { t } = useTranslation();
   const nameOf = useDestinationName();
   const move = useMoveOrder(order.id);
-  const place = spot.label;
+  const place = spotLabel(t, spot);
   const bring = () =>
     move.mutateAsync(spot).then(() => toast(t('orders.scan.moved', { place })), toastError);
 
