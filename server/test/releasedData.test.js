@@ -1,19 +1,38 @@
-// Each fixture is a backup of the sample resort, made by that release after Anna used every feature.
+// Each fixture is the sample resort as that release left it, after guests used every feature.
 // They are never regenerated: every later release must open them whole.
 
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import sharp from 'sharp';
+
 import { fetchFile, rowsIn } from './support/bills.js';
 import { signInGuest, signInStaff } from './support/generatedResort.js';
 import { serveFixture } from './support/releasedData.js';
-import { START } from './support/sampleResort.js';
+import { at, day, ids, START } from './support/sampleResort.js';
 
-for (const release of ['1.0.0', '1.1.0']) {
+/** The villa, amount and outlet of each row in a release's one export. */
+const EXPORTED = {
+  '1.0.0': [['12', 210_000, undefined]],
+  '1.1.0': [['12', 210_000, undefined]],
+  '1.2.0': [
+    ['12', 210_000, 'Kitchen, Juice Bar'],
+    ['7', 40_000, 'Juice Bar'],
+    ['7', -15_000, 'Juice Bar'],
+  ],
+};
+
+const serveRelease = (t, release) => serveFixture(t, `release-${release}.db`, START + 60_000);
+const readerFor =
+  (usual) =>
+  async (path, client = usual) =>
+    (await client.get(path).expect(200)).body;
+
+for (const [release, exportedRows] of Object.entries(EXPORTED)) {
   test(`the data of release ${release} opens whole`, async (t) => {
-    const url = await serveFixture(t, `release-${release}.db`, START + 60_000);
+    const url = await serveRelease(t, release);
     const anna = await signInGuest(url, { code: 'K7MP4XQ2', lastName: 'Müller' });
-    const read = async (path, client = anna) => (await client.get(path).expect(200)).body;
+    const read = readerFor(anna);
 
     const { guest, party, stay } = await read('/me');
     assert.deepEqual([guest.dietary, guest.dietaryNote], [['gluten_free'], 'No coriander']);
@@ -33,8 +52,8 @@ for (const release of ['1.0.0', '1.1.0']) {
     assert.equal(postings.length, 1);
     const exported = rowsIn(await fetchFile(desk, postings[0]));
     assert.deepEqual(
-      exported.map((row) => [row.Villa, row['Amount IDR'], 'Outlet' in row]),
-      [['12', 210_000, false]],
+      exported.map((row) => [row.Villa, row['Amount IDR'], row.Outlet]),
+      exportedRows,
     );
     assert.equal((await read('/resort')).chargeBookings, false);
     assert.deepEqual((await read('/staff/charges', desk)).stays, []);
@@ -49,3 +68,28 @@ for (const release of ['1.0.0', '1.1.0']) {
     assert.equal((await read('/bookings')).bookings[0].partySize, 2);
   });
 }
+
+test('the kinds of record that 1.2.0 added open whole', async (t) => {
+  const url = await serveRelease(t, '1.2.0');
+  const ren = await signInGuest(url, { code: 'R4TN9WC6', lastName: 'Tanaka' });
+  const read = readerFor(ren);
+
+  assert.deepEqual((await read('/me')).guest.otherAllergies, ['kiwi']);
+  const [notice] = (await read('/notices')).notices;
+  assert.deepEqual([notice.kind, notice.details.needs], ['allergy_removed', ['allergy_milk']]);
+
+  const [order] = (await read('/orders')).orders;
+  assert.deepEqual([order.takenBy, order.deliverAt], ['Putu Ariani', at(1, '08:00')]);
+  const { charges, totalIdr } = await read('/charges');
+  assert.deepEqual([charges[0].kind, charges[0].orderId, totalIdr], ['credit', order.id, 25_000]);
+
+  const spa = await signInStaff(url, 'spa');
+  const [off] = (await read(`/staff/calendar?date=${day(1)}`, spa)).timeOff;
+  assert.deepEqual([off.staffId, off.from, off.until], [ids.spa, at(1, '13:00'), at(1, '18:00')]);
+
+  const { texts } = await read('/translations?language=ja');
+  assert.deepEqual(texts, [['Young coconut', 'ヤングココナッツ']]);
+  const { photoId } = (await read('/menu')).items.find(({ id }) => id === ids.coconut);
+  const picture = await ren.get(`/photos/${photoId}?width=800`).expect(200);
+  assert.equal((await sharp(picture.body).metadata()).width, 800);
+});
