@@ -15,4 +15,10 @@ const project = (platform) => ({
   },
 });
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 120_000, maxWorkers: 2 };
+module.exports = {
+  projects: ['ios', 'android'].map(project),
+  // On a clean clone, the first test to open the app also has Babel compile all of it, which takes
+  // minutes on a busy machine. A stuck journey fails much sooner, at its own wait.
+  testTimeout: 600_000,
+  maxWorkers: 2,
+};

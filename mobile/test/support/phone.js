@@ -5,7 +5,8 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { Linking } from 'react-native';
 
-configure({ asyncUtilTimeout: 20_000 });
+// React Native loads its parts at first use, so a wait may include compiling them.
+configure({ asyncUtilTimeout: 60_000 });
 
 // The server and the socket answer in their own time, which no act() can wrap.
 beforeEach(() => {
