@@ -1,13 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { toInstant } from '@concierge/rules/resortTime';
-
-import { up as recordWhatWasAccepted } from '../../migrations/14-accepted-conflicts.js';
-import { updateRow } from '../../models/rows.js';
+import { marksOf, MIA_PEANUTS, peanutSatay, setUp } from '../support/conflicts.js';
 import {
   advanceTo,
-  fetchBoard,
   line,
   orderBody,
   placeOrder,
@@ -16,41 +12,6 @@ import {
 } from '../support/orders.js';
 import { at, ids, sampleResort } from '../support/sampleResort.js';
 import { actionsOn } from '../support/staffActions.js';
-import { resortFor } from '../support/startResort.js';
-
-const peanutSatay = (more) => line('satay', 1, ['peanutSauce'], more);
-const MIA_PEANUTS = { itemId: ids.satay, guestId: ids.mia, need: 'allergy_peanuts' };
-
-async function setUp(t, file) {
-  const resort = await resortFor(t, file);
-  const [anna, cook] = await Promise.all([resort.as('anna'), resort.as('kitchen')]);
-  return {
-    resort,
-    anna,
-    cook,
-    card: async () => (await fetchBoard(cook))[0],
-    acknowledge: (card) =>
-      cook.post(`/staff/tickets/${card.id}/acknowledge`, { version: card.dietaryAlert.version }),
-    editDish: async (dish, changes) =>
-      (await resort.as('admin')).patch(`/staff/menu-items/${ids[dish]}`, changes).expect(200),
-    questions: async (order) =>
-      (await anna.get(`/orders/${order.id}/conflicts`).expect(200)).body.conflicts,
-    accept: (order, acceptedConflicts) =>
-      anna.post(`/orders/${order.id}/conflicts/accept`, { acceptedConflicts }),
-    refusal: async (lines, more) =>
-      (await anna.post('/orders', orderBody(lines, more)).expect(409)).body.conflicts,
-    setNeeds(who, dietary, more) {
-      resort.clock.advance(1000);
-      const edit = { dietary, dietaryUpdatedAt: toInstant(resort.clock.now()), ...more };
-      return anna.patch(`/party/${ids[who]}/dietary`, edit).expect(200);
-    },
-  };
-}
-
-const marksOf = (card) =>
-  card.lines.map(({ flags }) =>
-    flags.map(({ need, status, confirmed }) => [need, status, confirmed]),
-  );
 
 test('an allergy conflict needs each confirmation, checked against the current record', async (t) => {
   const { anna, card, setNeeds } = await setUp(t);
@@ -187,8 +148,6 @@ test('another department hears of a change while it has the party’s ticket', a
 });
 
 const MIA_MANGO = { itemId: ids.lassi, guestId: ids.mia, need: 'other:mango' };
-const IN_COCONUT = { ...MIA_PEANUTS, itemId: ids.coconut };
-const TRACE_IN_COCONUT = { ...IN_COCONUT, traceOnly: true };
 
 test('an allergy outside the fourteen alerts the board and needs the same confirmation', async (t) => {
   const { anna, card, setNeeds, refusal, questions, accept } = await setUp(t);
@@ -239,40 +198,6 @@ test('an allergy that is only reported needs the usual confirmation', async (t) 
   assert.deepEqual([flag.unconfirmed, flag.confirmed], [true, true]);
 });
 
-test('accepting a trace does not place an order once the dish contains the allergen', async (t) => {
-  const { anna, editDish, refusal } = await setUp(t);
-  const lines = [line('coconut')];
-  await editDish('coconut', { tags: ['may_contain_peanuts'] });
-  const acceptedConflicts = await refusal(lines);
-  assert.deepEqual(acceptedConflicts, [TRACE_IN_COCONUT]);
-  await placeOrder(anna, lines, { acceptedConflicts });
-
-  await editDish('coconut', { tags: ['contains_peanuts'] });
-  assert.deepEqual(await refusal(lines, { acceptedConflicts }), [
-    { ...IN_COCONUT, wasTrace: true },
-  ]);
-});
-
-test('a trace that becomes an ingredient is unconfirmed until the guest accepts that', async (t) => {
-  const { anna, card, acknowledge, editDish, questions, accept } = await setUp(t);
-  await editDish('coconut', { tags: ['may_contain_peanuts'] });
-  const order = await placeOrder(anna, [line('coconut')], { acceptedConflicts: [IN_COCONUT] });
-  assert.deepEqual(await questions(order), []);
-
-  await editDish('coconut', { tags: ['contains_peanuts'] });
-  await acknowledge(await card()).expect(200);
-  await accept(order, [TRACE_IN_COCONUT]).expect(409);
-  assert.deepEqual(marksOf(await card()), [[['allergy_peanuts', 'conflict', false]]]);
-  assert.deepEqual(await questions(order), [{ ...IN_COCONUT, wasTrace: true }]);
-
-  const { version } = (await accept(order, [IN_COCONUT]).expect(200)).body;
-  assert.equal((await accept(order, [IN_COCONUT]).expect(200)).body.version, version);
-  assert.deepEqual(marksOf(await card()), [[['allergy_peanuts', 'conflict', true]]]);
-
-  await editDish('coconut', { tags: ['may_contain_peanuts'] });
-  assert.deepEqual(await questions(order), []);
-});
-
 test('someone taken off the stay is shown as gone, with their allergy', async (t) => {
   const { resort, anna, card } = await setUp(t);
   await placeOrder(anna, [line('coconut')]);
@@ -294,33 +219,4 @@ test('a dish’s change stops a ticket only while its party has needs, a note in
 
   await setNeeds('mia', [], { dietaryNote: 'No nuts, please' });
   assert.deepEqual((await card()).dietaryAlert.dishes[0].added, ['contains_peanuts']);
-});
-
-test('a ticket that 1.1.0 stored keeps its confirmations, each for what the guest saw', async (t) => {
-  const { resort, anna, card, editDish, questions } = await setUp(t);
-  const inLassi = { ...MIA_PEANUTS, itemId: ids.lassi };
-  await editDish('coconut', { tags: ['may_contain_peanuts'] });
-  await editDish('lassi', { tags: ['contains_nuts'] });
-  const order = await placeOrder(anna, [line('coconut'), line('lassi')], {
-    acceptedConflicts: [IN_COCONUT, inLassi],
-  });
-  const [coconut, lassi] = order.lines.map(({ id }) => id);
-  const dietarySeen = {
-    people: {
-      [ids.mia]: { name: 'Mia Müller', needs: ['allergy_peanuts'], note: null, reported: [] },
-    },
-    dishes: {
-      [coconut]: { tags: ['may_contain_peanuts'], reviewed: true },
-      [lassi]: { tags: ['contains_nuts'], reviewed: true },
-    },
-    confirmed: [coconut, lassi].map((id) => `${id} ${ids.mia} allergy_peanuts`),
-  };
-  await resort.ctx.database.write(async (db) => {
-    await updateRow(db, 'tickets', order.tickets[0].id, { dietarySeen });
-    await recordWhatWasAccepted(db);
-  });
-  assert.deepEqual([(await card()).dietaryAlert, await questions(order)], [null, []]);
-
-  await editDish('coconut', { tags: ['contains_peanuts'] });
-  assert.deepEqual(await questions(order), [{ ...IN_COCONUT, wasTrace: true }]);
 });
