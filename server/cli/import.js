@@ -1,9 +1,9 @@
 import { readFile, stat } from 'node:fs/promises';
 
+import { groupBy } from '@concierge/rules/groupBy';
 import { resortDate, resortTimeOfDay } from '@concierge/rules/resortTime';
 import { Argument, Option } from 'commander';
 
-import { groupBy } from '../models/groupBy.js';
 import { IMPORT_KINDS, importFile } from '../controllers/imports.js';
 import { inWords } from '../imports/findings.js';
 import { LARGEST_FILE_BYTES } from '../middleware/upload.js';

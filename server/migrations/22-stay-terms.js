@@ -1,6 +1,6 @@
+import { groupBy } from '@concierge/rules/groupBy';
 import { searchTermsOf } from '@concierge/rules/stays/search';
 
-import { groupBy } from '../models/groupBy.js';
 import { insertRows } from '../models/rows.js';
 import { byteOrderedText, index, pointsTo, required } from './columns.js';
 

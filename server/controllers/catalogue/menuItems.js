@@ -6,10 +6,10 @@ import {
   outdatesReview,
 } from '@concierge/rules/catalogue/dishEdits';
 import { menuItemSchema } from '@concierge/rules/catalogue/records';
+import { groupBy } from '@concierge/rules/groupBy';
 import { optionsOf } from '@concierge/rules/menu/pricing';
 
 import { allRows } from '../../models/catalogue.js';
-import { groupBy } from '../../models/groupBy.js';
 import { findRow } from '../../models/rows.js';
 import { forbidden, found, invalid, Refusal } from '../../refusal.js';
 import { announceMenuChange } from '../menu.js';

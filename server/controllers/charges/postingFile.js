@@ -1,6 +1,7 @@
 // An export's rows are worked out once, when it is made, and kept.
 
 import { ratesOf, splitAmount, sumOf } from '@concierge/rules/charges';
+import { groupBy } from '@concierge/rules/groupBy';
 import { resortDate, resortTimeOfDay } from '@concierge/rules/resortTime';
 
 import { partsOfStay } from '../../models/charges/ledger.js';
@@ -9,7 +10,6 @@ import {
   exportedRatesOfStay,
   linesOfPosting,
 } from '../../models/charges/postings.js';
-import { groupBy } from '../../models/groupBy.js';
 import { findRow, insertRows } from '../../models/rows.js';
 import { found } from '../../refusal.js';
 import { writeCsv } from '../csv.js';

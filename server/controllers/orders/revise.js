@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
+import { groupBy } from '@concierge/rules/groupBy';
 import { totalOf } from '@concierge/rules/menu/pricing';
 import { liveLines, settleOrder } from '@concierge/rules/orders/status';
 import { toInstant } from '@concierge/rules/resortTime';
 
 import { findCharge } from '../../models/charges/ledger.js';
-import { groupBy } from '../../models/groupBy.js';
 import { updateOrder } from '../../models/orders/orders.js';
 import { recordStep } from '../../models/orders/tickets.js';
 import { to } from '../audiences.js';

@@ -3,9 +3,8 @@
 import { BOOKING_DEPARTMENTS } from '@concierge/rules/bookings';
 import { sumOf } from '@concierge/rules/charges';
 import { DEPARTMENTS } from '@concierge/rules/departments';
+import { groupBy } from '@concierge/rules/groupBy';
 import { isOverdue } from '@concierge/rules/waiting';
-
-import { groupBy } from '../../models/groupBy.js';
 
 const LONGEST_WAITS = 5;
 

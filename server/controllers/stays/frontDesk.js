@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 
 import { randomCode } from '@concierge/rules/codes';
+import { groupBy } from '@concierge/rules/groupBy';
 import { earliestOpenCheckOut, villaOccupant } from '@concierge/rules/guests/stay';
 import { resortDate, resortMoment, toInstant } from '@concierge/rules/resortTime';
 import { byText } from '@concierge/rules/sorting';
@@ -17,7 +18,6 @@ import {
 import { findDevices } from '../../models/signIn/sessions.js';
 import { searchStaysBefore } from '../../models/stays/search.js';
 import { found } from '../../refusal.js';
-import { groupBy } from '../../models/groupBy.js';
 import { presentGuest } from '../guests/guestRecord.js';
 import { claimsOn } from '../guests/villaHolder.js';
 import { voidEmailCode } from '../signIn/emailCodes.js';

@@ -1,3 +1,4 @@
+import { groupBy } from '@concierge/rules/groupBy';
 import { canSignIn, isLive } from '@concierge/rules/guests/stay';
 import { toInstant } from '@concierge/rules/resortTime';
 
@@ -9,7 +10,6 @@ import { indexStays } from '../../models/stays/search.js';
 import { found } from '../../refusal.js';
 import { ALL_STAFF, recheckSockets, to } from '../audiences.js';
 import { addNeeds } from '../dietary/needs.js';
-import { groupBy } from '../../models/groupBy.js';
 import { notifyParty } from '../notices/notices.js';
 import { followStay } from '../orders/stayChanges.js';
 import { endSessions } from '../signIn/sessions.js';

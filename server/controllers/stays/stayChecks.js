@@ -1,11 +1,11 @@
 import { inEnglish } from '@concierge/rules/faults';
+import { groupBy } from '@concierge/rules/groupBy';
 import { isLive, nightsAhead, shareANight } from '@concierge/rules/guests/stay';
 import { resortDate } from '@concierge/rules/resortTime';
 
 import { findTakenGuestIds } from '../../models/guests/guests.js';
 import { findLiveStays, findStaysBy, findVillas } from '../../models/guests/stays.js';
 import { Refusal } from '../../refusal.js';
-import { groupBy } from '../../models/groupBy.js';
 import { afterWrite, planTerms } from './stayPlans.js';
 
 const takesNewNights = ({ before, after }) =>

@@ -1,3 +1,5 @@
+import { groupBy } from '@concierge/rules/groupBy';
+
 import {
   endWait,
   findClaims,
@@ -7,7 +9,6 @@ import {
 } from '../../models/guests/villaHolds.js';
 import { to } from '../audiences.js';
 import { isClockFarAhead } from '../clock.js';
-import { groupBy } from '../../models/groupBy.js';
 import { forGuest } from '../guests/forGuest.js';
 import { claimDates, hasMovedFrom, holderAmong, stayHolding } from '../guests/villaHolder.js';
 import { announceRequest } from '../requests/requestChanges.js';

@@ -1,6 +1,6 @@
+import { groupBy } from '@concierge/rules/groupBy';
 import { byText } from '@concierge/rules/sorting';
 
-import { groupBy } from '../../models/groupBy.js';
 import { findClaims } from '../../models/guests/villaHolds.js';
 import { unfinishedRequests } from '../../models/requests.js';
 import { allRooms, findRoom } from '../../models/villas.js';

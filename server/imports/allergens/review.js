@@ -8,9 +8,9 @@ import {
   foodOf,
   isTrace,
 } from '@concierge/rules/dietary/needs';
+import { groupBy } from '@concierge/rules/groupBy';
 import { optionsOf } from '@concierge/rules/menu/pricing';
 
-import { groupBy } from '../../models/groupBy.js';
 import { eachKindOfNut } from '../cells/foodWords.js';
 import { allergensIn, isAllergenTag, readList } from './lists.js';
 import { readDishWords, readRemark } from './remarks.js';

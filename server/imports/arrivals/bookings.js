@@ -3,9 +3,9 @@
 
 import { keepBoth } from '@concierge/rules/dietary/notes';
 import { sortNeeds } from '@concierge/rules/dietary/needs';
+import { groupBy } from '@concierge/rules/groupBy';
 
 import { mapInBatches } from '../../models/batches.js';
-import { groupBy } from '../../models/groupBy.js';
 import { readingsOf } from '../cells/people.js';
 import { villaKey } from '../cells/stayWords.js';
 import { groupRecords } from '../records.js';

@@ -5,9 +5,10 @@
 
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
+import { groupBy } from '@concierge/rules/groupBy';
+
 import { mapInBatches } from '../../models/batches.js';
 import { allRows } from '../../models/catalogue.js';
-import { groupBy } from '../../models/groupBy.js';
 import { allGuestNames, allListings } from '../../models/imports.js';
 import { referenceKey } from './bookings.js';
 import { fullNameOf, personKey } from './names.js';

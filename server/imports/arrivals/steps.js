@@ -6,10 +6,10 @@ import { isDeepStrictEqual } from 'node:util';
 import { sortNeeds } from '@concierge/rules/dietary/needs';
 import { keepBoth } from '@concierge/rules/dietary/notes';
 import { without } from '@concierge/rules/dietary/sync';
+import { groupBy } from '@concierge/rules/groupBy';
 import { isLive, STAY_STATUSES } from '@concierge/rules/guests/stay';
 
 import { batchesOf } from '../../models/batches.js';
-import { groupBy } from '../../models/groupBy.js';
 import { findGuestsEverOn, findStaffChanges } from '../../models/imports.js';
 import { asEdit, differences } from '../records.js';
 import { referenceKey, titleOf } from './bookings.js';

@@ -1,4 +1,5 @@
-import { groupBy } from '../../models/groupBy.js';
+import { groupBy } from '@concierge/rules/groupBy';
+
 import { nameKey } from '../cells/text.js';
 
 const keyOf = (...names) => names.map((name) => nameKey(name ?? '')).join('\n');

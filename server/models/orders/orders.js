@@ -14,10 +14,10 @@
  * - Each `…By` is a staff member's id, or null when the guest acted or nobody did.
  *   `takenBy` alone is a name: that of `placedBy`.
  */
+import { groupBy } from '@concierge/rules/groupBy';
 import { sql } from 'kysely';
 
 import { prepared, preparedInsert, preparedOne } from '../database/prepared.js';
-import { groupBy } from '../groupBy.js';
 import { updateRow } from '../rows.js';
 import { TIME_COLUMNS, timeColumnsOf, timesIn } from './steps.js';
 

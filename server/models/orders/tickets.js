@@ -1,7 +1,7 @@
+import { groupBy } from '@concierge/rules/groupBy';
 import { isOpen } from '@concierge/rules/orders/status';
 
 import { preparedInsert } from '../database/prepared.js';
-import { groupBy } from '../groupBy.js';
 import { updateRow } from '../rows.js';
 import { selectOpenTickets, toOrder, withWholeOrder } from './orders.js';
 import { stepColumns } from './steps.js';

@@ -1,7 +1,7 @@
+import { groupBy } from '@concierge/rules/groupBy';
 import { searchTermsOf } from '@concierge/rules/stays/search';
 
 import { batchesOf } from '../batches.js';
-import { groupBy } from '../groupBy.js';
 import { findGuestsOfStays } from '../guests/guests.js';
 import { findStaysBy, selectStaysBefore } from '../guests/stays.js';
 import { insertRows } from '../rows.js';

@@ -3,9 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
 import { sumOf } from '@concierge/rules/charges';
+import { groupBy } from '@concierge/rules/groupBy';
 import { MINUTE, resortDate } from '@concierge/rules/resortTime';
 
-import { groupBy } from '../../models/groupBy.js';
 import {
   adjust,
   book,

@@ -1,11 +1,11 @@
 // The words and tone of each badge that a dish can carry.
 import { otherEntryOf } from '@concierge/rules/dietary/needs';
 import { isTraceFlag, needsConfirming } from '@concierge/rules/dietary/verdict';
+import { groupBy } from '@concierge/rules/groupBy';
 import { midSentence } from '../../locales';
 import {
   allergenOf,
   foodName,
-  groupBy,
   hangsOnReview,
   namesOf,
   needName,
@@ -38,7 +38,7 @@ function describe(t, flag) {
 
 /** One badge for each thing found, naming everyone whom it concerns: "Peanuts · Mia". */
 export const flagBadges = (t, flags, party) =>
-  groupBy(flags.filter(deservesBadge), (flag) => describe(t, flag)).map(([what, group]) => {
+  [...groupBy(flags.filter(deservesBadge), (flag) => describe(t, flag))].map(([what, group]) => {
     const [{ status, need }] = group;
     const concernsAnyone = status === 'unknown' && hangsOnReview(need);
     return {
@@ -49,7 +49,7 @@ export const flagBadges = (t, flags, party) =>
 
 /** A choice that the guest still has to make can hide a conflict, such as a peanut sauce. */
 export const choiceBadges = (t, flags, party) =>
-  groupBy(flags, (flag) => midSentence(conflictFood(t, flag))).map(([food, group]) => ({
+  [...groupBy(flags, (flag) => midSentence(conflictFood(t, flag)))].map(([food, group]) => ({
     tone: 'warning',
     icon: 'alert-outline',
     label: joined(t('dietary.inOption', { food }), namesOf(group, party)),
@@ -75,7 +75,7 @@ export function kitchenBadges(t, flags, party) {
     flags.filter(deservesBadge),
     (flag) => describeForKitchen(t, flag) + confirmation(t, flag),
   );
-  return groups.map(([, group]) => {
+  return [...groups.values()].map((group) => {
     const [flag] = group;
     const label = joined(describeForKitchen(t, flag), namesOf(group, party), confirmation(t, flag));
     return { label, ...FLAG_LOOKS[flag.status] };

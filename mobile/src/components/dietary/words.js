@@ -85,10 +85,3 @@ export function markedReports(t, unconfirmed) {
 /** Whether the kitchen's allergen review is what would settle an unknown need. */
 export const hangsOnReview = (need) =>
   isAllergy(need) || ['gluten_free', 'dairy_free'].includes(need);
-
-/** Lists of the items that share a key, in the order met. */
-export function groupBy(items, keyOf) {
-  const groups = new Map();
-  for (const item of items) groups.set(keyOf(item), [...(groups.get(keyOf(item)) ?? []), item]);
-  return [...groups];
-}
