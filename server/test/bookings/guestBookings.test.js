@@ -153,13 +153,11 @@ test('after the cutoff the guest is asked to message the desk', async (t) => {
   resort.clock.set(Date.parse(late.body.start) - 4 * HOUR - MINUTE);
   await anna.post(`/bookings/${early.body.id}/cancel`).expect(200);
   resort.clock.advance(2 * MINUTE);
-  await anna
-    .post(`/bookings/${late.body.id}/cancel`)
-    .expect(409, {
-      error: 'cutoff_passed',
-      code: 'cutoff_passed',
-      message: 'Please message the desk',
-    });
+  await anna.post(`/bookings/${late.body.id}/cancel`).expect(409, {
+    error: 'cutoff_passed',
+    code: 'cutoff_passed',
+    message: 'Please message the desk',
+  });
   await anna.post(`/bookings/${early.body.id}/cancel`).expect(200);
 });
 
