@@ -218,7 +218,9 @@ test('an export lost on the way is fetched again, and nothing is posted twice', 
   const saving = page.waitForEvent('download');
   await press(page, 'Try again');
   const csv = await readFile(await (await saving).path(), 'utf8');
-  expect(csv).toMatch(/^\uFEFF"Export".*\r\n.*,40000,""\r\n.*,120000,"After check-out"\r\n$/);
+  expect(csv).toMatch(
+    /^\uFEFF"Export".*\r\n.*,40000,"","Juice Bar",,,\r\n.*,120000,"After check-out","Juice Bar",,,\r\n$/,
+  );
 
   await press(page, 'Back');
   const savingAgain = page.waitForEvent('download');
