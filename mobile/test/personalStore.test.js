@@ -1,7 +1,7 @@
 import { storage } from '../src/services/storage';
 import { draftText, setDraftText } from '../src/stores/drafts';
 import { createPersonalStore } from '../src/stores/personalStore';
-import { endSession, startSession } from '../src/stores/session';
+import { endSession, onSessionChange, startSession } from '../src/stores/session';
 
 const signIn = (id) => startSession({ token: `token of ${id}`, guest: { id, name: id } });
 
@@ -13,6 +13,15 @@ test('what a late step writes after its session has ended never reaches the next
 
   await signIn('jonas');
   expect(draftText('message.front')).toBe('');
+});
+
+test('a late member that cannot open, as with no signal, is no crash', async () => {
+  await signIn('anna');
+  const open = jest.fn().mockImplementationOnce(() => {
+    throw new Error('offline');
+  });
+  onSessionChange({ open });
+  expect(open).toHaveBeenCalledWith(expect.objectContaining({ id: 'anna' }));
 });
 
 describe('a store whose format has changed twice', () => {

@@ -19,17 +19,17 @@ export const hasStayEnded = () => useSession.getState().stayEnded;
 /** Whatever is saved for a person is saved under a key made here, so that sign-out finds it. */
 export const personalKey = (person, name) => `person.${person.id}.${name}`;
 
+// A store that cannot be read or written must not lock anyone in or out.
+const forgiving = (step) => new Promise((resolve) => resolve(step())).catch(() => {});
+
 /**
  * Joins the one reset. `open(person)` loads what is theirs before any screen shows, and
  * `close({ wipe })` forgets it; `wipe` is false when they may come back to their unsent things.
  */
 export function onSessionChange(member) {
   members.push(member);
-  if (currentPerson()) member.open?.(currentPerson());
+  if (currentPerson()) forgiving(() => member.open?.(currentPerson()));
 }
-
-// A store that cannot be read or written must not lock anyone in or out.
-const forgiving = (step) => new Promise((resolve) => resolve(step())).catch(() => {});
 
 function personOf({ guest, staff }) {
   if (guest) return { role: 'guest', id: guest.id, name: guest.name };
