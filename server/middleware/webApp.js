@@ -35,4 +35,6 @@ const files = expressStaticGzip(root, {
 
 export const webApp = express
   .Router()
+  // A home screen keeps the address at which it first found the manifest.
+  .get('/manifest.json', (req, res) => res.redirect('/resort/manifest'))
   .get('/{*file}', pageHeaders, screensToIndex, files, refuseMissing);

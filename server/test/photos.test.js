@@ -144,6 +144,16 @@ test('the resort and its outlets take an adminâ€™s pictures, and never a guestâ€
   assert.deepEqual([name, icon.width, icon.height], ['Senja Retreat', 512, 512]);
 });
 
+test('a web app put on a home screen under 1.1.0 still finds its manifest', async (t) => {
+  const { url } = await resortFor(t);
+  const manifest = await (await fetch(`${url}/app/manifest.json`)).json();
+  // With no `id`, a browser knows an installed app by where it starts.
+  assert.deepEqual(
+    [manifest.id, manifest.start_url, manifest.scope],
+    [undefined, '/app/', '/app/'],
+  );
+});
+
 test('pruning takes only the photos that were never sent', async (t) => {
   const resort = await resortFor(t);
   const anna = await resort.as('anna');
