@@ -19,7 +19,7 @@ async function signedInState(resort, who) {
 }
 
 /** The first frame is the hello, and every event after it reaches the page. */
-const helloHeardBy = (page) =>
+export const helloHeardBy = (page) =>
   new Promise((resolve) => page.on('websocket', (socket) => socket.once('framereceived', resolve)));
 
 /**
