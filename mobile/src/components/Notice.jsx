@@ -6,7 +6,17 @@ import { Icon } from './Icon';
 import { Stack } from './Layout';
 import { Text } from './Text';
 
-export function Notice({ tone = 'info', icon, title, message, action, children, style, ...props }) {
+export function Notice({
+  tone = 'info',
+  icon,
+  title,
+  message,
+  beside,
+  action,
+  children,
+  style,
+  ...props
+}) {
   const { text, ground } = tones[tone];
   return (
     <View style={[styles.notice, grounds[ground], style]} {...props}>
@@ -24,6 +34,7 @@ export function Notice({ tone = 'info', icon, title, message, action, children, 
             </Text>
           ) : null}
         </Stack>
+        {beside ? <View style={styles.beside}>{beside}</View> : null}
       </View>
       {children}
       {action ? <Button compact variant="secondary" {...action} /> : null}
@@ -39,6 +50,12 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
   },
   words: { flexDirection: 'row', gap: spacing.sm },
+  beside: {
+    flexDirection: 'row',
+    alignSelf: 'center',
+    marginVertical: -spacing.xs,
+    marginRight: -spacing.sm,
+  },
   icon: { marginTop: 1 },
   line: { fontSize: 14, lineHeight: 20 },
 });

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useMarkNoticeSeen, useNotices } from '../../api/notices';
-import { Button, Inline, Notice, toastError } from '../../components';
+import { Button, IconButton, Inline, Notice, toastError } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { router } from '../../navigation';
 import { useSessionInDoubt } from '../../stores/connection';
@@ -18,24 +18,29 @@ export function UnseenNotice({ notice: { id, kind, details, createdAt } }) {
   const { byName, byDepartment } = details;
   const who = byDepartment ? t(`common.departments.${byDepartment}`) : byName;
   const byline = [who, format.dateTime(createdAt)].filter(Boolean).join(' · ');
+  const words = { role: 'alert', icon: 'bell-outline', tone, title };
+  const open = { label: t('notices.open'), onPress: () => router.push(path) };
+  const seen = {
+    label: t('notices.seen'),
+    onPress: () => markSeen.mutateAsync().catch(toastError),
+  };
+
+  // A headline alone takes one row, which leaves Home's tiles in sight.
+  if (!message) {
+    const answers = (
+      <>
+        {path ? <IconButton variant="navy" icon="arrow-right" {...open} /> : null}
+        <IconButton variant="plain" icon="close" disabled={markSeen.isPending} {...seen} />
+      </>
+    );
+    return <Notice {...words} message={byline} beside={answers} />;
+  }
 
   return (
-    <Notice
-      role="alert"
-      icon="bell-outline"
-      tone={tone}
-      title={title}
-      message={[message, byline].filter(Boolean).join('\n')}
-    >
+    <Notice {...words} message={`${message}\n${byline}`}>
       <Inline wrap>
-        {path ? (
-          <Answer variant="navy" label={t('notices.open')} onPress={() => router.push(path)} />
-        ) : null}
-        <Answer
-          label={t('notices.seen')}
-          loading={markSeen.isPending}
-          onPress={() => markSeen.mutateAsync().catch(toastError)}
-        />
+        {path ? <Answer variant="navy" {...open} /> : null}
+        <Answer loading={markSeen.isPending} {...seen} />
       </Inline>
     </Notice>
   );

@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useResources } from '../../../api/bookings';
 import { menuQuery } from '../../../api/menu';
+import { useNotices } from '../../../api/notices';
 import { Card, Icon, Poster, Text, TileGrid, Touchable } from '../../../components';
 import { Count } from '../../../components/Count';
 import { useLayout } from '../../../hooks/useLayout';
 import { router } from '../../../navigation';
 import { radii, spacing } from '../../../theme';
 import { useUnreadCount } from '../../messages/useUnreadCount';
+import { useCurrentAnnouncement } from '../../notices/Announcement';
 
 const PLEASURES = [
   { name: 'order', icon: 'silverware-fork-knife', path: '/order' },
@@ -23,6 +25,7 @@ const SERVICES = [
 ];
 
 const PICTURE_HEIGHT = 136;
+const SHORT_PICTURE_HEIGHT = 88;
 
 const firstPhotoOf = (records) => records?.find(({ photoId }) => photoId)?.photoId;
 const firstOutletPhoto = ({ outlets }) => firstPhotoOf(outlets) ?? null;
@@ -37,7 +40,7 @@ function Label({ name, color }) {
   );
 }
 
-function PictureTile({ name, icon, path, photoId }) {
+function PictureTile({ name, icon, path, photoId, isShort }) {
   return (
     <Touchable onPress={() => router.navigate(path)} style={styles.tile}>
       <Poster
@@ -45,7 +48,7 @@ function PictureTile({ name, icon, path, photoId }) {
         width={PICTURE_HEIGHT * 1.5}
         fade={36}
         top={photoId ? null : <Icon name={icon} size={28} color="gold" style={styles.icon} />}
-        style={styles.picture}
+        style={[styles.picture, isShort && styles.short]}
         wordsStyle={styles.words}
       >
         <Label name={name} color="onNavy" />
@@ -64,8 +67,14 @@ function ServiceTile({ name, icon, path, count }) {
   );
 }
 
-/** Each of the first three shows the first photograph of what it leads to. */
+function useHasNotices() {
+  const announcement = useCurrentAnnouncement();
+  return useNotices().data?.length > 0 || Boolean(announcement);
+}
+
+/** Each of the first three shows the first photograph of what it leads to, shorter under a notice. */
 export function HomeTiles() {
+  const isShort = useHasNotices();
   const counts = { messages: useUnreadCount() };
   const photoIds = {
     order: useQuery({ ...menuQuery, select: firstOutletPhoto }).data,
@@ -76,7 +85,7 @@ export function HomeTiles() {
   return (
     <TileGrid>
       {PLEASURES.map((tile) => (
-        <PictureTile key={tile.name} photoId={photoIds[tile.name]} {...tile} />
+        <PictureTile key={tile.name} photoId={photoIds[tile.name]} isShort={isShort} {...tile} />
       ))}
       {SERVICES.map((tile) => (
         <ServiceTile key={tile.name} count={counts[tile.name]} {...tile} />
@@ -88,6 +97,7 @@ export function HomeTiles() {
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, borderRadius: radii.card },
   picture: { flexGrow: 1, minHeight: PICTURE_HEIGHT },
+  short: { minHeight: SHORT_PICTURE_HEIGHT },
   icon: { margin: spacing.md },
   words: { paddingHorizontal: 0, paddingLeft: spacing.md, paddingRight: spacing.xs },
   service: {
