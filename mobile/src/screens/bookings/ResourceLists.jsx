@@ -4,7 +4,7 @@ import { useResources } from '../../api/bookings';
 import { Card, EmptyState, QueryState, Screen, Stack, Text } from '../../components';
 import { useLayout } from '../../hooks/useLayout';
 import { router } from '../../navigation';
-import { spacing } from '../../theme';
+import { colors, spacing } from '../../theme';
 import { ResourcePicture, TYPE_ICONS } from './ResourcePicture';
 import { ResourceSummary } from './ResourceSummary';
 import { useDeskAction } from './useDeskAction';
@@ -63,6 +63,7 @@ export const SpaScreen = () => <ResourceList type="treatment" />;
 
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, overflow: 'hidden' },
-  picture: { aspectRatio: 16 / 9, borderRadius: 0 },
+  // The line ends a pale photograph, which would otherwise run into the card.
+  picture: { aspectRatio: 16 / 9, borderRadius: 0, borderBottomWidth: 1, borderColor: colors.line },
   words: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

@@ -2,7 +2,7 @@ import { otherAllergiesIn } from '@concierge/rules/dietary/verdict';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMenuForParty } from '../../../api/dietary/guest';
-import { Button, EmptyState, QueryState, Screen, Stack, Text } from '../../../components';
+import { Button, EmptyState, QueryState, Screen, Text } from '../../../components';
 import { KitchenWillSee } from '../../../components/dietary';
 import { OtherAllergyNotice } from '../../../components/dietary/OtherAllergyNotice';
 import { useFormat } from '../../../hooks/useFormat';
@@ -34,12 +34,9 @@ export function CartScreen() {
   const footer = menu.data && (
     <>
       {!isEmpty && (
-        <Stack gap="none">
-          <Text variant="strong">{t('orders.total')}</Text>
-          <Text variant="small">
-            {t(villa ? 'orders.cart.chargedToVilla' : 'orders.taxIncluded', { villa })}
-          </Text>
-        </Stack>
+        <Text variant="small" center>
+          {t(villa ? 'orders.cart.chargedToVilla' : 'orders.taxIncluded', { villa })}
+        </Text>
       )}
       <Button
         label={t('orders.cart.place')}
