@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useMarkNoticeSeen, useNotices } from '../../api/notices';
 import { Button, IconButton, Inline, Notice, toastError } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
+import { useLayout } from '../../hooks/useLayout';
 import { router } from '../../navigation';
 import { useSessionInDoubt } from '../../stores/connection';
 import { useStayEnded } from '../../stores/session';
@@ -13,6 +14,7 @@ const Answer = (props) => <Button compact variant="secondary" style={styles.answ
 export function UnseenNotice({ notice: { id, kind, details, createdAt } }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const { isCramped } = useLayout();
   const markSeen = useMarkNoticeSeen(id);
   const { title, message, tone, path } = noticeKinds[kind](details, { t, format });
   const { byName, byDepartment } = details;
@@ -26,7 +28,7 @@ export function UnseenNotice({ notice: { id, kind, details, createdAt } }) {
   };
 
   // A headline alone takes one row, which leaves Home's tiles in sight.
-  if (!message) {
+  if (!message && !isCramped) {
     const answers = (
       <>
         {path ? <IconButton variant="navy" icon="arrow-right" {...open} /> : null}
@@ -37,7 +39,7 @@ export function UnseenNotice({ notice: { id, kind, details, createdAt } }) {
   }
 
   return (
-    <Notice {...words} message={`${message}\n${byline}`}>
+    <Notice {...words} message={[message, byline].filter(Boolean).join('\n')}>
       <Inline wrap>
         {path ? <Answer variant="navy" {...open} /> : null}
         <Answer loading={markSeen.isPending} {...seen} />
