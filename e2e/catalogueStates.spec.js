@@ -4,6 +4,7 @@ import { day, ids } from '../server/test/support/sampleResort.js';
 import { button, buttonWith, expect, field, look, press, test } from './support/index.js';
 import { reach, reachAndPress, reachAndType } from './support/keyboard.js';
 import { LONG_NAME, withLongNames } from './support/longNames.js';
+import { keptOn } from './support/pages.js';
 import { checkWaitingRoutes, openWithSlowApi } from './support/slowApi.js';
 
 const LONG_DISH = 'Bebek betutu Gilimanuk dengan sambal matah dan plecing kangkung';
@@ -139,7 +140,7 @@ test('the resort’s details wait for the server, and never offer a guessed cloc
 }) => {
   const resort = await startResort();
   const page = await resort.open('admin', { path: '/staff/admin' });
-  await expect(button(page, 'Resort details')).toBeVisible();
+  await expect.poll(() => keptOn(page, 'device')).toContain('utcOffset');
   await page.route(`${resort.url}/resort`, (route) => route.fulfill({ status: 404 }));
   await page.reload();
   await press(page, 'Resort details');

@@ -4,6 +4,7 @@ import { advanceTo, fetchBoard, line, placeOrder } from '../server/test/support/
 import { ids } from '../server/test/support/sampleResort.js';
 import { button, expect, look, shown, tab, test, tick } from './support/index.js';
 import { kitchenCard, openBoard } from './support/orders.js';
+import { keptOn } from './support/pages.js';
 
 async function addNeed(page, person, need) {
   await button(page, new RegExp(`^${person}`)).click();
@@ -285,6 +286,7 @@ test('Home asks once, and a guest adds a child with an allergy', async ({ startR
   await expect(phone.getByText('Any allergies or diets?')).toBeVisible();
   await look(phone, 'dietary-prompt');
   await button(phone, 'Not now').click();
+  await expect.poll(() => keptOn(phone, `person.${ids.ren}.stores`)).toContain('dietaryPrompt');
   await phone.reload();
   await expect(phone.getByText(/Villa 7/)).toBeVisible();
   await expect(phone.getByText('Any allergies or diets?')).toBeHidden();

@@ -11,6 +11,7 @@ import {
 import { ids, sampleResort } from '../server/test/support/sampleResort.js';
 import { button, expect, look, test } from './support/index.js';
 import { openBoard } from './support/orders.js';
+import { keptOn } from './support/pages.js';
 
 const card = (within, name) => within.getByRole('group', { name, exact: true });
 const column = (page, name) => page.getByRole('region', { name, exact: true });
@@ -132,6 +133,7 @@ test('the outlet filter is remembered', async ({ startResort }) => {
   await board.getByRole('checkbox', { name: 'Juice Bar' }).click();
   await look(board, 'board-filter');
   await button(board, 'Done').click();
+  await expect.poll(() => keptOn(board, 'boardFilter')).toContain(ids.juiceBar);
   await board.reload();
 
   await expect(board.getByRole('group')).toHaveText([

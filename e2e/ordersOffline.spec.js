@@ -31,6 +31,7 @@ async function orderOffline(resort) {
 async function orderWithReplyLost(resort) {
   const anna = await openCart(resort);
   await anna.routeWebSocket(/\/ws/, () => {});
+  await expect.poll(() => keptOn(anna, `person.${ids.anna}.stores`)).toContain(ids.coconut);
   await anna.reload();
   await anna.route(/\/orders(\?|$)/, async (route) => {
     if (route.request().method() === 'POST') await route.fetch();

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { line, placeOrder } from '../server/test/support/orders.js';
 import { at, day, ids, sampleResort } from '../server/test/support/sampleResort.js';
 import { buttonWith, expect, field, look, press, shown, test } from './support/index.js';
+import { keptOn } from './support/pages.js';
 
 const MULLERS = `/staff/reservations/${ids.mullerStay}`;
 const post = (client, path, body) =>
@@ -155,6 +156,7 @@ test('a reopened phone shows no message before the server has answered', async (
   });
   const anna = await resort.open('anna', { path: '/thread/front' });
   await expect(shown(anna, 'The safe is 4471')).toBeVisible();
+  await expect.poll(() => keptOn(anna, `person.${ids.anna}.queries`)).toContain('The safe is 4471');
 
   let answer;
   const answered = new Promise((resolve) => (answer = resolve));
