@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { launchOptions } from './e2e/support/chromium.js';
 
@@ -7,7 +8,7 @@ export default defineConfig({
   globalSetup: './e2e/support/buildFirst.js',
   timeout: 120_000,
   expect: { timeout: 15_000 },
-  workers: 2,
+  workers: Math.max(2, availableParallelism() - 1),
   reporter: 'list',
   use: { actionTimeout: 20_000, launchOptions: launchOptions() },
 });
