@@ -153,7 +153,7 @@ test('an order board that could not load recovers untouched', async ({ startReso
   await look(page, 'state-staff-board-failed');
 
   answer();
-  await expect(shown(page, 'Nasi goreng')).toBeVisible();
+  await expect(shown(page, '× Nasi goreng')).toBeVisible();
 });
 
 test('a slow save withdraws the question about discarding it', async ({ startResort }) => {
