@@ -153,14 +153,19 @@ test('a phone that signs out offline leaves the device list when it is back', as
   const resort = await startResort();
   const page = await resort.open('anna', { path: '/profile', untilLive: true });
   const sessions = () => resort.db.selectFrom('sessions').select('guestId').execute();
-  await page.route('**/auth/session', (route) => route.abort(), { times: 1 });
-  const failure = page.waitForEvent('requestfailed', (call) => call.method() === 'DELETE');
+  const isSignOut = (call) => call.method() === 'DELETE';
+  // The app tells the server again whenever it finds the network, so every try must be lost.
+  await page.route('**/auth/session', (route) =>
+    isSignOut(route.request()) ? route.abort() : route.fallback(),
+  );
+  const failure = page.waitForEvent('requestfailed', isSignOut);
   await press(page, 'Sign out');
   await failure;
   await signIn(page, 'R4TN9WC6', 'Tanaka');
   await expect(greeting(page, 'Ren')).toBeVisible();
   expect(await sessions()).toHaveLength(2);
 
+  await page.unroute('**/auth/session');
   await page.reload();
   await expect.poll(sessions).toEqual([{ guestId: ids.ren }]);
   await expect.poll(() => savedOn(page)).not.toContain('concierge.signedOut');
