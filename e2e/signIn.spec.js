@@ -206,9 +206,10 @@ test('signing out warns of what is unsent, and then it is gone', async ({ startR
   await page.goto(`${resort.url}/app/profile`);
   await press(page, 'Sign out');
   await expect(page.getByText('1 item hasn’t been sent')).toBeVisible();
+  expect(await savedOn(page)).toContain('Two more towels');
   await press(page, 'Sign out anyway');
 
-  await expect.poll(() => savedOn(page)).not.toContain('towels');
+  await expect.poll(() => savedOn(page)).not.toContain('Two more towels');
   expect(await storedBodies(resort)).toEqual([]);
 });
 
@@ -229,7 +230,7 @@ test('a revoked session’s unsent message waits for that guest, and nobody else
   await page.goto(`${resort.url}/app/thread/front`);
   await type(page, 'From Jonas');
   await expect.poll(() => storedBodies(resort)).toEqual(['From Jonas']);
-  await expect(page.getByText('towels')).toHaveCount(0);
+  await expect(page.getByText('Two more towels')).toHaveCount(0);
   await page.goto(`${resort.url}/app/profile`);
   await press(page, 'Sign out');
 
