@@ -11,3 +11,6 @@ export async function signIn(page, code, lastName) {
 /** All that the page's device has saved, as text. */
 export const savedOn = async (page) =>
   JSON.stringify(await page.context().storageState({ indexedDB: true }));
+
+export const greeting = (page, name) =>
+  page.getByRole('heading', { name: new RegExp(`, ${name}$`) });
