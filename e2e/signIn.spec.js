@@ -3,7 +3,8 @@ import { DAY } from '@concierge/rules/resortTime';
 import { startMailServer } from '../server/test/support/mailServer.js';
 import { day, ids, PASSWORD, sampleResort } from '../server/test/support/sampleResort.js';
 import { buttonWith, expect, field, look, press, test } from './support/index.js';
-import { greeting, NO_STAY, savedOn, signIn } from './support/signIn.js';
+import { keptOn } from './support/pages.js';
+import { greeting, NO_STAY, signIn } from './support/signIn.js';
 
 function withTwoMullers() {
   const file = sampleResort();
@@ -87,7 +88,9 @@ test('an ended stay keeps its screens, read-only, and leads to the next sign-in'
   const page = await resort.open(null);
   await signIn(page, 'K7MP4XQ2', 'Müller');
   await expect(page.getByText('Villa 12')).toBeVisible();
-  await expect.poll(() => savedOn(page)).toContain('villaNumber');
+  const savedReads = () => keptOn(page, `person.${ids.anna}.queries`);
+  await expect.poll(savedReads).toContain('villaNumber');
+  await expect.poll(savedReads).toContain('anna@example.com');
 
   resort.clock.advance(4 * DAY);
   await page.reload();
