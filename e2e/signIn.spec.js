@@ -116,13 +116,17 @@ test('a returning guest’s new card signs in to the new stay, on a phone that h
   const scanNewCard = () => page.goto(`${resort.url}/app/sign-in#R4TN9WC6`);
   await expect(page.getByText('Villa 12')).toBeVisible();
 
-  await page.goto('about:blank');
+  // With no saved reads, as when the app was closed the moment that it first showed Home.
+  await page.goto(`${resort.url}/app/icon-192.png`);
+  await page.evaluate(() => indexedDB.deleteDatabase('keyval-store'));
   resort.clock.advance(30 * DAY);
   await scanNewCard();
   await expect(page.getByText('Welcome back')).toBeVisible();
   await look(page, 'welcome-back');
   await press(page, 'Not now');
   await expect(page.getByText('Your stay has ended')).toBeVisible();
+  await look(page, 'stay-ended-with-nothing-saved');
+  await expect(page.getByRole('alert')).toHaveCount(0);
 
   await scanNewCard();
   await press(page, 'Use my new card');

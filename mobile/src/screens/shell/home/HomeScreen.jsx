@@ -5,6 +5,7 @@ import { refetch } from '../../../api/queryClient';
 import { useResort } from '../../../api/resort';
 import { CoverScreen, Notice, ResortLogo } from '../../../components';
 import { UnsentNeeds } from '../../../components/dietary';
+import { useStayEnded } from '../../../stores/session';
 import { sizes } from '../../../theme';
 import { UpcomingStrip } from '../../bookings/UpcomingStrip';
 import { DietaryPrompt } from '../../dietary/DietaryPrompt';
@@ -18,7 +19,9 @@ import { Welcome } from './Welcome';
 function StayNotLoaded() {
   const { t } = useTranslation();
   const { isLoadingError, error } = useMe();
-  if (!isLoadingError) return null;
+  const stayEnded = useStayEnded();
+  // After the stay the banner says why, and no second try could succeed.
+  if (stayEnded || !isLoadingError) return null;
   return (
     <Notice
       role="alert"
