@@ -6,6 +6,7 @@ export default defineConfig({
   testDir: 'e2e',
   outputDir: 'test-results/runs',
   globalSetup: './e2e/support/buildFirst.js',
+  fullyParallel: true,
   timeout: 120_000,
   expect: { timeout: 15_000 },
   workers: Math.max(2, availableParallelism() - 1),

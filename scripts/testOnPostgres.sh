@@ -32,6 +32,8 @@ listen_addresses = '127.0.0.1'
 unix_socket_directories = ''
 max_connections = 300
 fsync = off
+full_page_writes = off
+autovacuum = off
 END
 sh -c "$TEST_PG_CTL start"
 
@@ -40,7 +42,8 @@ if [ $# -gt 0 ]; then
   run_tests "$@"
 else
   echo '▸ The server suite on PostgreSQL.'
-  run_tests $(find server/test -name '*.test.js' -not -path '*/postgres/*')
+  # A file for each core, since a test and its database mostly take turns.
+  run_tests --test-concurrency="$(nproc)" $(find server/test -name '*.test.js' -not -path '*/postgres/*')
   # Apart, since it restarts the cluster.
   echo '▸ Two servers on one database.'
   run_tests server/test/postgres/*.test.js
