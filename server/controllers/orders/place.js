@@ -7,7 +7,12 @@ import { linesOf } from '@concierge/rules/orders/status';
 import { resortTimeOfDay, toInstant } from '@concierge/rules/resortTime';
 
 import { findParty } from '../../models/guests/parties.js';
-import { findLastNumber, findOrder, insertOrder } from '../../models/orders/orders.js';
+import {
+  findLastNumber,
+  findOpenNumber,
+  findOrder,
+  insertOrder,
+} from '../../models/orders/orders.js';
 import { insertTicket } from '../../models/orders/tickets.js';
 import { invalid, Refusal } from '../../refusal.js';
 import { forGuest, staffIdOf } from '../guests/forGuest.js';
@@ -21,12 +26,16 @@ import { announceOrder, chargeOrder } from './revise.js';
 
 export const PLACING = 'order.place';
 
-// Numbers run on past midnight, so that two open orders don't share one, and stay easy to call out.
+// Numbers run on past midnight, and start again here to stay easy to call out.
 const HIGHEST_NUMBER = 999;
 
+/** Never that of an open order. While number 1 is open, they run on past the highest. */
 async function nextNumber(db) {
-  const last = await findLastNumber(db);
-  return ((last?.number ?? 0) % HIGHEST_NUMBER) + 1;
+  const isTaken = (number) => findOpenNumber(db, { number });
+  let number = ((await findLastNumber(db))?.number ?? 0) + 1;
+  if (number > HIGHEST_NUMBER && !(await isTaken(1))) return 1;
+  while (await isTaken(number)) number += 1;
+  return number;
 }
 
 function requireExpectedTotal({ totalIdr, lines }, expectedTotalIdr) {

@@ -86,6 +86,15 @@ export const findLastNumber = preparedOne((db) =>
   db.selectFrom('orders').select('number').orderBy('sequence', 'desc').limit(sql.lit(1)),
 );
 
+// The partial index has this very condition, which SQLite must see as written.
+export const findOpenNumber = preparedOne((db, { number }) =>
+  db
+    .selectFrom('orders')
+    .select('number')
+    .where('number', '=', number)
+    .where(sql`status not in ('delivered', 'cancelled')`),
+);
+
 function selectPage(db, guestId, before) {
   const sequences = db.selectFrom('orders').select('sequence');
   const page = sequences
