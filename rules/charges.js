@@ -55,3 +55,19 @@ export function shareAmong(parts, amountIdr) {
     return { ...part, amountIdr: share };
   });
 }
+
+/**
+ * What each outlet of an order owes back. It has `amountIdr` left on the bill for dishes worth
+ * `liveIdr`, and bore `sharedIdr` of the credits that named no outlet. A credit names no dish, so it
+ * counts towards whichever is voided next: at its own outlet, or at any if it was shared.
+ */
+export function refundsDue(outlets) {
+  const overpaid = outlets.map(({ outletId, amountIdr, liveIdr }) => ({
+    outletId,
+    amountIdr: Math.max(0, amountIdr - liveIdr),
+  }));
+  const unspent = outlets.map(({ amountIdr, liveIdr, sharedIdr }) => ({
+    amountIdr: Math.min(sharedIdr, Math.max(0, liveIdr - amountIdr)),
+  }));
+  return shareAmong(overpaid, Math.max(0, sumOf(overpaid) - sumOf(unspent)));
+}

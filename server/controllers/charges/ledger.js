@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { sumOf } from '@concierge/rules/charges';
+import { refundsDue, sumOf } from '@concierge/rules/charges';
+import { groupBy } from '@concierge/rules/groupBy';
 import { toInstant } from '@concierge/rules/resortTime';
 
 import {
@@ -66,7 +67,23 @@ export const partsLeftOf = (chargeId, stayParts) =>
 export const loadPartsLeft = async (db, { id, reservationId }) =>
   partsLeftOf(id, await partsOfStay(db, reservationId));
 
-/** Takes back some of `charge`, but never more than is left: a credited dish may then be voided. */
+/** The parts of an order's `charge` to refund, now that an outlet serves `liveIdrAt(outletId)`. */
+export async function loadRefundsDue(db, { id, reservationId }, liveIdrAt) {
+  const stayParts = await partsOfStay(db, reservationId);
+  const credited = stayParts.filter(
+    ({ kind, reversesId }) => kind === 'credit' && reversesId === id,
+  );
+  const shared = [...groupBy(credited, 'chargeId').values()].filter((parts) => parts.length > 1);
+  return refundsDue(
+    partsLeftOf(id, stayParts).map((left) => ({
+      ...left,
+      liveIdr: liveIdrAt(left.outletId),
+      sharedIdr: -sumOf(shared.flat().filter(({ outletId }) => outletId === left.outletId)),
+    })),
+  );
+}
+
+/** Takes back some of `charge`, but never more than is left. */
 export async function reverseInLedger(tx, charge, { parts, ...reversal }) {
   const { id: reversesId, reservationId, guestId, orderId, orderNumber, bookingId } = charge;
   const left = await loadPartsLeft(tx.db, charge);

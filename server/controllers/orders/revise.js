@@ -9,7 +9,7 @@ import { findCharge } from '../../models/charges/ledger.js';
 import { updateOrder } from '../../models/orders/orders.js';
 import { recordStep } from '../../models/orders/tickets.js';
 import { to } from '../audiences.js';
-import { enterInLedger, reverseInLedger } from '../charges/ledger.js';
+import { enterInLedger, loadRefundsDue, reverseInLedger } from '../charges/ledger.js';
 import { staffIdOf } from '../guests/forGuest.js';
 import { currentMenu } from '../menu.js';
 import { toReply } from './reply.js';
@@ -30,25 +30,29 @@ export function announceOrder(tx, menu, order) {
 
 const listDishes = (lines) => lines.map(({ qty, name }) => `${qty} × ${name}`).join(', ');
 
-const asCharge = (lines) => ({
-  description: listDishes(lines),
-  parts: [...groupBy(lines, 'outletId')].map(([outletId, sold]) => ({
-    outletId,
-    description: listDishes(sold),
-    amountIdr: totalOf(sold),
-  })),
-});
-
 export const chargeOrder = (tx, { id, number, reservationId, guestId, lines }) =>
   enterInLedger(tx, {
     ...{ kind: 'order', reservationId, guestId, orderId: id, orderNumber: number },
-    ...asCharge(lines),
+    description: listDishes(lines),
+    parts: [...groupBy(lines, 'outletId')].map(([outletId, sold]) => ({
+      outletId,
+      description: listDishes(sold),
+      amountIdr: totalOf(sold),
+    })),
   });
 
-async function refundLines(tx, { id: orderId, reservationId }, { kind, reason }, lines) {
+/** Refunds the `lines` that have just come off the order, less what a credit has refunded already. */
+async function refundLines(tx, order, { kind, reason }, lines) {
   if (totalOf(lines) === 0) return;
+  const { id: orderId, reservationId } = order;
   const charge = await findCharge(tx.db, { reservationId, orderId, kind: 'order' });
-  await reverseInLedger(tx, charge, { kind, reason, ...asCharge(lines) });
+  const [live, off] = [liveLines(order), lines].map((each) => groupBy(each, 'outletId'));
+  const due = await loadRefundsDue(tx.db, charge, (outletId) => totalOf(live.get(outletId) ?? []));
+  const parts = due.map((part) => ({
+    ...part,
+    description: listDishes(off.get(part.outletId) ?? lines),
+  }));
+  await reverseInLedger(tx, charge, { kind, reason, description: listDishes(lines), parts });
 }
 
 /** A part that is voided becomes a line of its own, and what is left keeps the id. */
@@ -99,7 +103,7 @@ export async function reviseOrder(tx, order, change) {
 
   const alreadyOff = new Set(unpaidLines(order).map(({ id }) => id));
   const lines = unpaidLines(revised).filter(({ id }) => !alreadyOff.has(id));
-  await refundLines(tx, order, change, lines);
+  await refundLines(tx, revised, change, lines);
   await tellGuest(tx, revised, change, lines);
 
   return announceOrder(tx, await currentMenu(tx), revised);

@@ -73,7 +73,7 @@ export const selectParts = (db) =>
 /** Oldest first. */
 export const partsOfStay = (db, reservationId) =>
   selectParts(db)
-    .select(['reversesId', 'chargeParts.description'])
+    .select(['reversesId', 'kind', 'chargeParts.description'])
     .where('charges.reservationId', '=', reservationId)
     .orderBy('charges.sequence')
     .orderBy('chargeParts.position')

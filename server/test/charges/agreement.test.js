@@ -4,6 +4,7 @@ import { test } from 'node:test';
 
 import { sumOf } from '@concierge/rules/charges';
 import { groupBy } from '@concierge/rules/groupBy';
+import { totalOf } from '@concierge/rules/menu/pricing';
 import { MINUTE, resortDate } from '@concierge/rules/resortTime';
 
 import {
@@ -73,10 +74,10 @@ function actionsAt({ resort, file, desk, admin, kitchen, guests, owed, exports }
     const sold = (await linesOf(who)).find(
       (each) => each.orderNumber === number && each.kind === 'order',
     );
-    const left = sumOf(sold.creditable.filter((part) => part.outletId === outletId));
     const ticket = tickets.find((each) => each.outletId === outletId);
     await voidTicket(kitchen, ticket, { lineId, qty: 1, clientId: randomUUID() }).expect(200);
-    owed[who] -= Math.min(unitPriceIdr, left);
+    // These credits name no outlet, so each counts towards any dish of its order.
+    owed[who] -= Math.max(0, sumOf(sold.creditable) - (totalOf(live) - unitPriceIdr));
   }
 
   async function bookSoon(who) {
