@@ -9,8 +9,7 @@ export const common = {
   storage_full:
     'The resort’s server is out of space, so this was not saved. Please tell the front desk',
   unavailable: 'The resort’s server is busy. Please try again in a moment',
-  clock_behind:
-    'The resort’s server is waiting for its clock to be set. Please tell the front desk',
+  clock_wrong: 'The resort’s server is waiting for its clock to be set. Please tell the front desk',
   photo_limit: 'No more photos can be sent for now. You can still write to us',
   server_error: 'Something went wrong on our side. Please try again',
   unreadable_request: 'The request could not be read',

@@ -1,6 +1,7 @@
 import { backUp, restore } from '../controllers/operations/backups.js';
+import { recoverFromRestore } from '../controllers/operations/restores.js';
 import { readSettings } from '../settings.js';
-import { resortCommand } from './resortCommand.js';
+import { onResort, resortCommand } from './resortCommand.js';
 
 function requireEmbedded(tool) {
   if (readSettings(process.env).databaseUrl)
@@ -25,4 +26,13 @@ export function addBackupCommands(program) {
       console.log(`Restored. Start it with “concierge serve --data ${data}”.`);
     },
   );
+
+  resortCommand(
+    program,
+    'rolled-back',
+    'say that the data went back in time without a restore, as with a machine’s snapshot',
+  ).action(async ({ data }) => {
+    await onResort(data, recoverFromRestore);
+    console.log('Everyone is signed out, and unposted charges wait for the desk.');
+  });
 }

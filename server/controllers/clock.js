@@ -18,3 +18,7 @@ export const isClockDoubted = (ctx) => Math.abs(gapOf(ctx)) > HARMLESS_STEP;
 export const isClockFarAhead = (ctx) => gapOf(ctx) > FAR_AHEAD;
 
 export const isClockFarBehind = (ctx) => gapOf(ctx) < -FAR_BEHIND;
+
+/** The time by which sessions end: a clock that is far ahead ends none. */
+export const believedNow = (ctx) =>
+  isClockFarAhead(ctx) ? Date.parse(ctx.resort.clockTrustedAt) : ctx.now();

@@ -3,11 +3,10 @@ import { join } from 'node:path';
 
 import { DAY, toInstant } from '@concierge/rules/resortTime';
 
-import { isWholeFile } from '../../models/database/snapshot.js';
-import { sqliteFile } from '../../models/database/sqlite.js';
+import { backupFormatOf, sizeOf } from '../../models/database/backupFormats.js';
 
 const OWN_BACKUP =
-  /^(daily|before-upgrade)-(?<made>(?<date>[\d-]{10}).*)\.db(?<rest>\.partial.*)?$/;
+  /^(daily|before-upgrade)-(?<made>(?<date>[\d-]{10}).*)\.(?<extension>db|dump)(?<rest>\.partial.*)?$/;
 // A backup that only just fits would leave the resort nowhere to write.
 const ROOM_TO_SPARE = 1.25;
 
@@ -21,14 +20,6 @@ export async function freeBytes(folder) {
   return bavail * bsize;
 }
 
-const sizeOf = async (file) => (await fs.stat(file)).size;
-
-/** The most that a backup would take. */
-export async function databaseBytes(dataDir) {
-  const file = sqliteFile(dataDir);
-  return (await sizeOf(file)) + (await sizeOf(`${file}-wal`).catch(() => 0));
-}
-
 async function ownFiles(folder) {
   return (await fs.readdir(folder))
     .map((name) => ({ file: join(folder, name), ...name.match(OWN_BACKUP)?.groups, name }))
@@ -40,27 +31,46 @@ async function ownFiles(folder) {
  * The backups that the server made here, oldest first, as `{file, name, date}`. One that is dated
  * after any time zone's today was made under a wrong clock, and counts as older than the true ones.
  */
-export async function backupsIn({ now }, folder) {
-  const isMisdated = ({ date }) => date > toInstant(now() + DAY);
-  const backups = (await ownFiles(folder)).filter(({ rest }) => !rest);
+export async function backupsIn(ctx, folder) {
+  const isMisdated = ({ date }) => date > toInstant(ctx.now() + DAY);
+  const { extension } = backupFormatOf(ctx);
+  const backups = (await ownFiles(folder)).filter(
+    (each) => !each.rest && each.extension === extension,
+  );
   return backups.sort((one, other) => isMisdated(other) - isMisdated(one));
 }
 
-export async function lastGoodBackup(ctx, folder) {
+/** The newest for which `isGood(file)` holds. */
+export async function lastBackup(ctx, folder, isGood) {
   for (const backup of (await backupsIn(ctx, folder)).reverse())
-    if (await isWholeFile(backup.file)) return backup;
+    if (await isGood(backup.file)) return backup;
 }
+
+/** Each was checked as it was made, but a disk can spoil one later. */
+const lastGoodBackup = (ctx, folder) =>
+  lastBackup(ctx, folder, (file) =>
+    backupFormatOf(ctx)
+      .check(file)
+      .then(
+        () => true,
+        (err) => void ctx.log.warn({ err, file }, 'a backup is damaged'),
+      ),
+  );
 
 export async function removeUnfinished(folder) {
   for (const { file, rest } of await ownFiles(folder)) if (rest) await fs.rm(file);
 }
 
-/** Deletes the oldest backups until `bytes` fit, or none of them if that could not be enough. */
+/** Deletes the oldest backups until `bytes` fit, or none if that could not be enough or leave a good one. */
 export async function makeRoom(ctx, folder, bytes) {
-  const lastGood = await lastGoodBackup(ctx, folder);
-  const spare = (await backupsIn(ctx, folder)).filter(({ file }) => file !== lastGood?.file);
-  const sizes = await Promise.all(spare.map(({ file }) => sizeOf(file)));
   let free = await freeBytes(folder);
+  if (free >= bytes * ROOM_TO_SPARE) return;
+
+  const lastGood = await lastGoodBackup(ctx, folder);
+  const spare = (await backupsIn(ctx, folder)).filter(
+    ({ file }) => lastGood && file !== lastGood.file,
+  );
+  const sizes = await Promise.all(spare.map(({ file }) => sizeOf(file)));
   if (sizes.reduce((sum, size) => sum + size, free) < bytes)
     throw Object.assign(new Error(`${folder} has no room for a backup.`), { code: 'ENOSPC' });
 

@@ -4,17 +4,11 @@ import { dirname, join } from 'node:path';
 
 import { resortDate } from '@concierge/rules/resortTime';
 
+import { backupFormatOf } from '../../models/database/backupFormats.js';
 import { appliedMigrations, pendingMigrations } from '../../models/database/migrate.js';
 import { copySnapshot, readSnapshot } from '../../models/database/snapshot.js';
 import { sqliteFile } from '../../models/database/sqlite.js';
-import {
-  backupFolder,
-  backupFolders,
-  backupsIn,
-  databaseBytes,
-  makeRoom,
-  removeUnfinished,
-} from './backupFolders.js';
+import { backupFolder, backupsIn, makeRoom, removeUnfinished } from './backupFolders.js';
 
 const DAILY_BACKUPS_KEPT = 14;
 
@@ -26,30 +20,26 @@ export async function backUp(dataDir, file) {
   await copySnapshot(sqliteFile(dataDir), file);
 }
 
-/** One of the server's own backups, for which older ones make room. */
+/** One of the server's own backups, for which older ones make room. Resolves with its path. */
 export async function backUpInto(ctx, folder, name) {
   // A second folder that is missing is most likely a disk that is not mounted.
   if (folder === backupFolder(ctx.dataDir)) await mkdir(folder, { recursive: true });
   await removeUnfinished(folder);
-  if (existsSync(join(folder, name))) return;
-  await makeRoom(ctx, folder, await databaseBytes(ctx.dataDir));
-  await copySnapshot(sqliteFile(ctx.dataDir), join(folder, name));
-  ctx.log.debug({ folder, name }, 'made a backup');
+  const format = backupFormatOf(ctx);
+  const file = join(folder, `${name}.${format.extension}`);
+  // Not `existsSync`, which on a hung disk would stop the server.
+  if ((await backupsIn(ctx, folder)).some((backup) => backup.file === file)) return file;
+  await makeRoom(ctx, folder, await format.mostBytes());
+  await format.make(file);
+  ctx.log.debug({ file }, 'made a backup');
+  return file;
 }
 
-async function keepDailies(ctx, folder) {
-  await backUpInto(ctx, folder, `daily-${resortDate(ctx.now(), ctx.resort.utcOffset)}.db`);
+/** Makes today's backup if the folder has none yet, then drops the oldest. */
+export async function backUpDaily(ctx, folder = backupFolder(ctx.dataDir)) {
+  await backUpInto(ctx, folder, `daily-${resortDate(ctx.now(), ctx.resort.utcOffset)}`);
   const dailies = (await backupsIn(ctx, folder)).filter(({ name }) => name.startsWith('daily'));
   for (const { file } of dailies.slice(0, -DAILY_BACKUPS_KEPT)) await rm(file);
-}
-
-/** Makes today's backup in each folder that has none yet, then drops the oldest. */
-export async function backUpDaily(ctx) {
-  if (ctx.settings.databaseUrl) return;
-  for (const folder of backupFolders(ctx))
-    await keepDailies(ctx, folder).catch((err) =>
-      ctx.log.error({ err, folder }, 'the daily backup failed'),
-    );
 }
 
 export async function restore(file, dataDir) {

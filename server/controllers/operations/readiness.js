@@ -12,7 +12,7 @@ const unavailable = (code) => new Refusal(503, 'unavailable', code);
 export async function whenReady(base) {
   const ctx = await withResort(base);
   if (!ctx.resort) throw unavailable();
-  if (isClockFarBehind(ctx)) throw unavailable('clock_behind');
+  if (isClockFarBehind(ctx)) throw unavailable('clock_wrong');
 
   const copyId = await ctx.database.copyId();
   if (copyId === ctx.resort.copyId) return ctx;

@@ -23,7 +23,8 @@ async function skipUsedNumbers({ db, database, resort, now }) {
   await updateRow(db, 'resort', 1, { menuVersion: Math.max(seconds, resort.menuVersion + 1) });
 }
 
-async function recoverFromRestore(tx) {
+/** Also for a database that went back in time with its whole machine, which nothing in it can show. */
+export const recoverFromRestore = transaction(async (tx) => {
   const { db, resort } = tx;
   const missingSince = (await newestEventTime(db)) ?? resort.clockTrustedAt ?? toInstant(tx.now());
 
@@ -40,7 +41,7 @@ async function recoverFromRestore(tx) {
   const readerIds = guests.filter(canSignIn).map(({ id }) => id);
   await notifyGuests(tx, readerIds, { kind: 'records_restored', details: { missingSince } });
   tx.log.warn({ missingSince }, 'the database was restored, so everyone is signed out');
-}
+});
 
 /** Records which copy of the database this is. Unless it is the first, it came from a backup. */
 export const takeUpCopy = transaction(async (tx, copyId) => {

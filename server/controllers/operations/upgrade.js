@@ -1,5 +1,4 @@
 import { rm } from 'node:fs/promises';
-import { join } from 'node:path';
 
 import { toInstant } from '@concierge/rules/resortTime';
 
@@ -7,18 +6,25 @@ import { migrate, pendingMigrations } from '../../models/database/migrate.js';
 import { backupFolder } from './backupFolders.js';
 import { backUpInto } from './backups.js';
 
-/** Brings a database to this release's format, with a backup of the embedded one first. */
+function backUpFirst(ctx) {
+  const name = `before-upgrade-${toInstant(ctx.now()).replaceAll(':', '-')}`;
+  return backUpInto(ctx, backupFolder(ctx.dataDir), name).catch((err) => {
+    if (!ctx.settings.databaseUrl) throw err;
+    // PostgreSQL may be backed up by other means, with no `pg_dump` on this machine.
+    ctx.log.warn({ err }, 'upgrading without a backup');
+  });
+}
+
+/** Brings a database to this release's format, with a backup first. */
 export async function upgradeDatabase(ctx) {
-  const { database, db, dataDir, settings, now, log } = ctx;
+  const { database, db, log } = ctx;
   const pending = await pendingMigrations(db);
   if (pending.length === 0) return;
 
-  const folder = backupFolder(dataDir);
-  const name = `before-upgrade-${toInstant(now()).replaceAll(':', '-')}.db`;
-  if (!settings.databaseUrl) await backUpInto(ctx, folder, name);
+  const backup = await backUpFirst(ctx);
   await database.write(migrate).catch(async (error) => {
     // Nothing has changed, and a copy from every restart would crowd out the daily backups.
-    await rm(join(folder, name), { force: true });
+    if (backup) await rm(backup, { force: true });
     throw error;
   });
   log.info({ migrations: pending }, 'upgraded the database');

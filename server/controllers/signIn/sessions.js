@@ -14,6 +14,7 @@ import {
 } from '../../models/signIn/sessions.js';
 import { Refusal } from '../../refusal.js';
 import { recheckSockets, to } from '../audiences.js';
+import { believedNow } from '../clock.js';
 import { transaction } from '../transaction.js';
 import { describeDevice } from './deviceNames.js';
 import { digest } from './digest.js';
@@ -65,7 +66,7 @@ export async function signOut(ctx) {
 }
 
 const saveUse = transaction((tx, sessionId) =>
-  updateRow(tx.db, 'sessions', sessionId, { lastUsedAt: toInstant(tx.now()) }),
+  updateRow(tx.db, 'sessions', sessionId, { lastUsedAt: toInstant(believedNow(tx)) }),
 );
 
 const unsavedUses = new Map();
@@ -73,10 +74,19 @@ const unsavedUses = new Map();
 /** Not waited for: neither a full disk nor a stuck write may stop staff from reading their boards. */
 function noteUse(ctx, sessionId) {
   if (unsavedUses.has(sessionId)) return;
-  unsavedUses.set(sessionId, ctx.now());
+  unsavedUses.set(sessionId, believedNow(ctx));
   saveUse(ctx, sessionId)
     .catch((err) => ctx.log.warn({ err }, 'could not note that a session is in use'))
     .finally(() => unsavedUses.delete(sessionId));
+}
+
+/** If only a doubted clock says that the stay is over, the phone waits and keeps its writes. */
+function requireAccess(ctx, stay) {
+  const hasEndedBy = (time) => hasAccessEnded(stay, time, ctx.resort.utcOffset);
+  if (!hasEndedBy(ctx.now())) return;
+  throw hasEndedBy(believedNow(ctx))
+    ? new Refusal(403, 'stay_ended')
+    : new Refusal(503, 'unavailable', 'clock_wrong');
 }
 
 /** Who holds this token. Read afresh on every call, so that a revocation holds at once. */
@@ -86,15 +96,13 @@ export async function authenticate(ctx, token, { evenAfterStay = false } = {}) {
   const guest = await findGuestSession(ctx.db, { tokenHash });
   if (guest) {
     const { sessionId, id, name, reservationId, ...stay } = guest;
-    if (!evenAfterStay && hasAccessEnded(stay, ctx.now(), ctx.resort.utcOffset)) {
-      throw new Refusal(403, 'stay_ended');
-    }
+    if (!evenAfterStay) requireAccess(ctx, stay);
     return { type: 'guest', sessionId, id, name, stay: { id: reservationId, ...stay } };
   }
 
   const { lastUsedAt, ...staff } = (await findStaffSession(ctx.db, { tokenHash })) ?? {};
   const usedAt = unsavedUses.get(staff.sessionId) ?? Date.parse(lastUsedAt);
-  const idle = lastUsedAt ? ctx.now() - usedAt : Infinity;
+  const idle = lastUsedAt ? believedNow(ctx) - usedAt : Infinity;
   if (idle >= STAFF_IDLE_LIMIT) throw new Refusal(401, 'signed_out');
 
   if (idle >= NOTE_USE_EVERY) noteUse(ctx, staff.sessionId);

@@ -1,21 +1,23 @@
-import { open, rename, rm } from 'node:fs/promises';
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { open } from 'node:fs/promises';
 
 import { Kysely, SqliteDialect } from 'kysely';
 
 import { connectSqlite } from './sqliteDriver.js';
+import { writeWhole } from './wholeFile.js';
 
 const HEADER = { bytes: 100, pageSizeAt: 16, pageCountAt: 28 };
 
-function finishCopy(file) {
-  const copy = connectSqlite(file);
-  try {
-    // Leaves one plain file, which can be read without its folder being writable.
-    copy.pragma('journal_mode = delete');
-    // So that a server knows it for a backup, even if it is put in place by hand.
-    copy.pragma(`user_version = ${copy.pragma('user_version', { simple: true }) + 1}`);
-  } finally {
-    copy.close();
-  }
+const WORKER = new URL('snapshotWorker.js', import.meta.url);
+
+/** SQLite blocks while it reads a whole file or waits on a hung disk, so another process does that. */
+async function runWorker(...files) {
+  const worker = fork(WORKER, files, { execArgv: [] });
+  let fault = { message: 'the copy or its check was interrupted' };
+  worker.on('message', (answer) => (fault = answer));
+  const [exitCode] = await once(worker, 'close');
+  if (exitCode !== 0) throw Object.assign(new Error(fault.message), { code: fault.code });
 }
 
 /** Whether a file is as long as its header says. SQLite reads zeros for a missing end, and finds no fault. */
@@ -30,32 +32,20 @@ export async function isWholeFile(file) {
   }
 }
 
-/** Copies an SQLite file as it is at this moment, while others write. The copy appears whole or not at all. */
-export async function copySnapshot(from, to) {
-  const source = connectSqlite(from, { readonly: true });
-  const partial = `${to}.partial`;
-  try {
-    // An open read pins the moment; without it the copy would start over at every write.
-    source.exec('begin; select count(*) from sqlite_schema');
-    await rm(partial, { force: true });
-    await source.backup(partial);
-    finishCopy(partial);
-    const copy = await open(partial, 'r+');
-    await copy.sync().finally(() => copy.close());
-    await rename(partial, to);
-  } finally {
-    source.close();
-    await rm(partial, { force: true });
-  }
+/** Copies an SQLite file as it is at this moment, while others write, and checks the copy. */
+export const copySnapshot = (from, to) => writeWhole(to, (partial) => runWorker(from, partial));
+
+/** Rejects unless the file is whole and passes SQLite's integrity check. */
+export async function checkSnapshot(file) {
+  await runWorker(file);
+  if (!(await isWholeFile(file))) throw new Error('it is cut short');
 }
 
-/** Runs `read(db)` on a file that has passed SQLite's integrity check, without changing it. */
+/** Runs `read(db)` on a file that has passed its check, without changing it. */
 export async function readSnapshot(file, read) {
+  await checkSnapshot(file);
   const database = connectSqlite(file, { readonly: true });
   try {
-    if (database.pragma('integrity_check', { simple: true }) !== 'ok')
-      throw new Error('it is damaged');
-    if (!(await isWholeFile(file))) throw new Error('it is cut short');
     return await read(new Kysely({ dialect: new SqliteDialect({ database }) }));
   } finally {
     database.close();

@@ -35,7 +35,7 @@ test('at 1970 the server waits, says why and changes nothing, until the clock is
   await doChores(resort);
 
   const { body } = await resort.anna.post('/orders', orderBody()).expect(503);
-  assert.equal(body.code, 'clock_behind');
+  assert.equal(body.code, 'clock_wrong');
   await resort.nobody.get('/health').expect(503);
   assert.match(resort.logLines.join(), /The clock says 1970.*Set the clock/);
   assert.deepEqual(await records(resort), before);
@@ -54,6 +54,27 @@ test('a year ahead destroys nothing, and all is well once the clock is put back'
   resort.clock.set(START + MINUTE);
   assert.equal((await resort.anna.get('/me').expect(200)).body.stay.roomStatus, 'dnd');
   assert.equal(await isDoubted(resort), false);
+});
+
+test('a year ahead signs nobody out: staff work on, and a guest’s phone waits', async (t) => {
+  const { anna, admin, clock } = await livedIn(t);
+  const order = orderBody();
+  clock.advance(365 * DAY);
+
+  assert.equal((await anna.post('/orders', order).expect(503)).body.code, 'clock_wrong');
+  const { problems } = (await admin.get('/staff/health').expect(200)).body;
+  assert.equal(problems[0].code, 'clock_doubted');
+
+  clock.set(START + MINUTE);
+  await anna.post('/orders', order).expect(201);
+});
+
+test('once a time far ahead is confirmed, stays and sessions end by it', async (t) => {
+  const { anna, admin, clock } = await livedIn(t);
+  clock.advance(365 * DAY);
+  await admin.post('/staff/health/clock', { time: toInstant(clock.now()) }).expect(204);
+  await anna.get('/me').expect(403);
+  await admin.get('/staff/health').expect(401);
 });
 
 test('a step of minutes either way is harmless', async (t) => {

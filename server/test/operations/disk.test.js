@@ -1,22 +1,24 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import fs from 'node:fs/promises';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { test } from 'node:test';
 
 import { DAY, toInstant } from '@concierge/rules/resortTime';
 
 import { explainFailure } from '../../cli/fullDisk.js';
-import { backupFolder, databaseBytes } from '../../controllers/operations/backupFolders.js';
+import { backupFolder } from '../../controllers/operations/backupFolders.js';
 import { backUpDaily } from '../../controllers/operations/backups.js';
 import { createHealthWatch } from '../../controllers/operations/health.js';
 import { prune } from '../../controllers/operations/prune.js';
 import { letSpaceReturn } from '../../controllers/operations/upgrade.js';
 import { PHOTO_ALLOWANCE_BYTES } from '../../controllers/photos/allowance.js';
 import { withResort } from '../../controllers/resort.js';
+import { embeddedBytes } from '../../models/database/backupFormats.js';
 import { sqliteFile } from '../../models/database/sqlite.js';
 import { connectSqlite } from '../../models/database/sqliteDriver.js';
 import { insertRows } from '../../models/rows.js';
+import { doChores } from '../support/chores.js';
 import { startMailServer } from '../support/mailServer.js';
 import { picture, postPhoto, uploadSample } from '../support/pictures.js';
 import { day, ids } from '../support/sampleResort.js';
@@ -41,7 +43,7 @@ async function withThreeBackups(t) {
   }
   resort.ctx.database.scrub();
   const folder = backupFolder(resort.dataDir);
-  return { backUp, folder, bytes: await databaseBytes(resort.dataDir) };
+  return { backUp, folder, bytes: await embeddedBytes(resort.dataDir) };
 }
 
 test('the oldest backups make room, and what a killed one left is removed', async (t) => {
@@ -53,12 +55,37 @@ test('the oldest backups make room, and what a killed one left is removed', asyn
   assert.deepEqual(await fs.readdir(folder), [daily(1), daily(2), daily(3), 'my-own.db']);
 });
 
-test('the last good backup never makes room, even when a later one is cut short', async (t) => {
-  const { backUp, folder, bytes } = await withThreeBackups(t);
-  await fs.truncate(join(folder, daily(2)), 5000);
-  leaveFree(t, bytes / 10);
-  await backUp();
-  assert.deepEqual(await fs.readdir(folder), [daily(1), daily(3)]);
+/** Overwrites the start of a table, and leaves the file its length. */
+async function spoil(file) {
+  const database = connectSqlite(file, { readonly: true });
+  const page = database
+    .prepare("select rootpage from sqlite_schema where name = 'spots'")
+    .pluck()
+    .get();
+  const position = (page - 1) * database.pragma('page_size', { simple: true });
+  database.close();
+  const handle = await fs.open(file, 'r+');
+  await handle.write(Buffer.alloc(64, 0xff), { position }).finally(() => handle.close());
+}
+
+for (const [state, harm] of [
+  ['cut short', (file) => fs.truncate(file, 5000)],
+  ['damaged', spoil],
+]) {
+  test(`the last good backup never makes room, even when a later one is ${state}`, async (t) => {
+    const { backUp, folder, bytes } = await withThreeBackups(t);
+    await harm(join(folder, daily(2)));
+    leaveFree(t, bytes / 10);
+    await backUp();
+    assert.deepEqual(await fs.readdir(folder), [daily(1), daily(3)]);
+  });
+}
+
+test('a copy of a damaged database never counts as a backup', async (t) => {
+  const { backUp, folder } = await withThreeBackups(t);
+  await spoil(sqliteFile(dirname(folder)));
+  await assert.rejects(backUp(), /damaged|malformed/);
+  assert.deepEqual(await fs.readdir(folder), [0, 1, 2].map(daily));
 });
 
 test('no backup is deleted when that could not make enough room', async (t) => {
@@ -66,7 +93,7 @@ test('no backup is deleted when that could not make enough room', async (t) => {
   await fs.rm(join(folder, daily(1)));
   await fs.truncate(join(folder, daily(0)), 5000);
   leaveFree(t, 0);
-  await backUp();
+  await assert.rejects(backUp(), /no room/);
   assert.deepEqual(await fs.readdir(folder), [daily(0), daily(2)]);
 });
 
@@ -102,12 +129,12 @@ test('a second folder gets its own backups, and admins hear of a missing one or 
   const admin = await resort.as('admin');
   leaveFree(t, 1e12);
 
-  await backUpDaily(ctx);
+  await doChores(resort);
   assert.deepEqual(await problemsOf(admin), [
     { code: 'no_recent_backup', folder: secondBackupDir },
   ]);
   await fs.mkdir(secondBackupDir);
-  await backUpDaily(ctx);
+  await doChores(resort);
   assert.deepEqual(await fs.readdir(secondBackupDir), [daily(0)]);
   assert.deepEqual(await problemsOf(admin), []);
 
@@ -172,10 +199,10 @@ for (const isOld of [false, true]) {
       connectSqlite(sqliteFile(resort.dataDir)).exec('pragma auto_vacuum = NONE; vacuum').close();
     await storePhoto(resort, ids.anna, 10e6);
     letSpaceReturn(resort.ctx);
-    assert.ok((await databaseBytes(resort.dataDir)) > 10e6);
+    assert.ok((await embeddedBytes(resort.dataDir)) > 10e6);
 
     resort.clock.advance(8 * DAY);
     await prune(await withResort(resort.ctx));
-    assert.ok((await databaseBytes(resort.dataDir)) < 2e6);
+    assert.ok((await embeddedBytes(resort.dataDir)) < 2e6);
   });
 }

@@ -9,6 +9,7 @@ import { HOUR } from '@concierge/rules/resortTime';
 import { backUp, restore } from '../../controllers/operations/backups.js';
 import { sqliteFile } from '../../models/database/sqlite.js';
 import { book, fetchFile, rowsIn } from '../support/bills.js';
+import { concierge } from '../support/commands.js';
 import { orderBody, placeOrder } from '../support/orders.js';
 import { at, ids, START } from '../support/sampleResort.js';
 import { createScratch, scratchFor } from '../support/scratch.js';
@@ -138,6 +139,19 @@ test('a server whose folder is moved aside acknowledges nothing more', async (t)
   await anna.post('/orders', orderBody()).expect(503);
   await resort.nobody.get('/health').expect(503);
   assert.match(resort.logLines.join(), /moved or replaced: restart the server/);
+});
+
+test('a machine’s rollback, once it is told, counts as a restore', async (t) => {
+  const resort = await resortFor(t, undefined, { start: Date.now() });
+  const desk = await resort.as('front');
+  const laundry = { amountIdr: 90_000, description: 'Laundry' };
+  await desk.post(`/staff/reservations/${ids.mullerStay}/charges`, laundry).expect(201);
+  const socket = await desk.socket();
+
+  assert.equal((await concierge(resort, ['rolled-back'])).code, 0);
+  assert.equal(await socket.closed, 4401);
+  const { stays } = (await (await resort.as('front')).get('/staff/held-charges')).body;
+  assert.equal(stays[0].unpostedIdr, 90_000);
 });
 
 test('a backup that is cut short is refused', async (t) => {
