@@ -3,10 +3,12 @@ import { readFile, stat } from 'node:fs/promises';
 import { groupBy } from '@concierge/rules/groupBy';
 import { resortDate, resortTimeOfDay } from '@concierge/rules/resortTime';
 import { Argument, Option } from 'commander';
+import { z } from 'zod';
 
 import { IMPORT_KINDS, importFile } from '../controllers/imports.js';
 import { inWords } from '../imports/findings.js';
 import { LARGEST_FILE_BYTES } from '../middleware/upload.js';
+import { withQuestions } from './questions.js';
 import { onResort, resortCommand } from './resortCommand.js';
 
 async function readWithinLimit(path) {
@@ -102,6 +104,21 @@ const asText = (lines) =>
     .map((line) => line.replace(/\p{Cc}+/gu, ' '))
     .join('\n');
 
+/** Asks whoever is at the terminal about what would be cancelled, and resolves with that list's id. */
+async function acceptLosses(ctx, file) {
+  const preview = await importFile(ctx, { ...file, dryRun: true });
+  if (preview.consequences.length > 0 && preview.problemCount === 0) {
+    console.log(
+      asText(preview.consequences.map((each) => describeLoss(each, ctx.resort.utcOffset))),
+    );
+    const answer = await withQuestions((ask) =>
+      ask('This can’t be undone. Go on? (yes/no)', z.string()),
+    );
+    if (!/^y(es)?$/i.test(answer.trim())) throw new Error('Nothing was imported.');
+  }
+  return preview.consequencesId;
+}
+
 export function addImportCommand(program) {
   resortCommand(program, 'import', 'import a CSV, TSV or xlsx file')
     .addArgument(new Argument('<kind>').choices(IMPORT_KINDS))
@@ -118,7 +135,10 @@ export function addImportCommand(program) {
     .action(async (kind, path, { data, dryRun, dates, yes, no }) => {
       const bytes = await readWithinLimit(path);
       await onResort(data, async (ctx) => {
-        const report = await importFile(ctx, { kind, bytes, dryRun, dates, yes, no });
+        const file = { kind, bytes, dates, yes, no };
+        const canAsk = process.stdin.isTTY && kind === 'reservations' && !dryRun;
+        const accepted = canAsk ? await acceptLosses(ctx, file) : undefined;
+        const report = await importFile(ctx, { ...file, dryRun, accepted });
         if (report.problemCount > 0) throw new Error(asText(describeFailure(report)));
         console.log(asText(describeSuccess(report, ctx.resort.utcOffset)));
       });

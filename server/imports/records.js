@@ -4,7 +4,8 @@ import { mapInBatches } from '../models/batches.js';
 import { BadCell } from './findings.js';
 
 const ABOUT_ALLERGENS = /all?erg|diet/i;
-const SPREADSHEET_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|#+)$/;
+// A list that is spread over columns has a line for each.
+const SPREADSHEET_ERROR = /^#(N\/A|GETTING_DATA|[A-Z][A-Z/\d]+[!?]|#+)$/m;
 
 export function checkLayout(sheet, fields, findings) {
   const { columns, headerRow: row } = sheet;

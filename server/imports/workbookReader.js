@@ -1,6 +1,6 @@
 // The process that workbook.js starts. Sent an xlsx file, it answers `{sheets}` or `{reason}`.
 
-import { unzipSync } from 'fflate';
+import { unzipSync, zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 
 import { MOST_ROWS, refuseFile } from './limits.js';
@@ -11,6 +11,9 @@ const MOST_CELLS = 4_000_000;
 const MOST_FILLED_ROWS = 1.1 * MOST_ROWS;
 const EXCEL_LAST_ROW = 2 ** 20;
 const ADDRESS = /\sr\s*=\s*["']([A-Z]*)(\d+)["'][^<>]*?(\/?)>/g;
+const ERROR_CELL = /(<(?:\w+:)?c(?=\s)[^<>]*?\s)t\s*=\s*["']e["']/g;
+
+const bufferOf = (part) => Buffer.from(part.buffer, part.byteOffset, part.length);
 
 const columnNumber = (letters) =>
   [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0);
@@ -29,25 +32,39 @@ function cellsSpanned(sheetXml) {
   return rows * columns;
 }
 
-function checkSize(bytes) {
+function unpackWithinLimits(bytes) {
   let size = 0;
-  const sheets = unzipSync(bytes, {
+  const parts = unzipSync(bytes, {
     filter({ name, originalSize }) {
       size += originalSize;
       if (size > MOST_UNPACKED_BYTES) throw refuseFile('large_workbook');
-      return name.endsWith('.xml');
+      return /\.(xml|rels)$/.test(name);
     },
   });
-  const cells = Object.values(sheets)
-    .map((xml) => cellsSpanned(Buffer.from(xml.buffer, xml.byteOffset, xml.length).toString()))
+  const cells = Object.values(parts)
+    .map((xml) => cellsSpanned(bufferOf(xml).toString()))
     .reduce((sum, count) => sum + count, 0);
   if (cells > MOST_CELLS) throw refuseFile('large_workbook');
+  return parts;
+}
+
+/** The reader takes a cell such as `#N/A` for an empty one, so those are retyped as text. */
+function withErrorsAsText(bytes) {
+  const parts = unpackWithinLimits(bytes);
+  let hasErrors = false;
+  for (const [name, part] of Object.entries(parts)) {
+    const xml = bufferOf(part).toString('latin1');
+    const retyped = xml.replace(ERROR_CELL, '$1t="str"');
+    if (retyped === xml) continue;
+    parts[name] = Buffer.from(retyped, 'latin1');
+    hasErrors = true;
+  }
+  return hasErrors ? bufferOf(zipSync(parts, { level: 0 })) : bytes;
 }
 
 process.on('message', async (bytes) => {
   try {
-    checkSize(bytes);
-    const sheets = await readXlsxFile(bytes);
+    const sheets = await readXlsxFile(withErrorsAsText(bytes));
     process.send({ sheets: sheets.map(({ sheet, data }) => ({ name: sheet, rows: data })) });
   } catch (error) {
     process.send({ reason: error.details?.reason });

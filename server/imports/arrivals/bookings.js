@@ -31,10 +31,11 @@ function villaFinder(villas) {
 function nameReader(records, isKnown, findings) {
   const isLastNameFirst = records.some(({ fullName }) => /^[^\s,]+,/.test(fullName ?? ''));
   return (record) => {
-    const { one, several } = readingsOf(record);
+    const { one, several, isCouple, isLikely } = readingsOf(record);
     if (!one || !several) return one ?? several;
     if (several.every(isKnown)) return several;
-    if (isKnown(one[0]) || (isLastNameFirst && several.length === 2)) return one;
+    if (isKnown(one[0]) || (isLastNameFirst && several.length === 2 && !isCouple)) return one;
+    if (isLikely) return several;
     const { row, fullName: name } = record;
     const answer = findings.ask('several_people', { row, name, count: several.length });
     if (answer === undefined) return undefined;

@@ -7,6 +7,9 @@ const OPENS_WITH_PARTICLE = new RegExp(`^(${PARTICLES}) `, 'i');
 const SUFFIX =
   /^((jr|sr|ii|iii|iv|esq|phd|md|mba)\.?|(\p{L}{1,3}\. ?)+\p{L}{1,4}\.|\p{L}{1,2}\.\p{L}{1,4})$/iu;
 const AND = /\s(?:&|and|dan)\s/i;
+const FAMILY_NAME = new RegExp(` (((${PARTICLES}) )*\\S+)$`, 'i');
+const UNNAMED =
+  /^(family|guests?|partner|spouse|wife|husband|friends?|kids|children|sons?|co\.?|keluarga|istri|suami|teman|anak)$/i;
 
 // Georgian has capitals, but never to begin a word.
 const capital = (letter) =>
@@ -68,13 +71,36 @@ export function toPerson({ fullName = '', firstName, lastName }) {
 const hasSeveralWords = (name) => withoutTitle(name.split(',')[0]).includes(' ');
 
 /**
+ * "John and Jane Doe", or "John & Jane" beside a last name. It is `isLikely` two people unless no
+ * family name is shared, or the word is "dan", which is a given name too.
+ */
+function coupleIn({ fullName = '', firstName, lastName }) {
+  const parts = partsOf(fullName).map(([name]) => name);
+  if (parts.filter((part) => !isTitle(part)).length > 2) return undefined;
+  const written = firstName ?? parts[1] ?? parts[0];
+  const names = written.split(AND).map((name) => withoutTitle(name));
+  if (names.length < 2 || names.some((name) => !name || UNNAMED.test(name))) return undefined;
+
+  const stated = lastName ?? (parts.length > 1 ? parts[0] : undefined);
+  const family = stated ?? names.at(-1).match(FAMILY_NAME)?.[1];
+  const isWhole = (name) => !stated && name.includes(' ');
+  return {
+    several: names.map((name) =>
+      toPerson({ fullName: name, lastName: isWhole(name) ? undefined : family }),
+    ),
+    isCouple: true,
+    isLikely: Boolean(family) && !/\sdan\s/i.test(written),
+  };
+}
+
+/**
  * The ways to read a row's name: as `one` person, as `several`, or as either. "Ana Reyes, Bo Holm"
  * is written just as "Núñez García, José Luis" is.
  */
 export function readingsOf(record) {
   const { fullName = '', firstName, lastName } = record;
   const one = [toPerson(record)];
-  if (firstName || lastName) return { one };
+  if (firstName || lastName) return { one, ...coupleIn(record) };
   const people = (names) => names.map((name) => toPerson({ fullName: name.trim() }));
 
   const listed = fullName.split(';').filter((name) => name.trim());
@@ -88,8 +114,9 @@ export function readingsOf(record) {
   if (names.length < 2 || names.some(isTitle)) return { one };
   const areFull = names.every(hasSeveralWords);
   if (areFull && (names.length > 2 || AND.test(fullName))) return { several: people(names) };
+  if (AND.test(fullName)) return { one, ...coupleIn(record) };
 
-  const isListLike = fullName.includes(', ') && !AND.test(fullName);
+  const isListLike = fullName.includes(', ');
   const mayBeSeveral = names.length > 2 || (areFull && !OPENS_WITH_PARTICLE.test(fullName));
   return isListLike && mayBeSeveral ? { one, several: people(names) } : { one };
 }

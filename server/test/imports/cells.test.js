@@ -205,7 +205,8 @@ test('a cell of needs is kept as the note unless ticks say it all', () => {
 });
 
 function namesIn(fullName) {
-  const readings = Object.values(readingsOf({ fullName }));
+  const { one, several, isLikely } = readingsOf({ fullName });
+  const readings = [!isLikely && one, several].filter(Boolean);
   return readings.map((people) => people.map(({ name }) => name).join(' + ')).join(' or ');
 }
 
@@ -223,6 +224,11 @@ reads('one name or several', namesIn, [
   ['Budi Santoso, S.E.', 'Budi Santoso, S.E.'],
   ['Budi Santoso, S.Kom, M.M.', 'Budi Santoso, S.Kom, M.M.'],
   ['Smith', 'Mr & Mrs Smith'],
+  ['John Doe + Jane Doe', 'John and Jane Doe', 'DOE,JOHN & JANE', 'Mr John & Mrs Jane Doe'],
+  ['Joost van der Berg + Anna van der Berg', 'Joost & Anna van der Berg'],
+  ['Budi & Sari or Budi + Sari', 'Budi & Sari'],
+  ['Mary Dan Lee or Mary + Lee', 'Mary Dan Lee'],
+  ['Ana Reyes and family', 'Ana Reyes and family'],
   ['ბერიძე', 'ბერიძე', 'ბერიძე'.toUpperCase()],
 ]);
 

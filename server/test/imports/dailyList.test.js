@@ -1,8 +1,12 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { test } from 'node:test';
 
 import { arrivalsDesk, list } from '../support/arrivals.js';
+import { book } from '../support/bills.js';
+import { concierge, FROM_CHECKOUT } from '../support/commands.js';
 import { day, ids } from '../support/sampleResort.js';
 
 const JOHN = { ref: 'R1', name: 'SMYTH,JOHN', email: 'john@example.com', from: 0 };
@@ -96,6 +100,44 @@ test('the preview names a massage that would be lost, and an import cancels no m
   );
   assert.match(consequences[0].name, /massage/i);
   assert.deepEqual((await apply(file, { accepted: consequencesId })).consequences, consequences);
+});
+
+test('at a terminal the command asks before it cancels a booking', async (t) => {
+  const { resort } = await arrivalsDesk(t);
+  const anna = await resort.as('anna');
+  await book(anna, ids.massageTomorrow);
+  const path = join(resort.dataDir, 'arrivals.txt');
+  await writeFile(path, list({ name: 'Müller, Anna', villa: 12, from: -1, until: 0 }).join('\n'));
+  const atTerminal = `process.stdin.isTTY = true; Date.now = () => ${resort.clock.now()}`;
+  const launcher = FROM_CHECKOUT.toSpliced(1, 0, `--import=data:text/javascript,${atTerminal}`);
+
+  async function answer(input) {
+    const { code, output } = await concierge(resort, ['import', 'reservations', path], {
+      input,
+      launcher,
+    });
+    assert.match(output, /Cancels booking: .*massage.*Go on/is);
+    return [code, (await anna.get('/bookings')).body.bookings[0].status];
+  }
+  assert.deepEqual(await answer('no\n'), [1, 'confirmed']);
+  assert.deepEqual(await answer('yes\n'), [0, 'cancelled']);
+});
+
+test('a couple who share a row and a last name are two guests, each with the row’s needs', async (t) => {
+  const { apply, asked, parties } = await arrivalsDesk(t);
+  const file = list(
+    { ref: 'R1', name: 'John and Jane Doe', needs: 'eggs' },
+    { ref: 'R2', name: 'LIND,EVA & ERIK', villa: 3 },
+  );
+  await apply(file);
+  assert.equal((await apply(file)).counts.unchanged, 2);
+  assert.deepEqual(await parties(), [
+    '3: Eva Lind, Erik Lind',
+    '9: John Doe allergy_eggs, Jane Doe allergy_eggs',
+  ]);
+  assert.deepEqual(await asked(list({ name: 'Budi dan Sari Wijaya', from: 30, until: 32 })), [
+    [2, 'several_people'],
+  ]);
 });
 
 test('a row that can’t be used yet is left out and named, and the rest goes in', async (t) => {

@@ -249,3 +249,37 @@ test('nothing that the command prints from the resort’s records can act on a t
   assert.match(output, /^Change Young coconut.*Chilled.*Imported → Fresh$/m);
   assert.doesNotMatch(output, /(?!\n)\p{Cc}/u);
 });
+
+/** A workbook whose cells that begin with # are errors, as a failed formula leaves them. */
+async function withErrors(rows) {
+  const errors = rows.flat().filter((cell) => `${cell}`.startsWith('#'));
+  const marked = rows.map((cells) => cells.map((cell) => (errors.includes(cell) ? 424242 : cell)));
+  const parts = unzipSync(await workbook(['Sheet', marked]));
+  const name = 'xl/worksheets/sheet1.xml';
+  const xml = strFromU8(parts[name]).replace(
+    /<c (r="\w+")[^>]*><v>424242<\/v>/g,
+    (_, address) => `<c ${address} t="e"><f>VLOOKUP(A2,B:C,2)</f><v>${errors.shift()}</v>`,
+  );
+  return Buffer.from(zipSync({ ...parts, [name]: strToU8(xml) }));
+}
+
+test('a workbook’s error cell is never read as no allergy', async (t) => {
+  const resort = await resortFor(t);
+  const stay = (name, ...needs) => [name, '9', '2030-01-14', '2030-01-19', ...needs];
+  const arrivals = await withErrors([
+    ['Name', 'Villa', 'Check-in', 'Check-out', 'Allergies', 'Diet'],
+    stay('Zoë Lind', '#N/A', ''),
+    stay('Erik Lind', '#SPILL!', 'vegan'),
+  ]);
+  assert.deepEqual(await (await importer(resort, 'reservations')).problems(arrivals), [
+    [2, 'Allergies', 'spreadsheet_error'],
+    [3, 'Allergies', 'spreadsheet_error'],
+  ]);
+
+  const chart = await withErrors([
+    ['Outlet', 'Name', 'Price', 'Allergens', 'Peanuts'],
+    ['Kitchen', 'Crème brûlée', 85_000, 'milk', '#REF!'],
+  ]);
+  const { unreviewed } = await (await importer(resort, 'menu')).preview(chart);
+  assert.match(JSON.stringify(unreviewed), /Crème brûlée.*#REF!/);
+});

@@ -4,7 +4,7 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
-const FROM_CHECKOUT = [
+export const FROM_CHECKOUT = [
   process.execPath,
   fileURLToPath(new URL('../../cli/concierge.js', import.meta.url)),
 ];
