@@ -2,6 +2,12 @@ import { createLog } from './log.js';
 import { createMailer } from './mail.js';
 import { openDatabase } from './models/database/index.js';
 
+// There from the start, because V8 gives a copy that gains a field a hidden class of its own,
+// and only a full collection frees those.
+const ADDED_LATER = Object.fromEntries(
+  ['resort', 'actor', 'guest', 'client', 'origin', 'announce'].map((field) => [field, undefined]),
+);
+
 /**
  * Opens a resort's database and returns `ctx`, the first argument of every controller:
  *
@@ -44,5 +50,6 @@ export async function openContext({
     log,
     sendMail: createMailer(settings, mailStatus),
     mailStatus,
+    ...ADDED_LATER,
   };
 }
