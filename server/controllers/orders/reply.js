@@ -48,7 +48,7 @@ export function toReply(order) {
     movedFrom: formerDestination?.label ?? null,
     formerDestination,
     outletIds: order.tickets.map(({ outletId }) => outletId),
-    tickets: order.tickets.map((ticket) => ({ ...ticket, deliverAt: order.deliverAt })),
+    tickets: order.tickets.map((ticket) => ({ deliverAt: order.deliverAt, ...ticket })),
     lines: order.lines.map(toLineReply),
   };
 }

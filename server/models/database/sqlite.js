@@ -21,21 +21,19 @@ function prepareStatement(connection, text) {
   const statement = connection.prepare(text);
   if (!statement.reader) return { reader: false, run: (values) => statement.run(bind(values)) };
 
-  const encoded = statement
+  const columns = statement
     .columns()
-    .map(({ name, type }) => ({ name, decode: DECODERS[type?.toLowerCase()] }))
-    .filter(({ decode }) => decode);
-  return {
-    reader: true,
-    all(values) {
-      const rows = statement.all(bind(values));
-      for (const row of rows) {
-        for (const { name, decode } of encoded)
-          if (row[name] !== null) row[name] = decode(row[name]);
-      }
-      return rows;
-    },
-  };
+    .map(({ name, type }) => ({ name, decode: DECODERS[type?.toLowerCase()] }));
+  function toRow(cells) {
+    const row = {};
+    columns.forEach(({ name, decode }, at) => {
+      row[name] = decode && cells[at] !== null ? decode(cells[at]) : cells[at];
+    });
+    return row;
+  }
+  // The driver takes twice as long over a row when it names the cells itself.
+  statement.raw();
+  return { reader: true, all: (values) => statement.all(bind(values)).map(toRow) };
 }
 
 function kyselyOver(connection) {
