@@ -2,7 +2,7 @@
 
 import { MINUTE } from './resortTime.js';
 
-const OVERDUE_AFTER = 5 * MINUTE;
+export const OVERDUE_AFTER = 5 * MINUTE;
 const CALL_OFFERED_AFTER = 10 * MINUTE;
 
 const hasWaited = (limit) => (since, now) => Boolean(since) && now - Date.parse(since) > limit;

@@ -4,7 +4,7 @@ import { BOOKING_DEPARTMENTS } from '@concierge/rules/bookings';
 import { DEPARTMENTS } from '@concierge/rules/departments';
 import { dueAt } from '@concierge/rules/orders/later';
 import { toInstant } from '@concierge/rules/resortTime';
-import { coversForOthers, isOverdue } from '@concierge/rules/waiting';
+import { coversForOthers, isOverdue, OVERDUE_AFTER } from '@concierge/rules/waiting';
 
 import { bookingsAwaitingApproval } from '../../models/bookings/bookings.js';
 import { ticketsToAccept } from '../../models/orders/tickets.js';
@@ -42,9 +42,10 @@ async function openRequests({ db }) {
     );
 }
 
-const unacceptedTickets = async ({ db }) =>
-  (await ticketsToAccept(db)).map(({ outletName, number, ...ticket }) =>
-    workOf(ticket, { kind: 'ticket', since: dueAt(ticket, ticket), name: outletName, number }),
+const unacceptedTickets = async ({ db, now }) =>
+  (await ticketsToAccept(db, toInstant(now() - OVERDUE_AFTER))).map(
+    ({ outletName, number, ...ticket }) =>
+      workOf(ticket, { kind: 'ticket', since: dueAt(ticket, ticket), name: outletName, number }),
   );
 
 async function overdueWork(ctx) {

@@ -18,7 +18,6 @@ import { groupBy } from '@concierge/rules/groupBy';
 import { sql } from 'kysely';
 
 import { prepared, preparedInsert, preparedOne } from '../database/prepared.js';
-import { updateRow } from '../rows.js';
 import { TIME_COLUMNS, timeColumnsOf, timesIn } from './steps.js';
 
 export const ORDERS_PER_PAGE = 20;
@@ -36,13 +35,20 @@ function pick(row, columns) {
   return picked;
 }
 
+const toRow = (order) => Object.assign(timeColumnsOf(order.times), order);
+
 const insertRow = preparedInsert('orders', [...FIELDS, ...TIME_COLUMNS]);
 
-export const insertOrder = (db, order) =>
-  insertRow(db, { ...timeColumnsOf(order.times), ...order });
+export const insertOrder = (db, order) => insertRow(db, toRow(order));
 
-export const updateOrder = (db, order) =>
-  updateRow(db, 'orders', order.id, { ...pick(order, CHANGING), ...timeColumnsOf(order.times) });
+const updateChanging = prepared((db, row) =>
+  db
+    .updateTable('orders')
+    .set(pick(row, [...CHANGING, ...TIME_COLUMNS]))
+    .where('id', '=', row.id),
+);
+
+export const updateOrder = (db, order) => updateChanging(db, toRow(order));
 
 /** Adds to a query on `orders` what `toOrder` needs: a row for each ticket, all read at one moment. */
 export const withWholeOrder = (query) =>
@@ -78,8 +84,9 @@ const toOrders = (rows) => [...groupBy(rows, 'id').values()].map(toOrder);
 
 const selectOrders = (db) => withWholeOrder(db.selectFrom('orders'));
 
-export const findOrder = async (db, id) =>
-  toOrders(await selectOrders(db).where('orders.id', '=', id).execute())[0];
+const selectOne = prepared((db, { id }) => selectOrders(db).where('orders.id', '=', id));
+
+export const findOrder = async (db, id) => toOrders(await selectOne(db, { id }))[0];
 
 /** `{number}`, or undefined before the first order. */
 export const findLastNumber = preparedOne((db) =>

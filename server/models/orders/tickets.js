@@ -1,7 +1,7 @@
 import { groupBy } from '@concierge/rules/groupBy';
 import { isOpen } from '@concierge/rules/orders/status';
 
-import { preparedInsert } from '../database/prepared.js';
+import { prepared, preparedInsert } from '../database/prepared.js';
 import { updateRow } from '../rows.js';
 import { selectOpenTickets, toOrder, withWholeOrder } from './orders.js';
 import { stepColumns } from './steps.js';
@@ -59,18 +59,20 @@ const oldestFirst = (a, b) => a.sequence - b.sequence || a.outletPosition - b.ou
 
 const toTickets = (rows) => [...groupBy(rows.sort(oldestFirst), 'cardId').values()].map(toTicket);
 
-export const findTicket = async (db, id) =>
-  toTickets(
-    await withOrderAndStay(db.selectFrom('tickets')).where('tickets.id', '=', id).execute(),
-  )[0];
+const selectOne = prepared((db, { id }) =>
+  withOrderAndStay(db.selectFrom('tickets')).where('tickets.id', '=', id),
+);
+
+export const findTicket = async (db, id) => toTickets(await selectOne(db, { id }))[0];
 
 export const openTickets = async (db) =>
   toTickets(await withOrderAndStay(selectOpenTickets(db)).execute());
 
 /** Oldest first. A chore asks several times a minute, so it leaves out the orders' lines. */
-export async function ticketsToAccept(db) {
+export async function ticketsToAccept(db, placedBefore) {
   const rows = await withStay(selectOpenTickets(db))
     .where('tickets.status', '=', 'placed')
+    .where('tickets.placedAt', '<', placedBefore)
     .select(['tickets.id', 'tickets.outletName', 'tickets.placedAt as createdAt'])
     .select(['orders.number', 'orders.guestId', 'orders.deliverAt', 'outlets.leadMin'])
     .execute();
