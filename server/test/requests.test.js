@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
+import { DAY } from '@concierge/rules/resortTime';
+
 import { findRow, insertRows } from '../models/rows.js';
 import { uploadSample } from './support/pictures.js';
 import { day, ids, sampleResort } from './support/sampleResort.js';
@@ -176,6 +178,19 @@ test('when a villa changes stay, its status resets and its restock closes', asyn
   const chidi = await resort.as('chidi');
   assert.deepEqual([await requestsOf(anna), await requestsOf(chidi)], [[], []]);
   await ask(chidi, 'minibar').expect(201);
+});
+
+test('a villa that was left early shows as left on that day, and not again', async (t) => {
+  const file = sampleResort();
+  file.reservations[0].checkOut = day(1);
+  const { resort, front, room } = await villaTwelve(t, file);
+
+  await front.patch(`/staff/reservations/${ids.mullerStay}`, { status: 'checked_out' }).expect(200);
+  const { isOccupied, isLeaving } = await room();
+  assert.deepEqual([isOccupied, isLeaving], [false, true]);
+
+  resort.clock.advance(DAY);
+  assert.equal((await room()).isLeaving, false);
 });
 
 test('the room board says who leaves and who arrives today', async (t) => {

@@ -1,4 +1,5 @@
 import { groupBy } from '@concierge/rules/groupBy';
+import { lastDay } from '@concierge/rules/guests/stay';
 import { byText } from '@concierge/rules/sorting';
 
 import { findClaims } from '../../models/guests/villaHolds.js';
@@ -43,7 +44,8 @@ function occupancyOf(ctx, stays = []) {
   const { today } = claimDates(ctx);
   const holder = holderAmong(ctx, stays);
   const isArriving = (stay) => stay.status === 'booked' && stay.checkIn === today;
-  const isLeaving = (stay) => stay.checkOut === today && stay.status !== 'cancelled';
+  const isLeaving = (stay) =>
+    lastDay(stay, ctx.resort.utcOffset) === today && stay.status !== 'cancelled';
   return {
     reservationId: holder?.id ?? null,
     isOccupied: Boolean(holder) && !isArriving(holder),

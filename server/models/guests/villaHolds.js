@@ -4,7 +4,7 @@ const claims = (db, { from, today }) =>
   db
     .selectFrom('reservations')
     .leftJoin('villaHolds', 'villaHolds.villaId', 'reservations.villaId')
-    .select(['id', 'reservations.villaId', 'checkIn', 'checkOut', 'status'])
+    .select(['id', 'reservations.villaId', 'checkIn', 'checkOut', 'checkedOutAt', 'status'])
     .select('villaHolds.reservationId as recordedHolder')
     .where((eb) => eb.or([eb('checkOut', '>=', from), eb('status', '=', 'in_house')]))
     .where('checkIn', '<=', today);
