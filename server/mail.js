@@ -1,3 +1,5 @@
+import addressparser from 'nodemailer/lib/addressparser';
+
 const SMTP_TIMEOUT_MS = 15_000;
 
 const printMail = async ({ to, subject, text }) =>
@@ -15,6 +17,7 @@ export function createMailer(settings, status = {}) {
   if (!settings.smtpUrl) return settings.printMail ? printMail : undefined;
 
   const ownAddress = `concierge@${new URL(settings.publicUrl ?? settings.smtpUrl).hostname}`;
+  const [sender] = addressparser(settings.mailFrom ?? ownAddress);
   const transport = {
     url: settings.smtpUrl,
     connectionTimeout: SMTP_TIMEOUT_MS,
@@ -26,7 +29,7 @@ export function createMailer(settings, status = {}) {
     const { createTransport } = await import('nodemailer');
     const sending = createTransport(transport).sendMail({
       ...mail,
-      from: settings.mailFrom ?? { name: fromName, address: ownAddress },
+      from: { name: sender.name || fromName, address: sender.address },
       to: { address: to },
     });
     status.isFailing = await sending.then(

@@ -38,8 +38,9 @@ test('an emailed code signs in once, and is neither stored nor logged', async (t
   const { resort, mail, ask, enter } = await resortWithMail(t);
   assert.equal((await resort.nobody.get('/resort')).body.emailSignIn, true);
   await ask(' Anna@Example.COM ');
-  const { from, to, code } = await mail.next();
+  const { from, sender, to, code } = await mail.next();
   assert.deepEqual([from, to], ['desk@senja.example', ANNA]);
+  assert.equal(sender, `${sampleResort().resort.name} <desk@senja.example>`);
 
   const stored = await resort.db.selectFrom('emailCodes').selectAll().execute();
   assert.doesNotMatch(

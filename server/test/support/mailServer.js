@@ -5,7 +5,7 @@ import { SMTPServer } from 'smtp-server';
 
 const WAIT_MS = 10_000;
 
-/** A real SMTP server on loopback. `next()` gives each mail once: `{from, to, body, code}`. */
+/** A real SMTP server on loopback. `next()` gives each mail once: `{from, sender, to, body, code}`. */
 export async function startMailServer(port = 0) {
   const mails = [];
   const arrivals = new EventEmitter();
@@ -18,7 +18,9 @@ export async function startMailServer(port = 0) {
       const message = await text(stream);
       const body = message.slice(message.indexOf('\r\n\r\n'));
       const [code] = body.match(/\b\d{6}\b/) ?? [];
-      mails.push({ from: envelope.mailFrom.address, to: envelope.rcptTo[0].address, body, code });
+      const [, sender] = message.match(/^From: (.*)/m);
+      const [{ address: to }] = envelope.rcptTo;
+      mails.push({ from: envelope.mailFrom.address, sender, to, body, code });
       arrivals.emit('mail');
       done();
     },
