@@ -1,3 +1,4 @@
+const { NAVY } = require('@concierge/rules/brand');
 const { languagesFor } = require('@concierge/rules/languages');
 const readBuildSettings = require('./buildSettings');
 const { version } = require('./package.json');
@@ -8,7 +9,6 @@ const supportedLocales = languagesFor('guest').map(({ code }) =>
   code === 'zh' ? 'zh-Hans' : code,
 );
 
-const NAVY = '#173B6C';
 const MARK = './assets/images/mark.png';
 const cameraPermission = 'Scan the tag at your spot, or take a photo to send to the team.';
 

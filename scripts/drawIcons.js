@@ -2,7 +2,8 @@
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
 
-const NAVY = '#173B6C';
+import { NAVY } from '@concierge/rules/brand';
+
 const inApp = (file) => fileURLToPath(new URL(`../mobile/${file}`, import.meta.url));
 const mark = () => sharp(inApp('assets/images/mark.svg'), { density: 144 }).resize(2048);
 

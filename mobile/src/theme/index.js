@@ -1,7 +1,8 @@
+import { GROUND, NAVY } from '@concierge/rules/brand';
 import { Platform } from 'react-native';
 
 export const colors = {
-  navy: '#173B6C',
+  navy: NAVY,
   navyDeep: '#0F2A4F',
   navyRaised: '#33527D',
   tint: '#EAF1FB',
@@ -9,7 +10,7 @@ export const colors = {
   orangeText: '#9A4E06',
   orangeTint: '#FFF0DD',
   gold: '#FFC27D',
-  ground: '#F4F7FB',
+  ground: GROUND,
   surface: '#FFFFFF',
   ink: '#1E293B',
   muted: '#566579',

@@ -1,3 +1,5 @@
+import { GROUND, NAVY } from '@concierge/rules/brand';
+
 import { findRow } from '../../models/rows.js';
 import { squareIcon } from './reencode.js';
 
@@ -25,8 +27,8 @@ export const describeWebApp = ({ resort }) => ({
   start_url: '/app/',
   scope: '/app/',
   display: 'standalone',
-  background_color: '#F4F7FB',
-  theme_color: '#173B6C',
+  background_color: GROUND,
+  theme_color: NAVY,
   icons: [
     {
       src: resort.logoPhotoId ? `/resort/icon?logo=${resort.logoPhotoId}` : '/app/icon-512.png',
