@@ -38,6 +38,10 @@ test('Home and the menu fit a phone, and wait for no picture', async ({ startRes
   await notify({ kind: 'staff_message', details: { department: 'front', byDepartment: 'front' } });
   await expect(button(anna, 'Take a look')).toBeInViewport();
   await expectTilesInSight(anna);
+
+  await notify({ kind: 'staff_message', details: { department: 'spa', byDepartment: 'spa' } });
+  await expect(button(anna, 'Take a look')).toHaveCount(2);
+  await expectTilesInSight(anna);
   await look(anna, 'pictures-home');
 
   await button(anna, /^Order/).click();

@@ -19,7 +19,7 @@ export function UnseenNotice({ notice: { id, kind, details, createdAt } }) {
   const { title, message, tone, path } = noticeKinds[kind](details, { t, format });
   const { byName, byDepartment } = details;
   const who = byDepartment ? t(`common.departments.${byDepartment}`) : byName;
-  const byline = [who, format.dateTime(createdAt)].filter(Boolean).join(' · ');
+  const byline = [who, format.relativeTime(createdAt)].filter(Boolean).join(' · ');
   const words = { role: 'alert', icon: 'bell-outline', tone, title };
   const open = { label: t('notices.open'), onPress: () => router.push(path) };
   const seen = {

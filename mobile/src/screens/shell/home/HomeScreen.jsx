@@ -1,9 +1,11 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { describeError } from '../../../api/describeError';
 import { useMe } from '../../../api/guests';
 import { refetch } from '../../../api/queryClient';
 import { useResort } from '../../../api/resort';
-import { CoverScreen, Notice, ResortLogo } from '../../../components';
+import { CoverScreen, Notice, ResortLogo, Stack } from '../../../components';
 import { UnsentNeeds } from '../../../components/dietary';
 import { useStayEnded } from '../../../stores/session';
 import { sizes } from '../../../theme';
@@ -15,6 +17,9 @@ import { UnseenNotices } from '../../notices/UnseenNotices';
 import { OpenOrders } from '../../orders/OpenOrders';
 import { HomeTiles } from './HomeTiles';
 import { Welcome } from './Welcome';
+
+// Two usual cards. Under more, full tiles would run off a 390 × 844 phone.
+const ROOM_FOR_CARDS = 220;
 
 function StayNotLoaded() {
   const { t } = useTranslation();
@@ -34,6 +39,23 @@ function StayNotLoaded() {
   );
 }
 
+function CardsAndTiles({ children }) {
+  const [isCrowded, setCrowded] = useState(false);
+  const measure = ({ nativeEvent }) => setCrowded(nativeEvent.layout.height > ROOM_FOR_CARDS);
+  return (
+    <Stack gap="none">
+      <View onLayout={measure}>
+        <Stack>
+          {children}
+          {/* Leaves a gap under the last card, and none when there is no card. */}
+          <View />
+        </Stack>
+      </View>
+      <HomeTiles isShort={isCrowded} />
+    </Stack>
+  );
+}
+
 export function HomeScreen() {
   const { coverPhotoId, logoPhotoId } = useResort();
 
@@ -49,13 +71,14 @@ export function HomeScreen() {
       words={<Welcome />}
       onRefresh={() => refetch([])}
     >
-      <StayNotLoaded />
-      <Announcement />
-      <UnseenNotices />
-      <OpenOrders />
-      <UnsentNeeds />
-      <UpcomingStrip />
-      <HomeTiles />
+      <CardsAndTiles>
+        <StayNotLoaded />
+        <Announcement />
+        <UnseenNotices />
+        <OpenOrders />
+        <UnsentNeeds />
+        <UpcomingStrip />
+      </CardsAndTiles>
       <DietaryPrompt />
     </CoverScreen>
   );

@@ -3,14 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useResources } from '../../../api/bookings';
 import { menuQuery } from '../../../api/menu';
-import { useNotices } from '../../../api/notices';
 import { Card, Icon, Poster, Text, TileGrid, Touchable } from '../../../components';
 import { Count } from '../../../components/Count';
 import { useLayout } from '../../../hooks/useLayout';
 import { router } from '../../../navigation';
 import { radii, spacing } from '../../../theme';
 import { useUnreadCount } from '../../messages/useUnreadCount';
-import { useCurrentAnnouncement } from '../../notices/Announcement';
 
 const PLEASURES = [
   { name: 'order', icon: 'silverware-fork-knife', path: '/order' },
@@ -57,24 +55,21 @@ function PictureTile({ name, icon, path, photoId, isShort }) {
   );
 }
 
-function ServiceTile({ name, icon, path, count }) {
+function ServiceTile({ name, icon, path, count, isShort }) {
   return (
-    <Card onPress={() => router.navigate(path)} style={styles.service}>
-      <Icon name={icon} />
+    <Card
+      onPress={() => router.navigate(path)}
+      style={[styles.service, isShort && styles.shortService]}
+    >
+      {!isShort && <Icon name={icon} />}
       <Label name={name} color="navy" />
-      <Count value={count} style={styles.count} />
+      <Count value={count} style={[styles.count, isShort && styles.cornerCount]} />
     </Card>
   );
 }
 
-function useHasNotices() {
-  const announcement = useCurrentAnnouncement();
-  return useNotices().data?.length > 0 || Boolean(announcement);
-}
-
-/** Each of the first three shows the first photograph of what it leads to, shorter under a notice. */
-export function HomeTiles() {
-  const isShort = useHasNotices();
+/** Each of the first three shows the first photograph of what it leads to. */
+export function HomeTiles({ isShort }) {
   const counts = { messages: useUnreadCount() };
   const photoIds = {
     order: useQuery({ ...menuQuery, select: firstOutletPhoto }).data,
@@ -88,7 +83,7 @@ export function HomeTiles() {
         <PictureTile key={tile.name} photoId={photoIds[tile.name]} isShort={isShort} {...tile} />
       ))}
       {SERVICES.map((tile) => (
-        <ServiceTile key={tile.name} count={counts[tile.name]} {...tile} />
+        <ServiceTile key={tile.name} count={counts[tile.name]} isShort={isShort} {...tile} />
       ))}
     </TileGrid>
   );
@@ -107,5 +102,7 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     paddingRight: spacing.xs,
   },
+  shortService: { minHeight: 54, justifyContent: 'center', paddingVertical: spacing.sm },
+  cornerCount: { top: -spacing.xs, right: -spacing.xs },
   count: { top: spacing.md, left: 'auto', right: spacing.md },
 });
