@@ -121,3 +121,6 @@ export const closureSchema = z.object({
 export const timeOffSchema = z
   .object({ clientId: id.optional(), staffId: id, from: instant, until: instant, note: reason })
   .refine(({ from, until }) => from < until, fault('ends_before_start', { field: 'until' }));
+
+/** What the whole party pays, at the price when they booked. */
+export const agreedPrice = ({ unitPriceIdr, partySize }) => unitPriceIdr * partySize;

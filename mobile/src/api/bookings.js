@@ -156,7 +156,9 @@ export function useMoveBooking(id, ask) {
 const useCalendarChange = (send) =>
   useMutation({
     mutationFn: async (change) => (await send(change)).data,
-    onSettled: () => void refetch(['calendar']),
+    // Awaited, so that a sheet doesn't close onto the calendar as it was before.
+    onSuccess: () => refetch(['calendar']),
+    onError: () => void refetch(['calendar']),
   });
 
 /** For a form, whose retries count once. */

@@ -1,4 +1,4 @@
-import { concerns, isPastCutoff } from '@concierge/rules/bookings';
+import { agreedPrice, concerns, isPastCutoff } from '@concierge/rules/bookings';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -32,10 +32,11 @@ export function BookingCard({ booking, mayCancel }) {
   const deskAction = useDeskAction(booking.type);
   const [isTooLate, setTooLate] = useState(false);
 
-  const { resourceName: name, start, end, partySize, unitPriceIdr, staffName, note } = booking;
+  const { resourceName: name, start, end, staffName, note } = booking;
+  const price = agreedPrice(booking);
   const details = joined(
     companyOf(t, booking, readerId),
-    unitPriceIdr > 0 && booking.status !== 'cancelled' && format.money(unitPriceIdr * partySize),
+    price > 0 && booking.status !== 'cancelled' && format.money(price),
   );
   const host = joined(
     staffName && t('bookings.with', { name: staffName }),

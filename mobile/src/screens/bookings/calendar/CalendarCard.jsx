@@ -1,8 +1,9 @@
-import { hasStarted, isOpen } from '@concierge/rules/bookings';
+import { agreedPrice, hasStarted, isOpen } from '@concierge/rules/bookings';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSetBookingStatus } from '../../../api/bookings';
+import { useResort } from '../../../api/resort';
 import { Button, Card, Inline, Stack, Text, toastError } from '../../../components';
 import { MessageGuestButton } from '../../../components/staff/MessageGuestButton';
 import { useFormat } from '../../../hooks/useFormat';
@@ -30,6 +31,8 @@ export function CalendarCard({ booking, showDay, inDeparture }) {
   const { start, end, resourceName, staffName, note, cancelReason } = booking;
   const guests = guestsInFull(t, booking);
   const actions = ['move', 'cancel', ...(next === 'completed' ? ['noShow'] : [])];
+  const { chargeBookings } = useResort();
+  const toCharge = next === 'completed' && chargeBookings ? agreedPrice(booking) : 0;
   const ActionSheet = SHEETS[action];
 
   return (
@@ -59,6 +62,7 @@ export function CalendarCard({ booking, showDay, inDeparture }) {
             <Button
               compact
               label={t(`bookings.calendar.mark.${next}`)}
+              detail={toCharge > 0 ? format.money(toCharge) : undefined}
               loading={change.isPending}
               onPress={() => change.mutate({ status: next }, { onError: toastError })}
               style={styles.main}

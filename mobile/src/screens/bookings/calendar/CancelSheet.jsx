@@ -1,4 +1,4 @@
-import { isPastCutoff } from '@concierge/rules/bookings';
+import { agreedPrice, isPastCutoff } from '@concierge/rules/bookings';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSetBookingStatus } from '../../../api/bookings';
@@ -15,7 +15,7 @@ export function CancelSheet({ booking, isNoShow, onClose }) {
   const [reason, setReason] = useState('');
   const [charge, setCharge] = useState(false);
   const { chargeBookings } = useResort();
-  const priceIdr = booking.unitPriceIdr * booking.partySize;
+  const priceIdr = agreedPrice(booking);
   const price = useFormat().money(priceIdr);
   const isLate = isPastCutoff(booking, useNow());
   const mayCharge = chargeBookings && priceIdr > 0 && (isNoShow || isLate);
