@@ -3,21 +3,17 @@ import { colors } from '../../theme';
 import { escapeHtml } from '../../utils/escapeHtml';
 import { createFormat } from '../../utils/format';
 import { guestLabel } from '../../utils/guestLabel';
+import { PAPER_STYLE } from '../../utils/paperStyle';
 import { guestLineTitle } from './lineTitles';
 
-const STYLE = `
-  @page { margin: 10mm }
-  body { margin: 0; color: ${colors.ink}; font: 10pt/1.45 -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif }
+const STYLE = `${PAPER_STYLE}
   main { max-width: 180mm; margin: 0 auto; padding: 6mm }
   h1 { margin: 1mm 0 3mm; color: ${colors.navy}; font-size: 20pt }
-  p { margin: 0 }
   table { width: 100%; margin: 8mm 0 4mm; border-collapse: collapse }
   tr { break-inside: avoid }
   th, td { padding: 2mm; border-bottom: 0.2mm solid ${colors.line}; text-align: left; vertical-align: top; overflow-wrap: break-word }
   tr > :last-child { text-align: right; font-variant-numeric: tabular-nums }
-  .total th { border-top: 0.4mm solid ${colors.navy}; border-bottom: 0; color: ${colors.navy}; font-size: 12pt }
-  .resort { color: ${colors.orangeText}; font-size: 8pt; font-weight: 700; letter-spacing: 0.16em; text-transform: uppercase }
-  .small { color: ${colors.muted}; font-size: 8.5pt }`;
+  .total th { border-top: 0.4mm solid ${colors.navy}; border-bottom: 0; color: ${colors.navy}; font-size: 12pt }`;
 
 /** A stay's bill on paper. It is for the guest, so its language doesn't follow the desk's. */
 export async function statementHtml({ stay, charges, totalIdr }, { resort, language, now }) {

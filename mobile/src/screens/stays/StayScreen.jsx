@@ -76,8 +76,8 @@ export function StayScreen() {
               <>
                 <StaySummary stay={stay} />
                 <StayLinks id={id} />
-                <NewOrderRows stay={stay} />
                 {isLive(stay) && <WelcomeCardSection stay={stay} />}
+                <NewOrderRows stay={stay} />
               </>
             }
             right={

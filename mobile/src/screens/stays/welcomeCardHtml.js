@@ -4,19 +4,17 @@ import { colors } from '../../theme';
 import { escapeHtml } from '../../utils/escapeHtml';
 import { createFormat } from '../../utils/format';
 import { logoHtml } from '../../utils/logoHtml';
+import { PAPER_STYLE } from '../../utils/paperStyle';
 
-const STYLE = `
-  @page { margin: 10mm }
-  body { margin: 0; color: ${colors.ink}; font: 10pt/1.45 -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif }
+const STYLE = `${PAPER_STYLE}
   main { display: grid; align-content: center; box-sizing: border-box; width: 105mm; min-height: 148mm; margin: 0 auto; padding: 10mm; text-align: center;
     border: 0.3mm solid ${colors.navy}; border-radius: 6mm; overflow-wrap: anywhere }
   h1 { margin: 2mm 0 1mm; color: ${colors.navy}; font-size: 19pt; line-height: 1.2 }
-  p { margin: 0; text-wrap: balance }
+  p { text-wrap: balance }
   svg { display: block; width: 40mm; height: 40mm; margin: 5mm auto 4mm }
-  .resort { color: ${colors.orangeText}; font-size: 8pt; font-weight: 700; letter-spacing: 0.16em; text-transform: uppercase }
   .code { margin: 5mm 0 2mm; padding-top: 4mm; border-top: 0.2mm solid ${colors.line}; color: ${colors.navy};
     font-size: 22pt; font-weight: 700; letter-spacing: 0.12em }
-  .small { margin-top: 1mm; color: ${colors.muted}; font-size: 8.5pt }`;
+  .small { margin-top: 1mm }`;
 
 /**
  * An A6 card. `card` is the server’s reply, with its QR code as SVG. It names nobody: the last name
