@@ -5,19 +5,27 @@ import { AmountLine, reasonOf, staffLineTitle } from '../charges/chargeParts';
 import { Bars } from './Bars';
 import { Section } from './Section';
 
-const dailyAverage = ({ daysBefore }, total = 0) => Math.round(total / daysBefore.length);
+/** Words a total of the week before as a daily average. A resort that has just opened has none. */
+function useAverageBefore({ daysBefore, weekBefore }) {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  return (total) =>
+    weekBefore.revenueIdr
+      ? t('reports.averageBefore', { average: money(Math.round(total / daysBefore.length)) })
+      : undefined;
+}
 
 export function Takings({ report }) {
   const { t } = useTranslation();
   const { money } = useFormat();
-  const average = money(dailyAverage(report, report.weekBefore.revenueIdr));
+  const average = useAverageBefore(report)(report.weekBefore.revenueIdr);
   return (
     <Card>
       <Stack gap="xs">
         <Text variant="eyebrow">{t('reports.total')}</Text>
         <Text variant="title">{money(report.revenueIdr)}</Text>
         <Text variant="small">{t('reports.orders', { count: report.orderCount })}</Text>
-        <Text variant="small">{t('reports.averageBefore', { average })}</Text>
+        {average ? <Text variant="small">{average}</Text> : null}
       </Stack>
     </Card>
   );
@@ -26,6 +34,7 @@ export function Takings({ report }) {
 export function RevenueBySource({ report }) {
   const { t } = useTranslation();
   const { money } = useFormat();
+  const averageOf = useAverageBefore(report);
   const amountIn = ({ revenue }, source) =>
     revenue.find((each) => each.source === source)?.amountIdr ?? 0;
   // What sold nothing on the day is listed too, if it did in the week before.
@@ -37,9 +46,7 @@ export function RevenueBySource({ report }) {
     label: outletName ?? t(`reports.sources.${source}`),
     value: amountIn(report, source),
     text: money(amountIn(report, source)),
-    detail: t('reports.averageBefore', {
-      average: money(dailyAverage(report, amountIn(report.weekBefore, source))),
-    }),
+    detail: averageOf(amountIn(report.weekBefore, source)),
   }));
   return (
     <Section name="revenue" isEmpty={bars.length === 0}>
