@@ -43,6 +43,7 @@ test('staff meet the party’s flags, pick a spot, and keep drafts apart', async
 
   await buttonWith(desk, 'Place order').click();
   await expect(desk.getByRole('dialog')).toContainText(/Chicken satay.*Mia/);
+  await expect(desk.getByRole('dialog')).toContainText('Ask the guest first');
   await desk.getByRole('dialog').getByRole('button').first().click();
   await expect(shown(desk, 'Order 1 is placed')).toBeVisible();
   expect(await ordersOf(resort, 'anna')).toMatchObject([

@@ -1,5 +1,6 @@
 import { i18n } from '../../locales';
 import { confirm } from '../../stores/feedback';
+import { currentPerson } from '../../stores/session';
 import { allergenOf, shortName } from './words';
 
 /** A line of text for each conflict. `lines` are the order's, which name its dishes. */
@@ -25,9 +26,11 @@ export const describeConflicts = (t, conflicts, { party, lines }) =>
 export async function confirmConflicts(conflicts, about) {
   if (conflicts.length === 0) return true;
   const { t } = i18n;
+  const isStaff = currentPerson()?.role === 'staff';
+  const meaning = t(isStaff ? 'dietary.confirm.askGuest' : 'dietary.confirm.message');
   return confirm({
     title: t('dietary.confirm.title'),
-    message: `${describeConflicts(t, conflicts, about)}\n\n${t('dietary.confirm.message')}`,
+    message: `${describeConflicts(t, conflicts, about)}\n\n${meaning}`,
     confirmLabel: t('dietary.confirm.yes'),
     cancelLabel: t('dietary.confirm.no'),
     destructive: true,
