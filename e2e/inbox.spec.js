@@ -56,6 +56,9 @@ test('the spa passes a leak to housekeeping, who hear it, and the guest sees who
   await expect(rooms.getByText('The shower leaks')).toBeVisible();
   await expect(rooms.getByRole('group', { name: 'Villa 12' })).toContainText('Occupied');
   await look(rooms, 'rooms-passed');
+
+  await anna.goto(`${resort.url}/app/thread/housekeeping`);
+  await expect(bubbles(anna).getByText('The shower leaks')).toBeVisible();
 });
 
 test('the desk speaks first, with a saved reply and a notice to all, and Home keeps both', async ({

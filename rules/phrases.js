@@ -8,6 +8,7 @@ export const PHRASES = {
   kitchen: ['whatIsSafe', 'talkAllergy', 'notSpicy', 'whereIsOrder', 'wrongOrder', 'collectPlates'],
   spa: ['freeToday', 'changeTime', 'runningLate', 'pregnant'],
   activities: ['whereToMeet', 'whatToBring', 'forChildren', 'changeTime', 'runningLate'],
+  housekeeping: ['towels', 'water', 'clean', 'broken', 'comeOver'],
 };
 
 /** Offered in every thread, so that a question from staff can be answered. */
