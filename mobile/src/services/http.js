@@ -27,7 +27,13 @@ function refuseCaptivePortal(response) {
  * session may have changed.
  */
 export function createHttp({ baseURL, getToken, onRefusal, timeout = TIMEOUT_MS }) {
-  const http = create({ baseURL, timeout, transitional: { clarifyTimeoutError: true } });
+  const http = create({
+    baseURL,
+    timeout,
+    transitional: { clarifyTimeoutError: true },
+    // There are no cookies, and to look for one holds each request until the screen has been drawn.
+    withXSRFToken: false,
+  });
 
   http.interceptors.request.use(
     (request) => {
