@@ -20,20 +20,12 @@ const NEVER_USED = [
   /@react-navigation\/bottom-tabs\/.*\/BottomTabItem\.js$/,
 ];
 
-// Left out of a library's index only. The app's imports name these files, so it can still use them.
-const NOT_THROUGH_THE_INDEX = [
-  [
-    /react-native-web\/dist\/index\.js$/,
-    /exports\/(Button|CheckBox|Picker|ProgressBar|Switch|ImageBackground|LayoutAnimation|PanResponder|\w+List|Touchable\w*)\//,
-  ],
-];
-
 const inApp = (file) => path.join(__dirname, file);
 const withSlashes = (file = '') => file.replaceAll(path.sep, '/');
 
 /** A Metro resolver, and the patterns that it has not yet met: after a build, those are out of date. */
 module.exports = function createTrims() {
-  const unmet = new Set([...SWAPS, ...NEVER_USED, ...NOT_THROUGH_THE_INDEX]);
+  const unmet = new Set([...SWAPS, ...NEVER_USED]);
 
   function findIn(trims, applies) {
     const trim = trims.find(applies);
@@ -44,12 +36,8 @@ module.exports = function createTrims() {
   function resolveRequest(context, moduleName, platform) {
     const resolved = context.resolveRequest(context, moduleName, platform);
     const file = withSlashes(resolved.filePath ?? resolved.filePaths?.[0]);
-    const importer = withSlashes(context.originModulePath);
 
-    const isLeftOut =
-      findIn(NEVER_USED, (unused) => unused.test(file)) ??
-      findIn(NOT_THROUGH_THE_INDEX, ([index, part]) => index.test(importer) && part.test(file));
-    if (isLeftOut) return { type: 'empty' };
+    if (findIn(NEVER_USED, (unused) => unused.test(file))) return { type: 'empty' };
 
     const swap = findIn(SWAPS, ([original]) => original.test(file));
     return swap ? context.resolveRequest(context, inApp(swap[1]), platform) : resolved;

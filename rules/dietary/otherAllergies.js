@@ -1,7 +1,6 @@
 // Allergies outside the fourteen. No dish is tagged for them, so they are looked for in its words.
 
 import { fold } from '../menu/search.js';
-import { wordingsOf } from '../translations.js';
 import { ALLERGEN_WORDS, LOOKALIKES, OTHER_FOOD_NAMES, OTHER_FOOD_PRODUCTS } from './foodWords.js';
 
 export const COMMON_OTHER_ALLERGIES = Object.keys(OTHER_FOOD_NAMES.en);
@@ -133,12 +132,6 @@ export const toOtherAllergy = (typed) =>
 export const foodsNamedIn = (text) => [
   ...new Set(clausesOf(withoutJoinedFillers(text)).flatMap(knownFoodsIn)),
 ];
-
-/** A dish's or an option's words in every language. In French "mais" is but, and "maïs" corn. */
-export const wordsOf = (record) =>
-  wordingsOf(record, ['name', 'description']).map(({ language, text }) =>
-    language === 'fr' ? text.replace(/\bmais\b/gi, '') : text,
-  );
 
 /** Whether a text names an entry of someone's `otherAllergies`, as typed or by another word. */
 export function mentions(text, entry) {

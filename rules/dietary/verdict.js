@@ -1,4 +1,5 @@
 import { chosenOptions } from '../menu/pricing.js';
+import { wordingsOf } from '../translations.js';
 import {
   CLAIMS,
   INGREDIENTS,
@@ -10,7 +11,7 @@ import {
   otherEntryOf,
   RULED_OUT,
 } from './needs.js';
-import { foodsNamedIn, mentions, wordsOf } from './otherAllergies.js';
+import { foodsNamedIn, mentions } from './otherAllergies.js';
 
 /** The claims by which the kitchen vouches for a diet. */
 const VOUCHED_BY = {
@@ -42,6 +43,12 @@ const withOption = (dishTags, { tags = [] }) => [
   ...dishTags.flatMap((tag) => (CLAIMS.includes(tag) ? claimBeside(tags, tag) : [tag])),
   ...tags.filter((tag) => !CLAIMS.includes(tag)),
 ];
+
+/** A dish's or an option's words in every language. In French "mais" is but, and "maïs" corn. */
+export const wordsOf = (record) =>
+  wordingsOf(record, ['name', 'description']).map(({ language, text }) =>
+    language === 'fr' ? text.replace(/\bmais\b/gi, '') : text,
+  );
 
 /**
  * A menu item as it reaches the table: `{tags, reviewed, options, words}`. An option adds what it

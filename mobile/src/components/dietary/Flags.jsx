@@ -1,14 +1,14 @@
-import { wordsOf } from '@concierge/rules/dietary/otherAllergies';
 import { without } from '@concierge/rules/dietary/sync';
 import {
   claimsOf,
   conflictsAhead,
   flagsFor,
   serving,
+  wordsOf,
   worstOf,
 } from '@concierge/rules/dietary/verdict';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../Badge';
+import { Badge, Pill } from '../Badge';
 import { Inline } from '../Layout';
 import {
   choiceBadges,
@@ -25,7 +25,7 @@ export function Badges({ badges, style }) {
   return (
     <Inline wrap gap="xs" style={style}>
       {badges.map((badge, place) => (
-        <Badge key={place} {...badge} />
+        <Pill key={place} {...badge} />
       ))}
     </Inline>
   );

@@ -1,5 +1,6 @@
 import { isSoldOut } from '@concierge/rules/menu/availability';
 import { defaultOptionIds, groupsOutOfLimits, unitPriceOf } from '@concierge/rules/menu/pricing';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton, Picture, Text, Touchable } from '../../../components';
 import { Badges, dishBadges } from '../../../components/dietary';
@@ -38,7 +39,15 @@ function AddButton({ item, optionIds, onOpen, t }) {
  * The price and flags are those of the dish with its usual choices, which is what the plus adds.
  * `t` and `format` come from the list: their hooks cost too much to run in every row.
  */
-export function DishRow({ item, party, canOrder, pictureSize, onOpen, t, format }) {
+export const DishRow = memo(function DishRow({
+  item,
+  party,
+  canOrder,
+  pictureSize,
+  onOpen,
+  t,
+  format,
+}) {
   const optionIds = defaultOptionIds(item);
   const soldOut = isSoldOut(item);
   const badges = soldOut
@@ -53,7 +62,7 @@ export function DishRow({ item, party, canOrder, pictureSize, onOpen, t, format 
             {item.name}
           </Text>
           {item.description ? (
-            <Text variant="small" numberOfLines={1}>
+            <Text variant="small" numberOfLines={2}>
               {item.description}
             </Text>
           ) : null}
@@ -76,7 +85,7 @@ export function DishRow({ item, party, canOrder, pictureSize, onOpen, t, format 
       {canOrder && !soldOut && <AddButton {...{ item, optionIds, onOpen, t }} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: {

@@ -1,7 +1,7 @@
 import { isOpenAt } from '@concierge/rules/menu/hours';
 import { isPausedAt } from '@concierge/rules/menu/pace';
 import { MINUTE } from '@concierge/rules/resortTime';
-import { memo, useCallback, useLayoutEffect, useRef } from 'react';
+import { memo, useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, EmptyState, listPadding, Text } from '../../../components';
@@ -17,8 +17,6 @@ import { DishRow } from './DishRow';
 import { clearFilters, useFilters } from './filters';
 import { OutletHead } from './OutletHead';
 import { useMenuRows } from './useMenuRows';
-
-const DRAW_BEYOND_SCREEN = 150;
 
 const keyOf = (row) => row.key;
 const typeOf = (row) => row.type;
@@ -48,6 +46,9 @@ function NoMatch() {
   );
 }
 
+const pastOrdersLink = <PastOrdersLink />;
+const noMatch = <NoMatch />;
+
 export const MenuList = memo(function MenuList({ menu, party, onOpen }) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -60,9 +61,11 @@ export const MenuList = memo(function MenuList({ menu, party, onOpen }) {
   const pictureSize = useLayout().isCramped ? 48 : 64;
   const rows = useMenuRows({ menu, party, time, filters });
 
-  useLayoutEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [filters]);
+  // Before the new rows are drawn, or those far down the list would be drawn first, for nobody.
+  useEffect(
+    () => useFilters.subscribe(() => list.current?.scrollToOffset({ offset: 0, animated: false })),
+    [],
+  );
 
   const renderRow = useCallback(
     ({ item: { type, outlet, title, item } }) => {
@@ -87,10 +90,9 @@ export const MenuList = memo(function MenuList({ menu, party, onOpen }) {
       renderItem={renderRow}
       keyExtractor={keyOf}
       getItemType={typeOf}
-      drawDistance={DRAW_BEYOND_SCREEN}
       contentContainerStyle={styles.content}
-      ListEmptyComponent={NoMatch}
-      ListFooterComponent={rows.length > 0 ? PastOrdersLink : null}
+      ListEmptyComponent={noMatch}
+      ListFooterComponent={rows.length > 0 ? pastOrdersLink : null}
     />
   );
 });

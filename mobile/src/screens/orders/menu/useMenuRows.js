@@ -3,24 +3,20 @@ import { isOpenAt } from '@concierge/rules/menu/hours';
 import { defaultOptionIds } from '@concierge/rules/menu/pricing';
 import { matcherFor, searchTextOf } from '@concierge/rules/menu/search';
 import { useMemo } from 'react';
+import { onceEach } from '../../../utils/onceEach';
+
+const searchTextFor = onceEach(searchTextOf);
 
 const conflictsWith = (party, item) =>
   worstOf(flagsFor(party, serving(item, defaultOptionIds(item)))) === 'conflict';
 
 /** Every row that an outlet can show, made once, so that one that outlasts a filter is not redrawn. */
-function arrange(outlet, items, party) {
+function arrange(outlet, items) {
   const dishesBySection = new Map([['', []]]);
   for (const item of items.filter(({ outletId }) => outletId === outlet.id)) {
     const section = item.section?.toLowerCase() ?? '';
     if (!dishesBySection.has(section)) dishesBySection.set(section, []);
-    dishesBySection.get(section).push({
-      type: 'dish',
-      key: item.id,
-      item,
-      outlet,
-      searchText: searchTextOf(item),
-      conflicts: conflictsWith(party, item),
-    });
+    dishesBySection.get(section).push({ type: 'dish', key: item.id, item, outlet });
   }
   return {
     outlet,
@@ -46,18 +42,17 @@ const shownRows = ({ heading, sections }, isShown) =>
 
 /** The flat list of outlet headings, section headings and dishes, with open outlets first. */
 export function useMenuRows({ menu, party, time, filters }) {
-  const arranged = useMemo(
-    () => menu.outlets.map((outlet) => arrange(outlet, menu.items, party)),
-    [menu, party],
-  );
+  const arranged = useMemo(() => menu.outlets.map((outlet) => arrange(outlet, menu.items)), [menu]);
+  const conflicts = useMemo(() => onceEach((item) => conflictsWith(party, item)), [party]);
 
   return useMemo(() => {
     const { outletId, search, hideConflicts } = filters;
     const matches = matcherFor(search);
-    const isShown = (dish) => matches(dish.searchText) && !(hideConflicts && dish.conflicts);
+    const isShown = ({ item }) =>
+      (!search || matches(searchTextFor(item))) && !(hideConflicts && conflicts(item));
     const outlets = arranged
       .filter(({ outlet }) => !outletId || outlet.id === outletId)
       .sort((a, b) => isOpenAt(b.outlet, time) - isOpenAt(a.outlet, time));
     return [].concat(...outlets.map((each) => shownRows(each, isShown)));
-  }, [arranged, time, filters]);
+  }, [arranged, conflicts, time, filters]);
 }
