@@ -33,7 +33,7 @@ test('a cook finds a guest by villa or by name', async () => {
 });
 
 test('the checkout sends the provided guest’s cart, and leaves another’s alone', async () => {
-  const { useCheckout } = require('../src/screens/orders/cart/useCheckout');
+  const { useCheckout, usePlaceOrder } = require('../src/screens/orders/cart/useCheckout');
   const { cartFor } = require('../src/stores/cart');
   const { GuestContext } = require('../src/stores/guest');
   const menu = (await (await resort.as('kitchen')).get('/menu')).data;
@@ -42,7 +42,11 @@ test('the checkout sends the provided guest’s cart, and leaves another’s alo
   cartFor('ren').put({ itemId, name, optionIds: [], qty: 3 });
 
   const guest = { party: [], cart: cartFor('ren'), sendOrder: jest.fn(), onOrdered() {} };
-  const { result } = renderHook(() => useCheckout(menu), {
+  function useWholeCheckout() {
+    const checkout = useCheckout(menu);
+    return { ...checkout, ...usePlaceOrder(checkout) };
+  }
+  const { result } = renderHook(useWholeCheckout, {
     wrapper: ({ children }) =>
       wrapper({ children: <GuestContext value={guest}>{children}</GuestContext> }),
   });

@@ -3,6 +3,7 @@ import { findFocusedRoute, getPathFromState, getStateFromPath } from '@react-nav
 import { landingFor } from '../screens/shell/staffHome/staffTools';
 import { signedInCode } from '../split/signedInCode';
 import { currentPerson } from '../stores/session';
+import { onceEach } from '../utils/onceEach';
 import { launchLink } from './launchLink';
 import { PRINTED_ROUTES, SIGNED_OUT_ROUTES } from './openRoutes';
 import { actions, findRoutesWith, TABS } from './router';
@@ -17,10 +18,15 @@ const configFor = (patterns) => ({
   screens: Object.fromEntries(patterns.map((pattern) => [pattern, pattern.slice(1)])),
 });
 
+// The library compiles a config's patterns once, for as long as it is handed the same one.
+const configOf = onceEach((table) => configFor(Object.keys(table)));
+
 /** The route at `path` in any of these tables. One that cannot be decoded is in none. */
 function match(path, ...tables) {
   try {
-    const [route] = getStateFromPath(path, configFor(tables.flatMap(Object.keys)))?.routes ?? [];
+    const [route] = tables.flatMap(
+      (table) => getStateFromPath(path, configOf(table))?.routes ?? [],
+    );
     return route && { name: route.name, params: route.params };
   } catch {
     return undefined;
@@ -37,11 +43,12 @@ function ownRouteAt(path, person) {
   if (!person) return match(path, PRINTED_ROUTES, SIGNED_OUT_ROUTES);
 
   const { TAB_ROUTES, GUEST_ROUTES, STAFF_ROUTES } = signedInCode();
-  const guests = { ...TAB_ROUTES, ...GUEST_ROUTES };
-  const [own, others] = person.role === 'guest' ? [guests, STAFF_ROUTES] : [STAFF_ROUTES, guests];
-  const route = match(path, PRINTED_ROUTES, own);
+  const guests = [TAB_ROUTES, GUEST_ROUTES];
+  const staff = [STAFF_ROUTES];
+  const [own, others] = person.role === 'guest' ? [guests, staff] : [staff, guests];
+  const route = match(path, PRINTED_ROUTES, ...own);
   if (route) return route.name in TAB_ROUTES ? { name: TABS, state: { routes: [route] } } : route;
-  if (!match(path, others, SIGNED_OUT_ROUTES, { '/': null }))
+  if (!match(path, ...others, SIGNED_OUT_ROUTES, { '/': null }))
     return { name: NOT_FOUND, params: { path } };
 }
 

@@ -173,6 +173,8 @@ export function createOutbox({ kinds, storage, key, now, newId, isOnline, retry 
         entries.some((other) => other.id === id) ? entries : enqueue(entries, entry),
       );
       workers.forEach(work);
+      // Its claim is saved first, so that it is on its way while the caller draws the next screen.
+      await queue.settled();
       return id;
     },
 

@@ -2,9 +2,10 @@ import { isAllergy } from '@concierge/rules/dietary/needs';
 import { possibleNeedsOf } from '@concierge/rules/dietary/verdict';
 import { withOrder } from '@concierge/rules/orders/list';
 import { isOpen, newerOrder } from '@concierge/rules/orders/status';
-import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { replaceEqualDeep, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { useTranslating } from '../../stores/glossary';
 import { useOutboxEntries } from '../../stores/outbox';
+import { onceEach } from '../../utils/onceEach';
 import { api } from '../client';
 import { useParty } from '../dietary/guest';
 import { refetch, updateCached } from '../queryClient';
@@ -17,9 +18,14 @@ const orderKey = (id) => ['order', id];
 
 export const fetchOrders = async (params) => (await api.get('/orders', { params })).data;
 
+const ordersIn = ({ pages }) => pages.flatMap(({ orders }) => orders);
+
 /** Takes in a copy of an order, from a reply or an event. */
 export function receiveOrder(order) {
-  updateCached(ORDERS, (held) => ({ ...held, pages: withOrder(held.pages, order) }));
+  updateCached(ORDERS, (held) => {
+    const known = ordersIn(held).find(({ id }) => id === order.id);
+    return { ...held, pages: withOrder(held.pages, replaceEqualDeep(known, order)) };
+  });
   updateCached(orderKey(order.id), (held) => newerOrder(held, order));
   refetch([...ORDER_CONFLICTS, order.id]);
 }
@@ -39,9 +45,13 @@ const translateOrder = (order, resortText) => ({
   })),
 });
 
-const joinPages = ({ pages }, resortText) => ({
-  orders: pages.flatMap(({ orders }) => orders).map((order) => translateOrder(order, resortText)),
-  hasMore: pages.at(-1).hasMore,
+const translatorFor = onceEach((resortText) =>
+  onceEach((order) => translateOrder(order, resortText)),
+);
+
+const joinPages = (held, resortText) => ({
+  orders: ordersIn(held).map(translatorFor(resortText)),
+  hasMore: held.pages.at(-1).hasMore,
 });
 
 /** `{ orders, hasMore }`, newest first. */
@@ -52,6 +62,8 @@ export const useOrders = () =>
     initialPageParam: null,
     getNextPageParam: ({ orders, hasMore }) => (hasMore ? orders.at(-1).id : null),
     select: useTranslating(joinPages),
+    // It matches by position, so a new order would make a new object, and a new card, of every other.
+    structuralSharing: false,
   });
 
 /** The outbox's orders, newest first, less any that an event has shown to have arrived. */

@@ -1,4 +1,5 @@
 import { liveLines, ORDER_STEPS } from '@concierge/rules/orders/status';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useParty } from '../../api/dietary/guest';
@@ -41,7 +42,7 @@ export function UnsentOrderCard({ entry }) {
   );
 }
 
-export function OpenOrderCard({ order, children }) {
+export const OpenOrderCard = memo(function OpenOrderCard({ order, children }) {
   const { t } = useTranslation();
   const format = useFormat();
   const nameOf = useDestinationName();
@@ -75,7 +76,7 @@ export function OpenOrderCard({ order, children }) {
       {children}
     </OrderCard>
   );
-}
+});
 
 const styles = StyleSheet.create({
   grow: { flex: 1 },

@@ -1,4 +1,5 @@
 import { canCancel, isOpen, linesOf, voided } from '@concierge/rules/orders/status';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Card, Inline, Notice, Screen, Text } from '../../components';
@@ -63,7 +64,7 @@ function ForLater({ order: { deliverAt, cancelCode } }) {
   );
 }
 
-export function PlacedOrder({ order, onRefresh }) {
+export const PlacedOrder = memo(function PlacedOrder({ order, onRefresh }) {
   const { t } = useTranslation();
   const format = useFormat();
   const stayEnded = useStayEnded();
@@ -98,7 +99,7 @@ export function PlacedOrder({ order, onRefresh }) {
       {!stayEnded && <Actions order={order} />}
     </Screen>
   );
-}
+});
 
 const styles = StyleSheet.create({
   progress: { gap: spacing.lg, padding: spacing.xl },

@@ -15,17 +15,30 @@ import { CartWait } from '../Waits';
 import { CartLines } from './CartLines';
 import { CartNotices } from './CartNotices';
 import { Destination } from './Destination';
-import { useCheckout } from './useCheckout';
+import { useCheckout, usePlaceOrder } from './useCheckout';
+
+/** Apart from the screen, so that a tap draws only the button before the order leaves. */
+function PlaceButton({ lines, totalIdr, canPlace }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { place, isPlacing } = usePlaceOrder({ lines, totalIdr });
+  return (
+    <Button
+      label={t('orders.cart.place')}
+      detail={lines.length > 0 ? format.money(totalIdr) : undefined}
+      disabled={!canPlace}
+      loading={isPlacing}
+      onPress={place}
+    />
+  );
+}
 
 export function CartScreen() {
   const { t } = useTranslation();
-  const format = useFormat();
   const menu = useMenuForParty();
   const { party, stay, isSelf, showMenu } = useGuest();
   const villa = stay?.villaNumber;
-  const { lines, totalIdr, needsSpot, timeFault, canPlace, isPlacing, place } = useCheckout(
-    menu.data,
-  );
+  const { lines, totalIdr, needsSpot, timeFault, canPlace } = useCheckout(menu.data);
   const { sheet, openDish } = useDishSheet(menu.data);
   const [isChoosingTime, setChoosingTime] = useState(false);
   const chooseTime = () => setChoosingTime(true);
@@ -38,13 +51,7 @@ export function CartScreen() {
           {t(villa ? 'orders.cart.chargedToVilla' : 'orders.taxIncluded', { villa })}
         </Text>
       )}
-      <Button
-        label={t('orders.cart.place')}
-        detail={isEmpty ? undefined : format.money(totalIdr)}
-        disabled={!canPlace}
-        loading={isPlacing}
-        onPress={place}
-      />
+      <PlaceButton {...{ lines, totalIdr, canPlace }} />
     </>
   );
 

@@ -36,15 +36,29 @@ export function useSendCart() {
   });
 }
 
-/** The cart priced from today's menu, and the one way to turn it into an order. */
+/** The cart priced from today's menu. */
 export function useCheckout(menu) {
-  const { lines: saved, clientId, spot, deliverAt } = useCart();
-  const { party, stay } = useGuest();
+  const { lines: saved, spot } = useCart();
+  const { stay } = useGuest();
   const lines = priceLines(saved, menu ?? NO_MENU, useOrderTime(), useOrderMoment());
   const totalIdr = totalOf(lines);
   const needsSpot = stay?.villaHeld === false && !spot;
-
   const timeFault = useTimeFault();
+
+  const areLinesReady = !lines.some((line) => line.problem) && repricedLines(lines).length === 0;
+  return {
+    lines,
+    totalIdr,
+    needsSpot,
+    timeFault,
+    canPlace: lines.length > 0 && areLinesReady && !needsSpot && !timeFault,
+  };
+}
+
+/** The one way to turn the priced cart into an order. */
+export function usePlaceOrder({ lines, totalIdr }) {
+  const { clientId, spot, deliverAt } = useCart();
+  const { party } = useGuest();
   const placing = useSendCart();
 
   // The order is fixed before the allergy question, so that what is sent is what the guest saw.
@@ -56,14 +70,5 @@ export function useCheckout(menu) {
       placing.mutate({ order, clientId });
   }
 
-  const areLinesReady = !lines.some((line) => line.problem) && repricedLines(lines).length === 0;
-  return {
-    lines,
-    totalIdr,
-    needsSpot,
-    timeFault,
-    canPlace: lines.length > 0 && areLinesReady && !needsSpot && !timeFault,
-    isPlacing: placing.isPending,
-    place,
-  };
+  return { place, isPlacing: placing.isPending };
 }
