@@ -15,6 +15,9 @@ const VARIANTS = {
   quiet: { ground: 'clear', border: 'clear', text: 'muted' },
 };
 
+// Faded orange looks muddy.
+const PRIMARY_OFF = { ground: 'line', border: 'line', text: 'ink' };
+
 // New words make it a new button, as when Check out becomes Undo. A new count does not.
 const withoutFigures = (label) => String(label).replace(/\d/g, '');
 
@@ -31,14 +34,18 @@ export function Button({
   ...props
 }) {
   const readOnly = useStayEnded() && variant === 'primary';
-  const { ground, border, text } = VARIANTS[variant];
+  const isOff = Boolean(disabled || readOnly);
+  const { ground, border, text } =
+    variant === 'primary' && isOff && !loading ? PRIMARY_OFF : VARIANTS[variant];
   const usualText = compact ? 'strong' : 'button';
   const textVariant = variant === 'quiet' ? 'small' : usualText;
 
   return (
     <Touchable
-      disabled={Boolean(disabled || loading || readOnly)}
+      disabled={isOff || Boolean(loading)}
       aria-busy={loading}
+      // Or a count at the end of the label is read out as the start of the price.
+      aria-label={detail ? `${label}, ${detail}` : undefined}
       meaning={withoutFigures(label)}
       style={[
         styles.button,

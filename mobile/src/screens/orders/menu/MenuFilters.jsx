@@ -44,13 +44,14 @@ function FilterCaution({ party }) {
   return isFiltered && <OtherAllergyNotice needs={otherAllergiesIn(party)} />;
 }
 
-export function MenuFilters({ outlets, party, searching }) {
+export function MenuFilters({ outlets, party, searching, firstChip }) {
   const { t } = useTranslation();
   const { isWide } = useLayout();
   return (
     <Stack style={styles.filters}>
       {searching && <SearchField />}
       <ChipRow wrap={isWide}>
+        {firstChip}
         <OutletChip id={ALL_OUTLETS} name={t('menu.allOutlets')} />
         {outlets.map(({ id, name }) => (
           <OutletChip key={id} id={id} name={name} />

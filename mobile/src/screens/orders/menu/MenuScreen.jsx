@@ -26,9 +26,11 @@ export function MenuScreen() {
     if (searching) setFilters({ search: '' });
   }
 
+  // Staff have the guest's name in the header, which leaves no room for it there.
+  const dietChip = party.flatMap(possibleNeedsOf).length > 0 && <HideConflictsChip />;
   const actions = query.data?.items.length > 0 && (
     <Inline>
-      {party.flatMap(possibleNeedsOf).length > 0 && <HideConflictsChip />}
+      {isSelf && dietChip}
       <IconButton
         icon={searching ? 'close' : 'magnify'}
         label={t(searching ? 'menu.closeSearch' : 'common.search')}
@@ -64,7 +66,12 @@ export function MenuScreen() {
       >
         {(menu) => (
           <>
-            <MenuFilters outlets={menu.outlets} party={party} searching={searching} />
+            <MenuFilters
+              outlets={menu.outlets}
+              party={party}
+              searching={searching}
+              firstChip={!isSelf && dietChip}
+            />
             <MenuList menu={menu} party={party} onOpen={openDish} />
             <CartBar menu={menu} />
           </>
