@@ -69,3 +69,19 @@ test('what a closing sheet uncovers waits', () => {
   steadiness.controls.delete(done);
   expectHeldFor(SHIFTING_MS, beneath, at(10));
 });
+
+test('a control on a covered screen is not measured, and is watched again once it shows', () => {
+  const control = show(0);
+  now += APPEARING_MS;
+  const readTop = jest.fn(() => 200);
+  let isHidden = true;
+  Object.defineProperty(control.node, 'offsetTop', { get: readTop });
+  control.node.checkVisibility = (options) => !(isHidden && options?.visibilityProperty);
+  steadiness.survey();
+  expect(readTop).not.toHaveBeenCalled();
+
+  isHidden = false;
+  expect(steadiness.survey()).toEqual([]);
+  readTop.mockReturnValue(400);
+  expectHeldFor(SHIFTING_MS, control, at(410));
+});

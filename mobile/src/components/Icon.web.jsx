@@ -23,20 +23,12 @@ loadFont();
 
 export const Icon = memo(function Icon({ name, size = 22, color = 'navy', style }) {
   return (
-    <Text
-      aria-hidden
-      style={[
-        styles.icon,
-        { width: size, height: size, fontSize: size, lineHeight: size },
-        inks[color],
-        style,
-      ]}
-    >
+    <Text aria-hidden style={[styles.icon, { fontSize: size }, inks[color], style]}>
       {glyphs[name] && String.fromCodePoint(glyphs[name])}
     </Text>
   );
 });
 
 const styles = StyleSheet.create({
-  icon: { fontFamily: FAMILY, userSelect: 'none' },
+  icon: { width: '1em', height: '1em', lineHeight: '1em', fontFamily: FAMILY, userSelect: 'none' },
 });

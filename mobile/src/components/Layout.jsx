@@ -1,15 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, spacing } from '../theme';
+import { colors } from '../theme';
+import { gaps } from '../theme/paint';
 import { reportsLayout } from './steady/watch';
 
 export function Stack({ gap = 'md', grow, style, ...props }) {
-  return (
-    <View
-      style={[{ gap: spacing[gap] }, grow && styles.grow, style]}
-      {...reportsLayout}
-      {...props}
-    />
-  );
+  return <View style={[gaps[gap], grow && styles.grow, style]} {...reportsLayout} {...props} />;
 }
 
 export function Inline({ gap = 'sm', grow, wrap, spread, style, ...props }) {
@@ -17,7 +12,7 @@ export function Inline({ gap = 'sm', grow, wrap, spread, style, ...props }) {
     <View
       style={[
         styles.inline,
-        { gap: spacing[gap] },
+        gaps[gap],
         grow && styles.grow,
         wrap && styles.wrap,
         spread && styles.spread,

@@ -38,7 +38,7 @@ export function PictureImage({ uri, blurUri, token, fit, label, onError }) {
         src={src}
         alt={label}
         loading="lazy"
-        onLoad={() => setLoaded(src)}
+        onLoad={blurUri && (() => setLoaded(src))}
         onError={onError}
         style={{ ...FILL, objectFit: fit }}
       />

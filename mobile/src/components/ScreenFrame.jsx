@@ -36,6 +36,23 @@ function PullToRefresh({ onRefresh, ...props }) {
   return <RefreshControl refreshing={refreshing} onRefresh={refresh} {...props} />;
 }
 
+/** Minds the status bar and the toasts while in front. Apart, so that leaving redraws no content. */
+function Body({ statusBar, children }) {
+  const focused = useIsFocused();
+  const [bottom, setBottom] = useState(0);
+  useEffect(() => {
+    if (focused && bottom > 0) showToastsAbove(bottom);
+  }, [focused, bottom]);
+  const noteBottom = ({ nativeEvent: { layout } }) => setBottom(layout.y + layout.height);
+
+  return (
+    <View style={styles.fill} onLayout={noteBottom}>
+      {focused && <StatusBar style={statusBar} />}
+      {children}
+    </View>
+  );
+}
+
 /** What guest and staff screens share. `header` stays put and `hero` scrolls with the content. */
 export function ScreenFrame({
   header,
@@ -48,23 +65,16 @@ export function ScreenFrame({
   children,
 }) {
   const insets = useSafeAreaInsets();
-  const focused = useIsFocused();
-  const [contentBottom, setContentBottom] = useState(0);
-  useEffect(() => {
-    if (focused && contentBottom > 0) showToastsAbove(contentBottom);
-  }, [focused, contentBottom]);
-  const noteBottom = ({ nativeEvent: { layout } }) => setContentBottom(layout.y + layout.height);
   const paddingBottom = useContext(InTabsContext) ? 0 : insets.bottom;
   const column = [styles.column, { maxWidth }];
   const banners = <Banners style={[column, styles.banners]} />;
 
   return (
     <View role="main" style={[styles.screen, { paddingBottom }]}>
-      {focused && <StatusBar style={statusBar} />}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {header}
         {!hero && banners}
-        <View style={styles.fill} onLayout={noteBottom}>
+        <Body statusBar={statusBar}>
           {scroll ? (
             <ScrollView
               tabIndex={0}
@@ -79,7 +89,7 @@ export function ScreenFrame({
           ) : (
             <View style={[column, styles.fill]}>{children}</View>
           )}
-        </View>
+        </Body>
         {footer ? <Footer column={column}>{footer}</Footer> : null}
       </KeyboardAvoidingView>
     </View>

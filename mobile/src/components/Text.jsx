@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 import { type, typeScaleLimits } from '../theme';
 import { inks } from '../theme/paint';
@@ -5,7 +6,7 @@ import { useScript } from '../theme/useScript';
 
 const USUAL_COLORS = { small: 'muted', eyebrow: 'orangeText' };
 
-export function Text({ variant = 'body', color, center, style, ...props }) {
+export const Text = memo(function Text({ variant = 'body', color, center, style, ...props }) {
   const { faces = styles, lineBreaks } = useScript() ?? {};
   const ink = inks[color ?? USUAL_COLORS[variant] ?? 'ink'];
   return (
@@ -16,7 +17,7 @@ export function Text({ variant = 'body', color, center, style, ...props }) {
       {...props}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   ...type,

@@ -10,6 +10,12 @@ const UNNOTICED_SHIFT = 4;
 const contains = ({ left, top, right, bottom }, { x, y }) =>
   left <= x && x <= right && top <= y && y <= bottom;
 
+const distance = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
+
+/** On a screen that a browser keeps in the page, hidden behind another. */
+const isCovered = (node) =>
+  node?.checkVisibility?.({ visibilityProperty: true }) === false && node.checkVisibility();
+
 /** Where layout put `node`. Scrolling and animation don't change it. */
 function placeOf(node, known) {
   if (!node) return { x: 0, y: 0 };
@@ -49,8 +55,13 @@ export function createSteadiness(now = () => performance.now()) {
     seen.set(control, { until: 0, ...before, place, meaning });
     if (!before || before.meaning !== meaning)
       hold(control, isUnderFinger(control) ? SHIFTING_MS : APPEARING_MS);
-    else if (Math.hypot(place.x - before.place.x, place.y - before.place.y) > UNNOTICED_SHIFT)
+    else if (before.place && distance(place, before.place) > UNNOTICED_SHIFT)
       hold(control, SHIFTING_MS, before.place);
+  }
+
+  /** Nobody sees it move, and finding its place is most of a survey's cost. */
+  function loseTrackOf(control) {
+    if (seen.has(control)) seen.set(control, { until: 0, meaning: seen.get(control).meaning });
   }
 
   /** What was tapped has gone, as a sheet does, and leaves something else under the finger. */
@@ -71,11 +82,10 @@ export function createSteadiness(now = () => performance.now()) {
   /** It shifted so little that most of it is where it was. */
   function isNudged(control) {
     const { from, place } = seen.get(control);
-    const { offsetWidth, offsetHeight } = control.node;
     return (
       Boolean(from) &&
-      Math.abs(place.x - from.x) < offsetWidth / 2 &&
-      Math.abs(place.y - from.y) < offsetHeight / 2
+      Math.abs(place.x - from.x) < control.node.offsetWidth / 2 &&
+      Math.abs(place.y - from.y) < control.node.offsetHeight / 2
     );
   }
 
@@ -86,7 +96,8 @@ export function createSteadiness(now = () => performance.now()) {
     survey() {
       const known = new Map();
       for (const control of controls) {
-        if (control.node?.offsetWidth > 0) follow(control, placeOf(control.node, known));
+        if (isCovered(control.node)) loseTrackOf(control);
+        else if (control.node?.offsetWidth > 0) follow(control, placeOf(control.node, known));
         else seen.delete(control);
       }
       holdUncovered();

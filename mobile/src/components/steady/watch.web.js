@@ -2,7 +2,7 @@ import { createSteadiness } from './steadiness';
 
 export const steadiness = createSteadiness();
 
-let marked = [];
+let marked = new Set();
 let timer;
 
 // Marked on the element itself, because drawing every control again twice would cost more than the change did.
@@ -14,12 +14,13 @@ function mark({ node, disabled }, isArriving) {
 
 function survey() {
   const settling = steadiness.survey();
-  for (const control of marked) mark(control, false);
-  marked = settling.map(([control]) => control);
+  const before = marked;
+  marked = new Set(settling.map(([control]) => control));
+  for (const control of before) if (!marked.has(control)) mark(control, false);
   for (const control of marked) mark(control, true);
 
   clearTimeout(timer);
-  if (marked.length > 0) timer = setTimeout(survey, Math.min(...settling.map(([, left]) => left)));
+  if (marked.size > 0) timer = setTimeout(survey, Math.min(...settling.map(([, left]) => left)));
 }
 
 new MutationObserver(survey).observe(document.body, {
