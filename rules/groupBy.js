@@ -8,3 +8,6 @@ export function groupBy(rows, by) {
   }
   return groups;
 }
+
+/** A Map from each id to its row. Of rows that share one, the last stays. */
+export const keyBy = (rows) => new Map(rows.map((row) => [row.id, row]));

@@ -1,11 +1,11 @@
+import { keyBy } from '@concierge/rules/groupBy';
+
 import { allMenuItems, allOutlets, raiseMenuVersion } from '../models/menu.js';
 import { findResort } from '../models/resort.js';
 import { to } from './audiences.js';
 import { withTranslations } from './translations/texts.js';
 
 const cacheByDatabase = new WeakMap();
-
-const keyedById = (records) => new Map(records.map((record) => [record.id, record]));
 
 const unarchived = (records) =>
   records.filter(({ archived }) => !archived).map(({ archived, ...record }) => record);
@@ -14,10 +14,10 @@ const unarchived = (records) =>
 async function loadMenu(db) {
   const outlets = await withTranslations(db, 'outlets', await allOutlets(db));
   const items = await withTranslations(db, 'menuItems', await allMenuItems(db));
-  const outletsById = keyedById(outlets);
+  const outletsById = keyBy(outlets);
   return {
     outlets: outletsById,
-    items: keyedById(items),
+    items: keyBy(items),
     published: {
       outlets: unarchived(outlets),
       items: unarchived(

@@ -1,30 +1,6 @@
-import { sql } from 'kysely';
-
 import { LIVE_STATUSES } from '@concierge/rules/guests/stay';
 
-import { batchesOf, executeAmong } from './batches.js';
 import { selectOpenTickets } from './orders/orders.js';
-
-export const allRows = (db, table) => db.selectFrom(table).selectAll().execute();
-
-export const rowsWithIds = (db, table, ids) =>
-  executeAmong(db.selectFrom(table).selectAll(), 'id', ids);
-
-/** Inserts each row, or overwrites the one with its id. Returns the rows as stored, in any order. */
-export async function putRows(db, table, rows) {
-  const columns = [...new Set(rows.flatMap(Object.keys))];
-  const incoming = columns.map((column) => [column, sql.ref(`excluded.${column}`)]);
-  const stored = [];
-  for await (const batch of batchesOf(rows)) {
-    const query = db
-      .insertInto(table)
-      .values(batch)
-      .onConflict((conflict) => conflict.column('id').doUpdateSet(Object.fromEntries(incoming)))
-      .returningAll();
-    stored.push(...(await query.execute()));
-  }
-  return stored;
-}
 
 export async function nextPosition(db, table) {
   const { last } = await db
@@ -33,14 +9,6 @@ export async function nextPosition(db, table) {
     .executeTakeFirst();
   return (last ?? -1) + 1;
 }
-
-export const findPublicPhoto = (db, id) =>
-  db
-    .selectFrom('photos')
-    .select('id')
-    .where('id', '=', id)
-    .where('isPublic', '=', true)
-    .executeTakeFirst();
 
 export const staysToComeIn = (db, villaId, today) =>
   db
@@ -107,8 +75,6 @@ export const resizeSlotsToCome = (db, now, resource, usualCapacity) =>
     .where('capacity', '=', usualCapacity)
     .$if(resource.type === 'treatment', (query) => query.where('staffId', 'is', null))
     .execute();
-
-export const updateResort = (db, details) => db.updateTable('resort').set(details).execute();
 
 export async function countSetUp(db, now) {
   const inUse = (table) => db.selectFrom(table).where('archived', '=', false);

@@ -1,20 +1,4 @@
-import { batchesOf, executeAmong } from './batches.js';
-
-export const allListings = (db) => db.selectFrom('listings').selectAll().execute();
-
-export async function putListings(db, listings) {
-  const replacing = (eb) => ({
-    bookings: eb.ref('excluded.bookings'),
-    people: eb.ref('excluded.people'),
-  });
-  for await (const batch of batchesOf(listings)) {
-    await db
-      .insertInto('listings')
-      .values(batch)
-      .onConflict((conflict) => conflict.column('reservationId').doUpdateSet(replacing))
-      .execute();
-  }
-}
+import { executeAmong } from './batches.js';
 
 /** Only enough to tell who is who, since whole records of everyone would fill the memory. */
 export const allGuestNames = (db) =>

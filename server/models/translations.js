@@ -1,4 +1,4 @@
-import { batchesOf } from './batches.js';
+import { putRows } from './rows.js';
 
 const KEY = ['recordTable', 'recordId', 'partId', 'field', 'language'];
 
@@ -20,27 +20,4 @@ export const glossaryRows = (db, language) =>
     .where('field', '!=', 'description')
     .execute();
 
-export const recordsOf = (db, table) => db.selectFrom(table).selectAll().execute();
-
-export async function putTranslations(db, rows) {
-  const replace = (eb) =>
-    Object.fromEntries(
-      ['context', 'original', 'text'].map((column) => [column, eb.ref(`excluded.${column}`)]),
-    );
-  for await (const batch of batchesOf(rows)) {
-    await db
-      .insertInto('translations')
-      .values(batch)
-      .onConflict((conflict) => conflict.columns(KEY).doUpdateSet(replace))
-      .execute();
-  }
-}
-
-export async function deleteTranslations(db, rows) {
-  for (const row of rows) {
-    await db
-      .deleteFrom('translations')
-      .where((eb) => eb.and(KEY.map((column) => eb(column, '=', row[column]))))
-      .execute();
-  }
-}
+export const putTranslations = (db, rows) => putRows(db, 'translations', rows, KEY);

@@ -10,7 +10,7 @@ import {
 } from '@concierge/rules/bookings';
 import { canSignIn } from '@concierge/rules/guests/stay';
 
-import { bookingsOfStay, findBooking, findStayOfGuest } from '../../models/bookings/bookings.js';
+import { bookingsOfStay, findBooking } from '../../models/bookings/bookings.js';
 import { findSlotOnOffer, givePlacesBack, takePlaces } from '../../models/bookings/slots.js';
 import { findGuests } from '../../models/guests/guests.js';
 import { findRow, updateRow } from '../../models/rows.js';
@@ -51,13 +51,14 @@ export async function requireNoClash({ db }, stayId, wanted, acceptedClashes) {
 }
 
 /** The slot, if it is still offered and falls within the guest's stay. */
-export async function requireSlotFor(tx, { guestId, slotId }) {
+export async function requireSlotFor(tx, { reservationId, slotId }) {
   const slot = await findSlotOnOffer(tx.db, { id: slotId });
   if (!slot) {
     found(await findRow(tx.db, 'slots', slotId));
     throw notBookable('withdrawn', 'slot_withdrawn');
   }
-  if (!stayCovers(await findStayOfGuest(tx.db, { guestId }), slot, tx.now(), tx.resort.utcOffset)) {
+  const stay = await findRow(tx.db, 'reservations', reservationId);
+  if (!stayCovers(stay, slot, tx.now(), tx.resort.utcOffset)) {
     throw notBookable('outside_stay', 'slot_outside_stay');
   }
   return slot;

@@ -13,7 +13,6 @@ import {
   bookingsBetween,
   bookingsWithoutHost,
   findBooking,
-  findStayOfGuest,
 } from '../../models/bookings/bookings.js';
 import {
   closedSlotsBetween,
@@ -21,6 +20,7 @@ import {
   givePlacesBack,
 } from '../../models/bookings/slots.js';
 import { hostsOf, timeOffBetween } from '../../models/bookings/timeOff.js';
+import { findRow } from '../../models/rows.js';
 import { invalid, Refusal, wrongStatus } from '../../refusal.js';
 import { once, transaction } from '../transaction.js';
 import {
@@ -60,7 +60,7 @@ export async function showCalendarDay(ctx, { date }) {
 export async function listSlotsToMoveTo(ctx, { id }) {
   const now = ctx.now();
   const booking = await requireDepartmentsBooking(ctx, id);
-  const stay = await findStayOfGuest(ctx.db, booking);
+  const stay = await findRow(ctx.db, 'reservations', booking.reservationId);
   const slots = await freeSlotsForStaff(ctx.db, {
     resourceId: booking.resourceId,
     from: toInstant(now),

@@ -6,9 +6,9 @@ import { typesRunBy } from '@concierge/rules/bookings';
 import { toInstant } from '@concierge/rules/resortTime';
 
 import { bookingsWithoutHost, openBookingsInSlots } from '../../models/bookings/bookings.js';
-import { setClosedReason, slotsWithType } from '../../models/bookings/slots.js';
+import { slotsWithType } from '../../models/bookings/slots.js';
 import { hostsOf } from '../../models/bookings/timeOff.js';
-import { findRow, insertRows, updateRow } from '../../models/rows.js';
+import { findRow, insertRow, updateRow, updateRows } from '../../models/rows.js';
 import { forbidden, found, Refusal } from '../../refusal.js';
 import { recordAction } from '../staffActions.js';
 import { Created, once, transaction } from '../transaction.js';
@@ -27,7 +27,7 @@ async function markSlots(tx, action, slotIds, closedReason) {
   const changedIds = slots.filter((slot) => slot.closedReason !== closedReason).map(({ id }) => id);
   if (changedIds.length === 0) return;
 
-  await setClosedReason(tx.db, changedIds, closedReason);
+  await updateRows(tx.db, 'slots', { id: changedIds }, { closedReason });
   await recordAction(tx, action, changedIds);
   announceCalendarChange(tx);
 }
@@ -72,7 +72,7 @@ export const addTimeOff = once('timeOff.create', {
   async work(tx, { clientId, ...span }) {
     await requireHost(tx, span.staffId);
     const id = randomUUID();
-    await insertRows(tx.db, 'timeOff', [{ id, ...span }]);
+    await insertRow(tx.db, 'timeOff', { id, ...span });
     await recordAction(tx, 'timeOff.create', [id]);
     announceCalendarChange(tx);
     return new Created(await loadTimeOff(tx, id));

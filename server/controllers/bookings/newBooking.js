@@ -4,8 +4,9 @@ import { BOOKING_DEPARTMENTS, givesEnoughNotice, hasEnded } from '@concierge/rul
 import { isLive } from '@concierge/rules/guests/stay';
 import { toInstant } from '@concierge/rules/resortTime';
 
-import { findBooking, insertBooking } from '../../models/bookings/bookings.js';
+import { findBooking } from '../../models/bookings/bookings.js';
 import { findGuests } from '../../models/guests/guests.js';
+import { insertRow } from '../../models/rows.js';
 import { invalid, Refusal } from '../../refusal.js';
 import { forGuest } from '../guests/forGuest.js';
 import { recordAction } from '../staffActions.js';
@@ -20,7 +21,7 @@ import {
 } from './bookingChanges.js';
 
 async function requireBookableSlot(tx, slotId) {
-  const slot = await requireSlotFor(tx, { guestId: tx.guest.id, slotId });
+  const slot = await requireSlotFor(tx, { reservationId: tx.guest.stay.id, slotId });
   if (tx.actor.type === 'staff') {
     requireKeeperOf(tx, slot);
     if (hasEnded(slot, tx.now())) throw notBookable('too_soon', 'slot_passed');
@@ -87,7 +88,7 @@ export const bookSlot = once('booking.create', {
     const made = [];
     for (const { slot, attendeeIds, ...booking } of parts) {
       await holdPlaces(tx, booking);
-      await insertBooking(tx.db, {
+      await insertRow(tx.db, 'bookings', {
         ...booking,
         attendeeIds: attendeeIds && JSON.stringify(attendeeIds),
         groupId: parts.length > 1 ? parts[0].id : null,

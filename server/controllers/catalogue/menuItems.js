@@ -9,8 +9,7 @@ import { menuItemSchema } from '@concierge/rules/catalogue/records';
 import { groupBy } from '@concierge/rules/groupBy';
 import { optionsOf } from '@concierge/rules/menu/pricing';
 
-import { allRows } from '../../models/catalogue.js';
-import { findRow } from '../../models/rows.js';
+import { allRows, findRow } from '../../models/rows.js';
 import { forbidden, found, invalid, Refusal } from '../../refusal.js';
 import { announceMenuChange } from '../menu.js';
 import { transaction } from '../transaction.js';

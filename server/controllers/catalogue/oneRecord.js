@@ -1,5 +1,4 @@
-import { allRows } from '../../models/catalogue.js';
-import { findRow } from '../../models/rows.js';
+import { allRows, findRow } from '../../models/rows.js';
 import { found } from '../../refusal.js';
 import { Created, once, transaction } from '../transaction.js';
 import { withTranslations } from '../translations/texts.js';

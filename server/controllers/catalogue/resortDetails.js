@@ -1,6 +1,7 @@
 import { toInstant } from '@concierge/rules/resortTime';
 
-import { bookedToCome, countSetUp, updateResort } from '../../models/catalogue.js';
+import { bookedToCome, countSetUp } from '../../models/catalogue.js';
+import { updateRows } from '../../models/rows.js';
 import { to } from '../audiences.js';
 import { describeResort, detailsOf, withResort } from '../resort.js';
 import { recordAction } from '../staffActions.js';
@@ -19,7 +20,7 @@ export const editResort = transaction(async (tx, changes) => {
       });
     }
   }
-  await updateResort(tx.db, details);
+  await updateRows(tx.db, 'resort', {}, details);
   const fields = Object.keys(changes).filter((field) => changes[field] !== tx.resort[field]);
   if (fields.length > 0) await recordAction(tx, 'resort.change', ['resort'], { fields });
   tx.announce('resort.update', {}, [to.everyone]);

@@ -1,16 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 
+import { keyBy } from '@concierge/rules/groupBy';
 import { withoutTranslations } from '@concierge/rules/translations';
 
 import { mapInBatches } from '../../models/batches.js';
-import {
-  allRows,
-  findPublicPhoto,
-  nextPosition,
-  putRows,
-  rowsWithIds,
-} from '../../models/catalogue.js';
+import { nextPosition } from '../../models/catalogue.js';
+import { findPhotoOwner } from '../../models/photos.js';
+import { allRows, findRowsAmong, putRows } from '../../models/rows.js';
 import { invalid, parse, Refusal } from '../../refusal.js';
 import { recordAction } from '../staffActions.js';
 import { transaction } from '../transaction.js';
@@ -21,8 +18,6 @@ const withoutUndefined = (record) =>
   Object.fromEntries(Object.entries(record).filter(([, value]) => value !== undefined));
 
 export const withId = (record) => ({ ...record, id: record.id ?? randomUUID() });
-
-const byId = (rows) => new Map(rows.map((row) => [row.id, row]));
 
 /**
  * Makes `(ctx, edits) => rows`, which saves all of `edits` or none. An edit with a stored id changes
@@ -35,13 +30,8 @@ const byId = (rows) => new Map(rows.map((row) => [row.id, row]));
  */
 export function recordSaver({ table, schema, isOrdered, prepare, afterwards }) {
   async function check(ctx, edits, options) {
-    const stored = byId(
-      await rowsWithIds(
-        ctx.db,
-        table,
-        edits.flatMap((edit) => edit.id ?? []),
-      ),
-    );
+    const knownIds = edits.flatMap((edit) => edit.id ?? []);
+    const stored = keyBy(await findRowsAmong(ctx.db, table, 'id', knownIds));
     const settle = await prepare(ctx, options);
     let position = isOrdered && (await nextPosition(ctx.db, table));
     const changed = new Map();
@@ -67,7 +57,7 @@ export function recordSaver({ table, schema, isOrdered, prepare, afterwards }) {
 
   const save = transaction(async (tx, edits) => {
     const { ids, stored, changed, settled } = await check(tx, edits);
-    const saved = byId(await putRows(tx.db, table, [...changed.values()]));
+    const saved = keyBy(await putRows(tx.db, table, [...changed.values()]));
     await recordAction(tx, `${table}.save`, [...saved.keys()]);
     const isTranslated = await saveGivenTranslations(tx.db, table, settled, [...stored.values()]);
     if (isTranslated) announceTranslations(tx);
@@ -107,8 +97,8 @@ export function uniqueField(
 
 /** A guest's photo must never become a catalogue picture. */
 export async function checkPhoto(db, row, before, field = 'photoId') {
-  if (row[field] && row[field] !== before?.[field] && !(await findPublicPhoto(db, row[field])))
-    throw invalid(field, 'unknown_photo');
+  if (!row[field] || row[field] === before?.[field]) return;
+  if (!(await findPhotoOwner(db, row[field]))?.isPublic) throw invalid(field, 'unknown_photo');
 }
 
 const camelCase = (code) => code.replace(/_(.)/g, (match, letter) => letter.toUpperCase());

@@ -3,8 +3,8 @@ import { slotSchema } from '@concierge/rules/catalogue/records';
 import { weeklySlots } from '@concierge/rules/catalogue/weeklySlots';
 import { DAY, resortMoment, toInstant } from '@concierge/rules/resortTime';
 
-import { allRows, slotsStartingIn, slotsToCome } from '../../models/catalogue.js';
-import { findRow } from '../../models/rows.js';
+import { slotsStartingIn, slotsToCome } from '../../models/catalogue.js';
+import { allRows, findRow } from '../../models/rows.js';
 import { invalid } from '../../refusal.js';
 import { announceCalendarChange } from '../bookings/bookingChanges.js';
 import { transaction } from '../transaction.js';

@@ -6,7 +6,7 @@ import { spotSchema } from '@concierge/rules/catalogue/records';
 import { randomCode } from '@concierge/rules/codes';
 import { bySpotName } from '@concierge/rules/sorting';
 
-import { allRows } from '../../models/catalogue.js';
+import { allRows } from '../../models/rows.js';
 import { recordSaver, uniqueField } from './saveRecords.js';
 
 export const withTagCode = (spot) => ({ ...spot, tagCode: spot.tagCode ?? randomCode(randomInt) });

@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { BOOKING_DEPARTMENTS } from '@concierge/rules/bookings';
 import { toInstant } from '@concierge/rules/resortTime';
 
-import { allRows, archiveSlotsOfHost, bookedToCome } from '../../models/catalogue.js';
-import { findRow, insertRows, updateRow } from '../../models/rows.js';
+import { archiveSlotsOfHost, bookedToCome } from '../../models/catalogue.js';
+import { allRows, findRow, insertRow, updateRow } from '../../models/rows.js';
 import { found } from '../../refusal.js';
 import { announceCalendarChange } from '../bookings/bookingChanges.js';
 import { hashPassword } from '../signIn/passwords.js';
@@ -40,7 +40,7 @@ export const createStaffMember = hashingFirst(
     async work(tx, { clientId, ...fields }) {
       const member = { ...fields, id: randomUUID() };
       await claimUsername(tx.db, member);
-      await insertRows(tx.db, 'staff', [member]);
+      await insertRow(tx.db, 'staff', member);
       await recordAction(tx, 'staff.create', [member.id]);
       return new Created(await loadMember(tx, member.id));
     },

@@ -1,7 +1,8 @@
 import { villaSchema } from '@concierge/rules/catalogue/records';
 import { resortDate } from '@concierge/rules/resortTime';
 
-import { allRows, staysToComeIn } from '../../models/catalogue.js';
+import { staysToComeIn } from '../../models/catalogue.js';
+import { allRows } from '../../models/rows.js';
 import { transaction } from '../transaction.js';
 import { inTheWay, isBeingArchived, recordSaver, uniqueField } from './saveRecords.js';
 

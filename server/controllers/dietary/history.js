@@ -4,7 +4,7 @@ import { toInstant } from '@concierge/rules/resortTime';
 
 import { listNeedChanges } from '../../models/dietary.js';
 import { findReceipt } from '../../models/receipts.js';
-import { insertRows } from '../../models/rows.js';
+import { insertRow } from '../../models/rows.js';
 
 /** The kind of an edit's receipt, which points to its place in the history. */
 export const EDIT_RECEIPT = 'guest.dietary';
@@ -22,7 +22,7 @@ export async function addToHistory(tx, before, outcome, { added, removed, note }
     byId: tx.actor?.id ?? null,
     createdAt: toInstant(tx.now()),
   };
-  await insertRows(tx.db, 'dietaryChanges', [change]);
+  await insertRow(tx.db, 'dietaryChanges', change);
   return change;
 }
 

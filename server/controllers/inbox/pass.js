@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { unansweredMessages } from '../../models/messages/messages.js';
 import { countGuestMessage, stopWaiting } from '../../models/messages/threads.js';
-import { updateMany } from '../../models/rows.js';
+import { updateRow } from '../../models/rows.js';
 import { invalid, wrongStatus } from '../../refusal.js';
 import { audienceOf } from '../guests/concerned.js';
 import { saveMessage } from '../messages/send.js';
@@ -42,12 +42,10 @@ async function copyTo(tx, department, messages) {
 
 async function moveRequests(tx, messages, place) {
   const ids = [...new Set(messages.flatMap(({ requestId }) => requestId ?? []))];
-  await updateMany(
-    tx.db,
-    'requests',
-    ids.map((id) => [id, place]),
-  );
-  for (const id of ids) await announceRequest(tx, id);
+  for (const id of ids) {
+    await updateRow(tx.db, 'requests', id, place);
+    await announceRequest(tx, id);
+  }
 }
 
 /** Hands on only the unanswered messages: the rest of the thread stays its department's. */
@@ -63,11 +61,8 @@ export const passThread = once('thread.pass', {
       department === 'housekeeping' ? await asRequests(tx, thread.guestId, unanswered) : unanswered;
     const threadId = await copyTo(tx, department, messages);
     await moveRequests(tx, messages, { department, threadId });
-    await updateMany(
-      tx.db,
-      'messages',
-      messages.map((each) => [each.id, { passedTo: department }]),
-    );
+    for (const each of messages)
+      await updateRow(tx.db, 'messages', each.id, { passedTo: department });
     await stopWaiting(tx.db, thread);
 
     await recordAction(tx, 'thread.pass', [id], { department });

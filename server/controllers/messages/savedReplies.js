@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { toInstant } from '@concierge/rules/resortTime';
 
-import { allSavedReplies, deleteSavedReply } from '../../models/messages/savedReplies.js';
-import { findRow, insertRows, updateRow } from '../../models/rows.js';
+import { allSavedReplies } from '../../models/messages/messages.js';
+import { deleteRows, findRow, insertRow, updateRow } from '../../models/rows.js';
 import { found } from '../../refusal.js';
 import { ALL_STAFF } from '../audiences.js';
 import { recordAction } from '../staffActions.js';
@@ -22,7 +22,7 @@ export async function listSavedReplies({ db, actor }) {
 export const addSavedReply = once('savedReply', {
   async work(tx, { department, text }) {
     const reply = { id: randomUUID(), department, text, createdAt: toInstant(tx.now()) };
-    await insertRows(tx.db, 'savedReplies', [reply]);
+    await insertRow(tx.db, 'savedReplies', reply);
     await noteChange(tx, 'savedReply.add', reply.id);
     return new Created(reply);
   },
@@ -37,6 +37,6 @@ export const editSavedReply = transaction(async (tx, { id, text }) => {
 
 export const removeSavedReply = transaction(async (tx, { id }) => {
   found(await findRow(tx.db, 'savedReplies', id));
-  await deleteSavedReply(tx.db, id);
+  await deleteRows(tx.db, 'savedReplies', id);
   await noteChange(tx, 'savedReply.remove', id);
 });

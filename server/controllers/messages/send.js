@@ -4,14 +4,8 @@ import { MESSAGE_DEPARTMENTS } from '@concierge/rules/departments';
 import { canSignIn } from '@concierge/rules/guests/stay';
 import { MINUTE, toInstant } from '@concierge/rules/resortTime';
 
-import { findMessage, insertMessage } from '../../models/messages/messages.js';
-import { allSavedReplies } from '../../models/messages/savedReplies.js';
-import {
-  countGuestMessage,
-  countStaffReply,
-  findThread,
-  startThread,
-} from '../../models/messages/threads.js';
+import { allSavedReplies, findMessage, insertMessage } from '../../models/messages/messages.js';
+import { countGuestMessage, countStaffReply, startThread } from '../../models/messages/threads.js';
 import { findRow } from '../../models/rows.js';
 import { found, invalid, Refusal } from '../../refusal.js';
 import { audienceOf } from '../guests/concerned.js';
@@ -28,7 +22,8 @@ const COVERED_FOR = 30 * MINUTE;
 async function placeOfGuest(tx, { department }, sentAt) {
   const pair = { guestId: tx.guest.id, department };
   const mayWrite =
-    MESSAGE_DEPARTMENTS.includes(department) || (department && (await findThread(tx.db, pair)));
+    MESSAGE_DEPARTMENTS.includes(department) ||
+    (department && (await findRow(tx.db, 'threads', pair)));
   if (!mayWrite) throw invalid('department', 'department_missing');
   const place = await countGuestMessage(tx.db, { id: randomUUID(), ...pair, sentAt });
   tellCover(tx, place);
@@ -40,7 +35,7 @@ const findOrStartThread = forGuest(async ({ db, actor, guest, now }) => {
   if (!canSignIn(await findRow(db, 'guests', guest.id)))
     throw new Refusal(409, 'guest_cannot_read');
   const pair = { guestId: guest.id, department: actor.department };
-  const thread = await findThread(db, pair);
+  const thread = await findRow(db, 'threads', pair);
   return thread ?? startThread(db, { id: randomUUID(), ...pair, lastMessageAt: toInstant(now()) });
 });
 

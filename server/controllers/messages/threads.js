@@ -5,12 +5,12 @@ import { coversForOthers, isOpenToCover, isOverdue } from '@concierge/rules/wait
 import { findMessage, messagesOfThread, stampMessages } from '../../models/messages/messages.js';
 import {
   countAsRead,
-  findThread,
   stopWaiting,
   threadsOfDepartment,
   threadsOfGuest,
   threadsWaitingOrCovered,
 } from '../../models/messages/threads.js';
+import { findRow } from '../../models/rows.js';
 import { invalid, wrongStatus } from '../../refusal.js';
 import { to, whisper } from '../audiences.js';
 import { audienceOf, mayCover, requireConcerned } from '../guests/concerned.js';
@@ -24,7 +24,7 @@ const MESSAGES_PER_PAGE = 50;
 const ANSWERED_THREADS_LISTED_MS = 14 * DAY;
 
 export async function requireThread(ctx, id) {
-  const thread = await findThread(ctx.db, { id });
+  const thread = await findRow(ctx.db, 'threads', id);
   return thread && mayCover(ctx, thread) ? thread : requireConcerned(ctx.actor, thread);
 }
 

@@ -3,8 +3,8 @@
 import { isOpenToCover } from '@concierge/rules/waiting';
 
 import { unansweredMessages } from '../../models/messages/messages.js';
-import { findThread, stopWaiting } from '../../models/messages/threads.js';
-import { updateRow } from '../../models/rows.js';
+import { stopWaiting } from '../../models/messages/threads.js';
+import { findRow, updateRow } from '../../models/rows.js';
 import { to } from '../audiences.js';
 
 export const announceOverdue = (tx) =>
@@ -17,7 +17,7 @@ export function tellCover(tx, thread) {
 
 /** Counts the wait from the oldest message that nobody has answered or acted on, if there is one. */
 export async function recountWait(tx, threadId) {
-  const thread = await findThread(tx.db, { id: threadId });
+  const thread = await findRow(tx.db, 'threads', threadId);
   const [waitingSince] = (await unansweredMessages(tx.db, thread))
     .map(({ sentAt }) => sentAt)
     .sort();

@@ -3,13 +3,13 @@
 import { toInstant } from '@concierge/rules/resortTime';
 
 import { openWaitsOf } from '../../models/messages/waits.js';
-import { insertRows } from '../../models/rows.js';
+import { insertRow } from '../../models/rows.js';
 
 /** Records a wait on a thread or request that ends now. With no `startedAt`, nobody was waiting. */
 export async function endWait(tx, { guestId, department }, { startedAt, isAnswered }) {
   if (!startedAt) return;
   const endedAt = toInstant(tx.now());
-  await insertRows(tx.db, 'waits', [{ guestId, department, startedAt, endedAt, isAnswered }]);
+  await insertRow(tx.db, 'waits', { guestId, department, startedAt, endedAt, isAnswered });
 }
 
 /** Keeps count of what these guests never had an answer to, before their threads are deleted. */

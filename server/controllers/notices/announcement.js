@@ -4,8 +4,8 @@ import { randomUUID } from 'node:crypto';
 
 import { toInstant } from '@concierge/rules/resortTime';
 
-import { deleteAnnouncements, findAnnouncement } from '../../models/notices.js';
-import { findRow, insertRows, updateRow } from '../../models/rows.js';
+import { findAnnouncement } from '../../models/notices.js';
+import { deleteRows, findRow, insertRow, updateRow } from '../../models/rows.js';
 import { invalid } from '../../refusal.js';
 import { to } from '../audiences.js';
 import { recordAction } from '../staffActions.js';
@@ -24,8 +24,8 @@ export const postAnnouncement = once('announcement', {
   async work(tx, { text, endsAt }) {
     if (Date.parse(endsAt) <= tx.now()) throw invalid('endsAt', 'end_has_passed');
     const announcement = { id: randomUUID(), text, endsAt: toInstant(endsAt) };
-    await deleteAnnouncements(tx.db);
-    await insertRows(tx.db, 'announcements', [announcement]);
+    await deleteRows(tx.db, 'announcements', {});
+    await insertRow(tx.db, 'announcements', announcement);
     await recordAction(tx, 'announcement.post', [announcement.id]);
     announceChange(tx, to.everyone);
     return new Created(announcement);
@@ -36,7 +36,7 @@ export const postAnnouncement = once('announcement', {
 /** By its id, so that an old screen can't take down a colleague's newer one. */
 export const endAnnouncement = transaction(async (tx, { id }) => {
   if (!(await findRow(tx.db, 'announcements', id))) return;
-  await deleteAnnouncements(tx.db);
+  await deleteRows(tx.db, 'announcements', {});
   await recordAction(tx, 'announcement.end', [id]);
   announceChange(tx, to.everyone);
 });

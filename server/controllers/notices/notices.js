@@ -4,7 +4,7 @@ import { canSignIn } from '@concierge/rules/guests/stay';
 import { toInstant } from '@concierge/rules/resortTime';
 
 import { findGuests } from '../../models/guests/guests.js';
-import { findUnseenNotices, findUnseenOnTopic } from '../../models/notices.js';
+import { findUnseenNotices } from '../../models/notices.js';
 import { findRow, insertRows, updateRow } from '../../models/rows.js';
 import { notFound } from '../../refusal.js';
 import { to } from '../audiences.js';
@@ -42,7 +42,7 @@ async function markSeen(tx, guestId, id) {
 
 /** Keeps one unseen notice on a topic, such as a thread. News after its mail is news again. */
 export async function notifyOnTopic(tx, guestId, topic, notice) {
-  const unseen = await findUnseenOnTopic(tx.db, guestId, topic);
+  const unseen = await findRow(tx.db, 'notices', { guestId, topic, seenAt: null });
   if (unseen && !unseen.mailedAt) return;
   if (unseen) await markSeen(tx, guestId, unseen.id);
   await notifyGuests(tx, [guestId], { ...notice, topic });
@@ -50,7 +50,7 @@ export async function notifyOnTopic(tx, guestId, topic, notice) {
 
 /** The guest has seen the thing itself, so its notice has done its work. */
 export async function markTopicSeen(tx, guestId, topic) {
-  const unseen = await findUnseenOnTopic(tx.db, guestId, topic);
+  const unseen = await findRow(tx.db, 'notices', { guestId, topic, seenAt: null });
   if (unseen) await markSeen(tx, guestId, unseen.id);
 }
 

@@ -3,7 +3,8 @@ import { DAY, MINUTE, toInstant } from '@concierge/rules/resortTime';
 
 import { logMailFailure } from '../../mail.js';
 import { mailWords } from '../../mailWords.js';
-import { guestsToRemind, markMailed, unmarkMailed } from '../../models/notices.js';
+import { guestsToRemind, markMailed } from '../../models/notices.js';
+import { updateRows } from '../../models/rows.js';
 import { transaction } from '../transaction.js';
 
 const MAILED_AFTER = 10 * MINUTE;
@@ -27,7 +28,9 @@ function reminderMail({ resort, settings }, language) {
 
 // Marked before it is sent, so that two servers send one mail between them.
 const claim = transaction((tx, guestId) => markMailed(tx.db, guestId, toInstant(tx.now())));
-const giveBack = transaction((tx, noticeIds) => unmarkMailed(tx.db, noticeIds));
+const giveBack = transaction((tx, noticeIds) =>
+  updateRows(tx.db, 'notices', { id: noticeIds }, { mailedAt: null }),
+);
 
 /** Sends each guest one mail for all that they have left unseen. */
 export async function mailUnseenNotices(ctx) {

@@ -4,7 +4,7 @@ import { CATALOGUE_PICTURE_PIXELS, PICTURE_WIDTHS } from '@concierge/rules/photo
 import { toInstant } from '@concierge/rules/resortTime';
 
 import { findPhotoCopy, findPhotoOwner, photoHolders } from '../../models/photos.js';
-import { findRow, insertRows } from '../../models/rows.js';
+import { findRow, insertRow, insertRows } from '../../models/rows.js';
 import { found, notFound } from '../../refusal.js';
 import { concerns, mayCover, notTheirs } from '../guests/concerned.js';
 import { Created, transaction } from '../transaction.js';
@@ -14,7 +14,7 @@ import { narrowerCopies, reencode } from './reencode.js';
 const insertPhoto = transaction(async (tx, { copies, ...photo }) => {
   const { db } = tx;
   if (!photo.isPublic) await requirePhotoAllowance(tx, photo.bytes.length);
-  await insertRows(db, 'photos', [photo]);
+  await insertRow(db, 'photos', photo);
   await insertRows(
     db,
     'photoSizes',

@@ -5,7 +5,7 @@ import { randomUUID } from 'node:crypto';
 import { toInstant } from '@concierge/rules/resortTime';
 
 import { findRequest } from '../../models/requests.js';
-import { insertRows, updateRow } from '../../models/rows.js';
+import { insertRow, updateRow } from '../../models/rows.js';
 import { to } from '../audiences.js';
 import { audienceOf } from '../guests/concerned.js';
 import { stayHolding } from '../guests/villaHolder.js';
@@ -19,9 +19,13 @@ export const loadRequest = async (tx, id) => withPhotoUrl(await findRequest(tx.d
 export async function insertRequest(tx, fields) {
   const id = randomUUID();
   const now = toInstant(tx.now());
-  await insertRows(tx.db, 'requests', [
-    { id, status: 'open', createdAt: now, updatedAt: now, ...fields },
-  ]);
+  await insertRow(tx.db, 'requests', {
+    id,
+    status: 'open',
+    createdAt: now,
+    updatedAt: now,
+    ...fields,
+  });
   await recordAction(tx, 'request.create', [id]);
   return id;
 }

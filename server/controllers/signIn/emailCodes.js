@@ -8,12 +8,15 @@ import { EMAIL_CODE } from '@concierge/rules/signIn';
 import { logMailFailure } from '../../mail.js';
 import { mailWords } from '../../mailWords.js';
 import { findGuestsByEmail } from '../../models/guests/guests.js';
-import { deleteEmailCode, findEmailCode, saveEmailCode } from '../../models/signIn/emailCodes.js';
+import { deleteRows, findRow, putRows } from '../../models/rows.js';
 import { transaction } from '../transaction.js';
 import { digest } from './digest.js';
 import { countAttempt, per, timeToWait } from './throttles.js';
 
 const hashCode = (email, code) => digest(`${email} ${code}`);
+
+/** An address has one code at a time: saving replaces the last. */
+const saveEmailCode = (db, code) => putRows(db, 'emailCodes', [code], ['addressHash']);
 
 /** Who may sign in with this address. One that several current stays share is nobody's. */
 export async function adultsWithEmail(ctx, email) {
@@ -70,11 +73,12 @@ export async function requestEmailCode(ctx, { email, language }) {
   return { waitMs };
 }
 
-export const voidEmailCode = (tx, email) => deleteEmailCode(tx.db, digest(email));
+export const voidEmailCode = (tx, email) =>
+  deleteRows(tx.db, 'emailCodes', { addressHash: digest(email) });
 
 /** Whether this is the address's code. A wrong one costs a try, and the right one all that are left. */
 export async function spendEmailCode(tx, email, typed) {
-  const issued = await findEmailCode(tx.db, digest(email));
+  const issued = await findRow(tx.db, 'emailCodes', { addressHash: digest(email) });
   if (!issued?.triesLeft || issued.expiresAt <= toInstant(tx.now())) return false;
 
   const isRight = issued.codeHash === hashCode(email, typed);

@@ -2,7 +2,6 @@ import { canSignIn, isOpenForSignIn } from '@concierge/rules/guests/stay';
 import { MINUTE } from '@concierge/rules/resortTime';
 
 import { findGuests } from '../../models/guests/guests.js';
-import { findStaysBy } from '../../models/guests/stays.js';
 import { findRow, updateRow } from '../../models/rows.js';
 import { notFound, Refusal } from '../../refusal.js';
 import { recheckSockets, to } from '../audiences.js';
@@ -18,7 +17,7 @@ const TIME_TO_CHOOSE = 10 * MINUTE;
 const noActiveStay = () => new Refusal(401, 'no_active_stay');
 
 async function adultsWithName(tx, { code, lastName }) {
-  const [stay] = await findStaysBy(tx.db, 'code', [code]);
+  const stay = await findRow(tx.db, 'reservations', { code });
   if (!stay || !isOpenForSignIn(stay, tx.now(), tx.resort.utcOffset)) return [];
 
   const adults = (await findGuests(tx.db, { reservationId: stay.id })).filter(canSignIn);

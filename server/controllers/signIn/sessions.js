@@ -3,9 +3,8 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { hasAccessEnded } from '@concierge/rules/guests/stay';
 import { DAY, MINUTE, resortDate, toInstant } from '@concierge/rules/resortTime';
 
-import { insertRows, updateRow } from '../../models/rows.js';
-import { deleteExpiredAttempts } from '../../models/signIn/attempts.js';
-import { deleteExpiredEmailCodes } from '../../models/signIn/emailCodes.js';
+import { insertRow, updateRow } from '../../models/rows.js';
+import { deleteExpiredCodesAndAttempts } from '../../models/signIn/attempts.js';
 import {
   deleteOldSessions,
   deleteSessions,
@@ -28,16 +27,14 @@ const KEEP_AFTER_STAY = 90 * DAY;
 export const openSession = transaction(async (tx, owner) => {
   const token = randomBytes(32).toString('base64url');
   const createdAt = toInstant(tx.now());
-  await insertRows(tx.db, 'sessions', [
-    {
-      id: randomUUID(),
-      tokenHash: digest(token),
-      ...owner,
-      device: describeDevice(tx.client?.userAgent),
-      createdAt,
-      lastUsedAt: createdAt,
-    },
-  ]);
+  await insertRow(tx.db, 'sessions', {
+    id: randomUUID(),
+    tokenHash: digest(token),
+    ...owner,
+    device: describeDevice(tx.client?.userAgent),
+    createdAt,
+    lastUsedAt: createdAt,
+  });
   return token;
 });
 
@@ -115,6 +112,5 @@ export async function pruneSignIns({ db, now, resort }) {
     staffUnusedSince: toInstant(now() - STAFF_IDLE_LIMIT),
     checkedOutBefore: resortDate(now() - KEEP_AFTER_STAY, resort.utcOffset),
   });
-  await deleteExpiredEmailCodes(db, toInstant(now()));
-  await deleteExpiredAttempts(db, toInstant(now()));
+  await deleteExpiredCodesAndAttempts(db, toInstant(now()));
 }

@@ -1,5 +1,4 @@
 import { findRow, updateRow } from '../../models/rows.js';
-import { findAccount } from '../../models/signIn/sessions.js';
 import { invalid, Refusal } from '../../refusal.js';
 import { transaction } from '../transaction.js';
 import { hashPassword, isPasswordOf } from './passwords.js';
@@ -27,7 +26,7 @@ async function withPassword(ctx, { account, password, counters, refusal }, work)
 }
 
 export async function signInStaff(ctx, { username, password }) {
-  const account = await findAccount(ctx.db, username);
+  const account = await findRow(ctx.db, 'staff', { username });
   const check = {
     account,
     password,
@@ -62,7 +61,7 @@ export async function changeOwnPassword(ctx, { currentPassword, newPassword }) {
 
 /** For the command line, whose user owns the data and so needs no old password. */
 export async function resetPassword(ctx, { username, askPassword }) {
-  const account = await findAccount(ctx.db, username.trim().toLowerCase());
+  const account = await findRow(ctx.db, 'staff', { username: username.trim().toLowerCase() });
   if (!account) throw new Error(`There is no staff member with the username “${username}”.`);
   if (!account.active)
     throw new Error(`${account.name} is deactivated. An admin can restore them.`);

@@ -5,13 +5,8 @@ import { tidyCode } from '@concierge/rules/codes';
 import { toInstant } from '@concierge/rules/resortTime';
 import { EMAIL_CODE, THROTTLE_WINDOW } from '@concierge/rules/signIn';
 
-import {
-  deleteAttempts,
-  deleteAttemptsStarting,
-  findLimitingAttempt,
-  insertAttempt,
-} from '../../models/signIn/attempts.js';
-import { findAccount } from '../../models/signIn/sessions.js';
+import { deleteRows, findRow, insertRow } from '../../models/rows.js';
+import { deleteAttemptsStarting, findLimitingAttempt } from '../../models/signIn/attempts.js';
 import { forbidden, tooManyAttempts } from '../../refusal.js';
 import { transaction } from '../transaction.js';
 import { digest } from './digest.js';
@@ -47,7 +42,7 @@ export async function timeToWait(ctx, counters) {
 
 export async function countAttempt(tx, counters) {
   const expiresAt = toInstant(tx.now() + THROTTLE_WINDOW);
-  for (const { key } of counters) await insertAttempt(tx.db, { key, expiresAt });
+  for (const { key } of counters) await insertRow(tx.db, 'attempts', { key, expiresAt });
 }
 
 export async function requireAttemptsLeft(ctx, counters) {
@@ -77,10 +72,7 @@ export async function throttled(ctx, { counters, attempt, refusal }) {
 }
 
 export const clearCounters = (tx, counters) =>
-  deleteAttempts(
-    tx.db,
-    counters.map(({ key }) => key),
-  );
+  deleteRows(tx.db, 'attempts', { key: counters.map(({ key }) => key) });
 
 /** Lifts the limits on the networks, and on `who`: a code, an email address or a username. */
 export const unlockSignIn = transaction(async (tx, { who }) => {
@@ -88,8 +80,9 @@ export const unlockSignIn = transaction(async (tx, { who }) => {
   if (!who) return;
 
   const name = who.trim().toLowerCase();
+  const account = await findRow(tx.db, 'staff', { username: name });
   // Otherwise anyone at the desk could guess at an admin's password without end.
-  if (tx.actor && !tx.actor.isAdmin && (await findAccount(tx.db, name))?.isAdmin) throw forbidden();
+  if (tx.actor && !tx.actor.isAdmin && account?.isAdmin) throw forbidden();
   await clearCounters(tx, [
     per.code(tidyCode(who)),
     per.email(name),

@@ -2,13 +2,8 @@ import { hasDeparted } from '@concierge/rules/guests/person';
 
 import { eraseChargeDetails } from '../../models/charges/ledger.js';
 import { openOrdersOfStay } from '../../models/orders/orders.js';
-import { findRow } from '../../models/rows.js';
-import {
-  blankParty,
-  deleteEventsAbout,
-  deleteWordsAndPhotos,
-  guestsEverOn,
-} from '../../models/stays/erasure.js';
+import { findRow, findRowsAmong } from '../../models/rows.js';
+import { blankParty, deleteEventsAbout, deleteWordsAndPhotos } from '../../models/stays/erasure.js';
 import { indexStays } from '../../models/stays/search.js';
 import { found } from '../../refusal.js';
 import { ALL_STAFF } from '../audiences.js';
@@ -32,7 +27,9 @@ export const eraseGuests = transaction(async (tx, { id }) => {
       count,
     });
 
-  const guestIds = (await guestsEverOn(tx.db, id)).map((guest) => guest.id);
+  const guestIds = (await findRowsAmong(tx.db, 'guests', 'reservationId', [id])).map(
+    (guest) => guest.id,
+  );
   for (const guestId of guestIds) await endSessions(tx, { guestId });
   await eraseOrderDetails(tx, { guestIds });
   await giveUpWaits(tx, guestIds);

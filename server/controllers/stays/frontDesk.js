@@ -7,14 +7,14 @@ import { resortDate, resortMoment, toInstant } from '@concierge/rules/resortTime
 import { byText } from '@concierge/rules/sorting';
 import { PAST_STAYS_LISTED, readSearch } from '@concierge/rules/stays/search';
 
-import { findGuestsOfStays, findGuests, stopEmailSignIn } from '../../models/guests/guests.js';
+import { findGuests, findGuestsOfStays } from '../../models/guests/guests.js';
 import {
   findOverdueStays,
   findStay,
   findStaysBefore,
   findStaysFrom,
-  findVillas,
 } from '../../models/guests/stays.js';
+import { allRows, updateRows } from '../../models/rows.js';
 import { findDevices } from '../../models/signIn/sessions.js';
 import { searchStaysBefore } from '../../models/stays/search.js';
 import { found } from '../../refusal.js';
@@ -62,7 +62,7 @@ async function withGuests(db, stays) {
 async function findPastStays(db, day, search) {
   if (!search.trim()) return findStaysBefore(db, day, PAST_STAYS_LISTED);
   const { isVilla, termLists } = readSearch(search);
-  const villaIds = (await findVillas(db))
+  const villaIds = (await allRows(db, 'villas'))
     .filter(({ number }) => isVilla(number))
     .map(({ id }) => id);
   return searchStaysBefore(db, day, { villaIds, termLists }, PAST_STAYS_LISTED);
@@ -112,7 +112,7 @@ export async function describeStay(ctx, { id }) {
 }
 
 export async function listVillaChoices({ db }) {
-  const villas = (await findVillas(db)).filter(({ archived }) => !archived);
+  const villas = (await allRows(db, 'villas')).filter(({ archived }) => !archived);
   return { villas: villas.sort(byText('number')).map(({ id, number }) => ({ id, number })) };
 }
 
@@ -147,7 +147,8 @@ export const reissueCode = (ctx, { id }) => editStay(ctx, { id, code: randomCode
 export const shutOutLostPhone = transaction(async (tx, { id }) => {
   const { party } = await loadStay(tx.db, id);
   for (const { signInEmail } of party.filter((guest) => guest.signInEmail)) {
-    await stopEmailSignIn(tx.db, signInEmail);
+    // On every stay that has the address, since a party's next booking may start tomorrow.
+    await updateRows(tx.db, 'guests', { signInEmail }, { mayUseEmail: false });
     await voidEmailCode(tx, signInEmail);
   }
   await recordAction(tx, 'stay.lostPhone', [id]);

@@ -1,3 +1,4 @@
+import { keyBy } from '@concierge/rules/groupBy';
 import { canSignIn, hasAccessEnded, isLive } from '@concierge/rules/guests/stay';
 import { resortDate } from '@concierge/rules/resortTime';
 import { byText } from '@concierge/rules/sorting';
@@ -10,7 +11,7 @@ export async function listInHouseGuests(ctx) {
   const [now, { utcOffset }] = [ctx.now(), ctx.resort];
   const stays = await listStaysOnIsland(ctx.db, resortDate(now, utcOffset));
   const present = stays.filter((stay) => isLive(stay) && !hasAccessEnded(stay, now, utcOffset));
-  const staysById = new Map(present.map((stay) => [stay.id, stay]));
+  const staysById = keyBy(present);
   const guests = await findGuestsOfStays(ctx.db, [...staysById.keys()]);
   return {
     guests: guests

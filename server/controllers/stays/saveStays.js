@@ -1,11 +1,11 @@
-import { groupBy } from '@concierge/rules/groupBy';
+import { groupBy, keyBy } from '@concierge/rules/groupBy';
 import { canSignIn, isLive } from '@concierge/rules/guests/stay';
 import { toInstant } from '@concierge/rules/resortTime';
 
 import { mapInBatches } from '../../models/batches.js';
 import { findGuestsOfStays } from '../../models/guests/guests.js';
-import { findStay, findStaysBy } from '../../models/guests/stays.js';
-import { insertRows, updateMany } from '../../models/rows.js';
+import { findStay } from '../../models/guests/stays.js';
+import { findRow, findRowsAmong, insertRows, updateMany } from '../../models/rows.js';
 import { indexStays } from '../../models/stays/search.js';
 import { found } from '../../refusal.js';
 import { ALL_STAFF, recheckSockets, to } from '../audiences.js';
@@ -100,7 +100,7 @@ async function applyPlans(tx, { created, changed, parties }, inputs) {
 }
 
 async function planStays(ctx, inputs, stored) {
-  const storedById = new Map(stored.map((stay) => [stay.id, stay]));
+  const storedById = keyBy(stored);
   const parties = groupBy(await findGuestsOfStays(ctx.db, [...storedById.keys()]), 'reservationId');
   const plans = await mapInBatches(inputs, (input) =>
     planStay(input, storedById.get(input.id), parties.get(input.id)),
@@ -122,7 +122,7 @@ async function save(tx, inputs, stored) {
 }
 
 const findStored = (db, inputs) =>
-  findStaysBy(db, 'id', inputs.map(({ id }) => id).filter(Boolean));
+  findRowsAmong(db, 'reservations', 'id', inputs.map(({ id }) => id).filter(Boolean));
 
 /** Refuses as `saveStays` would, or returns its consequences. It writes nothing. */
 export const previewStays = async (ctx, inputs) =>
@@ -142,6 +142,6 @@ export const saveStays = transaction(async (tx, inputs) => {
 export const createStay = transaction(async (tx, input) => (await save(tx, [input], []))[0]);
 
 export const updateStay = transaction(async (tx, input) => {
-  const [stored] = await findStaysBy(tx.db, 'id', [input.id]);
-  return (await save(tx, [input], [found(stored)]))[0];
+  const stored = found(await findRow(tx.db, 'reservations', input.id));
+  return (await save(tx, [input], [stored]))[0];
 });

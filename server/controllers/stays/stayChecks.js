@@ -1,10 +1,11 @@
 import { inEnglish } from '@concierge/rules/faults';
-import { groupBy } from '@concierge/rules/groupBy';
+import { groupBy, keyBy } from '@concierge/rules/groupBy';
 import { isLive, nightsAhead, shareANight } from '@concierge/rules/guests/stay';
 import { resortDate } from '@concierge/rules/resortTime';
 
 import { findTakenGuestIds } from '../../models/guests/guests.js';
-import { findLiveStays, findStaysBy, findVillas } from '../../models/guests/stays.js';
+import { findLiveStays } from '../../models/guests/stays.js';
+import { allRows, findRowsAmong } from '../../models/rows.js';
 import { Refusal } from '../../refusal.js';
 import { afterWrite, planTerms } from './stayPlans.js';
 
@@ -38,7 +39,10 @@ async function checkUnique(db, plans, field) {
   if (claiming.length === 0) return;
   const values = claiming.map(({ after }) => after[field]);
   const owners = groupBy(
-    [...(await findStaysBy(db, field, values)), ...claiming.map(({ after }) => after)],
+    [
+      ...(await findRowsAmong(db, 'reservations', field, values)),
+      ...claiming.map(({ after }) => after),
+    ],
     field,
   );
   for (const { after, problems } of claiming) {
@@ -117,7 +121,7 @@ async function checkOccupants(db, plans, villas, today) {
 
 const todayOf = ({ now, resort }) => resortDate(now(), resort.utcOffset);
 
-const villasById = async (db) => new Map((await findVillas(db)).map((villa) => [villa.id, villa]));
+const villasById = async (db) => keyBy(await allRows(db, 'villas'));
 
 async function checkVillas(db, plans, villas, today) {
   await checkNights(db, plans, villas, today);
@@ -128,7 +132,7 @@ async function checkVillas(db, plans, villas, today) {
 export async function findVillaClashes(ctx, inputs) {
   const { db } = ctx;
   const ids = inputs.map(({ id }) => id);
-  const stored = new Map((await findStaysBy(db, 'id', ids)).map((stay) => [stay.id, stay]));
+  const stored = keyBy(await findRowsAmong(db, 'reservations', 'id', ids));
   const plans = inputs.map((input) => ({
     problems: [],
     ...planTerms(input, stored.get(input.id)),

@@ -6,6 +6,7 @@ import { randomInt, randomUUID } from 'node:crypto';
 
 import { MOST_GUESTS } from '@concierge/rules/catalogue/records';
 import { randomCode } from '@concierge/rules/codes';
+import { keyBy } from '@concierge/rules/groupBy';
 
 import { findStaysWith } from '../../models/guests/stays.js';
 
@@ -68,7 +69,7 @@ const bringsNeeds = ({ dietary, otherAllergies, dietaryNote }) =>
 
 function planParty(stay, party, wanted) {
   const plan = { added: [], edited: [], needs: [], problems: [] };
-  const leftOut = new Map(party.map((guest) => [guest.id, guest]));
+  const leftOut = keyBy(party);
 
   wanted.forEach((member, position) => {
     const guest = leftOut.get(member.id);
@@ -114,7 +115,7 @@ export const idsOf = (plans) => plans.map(({ after }) => after.id);
 
 /** The stored stays with the planned ones laid over them: how things will be after the write. */
 export const afterWrite = (stored, plans) => [
-  ...new Map([...stored, ...plans.map(({ after }) => after)].map((s) => [s.id, s])).values(),
+  ...keyBy([...stored, ...plans.map(({ after }) => after)]).values(),
 ];
 
 /** The plans for stays with rows in `table`. Of the thousands in an import, few have any. */

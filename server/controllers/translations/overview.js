@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 import { LANGUAGE_CODES } from '@concierge/rules/languages';
 import { TRANSLATABLE } from '@concierge/rules/translations';
 
-import { recordsOf } from '../../models/translations.js';
+import { allRows } from '../../models/rows.js';
 import { textsOf, translationFinder, wordingOf } from './texts.js';
 
 // The letter keeps a spreadsheet from reading it as a number.
@@ -18,7 +18,7 @@ export async function allWordings(db) {
   const wordings = new Map();
   for (const table of Object.keys(TRANSLATABLE)) {
     const find = await translationFinder(db, table);
-    const texts = (await recordsOf(db, table))
+    const texts = (await allRows(db, table))
       .filter((record) => !record.archived && record.active !== false)
       .sort((a, b) => a.position - b.position)
       .flatMap((record) => textsOf(table, record));

@@ -1,6 +1,7 @@
 import { LANGUAGE_CODES } from '@concierge/rules/languages';
 
-import { deleteTranslations, putTranslations } from '../../models/translations.js';
+import { deleteRows } from '../../models/rows.js';
+import { putTranslations } from '../../models/translations.js';
 import { to } from '../audiences.js';
 import { placeOf, textsOf, translationFinder } from './texts.js';
 
@@ -28,6 +29,6 @@ export async function saveGivenTranslations(db, table, records, before = []) {
     }
   }
   await putTranslations(db, fresh);
-  await deleteTranslations(db, dropped);
+  for (const row of dropped) await deleteRows(db, 'translations', row);
   return fresh.length + dropped.length > 0;
 }

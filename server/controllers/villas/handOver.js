@@ -1,12 +1,7 @@
 import { groupBy } from '@concierge/rules/groupBy';
 
-import {
-  endWait,
-  findClaims,
-  findHolds,
-  recordHold,
-  recordWait,
-} from '../../models/guests/villaHolds.js';
+import { endWait, findClaims } from '../../models/guests/villaHolds.js';
+import { allRows, deleteRows, insertRow } from '../../models/rows.js';
 import { to } from '../audiences.js';
 import { isClockFarAhead } from '../clock.js';
 import { forGuest } from '../guests/forGuest.js';
@@ -23,7 +18,7 @@ export const handOverVillas = transaction(async (tx) => {
   if (isClockFarAhead(tx)) return;
   const stays = await findClaims(tx.db, claimDates(tx));
   const claims = groupBy(stays, 'villaId');
-  const holds = await findHolds(tx.db);
+  const holds = await allRows(tx.db, 'villaHolds');
   const recorded = new Map(holds.map((hold) => [hold.villaId, hold.reservationId]));
 
   const handOvers = [...new Set([...claims.keys(), ...recorded.keys()])]
@@ -37,12 +32,13 @@ export const handOverVillas = transaction(async (tx) => {
   // Every villa is vacated before any is settled into, so that two parties can swap.
   const restockIds = new Set();
   for (const { villaId, from, next } of handOvers) {
-    await recordHold(tx.db, villaId, next);
+    await deleteRows(tx.db, 'villaHolds', { villaId });
+    if (next) await insertRow(tx.db, 'villaHolds', { villaId, reservationId: next });
     if (!from) continue;
     const left = await vacateVilla(tx, villaId);
     restockIds.add(left.restockId);
     if (stays.some((stay) => stay.id === from && hasMovedFrom(tx, villaId, stay)))
-      await recordWait(tx.db, from, left);
+      await insertRow(tx.db, 'villaWaits', { reservationId: from, ...left });
   }
   for (const { villaId, next } of handOvers) {
     const brought = next && (await endWait(tx.db, next));

@@ -8,8 +8,8 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { groupBy } from '@concierge/rules/groupBy';
 
 import { mapInBatches } from '../../models/batches.js';
-import { allRows } from '../../models/catalogue.js';
-import { allGuestNames, allListings } from '../../models/imports.js';
+import { allGuestNames } from '../../models/imports.js';
+import { allRows } from '../../models/rows.js';
 import { referenceKey } from './bookings.js';
 import { fullNameOf, personKey } from './names.js';
 
@@ -55,7 +55,9 @@ async function indexBy(items, keysOf) {
 export async function loadKnownStays(db, villas) {
   const numbers = new Map(villas.map(({ id, number }) => [id, number]));
   // Other calls get a turn between the long reads.
-  const listings = new Map((await allListings(db)).map((each) => [each.reservationId, each]));
+  const listings = new Map(
+    (await allRows(db, 'listings')).map((each) => [each.reservationId, each]),
+  );
   await nextTurn();
   const parties = groupBy(await allGuestNames(db), 'reservationId');
   await nextTurn();

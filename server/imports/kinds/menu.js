@@ -5,7 +5,7 @@ import { findContradiction, foodOf } from '@concierge/rules/dietary/needs';
 import { saveMenuItems } from '../../controllers/catalogue/menuItems.js';
 import { saveOutlets } from '../../controllers/catalogue/outlets.js';
 import { mapInBatches } from '../../models/batches.js';
-import { allRows } from '../../models/catalogue.js';
+import { allRows } from '../../models/rows.js';
 import { judgeColumns } from '../allergens/columns.js';
 import { checkTitles } from '../allergens/remarks.js';
 import { allergenReader } from '../allergens/review.js';

@@ -3,8 +3,7 @@ import { newStaySchema, stayChangesSchema } from '@concierge/rules/stays/forms';
 
 import { previewStays, saveStays } from '../../controllers/stays/saveStays.js';
 import { mapInBatches } from '../../models/batches.js';
-import { allRows } from '../../models/catalogue.js';
-import { putListings } from '../../models/imports.js';
+import { allRows, putRows } from '../../models/rows.js';
 import { parse, Refusal } from '../../refusal.js';
 import { bookingsIn } from '../arrivals/bookings.js';
 import { findMoves, gatherHouseholds } from '../arrivals/households.js';
@@ -86,7 +85,7 @@ function writers(listings, findings) {
     const inputs = await inputsFor(edits);
     if (changesStays) findings.lose(await previewStays(tx, inputs));
     await saveStays(tx, inputs);
-    await putListings(tx.db, listings);
+    await putRows(tx.db, 'listings', listings, ['reservationId']);
   }
   return { check, save };
 }

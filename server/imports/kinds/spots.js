@@ -1,7 +1,7 @@
 import { spotSchema } from '@concierge/rules/catalogue/records';
 
 import { saveSpots } from '../../controllers/catalogue/spots.js';
-import { allRows } from '../../models/catalogue.js';
+import { allRows } from '../../models/rows.js';
 import { nameKey, readCode, readText, readYesOrNo, words } from '../cells/text.js';
 import { BadCell } from '../findings.js';
 import { asEdit, differences, groupRecords } from '../records.js';

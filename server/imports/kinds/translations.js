@@ -1,3 +1,4 @@
+import { keyBy } from '@concierge/rules/groupBy';
 import { LANGUAGE_CODES, LANGUAGES } from '@concierge/rules/languages';
 import { longestTranslation } from '@concierge/rules/translations';
 
@@ -139,7 +140,7 @@ export const translations = {
   /** An empty cell changes nothing, so a sheet may come back with one language filled in. */
   async plan({ db }, records, findings) {
     checkColumns(findings);
-    const wordings = new Map((await allWordings(db)).map((wording) => [wording.id, wording]));
+    const wordings = keyBy(await allWordings(db));
     const rows = groupRecords(records, ({ textId }) => textId, LANGUAGE_CODES, findings).map(
       ([first]) => first,
     );

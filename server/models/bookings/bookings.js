@@ -1,9 +1,8 @@
 import { attendeeIdsOf, OPEN_STATUSES } from '@concierge/rules/bookings';
+import { keyBy } from '@concierge/rules/groupBy';
 
 import { executeAmong } from '../batches.js';
 import { hostIsOff } from './timeOff.js';
-
-export const insertBooking = (db, booking) => db.insertInto('bookings').values(booking).execute();
 
 const bookings = (db) =>
   db
@@ -33,7 +32,7 @@ async function withAttendees(db, query) {
     'id',
     [...new Set(rows.flatMap(attendeeIdsOf))],
   );
-  const byId = new Map(people.map((person) => [person.id, person]));
+  const byId = keyBy(people);
   return rows.map((row) => ({
     ...row,
     attendees: attendeeIdsOf(row).flatMap((id) => byId.get(id) ?? []),
@@ -76,11 +75,3 @@ export const bookingsWithoutHost = (db, scope) =>
 
 export const openBookingsInSlots = (db, slotIds) =>
   withAttendees(db, openBookings(db).where('bookings.slotId', 'in', slotIds));
-
-export const findStayOfGuest = (db, { guestId }) =>
-  db
-    .selectFrom('guests')
-    .innerJoin('reservations', 'reservations.id', 'guests.reservationId')
-    .select(['checkIn', 'checkOut', 'status'])
-    .where('guests.id', '=', guestId)
-    .executeTakeFirst();

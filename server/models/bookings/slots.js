@@ -99,9 +99,6 @@ export const slotsWithType = (db, ids) =>
     .where('slots.id', 'in', ids)
     .execute();
 
-export const setClosedReason = (db, ids, closedReason) =>
-  db.updateTable('slots').set({ closedReason }).where('id', 'in', ids).execute();
-
 /** The one conditional write that prevents double booking. Gives nothing if there is no room. */
 export const takePlaces = (db, { slotId, partySize, bookingId }) =>
   db

@@ -33,9 +33,5 @@ export const findGuestsByEmail = (db, email) =>
     .orderBy('position')
     .execute();
 
-/** On every stay that has the address, since a party's next booking may start tomorrow. */
-export const stopEmailSignIn = (db, email) =>
-  db.updateTable('guests').set({ mayUseEmail: false }).where('signInEmail', '=', email).execute();
-
 export const findTakenGuestIds = async (db, ids) =>
   (await executeAmong(db.selectFrom('guests').select('id'), 'id', ids)).map(({ id }) => id);

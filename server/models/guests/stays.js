@@ -12,10 +12,6 @@ const withVilla = (db) =>
 export const findStay = (db, { id }) =>
   withVilla(db).select('roomStatus').where('reservations.id', '=', id).executeTakeFirst();
 
-/** The stays whose `column` holds one of these values. */
-export const findStaysBy = (db, column, values) =>
-  executeAmong(db.selectFrom('reservations').selectAll(), column, values);
-
 /** Stays that last until a day, given as its `date` and the instant of its `start`. By arrival. */
 export const findStaysFrom = (db, { date, start }) =>
   withVilla(db)
@@ -63,6 +59,3 @@ export const findLiveStays = (db, villaIds, from) =>
     .where('checkOut', '>=', from)
     .where('status', 'in', LIVE_STATUSES)
     .execute();
-
-export const findVillas = (db) =>
-  db.selectFrom('villas').select(['id', 'number', 'archived']).execute();

@@ -16,17 +16,7 @@ export const findClaimsOnVilla = prepared((db, values) =>
 
 export const findClaims = (db, dates) => claims(db, dates).execute();
 
-export const findHolds = (db) => db.selectFrom('villaHolds').selectAll().execute();
-
-export async function recordHold(db, villaId, reservationId) {
-  await db.deleteFrom('villaHolds').where('villaId', '=', villaId).execute();
-  if (reservationId) await db.insertInto('villaHolds').values({ villaId, reservationId }).execute();
-}
-
-export const recordWait = (db, reservationId, { roomStatus, restockId = null }) =>
-  db.insertInto('villaWaits').values({ reservationId, roomStatus, restockId }).execute();
-
-/** What `recordWait` kept for this stay, if anything. */
+/** What a stay that has moved brings to its new villa, if anything. */
 export const endWait = (db, reservationId) =>
   db
     .deleteFrom('villaWaits')

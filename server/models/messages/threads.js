@@ -2,13 +2,6 @@ import { sql } from 'kysely';
 
 import { preparedOne } from '../database/prepared.js';
 
-export const findThread = (db, fields) =>
-  db
-    .selectFrom('threads')
-    .selectAll()
-    .where((eb) => eb.and(fields))
-    .executeTakeFirst();
-
 export const startThread = (db, thread) =>
   db
     .insertInto('threads')

@@ -67,6 +67,3 @@ export async function deleteOldSessions(db, { staffUnusedSince, checkedOutBefore
     )
     .execute();
 }
-
-export const findAccount = (db, username) =>
-  db.selectFrom('staff').selectAll().where('username', '=', username).executeTakeFirst();

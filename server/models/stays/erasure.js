@@ -1,43 +1,32 @@
+import { deleteRows, findRow, updateRows } from '../rows.js';
+
 // For exports and the API's readers. The app goes by `isErased`.
 const ERASED_NAME = 'Erased guest';
 
-export const guestsEverOn = (db, reservationId) =>
-  db.selectFrom('guests').select('id').where('reservationId', '=', reservationId).execute();
+const NOBODY = {
+  name: ERASED_NAME,
+  lastName: ERASED_NAME,
+  isErased: true,
+  otherSpelling: null,
+  signInEmail: null,
+  email: null,
+  phone: null,
+  language: null,
+  isChild: false,
+  maySignIn: false,
+  dietary: '[]',
+  otherAllergies: '[]',
+  dietaryNote: null,
+  dietaryUpdatedAt: null,
+  unconfirmed: JSON.stringify({ allergies: [], notes: [] }),
+  pushToken: null,
+};
 
 /** The rows stay, since orders and bookings point to them, but say nothing of anyone. */
 export async function blankParty(db, reservationId) {
-  await db
-    .updateTable('listings')
-    .set({ people: '[]' })
-    .where('reservationId', '=', reservationId)
-    .execute();
-  await db
-    .updateTable('reservations')
-    .set({ lastName: ERASED_NAME, isErased: true })
-    .where('id', '=', reservationId)
-    .execute();
-  await db
-    .updateTable('guests')
-    .set({
-      name: ERASED_NAME,
-      lastName: ERASED_NAME,
-      isErased: true,
-      otherSpelling: null,
-      signInEmail: null,
-      email: null,
-      phone: null,
-      language: null,
-      isChild: false,
-      maySignIn: false,
-      dietary: '[]',
-      otherAllergies: '[]',
-      dietaryNote: null,
-      dietaryUpdatedAt: null,
-      unconfirmed: JSON.stringify({ allergies: [], notes: [] }),
-      pushToken: null,
-    })
-    .where('reservationId', '=', reservationId)
-    .execute();
+  await updateRows(db, 'listings', { reservationId }, { people: '[]' });
+  await updateRows(db, 'reservations', reservationId, { lastName: ERASED_NAME, isErased: true });
+  await updateRows(db, 'guests', { reservationId }, NOBODY);
 }
 
 export async function deleteWordsAndPhotos(db, guestIds) {
@@ -49,25 +38,15 @@ export async function deleteWordsAndPhotos(db, guestIds) {
     .execute();
 
   for (const table of ['requests', 'threads', 'dietaryChanges', 'notices'])
-    await db.deleteFrom(table).where('guestId', 'in', guestIds).execute();
-  await db.deleteFrom('receipts').where('actorId', 'in', guestIds).execute();
-  await db
-    .updateTable('bookings')
-    .set({ note: null, cancelReason: null })
-    .where('guestId', 'in', guestIds)
-    .execute();
+    await deleteRows(db, table, { guestId: guestIds });
+  await deleteRows(db, 'receipts', { actorId: guestIds });
+  await updateRows(db, 'bookings', { guestId: guestIds }, { note: null, cancelReason: null });
 
-  await db.deleteFrom('photos').where('uploadedBy', 'in', guestIds).execute();
+  await deleteRows(db, 'photos', { uploadedBy: guestIds });
   // Staff may have sent one photo to several guests; it goes with the last thread that holds it.
   for (const { photoId } of messages.filter((message) => message.photoId)) {
-    await db
-      .deleteFrom('photos')
-      .where('id', '=', photoId)
-      .where('isPublic', '=', false)
-      .where((eb) =>
-        eb.not(eb.exists(eb.selectFrom('messages').select('id').where('photoId', '=', photoId))),
-      )
-      .execute();
+    if (!(await findRow(db, 'messages', { photoId })))
+      await deleteRows(db, 'photos', { id: photoId, isPublic: false });
   }
 }
 

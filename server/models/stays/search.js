@@ -1,10 +1,10 @@
-import { groupBy } from '@concierge/rules/groupBy';
+import { groupBy, keyBy } from '@concierge/rules/groupBy';
 import { searchTermsOf } from '@concierge/rules/stays/search';
 
 import { batchesOf } from '../batches.js';
 import { findGuestsOfStays } from '../guests/guests.js';
-import { findStaysBy, selectStaysBefore } from '../guests/stays.js';
-import { insertRows } from '../rows.js';
+import { selectStaysBefore } from '../guests/stays.js';
+import { findRowsAmong, insertRows } from '../rows.js';
 
 const COMMON = 2000;
 const LAST_CHARACTER = '\u{10FFFF}';
@@ -14,7 +14,7 @@ export async function indexStays(db, stayIds) {
   for await (const ids of batchesOf(stayIds)) {
     await db.deleteFrom('stayTerms').where('reservationId', 'in', ids).execute();
     const parties = groupBy(await findGuestsOfStays(db, ids), 'reservationId');
-    const rows = (await findStaysBy(db, 'id', ids)).flatMap((stay) =>
+    const rows = (await findRowsAmong(db, 'reservations', 'id', ids)).flatMap((stay) =>
       searchTermsOf(stay, parties.get(stay.id)).map((term) => ({ term, reservationId: stay.id })),
     );
     await insertRows(db, 'stayTerms', rows);
@@ -56,7 +56,7 @@ export async function searchStaysBefore(db, day, { villaIds, termLists }, limit)
     ...villaIds.map((id) => past.where('villaId', '=', id).execute()),
     ...termLists.map((terms) => findWithAll(db, past, terms)),
   ]);
-  return [...new Map(lists.flat().map((stay) => [stay.id, stay])).values()]
+  return [...keyBy(lists.flat()).values()]
     .sort((a, b) => Date.parse(b.checkOut) - Date.parse(a.checkOut))
     .slice(0, limit);
 }
