@@ -4,10 +4,10 @@ import { sql } from 'kysely';
 
 import { batchesOf, executeAmong } from './batches.js';
 
-/** A field that is given a list, or a query, may have any of its values. */
+/** A field that is given a list may have any of its values. */
 function operatorFor(value) {
-  if (value === null) return 'is';
-  return typeof value === 'object' ? 'in' : '=';
+  if (Array.isArray(value)) return 'in';
+  return value === null ? 'is' : '=';
 }
 
 const narrow = (query, which) =>

@@ -13,13 +13,9 @@ import { describeSetUp, editResort } from '../controllers/catalogue/resortDetail
 import { saveResources } from '../controllers/catalogue/resources.js';
 import { applyWeeklyPattern, listSlots, saveSlots } from '../controllers/catalogue/slots.js';
 import { listSpotTags, saveSpots } from '../controllers/catalogue/spots.js';
-import {
-  createStaffMember,
-  editStaffMember,
-  listStaff,
-} from '../controllers/catalogue/staffMembers.js';
+import * as members from '../controllers/catalogue/staffMembers.js';
 import { addVillaRange, saveVillas } from '../controllers/catalogue/villas.js';
-import { admins, staff } from './roles.js';
+import { admins, allowing, staff } from './roles.js';
 
 /** List, create and edit, for admins. `own` holds what differs for this kind of record. */
 const recordRoutes = (path, schema, { table, save, ...own }) => [
@@ -63,33 +59,23 @@ export const routes = [
     save: saveGuideSections,
   }),
   ...recordRoutes('/staff/members', records.staffSchema, {
-    list: { run: listStaff },
-    create: { run: createStaffMember },
-    edit: { run: editStaffMember },
+    list: { run: members.listStaff },
+    create: { run: members.createStaffMember },
+    edit: { run: members.editStaffMember },
   }),
-  {
-    route: 'POST /staff/villas/range',
-    allow: admins,
-    input: records.villaRangeSchema,
-    run: addVillaRange,
-  },
-  {
-    route: 'POST /staff/slots/weekly',
-    allow: admins,
-    input: weeklyPatternSchema,
-    run: applyWeeklyPattern,
-  },
-  {
-    route: 'GET /staff/spot-tags',
-    allow: admins,
-    input: z.object({ area: z.string().max(120).optional(), id: id.optional() }),
-    run: listSpotTags,
-  },
-  {
-    route: 'PATCH /staff/resort',
-    allow: admins,
-    input: records.changeOf(records.resortSchema),
-    run: editResort,
-  },
-  { route: 'GET /staff/set-up', allow: admins, run: describeSetUp },
+  ...allowing(admins, [
+    { route: 'POST /staff/villas/range', input: records.villaRangeSchema, run: addVillaRange },
+    { route: 'POST /staff/slots/weekly', input: weeklyPatternSchema, run: applyWeeklyPattern },
+    {
+      route: 'GET /staff/spot-tags',
+      input: z.object({ area: z.string().max(120).optional(), id: id.optional() }),
+      run: listSpotTags,
+    },
+    {
+      route: 'PATCH /staff/resort',
+      input: records.changeOf(records.resortSchema),
+      run: editResort,
+    },
+    { route: 'GET /staff/set-up', run: describeSetUp },
+  ]),
 ];

@@ -1,15 +1,10 @@
 import { z } from 'zod';
 
-import {
-  IMPORT_KINDS,
-  importTemplate,
-  importUpload,
-  previewUpload,
-} from '../controllers/imports.js';
+import * as imports from '../controllers/imports.js';
 import { upload } from '../middleware/upload.js';
 import { admins } from './roles.js';
 
-const byKind = z.object({ kind: z.enum(IMPORT_KINDS) });
+const byKind = z.object({ kind: z.enum(imports.IMPORT_KINDS) });
 
 const listOf = (item) =>
   z
@@ -36,13 +31,13 @@ const fileToImport = {
 };
 
 export const routes = [
-  { route: 'POST /staff/imports/:kind/preview', ...fileToImport, run: previewUpload },
-  { route: 'POST /staff/imports/:kind', ...fileToImport, run: importUpload },
+  { route: 'POST /staff/imports/:kind/preview', ...fileToImport, run: imports.previewUpload },
+  { route: 'POST /staff/imports/:kind', ...fileToImport, run: imports.importUpload },
   {
     route: 'GET /staff/imports/:kind/template',
     allow: admins,
     input: byKind,
-    run: importTemplate,
+    run: imports.importTemplate,
     send: (res, csv, req) => res.attachment(`${req.params.kind}.csv`).send(csv),
   },
 ];

@@ -5,14 +5,13 @@ import { z } from 'zod';
 import { describeThreadGuest } from '../controllers/inbox/aboutGuest.js';
 import { passThread } from '../controllers/inbox/pass.js';
 import { listWaitingWork } from '../controllers/inbox/waiting.js';
-import { staff } from './roles.js';
+import { allowing, staff } from './roles.js';
 
-export const routes = [
-  { route: 'GET /staff/waiting', allow: staff, run: listWaitingWork },
-  { route: 'GET /staff/threads/:id/guest', allow: staff, input: byId, run: describeThreadGuest },
+export const routes = allowing(staff, [
+  { route: 'GET /staff/waiting', run: listWaitingWork },
+  { route: 'GET /staff/threads/:id/guest', input: byId, run: describeThreadGuest },
   {
     route: 'POST /staff/threads/:id/pass',
-    allow: staff,
     input: byId.extend({
       clientId: id.optional(),
       department: z.enum(DEPARTMENTS),
@@ -20,4 +19,4 @@ export const routes = [
     }),
     run: passThread,
   },
-];
+]);

@@ -2,45 +2,39 @@ import { byId, id, text } from '@concierge/rules/fields';
 import { announcementSchema } from '@concierge/rules/notices';
 import { z } from 'zod';
 
-import {
-  dismissAnnouncement,
-  endAnnouncement,
-  postAnnouncement,
-  showAnnouncement,
-} from '../controllers/notices/announcement.js';
+import * as announcements from '../controllers/notices/announcement.js';
 import { listNotices, markNoticeSeen, savePushToken } from '../controllers/notices/notices.js';
-import { frontDesk, guests, signedIn } from './roles.js';
+import { allowing, frontDesk, guests, signedIn } from './roles.js';
 
 // One that has since been replaced is no fault, so only the id's form is checked.
 const anAnnouncement = z.object({ id });
 
 export const routes = [
-  { route: 'GET /notices', allow: guests, run: listNotices },
-  { route: 'POST /notices/:id/seen', allow: guests, input: byId, run: markNoticeSeen },
-  {
-    route: 'PATCH /guest/push-token',
-    allow: guests,
-    input: z.object({ pushToken: text(4096).nullable() }),
-    run: savePushToken,
-  },
-
-  { route: 'GET /announcement', allow: signedIn, run: showAnnouncement },
-  {
-    route: 'POST /announcements/:id/dismiss',
-    allow: guests,
-    input: anAnnouncement,
-    run: dismissAnnouncement,
-  },
-  {
-    route: 'POST /staff/announcements',
-    allow: frontDesk,
-    input: announcementSchema,
-    run: postAnnouncement,
-  },
-  {
-    route: 'DELETE /staff/announcements/:id',
-    allow: frontDesk,
-    input: anAnnouncement,
-    run: endAnnouncement,
-  },
+  ...allowing(guests, [
+    { route: 'GET /notices', run: listNotices },
+    { route: 'POST /notices/:id/seen', input: byId, run: markNoticeSeen },
+    {
+      route: 'PATCH /guest/push-token',
+      input: z.object({ pushToken: text(4096).nullable() }),
+      run: savePushToken,
+    },
+    {
+      route: 'POST /announcements/:id/dismiss',
+      input: anAnnouncement,
+      run: announcements.dismissAnnouncement,
+    },
+  ]),
+  { route: 'GET /announcement', allow: signedIn, run: announcements.showAnnouncement },
+  ...allowing(frontDesk, [
+    {
+      route: 'POST /staff/announcements',
+      input: announcementSchema,
+      run: announcements.postAnnouncement,
+    },
+    {
+      route: 'DELETE /staff/announcements/:id',
+      input: anAnnouncement,
+      run: announcements.endAnnouncement,
+    },
+  ]),
 ];

@@ -3,24 +3,19 @@ import { byId, id } from '@concierge/rules/fields';
 import { REQUEST_STATUSES, requestSchema } from '@concierge/rules/requests';
 import { z } from 'zod';
 
-import {
-  advanceRequest,
-  createRequest,
-  listDepartmentRequests,
-  listGuestRequests,
-} from '../controllers/requests/requests.js';
+import * as requests from '../controllers/requests/requests.js';
 import { afterHandOver } from '../controllers/villas/handOver.js';
 import { guests, staff } from './roles.js';
 
 export const routes = [
-  { route: 'GET /requests', allow: guests, run: listGuestRequests },
+  { route: 'GET /requests', allow: guests, run: requests.listGuestRequests },
   {
     route: 'POST /requests',
     allow: guests,
     input: requestSchema,
-    run: afterHandOver(createRequest),
+    run: afterHandOver(requests.createRequest),
   },
-  { route: 'GET /staff/requests', allow: staff, run: listDepartmentRequests },
+  { route: 'GET /staff/requests', allow: staff, run: requests.listDepartmentRequests },
   {
     route: 'PATCH /staff/requests/:id',
     allow: staff,
@@ -29,6 +24,6 @@ export const routes = [
       clientId: id.optional(),
       charge: typedChargeSchema.optional(),
     }),
-    run: advanceRequest,
+    run: requests.advanceRequest,
   },
 ];

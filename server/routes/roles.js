@@ -1,5 +1,8 @@
 // What a route's `allow` may be. Whose record it is, the controller checks.
 
+/** These routes, each open to `role`. */
+export const allowing = (role, routes) => routes.map((route) => ({ allow: role, ...route }));
+
 export const signedIn = () => true;
 
 export const guests = (actor) => actor.type === 'guest';

@@ -11,7 +11,7 @@ import { checkCard, chooseGuest, signInGuest } from '../controllers/signIn/guest
 import { signOut } from '../controllers/signIn/sessions.js';
 import { changeOwnPassword, signInStaff } from '../controllers/signIn/staffSignIn.js';
 import { describeSession } from '../controllers/stays/me.js';
-import { guests, signedIn, staff } from './roles.js';
+import { allowing, guests, signedIn, staff } from './roles.js';
 
 const signIn = (ctx, input) => ('username' in input ? signInStaff : signInGuest)(ctx, input);
 
@@ -30,17 +30,14 @@ export const routes = [
     status: 202,
     send: sendAccepted,
   },
-  { route: 'POST /auth/choice', allow: guests, input: chosenGuestSchema, run: chooseGuest },
-  { route: 'POST /auth/card', allow: guests, input: cardSchema, run: checkCard },
-  { route: 'GET /auth/session', allow: signedIn, run: describeSession },
-  {
-    route: 'DELETE /auth/session',
-    allow: signedIn,
-    run: signOut,
-    evenAfterStay: true,
-    noWriteLimit: true,
-  },
-
+  ...allowing(guests, [
+    { route: 'POST /auth/choice', input: chosenGuestSchema, run: chooseGuest },
+    { route: 'POST /auth/card', input: cardSchema, run: checkCard },
+  ]),
+  ...allowing(signedIn, [
+    { route: 'GET /auth/session', run: describeSession },
+    { route: 'DELETE /auth/session', run: signOut, evenAfterStay: true, noWriteLimit: true },
+  ]),
   {
     route: 'POST /staff/password',
     allow: staff,

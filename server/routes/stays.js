@@ -15,14 +15,9 @@ import { addCompanion, editCompanion, removeCompanion } from '../controllers/sta
 import { eraseGuests } from '../controllers/stays/erasure.js';
 import * as desk from '../controllers/stays/frontDesk.js';
 import { listInHouseGuests } from '../controllers/stays/inHouse.js';
-import {
-  describeMe,
-  listOwnDevices,
-  signOutOwnDevice,
-  updateContact,
-} from '../controllers/stays/me.js';
+import * as me from '../controllers/stays/me.js';
 import { describeStayStatement } from '../controllers/stays/statement.js';
-import { admins, frontDesk, guests, staff } from './roles.js';
+import { admins, allowing, frontDesk, guests, staff } from './roles.js';
 
 const STAYS = '/staff/reservations';
 
@@ -60,28 +55,19 @@ const deskRoutes = [
   ],
   ['GET /staff/desk/villas', desk.listVillaChoices],
   ['POST /staff/desk/unlock', unlockSignIn, unlockSchema],
-].map(([route, run, input]) => ({
-  route,
-  allow: frontDesk,
-  input,
-  run,
-}));
+].map(([route, run, input]) => ({ route, input, run }));
 
 export const routes = [
-  { route: 'GET /me', allow: guests, run: describeMe },
-  { route: 'PATCH /guest/contact', allow: guests, input: ownDetailsSchema, run: updateContact },
-  { route: 'GET /guest/devices', allow: guests, run: listOwnDevices },
-  { route: 'DELETE /guest/devices/:id', allow: guests, input: byId, run: signOutOwnDevice },
-  {
-    route: 'POST /party',
-    allow: guests,
-    input: companionSchema.extend({ clientId: id }),
-    run: addCompanion,
-  },
-  { route: 'PATCH /party/:id', allow: guests, input: companionChangesSchema, run: editCompanion },
-  { route: 'DELETE /party/:id', allow: guests, input: byId, run: removeCompanion },
-
+  ...allowing(guests, [
+    { route: 'GET /me', run: me.describeMe },
+    { route: 'PATCH /guest/contact', input: ownDetailsSchema, run: me.updateContact },
+    { route: 'GET /guest/devices', run: me.listOwnDevices },
+    { route: 'DELETE /guest/devices/:id', input: byId, run: me.signOutOwnDevice },
+    { route: 'POST /party', input: companionSchema.extend({ clientId: id }), run: addCompanion },
+    { route: 'PATCH /party/:id', input: companionChangesSchema, run: editCompanion },
+    { route: 'DELETE /party/:id', input: byId, run: removeCompanion },
+  ]),
   { route: 'GET /staff/guests', allow: staff, run: listInHouseGuests },
-  ...deskRoutes,
+  ...allowing(frontDesk, deskRoutes),
   { route: `POST ${STAYS}/:id/erase`, allow: admins, input: byId, run: eraseGuests },
 ];

@@ -27,9 +27,8 @@ export const eraseGuests = transaction(async (tx, { id }) => {
       count,
     });
 
-  const guestIds = (await findRowsAmong(tx.db, 'guests', 'reservationId', [id])).map(
-    (guest) => guest.id,
-  );
+  const party = await findRowsAmong(tx.db, 'guests', 'reservationId', [id]);
+  const guestIds = party.map((guest) => guest.id);
   for (const guestId of guestIds) await endSessions(tx, { guestId });
   await eraseOrderDetails(tx, { guestIds });
   await giveUpWaits(tx, guestIds);

@@ -38,13 +38,8 @@ async function checkUnique(db, plans, field) {
   );
   if (claiming.length === 0) return;
   const values = claiming.map(({ after }) => after[field]);
-  const owners = groupBy(
-    [
-      ...(await findRowsAmong(db, 'reservations', field, values)),
-      ...claiming.map(({ after }) => after),
-    ],
-    field,
-  );
+  const stored = await findRowsAmong(db, 'reservations', field, values);
+  const owners = groupBy([...stored, ...claiming.map(({ after }) => after)], field);
   for (const { after, problems } of claiming) {
     if (owners.get(after[field])[0] !== after) {
       problems.push({ field, code: `stay_${field}_taken` });
