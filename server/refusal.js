@@ -22,6 +22,9 @@ export const forbidden = () => new Refusal(403, 'forbidden');
 
 export const notFound = () => new Refusal(404, 'not_found');
 
+/** The call was sound, but what it applies to is not as the caller saw it. */
+export const conflict = (code, details) => new Refusal(409, code, code, details);
+
 export const wrongStatus = (code, details) => new Refusal(409, 'wrong_status', code, details);
 
 export const tooLarge = (code, details) => new Refusal(413, 'too_large', code, details);

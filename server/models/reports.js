@@ -1,6 +1,7 @@
 // Each query reads `span`, `{from, until}`, through an index, so older history costs it nothing.
 
 import { selectParts } from './charges/ledger.js';
+import { withGuest } from './guests/guests.js';
 import { selectOpenWaits } from './messages/waits.js';
 
 const within =
@@ -42,11 +43,8 @@ export const ticketsPlacedIn = (db, span) =>
 /** One that still goes on has no `endedAt`. */
 export async function waitsStartedIn(db, span) {
   const run = (waits) =>
-    waits
-      .innerJoin('guests', 'guests.id', 'guestId')
-      .innerJoin('reservations', 'reservations.id', 'reservationId')
-      .innerJoin('villas', 'villas.id', 'villaId')
-      .select(['startedAt as at', 'villas.number as villaNumber'])
+    withGuest(waits, 'guestId')
+      .select('startedAt as at')
       .where(within('startedAt', span))
       .execute();
   return [

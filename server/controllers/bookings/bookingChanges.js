@@ -14,7 +14,7 @@ import { bookingsOfStay, findBooking } from '../../models/bookings/bookings.js';
 import { findSlotOnOffer, givePlacesBack, takePlaces } from '../../models/bookings/slots.js';
 import { findGuests } from '../../models/guests/guests.js';
 import { findRow, updateRow } from '../../models/rows.js';
-import { forbidden, found, Refusal, wrongStatus } from '../../refusal.js';
+import { conflict, forbidden, found, Refusal, wrongStatus } from '../../refusal.js';
 import { to } from '../audiences.js';
 import { notifyGuests } from '../notices/notices.js';
 import { recordAction } from '../staffActions.js';
@@ -39,7 +39,7 @@ export async function requireNoClash({ db }, stayId, wanted, acceptedClashes) {
     (held) => isOpen(held) && wanted.some((each) => each.id !== held.id && clashes(each, held)),
   );
   if (clashing.every(({ id }) => acceptedClashes.includes(id))) return;
-  throw new Refusal(409, 'booking_clash', 'booking_clash', {
+  throw conflict('booking_clash', {
     clashes: clashing.map(({ id, resourceName, start, attendees, partySize }) => ({
       id,
       resourceName,
@@ -66,7 +66,7 @@ export async function requireSlotFor(tx, { reservationId, slotId }) {
 
 export async function holdPlaces(tx, { id, slotId, partySize }) {
   if (!(await takePlaces(tx.db, { slotId, partySize, bookingId: id }))) {
-    throw new Refusal(409, 'slot_taken');
+    throw conflict('slot_taken');
   }
 }
 

@@ -21,7 +21,7 @@ import {
 } from '../../models/bookings/slots.js';
 import { hostsOf, timeOffBetween } from '../../models/bookings/timeOff.js';
 import { findRow } from '../../models/rows.js';
-import { invalid, Refusal, wrongStatus } from '../../refusal.js';
+import { conflict, invalid, wrongStatus } from '../../refusal.js';
 import { once, transaction } from '../transaction.js';
 import {
   changeBooking,
@@ -109,9 +109,7 @@ export const moveBooking = once('booking.move', {
     await givePlacesBack(tx.db, booking);
     await holdPlaces(tx, wanted);
     if (isAgainstPreference(booking, slot) && !acceptsTherapist) {
-      throw new Refusal(409, 'against_preference', 'against_preference', {
-        therapistGender: booking.therapistGender,
-      });
+      throw conflict('against_preference', { therapistGender: booking.therapistGender });
     }
     await requireNoClash(tx, booking.reservationId, [wanted], acceptedClashes);
 

@@ -9,7 +9,7 @@ import { bookingsWithoutHost, openBookingsInSlots } from '../../models/bookings/
 import { slotsWithType } from '../../models/bookings/slots.js';
 import { hostsOf } from '../../models/bookings/timeOff.js';
 import { findRow, insertRow, updateRow, updateRows } from '../../models/rows.js';
-import { forbidden, found, Refusal } from '../../refusal.js';
+import { conflict, forbidden, found } from '../../refusal.js';
 import { recordAction } from '../staffActions.js';
 import { Created, once, transaction } from '../transaction.js';
 import { announceCalendarChange, releaseBooking, requireKeeperOf } from './bookingChanges.js';
@@ -37,8 +37,7 @@ export const closeSlots = once('slots.close', {
   async work(tx, { slotIds, reason, seenBookingIds }) {
     await markSlots(tx, 'slot.close', slotIds, reason);
     for (const booking of await openBookingsInSlots(tx.db, slotIds)) {
-      if (seenBookingIds?.includes(booking.id) === false)
-        throw new Refusal(409, 'departure_changed');
+      if (seenBookingIds?.includes(booking.id) === false) throw conflict('departure_changed');
       await releaseBooking(tx, booking, { reason });
     }
     return loadSlots(tx, { slotIds });

@@ -17,7 +17,7 @@ import {
   resourcesOfType,
 } from '../../models/bookings/slots.js';
 import { findGuests } from '../../models/guests/guests.js';
-import { notFound, Refusal } from '../../refusal.js';
+import { conflict, notFound } from '../../refusal.js';
 import { forGuest } from '../guests/forGuest.js';
 import { transaction } from '../transaction.js';
 import { withTranslations } from '../translations/texts.js';
@@ -87,7 +87,7 @@ export const cancelOwnBooking = transaction(async (tx, { id }) => {
 
   requireOpen(booking);
   if (isPastCutoff(booking, tx.now())) {
-    throw new Refusal(409, 'cutoff_passed');
+    throw conflict('cutoff_passed');
   }
   return asSeenBy(tx.guest, await releaseBooking(tx, booking));
 });

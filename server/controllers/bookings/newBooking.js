@@ -7,7 +7,7 @@ import { toInstant } from '@concierge/rules/resortTime';
 import { findBooking } from '../../models/bookings/bookings.js';
 import { findGuests } from '../../models/guests/guests.js';
 import { insertRow } from '../../models/rows.js';
-import { invalid, Refusal } from '../../refusal.js';
+import { conflict, invalid, Refusal } from '../../refusal.js';
 import { forGuest } from '../guests/forGuest.js';
 import { recordAction } from '../staffActions.js';
 import { Created, once } from '../transaction.js';
@@ -66,7 +66,7 @@ function requireTermsAsSeen(parts, { expectedTotalIdr, expectedCutoffHours }) {
 
   const { cancelCutoffHours } = parts[0].slot;
   if (cancelCutoffHours > (expectedCutoffHours ?? Infinity))
-    throw new Refusal(409, 'cutoff_changed', 'cutoff_changed', { cancelCutoffHours });
+    throw conflict('cutoff_changed', { cancelCutoffHours });
 }
 
 /** Those who would approve a request need not ask themselves. */

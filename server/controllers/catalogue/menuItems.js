@@ -10,7 +10,7 @@ import { groupBy } from '@concierge/rules/groupBy';
 import { optionsOf } from '@concierge/rules/menu/pricing';
 
 import { allRows, findRow } from '../../models/rows.js';
-import { forbidden, found, invalid, Refusal } from '../../refusal.js';
+import { conflict, forbidden, found, invalid } from '../../refusal.js';
 import { announceMenuChange } from '../menu.js';
 import { transaction } from '../transaction.js';
 import { withTranslations } from '../translations/texts.js';
@@ -96,7 +96,7 @@ export const editMenuItem = transaction(async (tx, { sameRecipe, ...edit }) => {
 
   const optionIds = new Set(optionsOf(edited).map((option) => option.id));
   const marksLostOption = edit.options?.some((option) => !optionIds.has(option.id));
-  if (marksLostOption || isReviewOvertaken(dish, edit)) throw new Refusal(409, 'record_changed');
+  if (marksLostOption || isReviewOvertaken(dish, edit)) throw conflict('record_changed');
 
   const [saved] = await saveMenuItems(tx, [{ ...edited, sameRecipe }]);
   return saved;

@@ -2,7 +2,7 @@ import { hasAccessEnded } from '@concierge/rules/guests/stay';
 
 import { findGuestWithStay } from '../../models/guests/guests.js';
 import { findPerson } from '../../models/guests/parties.js';
-import { found, invalid, notFound, Refusal } from '../../refusal.js';
+import { conflict, found, invalid, notFound } from '../../refusal.js';
 
 /** `{id, name, stay}`, as they are now. */
 export async function loadGuest(db, guestId) {
@@ -16,7 +16,7 @@ async function requireGuest({ db, actor, now, resort }, guestId) {
 
   const guest = await loadGuest(db, guestId);
   if (guest.stay.status === 'cancelled' || hasAccessEnded(guest.stay, now(), resort.utcOffset))
-    throw new Refusal(409, 'stay_closed');
+    throw conflict('stay_closed');
   return guest;
 }
 

@@ -7,7 +7,7 @@ import { MINUTE, toInstant } from '@concierge/rules/resortTime';
 import { allSavedReplies, findMessage, insertMessage } from '../../models/messages/messages.js';
 import { countGuestMessage, countStaffReply, startThread } from '../../models/messages/threads.js';
 import { findRow } from '../../models/rows.js';
-import { found, invalid, Refusal } from '../../refusal.js';
+import { conflict, found, invalid } from '../../refusal.js';
 import { audienceOf } from '../guests/concerned.js';
 import { forGuest } from '../guests/forGuest.js';
 import { notifyOnTopic } from '../notices/notices.js';
@@ -32,8 +32,7 @@ async function placeOfGuest(tx, { department }, sentAt) {
 
 /** The thread between the actor's department and the guest whom they name. */
 const findOrStartThread = forGuest(async ({ db, actor, guest, now }) => {
-  if (!canSignIn(await findRow(db, 'guests', guest.id)))
-    throw new Refusal(409, 'guest_cannot_read');
+  if (!canSignIn(await findRow(db, 'guests', guest.id))) throw conflict('guest_cannot_read');
   const pair = { guestId: guest.id, department: actor.department };
   const thread = await findRow(db, 'threads', pair);
   return thread ?? startThread(db, { id: randomUUID(), ...pair, lastMessageAt: toInstant(now()) });

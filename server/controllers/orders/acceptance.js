@@ -11,14 +11,14 @@ import {
   toConflict,
 } from '@concierge/rules/dietary/verdict';
 
-import { invalid, Refusal } from '../../refusal.js';
+import { conflict, invalid } from '../../refusal.js';
 import { servingOf, snapshot } from './dietaryCard.js';
 
 /** Refuses with 409, listing every conflict, until each is accepted. */
 export function requireAccepted(conflicts, acceptedConflicts) {
-  if (conflicts.every((conflict) => isAccepted(conflict, acceptedConflicts))) return;
-  throw new Refusal(409, 'dietary_conflict', 'dietary_conflict', {
-    conflicts: conflicts.map((conflict) => markIfWasTrace(conflict, acceptedConflicts)),
+  if (conflicts.every((each) => isAccepted(each, acceptedConflicts))) return;
+  throw conflict('dietary_conflict', {
+    conflicts: conflicts.map((each) => markIfWasTrace(each, acceptedConflicts)),
   });
 }
 

@@ -6,7 +6,7 @@ import { needsOf, sortNeeds } from '@concierge/rules/dietary/needs';
 import { hasNeeds, without } from '@concierge/rules/dietary/sync';
 import { isMentioned, otherAllergiesIn, serving } from '@concierge/rules/dietary/verdict';
 
-import { Refusal } from '../../refusal.js';
+import { conflict } from '../../refusal.js';
 
 /** What is on a line's plate. A word or an option that has since left the menu is still on it. */
 export function servingOf(line, seen) {
@@ -97,7 +97,7 @@ export function dietaryAlert(party, lines, seen) {
 export function requireNoAlert(party, lines, seen) {
   const alert = dietaryAlert(party, lines, seen);
   if (!alert) return;
-  throw new Refusal(409, 'dietary_alert', 'dietary_alert', { alert });
+  throw conflict('dietary_alert', { alert });
 }
 
 /** The ticket's next `seen`. An acknowledgement of any other version than today's is refused. */

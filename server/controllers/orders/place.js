@@ -14,7 +14,7 @@ import {
   insertOrder,
 } from '../../models/orders/orders.js';
 import { insertTicket } from '../../models/orders/tickets.js';
-import { invalid, Refusal } from '../../refusal.js';
+import { conflict, invalid } from '../../refusal.js';
 import { forGuest, staffIdOf } from '../guests/forGuest.js';
 import { currentMenu } from '../menu.js';
 import { Created, once } from '../transaction.js';
@@ -41,7 +41,7 @@ async function nextNumber(db) {
 function requireExpectedTotal({ totalIdr, lines }, expectedTotalIdr) {
   if (totalIdr === (expectedTotalIdr ?? totalIdr)) return;
   const unitPricesIdr = lines.map(({ unitPriceIdr }) => unitPriceIdr);
-  throw new Refusal(409, 'price_changed', 'price_changed', { totalIdr, unitPricesIdr });
+  throw conflict('price_changed', { totalIdr, unitPricesIdr });
 }
 
 function requireLaterTime({ guest, now, resort }, deliverAt) {

@@ -3,7 +3,7 @@ import { isOpen, nextStatus, unvoided } from '@concierge/rules/orders/status';
 import { findParty } from '../../models/guests/parties.js';
 import { findTicket } from '../../models/orders/tickets.js';
 import { updateRow } from '../../models/rows.js';
-import { forbidden, found, invalid, Refusal, wrongStatus } from '../../refusal.js';
+import { conflict, forbidden, found, invalid, wrongStatus } from '../../refusal.js';
 import { currentMenu } from '../menu.js';
 import { recordAction } from '../staffActions.js';
 import { once } from '../transaction.js';
@@ -55,8 +55,7 @@ export const acknowledgeAlert = changeTicket(async (loaded, { version }, tx) => 
 });
 
 function requireQuantity(line, { qty = line.qty, seenQty = line.qty }) {
-  if (seenQty !== line.qty)
-    throw new Refusal(409, 'line_changed', 'line_changed', { qty: line.qty });
+  if (seenQty !== line.qty) throw conflict('line_changed', { qty: line.qty });
   if (qty > line.qty) throw invalid('qty', 'line_changed', { qty: line.qty });
 }
 

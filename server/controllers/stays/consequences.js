@@ -8,7 +8,7 @@ import { toInstant } from '@concierge/rules/resortTime';
 
 import { bookingsToComeOfStay, findBooking } from '../../models/bookings/bookings.js';
 import { requestsOfStay } from '../../models/requests.js';
-import { Refusal } from '../../refusal.js';
+import { conflict } from '../../refusal.js';
 import { releaseBooking } from '../bookings/bookingChanges.js';
 import { claimsOn, hasMovedFrom, holderAmong } from '../guests/villaHolder.js';
 import { ordersBeyondStay } from '../orders/stayChanges.js';
@@ -108,7 +108,7 @@ export async function findConsequences(ctx, { created, changed }) {
 export function requireAccepted(consequences, inputs) {
   const accepted = new Map(inputs.map((input) => [input.id, input.acceptedConsequences]));
   if (consequences.some(({ id, stayId }) => accepted.get(stayId)?.includes(id) === false))
-    throw new Refusal(409, 'has_consequences', 'has_consequences', { consequences });
+    throw conflict('has_consequences', { consequences });
 }
 
 export async function applyConsequences(tx, consequences) {

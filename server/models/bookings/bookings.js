@@ -2,27 +2,19 @@ import { attendeeIdsOf, OPEN_STATUSES } from '@concierge/rules/bookings';
 import { keyBy } from '@concierge/rules/groupBy';
 
 import { executeAmong } from '../batches.js';
+import { withGuest } from '../guests/guests.js';
 import { hostIsOff } from './timeOff.js';
 
 const bookings = (db) =>
-  db
-    .selectFrom('bookings')
+  withGuest(db.selectFrom('bookings'), 'bookings.guestId')
     .innerJoin('slots', 'slots.id', 'bookings.slotId')
     .innerJoin('resources', 'resources.id', 'slots.resourceId')
     .leftJoin('staff', 'staff.id', 'slots.staffId')
-    .innerJoin('guests', 'guests.id', 'bookings.guestId')
-    .innerJoin('reservations', 'reservations.id', 'guests.reservationId')
-    .innerJoin('villas', 'villas.id', 'reservations.villaId')
     .selectAll('bookings')
     .select(['slots.start', 'slots.end', 'slots.staffId', 'staff.name as staffName'])
     .select(['resourceId', 'resources.type', 'resources.name as resourceName'])
     .select(['resources.photoId', 'staff.gender as staffGender', 'guests.reservationId'])
-    .select([
-      'guests.name as guestName',
-      'guests.language as guestLanguage',
-      'guests.isErased as isGuestErased',
-      'villas.number as villaNumber',
-    ]);
+    .select('guests.isErased as isGuestErased');
 
 /** Runs a query for bookings, and names on each those who are going and are still on the stay. */
 async function withAttendees(db, query) {

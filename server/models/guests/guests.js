@@ -35,3 +35,12 @@ export const findGuestsByEmail = (db, email) =>
 
 export const findTakenGuestIds = async (db, ids) =>
   (await executeAmong(db.selectFrom('guests').select('id'), 'id', ids)).map(({ id }) => id);
+
+/** Joins the guest whose id is in `column` to their stay and its villa, and names them for staff. */
+export const withGuest = (query, column) =>
+  query
+    .innerJoin('guests', 'guests.id', column)
+    .innerJoin('reservations', 'reservations.id', 'guests.reservationId')
+    .innerJoin('villas', 'villas.id', 'reservations.villaId')
+    .select(['guests.name as guestName', 'guests.language as guestLanguage'])
+    .select('villas.number as villaNumber');

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import { preparedOne } from '../database/prepared.js';
+import { withGuest } from '../guests/guests.js';
 
 export const startThread = (db, thread) =>
   db
@@ -99,15 +100,7 @@ const unansweredWords = (eb) =>
 
 /** Longest waiting first. `askedAt` is like `waitingSince`, but leaves out what made a request. */
 const selectForStaff = (db) =>
-  selectThreads(db)
-    .innerJoin('guests', 'guests.id', 'guestId')
-    .innerJoin('reservations', 'reservations.id', 'reservationId')
-    .innerJoin('villas', 'villas.id', 'villaId')
-    .select([
-      'guests.name as guestName',
-      'guests.language as guestLanguage',
-      'villas.number as villaNumber',
-    ])
+  withGuest(selectThreads(db), 'guestId')
     .select(['status', 'checkOut', 'checkedOutAt', 'removed', 'isChild', 'maySignIn'])
     .select((eb) => unansweredWords(eb).as('askedAt'))
     .clearOrderBy()

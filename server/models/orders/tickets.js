@@ -2,6 +2,7 @@ import { groupBy } from '@concierge/rules/groupBy';
 import { isOpen } from '@concierge/rules/orders/status';
 
 import { prepared, preparedInsert } from '../database/prepared.js';
+import { withGuest } from '../guests/guests.js';
 import { updateRow } from '../rows.js';
 import { selectOpenTickets, toOrder, withWholeOrder } from './orders.js';
 import { stepColumns } from './steps.js';
@@ -20,15 +21,9 @@ export const recordStep = (db, ticket, step) =>
   });
 
 const withStay = (tickets) =>
-  tickets
-    .innerJoin('orders', 'orders.id', 'tickets.orderId')
+  withGuest(tickets.innerJoin('orders', 'orders.id', 'tickets.orderId'), 'orders.guestId')
     .innerJoin('outlets', 'outlets.id', 'tickets.outletId')
-    .innerJoin('guests', 'guests.id', 'orders.guestId')
-    .innerJoin('reservations', 'reservations.id', 'orders.reservationId')
-    .innerJoin('villas', 'villas.id', 'reservations.villaId')
-    .select(['sequence', 'outlets.department'])
-    .select(['outlets.position as outletPosition', 'guests.name as guestName'])
-    .select(['guests.language as guestLanguage', 'villas.number as villaNumber']);
+    .select(['sequence', 'outlets.department', 'outlets.position as outletPosition']);
 
 const withOrderAndStay = (tickets) =>
   withWholeOrder(withStay(tickets))
