@@ -9,5 +9,5 @@ export function groupBy(rows, by) {
   return groups;
 }
 
-/** A Map from each id to its row. Of rows that share one, the last stays. */
-export const keyBy = (rows) => new Map(rows.map((row) => [row.id, row]));
+/** A Map from each id, or other `field`, to its row. Of rows that share one, the last stays. */
+export const keyBy = (rows, field = 'id') => new Map(rows.map((row) => [row[field], row]));

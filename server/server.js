@@ -3,7 +3,7 @@ import { createServer, IncomingMessage, ServerResponse } from 'node:http';
 
 import { createApp } from './app.js';
 import { ifReady } from './controllers/operations/readiness.js';
-import { refuseOnStream } from './middleware/refuseOnStream.js';
+import { refuseOnStream } from './middleware/errors.js';
 import { createWriteLimit } from './middleware/writeLimit.js';
 import { serveSockets } from './realtime/sockets.js';
 import { tooLarge } from './refusal.js';

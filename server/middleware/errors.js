@@ -1,3 +1,5 @@
+import { STATUS_CODES } from 'node:http';
+
 import { invalid, Refusal, tooLarge } from '../refusal.js';
 
 const DISK_FULL = /^(SQLITE_FULL|ENOSPC|53100)$/;
@@ -29,3 +31,9 @@ export const answerErrors = (log) => (error, req, res, next) => {
   if (refusal.details.retryAfter) res.set('Retry-After', refusal.details.retryAfter);
   res.status(refusal.status).json(refusal);
 };
+
+/** Refuses a request that never reaches Express, in the same shape as one that does. */
+export function refuseOnStream(stream, refusal) {
+  const head = `HTTP/1.1 ${refusal.status} ${STATUS_CODES[refusal.status]}\r\nConnection: close\r\nContent-Type: application/json`;
+  stream.end(`${head}\r\n\r\n${JSON.stringify(refusal)}`, () => stream.destroy());
+}

@@ -1,8 +1,7 @@
 import { WebSocket, WebSocketServer } from 'ws';
 
 import { admit } from '../middleware/admit.js';
-import { toRefusal } from '../middleware/errors.js';
-import { refuseOnStream } from '../middleware/refuseOnStream.js';
+import { refuseOnStream, toRefusal } from '../middleware/errors.js';
 import { notFound } from '../refusal.js';
 import { signedIn } from '../routes/roles.js';
 import { answerFrame } from './clientEvents.js';

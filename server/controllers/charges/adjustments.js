@@ -1,6 +1,5 @@
 import { shareAmong, sumOf } from '@concierge/rules/charges';
 
-import { findCharge } from '../../models/charges/ledger.js';
 import { findRow } from '../../models/rows.js';
 import { found, invalid } from '../../refusal.js';
 import { Created, once } from '../transaction.js';
@@ -10,7 +9,7 @@ import { describeStatement } from './statement.js';
 /** The credit is taken from the line's outlets by their share, or from the one that is named. */
 async function creditLine(tx, { id, reversesId, outletId, amountIdr, description }) {
   if (amountIdr > 0) throw invalid('amountIdr', 'only_credit_from_line');
-  const charge = found(await findCharge(tx.db, { reservationId: id, id: reversesId }));
+  const charge = found(await findRow(tx.db, 'charges', { reservationId: id, id: reversesId }));
   const left = (await loadPartsLeft(tx.db, charge)).filter(
     (part) => !outletId || part.outletId === outletId,
   );

@@ -5,15 +5,15 @@ import { totalOf } from '@concierge/rules/menu/pricing';
 import { liveLines, settleOrder } from '@concierge/rules/orders/status';
 import { toInstant } from '@concierge/rules/resortTime';
 
-import { findCharge } from '../../models/charges/ledger.js';
 import { updateOrder } from '../../models/orders/orders.js';
 import { recordStep } from '../../models/orders/tickets.js';
+import { findRow } from '../../models/rows.js';
 import { to } from '../audiences.js';
 import { enterInLedger, loadRefundsDue, reverseInLedger } from '../charges/ledger.js';
 import { staffIdOf } from '../guests/forGuest.js';
 import { currentMenu } from '../menu.js';
+import { notifyGuests } from '../notices/notices.js';
 import { toReply } from './reply.js';
-import { tellGuest } from './tellGuest.js';
 
 /** Front of house watches every order. */
 export const departmentsFollowing = (menu, { tickets }) => [
@@ -46,7 +46,7 @@ export const chargeOrder = (tx, { id, number, reservationId, guestId, lines }) =
 async function refundLines(tx, order, { kind, reason }, lines) {
   if (totalOf(lines) === 0) return;
   const { id: orderId, reservationId } = order;
-  const charge = await findCharge(tx.db, { reservationId, orderId, kind: 'order' });
+  const charge = await findRow(tx.db, 'charges', { reservationId, orderId, kind: 'order' });
   const [live, off] = [liveLines(order), lines].map((each) => groupBy(each, 'outletId'));
   const due = await loadRefundsDue(tx.db, charge, (outletId) => totalOf(live.get(outletId) ?? []));
   const parts = due.map((part) => ({
@@ -54,6 +54,23 @@ async function refundLines(tx, order, { kind, reason }, lines) {
     description: listDishes(off.get(part.outletId) ?? lines),
   }));
   await reverseInLedger(tx, charge, { kind, reason, description: listDishes(lines), parts });
+}
+
+const NOTICES = { void: 'dishes_voided', cancellation: 'order_cancelled' };
+
+/** Leaves the guest a notice of the `lines` that someone else's change took off their order. */
+async function tellGuest(tx, order, { kind, reason }, lines) {
+  if (lines.length === 0) return;
+  await notifyGuests(tx, [order.guestId], {
+    kind: NOTICES[kind],
+    details: {
+      orderId: order.id,
+      number: order.number,
+      deliverAt: order.deliverAt,
+      dishes: lines.map(({ qty, name }) => ({ qty, name })),
+      reason,
+    },
+  });
 }
 
 /** A part that is voided becomes a line of its own, and what is left keeps the id. */

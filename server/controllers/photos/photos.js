@@ -1,15 +1,30 @@
 import { randomUUID } from 'node:crypto';
 
 import { CATALOGUE_PICTURE_PIXELS, PICTURE_WIDTHS } from '@concierge/rules/photos';
-import { toInstant } from '@concierge/rules/resortTime';
+import { DAY, toInstant } from '@concierge/rules/resortTime';
 
-import { findPhotoCopy, findPhotoOwner, photoHolders } from '../../models/photos.js';
+import {
+  findPhotoCopy,
+  findPhotoOwner,
+  photoBytesOfStay,
+  photoBytesSince,
+  photoHolders,
+} from '../../models/photos.js';
 import { findRow, insertRow, insertRows } from '../../models/rows.js';
-import { found, notFound } from '../../refusal.js';
+import { found, notFound, tooLarge } from '../../refusal.js';
 import { concerns, mayCover, notTheirs } from '../guests/concerned.js';
 import { Created, transaction } from '../transaction.js';
-import { requirePhotoAllowance } from './allowance.js';
 import { narrowerCopies, reencode } from './reencode.js';
+
+// Some two hundred photos from a phone: for a whole stay, or for a member of staff each day.
+export const PHOTO_ALLOWANCE_BYTES = 100e6;
+
+async function requirePhotoAllowance({ db, actor, now }, bytes) {
+  const used = actor.stay
+    ? await photoBytesOfStay(db, actor.stay.id)
+    : await photoBytesSince(db, actor.id, toInstant(now() - DAY));
+  if (used + bytes > PHOTO_ALLOWANCE_BYTES) throw tooLarge('photo_limit');
+}
 
 const insertPhoto = transaction(async (tx, { copies, ...photo }) => {
   const { db } = tx;

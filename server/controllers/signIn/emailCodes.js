@@ -10,7 +10,7 @@ import { mailWords } from '../../mailWords.js';
 import { findGuestsByEmail } from '../../models/guests/guests.js';
 import { deleteRows, findRow, putRows } from '../../models/rows.js';
 import { transaction } from '../transaction.js';
-import { digest } from './digest.js';
+import { digest } from './passwords.js';
 import { countAttempt, per, timeToWait } from './throttles.js';
 
 const hashCode = (email, code) => digest(`${email} ${code}`);

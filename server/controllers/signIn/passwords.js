@@ -1,4 +1,9 @@
+import { hash } from 'node:crypto';
+
 import bcrypt from 'bcrypt';
+
+/** What is stored in place of a token, a code or something that a stranger typed. */
+export const digest = (text) => hash('sha256', text);
 
 export const hashPassword = (ctx, password) => bcrypt.hash(password, ctx.settings.passwordCost);
 

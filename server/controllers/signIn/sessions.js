@@ -16,7 +16,7 @@ import { recheckSockets, to } from '../audiences.js';
 import { believedNow } from '../clock.js';
 import { transaction } from '../transaction.js';
 import { describeDevice } from './deviceNames.js';
-import { digest } from './digest.js';
+import { digest } from './passwords.js';
 
 const STAFF_IDLE_LIMIT = 14 * DAY;
 const NOTE_USE_EVERY = 5 * MINUTE;

@@ -9,7 +9,7 @@ import { deleteRows, findRow, insertRow } from '../../models/rows.js';
 import { deleteAttemptsStarting, findLimitingAttempt } from '../../models/signIn/attempts.js';
 import { forbidden, tooManyAttempts } from '../../refusal.js';
 import { transaction } from '../transaction.js';
-import { digest } from './digest.js';
+import { digest } from './passwords.js';
 
 const PER_IDENTITY = 10;
 // The whole resort shares one Wi-Fi address.

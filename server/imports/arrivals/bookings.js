@@ -3,7 +3,7 @@
 
 import { keepBoth } from '@concierge/rules/dietary/notes';
 import { sortNeeds } from '@concierge/rules/dietary/needs';
-import { groupBy } from '@concierge/rules/groupBy';
+import { groupBy, keyBy } from '@concierge/rules/groupBy';
 
 import { mapInBatches } from '../../models/batches.js';
 import { readingsOf } from '../cells/people.js';
@@ -19,7 +19,7 @@ export const titleOf = ({ people, reference }) =>
 
 function villaFinder(villas) {
   const inUse = villas.filter((villa) => !villa.archived);
-  const exactly = new Map(inUse.map((villa) => [villa.number, villa]));
+  const exactly = keyBy(inUse, 'number');
   const loosely = groupBy(inUse, (villa) => villaKey(villa.number));
   return (written) => {
     const alike = loosely.get(villaKey(written));

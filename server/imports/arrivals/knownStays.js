@@ -5,7 +5,7 @@
 
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-import { groupBy } from '@concierge/rules/groupBy';
+import { groupBy, keyBy } from '@concierge/rules/groupBy';
 
 import { mapInBatches } from '../../models/batches.js';
 import { allGuestNames } from '../../models/imports.js';
@@ -55,9 +55,7 @@ async function indexBy(items, keysOf) {
 export async function loadKnownStays(db, villas) {
   const numbers = new Map(villas.map(({ id, number }) => [id, number]));
   // Other calls get a turn between the long reads.
-  const listings = new Map(
-    (await allRows(db, 'listings')).map((each) => [each.reservationId, each]),
-  );
+  const listings = keyBy(await allRows(db, 'listings'), 'reservationId');
   await nextTurn();
   const parties = groupBy(await allGuestNames(db), 'reservationId');
   await nextTurn();

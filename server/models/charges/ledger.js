@@ -50,14 +50,6 @@ export const chargesOfStay = (db, reservationId) =>
     .orderBy('sequence', 'desc')
     .execute();
 
-/** `fields` include `reservationId`, which is what the index holds. */
-export const findCharge = (db, fields) =>
-  db
-    .selectFrom('charges')
-    .selectAll()
-    .where((eb) => eb.and(fields))
-    .executeTakeFirst();
-
 /** Every charge's parts, with who sold each: an outlet, or the type of what was booked. */
 export const selectParts = (db) =>
   db

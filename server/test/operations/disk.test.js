@@ -12,7 +12,7 @@ import { backUpDaily } from '../../controllers/operations/backups.js';
 import { createHealthWatch } from '../../controllers/operations/health.js';
 import { prune } from '../../controllers/operations/prune.js';
 import { letSpaceReturn } from '../../controllers/operations/upgrade.js';
-import { PHOTO_ALLOWANCE_BYTES } from '../../controllers/photos/allowance.js';
+import { PHOTO_ALLOWANCE_BYTES } from '../../controllers/photos/photos.js';
 import { withResort } from '../../controllers/resort.js';
 import { embeddedBytes } from '../../models/database/backupFormats.js';
 import { sqliteFile } from '../../models/database/sqlite.js';
