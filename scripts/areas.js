@@ -30,7 +30,7 @@ export const AREAS = [
 
 // In each layer an area is one file or one folder of its name.
 const IN_A_LAYER =
-  /^(?:rules|server\/(?:controllers|models)|server(?=\/imports\/)|mobile\/src\/(?:screens|api(?:\/events|\/outbox)?))\/([^/.]+)/;
+  /^(?:rules|server\/(?:controllers|models)|server(?=\/imports\/)|mobile\/src\/(?:screens|api(?:\/outbox)?))\/([^/.]+)/;
 
 /** The area of a file in one of the layers, or else the name of a file that every area shares. */
 const nameOf = (file) => path.relative(root, file).split(path.sep).join('/').match(IN_A_LAYER)?.[1];

@@ -6,14 +6,28 @@ import { isOnline } from '../stores/connection';
 import { useTranslating } from '../stores/glossary';
 import { useGuest } from '../stores/guest';
 import { api } from './client';
-import { onBookingChanged, onOfferChanged } from './events/bookings';
-import { refetch } from './queryClient';
+import { refetch, refetchEach, updateCached, upsert } from './queryClient';
 import { useReadingLanguage } from './translations';
 
 const LISTS = { experience: 'experiences', treatment: 'treatments' };
 
 // Other guests take places unannounced, so free times are fetched afresh and never saved.
 const FRESH = { staleTime: 0, gcTime: 0, meta: { persist: false } };
+
+/** The queries that depend on what is offered, when and by whom. */
+export const BOOKING_OFFERS = [
+  ['calendar'],
+  ['slots'],
+  ['experiences'],
+  ['treatments'],
+  ['bookings'],
+];
+
+export function onBookingChanged(booking) {
+  updateCached(['bookings'], (bookings) => upsert(bookings, booking));
+  refetch(['slots']);
+  return refetch(['calendar']);
+}
 
 const getList = async (path, name, params) => (await api.get(path, { params })).data[name];
 
@@ -110,7 +124,8 @@ export function useBookTime(ask) {
       const send = (body) => bookFirstFree(sendBooking, ways, body);
       return sendAsking(send, { ...booking, clientId, acceptedClashes: [] }, ask);
     },
-    onSuccess: (booking) => void (booking ? onBookingChanged(booking) : onOfferChanged()),
+    onSuccess: (booking) =>
+      void (booking ? onBookingChanged(booking) : refetchEach(...BOOKING_OFFERS)),
     onError: ({ status }) => void (status && refetch(['slots'])),
   });
 

@@ -34,12 +34,12 @@ function openSocket(since) {
   return new WebSocket(`${serverUrl.replace(/^http/, 'ws')}/ws?${query}`);
 }
 
-export function openSocketFor(person, eventTables) {
+export function openSocketFor(person, eventHandlers) {
   closeSocket();
   realtime = createRealtime({
     openSocket,
     onEvent(type, data) {
-      eventTables.forEach((table) => table[type]?.(data, person));
+      eventHandlers[type]?.(data, person);
       listeners.forEach((entry) => entry.type === type && entry.listener(data));
     },
     onHello({ serverTime }) {

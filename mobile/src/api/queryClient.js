@@ -22,6 +22,8 @@ export async function refetch(queryKey) {
   await queryClient.invalidateQueries({ queryKey });
 }
 
+export const refetchEach = (...keys) => keys.forEach((key) => refetch(key));
+
 /** Changes what one query holds, if it holds anything. */
 export function updateCached(queryKey, update) {
   queryClient.setQueryData(queryKey, (data) => (data === undefined ? undefined : update(data)));

@@ -4,16 +4,16 @@ import { isKnownOnline, useConnection } from '../../stores/connection';
 import { closeOutbox, openOutbox, outbox } from '../../stores/outbox';
 import '../../stores/personalStore';
 import { currentPerson, onSessionChange } from '../../stores/session';
-import { eventTables } from '../events';
 import { closeSocket, openSocketFor, wakeSocket } from '../live';
 import { outboxKinds } from '../outbox';
 import { forgetQueries, restoreQueries } from '../savedQueries';
+import { eventHandlers } from './events';
 import { doubtSession, forgetDoubt, settleDoubt } from './sessionDoubt';
 
 // The cache opens first, because the other two write into it.
 onSessionChange({ open: restoreQueries, close: forgetQueries });
 onSessionChange({ open: (person) => openOutbox(person, outboxKinds), close: closeOutbox });
-onSessionChange({ open: (person) => openSocketFor(person, eventTables), close: closeSocket });
+onSessionChange({ open: (person) => openSocketFor(person, eventHandlers), close: closeSocket });
 onSessionChange({
   open({ role }) {
     if (role !== 'guest') return;

@@ -1,3 +1,0 @@
-import { refetch } from '../queryClient';
-
-export const resortEvents = { 'resort.update': () => refetch(['resort']) };
