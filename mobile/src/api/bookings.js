@@ -7,6 +7,7 @@ import { useTranslating } from '../stores/glossary';
 import { useGuest } from '../stores/guest';
 import { api } from './client';
 import { refetch, refetchEach, updateCached, upsert } from './queryClient';
+import { useRead } from './reading';
 import { useReadingLanguage } from './translations';
 
 const LISTS = { experience: 'experiences', treatment: 'treatments' };
@@ -148,10 +149,7 @@ const useBookingChange = (send) =>
 export const useCancelBooking = () => useBookingChange((id) => api.post(`/bookings/${id}/cancel`));
 
 export const useCalendarDay = (date) =>
-  useQuery({
-    queryKey: ['calendar', 'day', date],
-    queryFn: async () => (await api.get('/staff/calendar', { params: { date } })).data,
-  });
+  useRead(['calendar', 'day', date], '/staff/calendar', { params: { date } });
 
 export const useSlotsToMoveTo = (id) =>
   useQuery({

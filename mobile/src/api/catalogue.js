@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { api, createOrCorrect } from './client';
-import { useFreshOnScreen } from './onScreen';
 import { refetch } from './queryClient';
+import { useFreshOnScreen, useFreshRead } from './reading';
 
 const PATHS = {
   guideSections: '/staff/guide-sections',
@@ -27,12 +27,7 @@ export const useCatalogue = (lists, date) =>
     },
   });
 
-export const useSetUp = () =>
-  useQuery({
-    ...useFreshOnScreen(),
-    queryKey: ['catalogue', 'setUp'],
-    queryFn: async () => (await api.get('/staff/set-up')).data,
-  });
+export const useSetUp = () => useFreshRead(['catalogue', 'setUp'], '/staff/set-up');
 
 async function change(request, queryKey = ['catalogue']) {
   const { data } = await request;

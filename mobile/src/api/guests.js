@@ -2,6 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { refreshPerson } from '../stores/session';
 import { api } from './client';
 import { refetch, updateCached } from './queryClient';
+import { useRead } from './reading';
 
 export const meKey = ['me'];
 export const devicesKey = ['devices'];
@@ -21,11 +22,7 @@ export async function saveContact(contact) {
 }
 
 export const useDevices = () =>
-  useQuery({
-    queryKey: devicesKey,
-    queryFn: async () => (await api.get('/guest/devices')).data.devices,
-    staleTime: 0,
-  });
+  useRead(devicesKey, '/guest/devices', { field: 'devices', staleTime: 0 });
 
 export const useSignOutDevice = () =>
   useMutation({

@@ -1,22 +1,20 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { newId } from '../services/ids';
 import { toastError } from '../stores/feedback';
 import { api } from './client';
 import { THREADS } from './messages';
 import { refetch } from './queryClient';
+import { useRead } from './reading';
 
 export const WAITING_WORK = ['waitingWork'];
 
 /** `{ bookingRequests, overdue }`: the department's own, and for the desk other departments'. */
-export const useWaitingWork = () =>
-  useQuery({ queryKey: WAITING_WORK, queryFn: async () => (await api.get('/staff/waiting')).data });
+export const useWaitingWork = () => useRead(WAITING_WORK, '/staff/waiting');
 
 /** Fetched each time that it is shown, since not every change to it is announced to the reader. */
 export const useThreadGuest = (threadId) =>
-  useQuery({
-    queryKey: ['threadGuest', threadId],
-    queryFn: async () => (await api.get(`/staff/threads/${threadId}/guest`)).data,
+  useRead(['threadGuest', threadId], `/staff/threads/${threadId}/guest`, {
     staleTime: 0,
     gcTime: 0,
     meta: { persist: false },

@@ -8,6 +8,7 @@ import { toastError } from '../stores/feedback';
 import { usePerson } from '../stores/session';
 import { api } from './client';
 import { queryClient, refetch, updateCached, upsert } from './queryClient';
+import { useRead } from './reading';
 
 export const THREADS = ['threads'];
 export const MESSAGES = ['messages'];
@@ -47,10 +48,7 @@ export const SAVED_REPLIES = ['savedReplies'];
 
 /** The department's own, or for an admin every department's. */
 export const useSavedReplies = () =>
-  useQuery({
-    queryKey: SAVED_REPLIES,
-    queryFn: async () => (await api.get('/staff/saved-replies')).data.replies,
-  });
+  useRead(SAVED_REPLIES, '/staff/saved-replies', { field: 'replies' });
 
 const useSavedReplyChange = (mutationFn) =>
   useMutation({ mutationFn, onSuccess: () => refetch(SAVED_REPLIES) });

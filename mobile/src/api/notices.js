@@ -1,12 +1,12 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { api } from './client';
 import { refetch, updateCached } from './queryClient';
+import { useRead } from './reading';
 
 export const noticesKey = ['notices'];
 
 /** What the guest has yet to see, newest first. */
-export const useNotices = () =>
-  useQuery({ queryKey: noticesKey, queryFn: async () => (await api.get('/notices')).data.notices });
+export const useNotices = () => useRead(noticesKey, '/notices', { field: 'notices' });
 
 export const useMarkNoticeSeen = (id) =>
   useMutation({
@@ -19,10 +19,7 @@ export const announcementKey = ['announcement'];
 
 /** The notice for all guests, or null. */
 export const useAnnouncement = () =>
-  useQuery({
-    queryKey: announcementKey,
-    queryFn: async () => (await api.get('/announcement')).data.announcement,
-  });
+  useRead(announcementKey, '/announcement', { field: 'announcement' });
 
 const useAnnouncementChange = (mutationFn) =>
   useMutation({ mutationFn, onSuccess: () => refetch(announcementKey) });

@@ -1,9 +1,10 @@
 import { nextRequestStatus } from '@concierge/rules/requests';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { toastError } from '../stores/feedback';
 import { usePerson } from '../stores/session';
 import { api } from './client';
 import { refetch, updateCached, upsert } from './queryClient';
+import { useRead } from './reading';
 
 export const REQUESTS = ['requests'];
 
@@ -12,7 +13,7 @@ export { isUnfinished } from '@concierge/rules/requests';
 /** A guest's own requests and their villa's restocks, or a department's unfinished ones. */
 export function useRequests() {
   const path = usePerson()?.role === 'staff' ? '/staff/requests' : '/requests';
-  return useQuery({ queryKey: REQUESTS, queryFn: async () => (await api.get(path)).data.requests });
+  return useRead(REQUESTS, path, { field: 'requests' });
 }
 
 export const receiveRequest = (request) =>

@@ -1,6 +1,6 @@
-import { useQuery } from '@tanstack/react-query';
 import { api, createOrCorrect } from './client';
 import { queryClient, refetch } from './queryClient';
+import { useRead } from './reading';
 
 const STAYS = '/staff/reservations';
 
@@ -8,13 +8,8 @@ export const staysKey = ['stays'];
 const stayKey = (id) => [...staysKey, 'one', id];
 
 // Stays hold sign-in codes, so they are never saved on the device.
-const useDeskQuery = (queryKey, path, { params, ...options }) =>
-  useQuery({
-    queryKey,
-    queryFn: async () => (await api.get(path, { params })).data,
-    meta: { persist: false },
-    ...options,
-  });
+const useDeskQuery = (queryKey, path, options) =>
+  useRead(queryKey, path, { meta: { persist: false }, ...options });
 
 const listOf = ({ overdue = [], reservations }) => [...overdue, ...reservations];
 
@@ -28,10 +23,7 @@ export const useStays = (params = {}) =>
 export const useStay = (id) => useDeskQuery(stayKey(id), `${STAYS}/${id}`, { staleTime: 0 });
 
 export const useVillaChoices = () =>
-  useDeskQuery([...staysKey, 'villas'], '/staff/desk/villas', {
-    select: (reply) => reply.villas,
-    staleTime: 0,
-  });
+  useDeskQuery([...staysKey, 'villas'], '/staff/desk/villas', { field: 'villas', staleTime: 0 });
 
 /** Every change answers with the stay as it then is. */
 function keep(stay) {
@@ -69,7 +61,4 @@ export const fetchWelcomeCard = async (id) => (await api.get(`${STAYS}/${id}/car
 export const unlockSignIn = (who) => api.post('/staff/desk/unlock', { who });
 
 export const useInHouseGuests = () =>
-  useDeskQuery([...staysKey, 'inHouse'], '/staff/guests', {
-    select: (reply) => reply.guests,
-    staleTime: 0,
-  });
+  useDeskQuery([...staysKey, 'inHouse'], '/staff/guests', { field: 'guests', staleTime: 0 });

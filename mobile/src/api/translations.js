@@ -1,9 +1,8 @@
-import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { setGlossary } from '../stores/glossary';
 import { usePerson } from '../stores/session';
-import { api } from './client';
+import { useRead } from './reading';
 
 export const TRANSLATIONS = ['translations'];
 
@@ -16,9 +15,9 @@ export function useReadingLanguage() {
 /** Keeps `stores/glossary` filled. The shell calls it once for all screens. */
 export function useGlossaryRefresh() {
   const language = useReadingLanguage();
-  const { data } = useQuery({
-    queryKey: [...TRANSLATIONS, 'glossary', language],
-    queryFn: async () => (await api.get('/translations', { params: { language } })).data.texts,
+  const { data } = useRead([...TRANSLATIONS, 'glossary', language], '/translations', {
+    field: 'texts',
+    params: { language },
     enabled: Boolean(language),
   });
   useEffect(() => {
@@ -29,8 +28,7 @@ export function useGlossaryRefresh() {
 
 /** For admins: `{ language, translated, outdated, missing }` for each language. */
 export const useTranslationProgress = () =>
-  useQuery({
-    queryKey: [...TRANSLATIONS, 'progress'],
-    queryFn: async () => (await api.get('/staff/translations')).data.languages,
+  useRead([...TRANSLATIONS, 'progress'], '/staff/translations', {
+    field: 'languages',
     staleTime: 0,
   });

@@ -1,17 +1,14 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { toastError } from '../stores/feedback';
 import { api } from './client';
 import { meKey } from './guests';
 import { refetch, updateCached } from './queryClient';
+import { useRead } from './reading';
 
 export const ROOMS = ['rooms'];
 
 export const useRooms = (options) =>
-  useQuery({
-    queryKey: ROOMS,
-    queryFn: async () => (await api.get('/staff/rooms')).data.villas,
-    ...options,
-  });
+  useRead(ROOMS, '/staff/rooms', { field: 'villas', ...options });
 
 export function receiveRoom(room) {
   const isNewer = (villa) => villa.id === room.id && !(villa.roomStatusAt > room.roomStatusAt);

@@ -1,6 +1,5 @@
-import { useQuery } from '@tanstack/react-query';
 import { useTranslating } from '../../stores/glossary';
-import { api } from '../client';
+import { useRead } from '../reading';
 
 export const CHARGES = ['charges'];
 
@@ -21,8 +20,4 @@ const translateCharges = (bill, resortText) => ({
 
 /** `{ charges, totalIdr }`. */
 export const useCharges = () =>
-  useQuery({
-    queryKey: CHARGES,
-    queryFn: async () => (await api.get('/charges')).data,
-    select: useTranslating(translateCharges),
-  });
+  useRead(CHARGES, '/charges', { select: useTranslating(translateCharges) });

@@ -1,22 +1,14 @@
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { api } from '../client';
 import { downloadCsv } from '../downloadCsv';
-import { useFreshOnScreen } from '../onScreen';
 import { refetch } from '../queryClient';
+import { useFreshOnScreen, useFreshRead } from '../reading';
 
 export const useUnpostedStays = () =>
-  useQuery({
-    ...useFreshOnScreen(),
-    queryKey: ['roomCharges', 'unposted'],
-    queryFn: async () => (await api.get('/staff/charges')).data.stays,
-  });
+  useFreshRead(['roomCharges', 'unposted'], '/staff/charges', { field: 'stays' });
 
 export const useHeldStays = () =>
-  useQuery({
-    ...useFreshOnScreen(),
-    queryKey: ['roomCharges', 'held'],
-    queryFn: async () => (await api.get('/staff/held-charges')).data.stays,
-  });
+  useFreshRead(['roomCharges', 'held'], '/staff/held-charges', { field: 'stays' });
 
 export const useSettleHeldCharges = (stayId) =>
   useMutation({

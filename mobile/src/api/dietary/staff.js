@@ -1,15 +1,13 @@
-import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
 import { api } from '../client';
 import { MENU } from '../menu';
 import { refetch } from '../queryClient';
+import { useRead } from '../reading';
 
 export const STAFF_DIETARY = ['staffDietary'];
 
 export const useNeedsByVilla = () =>
-  useQuery({
-    queryKey: [...STAFF_DIETARY, 'villas'],
-    queryFn: async () => (await api.get('/staff/dietary')).data.stays,
-  });
+  useRead([...STAFF_DIETARY, 'villas'], '/staff/dietary', { field: 'stays' });
 
 const joinPages = ({ pages }) => ({
   guest: pages[0].guest,

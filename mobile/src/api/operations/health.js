@@ -1,16 +1,11 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { api } from '../client';
-import { useFreshOnScreen } from '../onScreen';
 import { refetch } from '../queryClient';
+import { useFreshRead } from '../reading';
 
 export const healthKey = ['health'];
 
-export const useHealth = () =>
-  useQuery({
-    ...useFreshOnScreen(),
-    queryKey: healthKey,
-    queryFn: async () => (await api.get('/staff/health')).data.problems,
-  });
+export const useHealth = () => useFreshRead(healthKey, '/staff/health', { field: 'problems' });
 
 /** Sends the problem back as it was shown, so that a newer one is not answered unseen. */
 export const useAnswerProblem = (path, problem) =>

@@ -3,6 +3,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { api } from '../client';
 import { MENU } from '../menu';
 import { queryClient, refetch } from '../queryClient';
+import { useRead } from '../reading';
 import { useRefreshWhenDue } from './later';
 
 const BOARD = ['board'];
@@ -44,11 +45,7 @@ export function useBoard(options) {
 }
 
 export const useDoneToday = () =>
-  useQuery({
-    queryKey: DONE_TODAY,
-    queryFn: async () => (await api.get('/staff/tickets/done')).data.tickets,
-    gcTime: 0,
-  });
+  useRead(DONE_TODAY, '/staff/tickets/done', { field: 'tickets', gcTime: 0 });
 
 let refreshing = false;
 let outOfDate = false;

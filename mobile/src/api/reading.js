@@ -1,0 +1,24 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { api } from './client';
+
+/** A query for what `path` answers to `params`, or for just one `field` of that. */
+export const useRead = (queryKey, path, { field, params, ...options } = {}) =>
+  useQuery({
+    queryKey,
+    async queryFn() {
+      const { data } = await api.get(path, { params });
+      return field ? data[field] : data;
+    },
+    ...options,
+  });
+
+/** Query options for back-office data: fetched each time its screen shows, and never saved. */
+export const useFreshOnScreen = () => ({
+  subscribed: useIsFocused(),
+  staleTime: 0,
+  meta: { persist: false },
+});
+
+export const useFreshRead = (queryKey, path, options) =>
+  useRead(queryKey, path, { ...useFreshOnScreen(), ...options });
