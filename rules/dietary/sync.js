@@ -5,8 +5,6 @@ import { toInstant } from '../resortTime.js';
 import { isAllergy, needsOf, sortNeeds, splitNeeds } from './needs.js';
 import { keepBoth, linesNotIn, mergeNotes } from './notes.js';
 
-export { keepBoth };
-
 export const without = (list, others) => list.filter((each) => !others.includes(each));
 
 export const inBoth = (list, others) => list.filter((each) => others.includes(each));

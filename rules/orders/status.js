@@ -1,12 +1,10 @@
 import { totalOf } from '../menu/pricing.js';
-import { MINUTE } from '../resortTime.js';
+import { isOverdue as hasWaitedTooLong } from '../waiting.js';
 
 /** The timeline of an order, and of each of its tickets. */
 export const ORDER_STEPS = ['placed', 'accepted', 'preparing', 'on_the_way', 'delivered'];
 export const ORDER_STATUSES = [...ORDER_STEPS, 'cancelled'];
 export const OPEN_STATUSES = ORDER_STEPS.slice(0, -1);
-
-const ACCEPT_WITHIN = 5 * MINUTE;
 
 /** For an order or a ticket: neither delivered nor cancelled. */
 export const isOpen = ({ status }) => OPEN_STATUSES.includes(status);
@@ -17,7 +15,7 @@ export const nextStatus = (ticket) =>
   isOpen(ticket) ? ORDER_STEPS[ORDER_STEPS.indexOf(ticket.status) + 1] : null;
 
 export const isOverdue = (ticket, now) =>
-  ticket.status === 'placed' && now - Date.parse(ticket.dueAt ?? ticket.createdAt) > ACCEPT_WITHIN;
+  ticket.status === 'placed' && hasWaitedTooLong(ticket.dueAt ?? ticket.createdAt, now);
 
 /** The status that an order's tickets give it. It never returns to placed, whatever is voided. */
 export function statusFromTickets({ status, tickets }) {

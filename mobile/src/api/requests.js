@@ -8,8 +8,6 @@ import { useRead } from './reading';
 
 export const REQUESTS = ['requests'];
 
-export { isUnfinished } from '@concierge/rules/requests';
-
 /** A guest's own requests and their villa's restocks, or a department's unfinished ones. */
 export function useRequests() {
   const path = usePerson()?.role === 'staff' ? '/staff/requests' : '/requests';

@@ -1,14 +1,29 @@
 import { isOpen } from '@concierge/rules/orders/status';
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { now } from '../../services/clock';
 import { api } from '../client';
 import { MENU } from '../menu';
 import { queryClient, refetch } from '../queryClient';
 import { useRead } from '../reading';
-import { useRefreshWhenDue } from './later';
 
 const BOARD = ['board'];
 const DONE_TODAY = ['doneToday'];
 const RETRY_MS = 3000;
+
+// One long timer would miss a correction of the clock, or the time that a device spent asleep.
+const CHECK_EVERY_MS = 2000;
+
+/** No event says that a ticket for later has fallen due, so `refresh` is called while one has. */
+function useRefreshWhenDue(later, refresh) {
+  const due = Math.min(...(later ?? []).map(({ dueAt }) => Date.parse(dueAt)));
+
+  useEffect(() => {
+    if (due === Infinity) return undefined;
+    const timer = setInterval(() => now() >= due && refresh(), CHECK_EVERY_MS);
+    return () => clearInterval(timer);
+  }, [due, refresh]);
+}
 
 /** `board`, with any of `cards` that is newer than its own copy. */
 function withNewer(board, cards) {

@@ -4,11 +4,27 @@ import { isKnownOnline, useConnection } from '../../stores/connection';
 import { closeOutbox, openOutbox, outbox } from '../../stores/outbox';
 import '../../stores/personalStore';
 import { currentPerson, onSessionChange } from '../../stores/session';
+import { api } from '../client';
 import { closeSocket, openSocketFor, wakeSocket } from '../live';
 import { outboxKinds } from '../outbox';
 import { forgetQueries, restoreQueries } from '../savedQueries';
 import { eventHandlers } from './events';
-import { doubtSession, forgetDoubt, settleDoubt } from './sessionDoubt';
+
+let latestCheck;
+
+function doubtSession() {
+  latestCheck = null;
+  useConnection.setState({ sessionInDoubt: true });
+}
+
+const forgetDoubt = () => useConnection.setState({ sessionInDoubt: false });
+
+/** Any answer ends the doubt, as does none at all. A revoked session stays covered while it closes. */
+async function settleDoubt() {
+  const check = (latestCheck = api.get('/auth/session').catch((error) => error));
+  const { status } = await check;
+  if (check === latestCheck && status !== 401) forgetDoubt();
+}
 
 // The cache opens first, because the other two write into it.
 onSessionChange({ open: restoreQueries, close: forgetQueries });

@@ -1,7 +1,9 @@
 import {
+  cancelDeadline,
   freeTimes,
   givesEnoughNotice,
   hasEnded,
+  isPastCutoff,
   newBookingSchema,
 } from '@concierge/rules/bookings';
 import { useEffect, useEffectEvent, useState } from 'react';
@@ -17,10 +19,25 @@ import { haptics } from '../../services/haptics';
 import { useOnline } from '../../stores/connection';
 import { useGuest } from '../../stores/guest';
 import { BookingChoices } from './BookingChoices';
-import { CancellationTerms } from './CancellationTerms';
 import { ResourceScreen } from './ResourceScreen';
 import { useDeskAction } from './useDeskAction';
 import { useSecondThoughts } from './useSecondThoughts';
+
+function CancellationTerms({ resource, start, now }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const booking = { ...resource, start };
+
+  return isPastCutoff(booking, now) ? (
+    <Text variant="smallStrong" color="amber" center>
+      {t('bookings.insideCutoff')}
+    </Text>
+  ) : (
+    <Text variant="small" center>
+      {t('bookings.cancelUntil', { when: format.dateTime(cancelDeadline(booking)) })}
+    </Text>
+  );
+}
 
 const detailsSchema = newBookingSchema.pick({ note: true });
 

@@ -1,8 +1,20 @@
 import { useTranslation } from 'react-i18next';
+import { useResort } from '../../api/resort';
 import { PictureScreen, Stack, StaffScreen, Text } from '../../components';
 import { useGuest } from '../../stores/guest';
-import { BillingTerms } from './BillingTerms';
 import { ResourceSummary } from './ResourceSummary';
+
+/** Whether the booking will be on the room's bill. */
+function BillingTerms({ resource }) {
+  const { t } = useTranslation();
+  const { chargeBookings } = useResort();
+  if (resource.priceIdr === 0) return null;
+  return (
+    <Text variant="small">
+      {t(chargeBookings ? 'charges.guest.bookingToRoom' : 'charges.guest.bookingBilledApart')}
+    </Text>
+  );
+}
 
 /** An experience or a treatment, above the form that books it. */
 export function ResourceScreen({ resource, children, ...props }) {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useMessages, useThreads } from '../../api/messages';
 import { useInHouseGuests } from '../../api/stays';
-import { EmptyState, StaffScreen } from '../../components';
+import { EmptyState, Notice, StaffScreen } from '../../components';
 import { useParams } from '../../navigation';
 import { usePerson } from '../../stores/session';
 import { languageName } from '../../utils/languageName';
@@ -9,9 +9,15 @@ import { Composer } from '../messages/Composer';
 import { SavedReplyChips } from '../messages/SavedReplyChips';
 import { useOtherIsTyping } from '../messages/useTyping';
 import { AboutGuest } from './AboutGuest';
-import { CannotReadNotice } from './CannotReadNotice';
 import { ConversationWithRequests } from './ConversationWithRequests';
 import { WaitingActions } from './WaitingActions';
+
+/** Warns staff before they write to a guest whose app no longer receives anything. */
+function CannotReadNotice({ thread }) {
+  const { t } = useTranslation();
+  if (thread?.canGuestRead !== false) return null;
+  return <Notice tone="warning" icon="cellphone-off" message={t('stays.cannotRead')} />;
+}
 
 function Thread({ address, listed, title, villaNumber }) {
   const { t } = useTranslation();

@@ -1,14 +1,29 @@
 import { DEPARTMENTS, MESSAGE_DEPARTMENTS } from '@concierge/rules/departments';
+import { shouldOfferCall } from '@concierge/rules/waiting';
 import { useTranslation } from 'react-i18next';
 import { useThreads } from '../../api/messages';
-import { EmptyState, QueryState, Screen } from '../../components';
+import { useResort } from '../../api/resort';
+import { EmptyState, Notice, QueryState, Screen } from '../../components';
+import { useNow } from '../../hooks/useNow';
 import { Redirect, useParams } from '../../navigation';
 import { Composer } from '../messages/Composer';
 import { DEPARTMENT_ICONS } from '../messages/departmentIcons';
 import { Phrases } from '../messages/Phrases';
 import { useOtherIsTyping } from '../messages/useTyping';
-import { CallOffer } from './CallOffer';
+import { CallDeskButton } from '../signIn/CallDeskButton';
 import { ConversationWithRequests } from './ConversationWithRequests';
+
+function CallOffer({ thread }) {
+  const { t } = useTranslation();
+  const { frontDeskPhone } = useResort();
+  const now = useNow();
+  if (!frontDeskPhone || !shouldOfferCall(thread?.waitingSince, now)) return null;
+  return (
+    <Notice message={t('inbox.keptWaiting')}>
+      <CallDeskButton compact variant="secondary" />
+    </Notice>
+  );
+}
 
 function Thread({ department }) {
   const { t } = useTranslation();

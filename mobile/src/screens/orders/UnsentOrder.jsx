@@ -5,10 +5,22 @@ import { UnsentNeeds } from '../../components/dietary';
 import { useFormat } from '../../hooks/useFormat';
 import { spacing, tones } from '../../theme';
 import { OrderSummary } from './OrderSummary';
-import { unsentPayload } from './unsentPayload';
 import { unsentState } from './unsentState';
 import { useUnsentAdvice } from './useUnsentAdvice';
 import { spotLabel } from './wording';
+
+/** An unsent order as the guest should see it: at the new prices, if it was refused for its total. */
+function unsentPayload({ payload, error }) {
+  if (error?.error !== 'price_changed') return payload;
+
+  // A refusal that 1.1.0 saved has only the total.
+  const lines = payload.lines.map((line, index) => ({
+    ...line,
+    seenPriceIdr: line.unitPriceIdr,
+    unitPriceIdr: error.unitPricesIdr?.[index] ?? line.unitPriceIdr,
+  }));
+  return { ...payload, lines, totalIdr: error.totalIdr };
+}
 
 const partsOf = (lines) =>
   [...new Set(lines.map(({ outletName }) => outletName))].map((outletName) => ({

@@ -1,6 +1,6 @@
+import { isUnfinished } from '@concierge/rules/requests';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../api/guests';
-import { isUnfinished } from '../../api/requests';
 import { Button, EmptyState, Input, Loading, Screen, SectionHeading } from '../../components';
 import { router } from '../../navigation';
 import { useOnline } from '../../stores/connection';

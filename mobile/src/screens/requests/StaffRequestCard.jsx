@@ -1,16 +1,24 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAdvanceRequest } from '../../api/requests';
-import { Button, Card, Inline, Stack, Text } from '../../components';
+import { Badge, Button, Card, Inline, Stack, Text } from '../../components';
 import { MessageGuestButton } from '../../components/staff/MessageGuestButton';
+import { useFormat } from '../../hooks/useFormat';
 import { router } from '../../navigation';
 import { otherLanguageName } from '../../utils/languageName';
 import { messageText } from '../../utils/messageText';
 import { SentPhoto } from '../messages/SentPhoto';
 import { WaitingBadge, waitingTone } from '../messages/WaitingBadge';
 import { ChargeRestockButton } from './ChargeRestockButton';
-import { GuestLeftBadge } from './GuestLeftBadge';
 import { RequestStatus } from './RequestStatus';
+
+/** Only a check-out closes a request, and the villa that this one names may have other guests by now. */
+function GuestLeftBadge({ request: { checkOut } }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  if (!(checkOut < format.today())) return null;
+  return <Badge tone="warning" label={t('inbox.stayEnded', { day: format.day(checkOut) })} />;
+}
 
 export function StaffRequestCard({ request, now, children }) {
   const { t } = useTranslation();

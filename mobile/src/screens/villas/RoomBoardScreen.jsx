@@ -1,8 +1,9 @@
+import { isUnfinished } from '@concierge/rules/requests';
 import { byText } from '@concierge/rules/sorting';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { refetch } from '../../api/queryClient';
-import { isUnfinished, useRequests } from '../../api/requests';
+import { useRequests } from '../../api/requests';
 import { ROOMS, useRooms } from '../../api/villas';
 import {
   Badge,

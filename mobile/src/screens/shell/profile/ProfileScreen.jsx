@@ -1,13 +1,27 @@
 import { useTranslation } from 'react-i18next';
 import { signOut } from '../../../api/signIn/signOut';
-import { Button, Row, RowGroup, Screen, SectionHeading } from '../../../components';
+import { Button, Card, Row, RowGroup, Screen, SectionHeading, Toggle } from '../../../components';
 import { router } from '../../../navigation';
+import { setNotificationsEnabled, useNotificationsEnabled } from '../../../stores/notifications';
 import { usePerson } from '../../../stores/session';
 import { NeedsOfParty } from '../../dietary/NeedsOfParty';
 import { LanguageChoice } from '../../signIn/LanguageChoice';
-import { NotificationToggle } from '../notifications/NotificationToggle';
 import { AboutYou } from './AboutYou';
 import { OwnDevices } from './OwnDevices';
+
+function NotificationToggle() {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <Toggle
+        label={t('shell.banners.toggle')}
+        hint={t('shell.banners.toggleHint')}
+        value={useNotificationsEnabled()}
+        onChange={setNotificationsEnabled}
+      />
+    </Card>
+  );
+}
 
 export function ProfileScreen() {
   const { t } = useTranslation();
