@@ -27,15 +27,6 @@ export function listDietaryChanges(db, { guestId, before, limit }) {
     .execute();
 }
 
-/** What each of a guest's changes added and removed, oldest first. */
-export const listNeedChanges = (db, guestId) =>
-  db
-    .selectFrom('dietaryChanges')
-    .select(['id', 'added', 'removed'])
-    .where('guestId', '=', guestId)
-    .orderBy('position')
-    .execute();
-
 // Written as a literal, because a bound value would not match the partial index.
 const selectBeingServed = (db) =>
   db

@@ -20,6 +20,9 @@ const selectAll = (db, table) => db.selectFrom(table).selectAll();
 
 export const allRows = (db, table) => selectAll(db, table).execute();
 
+export const findRows = (db, table, which, orderBy) =>
+  narrow(selectAll(db, table), which).orderBy(orderBy).execute();
+
 export const findRow = (db, table, which) => narrow(selectAll(db, table), which).executeTakeFirst();
 
 /** The rows whose `column` holds one of these values, however many those are. */

@@ -30,13 +30,12 @@ export function onBookingChanged(booking) {
   return refetch(['calendar']);
 }
 
-const getList = async (path, name, params) => (await api.get(path, { params })).data[name];
+const fetchSlots = async (params) => (await api.get('/slots', { params })).data.slots;
 
 export function useResources(type) {
   const language = useReadingLanguage();
-  return useQuery({
-    queryKey: [LISTS[type]],
-    queryFn: () => getList(`/${LISTS[type]}`, LISTS[type]),
+  return useRead([LISTS[type]], `/${LISTS[type]}`, {
+    field: LISTS[type],
     select: useCallback(
       (resources) => resources.map((each) => inLanguage('resources', each, language)),
       [language],
@@ -44,28 +43,26 @@ export function useResources(type) {
   });
 }
 
-export const fetchOwnSlots = (resourceId) => getList('/slots', 'slots', { resourceId });
+export const fetchOwnSlots = (resourceId) => fetchSlots({ resourceId });
 
 export const sendOwnBooking = async (booking) => (await api.post('/bookings', booking)).data;
 
-export const fetchSlotsFor = (guestId, resourceId) =>
-  getList('/slots', 'slots', { resourceId, guestId });
+export const fetchSlotsFor = (guestId, resourceId) => fetchSlots({ resourceId, guestId });
 
 export const sendBookingFor = async (guestId, booking) =>
   (await api.post('/staff/bookings', { ...booking, guestId })).data;
 
 export const useBookableParty = (guestId) =>
-  useQuery({
-    queryKey: ['slots', 'party', guestId],
-    queryFn: () => getList(`/staff/guests/${guestId}/party`, 'party'),
+  useRead(['slots', 'party', guestId], `/staff/guests/${guestId}/party`, {
+    field: 'party',
     ...FRESH,
   });
 
 export function useSlots(resourceId) {
-  const { id, fetchSlots } = useGuest();
+  const guest = useGuest();
   return useQuery({
-    queryKey: ['slots', resourceId, id],
-    queryFn: () => fetchSlots(resourceId),
+    queryKey: ['slots', resourceId, guest.id],
+    queryFn: () => guest.fetchSlots(resourceId),
     ...FRESH,
   });
 }
@@ -74,9 +71,9 @@ const translateBookings = (bookings, resortText) =>
   bookings.map((booking) => ({ ...booking, resourceName: resortText(booking.resourceName) }));
 
 export const useBookings = (options) =>
-  useQuery({
-    queryKey: ['bookings'],
-    queryFn: () => getList('/bookings', 'bookings', { party: true }),
+  useRead(['bookings'], '/bookings', {
+    field: 'bookings',
+    params: { party: true },
     select: useTranslating(translateBookings),
     ...options,
   });
@@ -152,11 +149,7 @@ export const useCalendarDay = (date) =>
   useRead(['calendar', 'day', date], '/staff/calendar', { params: { date } });
 
 export const useSlotsToMoveTo = (id) =>
-  useQuery({
-    queryKey: ['slots', 'move', id],
-    queryFn: () => getList(`/staff/bookings/${id}/slots`, 'slots'),
-    ...FRESH,
-  });
+  useRead(['slots', 'move', id], `/staff/bookings/${id}/slots`, { field: 'slots', ...FRESH });
 
 export const useSetBookingStatus = (id) =>
   useBookingChange((change) => api.patch(`/staff/bookings/${id}`, change));

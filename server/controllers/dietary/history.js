@@ -2,9 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { toInstant } from '@concierge/rules/resortTime';
 
-import { listNeedChanges } from '../../models/dietary.js';
 import { findReceipt } from '../../models/receipts.js';
-import { insertRow } from '../../models/rows.js';
+import { findRows, insertRow } from '../../models/rows.js';
 
 /** The kind of an edit's receipt, which points to its place in the history. */
 export const EDIT_RECEIPT = 'guest.dietary';
@@ -29,7 +28,7 @@ export async function addToHistory(tx, before, outcome, { added, removed, note }
 /** Of the additions that an editor undoes, the needs for which nobody else has spoken. */
 export async function needsToUndo({ db, actor }, { id, undoes = [] }) {
   if (undoes.length === 0) return [];
-  const history = await listNeedChanges(db, id);
+  const history = await findRows(db, 'dietaryChanges', { guestId: id }, 'position');
   const needs = [];
   for (const { need, clientId } of undoes) {
     const receipt = await findReceipt(db, { actorId: actor.id, clientId, kind: EDIT_RECEIPT });

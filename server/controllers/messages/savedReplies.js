@@ -2,8 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { toInstant } from '@concierge/rules/resortTime';
 
-import { allSavedReplies } from '../../models/messages/messages.js';
-import { deleteRows, findRow, insertRow, updateRow } from '../../models/rows.js';
+import { deleteRows, findRow, findRows, insertRow, updateRow } from '../../models/rows.js';
 import { found } from '../../refusal.js';
 import { ALL_STAFF } from '../audiences.js';
 import { recordAction } from '../staffActions.js';
@@ -15,8 +14,8 @@ async function noteChange(tx, action, id) {
 }
 
 export async function listSavedReplies({ db, actor }) {
-  const isTheirs = ({ department }) => actor.isAdmin || department === actor.department;
-  return { replies: (await allSavedReplies(db)).filter(isTheirs) };
+  const theirs = actor.isAdmin ? {} : { department: actor.department };
+  return { replies: await findRows(db, 'savedReplies', theirs, 'createdAt') };
 }
 
 export const addSavedReply = once('savedReply', {

@@ -4,9 +4,9 @@ import { MESSAGE_DEPARTMENTS } from '@concierge/rules/departments';
 import { canSignIn } from '@concierge/rules/guests/stay';
 import { MINUTE, toInstant } from '@concierge/rules/resortTime';
 
-import { allSavedReplies, findMessage, insertMessage } from '../../models/messages/messages.js';
+import { findMessage, insertMessage } from '../../models/messages/messages.js';
 import { countGuestMessage, countStaffReply, startThread } from '../../models/messages/threads.js';
-import { findRow } from '../../models/rows.js';
+import { allRows, findRow } from '../../models/rows.js';
 import { conflict, found, invalid } from '../../refusal.js';
 import { audienceOf } from '../guests/concerned.js';
 import { forGuest } from '../guests/forGuest.js';
@@ -84,7 +84,8 @@ export async function appendMessage(tx, input, requestId = null) {
     photoId: input.photoId ?? null,
     phrase: input.phrase ?? null,
     // Sent unchanged, it is shown in the guest's language.
-    isSavedReply: isStaff && (await allSavedReplies(tx.db)).some(({ text }) => text === input.body),
+    isSavedReply:
+      isStaff && (await allRows(tx.db, 'savedReplies')).some(({ text }) => text === input.body),
     requestId,
     sentAt,
   });

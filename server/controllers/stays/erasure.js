@@ -2,7 +2,7 @@ import { hasDeparted } from '@concierge/rules/guests/person';
 
 import { eraseChargeDetails } from '../../models/charges/ledger.js';
 import { openOrdersOfStay } from '../../models/orders/orders.js';
-import { findRow, findRowsAmong } from '../../models/rows.js';
+import { findRow, findRows } from '../../models/rows.js';
 import { blankParty, deleteEventsAbout, deleteWordsAndPhotos } from '../../models/stays/erasure.js';
 import { indexStays } from '../../models/stays/search.js';
 import { found } from '../../refusal.js';
@@ -27,7 +27,7 @@ export const eraseGuests = transaction(async (tx, { id }) => {
       count,
     });
 
-  const party = await findRowsAmong(tx.db, 'guests', 'reservationId', [id]);
+  const party = await findRows(tx.db, 'guests', { reservationId: id }, 'position');
   const guestIds = party.map((guest) => guest.id);
   for (const guestId of guestIds) await endSessions(tx, { guestId });
   await eraseOrderDetails(tx, { guestIds });

@@ -62,6 +62,3 @@ export async function stampMessages(db, { threadId, senderType, upTo, status, at
     .execute();
   return stamped.map(({ id }) => id);
 }
-
-export const allSavedReplies = (db) =>
-  db.selectFrom('savedReplies').selectAll().orderBy('createdAt').execute();
