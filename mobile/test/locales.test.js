@@ -44,8 +44,8 @@ const code = ['../src', '../../rules']
 const keys = stringsOf('en').map(([key]) => key.replace(/_(zero|one|other)$/, ''));
 const area = `(?:${Object.keys(i18n.getResourceBundle('en', 'translation')).join('|')})\\.`;
 
-// A quoted name straight before a colon is an event's, such as 'menu.update'.
-const spelledOut = code.match(new RegExp(`(?<=['"])${area}[\\w.]+(?=['"][^:])`, 'g'));
+// A quoted name straight before a colon or a bracket is an event's, such as 'menu.update'.
+const spelledOut = code.match(new RegExp(`(?<=['"])${area}[\\w.]+(?=['"][^:(])`, 'g'));
 // A template stands for any key that fits around its blanks.
 const toPattern = (text) =>
   text
