@@ -15,10 +15,9 @@ import { routes } from './routes/index.js';
 // Expo's development server is the only other origin that has reason to call us from a browser.
 const DEVELOPMENT_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1):8081$/;
 
-// A full page of orders stays under the threshold: compressing it took a third of the call's time.
-// Against Brotli's defaults, these make a reply an eighth larger for a sixth of the work.
+// Against the defaults, these make a page of orders an eighth larger for a sixth of the work.
 const COMPRESSION = {
-  threshold: '64kb',
+  threshold: '32kb',
   brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1, [constants.BROTLI_PARAM_LGWIN]: 18 } },
 };
 

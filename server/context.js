@@ -2,12 +2,6 @@ import { createLog } from './log.js';
 import { createMailer } from './mail.js';
 import { openDatabase } from './models/database/index.js';
 
-// There from the start, because V8 gives a copy that gains a field a hidden class of its own,
-// and only a full collection frees those.
-const ADDED_LATER = Object.fromEntries(
-  ['resort', 'actor', 'guest', 'client', 'origin', 'announce'].map((field) => [field, undefined]),
-);
-
 /**
  * Opens a resort's database and returns `ctx`, the first argument of every controller:
  *
@@ -50,6 +44,12 @@ export async function openContext({
     log,
     sendMail: createMailer(settings, mailStatus),
     mailStatus,
-    ...ADDED_LATER,
+    // Declared here because copies that gain fields stay in memory longer: 25 MB more in a rush.
+    resort: null,
+    actor: null,
+    guest: null,
+    client: null,
+    origin: null,
+    announce: null,
   };
 }

@@ -49,6 +49,6 @@ export const once = (kind, { work, reload, recordIdOf = (record) => record?.id }
 
     const result = await work(tx, input);
     const record = result instanceof Created ? result.record : result;
-    await insertReceipt(tx.db, { recordId: recordIdOf(record) ?? null, ...key });
+    await insertReceipt(tx.db, { ...key, recordId: recordIdOf(record) ?? null });
     return result;
   });

@@ -74,4 +74,4 @@ export function seenAtAcceptance(party, lines, seen) {
 
 /** A new ticket's `seen`. Call it after `requireConflictsAccepted`. */
 export const seenAtPlacement = (party, lines) =>
-  seenAtAcceptance(party, lines, { accepted: [], ...snapshot(party, lines) });
+  seenAtAcceptance(party, lines, { ...snapshot(party, lines), accepted: [] });

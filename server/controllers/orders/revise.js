@@ -32,8 +32,7 @@ const listDishes = (lines) => lines.map(({ qty, name }) => `${qty} × ${name}`).
 
 export const chargeOrder = (tx, { id, number, reservationId, guestId, lines }) =>
   enterInLedger(tx, {
-    kind: 'order',
-    ...{ reservationId, guestId, orderId: id, orderNumber: number },
+    ...{ kind: 'order', reservationId, guestId, orderId: id, orderNumber: number },
     description: listDishes(lines),
     parts: [...groupBy(lines, 'outletId')].map(([outletId, sold]) => ({
       outletId,
