@@ -2,6 +2,7 @@ import { fetchCharges } from '../server/test/support/orders.js';
 import { at, ids } from '../server/test/support/sampleResort.js';
 import { buttonWith, expect, field, heading, look, press, shown, test } from './support/index.js';
 import { kitchenCard, openBoard, ordersOf } from './support/orders.js';
+import { keptOn } from './support/pages.js';
 
 test('one dish reaches a villa in five taps from the board', async ({ startResort }) => {
   const resort = await startResort();
@@ -16,7 +17,7 @@ test('one dish reaches a villa in five taps from the board', async ({ startResor
   await expect(buttonWith(anna, 'Your order is placed')).toContainText('Taken by Made');
 });
 
-test('staff meet the party’s flags, pick a spot, and keep drafts apart', async ({
+test('staff meet the party’s flags, pick a spot, and keep drafts apart and through a reload', async ({
   startResort,
 }) => {
   const resort = await startResort();
@@ -38,6 +39,9 @@ test('staff meet the party’s flags, pick a spot, and keep drafts apart', async
   await expect(desk.getByRole('radio', { name: 'Villa 12' })).toBeChecked();
   await desk.getByRole('radio', { name: 'A spot' }).click();
   await buttonWith(desk, 'Sun bed 3').click();
+  await expect(heading(desk, 'Guest’s cart')).toBeVisible();
+  await expect.poll(() => keptOn(desk, `person.${ids.front}.stores`)).toContain('Sun bed 3');
+  await desk.reload();
   await expect(heading(desk, 'Guest’s cart')).toBeVisible();
   await look(desk, 'take-cart');
 

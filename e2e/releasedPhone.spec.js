@@ -44,7 +44,7 @@ test('what release 1.1.0 left unsent arrives, and its cart can be ordered', asyn
   await page.clock.setSystemTime(resort.clock.now());
   await page.goto(`${resort.url}/app/cart`);
 
-  const outbox = async () => JSON.parse(await keptOn(page, `person.${ids.anna}.outbox`));
+  const outbox = async () => JSON.parse(await keptOn(page, `person.${ids.anna}.unsent`));
   await expect.poll(outbox).toMatchObject({ entries: [] });
 
   expect((await read('/me')).party.slice(0, 2)).toMatchObject([

@@ -1,5 +1,5 @@
 import { updateRow } from '../server/models/rows.js';
-import { placeOrder } from '../server/test/support/orders.js';
+import { line, placeOrder } from '../server/test/support/orders.js';
 import {
   button,
   buttonWith,
@@ -43,19 +43,25 @@ test('after a restore an admin is told, and answers for the held charges', async
   startResort,
 }) => {
   const resort = await startResort();
-  await placeOrder(await resort.as('anna'));
+  const anna = await resort.as('anna');
+  await placeOrder(anna);
+  await placeOrder(anna, [line('coconut')]);
   await restore(resort);
 
   const admin = await resort.open('admin', { path: '/staff' });
   await expect(shown(admin, 'restored from a backup')).toBeVisible();
   await look(admin, 'health-line');
-  await press(admin, 'Got it');
+  await press(admin, 'All redone');
   await expect(shown(admin, 'restored from a backup')).toBeHidden();
 
   await buttonWith(admin, 'Room charges').click();
   await expect(button(admin, 'Already posted')).toBeVisible();
+  const second = admin.getByRole('checkbox', { name: /Order 2/ });
+  await second.click();
+  await expect(second).not.toBeChecked();
   await look(admin, 'held-charges');
   await press(admin, 'Not posted');
   await press(admin.getByRole('alertdialog').or(admin.getByRole('dialog')), 'Not posted');
   await expect(buttonWith(admin, 'Export 1 charge')).toBeVisible();
+  await expect(admin.getByRole('checkbox')).toHaveText(/Order 2/);
 });

@@ -225,3 +225,21 @@ test('an outbox saved by release 1.0.0 opens whole', async () => {
   expect(rig.transmitted.map(({ id }) => id)).toEqual(['a', 'e']);
   expect(rig.saved()).toEqual(entries.slice(1, 4));
 });
+
+test('a later try says when the first was, even after the guest has sent it afresh', async () => {
+  const told = [];
+  rig.answer = (entry, { firstTriedAt }) => {
+    told.push(firstTriedAt);
+    return told.length === 1 ? never() : accept(entry);
+  };
+  const start = Date.now();
+  const id = await add('order', 'Lunch');
+  await outbox.close();
+  await settle(20 * MINUTE);
+
+  outbox = await rig.launch();
+  await settle();
+  await outbox.resend(id);
+  await settle();
+  expect(told).toEqual([undefined, start]);
+});

@@ -37,3 +37,29 @@ test('an empty outbox of a newer app is taken over', async () => {
   const { saved } = await openAndAddIce({ version: 4, entries: [] });
   expect(saved).toEqual({ version: 3, entries: [ice] });
 });
+
+describe('what an earlier release left under its own key', () => {
+  const saved = (...ids) => JSON.stringify({ version: 1, entries: ids.map((id) => ({ id })) });
+
+  async function adopt(disk, storage = memoryStorage(disk)) {
+    const queue = createOutboxQueue({ storage, key: 'anna' });
+    await queue.adopt('former');
+    return queue;
+  }
+
+  test('moves over once, and that release never sees a newer entry', async () => {
+    const disk = new Map(Object.entries({ anna: saved('a'), former: saved('a', 'b') }));
+    const queue = await adopt(disk);
+    await queue.change((entries) => [...entries, { id: 'c' }]);
+    expect(Object.fromEntries(disk)).toEqual({ anna: saved('a', 'b', 'c'), former: saved() });
+  });
+
+  test('stays there too if it could not be saved here', async () => {
+    const disk = new Map([['former', saved('a')]]);
+    const storage = memoryStorage(disk);
+    const update = (key, change) =>
+      key === 'anna' ? Promise.reject(new Error('Full')) : storage.update(key, change);
+    expect((await adopt(disk, { ...storage, update })).entries()).toEqual([{ id: 'a' }]);
+    expect(disk.get('former')).toBe(saved('a'));
+  });
+});

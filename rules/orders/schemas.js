@@ -53,6 +53,8 @@ export const orderSchema = z
     clientId: id,
     ...destination,
     deliverAt: instant.nullish(),
+    // Of any year: a phone's wrong clock must not cost the guest their order.
+    firstTriedAt: z.iso.datetime().nullish(),
     lines: z.array(lineSchema).min(1).max(MOST_LINES),
     expectedTotalIdr: z.int().min(0).nullish(),
     acceptedConflicts: acceptedConflicts.nullish(),

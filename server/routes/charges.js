@@ -28,7 +28,10 @@ export const routes = [
   {
     route: 'POST /staff/held-charges/:id',
     allow: frontDesk,
-    input: byId.extend({ isPosted: z.boolean() }),
+    input: byId.extend({
+      isPosted: z.boolean(),
+      chargeIds: z.array(id).min(1).max(5000).optional(),
+    }),
     run: settleHeldCharges,
   },
   {

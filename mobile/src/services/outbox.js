@@ -16,6 +16,10 @@ const isWaiting = ({ state }) => state === 'waiting';
 const isStill = (entry) => (other) =>
   other?.id === entry.id && other.queuedAt === entry.queuedAt && isWaiting(other);
 
+// Release 1.1.0 kept only whether an entry was tried.
+const firstTryOf = ({ triedAt, attempted, queuedAt }) =>
+  triedAt ?? (attempted ? queuedAt : undefined);
+
 const beside = (lane) => `beside ${lane}`;
 
 const append = (entries, entry) => [...entries, entry];
@@ -27,7 +31,16 @@ const removeWhere = (matches) => (entries) => entries.filter((entry) => !matches
  * Sends one person's queued writes, one at a time and in order within each lane.
  * docs/develop/app.md describes `kinds` and the states of an entry.
  */
-export function createOutbox({ kinds, storage, key, now, newId, isOnline, retry = RETRY }) {
+export function createOutbox({
+  kinds,
+  storage,
+  key,
+  formerKey,
+  now,
+  newId,
+  isOnline,
+  retry = RETRY,
+}) {
   const queue = createOutboxQueue({ storage, key });
   const lanes = Object.values(kinds).flatMap(({ lane }) => [lane, beside(lane)]);
   const workers = [...new Set(lanes)].map((lane) => ({ lane, failures: 0, serverErrors: 0 }));
@@ -63,7 +76,8 @@ export function createOutbox({ kinds, storage, key, now, newId, isOnline, retry 
 
   /** Saved before sending, so that no tab, and no later launch, withdraws what may have arrived. */
   async function claim(entry, lane) {
-    const attempted = changeWhere(isStill(entry), { attempted: true });
+    const triedAt = firstTryOf(entry) ?? now();
+    const attempted = changeWhere(isStill(entry), { attempted: true, triedAt });
     await whileOpen((entries) =>
       isStill(entry)(nextIn(lane, entries)) ? attempted(entries) : entries,
     );
@@ -99,7 +113,7 @@ export function createOutbox({ kinds, storage, key, now, newId, isOnline, retry 
       await record(entry, { payload });
       if (!queue.entries().some(isStill(entry))) throw new Error('The entry was withdrawn');
     }
-    return finish(claimed, await kind.send(claimed, { remember }));
+    return finish(claimed, await kind.send(claimed, { remember, firstTriedAt: firstTryOf(entry) }));
   }
 
   async function attempt(worker, entry) {
@@ -152,6 +166,7 @@ export function createOutbox({ kinds, storage, key, now, newId, isOnline, retry 
     async open() {
       stopWatching = storage.watch(key, followOtherTab);
       await queue.load();
+      if (formerKey) await queue.adopt(formerKey);
       open = true;
       wake();
     },
@@ -196,6 +211,7 @@ export function createOutbox({ kinds, storage, key, now, newId, isOnline, retry 
         payload: payload ?? entry?.payload,
         error: undefined,
         result: undefined,
+        triedAt: entry && firstTryOf(entry),
         ...fresh(),
       };
       const isAsShown = (other) =>

@@ -5,6 +5,9 @@ import { savedFormat } from './savedFormat.js';
 /** Each takes the saved entries and returns the next version's. A new kind needs one too. */
 const MIGRATIONS = [];
 
+const without = (entries, others) =>
+  entries.filter(({ id }) => !others.some((each) => each.id === id));
+
 /**
  * One person's unsent entries, oldest first. A browser's tabs share them, so each change is a
  * function of the entries, and is applied to what storage holds at that moment.
@@ -51,6 +54,18 @@ export function createOutboxQueue({ storage, key, migrations = MIGRATIONS }) {
     return before;
   }
 
+  /** Moves here what is saved under another key. It leaves there only once it is saved here. */
+  async function adopt(formerKey) {
+    const former = JSON.parse(await storage.getItem(formerKey));
+    if (!former?.entries.length) return;
+    const found = format.upgrade(former.entries, former.version);
+    await apply((list) => [...list, ...without(found, list)]);
+    if (unsaved.length > 0) return;
+    await storage.update(formerKey, (text) =>
+      JSON.stringify({ ...former, entries: without(JSON.parse(text).entries, found) }),
+    );
+  }
+
   return {
     store,
     entries,
@@ -58,6 +73,7 @@ export function createOutboxQueue({ storage, key, migrations = MIGRATIONS }) {
     change: (change) => inTurn(() => apply(change)),
     // A failed read loses nothing: the next change starts from storage again.
     load: () => inTurn(async () => show(withUnsaved(await storage.getItem(key)))).catch(() => {}),
+    adopt: (formerKey) => inTurn(() => adopt(formerKey)).catch(() => {}),
     settled: () => inTurn(() => {}),
   };
 }

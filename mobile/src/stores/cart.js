@@ -1,7 +1,8 @@
 import { lineKey, withLine } from '@concierge/rules/orders/cart';
 import { MOST_LINES, MOST_QTY } from '@concierge/rules/orders/schemas';
-import { createStore } from 'zustand';
+import { DAY } from '@concierge/rules/resortTime';
 import { i18n } from '../locales';
+import { now } from '../services/clock';
 import { haptics } from '../services/haptics';
 import { newId } from '../services/ids';
 import { toast } from './feedback';
@@ -84,11 +85,27 @@ function createCart(store) {
 
 export const ownCart = createCart(createPersonalStore('cart', emptyCart));
 
+const staffCarts = createPersonalStore('staffCarts', () => ({}));
+const UNTOUCHED = emptyCart();
 const cartsByGuest = new Map();
 
-/** The cart that staff fill for this guest. It is never saved, and ends with their session. */
+// A kitchen's tablet is never signed out, so what it keeps must not only grow.
+const recent = (carts) =>
+  Object.fromEntries(Object.entries(carts).filter(([, cart]) => now() - cart.changedAt < DAY));
+
+/** One guest's part of `staffCarts`, as a store of its own. */
+function storeFor(guestId) {
+  const getState = () => staffCarts.getState()[guestId] ?? UNTOUCHED;
+  function setState(changes) {
+    const cart = { ...getState(), ...changes, changedAt: now() };
+    staffCarts.setState((carts) => ({ ...recent(carts), [guestId]: cart }), true);
+  }
+  return { getState, setState, getInitialState: () => UNTOUCHED, subscribe: staffCarts.subscribe };
+}
+
+/** The cart that staff fill for this guest. */
 export function cartFor(guestId) {
-  if (!cartsByGuest.has(guestId)) cartsByGuest.set(guestId, createCart(createStore(emptyCart)));
+  if (!cartsByGuest.has(guestId)) cartsByGuest.set(guestId, createCart(storeFor(guestId)));
   return cartsByGuest.get(guestId);
 }
 

@@ -14,9 +14,10 @@ const useOutbox = create(() => EMPTY);
 let current = null;
 
 export function openOutbox(person, kinds) {
-  const key = personalKey(person, 'outbox');
+  // Apart from release 1.1.0's: a tab still running it would send newer entries without their new fields.
+  const keys = { key: personalKey(person, 'unsent'), formerKey: personalKey(person, 'outbox') };
   // What has been tried can no longer be withdrawn, so nothing is tried on a guess.
-  const sender = createOutbox({ kinds, storage, key, now, newId, isOnline: isKnownOnline });
+  const sender = createOutbox({ kinds, storage, ...keys, now, newId, isOnline: isKnownOnline });
   const unsubscribe = sender.store.subscribe((state) => useOutbox.setState(state));
   current = { sender, kinds, unsubscribe };
   return sender.open();

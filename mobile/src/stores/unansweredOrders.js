@@ -12,4 +12,4 @@ export const keepUnanswered = (guestId, sent) =>
 
 export const forgetUnanswered = (guestId) => useOrders.setState({ [guestId]: undefined });
 
-export const isUnanswered = (guestId) => Boolean(useOrders.getState()[guestId]);
+export const unansweredSince = (guestId) => useOrders.getState()[guestId]?.sentAt;

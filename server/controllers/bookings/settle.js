@@ -1,4 +1,5 @@
-import { isPastCutoff } from '@concierge/rules/bookings';
+import { cancelDeadline, isPastCutoff } from '@concierge/rules/bookings';
+import { toInstant } from '@concierge/rules/resortTime';
 
 import { invalid } from '../../refusal.js';
 import { enterInLedger } from '../charges/ledger.js';
@@ -6,8 +7,11 @@ import { enterInLedger } from '../charges/ledger.js';
 function chargeBooking(tx, booking, reason) {
   const { id: bookingId, reservationId, guestId, resourceName, partySize, unitPriceIdr } = booking;
   const description = `${partySize} × ${resourceName}`;
+  const owedFrom =
+    reason?.code === 'lateCancellation' ? cancelDeadline(booking) : Date.parse(booking.start);
   return enterInLedger(tx, {
     ...{ kind: 'booking', bookingId, reservationId, guestId, description, reason },
+    earliestAt: toInstant(Math.max(owedFrom, Date.parse(booking.createdAt))),
     parts: [{ description, amountIdr: unitPriceIdr * partySize }],
   });
 }

@@ -1,4 +1,5 @@
 import { shareAmong, sumOf } from '@concierge/rules/charges';
+import { resortDate } from '@concierge/rules/resortTime';
 
 import { findRow } from '../../models/rows.js';
 import { found, invalid } from '../../refusal.js';
@@ -20,12 +21,17 @@ async function creditLine(tx, { id, reversesId, outletId, amountIdr, description
   return reverseInLedger(tx, charge, { kind: 'credit', description, reason, parts });
 }
 
-const adjustStay = (tx, { id, amountIdr, description }) =>
+/** Until an admin says that all is redone, a typed line may be one that the restore lost. */
+const earliestOn = ({ checkIn }, { missingSince, restoredAt, utcOffset }) =>
+  missingSince && checkIn <= resortDate(Date.parse(restoredAt), utcOffset) ? missingSince : null;
+
+const adjustStay = (tx, { id, amountIdr, description }, stay) =>
   enterInLedger(tx, {
     kind: amountIdr > 0 ? 'extra' : 'credit',
     reservationId: id,
     description,
     reason: { text: description },
+    earliestAt: earliestOn(stay, tx.resort),
     parts: [{ description, amountIdr: Math.abs(amountIdr) }],
   });
 
@@ -38,8 +44,8 @@ async function loadLine(tx, chargeId) {
 /** A charge or a credit that the desk puts on the stay `id`. */
 export const addCharge = once('charge.add', {
   async work(tx, input) {
-    found(await findRow(tx.db, 'reservations', input.id));
-    const chargeId = await (input.reversesId ? creditLine : adjustStay)(tx, input);
+    const stay = found(await findRow(tx.db, 'reservations', input.id));
+    const chargeId = await (input.reversesId ? creditLine : adjustStay)(tx, input, stay);
     return new Created(await loadLine(tx, chargeId));
   },
   reload: loadLine,

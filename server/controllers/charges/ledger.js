@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { refundsDue, sumOf } from '@concierge/rules/charges';
+import { ratesOf, refundsDue, sumOf } from '@concierge/rules/charges';
 import { groupBy } from '@concierge/rules/groupBy';
 import { toInstant } from '@concierge/rules/resortTime';
 
@@ -20,7 +20,12 @@ const UNATTACHED = {
   orderNumber: null,
   bookingId: null,
   reversesId: null,
+  earliestAt: null,
 };
+
+/** What could have been charged before a restore may be in the hotel's system already. */
+const mayBePosted = ({ restoredAt }, { earliestAt }) =>
+  Boolean(restoredAt && earliestAt) && earliestAt < restoredAt;
 
 /**
  * The one way onto a bill; models/charges/ledger.js describes a charge. Each of `parts` is
@@ -39,6 +44,8 @@ export async function enterInLedger(tx, { parts, reason = null, ...charge }) {
     amountIdr: sign * sumOf(paid),
     staffId: staffIdOf(tx),
     createdAt: toInstant(tx.now()),
+    rates: ratesOf(tx.resort),
+    mayBePosted: mayBePosted(tx.resort, charge),
     ...UNATTACHED,
     ...charge,
   });
@@ -90,6 +97,8 @@ export async function reverseInLedger(tx, charge, { parts, ...reversal }) {
   const leftAt = (outletId) => sumOf(left.filter((part) => part.outletId === outletId));
   return enterInLedger(tx, {
     ...{ reversesId, reservationId, guestId, orderId, orderNumber, bookingId },
+    rates: charge.rates,
+    earliestAt: charge.earliestAt ?? charge.createdAt,
     ...reversal,
     parts: parts.map((part) => ({
       ...part,

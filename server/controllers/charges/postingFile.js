@@ -40,15 +40,10 @@ const SELLERS = { treatment: 'Spa', experience: 'Activities' };
 /** Empty for what the desk or housekeeping added. */
 const sellerOf = ({ outletName, bookedType }) => outletName ?? SELLERS[bookedType] ?? '';
 
-/** A restore reopens the bookings that were settled since its backup, and perhaps exported too. */
-const mayBeSettledTwice = ({ kind, bookingStart, createdAt }, { restoredAt }) =>
-  Boolean(restoredAt) && kind === 'booking' && bookingStart < restoredAt && restoredAt <= createdAt;
-
 function aboutCharge(charge, resort, isAlreadyPosted) {
   const { id: chargeId, villaNumber, lastName, reference, createdAt, reason } = charge;
   const notes = [
     isAlreadyPosted && 'Already posted before a restore',
-    mayBeSettledTwice(charge, resort) && 'Check: may have been posted before a restore',
     NOTES[reason?.code],
     isAfterCheckOut(createdAt, charge, resort) && 'After check-out',
   ];
@@ -85,9 +80,9 @@ export async function keepPostingLines({ db, resort }, postingId, { isAlreadyPos
   for (const [reservationId, charges] of byStay) {
     const stayParts = await partsOfStay(db, reservationId);
     const exported = await exportedRatesOfStay(db, reservationId);
-    // A reversal mirrors its charge, even if the rates have changed since that was exported.
-    const ratesFor = ({ reversesId }) =>
-      exported.has(reversesId) ? exported.get(reversesId) : ratesOf(resort);
+    // A reversal mirrors its charge's export. What was sold before any rate was set takes today's.
+    const ratesFor = ({ reversesId, rates }) =>
+      exported.has(reversesId) ? exported.get(reversesId) : (rates ?? ratesOf(resort));
     const lines = charges.flatMap((charge) =>
       amountsOf(charge, stayParts, ratesFor(charge)).map((amounts, position) => ({
         ...aboutCharge(charge, resort, isAlreadyPosted),

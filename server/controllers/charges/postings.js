@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 import { sumOf } from '@concierge/rules/charges';
+import { groupBy } from '@concierge/rules/groupBy';
 import { toInstant } from '@concierge/rules/resortTime';
 
 import {
   findPosting,
+  heldCharges,
   markPosted,
   POSTINGS_PER_PAGE,
   postingsBefore,
@@ -27,12 +29,24 @@ export async function listUnpostedStays({ db, resort }) {
   return { stays: (await unpostedStays(db)).map(toEntry) };
 }
 
-export const listHeldStays = async ({ db }) => ({
-  stays: await unpostedStays(db, { isHeld: true }),
-});
+function toHeldLine({ id, kind, orderNumber, description, amountIdr, createdAt, reason }) {
+  return {
+    id,
+    kind,
+    orderNumber,
+    description,
+    amountIdr,
+    createdAt,
+    reasonCode: reason?.code ?? null,
+  };
+}
 
-const hasHeldCharges = async ({ db }, reservationId) =>
-  (await unpostedStays(db, { reservationId, isHeld: true })).length > 0;
+export async function listHeldStays({ db }) {
+  const stays = await unpostedStays(db, { isHeld: true });
+  const byStay = groupBy(await heldCharges(db), 'reservationId');
+  const withCharges = (stay) => ({ ...stay, charges: byStay.get(stay.id)?.map(toHeldLine) ?? [] });
+  return { stays: stays.map(withCharges) };
+}
 
 async function makePosting(tx, which) {
   const stays = await unpostedStays(tx.db, which);
@@ -58,19 +72,22 @@ async function makePosting(tx, which) {
 export const postCharges = once('charges.post', {
   async work(tx, { reservationId }) {
     // A stay's own export settles its bill, so it must not leave a part out.
-    if (reservationId && (await hasHeldCharges(tx, reservationId)))
+    if (reservationId && (await heldCharges(tx.db, reservationId)).length > 0)
       throw wrongStatus('charges_held');
     return new Created(await findPosting(tx.db, await makePosting(tx, { reservationId })));
   },
   reload: (tx, id) => findPosting(tx.db, id),
 });
 
-/** The desk answers for a whole stay, since any export took all of its charges or none. */
-export const settleHeldCharges = transaction(async (tx, { id, isPosted }) => {
-  if (!(await hasHeldCharges(tx, id))) throw wrongStatus('charges_not_held');
+/** The desk's answer for a stay's held charges: those in `chargeIds`, or else all. */
+export const settleHeldCharges = transaction(async (tx, { id, chargeIds, isPosted }) => {
+  const heldIds = (await heldCharges(tx.db, id)).map((charge) => charge.id);
+  if (heldIds.length === 0 || chargeIds?.some((each) => !heldIds.includes(each)))
+    throw wrongStatus('charges_not_held');
 
-  if (isPosted) await makePosting(tx, { reservationId: id, isHeld: true });
-  else await releaseHeldCharges(tx.db, id);
+  const which = { reservationId: id, chargeIds, isHeld: true };
+  if (isPosted) await makePosting(tx, which);
+  else await releaseHeldCharges(tx.db, which);
   await recordAction(tx, 'charges.settle', [id], { isPosted });
   tx.announce('charge.settled', {}, [to.department('front'), to.admins]);
 });

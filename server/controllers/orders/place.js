@@ -114,7 +114,7 @@ export const placeOrder = once(PLACING, {
         ...ticket,
       });
     }
-    await chargeOrder(tx, order);
+    await chargeOrder(tx, order, input.firstTriedAt);
     return new Created(announceOrder(tx, menu, order));
   }),
   reload: reloadOrder,

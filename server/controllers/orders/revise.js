@@ -30,9 +30,10 @@ export function announceOrder(tx, menu, order) {
 
 const listDishes = (lines) => lines.map(({ qty, name }) => `${qty} × ${name}`).join(', ');
 
-export const chargeOrder = (tx, { id, number, reservationId, guestId, lines }) =>
+export const chargeOrder = (tx, { id, number, reservationId, guestId, lines }, firstTriedAt) =>
   enterInLedger(tx, {
     ...{ kind: 'order', reservationId, guestId, orderId: id, orderNumber: number },
+    earliestAt: firstTriedAt ?? null,
     description: listDishes(lines),
     parts: [...groupBy(lines, 'outletId')].map(([outletId, sold]) => ({
       outletId,

@@ -76,6 +76,7 @@ function chargeRestock(tx, request, { status, charge }) {
     reservationId: request.reservationId,
     description: charge.description,
     reason: { code: 'restock' },
+    earliestAt: request.createdAt,
     parts: [charge],
   });
 }

@@ -2,7 +2,7 @@
  * A charge is one line of a stay's bill. The ledger is only added to: a mistake gets a credit.
  *
  *   {id, reservationId, guestId, kind, description, amountIdr, reason, staffId, createdAt,
- *    orderId, orderNumber, bookingId, reversesId, postingId}
+ *    orderId, orderNumber, bookingId, reversesId, rates, earliestAt, postingId, mayBePosted}
  *
  * - It belongs to an order, a booking or neither; `guestId` is null when it is the whole stay's.
  * - `kind` is `order`, `booking` or `extra`, or with a negative amount `cancellation`, `void` or
@@ -10,6 +10,9 @@
  * - `reversesId` is the charge that a negative one takes back, in whole or part, if there is one.
  * - `reason` is null, `{code, params?}`, or `{text}` as it was typed.
  * - `staffId` is its author, or null when the guest acted or nobody did.
+ * - `rates` are the service and tax that it was sold at, or null if the resort had set none.
+ * - `earliestAt` is when the same thing could first have been charged, unless that is only now. If a
+ *   restore has come since, it `mayBePosted`, and no export takes it until the desk has answered.
  * - Its rows in `chargeParts`, `{outletId, description, amountIdr}`, divide it among outlets and
  *   add up to it. What no outlet sold has one part, with a null `outletId`.
  */
@@ -29,6 +32,7 @@ const SHOWN = [
 
 export const insertCharge = preparedInsert('charges', [
   ...['id', 'reservationId', 'bookingId', 'reversesId', 'reason', 'staffId'],
+  ...['rates', 'earliestAt', 'mayBePosted'],
   ...SHOWN,
 ]);
 

@@ -18,7 +18,7 @@ const selectCharges = (db) =>
     .leftJoin('postings', 'postings.id', 'charges.postingId')
     .leftJoin('staff', 'staff.id', 'charges.staffId')
     .select(['charges.id', 'reservationId', 'orderNumber', 'kind', 'description', 'amountIdr'])
-    .select(['bookingId', 'reversesId', 'reason', 'staff.name as staffName'])
+    .select(['bookingId', 'reversesId', 'reason', 'rates', 'staff.name as staffName'])
     .select(['charges.createdAt', 'postings.number as postingNumber', ...STAY_COLUMNS])
     .orderBy('charges.sequence');
 
@@ -27,12 +27,13 @@ export const chargesWithPostings = (db, reservationId) =>
 
 /** A held charge is one that may have been posted after the backup that the resort was restored from. */
 const isUnposted =
-  ({ reservationId, isHeld = false }) =>
+  ({ reservationId, chargeIds, isHeld = false }) =>
   (eb) =>
     eb.and([
       eb('postingId', 'is', null),
       eb('mayBePosted', '=', isHeld),
       ...(reservationId ? [eb('reservationId', '=', reservationId)] : []),
+      ...(chargeIds ? [eb('charges.id', 'in', chargeIds)] : []),
     ]);
 
 /** Each stay with unposted charges, or that one: how many, how much, and when the last was made. */
@@ -57,6 +58,11 @@ export const unpostedStays = (db, which = {}) =>
     .orderBy('lastChargedAt')
     .execute();
 
+export const heldCharges = (db, reservationId) =>
+  selectCharges(db)
+    .where(isUnposted({ reservationId, isHeld: true }))
+    .execute();
+
 export const markPosted = (db, postingId, which) =>
   db
     .updateTable('charges')
@@ -67,25 +73,11 @@ export const markPosted = (db, postingId, which) =>
 export const holdUnpostedCharges = (db) =>
   db.updateTable('charges').set({ mayBePosted: true }).where(isUnposted({})).execute();
 
-export const releaseHeldCharges = (db, reservationId) =>
-  db
-    .updateTable('charges')
-    .set({ mayBePosted: false })
-    .where(isUnposted({ reservationId, isHeld: true }))
-    .execute();
+export const releaseHeldCharges = (db, which) =>
+  db.updateTable('charges').set({ mayBePosted: false }).where(isUnposted(which)).execute();
 
 export const chargesOfPosting = (db, postingId) =>
-  selectCharges(db)
-    .select((eb) =>
-      eb
-        .selectFrom('bookings')
-        .innerJoin('slots', 'slots.id', 'slotId')
-        .select('slots.start')
-        .whereRef('bookings.id', '=', 'charges.bookingId')
-        .as('bookingStart'),
-    )
-    .where('postingId', '=', postingId)
-    .execute();
+  selectCharges(db).where('postingId', '=', postingId).execute();
 
 /** The rows of a posting's file, as they were when it was made. */
 export const linesOfPosting = (db, postingId) =>
@@ -104,7 +96,7 @@ export async function exportedRatesOfStay(db, reservationId) {
   const lines = await db
     .selectFrom('charges')
     .innerJoin('postingLines', 'chargeId', 'charges.id')
-    .select(['chargeId', 'rates'])
+    .select(['chargeId', 'postingLines.rates'])
     .where('reservationId', '=', reservationId)
     .execute();
   return new Map(lines.map(({ chargeId, rates }) => [chargeId, rates]));

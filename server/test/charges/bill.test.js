@@ -14,7 +14,7 @@ import {
   rowsIn,
   TEN_AND_TEN,
 } from '../support/bills.js';
-import { fetchCharges, placeOrder, voidTicket } from '../support/orders.js';
+import { fetchCharges, line, placeOrder, voidTicket } from '../support/orders.js';
 import { ids } from '../support/sampleResort.js';
 import { resortFor } from '../support/startResort.js';
 
@@ -144,6 +144,21 @@ test('an export splits by outlet, and a reversal mirrors its charge after the ra
     ['Kitchen', -170_000, -140_496, -14_049, -15_455],
     ['Juice Bar', -40_000, -33_058, -3306, -3636],
     ['', 247_500, 200_000, 20_000, 27_500],
+  ]);
+});
+
+test('a charge keeps the rates that it was sold at, or takes the first that are set', async (t) => {
+  const { anna, desk, admin } = await open(t);
+  await adjust(desk, stay, 247_500).expect(201);
+  await admin.patch('/staff/resort', TEN_AND_TEN).expect(200);
+  const order = await placeOrder(anna, [line('coconut')]);
+  await admin.patch('/staff/resort', { taxPercent: 12.5 }).expect(200);
+  await anna.post(`/orders/${order.id}/cancel`).expect(200);
+
+  assert.deepEqual(splitsIn(await fetchFile(desk, await exportAll(desk))), [
+    ['', 247_500, 200_000, 20_000, 27_500],
+    ['Juice Bar', 40_000, 33_058, 3306, 3636],
+    ['Juice Bar', -40_000, -33_058, -3306, -3636],
   ]);
 });
 

@@ -6,6 +6,7 @@ import { orderSchema } from '@concierge/rules/orders/schemas';
 import { enterInLedger } from '../../controllers/charges/ledger.js';
 import { cancelOrder } from '../../controllers/orders/guestOrders.js';
 import { placeOrder as place } from '../../controllers/orders/place.js';
+import { withResort } from '../../controllers/resort.js';
 import { transaction } from '../../controllers/transaction.js';
 import { findRow } from '../../models/rows.js';
 import { createClient } from '../support/clients.js';
@@ -102,7 +103,7 @@ test('staff who place and cancel for a guest are recorded, and that is no void',
 
 test('a charge that belongs to no order reaches the bill', async (t) => {
   const resort = await resortFor(t);
-  await transaction(enterInLedger)(resort.ctx, {
+  await transaction(enterInLedger)(await withResort(resort.ctx), {
     kind: 'credit',
     reservationId: ids.mullerStay,
     description: 'Goodwill',

@@ -23,7 +23,8 @@ export async function createScratch({ embedded = !postgresUrl } = {}) {
   const beforeRemoving = [];
   async function remove() {
     await Promise.all(beforeRemoving.map((finish) => finish()));
-    await rm(dataDir, { recursive: true, force: true });
+    // A killed server's `pg_dump` may still be writing there.
+    await rm(dataDir, { recursive: true, force: true, maxRetries: 3 });
     if (database) await administer(`drop database ${database} with (force)`);
   }
   return {

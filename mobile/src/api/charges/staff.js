@@ -12,7 +12,7 @@ export const useHeldStays = () =>
 
 export const useSettleHeldCharges = (stayId) =>
   useMutation({
-    mutationFn: (isPosted) => api.post(`/staff/held-charges/${stayId}`, { isPosted }),
+    mutationFn: (answer) => api.post(`/staff/held-charges/${stayId}`, answer),
     onSettled: () => void refetch(['roomCharges']),
   });
 

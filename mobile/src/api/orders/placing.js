@@ -1,3 +1,4 @@
+import { toInstant } from '@concierge/rules/resortTime';
 import { api } from '../client';
 import { MENU } from '../menu';
 import { refetch } from '../queryClient';
@@ -13,12 +14,13 @@ const requestLine = ({ itemId, qty, modifiers, note, forGuestId }) => ({
 
 /**
  * Sends `{ lines, spot, deliverAt, totalIdr, acceptedConflicts }`, whose lines are shaped as a placed
- * order's. `partyKey` is the query that its allergy check read.
+ * order's. `partyKey` is the query that its allergy check read. A later try says when it was `firstTriedAt`.
  */
-export async function postOrder(path, order, { partyKey, ...fields }) {
+export async function postOrder(path, order, { partyKey, firstTriedAt, ...fields }) {
   try {
     const reply = await api.post(path, {
       ...fields,
+      firstTriedAt: firstTriedAt && toInstant(firstTriedAt),
       ...destinationFields(order.spot),
       deliverAt: order.deliverAt,
       lines: order.lines.map(requestLine),

@@ -10,5 +10,5 @@ export const useDiner = (guestId) =>
     meta: { persist: false },
   });
 
-export const sendStaffOrder = (order, { guestId, clientId }) =>
-  postOrder('/staff/orders', order, { guestId, clientId, partyKey: DINERS });
+export const sendStaffOrder = (order, fields) =>
+  postOrder('/staff/orders', order, { ...fields, partyKey: DINERS });

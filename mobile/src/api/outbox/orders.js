@@ -6,10 +6,14 @@ import { fetchOrders, receiveOrder } from '../orders/orders';
 import { postOrder } from '../orders/placing';
 import { checkedSpot } from '../orders/spots';
 
-async function send({ id, payload }, { remember }) {
+async function send({ id, payload }, { remember, firstTriedAt }) {
   const spot = await checkedSpot(payload.spot);
   if (spot !== payload.spot) await remember({ spot });
-  return postOrder('/orders', { ...payload, spot }, { clientId: id, partyKey: meKey });
+  return postOrder(
+    '/orders',
+    { ...payload, spot },
+    { clientId: id, firstTriedAt, partyKey: meKey },
+  );
 }
 
 /** An order's payload is what `postOrder` takes. */

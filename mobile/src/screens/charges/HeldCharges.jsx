@@ -1,29 +1,56 @@
+import { sumOf } from '@concierge/rules/charges';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSettleHeldCharges } from '../../api/charges/staff';
-import { Button, Card, confirm, Inline, Notice, Stack, Text, toastError } from '../../components';
+import {
+  Button,
+  Card,
+  ChoiceRow,
+  confirm,
+  Inline,
+  Notice,
+  Stack,
+  Text,
+  toastError,
+} from '../../components';
 import { useFormat } from '../../hooks/useFormat';
-import { AmountLine, stayTitle } from './chargeParts';
+import { staffLineTitle, stayTitle } from './chargeParts';
 
 function HeldStay({ stay }) {
   const { t } = useTranslation();
   const format = useFormat();
   const settling = useSettleHeldCharges(stay.id);
+  const [leftOut, setLeftOut] = useState({});
+  const ticked = stay.charges.filter(({ id }) => !leftOut[id]);
 
   async function askThenSettle(answer) {
     const question = {
       title: stayTitle(t, stay),
-      message: t(`operations.held.${answer}Effect`, { amount: format.money(stay.unpostedIdr) }),
+      message: t(`operations.held.${answer}Effect`, { amount: format.money(sumOf(ticked)) }),
       confirmLabel: t(`operations.held.${answer}`),
     };
-    if (await confirm(question)) await settling.mutateAsync(answer === 'posted').catch(toastError);
+    if (!(await confirm(question))) return;
+    const chargeIds = ticked.map(({ id }) => id);
+    await settling
+      .mutateAsync({ chargeIds, isPosted: answer === 'posted' })
+      .then(() => setLeftOut({}), toastError);
   }
 
   return (
     <Card>
       <Stack gap="sm">
-        <AmountLine label={stayTitle(t, stay)} value={stay.unpostedIdr} />
-        <Text variant="small">{t('charges.staff.count', { count: stay.unpostedCount })}</Text>
+        <Text variant="strong">{stayTitle(t, stay)}</Text>
+        {stay.charges.map((charge) => (
+          <ChoiceRow
+            key={charge.id}
+            label={staffLineTitle(t, charge)}
+            hint={`${format.dateTime(charge.createdAt)} · ${charge.description}`}
+            trailing={<Text variant="strong">{format.money(charge.amountIdr)}</Text>}
+            checked={!leftOut[charge.id]}
+            onPress={() => setLeftOut({ ...leftOut, [charge.id]: !leftOut[charge.id] })}
+          />
+        ))}
         <Inline wrap>
           {['posted', 'notPosted'].map((answer) => (
             <Button
@@ -32,7 +59,7 @@ function HeldStay({ stay }) {
               variant="secondary"
               style={styles.answer}
               label={t(`operations.held.${answer}`)}
-              disabled={settling.isPending}
+              disabled={settling.isPending || ticked.length === 0}
               onPress={() => askThenSettle(answer)}
             />
           ))}

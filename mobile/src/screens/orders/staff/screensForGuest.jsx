@@ -1,4 +1,4 @@
-import { useStore } from 'zustand';
+import { create } from 'zustand';
 import { sendStaffOrder, useDiner } from '../../../api/orders/staffOrders';
 import { toast } from '../../../components';
 import { i18n } from '../../../locales';
@@ -8,8 +8,8 @@ import { cartFor } from '../../../stores/cart';
 import { GuestContext } from '../../../stores/guest';
 import {
   forgetUnanswered,
-  isUnanswered,
   keepUnanswered,
+  unansweredSince,
   useUnansweredOrder,
 } from '../../../stores/unansweredOrders';
 import { CartScreen } from '../cart/CartScreen';
@@ -23,13 +23,16 @@ const mayHaveArrived = ({ status }) => status === 0 || status >= 500;
 // Being told to sign in or to wait says nothing of an earlier try.
 const UNREAD = [401, 429];
 
+// By guest. Not saved, since a reload ends the try.
+const useFirstTries = create(() => ({}));
+
 async function sendFor({ id: guestId, name }, order, clientId) {
-  const { store } = cartFor(guestId);
-  const isFirstTry = !isUnanswered(guestId);
-  store.setState({ isOnFirstTry: isFirstTry });
+  const firstTriedAt = unansweredSince(guestId);
+  const isFirstTry = !firstTriedAt;
+  useFirstTries.setState({ [guestId]: isFirstTry });
   keepUnanswered(guestId, { order, clientId, sentAt: now() });
   try {
-    const { number } = await sendStaffOrder(order, { guestId, clientId });
+    const { number } = await sendStaffOrder(order, { guestId, clientId, firstTriedAt });
     forgetUnanswered(guestId);
     toast(i18n.t('orders.take.placed', { number, name }));
   } catch (error) {
@@ -37,7 +40,7 @@ async function sendFor({ id: guestId, name }, order, clientId) {
     if (!isInDoubt) forgetUnanswered(guestId);
     throw error;
   } finally {
-    store.setState({ isOnFirstTry: false });
+    useFirstTries.setState({ [guestId]: false });
   }
 }
 
@@ -48,7 +51,7 @@ function ForPickedGuest({ children }) {
   const name = query.data?.guest.name;
   const cart = cartFor(id);
   const unanswered = useUnansweredOrder(id);
-  const isOnFirstTry = useStore(cart.store, (state) => state.isOnFirstTry);
+  const isOnFirstTry = useFirstTries((tries) => tries[id]);
   const path = `/staff/order/${id}`;
   const params = stayId && { stay: stayId };
 
