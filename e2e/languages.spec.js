@@ -108,6 +108,10 @@ test('a guest who reads only Japanese records buckwheat and orders, and the kitc
   await buttonWith(desk, en.stays.stay.card.print).click();
   await expect(paperOf(desk).locator('main')).toContainText(ja.stays.card.welcome);
   await expect(paperOf(desk).locator('main')).toContainText(/3月\d+日/);
+
+  await desk.goto(`${resort.url}/app/staff/charges/${reservationId}`);
+  await press(desk, en.charges.staff.print);
+  await expect(paperOf(desk).locator('main')).toContainText(`1 × ${COCONUT}`);
 });
 
 test('the notice, the guide and a saved reply are translated, and typed text can be selected', async ({

@@ -3,12 +3,12 @@ import { z } from 'zod';
 
 import { showGlossary } from '../controllers/translations/glossary.js';
 import { showProgress } from '../controllers/translations/overview.js';
-import { admins, guests } from './roles.js';
+import { admins, signedIn } from './roles.js';
 
 export const routes = [
   {
     route: 'GET /translations',
-    allow: guests,
+    allow: signedIn,
     input: z.object({ language: z.enum(LANGUAGE_CODES) }),
     run: showGlossary,
   },

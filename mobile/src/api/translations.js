@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { setGlossary } from '../stores/glossary';
 import { usePerson } from '../stores/session';
+import { api } from './client';
 import { useRead } from './reading';
 
 export const TRANSLATIONS = ['translations'];
@@ -11,6 +12,9 @@ export function useReadingLanguage() {
   const { language } = useTranslation().i18n;
   return usePerson()?.role === 'guest' ? language : undefined;
 }
+
+export const fetchGlossary = async (language) =>
+  (await api.get('/translations', { params: { language } })).data.texts;
 
 /** Keeps `stores/glossary` filled. The shell calls it once for all screens. */
 export function useGlossaryRefresh() {

@@ -7,7 +7,7 @@ const inResortWords = (text) => text;
 const useGlossary = create(() => ({ translate: inResortWords }));
 
 /** Takes `[original, translation]` pairs, or nothing for a reader of the resort's own wording. */
-export function setGlossary(pairs) {
+export function translatorOf(pairs) {
   const texts = new Map(pairs);
   const whole = (text) => orOriginal(texts.get(text), text);
   // An order tells a dish from its namesake by its section: "Latte (Iced)".
@@ -15,8 +15,10 @@ export function setGlossary(pairs) {
     text?.replace(/^(.+) \((.+)\)$/, (all, name, section) => `${whole(name)} (${whole(section)})`);
   const translate = (text, id) =>
     orOriginal(texts.get(text) ?? texts.get(`${id} ${text}`), inParts(text));
-  useGlossary.setState({ translate: texts.size > 0 ? translate : inResortWords });
+  return texts.size > 0 ? translate : inResortWords;
 }
+
+export const setGlossary = (pairs) => useGlossary.setState({ translate: translatorOf(pairs) });
 
 /** Gives `resortText`, and draws again when the translations change. */
 export const useResortText = () => useGlossary((glossary) => glossary.translate);

@@ -1,6 +1,6 @@
-import { GUESTS } from '../support/callers.js';
+import { GUESTS, STAFF } from '../support/callers.js';
 
 export const rows = [
-  { route: 'GET /translations', allowed: GUESTS, input: { language: 'ja' } },
+  { route: 'GET /translations', allowed: [...GUESTS, ...STAFF], input: { language: 'ja' } },
   { route: 'GET /staff/translations', allowed: ['admin'] },
 ];

@@ -10,7 +10,7 @@ const translateDescription = (description, resortText) =>
     .map(resortText)
     .join('');
 
-const translateCharges = (bill, resortText) => ({
+export const translateCharges = (bill, resortText) => ({
   ...bill,
   charges: bill.charges.map((charge) => ({
     ...charge,

@@ -1,11 +1,14 @@
 import { chooseLanguage } from '@concierge/rules/languages';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { translateCharges } from '../../api/charges/guest';
 import { fetchStatement } from '../../api/charges/staff';
 import { useResort } from '../../api/resort';
+import { fetchGlossary } from '../../api/translations';
 import { Button, toastError } from '../../components';
 import { now } from '../../services/clock';
 import { printHtml } from '../../services/print';
+import { translatorOf } from '../../stores/glossary';
 import { statementHtml } from './statementHtml';
 
 export function PrintStatementButton({ stayId, style }) {
@@ -15,7 +18,8 @@ export function PrintStatementButton({ stayId, style }) {
     async mutationFn() {
       const statement = await fetchStatement(stayId);
       const language = chooseLanguage([statement.stay.language]);
-      await printHtml(await statementHtml(statement, { resort, language, now: now() }));
+      const bill = translateCharges(statement, translatorOf(await fetchGlossary(language)));
+      await printHtml(await statementHtml(bill, { resort, language, now: now() }));
     },
     onError: toastError,
   });
