@@ -104,7 +104,7 @@ test('the activities desk confirms a request from any day’s page, then complet
   resort.clock.set(at(2, '10:00'));
   await desk.reload();
   await buttonWith(desk, '08:00 · 2 guests').click();
-  await buttonWith(desk, /^Complete [\d,]+\sIDR$/).click();
+  await buttonWith(desk, /^Complete, [\d,]+\sIDR$/).click();
   await expect(anna.getByText('Completed')).toBeVisible();
 });
 

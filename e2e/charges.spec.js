@@ -94,6 +94,6 @@ test('an admin sets the rates, and the spa charges for a no-show', async ({ star
   const spa = await resort.open('spa', { path: '/staff/calendar' });
   await press(spa, 'No-show');
   await spa.getByRole('switch', { name: /Charge 850,000/ }).click();
-  await buttonWith(spa, /didn’t come 850,000/).click();
+  await buttonWith(spa, /didn’t come, 850,000/).click();
   await expect.poll(async () => (await fetchCharges(anna)).totalIdr).toBe(850_000);
 });
