@@ -7,18 +7,17 @@ import { releaseSize } from '../scripts/web/compress.js';
 import { filesUnder, root } from '../scripts/web/paths.js';
 import { expect, test } from './support/index.js';
 
-// The target is 340 kB (docs/performance.md). Lower this as the app nears it.
-const MOST_BYTES = 380_000;
+const MOST_BYTES = 340_000;
 const WEB = path.join(root, 'web');
-// What the sign-in form shows, and the page does not name.
-const SIGN_IN_ASSETS = /(MaterialCommunityIcons|mark-small)\.\w+\.(ttf|png)$/;
+// What the sign-in form shows and the page does not name, and where /resort/icon leads.
+const SIGN_IN_ASSETS = /(MaterialCommunityIcons\.\w+\.ttf|mark-small\.\w+\.png|icon-512\.png)$/;
 
 test('a cold start’s download stays within its limit, in every language', async () => {
   const page = path.join(WEB, 'index.html');
   const named = readFileSync(page, 'utf8').match(/(?<=\/app\/)[\w./-]+/g);
   const assets = filesUnder(WEB).filter((file) => SIGN_IN_ASSETS.test(file));
   expect(named.join()).toContain('/entry-');
-  expect(assets).toHaveLength(2);
+  expect(assets).toHaveLength(3);
 
   const files = [page, ...assets, ...named.map((name) => path.join(WEB, name))];
   const sizes = await Promise.all(files.map(releaseSize));

@@ -1,4 +1,4 @@
 // Not index.js: the web build's parts are named after their files, and one of them is an index.
-import './src/locales';
+import './src/split/firstStrings';
 import './src/split/signedInCode';
 import './src/split/start';

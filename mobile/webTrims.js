@@ -13,11 +13,11 @@ const NEVER_USED = [
   /zod\/v4\/\w+\/(compile|(de)?serialize|[\w-]*json-schema[\w-]*)\./,
   /react-i18next\/.*\/(Icu)?Trans(WithoutContext|Utils\/\w+)?\.js$/,
   /axios\/lib\/adapters\/fetch\.js$/,
-  /react-native-web\/.*\/Animated(Flat|Section)List\.js$/,
-  // The app draws its own headers and tab bar.
-  /@react-navigation\/elements\/.*\/(Badge|Button|PlatformPressable)\.js$/,
-  /@react-navigation\/elements\/.*\/Header(Background|BackButton|Button|Title)?\.js$/,
-  /@react-navigation\/bottom-tabs\/.*\/BottomTabItem\.js$/,
+  /uuid\/dist\/(v[13567]|v1ToV6|v6ToV1)\.js$/,
+  /query-core\/.*\/streamedQuery\.js$/,
+  // The app navigates by path, through a stack and tabs.
+  /@react-navigation\/.*\/(\w*StaticNavigation|createStandard\w+|DrawerRouter|ServerContainer)\.js$/,
+  /@react-navigation\/.*\/(Link|useLink(Builder|Props|To)|useRoutePath|useScrollToTop)\.js$/,
 ];
 
 const inApp = (file) => path.join(__dirname, file);

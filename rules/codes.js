@@ -2,6 +2,8 @@
 const CODE_ALPHABET = '23456789ACDEFGHJKMNPQRTUVWXY';
 const CODE_LENGTH = 8;
 
+export const EMAIL_CODE = { digits: 6, validMinutes: 10, tries: 5, sends: 3 };
+
 /** A sign-in or tag code. `randomBelow(n)` gives a secure random integer under n. */
 export const randomCode = (randomBelow) =>
   Array.from({ length: CODE_LENGTH }, () => CODE_ALPHABET[randomBelow(CODE_ALPHABET.length)]).join(

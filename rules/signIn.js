@@ -1,12 +1,9 @@
 import { z } from 'zod';
 
-import { fault } from './faults.js';
 import { tidyCode } from './codes.js';
 import { email, optionalText } from './fields.js';
 import { LANGUAGE_CODES } from './languages.js';
 import { MINUTE } from './resortTime.js';
-
-export const EMAIL_CODE = { digits: 6, validMinutes: 10, tries: 5, sends: 3 };
 
 export const THROTTLE_WINDOW = 15 * MINUTE;
 
@@ -49,15 +46,3 @@ export const ownDetailsSchema = contactSchema.extend({
 export const newPassword = z.string().min(10).max(72);
 
 export const passwordChangeSchema = z.object({ currentPassword: typed.min(1), newPassword });
-
-// The app's forms only catch what is plainly unfinished; the server judges the rest.
-const filledIn = typed.trim().min(1);
-
-export const signInForms = {
-  code: z.object({ code: filledIn, lastName: filledIn }),
-  email: z.object({ email }),
-  otp: z.object({
-    otp: z.string().refine((otp) => otp.length === EMAIL_CODE.digits, fault('six_digits')),
-  }),
-  staff: z.object({ username: filledIn, password: typed.min(1) }),
-};

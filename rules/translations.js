@@ -1,10 +1,5 @@
 // What the resort writes, in other languages. A record carries `translations: {ja: {name}}`.
 
-import { z } from 'zod';
-
-import { optionalText } from './fields.js';
-import { LANGUAGE_CODES } from './languages.js';
-
 const OPTION = { kind: 'option', fields: ['name'], isKnownByParent: true };
 const CHOICE = { kind: 'choice', fields: ['name'], parts: { options: OPTION } };
 
@@ -26,17 +21,6 @@ export const TRANSLATABLE = {
 const SHORT_FIELDS = ['name', 'section', 'label', 'area'];
 
 export const longestTranslation = (field) => (SHORT_FIELDS.includes(field) ? 240 : 4000);
-
-/** The schema of a record's `translations`. */
-export const translationsOf = (...fields) =>
-  z
-    .partialRecord(
-      z.enum(LANGUAGE_CODES),
-      z.object(
-        Object.fromEntries(fields.map((field) => [field, optionalText(longestTranslation(field))])),
-      ),
-    )
-    .nullish();
 
 /**
  * The record with it and each of its parts, such as a dish's options, put through

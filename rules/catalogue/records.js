@@ -2,16 +2,32 @@ import { z } from 'zod';
 
 import { tidyCode } from '../codes.js';
 import { DEPARTMENTS } from '../departments.js';
-import { DISH_TAGS, NEEDS, refuseContradiction } from '../dietary/needs.js';
+import { DISH_TAGS, findContradiction, NEEDS } from '../dietary/needs.js';
 import { otherAllergies } from '../dietary/schemas.js';
 import { fault, matching } from '../faults.js';
 import { date, email, id, instant, optionalText, rupiah, text, timeOfDay } from '../fields.js';
 import { STAY_STATUSES } from '../guests/stay.js';
+import { LANGUAGE_CODES } from '../languages.js';
 import { MOST_GROUPS, MOST_IN_GROUP } from '../menu/pricing.js';
 import { newPassword } from '../signIn.js';
-import { translationsOf } from '../translations.js';
+import { longestTranslation } from '../translations.js';
 
 export const MOST_GUESTS = 30;
+
+function refuseContradiction(tags, context) {
+  const found = findContradiction(tags);
+  if (found) context.addIssue({ code: 'custom', ...fault('contradicting_tags', found) });
+}
+
+const translationsOf = (...fields) =>
+  z
+    .partialRecord(
+      z.enum(LANGUAGE_CODES),
+      z.object(
+        Object.fromEntries(fields.map((field) => [field, optionalText(longestTranslation(field))])),
+      ),
+    )
+    .nullish();
 
 const name = text(120);
 const tags = z

@@ -1,5 +1,3 @@
-import { fault } from '../faults.js';
-
 export const ALLERGENS = [
   'gluten',
   'crustaceans',
@@ -116,10 +114,4 @@ export function findContradiction(tags) {
     if (tag) return { claim, tag };
   }
   return undefined;
-}
-
-/** For zod's `superRefine` on a list of tags. */
-export function refuseContradiction(tags, context) {
-  const found = findContradiction(tags);
-  if (found) context.addIssue({ code: 'custom', ...fault('contradicting_tags', found) });
 }

@@ -28,3 +28,9 @@ export const ENGLISH = {
   ...stays,
   ...villas,
 };
+
+/** The app's strings, `{language: {area: strings}}`, with these among the English. */
+export const withRefusals = (strings) => ({
+  ...strings,
+  en: { refusals: { errors: ENGLISH }, ...strings.en },
+});

@@ -2,11 +2,12 @@ import { createHash } from 'node:crypto';
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import readStrings from '../../mobile/readStrings.js';
+import { withRefusals } from '../../rules/english/index.js';
 import { languagesFor } from '../../rules/languages.js';
 
 /** Writes a file for each language, and their version into the page, for locales/files.web.js. */
 export function writeStrings(folder) {
-  const strings = readStrings();
+  const strings = withRefusals(readStrings());
   const hash = createHash('md5');
   mkdirSync(path.join(folder, 'strings'));
   for (const { code } of languagesFor('guest')) {

@@ -1,9 +1,12 @@
-const files = require.context('.', true, /^\.\/\w+\/\w+\.json$/);
+import { withRefusals } from '@concierge/rules/english/index';
 
-/** Every folder here, as `{language: {area: strings}}`. */
-export const bundled = {};
+const files = require.context('.', true, /^\.\/\w+\/\w+\.json$/);
+const strings = {};
 
 for (const file of files.keys()) {
   const [language, area] = file.match(/\w+/g);
-  bundled[language] = { ...bundled[language], [area]: files(file) };
+  strings[language] = { ...strings[language], [area]: files(file) };
 }
+
+/** Every folder here, as `{language: {area: strings}}`. */
+export const bundled = withRefusals(strings);

@@ -1,5 +1,3 @@
-import { storage } from '../services/storage';
-
 const TIMEOUT_MS = 15_000;
 
 /** The built app has none. scripts/web/strings.js writes a file for each language. */
@@ -15,19 +13,27 @@ function requireOk(response) {
   return response;
 }
 
+// Not in IndexedDB, whose answer would wait behind the app's start, and hold up the download.
+function readSaved(key) {
+  try {
+    return JSON.parse(localStorage.getItem(key));
+  } catch {
+    return null;
+  }
+}
+
+const save = async (key, strings) => localStorage.setItem(key, JSON.stringify(strings));
+
 /** Fetched once for each release and then kept. With no connection, an earlier release's will do. */
 export async function fetchStrings(language) {
   const key = `strings.${language}`;
   const version = document.querySelector('meta[name=strings]').content;
-  const saved = await storage
-    .getItem(key)
-    .then(JSON.parse)
-    .catch(() => null);
+  const saved = readSaved(key);
   if (saved?.version === version) return saved.areas;
 
   try {
     const areas = await download(language, version);
-    storage.setItem(key, JSON.stringify({ version, areas })).catch(() => {});
+    save(key, { version, areas }).catch(() => {});
     return areas;
   } catch (cause) {
     if (saved) return saved.areas;

@@ -1,5 +1,4 @@
 import './plurals';
-import { ENGLISH } from '@concierge/rules/english/index';
 import { chooseLanguage } from '@concierge/rules/languages';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
@@ -9,7 +8,7 @@ import { phoneLanguages } from './phoneLanguages';
 export const i18n = createInstance();
 
 i18n.use(initReactI18next).init({
-  resources: { en: { translation: { errors: { ...ENGLISH } } } },
+  resources: {},
   lng: chooseLanguage(phoneLanguages),
   fallbackLng: 'en',
   initAsync: false,

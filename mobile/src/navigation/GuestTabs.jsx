@@ -1,14 +1,10 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { InTabsContext } from '../components/ScreenFrame';
 import { PrivacyCover } from '../screens/shell/PrivacyCover';
 import { TabBar } from '../screens/shell/TabBar';
-import { layerLayout } from './layers';
 import { TAB_ROUTES } from './routes';
+import { Tabs } from './Tabs';
 
-const Tabs = createBottomTabNavigator();
-
-const screenLayout = ({ route, children }) =>
-  layerLayout({ children: <PrivacyCover route={route}>{children}</PrivacyCover> });
+const screenLayout = ({ route, children }) => <PrivacyCover route={route}>{children}</PrivacyCover>;
 
 export function GuestTabs() {
   return (
@@ -19,7 +15,7 @@ export function GuestTabs() {
         tabBar={(props) => <TabBar {...props} />}
       >
         {Object.entries(TAB_ROUTES).map(([path, screen]) => (
-          <Tabs.Screen key={path} name={path} component={screen} />
+          <Tabs.Screen key={path} name={path} getComponent={screen} />
         ))}
       </Tabs.Navigator>
     </InTabsContext>

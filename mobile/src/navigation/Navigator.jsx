@@ -1,20 +1,17 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { NotFoundScreen } from '../screens/NotFoundScreen';
 import { StartScreen } from '../screens/shell/StartScreen';
 import { signedInCode } from '../split/signedInCode';
 import { usePerson } from '../stores/session';
-import { layerLayout } from './layers';
 import { linking, NOT_FOUND } from './linking';
 import { PRINTED_ROUTES, SIGNED_OUT_ROUTES } from './openRoutes';
 import { navigationRef, TABS } from './router';
+import { Stack } from './Stack';
 import { useStackOptions } from './useStackOptions';
-
-const Stack = createNativeStackNavigator();
 
 const screensOf = (routes, options) =>
   Object.entries(routes).map(([name, screen]) => (
-    <Stack.Screen key={name} name={name} component={screen} options={options} />
+    <Stack.Screen key={name} name={name} getComponent={screen} options={options} />
   ));
 
 /**
@@ -29,14 +26,14 @@ export function Navigator() {
 
   return (
     <NavigationContainer ref={navigationRef} linking={linking} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={stackOptions('default')} screenLayout={layerLayout}>
-        {screensOf({ start: StartScreen, ...PRINTED_ROUTES }, fading)}
+      <Stack.Navigator screenOptions={stackOptions('default')}>
+        {screensOf({ start: () => StartScreen, ...PRINTED_ROUTES }, fading)}
         {signedIn ? (
           <Stack.Group navigationKey={person.id} screenLayout={signedIn.screenLayout}>
-            {person.role === 'guest' && screensOf({ [TABS]: signedIn.GuestTabs }, fading)}
+            {person.role === 'guest' && screensOf({ [TABS]: () => signedIn.GuestTabs }, fading)}
             {person.role === 'guest' && screensOf(signedIn.GUEST_ROUTES)}
             {person.role === 'staff' && screensOf(signedIn.STAFF_ROUTES)}
-            {screensOf({ [NOT_FOUND]: NotFoundScreen })}
+            {screensOf({ [NOT_FOUND]: () => NotFoundScreen })}
           </Stack.Group>
         ) : (
           screensOf(SIGNED_OUT_ROUTES)

@@ -6,11 +6,11 @@ import { StaffSignInScreen } from '../screens/signIn/StaffSignInScreen';
 
 /** Open to everyone, since they are printed on welcome cards and tags. */
 export const PRINTED_ROUTES = {
-  '/sign-in': CardLinkScreen,
-  '/spot/:code': TagLinkScreen,
+  '/sign-in': () => CardLinkScreen,
+  '/spot/:code': () => TagLinkScreen,
 };
 
 export const SIGNED_OUT_ROUTES = {
-  '/email-sign-in': EmailSignInScreen,
-  '/staff-sign-in': StaffSignInScreen,
+  '/email-sign-in': () => EmailSignInScreen,
+  '/staff-sign-in': () => StaffSignInScreen,
 };

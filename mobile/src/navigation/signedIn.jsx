@@ -10,8 +10,8 @@ import { SavedCopy } from '../screens/shell/SavedCopy';
 import { OwnLanguage } from '../screens/shell/OwnLanguage';
 import { useKeptFocus } from '../screens/shell/useKeptFocus';
 import { usePerson } from '../stores/session';
-import { layerLayout } from './layers';
 
+export { deliverToTag } from '../screens/orders/cart/deliverToTag';
 export { GuestTabs } from './GuestTabs';
 export * from './routes';
 
@@ -32,8 +32,9 @@ function SignedInScreen({ route, children }) {
   );
 }
 
-export const screenLayout = ({ route, children }) =>
-  layerLayout({ children: <SignedInScreen route={route}>{children}</SignedInScreen> });
+export const screenLayout = ({ route, children }) => (
+  <SignedInScreen route={route}>{children}</SignedInScreen>
+);
 
 /** Mounted once, over whichever screen is open. */
 export function Overlay() {

@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { colors } from '../theme';
-import { layerPresentation } from './layers';
 
 function useReducedMotion() {
   const [reduced, setReduced] = useState(false);
@@ -18,7 +17,6 @@ export function useStackOptions() {
   const isStill = useReducedMotion();
   return (animation) => ({
     headerShown: false,
-    presentation: layerPresentation,
     animation: isStill ? 'none' : animation,
     contentStyle: { backgroundColor: colors.ground },
   });

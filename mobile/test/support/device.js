@@ -12,7 +12,9 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 // Only Metro has `require.context`.
-jest.mock('../../src/locales/bundled', () => ({ bundled: require('../../readStrings')() }));
+jest.mock('../../src/locales/bundled', () => ({
+  bundled: require('@concierge/rules/english/index').withRefusals(require('../../readStrings')()),
+}));
 jest.mock('expo-audio', () => {
   const player = { play: jest.fn(), seekTo() {}, remove() {} };
   return { createAudioPlayer: () => player, setAudioModeAsync() {} };

@@ -1,9 +1,9 @@
 import { randomInt } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
+import { EMAIL_CODE } from '@concierge/rules/codes';
 import { canSignIn, isOpenForSignIn } from '@concierge/rules/guests/stay';
 import { MINUTE, toInstant } from '@concierge/rules/resortTime';
-import { EMAIL_CODE } from '@concierge/rules/signIn';
 
 import { logMailFailure } from '../../mail.js';
 import { mailWords } from '../../mailWords.js';

@@ -1,9 +1,9 @@
 // Counted in the resort's own database, inside the write that judges an attempt. So every server
 // and command shares the counts, and attempts that arrive together can't slip past a limit.
 
-import { tidyCode } from '@concierge/rules/codes';
+import { EMAIL_CODE, tidyCode } from '@concierge/rules/codes';
 import { toInstant } from '@concierge/rules/resortTime';
-import { EMAIL_CODE, THROTTLE_WINDOW } from '@concierge/rules/signIn';
+import { THROTTLE_WINDOW } from '@concierge/rules/signIn';
 
 import { deleteRows, findRow, insertRow } from '../../models/rows.js';
 import { deleteAttemptsStarting, findLimitingAttempt } from '../../models/signIn/attempts.js';

@@ -1,22 +1,19 @@
-import { createContext, useContext, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useDevice } from '../../stores/device';
 import { startLanguage } from '../../stores/language';
 import { restoreSession } from '../../stores/session';
 
-/** True in the web build, whose entry restores the app before anything is drawn. */
-export const AlreadyRestored = createContext(false);
+let restoring;
 
-/** Loads what the device saved. If that cannot be read, the app starts signed out. */
+/** Loads what the device saved, once. If that cannot be read, the app starts signed out. */
 export const restoreApp = () =>
-  Promise.resolve(useDevice.persist.rehydrate())
+  (restoring ??= Promise.resolve(useDevice.persist.rehydrate())
     .then(restoreSession)
     .catch(() => {})
-    .then(() => startLanguage());
+    .then(() => startLanguage()));
 
 export function useRestored() {
-  const [restored, setRestored] = useState(useContext(AlreadyRestored));
-  useEffect(() => {
-    if (!restored) restoreApp().then(() => setRestored(true));
-  }, [restored]);
+  const [restored, setRestored] = useState(false);
+  useEffect(() => void restoreApp().then(() => setRestored(true)), []);
   return restored;
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { TextField } from '../../components/form';
+import { TextField } from '../../components/form/TextField';
 
 /** `own` lets the device fill it in, which would be wrong on the desk's. */
 export function EmailField({ own, ...props }) {

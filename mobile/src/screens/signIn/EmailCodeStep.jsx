@@ -1,15 +1,17 @@
-import { EMAIL_CODE, signInForms } from '@concierge/rules/signIn';
+import { EMAIL_CODE } from '@concierge/rules/codes';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { requestEmailCode } from '../../api/signIn/signIn';
 import { Button, Notice, Text, toast, toastError } from '../../components';
-import { FormError, TextField, useZodForm } from '../../components/form';
+import { FormError } from '../../components/form/FormError';
+import { TextField } from '../../components/form/TextField';
 import { type } from '../../theme';
 import { PartyChooser } from './PartyChooser';
 import { SignInFrame } from './SignInFrame';
 import { useSignIn } from './useSignIn';
+import { useSignInForm } from './useSignInForm';
 
 // A pasted "123 456", or the mail's whole first line, gives just the code.
 const toCode = (text) => text.replace(/\D/g, '').slice(0, EMAIL_CODE.digits);
@@ -18,7 +20,7 @@ export function EmailCodeStep({ email, waitMinutes, onBack }) {
   const { t } = useTranslation();
   const [sends, setSends] = useState(1);
   const [wait, setWait] = useState(waitMinutes);
-  const form = useZodForm(signInForms.otp, { otp: '' });
+  const form = useSignInForm({ otp: '' });
   const { submit, isSubmitting, undecided, startOver } = useSignIn(form, { email });
 
   const resend = useMutation({

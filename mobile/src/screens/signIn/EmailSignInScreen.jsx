@@ -1,22 +1,23 @@
-import { signInForms } from '@concierge/rules/signIn';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { requestEmailCode } from '../../api/signIn/signIn';
 import { Button } from '../../components';
-import { FormError, showServerError, useZodForm } from '../../components/form';
+import { FormError } from '../../components/form/FormError';
+import { showServerError } from '../../components/form/showServerError';
 import { EmailField } from './ContactFields';
 import { EmailCodeStep } from './EmailCodeStep';
 import { SignInFrame } from './SignInFrame';
+import { useSignInForm } from './useSignInForm';
 
 export function EmailSignInScreen() {
   const { t } = useTranslation();
   const [asked, setAsked] = useState(null);
-  const form = useZodForm(signInForms.email, { email: '' });
+  const form = useSignInForm({ email: '' });
   const { isSubmitting } = form.formState;
 
   const submit = form.handleSubmit(({ email }) =>
     requestEmailCode(email).then(
-      (waitMinutes) => setAsked({ email, waitMinutes }),
+      (waitMinutes) => setAsked({ email: email.trim(), waitMinutes }),
       (error) => showServerError(form, error),
     ),
   );

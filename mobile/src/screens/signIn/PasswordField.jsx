@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components';
-import { TextField } from '../../components/form';
+import { TextField } from '../../components/form/TextField';
 
 export function PasswordField(props) {
   const { t } = useTranslation();

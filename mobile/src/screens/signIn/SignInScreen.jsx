@@ -1,11 +1,11 @@
 import { spaceCode } from '@concierge/rules/codes';
-import { signInForms } from '@concierge/rules/signIn';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useResort } from '../../api/resort';
 import { Button } from '../../components';
-import { FormError, TextField, useZodForm } from '../../components/form';
+import { FormError } from '../../components/form/FormError';
+import { TextField } from '../../components/form/TextField';
 import { router } from '../../navigation';
 import { fonts } from '../../theme';
 import { CallDeskButton } from './CallDeskButton';
@@ -13,12 +13,13 @@ import { OtherLanguageLink } from './LanguageChoice';
 import { PartyChooser } from './PartyChooser';
 import { SignInFrame } from './SignInFrame';
 import { useSignIn } from './useSignIn';
+import { useSignInForm } from './useSignInForm';
 
 /** `scanned` is the code from a welcome card's link. */
 export function SignInScreen({ scanned }) {
   const { t } = useTranslation();
   const { emailSignIn } = useResort();
-  const form = useZodForm(signInForms.code, { code: '', lastName: '' });
+  const form = useSignInForm({ code: '', lastName: '' });
   const { submit, isSubmitting, undecided, startOver } = useSignIn(form);
   const { control, setValue, setFocus } = form;
   const wasRefused = Boolean(form.formState.errors.root);

@@ -1,14 +1,15 @@
-import { signInForms } from '@concierge/rules/signIn';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components';
-import { FormError, TextField, useZodForm } from '../../components/form';
+import { FormError } from '../../components/form/FormError';
+import { TextField } from '../../components/form/TextField';
 import { PasswordField } from './PasswordField';
 import { SignInFrame } from './SignInFrame';
 import { useSignIn } from './useSignIn';
+import { useSignInForm } from './useSignInForm';
 
 export function StaffSignInScreen() {
   const { t } = useTranslation();
-  const form = useZodForm(signInForms.staff, { username: '', password: '' });
+  const form = useSignInForm({ username: '', password: '' });
   const { submit, isSubmitting } = useSignIn(form);
 
   return (

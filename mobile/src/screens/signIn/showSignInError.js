@@ -1,4 +1,4 @@
-import { showServerError } from '../../components/form';
+import { showServerError } from '../../components/form/showServerError';
 import { i18n } from '../../locales';
 
 /** As `showServerError`, but a throttle says how long it lasts and who can lift it. */

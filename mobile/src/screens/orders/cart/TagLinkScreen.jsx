@@ -1,13 +1,10 @@
 import { tagCodeIn } from '@concierge/rules/orders/spotTag';
 import { useEffect } from 'react';
-import { readTag } from '../../../api/orders/spots';
-import { Loading, toast, toastError } from '../../../components';
-import { i18n } from '../../../locales';
+import { Loading } from '../../../components';
 import { router, useParams } from '../../../navigation';
-import { ownCart } from '../../../stores/cart';
+import { signedInCode } from '../../../split/signedInCode';
 import { keepTagForSignIn } from '../../../stores/scannedTag';
 import { currentPerson } from '../../../stores/session';
-import { spotLabel } from '../wording';
 
 /** Resolves with where to go next. */
 async function followTag(code) {
@@ -15,10 +12,7 @@ async function followTag(code) {
   if (!role) await keepTagForSignIn(tagCodeIn(code));
   if (role !== 'guest') return '/';
 
-  await readTag(code).then((spot) => {
-    ownCart.deliverTo(spot);
-    toast(i18n.t('orders.scan.orderingTo', { place: spotLabel(i18n.t, spot) }));
-  }, toastError);
+  await signedInCode().deliverToTag(code);
   return '/order';
 }
 

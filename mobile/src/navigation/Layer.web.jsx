@@ -1,0 +1,19 @@
+import { StyleSheet, View } from 'react-native';
+import { colors } from '../theme';
+
+/**
+ * One screen of a navigator. When covered it is out of the keyboard's reach, but keeps its size, and
+ * so its place in a list.
+ */
+export function Layer({ isCovered, children }) {
+  return (
+    <View aria-hidden={isCovered} style={[styles.layer, isCovered && styles.covered]}>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', inset: 0, backgroundColor: colors.ground },
+  covered: { visibility: 'hidden' },
+});

@@ -1,0 +1,2 @@
+// A phone's app has its strings with it.
+import '../locales';
