@@ -35,7 +35,7 @@ function pick(row, columns) {
   return picked;
 }
 
-const toRow = (order) => ({ ...timeColumnsOf(order.times), ...order });
+const toRow = (order) => Object.assign(timeColumnsOf(order.times), order);
 
 const insertRow = preparedInsert('orders', [...FIELDS, ...TIME_COLUMNS]);
 
