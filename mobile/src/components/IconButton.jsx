@@ -14,8 +14,12 @@ const VARIANTS = {
   plain: { ground: 'clear', border: 'clear', ink: 'navy' },
 };
 
+// Faded orange looks muddy.
+const ACCENT_OFF = { ground: 'line', border: 'line', ink: 'ink' };
+
 export function IconButton({ icon, text, label, variant = 'outline', style, ...props }) {
-  const { ground, border, ink } = VARIANTS[variant];
+  const { ground, border, ink } =
+    variant === 'accent' && props.disabled ? ACCENT_OFF : VARIANTS[variant];
   return (
     <Touchable
       aria-label={label}

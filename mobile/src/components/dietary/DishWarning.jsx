@@ -18,7 +18,7 @@ import {
   shortName,
 } from './words';
 
-const sentences = (list) => [...new Set(list)].join(' ');
+const sentences = (list) => [...new Set(list)].join('\n');
 
 function reasonKey({ tag }) {
   if (!tag) return 'orders.allergy.mentions';
