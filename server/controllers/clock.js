@@ -9,8 +9,10 @@ const FAR_AHEAD = 30 * DAY;
 /** Older than any resort's records. */
 export const LONG_AGO = Date.parse('2020-01-01');
 
-const gapOf = ({ now, resort: { clockTrustedAt } = {} }) =>
-  clockTrustedAt ? now() - Date.parse(clockTrustedAt) : Math.min(0, now() - LONG_AGO);
+const gapOf = ({ now, resort }) =>
+  resort?.clockTrustedAt
+    ? now() - Date.parse(resort.clockTrustedAt)
+    : Math.min(0, now() - LONG_AGO);
 
 /** It has jumped, or the server was off: only time or a person can tell which. */
 export const isClockDoubted = (ctx) => Math.abs(gapOf(ctx)) > HARMLESS_STEP;
