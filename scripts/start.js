@@ -1,7 +1,6 @@
-import { buildWebApp, installPackages } from './steps.js';
+import { installPackages, startWebBuild } from './steps.js';
 
-installPackages();
-buildWebApp();
+await installPackages(startWebBuild);
 
 // In this process, so that stopping `npm start` stops the server cleanly.
 process.argv.splice(2, 0, 'demo');

@@ -1,5 +1,6 @@
 // These run before anything is installed, so they use only what Node has.
-import { spawnSync } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
+import { once } from 'node:events';
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -43,11 +44,22 @@ function sqliteOpens() {
   return spawnSync(process.execPath, ['--eval', probe]).status === 0;
 }
 
-export function installPackages() {
-  if (isInstalled()) return;
+/** `meanwhile` is called once the packages are there, since SQLite may then compile for a minute. */
+export function installPackages(meanwhile = () => {}) {
+  if (isInstalled()) return meanwhile();
   // The scripts would make a release build of the web app, and a driver that only Node 20 uses.
-  step('Installing packages.', ['npm', 'ci', '--include=dev', '--ignore-scripts']);
-  if (driverMustBeBuilt) step('Building SQLite for Node 20.', ['npm', 'rebuild', 'better-sqlite3']);
+  step('Installing packages.', ['npm', 'ci', '--include=dev', '--ignore-scripts', '--no-audit']);
+  const result = meanwhile();
+  if (driverMustBeBuilt)
+    step('Building SQLite for Node 20.', ['npm', 'rebuild', 'better-sqlite3'], { JOBS: 'max' });
+  return result;
 }
 
 export const buildWebApp = () => step(null, ['node', 'scripts/buildWeb.js']);
+
+/** As `buildWebApp`, in the background. */
+export async function startWebBuild() {
+  const build = spawn(process.execPath, ['scripts/buildWeb.js'], { cwd: root, stdio: 'inherit' });
+  const [status] = await once(build, 'exit');
+  if (status !== 0) process.exit(status ?? 1);
+}
