@@ -35,6 +35,23 @@ test('twelve new two-line tickets fit a tablet, with their allergies', async ({
   await look(board, 'board-rush');
 });
 
+test('a long column is drawn as it is scrolled, down to a ticket that arrives at its foot', async ({
+  startResort,
+}) => {
+  const resort = await startResort();
+  const ren = await resort.as('ren');
+  const order = () => placeOrder(ren, [line('nasiGoreng')]);
+  for (let count = 0; count < 12; count += 1) await order();
+  const board = await openBoard(resort, 'kitchen', { size: 'phone' });
+  const cards = board.getByRole('region').getByRole('group');
+  await expect(cards.first()).toBeVisible();
+  expect(await cards.count()).toBeLessThan(12);
+
+  for (let index = 0; index < 12; index += 1) await cards.nth(index).scrollIntoViewIfNeeded();
+  await order();
+  await expect(cards).toHaveCount(13);
+});
+
 test('a ticket names the other outlets and who took it out, and ends in Done today', async ({
   startResort,
 }) => {

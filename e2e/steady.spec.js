@@ -158,14 +158,13 @@ test('a rush of 40 from two tablets on a slow link, with guests cancelling, move
     const { status } = open.find(({ orderId }) => orderId === order.id);
     expect(status).toBe(label === 'Accept' ? 'placed' : 'on_the_way');
   }
+  const counted = async (board) =>
+    (await board.getByText(/^[\w ]+ · \d+$/).allTextContents()).reduce(
+      (sum, heading) => sum + Number(heading.split(' · ')[1]),
+      0,
+    );
   for (const board of boards)
-    await expect
-      .poll(
-        async () =>
-          (await board.getByRole('region').getByRole('group').count()) -
-          (await fetchBoard(cook)).length,
-      )
-      .toBe(0);
+    await expect.poll(async () => (await counted(board)) - (await fetchBoard(cook)).length).toBe(0);
 });
 
 test('a double tap on the cart’s minus takes out one dish', async ({ startResort }) => {

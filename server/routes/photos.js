@@ -14,8 +14,12 @@ function sendPhoto(res, { isPublic, contentType, bytes }) {
   res.type(contentType).send(bytes);
 }
 
-const sendIcon = (res, png) =>
-  png ? res.type('png').send(png) : res.redirect('/app/icon-512.png');
+// Chromium asks for a page's icon again at every change of screen, unless it may keep it.
+function sendIcon(res, png) {
+  res.set('Cache-Control', 'public, max-age=600');
+  if (png) res.type('png').send(png);
+  else res.redirect('/app/icon-512.png');
+}
 
 export const routes = [
   { route: 'POST /photos', allow: signedIn, ...onePhoto, run: uploadPhoto },

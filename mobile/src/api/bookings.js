@@ -1,4 +1,5 @@
 import { inLanguage } from '@concierge/rules/translations';
+import { useFocusEffect } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
 import { newId } from '../services/ids';
@@ -6,7 +7,7 @@ import { isOnline } from '../stores/connection';
 import { useTranslating } from '../stores/glossary';
 import { useGuest } from '../stores/guest';
 import { api } from './client';
-import { refetch, refetchEach, updateCached, upsert } from './queryClient';
+import { queryClient, refetch, refetchEach, updateCached, upsert } from './queryClient';
 import { useRead } from './reading';
 import { useReadingLanguage } from './translations';
 
@@ -14,6 +15,7 @@ const LISTS = { experience: 'experiences', treatment: 'treatments' };
 
 // Other guests take places unannounced, so free times are fetched afresh and never saved.
 const FRESH = { staleTime: 0, gcTime: 0, meta: { persist: false } };
+const AHEAD_MS = 60_000;
 
 /** The queries that depend on what is offered, when and by whom. */
 export const BOOKING_OFFERS = [
@@ -58,13 +60,33 @@ export const useBookableParty = (guestId) =>
     ...FRESH,
   });
 
-export function useSlots(resourceId) {
-  const guest = useGuest();
-  return useQuery({
-    queryKey: ['slots', resourceId, guest.id],
-    queryFn: () => guest.fetchSlots(resourceId),
-    ...FRESH,
-  });
+const slotsQuery = ({ id, fetchSlots }, resourceId) => ({
+  queryKey: ['slots', resourceId, id],
+  queryFn: () => fetchSlots(resourceId),
+  ...FRESH,
+});
+
+export const useSlots = (resourceId) => useQuery(slotsQuery(useGuest(), resourceId));
+
+/**
+ * Fetches each one's times in turn while the guest reads their list. The one that is opened shows
+ * these at once, and still asks afresh.
+ */
+export function useSlotsAhead(resources) {
+  const { id, fetchSlots } = useGuest();
+  useFocusEffect(
+    useCallback(() => {
+      const waiting = [...(resources ?? [])];
+      async function fetchInTurn() {
+        while (waiting.length > 0) {
+          const query = slotsQuery({ id, fetchSlots }, waiting.shift().id);
+          await queryClient.prefetchQuery({ ...query, staleTime: AHEAD_MS, gcTime: AHEAD_MS });
+        }
+      }
+      fetchInTurn();
+      return () => void waiting.splice(0);
+    }, [id, fetchSlots, resources]),
+  );
 }
 
 const translateBookings = (bookings, resortText) =>

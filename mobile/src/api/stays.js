@@ -1,6 +1,7 @@
+import { useQuery } from '@tanstack/react-query';
 import { api, createOrCorrect } from './client';
 import { queryClient, refetch } from './queryClient';
-import { useRead } from './reading';
+import { readQuery } from './reading';
 
 const STAYS = '/staff/reservations';
 
@@ -8,22 +9,25 @@ export const staysKey = ['stays'];
 const stayKey = (id) => [...staysKey, 'one', id];
 
 // Stays hold sign-in codes, so they are never saved on the device.
-const useDeskQuery = (queryKey, path, options) =>
-  useRead(queryKey, path, { meta: { persist: false }, ...options });
+const deskQuery = (queryKey, path, options) =>
+  readQuery(queryKey, path, { meta: { persist: false }, ...options });
 
 const listOf = ({ overdue = [], reservations }) => [...overdue, ...reservations];
 
-export const useStays = (params = {}) =>
-  useDeskQuery([...staysKey, 'list', params], STAYS, {
-    params,
-    select: listOf,
-  });
+const staysQuery = (params = {}) =>
+  deskQuery([...staysKey, 'list', params], STAYS, { params, select: listOf });
+
+export const useStays = (params) => useQuery(staysQuery(params));
+
+export const prefetchStays = () => queryClient.prefetchQuery(staysQuery());
 
 // No event announces a throttle, so a stay is read afresh each time it is opened.
-export const useStay = (id) => useDeskQuery(stayKey(id), `${STAYS}/${id}`, { staleTime: 0 });
+export const useStay = (id) => useQuery(deskQuery(stayKey(id), `${STAYS}/${id}`, { staleTime: 0 }));
 
 export const useVillaChoices = () =>
-  useDeskQuery([...staysKey, 'villas'], '/staff/desk/villas', { field: 'villas', staleTime: 0 });
+  useQuery(
+    deskQuery([...staysKey, 'villas'], '/staff/desk/villas', { field: 'villas', staleTime: 0 }),
+  );
 
 /** Every change answers with the stay as it then is. */
 function keep(stay) {
@@ -61,4 +65,4 @@ export const fetchWelcomeCard = async (id) => (await api.get(`${STAYS}/${id}/car
 export const unlockSignIn = (who) => api.post('/staff/desk/unlock', { who });
 
 export const useInHouseGuests = () =>
-  useDeskQuery([...staysKey, 'inHouse'], '/staff/guests', { field: 'guests', staleTime: 0 });
+  useQuery(deskQuery([...staysKey, 'inHouse'], '/staff/guests', { field: 'guests', staleTime: 0 }));

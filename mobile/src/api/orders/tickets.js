@@ -59,6 +59,8 @@ export function useBoard(options) {
   return query;
 }
 
+export const prefetchBoard = () => queryClient.prefetchQuery(boardQuery);
+
 export const useDoneToday = () =>
   useRead(DONE_TODAY, '/staff/tickets/done', { field: 'tickets', gcTime: 0 });
 

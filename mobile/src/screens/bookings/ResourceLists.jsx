@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useResources } from '../../api/bookings';
+import { useResources, useSlotsAhead } from '../../api/bookings';
 import { Card, EmptyState, QueryState, Screen, Stack, Text } from '../../components';
 import { useLayout } from '../../hooks/useLayout';
 import { router } from '../../navigation';
@@ -34,6 +34,7 @@ function ResourceList({ type }) {
   const { t } = useTranslation();
   const query = useResources(type);
   const deskAction = useDeskAction(type);
+  useSlotsAhead(query.data);
 
   return (
     <Screen title={t(`bookings.${type}.title`)} onRefresh={query.refetch}>

@@ -5,6 +5,7 @@ import { EmptyState, Text, Touchable } from '../../../components';
 import { colors, radii, sizes, spacing } from '../../../theme';
 import { FOLDED_WIDTH, isGap } from './arrangement';
 import { outcomeLabel, placeAndNumber } from './ticketWords';
+import { useDrawnCount } from './useDrawnCount';
 
 export const GUTTER = spacing.xs;
 const TURNED_LENGTH = 320;
@@ -68,6 +69,7 @@ function Nothing({ status, isWide }) {
 export function Column({ status, tickets, slots, lanes, renderCard, isWide }) {
   const { t } = useTranslation();
   const name = t(`orders.board.status.${status}`);
+  const { count, scrollProps } = useDrawnCount(slots.length, lanes);
 
   return (
     <View role="region" aria-label={name} style={{ flex: lanes }}>
@@ -76,8 +78,12 @@ export function Column({ status, tickets, slots, lanes, renderCard, isWide }) {
           {name} · {tickets.length}
         </Text>
       )}
-      <ScrollView tabIndex={0} contentContainerStyle={slots.length > 0 && styles.slots}>
-        {slots.map((slot) => (
+      <ScrollView
+        tabIndex={0}
+        contentContainerStyle={slots.length > 0 && styles.slots}
+        {...scrollProps}
+      >
+        {slots.slice(0, count).map((slot) => (
           <Slot key={slot.key} slot={slot} lanes={lanes} renderCard={renderCard} />
         ))}
         {slots.length === 0 && <Nothing status={status} isWide={isWide} />}

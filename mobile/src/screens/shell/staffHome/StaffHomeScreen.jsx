@@ -10,6 +10,7 @@ import { useStaffAlerts } from '../../../stores/staffAlerts';
 import { SetUpSteps } from '../../catalogue/SetUpSteps';
 import { HealthLine } from '../../operations/HealthLine';
 import { toolsFor } from './staffTools';
+import { useToolsAhead } from './useToolsAhead';
 
 export function StaffHomeScreen() {
   const { t } = useTranslation();
@@ -19,6 +20,8 @@ export function StaffHomeScreen() {
   const places = useStaffAlerts((alerts) => alerts.places);
   const { isWide } = useLayout();
   const department = t(`common.departments.${person.department}`);
+  const tools = toolsFor(person, outlets);
+  useToolsAhead(tools);
 
   return (
     <StaffScreen
@@ -38,7 +41,7 @@ export function StaffHomeScreen() {
       {person.isAdmin && <SetUpSteps />}
       <SectionHeading title={resort.name} />
       <TileGrid columns={isWide ? 4 : 3}>
-        {toolsFor(person, outlets).map(({ name, icon }) => (
+        {tools.map(({ name, icon }) => (
           <Tile
             key={name}
             icon={icon}
