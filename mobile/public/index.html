@@ -80,6 +80,11 @@
       [data-arriving] {
         pointer-events: none;
       }
+      /* A screen behind another is out of the keyboard's reach, and is not laid out as it changes. */
+      [data-covered] {
+        visibility: hidden;
+        content-visibility: hidden;
+      }
       /* So that what takes the focus is scrolled clear of an edge or a floating bar. */
       :is(button, input, textarea, [tabindex]) {
         scroll-margin-block: 16px 80px;
@@ -99,6 +104,28 @@
       @media (prefers-reduced-motion: no-preference) {
         [data-rise] {
           animation: rise 200ms ease-out;
+        }
+        [data-appear] {
+          animation: appear 500ms;
+        }
+        [data-pulse] {
+          animation: pulse 1600ms infinite;
+        }
+      }
+      [data-pulse] {
+        opacity: 0;
+      }
+      @keyframes appear {
+        from {
+          opacity: 0;
+        }
+      }
+      @keyframes pulse {
+        from {
+          opacity: 0.5;
+        }
+        to {
+          transform: scale(1.8);
         }
       }
       @keyframes rise {

@@ -76,7 +76,7 @@ test('a control on a covered screen is not measured, and is watched again once i
   const readTop = jest.fn(() => 200);
   let isHidden = true;
   Object.defineProperty(control.node, 'offsetTop', { get: readTop });
-  control.node.checkVisibility = (options) => !(isHidden && options?.visibilityProperty);
+  control.node.closest = () => isHidden;
   steadiness.survey();
   expect(readTop).not.toHaveBeenCalled();
 

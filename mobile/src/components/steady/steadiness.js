@@ -13,8 +13,7 @@ const contains = ({ left, top, right, bottom }, { x, y }) =>
 const distance = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
 
 /** On a screen that a browser keeps in the page, hidden behind another. */
-const isCovered = (node) =>
-  node?.checkVisibility?.({ visibilityProperty: true }) === false && node.checkVisibility();
+const isCovered = (node) => Boolean(node?.closest?.('[data-covered]'));
 
 /** Where layout put `node`. Scrolling and animation don't change it. */
 function placeOf(node, known) {
@@ -69,7 +68,7 @@ export function createSteadiness(now = () => performance.now()) {
     if (!finger?.control || (controls.has(finger.control) && seen.has(finger.control))) return;
     finger.control = null;
     for (const control of controls)
-      if (seen.has(control) && isUnderFinger(control)) hold(control, SHIFTING_MS);
+      if (seen.get(control)?.place && isUnderFinger(control)) hold(control, SHIFTING_MS);
   }
 
   function wasAlreadyAt(control, { x, y }) {

@@ -27,7 +27,7 @@ new MutationObserver(survey).observe(document.body, {
   subtree: true,
   childList: true,
   characterData: true,
-  attributeFilter: ['class', 'style'],
+  attributeFilter: ['class', 'style', 'data-covered'],
 });
 window.addEventListener('resize', survey);
 document.fonts.addEventListener('loadingdone', survey);

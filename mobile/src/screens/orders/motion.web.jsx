@@ -1,21 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-// CSS animations, which keep Reanimated out of the web's download.
-const mayMove = () => !window.matchMedia('(prefers-reduced-motion: reduce)').matches;
+// CSS animations keep Reanimated out of the web's download. They are in public/index.html, because
+// keyframes that arrive later make the browser restyle the whole page.
 
-export function Pulse({ style }) {
-  return mayMove() ? <View style={[style, styles.pulse]} /> : null;
-}
+export const Pulse = ({ style }) => <View dataSet={{ pulse: true }} style={style} />;
 
-export function Appear({ style, ...props }) {
-  return <View style={[style, mayMove() && styles.appear]} {...props} />;
-}
-
-const styles = StyleSheet.create({
-  pulse: {
-    animationKeyframes: [{ from: { opacity: 0.5 }, to: { opacity: 0, transform: 'scale(1.8)' } }],
-    animationDuration: '1600ms',
-    animationIterationCount: 'infinite',
-  },
-  appear: { animationKeyframes: [{ from: { opacity: 0 } }], animationDuration: '500ms' },
-});
+export const Appear = (props) => <View dataSet={{ appear: true }} {...props} />;
