@@ -30,6 +30,7 @@ function AddButton({ item, optionIds, onOpen, t }) {
       text={count ? String(count) : undefined}
       variant={count ? 'navy' : 'tint'}
       label={t(count ? 'menu.addAnother' : 'menu.add', { name: item.name, inCart: count })}
+      meaning={item.id}
       onPress={add}
     />
   );
@@ -56,7 +57,12 @@ export const DishRow = memo(function DishRow({
 
   return (
     <View style={styles.line}>
-      <Touchable onPress={() => onOpen(item.id)} dataSet={{ unframed: true }} style={styles.dish}>
+      <Touchable
+        meaning={item.id}
+        onPress={() => onOpen(item.id)}
+        dataSet={{ unframed: true }}
+        style={styles.dish}
+      >
         <View style={styles.words}>
           <Text variant="strong" color={soldOut ? 'muted' : 'ink'}>
             {item.name}

@@ -18,7 +18,6 @@ import { clearFilters, useFilters } from './filters';
 import { OutletHead } from './OutletHead';
 import { useMenuRows } from './useMenuRows';
 
-const keyOf = (row) => row.key;
 const typeOf = (row) => row.type;
 
 function PastOrdersLink() {
@@ -65,6 +64,13 @@ export const MenuList = memo(function MenuList({ menu, party, onOpen }) {
   useEffect(
     () => useFilters.subscribe(() => list.current?.scrollToOffset({ offset: 0, animated: false })),
     [],
+  );
+
+  // Whichever outlet comes first has the same keys, so a chip refills the rows and builds none.
+  const first = rows[0]?.outlet;
+  const keyOf = useCallback(
+    ({ outlet, place }) => (outlet === first ? place : `${outlet.id} ${place}`),
+    [first],
   );
 
   const renderRow = useCallback(

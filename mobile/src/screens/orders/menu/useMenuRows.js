@@ -1,4 +1,5 @@
 import { flagsFor, serving, worstOf } from '@concierge/rules/dietary/verdict';
+import { groupBy } from '@concierge/rules/groupBy';
 import { isOpenAt } from '@concierge/rules/menu/hours';
 import { defaultOptionIds } from '@concierge/rules/menu/pricing';
 import { matcherFor, searchTextOf } from '@concierge/rules/menu/search';
@@ -12,18 +13,16 @@ const conflictsWith = (party, item) =>
 
 /** Every row that an outlet can show, made once, so that one that outlasts a filter is not redrawn. */
 function arrange(outlet, items) {
-  const dishesBySection = new Map([['', []]]);
-  for (const item of items.filter(({ outletId }) => outletId === outlet.id)) {
-    const section = item.section?.toLowerCase() ?? '';
-    if (!dishesBySection.has(section)) dishesBySection.set(section, []);
-    dishesBySection.get(section).push({ type: 'dish', key: item.id, item, outlet });
-  }
+  const dishes = items.filter(({ outletId }) => outletId === outlet.id);
+  const bySection = groupBy(dishes, (item) => item.section?.toLowerCase() ?? '');
+  const counts = { outlet: 0, section: 0, dish: 0 };
+  const row = (type, fields) => ({ type, place: `${type} ${counts[type]++}`, outlet, ...fields });
   return {
     outlet,
-    heading: { type: 'outlet', key: outlet.id, outlet },
-    sections: [...dishesBySection].map(([key, dishes]) => ({
-      heading: key && { type: 'section', key: outlet.id + key, title: dishes[0].item.section },
-      dishes,
+    heading: row('outlet'),
+    sections: [...new Map([['', []], ...bySection])].map(([section, items]) => ({
+      heading: section && row('section', { title: items[0].section }),
+      dishes: items.map((item) => row('dish', { item })),
     })),
   };
 }
