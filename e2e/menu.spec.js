@@ -176,6 +176,34 @@ test('a chip starts its list from the top, and Tab follows the dishes in order',
   }
 });
 
+test('a chip draws only the top of its list, and refilled rows wait for the finger', async ({
+  startResort,
+}) => {
+  const file = resortWithDishes(120);
+  for (const dish of file.menuItems.slice(60)) dish.outletId = ids.juiceBar;
+  const ren = await (await startResort(file)).open('ren', { path: '/order' });
+  const drawnBy = (chip) =>
+    button(ren, chip).evaluate(async (control) => {
+      await new Promise((changed) => {
+        new MutationObserver(changed).observe(document.body, {
+          subtree: true,
+          attributeFilter: ['aria-pressed'],
+        });
+        control.click();
+      });
+      const adds = [...document.querySelectorAll('[aria-label^="Add Dish"]')];
+      return { first: adds[0].ariaLabel, takesTaps: adds.some((add) => !add.ariaDisabled) };
+    });
+  await expect(button(ren, 'Add Dish 1')).toBeEnabled();
+
+  expect(await drawnBy('Juice Bar')).toEqual({ first: 'Add Dish 61', takesTaps: false });
+
+  await dishRow(ren, 'Dish 61 ').hover();
+  await ren.mouse.wheel(0, 2500);
+  await expect(dishRow(ren, 'Dish 61 ')).toBeHidden();
+  expect(await drawnBy('Kitchen')).toEqual({ first: 'Add Dish 1', takesTaps: false });
+});
+
 test('a menu that fails to load offers a retry, and an empty one points to the kitchen', async ({
   startResort,
 }) => {
