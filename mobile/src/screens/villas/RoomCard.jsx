@@ -64,7 +64,7 @@ export function RoomCard({ villa }) {
             .join(' · ')}
         </Text>
         {isSet && <RoomBadge roomStatus={roomStatus} />}
-        {isSet && roomStatusAt && <Text variant="small">{format.relativeTime(roomStatusAt)}</Text>}
+        {roomStatusAt && <Text variant="small">{format.relativeTime(roomStatusAt)}</Text>}
       </Stack>
       {isSet && (
         <Button
