@@ -6,7 +6,7 @@ import { test } from 'node:test';
 import { promisify } from 'node:util';
 
 import { backupFolder } from '../../controllers/operations/backupFolders.js';
-import { checkDump } from '../../models/database/dump.js';
+import { checkDump, connectionOf } from '../../models/database/dump.js';
 import { doChores } from '../support/chores.js';
 import { placeOrder } from '../support/orders.js';
 import { day } from '../support/sampleResort.js';
@@ -41,4 +41,16 @@ test('without pg_dump, the log says what to install and admins are warned', asyn
   assert.match(resort.logLines.join(), /pg_dump is not installed/);
   assert.deepEqual(await readdir(backupFolder(resort.dataDir)), []);
   assert.deepEqual(await problemsOf(await resort.as('admin')), ['no_recent_backup']);
+});
+
+test('pg_dump signs in as the server does, with no password among its arguments', () => {
+  for (const [url, PGUSER, PGPASSWORD, dbname = 'postgres://db/resort'] of [
+    ['postgres://ops:p%40s%2Fs@db/resort', 'ops', 'p@s/s'],
+    ['postgres://ops:100%sure@db/resort', 'ops', '100%sure'],
+    ['postgres://ops@cloud:p@ss@db/resort', 'ops@cloud', 'p@ss'],
+    ['postgres://ops@db/resort?password=pw&port=1', 'ops', 'pw', 'postgres://db/resort?port=1'],
+    ['postgres://ops:pw@db/r?sslmode=no-verify', 'ops', 'pw', 'postgres://db/r?sslmode=require'],
+    ['postgres://ops:pw@db/r?uselibpqcompat=true&port=1', 'ops', 'pw', 'postgres://db/r?port=1'],
+  ])
+    assert.deepEqual(connectionOf(url), { dbname, env: { PGUSER, PGPASSWORD } });
 });
