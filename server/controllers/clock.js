@@ -21,6 +21,6 @@ export const isClockFarAhead = (ctx) => gapOf(ctx) > FAR_AHEAD;
 
 export const isClockFarBehind = (ctx) => gapOf(ctx) < -FAR_BEHIND;
 
-/** The time by which sessions end: a clock that is far ahead ends none. */
+/** The time by which sessions end: a clock that has just jumped ahead ends none. */
 export const believedNow = (ctx) =>
-  isClockFarAhead(ctx) ? Date.parse(ctx.resort.clockTrustedAt) : ctx.now();
+  gapOf(ctx) > HARMLESS_STEP ? Date.parse(ctx.resort.clockTrustedAt) : ctx.now();

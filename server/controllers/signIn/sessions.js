@@ -13,7 +13,7 @@ import {
 } from '../../models/signIn/sessions.js';
 import { Refusal } from '../../refusal.js';
 import { recheckSockets, to } from '../audiences.js';
-import { believedNow } from '../clock.js';
+import { believedNow, isClockFarAhead } from '../clock.js';
 import { transaction } from '../transaction.js';
 import { describeDevice } from './deviceNames.js';
 import { digest } from './passwords.js';
@@ -77,13 +77,13 @@ function noteUse(ctx, sessionId) {
     .finally(() => unsavedUses.delete(sessionId));
 }
 
-/** If only a doubted clock says that the stay is over, the phone waits and keeps its writes. */
+/** If only a clock far ahead says that the stay is over, the phone waits and keeps its writes. */
 function requireAccess(ctx, stay) {
   const hasEndedBy = (time) => hasAccessEnded(stay, time, ctx.resort.utcOffset);
   if (!hasEndedBy(ctx.now())) return;
-  throw hasEndedBy(believedNow(ctx))
-    ? new Refusal(403, 'stay_ended')
-    : new Refusal(503, 'unavailable', 'clock_wrong');
+  throw isClockFarAhead(ctx) && !hasEndedBy(believedNow(ctx))
+    ? new Refusal(503, 'unavailable', 'clock_wrong')
+    : new Refusal(403, 'stay_ended');
 }
 
 /** Who holds this token. Read afresh on every call, so that a revocation holds at once. */

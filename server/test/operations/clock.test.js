@@ -69,6 +69,18 @@ test('a year ahead signs nobody out: staff work on, and a guest’s phone waits'
   await anna.post('/orders', order).expect(201);
 });
 
+test('weeks ahead, staff stay signed in and a guest’s session is kept', async (t) => {
+  const resort = await livedIn(t);
+  const { anna, admin, clock } = resort;
+  clock.advance(20 * DAY);
+  await doChores(resort);
+  await admin.get('/staff/health').expect(200);
+  await anna.get('/me').expect(403);
+
+  clock.set(START + MINUTE);
+  await anna.get('/me').expect(200);
+});
+
 test('once a time far ahead is confirmed, stays and sessions end by it', async (t) => {
   const { anna, admin, clock } = await livedIn(t);
   clock.advance(365 * DAY);
