@@ -20,7 +20,8 @@ export const imports = {
   import_extra_cells:
     'It has more cells than the headings. Put quotes round text that holds a separator.',
   import_empty: 'This can’t be empty.',
-  import_spreadsheet_error: '“{{value}}” is a spreadsheet error.',
+  import_spreadsheet_error:
+    '“{{value}}” is a spreadsheet error. Open the file in a spreadsheet, check the formula and save it.',
   import_lost_digits: '“{{value}}” was shortened by a spreadsheet. Format the column as text.',
   import_bad_price: '“{{value}}” is not a price in whole rupiah, such as 85.000 or 85K.',
   import_low_price: '“{{value}}” is too low for rupiah. Write thousands as 85.000 or 85K.',

@@ -12,6 +12,9 @@ const MOST_FILLED_ROWS = 1.1 * MOST_ROWS;
 const EXCEL_LAST_ROW = 2 ** 20;
 const ADDRESS = /\sr\s*=\s*["']([A-Z]*)(\d+)["'][^<>]*?(\/?)>/g;
 const ERROR_CELL = /(<(?:\w+:)?c(?=\s)[^<>]*?\s)t\s*=\s*["']e["']/g;
+const EMPTY_FORMULA =
+  /<(\w+:|)c(\s[^<>]*)>\s*<\1f\b[^<>]*>(?:[^<]*<\/\1f>)?\s*(<\1v\s*(?:\/>|><\/\1v>)\s*)?<\/\1c>/g;
+const CELL_TYPE = /\st\s*=\s*["'](\w+)["']/;
 
 const bufferOf = (part) => Buffer.from(part.buffer, part.byteOffset, part.length);
 
@@ -48,13 +51,20 @@ function unpackWithinLimits(bytes) {
   return parts;
 }
 
+/** A program that writes a formula may leave its result out. Only empty text is a true blank. */
+function markUncalculated(cell, prefix, attributes, emptyValue) {
+  if (emptyValue && attributes.match(CELL_TYPE)?.[1] === 'str') return cell;
+  const [c, v] = [`${prefix}c`, `${prefix}v`];
+  return `<${c}${attributes.replace(CELL_TYPE, '')} t="str"><${v}>#UNCALCULATED!</${v}></${c}>`;
+}
+
 /** The reader takes a cell such as `#N/A` for an empty one, so those are retyped as text. */
 function withErrorsAsText(bytes) {
   const parts = unpackWithinLimits(bytes);
   let hasErrors = false;
   for (const [name, part] of Object.entries(parts)) {
     const xml = bufferOf(part).toString('latin1');
-    const retyped = xml.replace(ERROR_CELL, '$1t="str"');
+    const retyped = xml.replace(EMPTY_FORMULA, markUncalculated).replace(ERROR_CELL, '$1t="str"');
     if (retyped === xml) continue;
     parts[name] = Buffer.from(retyped, 'latin1');
     hasErrors = true;

@@ -70,6 +70,11 @@ export function toPerson({ fullName = '', firstName, lastName }) {
 
 const hasSeveralWords = (name) => withoutTitle(name.split(',')[0]).includes(' ');
 
+function isLastNameFirst(name) {
+  const [[family], [given] = []] = partsOf(name);
+  return !family.includes(' ') && !isTitle(family) && Boolean(withoutTitle(given));
+}
+
 /**
  * "John and Jane Doe", or "John & Jane" beside a last name. It is `isLikely` two people unless no
  * family name is shared, or the word is "dan", which is a given name too.
@@ -106,8 +111,10 @@ export function readingsOf(record) {
   const listed = fullName.split(';').filter((name) => name.trim());
   if (listed.length > 1) return { several: people(listed) };
 
-  const names = fullName
-    .split(AND)
+  const joined = fullName.split(AND);
+  if (joined.length > 1 && joined.every(isLastNameFirst)) return { several: people(joined) };
+
+  const names = joined
     .flatMap(partsOf)
     .map((part) => part.join(', '))
     .filter(Boolean);

@@ -225,6 +225,7 @@ reads('one name or several', namesIn, [
   ['Budi Santoso, S.Kom, M.M.', 'Budi Santoso, S.Kom, M.M.'],
   ['Smith', 'Mr & Mrs Smith'],
   ['John Doe + Jane Doe', 'John and Jane Doe', 'DOE,JOHN & JANE', 'Mr John & Mrs Jane Doe'],
+  ['John Doe + Jane Smith', 'Doe, John and Smith, Jane', 'DOE,JOHN,Mr & SMITH,JANE,Mrs'],
   ['Joost van der Berg + Anna van der Berg', 'Joost & Anna van der Berg'],
   ['Budi & Sari or Budi + Sari', 'Budi & Sari'],
   ['Mary Dan Lee or Mary + Lee', 'Mary Dan Lee'],

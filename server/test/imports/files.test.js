@@ -250,35 +250,44 @@ test('nothing that the command prints from the resort’s records can act on a t
   assert.doesNotMatch(output, /(?!\n)\p{Cc}/u);
 });
 
-/** A workbook whose cells that begin with # are errors, as a failed formula leaves them. */
-async function withErrors(rows) {
-  const errors = rows.flat().filter((cell) => `${cell}`.startsWith('#'));
-  const marked = rows.map((cells) => cells.map((cell) => (errors.includes(cell) ? 424242 : cell)));
+/** A workbook in which a cell `{type, result}` is a formula, with `result` as the XML after it. */
+async function withFormulas(rows) {
+  const formulas = rows.flat().filter((cell) => typeof cell === 'object');
+  const marked = rows.map((cells) =>
+    cells.map((cell) => (formulas.includes(cell) ? 424242 : cell)),
+  );
   const parts = unzipSync(await workbook(['Sheet', marked]));
   const name = 'xl/worksheets/sheet1.xml';
-  const xml = strFromU8(parts[name]).replace(
-    /<c (r="\w+")[^>]*><v>424242<\/v>/g,
-    (_, address) => `<c ${address} t="e"><f>VLOOKUP(A2,B:C,2)</f><v>${errors.shift()}</v>`,
-  );
+  const xml = strFromU8(parts[name]).replace(/<c (r="\w+")[^>]*><v>424242<\/v>/g, (_, address) => {
+    const { type, result = '' } = formulas.shift();
+    return `<c ${address}${type ? ` t="${type}"` : ''}><f>VLOOKUP(A2,B:C,2)</f>${result}`;
+  });
   return Buffer.from(zipSync({ ...parts, [name]: strToU8(xml) }));
 }
 
-test('a workbook’s error cell is never read as no allergy', async (t) => {
+const failed = (error) => ({ type: 'e', result: `<v>${error}</v>` });
+
+test('a workbook’s failed or uncalculated formula is never read as no allergy', async (t) => {
   const resort = await resortFor(t);
   const stay = (name, ...needs) => [name, '9', '2030-01-14', '2030-01-19', ...needs];
-  const arrivals = await withErrors([
+  const arrivals = await withFormulas([
     ['Name', 'Villa', 'Check-in', 'Check-out', 'Allergies', 'Diet'],
-    stay('Zoë Lind', '#N/A', ''),
-    stay('Erik Lind', '#SPILL!', 'vegan'),
+    stay('Zoë Lind', failed('#N/A'), ''),
+    stay('Erik Lind', failed('#SPILL!'), 'vegan'),
+    stay('Bo Lind', {}),
+    stay('Cai Lind', { result: '<v />' }),
+    stay('Eva Lind', { type: 'str' }),
+    stay('Ida Lind', { type: 'str', result: '<v></v>' }),
+    stay('Ida Lind', { type: 'str', result: '<v>egg</v>' }),
   ]);
-  assert.deepEqual(await (await importer(resort, 'reservations')).problems(arrivals), [
-    [2, 'Allergies', 'spreadsheet_error'],
-    [3, 'Allergies', 'spreadsheet_error'],
-  ]);
+  assert.deepEqual(
+    await (await importer(resort, 'reservations')).problems(arrivals),
+    [2, 3, 4, 5, 6].map((row) => [row, 'Allergies', 'spreadsheet_error']),
+  );
 
-  const chart = await withErrors([
+  const chart = await withFormulas([
     ['Outlet', 'Name', 'Price', 'Allergens', 'Peanuts'],
-    ['Kitchen', 'Crème brûlée', 85_000, 'milk', '#REF!'],
+    ['Kitchen', 'Crème brûlée', 85_000, 'milk', failed('#REF!')],
   ]);
   const { unreviewed } = await (await importer(resort, 'menu')).preview(chart);
   assert.match(JSON.stringify(unreviewed), /Crème brûlée.*#REF!/);
