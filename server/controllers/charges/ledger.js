@@ -98,7 +98,7 @@ export async function reverseInLedger(tx, charge, { parts, ...reversal }) {
   return enterInLedger(tx, {
     ...{ reversesId, reservationId, guestId, orderId, orderNumber, bookingId },
     rates: charge.rates,
-    earliestAt: charge.earliestAt ?? charge.createdAt,
+    earliestAt: [charge.createdAt, charge.earliestAt].filter(Boolean).sort()[0],
     ...reversal,
     parts: parts.map((part) => ({
       ...part,

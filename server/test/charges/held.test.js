@@ -97,6 +97,16 @@ test('an order first tried before the restore is held, and so is its later refun
   assert.deepEqual(await heldAmounts(desk), [-40_000]);
 });
 
+test('a phone’s clock that is ahead does not keep its order’s refund from being held', async (t) => {
+  const resort = await resortFor(t);
+  const firstTriedAt = toInstant(START + 48 * HOUR);
+  const { id } = await placeOrder(await resort.as('anna'), [line('coconut')], { firstTriedAt });
+  await exportAll(await resort.as('front'));
+  const desk = await restore(resort);
+  await (await resort.as('anna')).post(`/orders/${id}/cancel`).expect(200);
+  assert.deepEqual(await heldAmounts(desk), [-40_000]);
+});
+
 test('the desk’s typed lines are held until an admin says that all is redone', async (t) => {
   const resort = await resortFor(t);
   const desk = await restore(resort);
