@@ -243,3 +243,12 @@ test('a later try says when the first was, even after the guest has sent it afre
   await settle();
   expect(told).toEqual([undefined, start]);
 });
+
+test('what a 1.1.0 tab queues after this one opened is sent, once', async () => {
+  const entry = { id: 'a', kind: 'allergy', payload: { name: 'peanuts' }, state: 'waiting' };
+  rig.disk.set('former anna', JSON.stringify({ version: 1, entries: [entry] }));
+  outbox.wake();
+  await settle();
+  await rig.launch();
+  expect(rig.names()).toEqual(['peanuts']);
+});

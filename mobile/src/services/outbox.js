@@ -157,16 +157,22 @@ export function createOutbox({
   }
 
   const wake = () => workers.forEach(resume);
+  const adoptFormer = async () => formerKey && queue.adopt(formerKey);
   const fresh = () => ({ state: 'waiting', attempted: false, queuedAt: now() });
 
   return {
     store: queue.store,
-    wake,
+
+    wake() {
+      wake();
+      // A tab of the earlier release may have queued more since this one opened, and then closed.
+      adoptFormer().then(() => workers.forEach(work));
+    },
 
     async open() {
       stopWatching = storage.watch(key, followOtherTab);
       await queue.load();
-      if (formerKey) await queue.adopt(formerKey);
+      await adoptFormer();
       open = true;
       wake();
     },

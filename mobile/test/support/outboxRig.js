@@ -54,6 +54,7 @@ export function createRig() {
       kinds,
       storage,
       key,
+      formerKey: `former ${key}`,
       now: () => Date.now(),
       newId: () => `id-${(ids += 1)}`,
       isOnline: () => rig.online,
