@@ -6,7 +6,7 @@ import { test } from 'node:test';
 
 import sharp from 'sharp';
 
-import { fetchFile, rowsIn } from './support/bills.js';
+import { exportAll, fetchFile, rowsIn } from './support/bills.js';
 import { signInGuest, signInStaff } from './support/generatedResort.js';
 import { serveFixture } from './support/releasedData.js';
 import { at, day, ids, START } from './support/sampleResort.js';
@@ -56,7 +56,8 @@ for (const [release, exportedRows] of Object.entries(EXPORTED)) {
       exportedRows,
     );
     assert.equal((await read('/resort')).chargeBookings, false);
-    assert.deepEqual((await read('/staff/charges', desk)).stays, []);
+    const unposted = (await read('/staff/charges', desk)).stays.map(({ id }) => id);
+    assert.deepEqual(unposted, release === '1.2.0' ? [ids.tanakaStay] : []);
 
     const thread = (await read('/threads')).threads.find(
       ({ department }) => department === 'front',
@@ -81,9 +82,18 @@ test('the kinds of record that 1.2.0 added open whole', async (t) => {
   const [order] = (await read('/orders')).orders;
   assert.deepEqual([order.takenBy, order.deliverAt], ['Putu Ariani', at(1, '08:00')]);
   const { charges, totalIdr } = await read('/charges');
-  assert.deepEqual([charges[0].kind, charges[0].orderId, totalIdr], ['credit', order.id, 25_000]);
+  assert.deepEqual([charges[1].kind, charges[1].orderId, totalIdr], ['credit', order.id, 146_000]);
+
+  // Sold before the tax rose to 12%.
+  const desk = await signInStaff(url, 'front');
+  const [restock] = rowsIn(await fetchFile(desk, await exportAll(desk)));
+  assert.deepEqual([restock['Net IDR'], restock['Tax IDR']], [100_000, 11_000]);
+
+  assert.equal((await read('/guide')).sections[0].topic, 'wifi');
+  assert.equal((await read('/announcement')).announcement.text, 'No boats this afternoon.');
 
   const spa = await signInStaff(url, 'spa');
+  assert.equal((await read('/staff/saved-replies', spa)).replies[0].text, 'We will see you soon.');
   const [off] = (await read(`/staff/calendar?date=${day(1)}`, spa)).timeOff;
   assert.deepEqual([off.staffId, off.from, off.until], [ids.spa, at(1, '13:00'), at(1, '18:00')]);
 
