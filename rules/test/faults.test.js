@@ -15,7 +15,7 @@ const sources = ['../', '../../server/']
   .join('\n');
 
 const BEFORE_A_CODE = [
-  /\b(?:wrongStatus|tooLarge|inTheWay|fault|inEnglish)\(/,
+  /\b(?:conflict|wrongStatus|tooLarge|inTheWay|fault|inEnglish)\(/,
   /\b(?:invalid|notBookable)\([^,()]+,/,
   /\bRefusal\(\s*\w+,\s*'\w+',/,
   /\bRefusal\(\s*\w+,(?=\s*'\w+'\))/,

@@ -14,7 +14,7 @@ import {
   unpostedStays,
 } from '../../models/charges/postings.js';
 import { insertRows } from '../../models/rows.js';
-import { Refusal, wrongStatus } from '../../refusal.js';
+import { conflict, wrongStatus } from '../../refusal.js';
 import { to } from '../audiences.js';
 import { recordAction } from '../staffActions.js';
 import { Created, once, transaction } from '../transaction.js';
@@ -50,7 +50,7 @@ export async function listHeldStays({ db }) {
 
 async function makePosting(tx, which) {
   const stays = await unpostedStays(tx.db, which);
-  if (stays.length === 0) throw new Refusal(409, 'nothing_to_post');
+  if (stays.length === 0) throw conflict('nothing_to_post');
 
   const id = randomUUID();
   await insertRows(tx.db, 'postings', [
