@@ -17,7 +17,9 @@ const inOneBuffer = {
     const buffer = Buffer.alloc(room);
     let size = 0;
     stream.on('data', (chunk) => (size += chunk.copy(buffer, size)));
-    stream.on('end', () => done(null, { buffer: buffer.subarray(0, size), size }));
+    // For once it has been read. Otherwise several wait in memory for the next full collection.
+    const release = () => structuredClone(null, { transfer: [buffer.buffer] });
+    stream.on('end', () => done(null, { buffer: buffer.subarray(0, size), size, release }));
   },
   _removeFile: (req, file, done) => done(null),
 };

@@ -42,6 +42,7 @@ const uploadAs =
   async (ctx, { file }) => {
     const id = randomUUID();
     const bytes = await reencode(file.buffer, encoding);
+    file.release?.();
     await insertPhoto(ctx, {
       id,
       uploadedBy: ctx.actor.id,
