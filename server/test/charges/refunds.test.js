@@ -42,6 +42,13 @@ test('a dish that was credited in part is refunded the rest', async (t) => {
   assert.equal(await owed(), 125_000);
 });
 
+test('a credit that starts from no line takes nothing from a void', async (t) => {
+  const { desk, rice, voidOne, owed } = await openOrder(t);
+  await adjust(desk, ids.mullerStay, -30_000).expect(201);
+  await voidOne(rice);
+  assert.equal(await owed(), 95_000);
+});
+
 test('a credit for one outlet takes nothing from a void at another', async (t) => {
   const { rice, coconut, credit, voidOne, owed } = await openOrder(t);
   await credit(40_000, coconut);

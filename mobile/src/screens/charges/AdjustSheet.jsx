@@ -2,7 +2,7 @@ import { sumOf } from '@concierge/rules/charges';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { addCharge } from '../../api/charges/staff';
-import { ChipRow, Text } from '../../components';
+import { ChipRow, Notice, Text } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { newId } from '../../services/ids';
 import { AmountSheet, useAmountForm } from './AmountSheet';
@@ -11,7 +11,7 @@ import { staffLineTitle } from './chargeParts';
 const WHOLE_LINE = 'whole';
 
 /** A charge or a credit on a stay. A credit may start from a `line` of its statement. */
-export function AdjustSheet({ stayId, isCredit, line, onClose }) {
+export function AdjustSheet({ stayId, isCredit, line, openOrders, onClose }) {
   const { t } = useTranslation();
   const { money } = useFormat();
   const [clientId] = useState(newId);
@@ -20,6 +20,7 @@ export function AdjustSheet({ stayId, isCredit, line, onClose }) {
   const leftAt = (choice) =>
     sumOf(parts.filter(({ outletId }) => [WHOLE_LINE, outletId].includes(choice)));
   const form = useAmountForm(line && leftAt(WHOLE_LINE));
+  const isOrderOpen = openOrders.some(({ number }) => number === line?.orderNumber);
   const outletId = chosen === WHOLE_LINE ? undefined : chosen;
 
   function choose(choice) {
@@ -37,6 +38,7 @@ export function AdjustSheet({ stayId, isCredit, line, onClose }) {
       onClose={onClose}
     >
       {line && <Text>{`${staffLineTitle(t, line)} · ${line.description}`}</Text>}
+      {isOrderOpen && <Notice message={t('charges.staff.countsTowardsVoid')} />}
       {parts.length > 1 && (
         <ChipRow
           wrap

@@ -67,7 +67,7 @@ export function StatementScreen() {
   const format = useFormat();
   const { id } = useParams();
   const query = useStatement(id);
-  const { stay, unpostedCount, unpostedIdr } = query.data ?? {};
+  const { stay, openOrders, unpostedCount, unpostedIdr } = query.data ?? {};
   const [adjusting, setAdjusting] = useState(null);
   const unsettled = stay ? describeUnsettled(query.data, format) : [];
 
@@ -98,7 +98,14 @@ export function StatementScreen() {
           <PrintStatementButton stayId={id} style={styles.action} />
         </Inline>
       )}
-      {adjusting && <AdjustSheet stayId={id} {...adjusting} onClose={() => setAdjusting(null)} />}
+      {adjusting && (
+        <AdjustSheet
+          stayId={id}
+          openOrders={openOrders}
+          {...adjusting}
+          onClose={() => setAdjusting(null)}
+        />
+      )}
       <QueryState
         query={query}
         isEmpty={({ charges }) => charges.length === 0}
