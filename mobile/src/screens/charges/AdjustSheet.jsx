@@ -22,6 +22,9 @@ export function AdjustSheet({ stayId, isCredit, line, openOrders, onClose }) {
   const form = useAmountForm(line && leftAt(WHOLE_LINE));
   const isOrderOpen = openOrders.some(({ number }) => number === line?.orderNumber);
   const outletId = chosen === WHOLE_LINE ? undefined : chosen;
+  const title = line
+    ? t('charges.staff.creditLine', { line: staffLineTitle(t, line) })
+    : t(isCredit ? 'charges.staff.addCredit' : 'charges.staff.addCharge');
 
   function choose(choice) {
     setChosen(choice);
@@ -32,12 +35,12 @@ export function AdjustSheet({ stayId, isCredit, line, openOrders, onClose }) {
     <AmountSheet
       form={form}
       isCredit={isCredit}
-      title={t(isCredit ? 'charges.staff.addCredit' : 'charges.staff.addCharge')}
+      title={title}
       amountHint={line && t('charges.staff.leftToCredit', { amount: money(leftAt(chosen)) })}
       send={(typed) => addCharge(stayId, { ...typed, clientId, reversesId: line?.id, outletId })}
       onClose={onClose}
     >
-      {line && <Text>{`${staffLineTitle(t, line)} · ${line.description}`}</Text>}
+      {line && <Text>{line.description}</Text>}
       {isOrderOpen && <Notice message={t('charges.staff.countsTowardsVoid')} />}
       {parts.length > 1 && (
         <ChipRow
