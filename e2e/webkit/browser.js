@@ -19,10 +19,14 @@ function controlNamed(pattern) {
   // Icons are private-use letters.
   const nameOf = (control) =>
     control.ariaLabel ?? control.innerText.replace(/[\s\p{Co}]+/gu, ' ').trim();
-  function isWithinReach(control) {
-    control.scrollIntoView({ block: 'center' });
+  function isOnTop(control) {
     const { x, y, width, height } = control.getBoundingClientRect();
     return control.contains(document.elementFromPoint(x + width / 2, y + height / 2));
+  }
+  // Only if it must: centring a control that stands on half a pixel moves it by one every time.
+  function isWithinReach(control) {
+    if (!isOnTop(control)) control.scrollIntoView({ block: 'center' });
+    return isOnTop(control);
   }
   return [...document.querySelectorAll('button, input, textarea, [role=tab], [role=radio]')]
     .filter((control) => new RegExp(pattern).test(nameOf(control)))
