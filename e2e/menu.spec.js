@@ -204,6 +204,25 @@ test('a chip draws only the top of its list, and refilled rows wait for the fing
   expect(await drawnBy('Kitchen')).toEqual({ first: 'Add Dish 1', takesTaps: false });
 });
 
+test('a refilled row has its own dish’s flag and count', async ({ startResort }) => {
+  const file = resortWithDishes(2);
+  file.menuItems[0].tags = ['contains_gluten'];
+  file.menuItems[1].outletId = ids.juiceBar;
+  file.reservations[0].guests[0].dietary = ['gluten_free'];
+  const anna = await (await startResort(file)).open('anna', { path: '/order' });
+  const add = (name) => buttonWith(anna, new RegExp(`^Add .*${name}`));
+
+  await button(anna, 'Juice Bar').click();
+  await expect(dishRow(anna, 'Dish 1')).toBeHidden();
+  await add('Dish 2').click();
+  await expect(add('Dish 2')).toHaveText('1');
+  await expect(dishRow(anna, 'Dish 2')).not.toContainText('Gluten');
+
+  await button(anna, 'Kitchen').click();
+  await expect(dishRow(anna, 'Dish 1')).toContainText('Gluten · Anna');
+  await expect(add('Dish 1')).not.toHaveText('1');
+});
+
 test('a menu that fails to load offers a retry, and an empty one points to the kitchen', async ({
   startResort,
 }) => {
