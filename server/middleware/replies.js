@@ -3,6 +3,8 @@ import { createHash } from 'node:crypto';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 
+import { onceEach } from '@concierge/rules/onceEach';
+
 import { Created } from '../controllers/transaction.js';
 
 // Brotli's best setting takes seconds over a large menu, and every guest would be waiting for it.
@@ -19,18 +21,15 @@ export function sendJson(res, reply) {
   return res.json(reply);
 }
 
-const encodedByReply = new WeakMap();
-
-function encode(reply) {
+const encode = onceEach((reply) => {
   const json = Buffer.from(JSON.stringify(reply));
   const etag = `"${createHash('sha256').update(json).digest('base64url').slice(0, 22)}"`;
   return { json, etag, compressed: {} };
-}
+});
 
 /** For a reply that many callers share: encoded and compressed once per object. */
 export async function sendShared(res, reply, req) {
-  if (!encodedByReply.has(reply)) encodedByReply.set(reply, encode(reply));
-  const { json, etag, compressed } = encodedByReply.get(reply);
+  const { json, etag, compressed } = encode(reply);
 
   res.setHeader('ETag', `W/${etag}`).setHeader('Cache-Control', 'private, no-cache');
   // Not `req.fresh`, which is never true for `fetch`: that adds no-cache to a conditional request.

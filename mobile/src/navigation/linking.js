@@ -1,9 +1,9 @@
 // Turns an address into a route that this person may open, and a route into its address.
+import { onceEach } from '@concierge/rules/onceEach';
 import { findFocusedRoute, getPathFromState, getStateFromPath } from '@react-navigation/native';
 import { landingFor } from '../screens/shell/staffHome/staffTools';
 import { signedInCode } from '../split/signedInCode';
 import { currentPerson } from '../stores/session';
-import { onceEach } from '../utils/onceEach';
 import { launchLink } from './launchLink';
 import { PRINTED_ROUTES, SIGNED_OUT_ROUTES } from './openRoutes';
 import { actions, findRoutesWith, TABS } from './router';

@@ -1,3 +1,5 @@
+import { onceEach } from '@concierge/rules/onceEach';
+
 class Placeholder {
   constructor(name) {
     this.name = name;
@@ -16,10 +18,9 @@ function valueOf({ name }, values) {
  * values, not branch on them. Returns `(db, values) => rows`.
  */
 export function prepared(build) {
-  const compiled = new WeakMap();
+  const compiledFor = onceEach((db) => build(db, placeholders).compile());
   return async (db, values) => {
-    if (!compiled.has(db)) compiled.set(db, build(db, placeholders).compile());
-    const query = compiled.get(db);
+    const query = compiledFor(db);
     const parameters = query.parameters.map((each) =>
       each instanceof Placeholder ? valueOf(each, values) : each,
     );

@@ -1,11 +1,11 @@
 import { isAllergy } from '@concierge/rules/dietary/needs';
 import { possibleNeedsOf } from '@concierge/rules/dietary/verdict';
+import { onceEach } from '@concierge/rules/onceEach';
 import { withOrder } from '@concierge/rules/orders/list';
 import { isOpen, newerOrder } from '@concierge/rules/orders/status';
 import { replaceEqualDeep, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { useTranslating } from '../../stores/glossary';
 import { useOutboxEntries } from '../../stores/outbox';
-import { onceEach } from '../../utils/onceEach';
 import { api } from '../client';
 import { useParty } from '../dietary/guest';
 import { refetch, updateCached } from '../queryClient';

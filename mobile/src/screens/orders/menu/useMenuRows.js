@@ -3,8 +3,8 @@ import { groupBy } from '@concierge/rules/groupBy';
 import { isOpenAt } from '@concierge/rules/menu/hours';
 import { defaultOptionIds } from '@concierge/rules/menu/pricing';
 import { matcherFor, searchTextOf } from '@concierge/rules/menu/search';
+import { onceEach } from '@concierge/rules/onceEach';
 import { useMemo } from 'react';
-import { onceEach } from '../../../utils/onceEach';
 
 const searchTextFor = onceEach(searchTextOf);
 
